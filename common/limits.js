@@ -1,0 +1,25 @@
+export const MIN_AGE = 18;
+export const MAX_AGE = 99;
+export const MIN_DISTANCE_KM = 5;
+export const MAX_DISTANCE_KM = 500;
+
+// Text lengths are in Unicode code points.
+export const MAX_FIRST_NAME_LENGTH = 40;
+export const MAX_PROFESSION_LENGTH = 60;
+export const MAX_BIO_LENGTH = 500;
+export const MAX_MESSAGE_LENGTH = 1000;
+export const MAX_NOTE_LENGTH = 500;
+
+export const MAX_PRIORITY_COUNT = 3;
+export const MAX_LANGUAGE_COUNT = 10;
+export const MAX_ORIGIN_COUNT = 5;
+export const MAX_PHOTO_COUNT = 6;
+export const MAX_UPLOAD_BYTES = 25 * 1024 * 1024;
+
+export const FREE_DAILY_DISCOVERY_LIMIT = 25;
+export const FREE_DAILY_SUPER_LIKE_LIMIT = 1;
+export const PREMIUM_DAILY_SUPER_LIKE_LIMIT = 5;
+
+export const EXPORT_RETENTION_DAYS = 7;
+export const ENDED_MATCH_RETENTION_DAYS = 30;
+export const PURGE_DELAY_DAYS = 21;
