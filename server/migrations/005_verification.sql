@@ -1,0 +1,26 @@
+CREATE TABLE selfie_challenges (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  pose text NOT NULL,
+  expires_at timestamptz NOT NULL
+);
+
+CREATE INDEX selfie_challenges_user_id ON selfie_challenges (user_id);
+
+CREATE TABLE selfies (
+  id uuid PRIMARY KEY,
+  user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  front_storage_key text NOT NULL,
+  pose_storage_key text NOT NULL,
+  pose text NOT NULL,
+  allows_face_matching boolean NOT NULL,
+  status text NOT NULL DEFAULT 'pending' CHECK (status IN ('pending', 'verified', 'rejected')),
+  face_match_score double precision,
+  detected_pose text,
+  failed_checks text[] NOT NULL DEFAULT '{}',
+  reject_reason text,
+  reject_note text,
+  created_at timestamptz NOT NULL
+);
+
+CREATE INDEX selfies_user_id ON selfies (user_id, created_at);

@@ -1,0 +1,45 @@
+import { boolean, number, object, string } from 'yup';
+
+const MIN_SECRET_LENGTH = 32;
+
+const environmentSchema = object({
+  DATABASE_URL: string().required(),
+  DATABASE_POOL_SIZE: number().integer().min(2).default(10),
+  TOKEN_SECRET: string().required().min(MIN_SECRET_LENGTH),
+  SUBJECT_HASH_SECRET: string().required().min(MIN_SECRET_LENGTH),
+  OIDC_ISSUER: string().required(),
+  OIDC_CLIENT_ID: string().required(),
+  HOST: string().default('127.0.0.1'),
+  PORT: number().integer().min(0).max(65_535).default(3000),
+  TRUSTED_PROXY_COUNT: number().integer().min(0).default(0),
+  MEDIA_DIRECTORY: string().required().default('.data/media'),
+  RUN_JOB_WORKERS: boolean().default(true),
+  LOG_LEVEL: string().oneOf(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+});
+
+// Actions a minute. `authentication` is counted for each address, the others for each member.
+const RATE_LIMITS = { authentication: 1200, request: 3000, upload: 30, socketEvent: 1200 };
+
+/** Reads the settings from `environment`. Throws an error that names each invalid one. */
+export function readConfig(environment) {
+  let settings;
+  try {
+    settings = environmentSchema.validateSync({ ...environment }, { abortEarly: false });
+  } catch (error) {
+    throw new Error(`Invalid settings: ${error.errors.join('; ')}`);
+  }
+  return {
+    databaseUrl: settings.DATABASE_URL,
+    databasePoolSize: settings.DATABASE_POOL_SIZE,
+    tokenSecret: settings.TOKEN_SECRET,
+    subjectHashSecret: settings.SUBJECT_HASH_SECRET,
+    oidc: { issuer: settings.OIDC_ISSUER, clientId: settings.OIDC_CLIENT_ID },
+    host: settings.HOST,
+    port: settings.PORT,
+    trustedProxyCount: settings.TRUSTED_PROXY_COUNT,
+    mediaDirectory: settings.MEDIA_DIRECTORY,
+    runsJobWorkers: settings.RUN_JOB_WORKERS,
+    logLevel: settings.LOG_LEVEL,
+    rateLimits: RATE_LIMITS,
+  };
+}

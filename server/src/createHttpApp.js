@@ -1,0 +1,72 @@
+import express from 'express';
+import helmet from 'helmet';
+import { createAccountRouter } from './features/account/routes.js';
+import { createAuthentication, refuseSuspendedUser } from './features/auth/middleware.js';
+import { createAuthRouter } from './features/auth/routes.js';
+import { createChatRouter } from './features/chat/routes.js';
+import { createCitiesRouter } from './features/cities/routes.js';
+import { createDiscoveryRouter } from './features/discovery/routes.js';
+import { createLikesRouter } from './features/likes/routes.js';
+import { createMatchesRouter } from './features/matches/routes.js';
+import { createMediaRouter } from './features/media/routes.js';
+import { createModerationRouter } from './features/moderation/routes.js';
+import { createNotificationsRouter } from './features/notifications/routes.js';
+import { createPhotosRouter } from './features/photos/routes.js';
+import { createPreferencesRouter } from './features/preferences/routes.js';
+import { createProfileRouter } from './features/profile/routes.js';
+import { createSafetyRouter } from './features/safety/routes.js';
+import { createSettingsRouter } from './features/settings/routes.js';
+import { createPremiumExpiry } from './features/subscription/middleware.js';
+import { createSubscriptionRouter } from './features/subscription/routes.js';
+import { createVerificationRouter } from './features/verification/routes.js';
+import { ApiError } from './http/ApiError.js';
+import { createHealthRouter } from './http/createHealthRouter.js';
+import { createRequestLogger } from './http/createRequestLogger.js';
+import { handleError } from './http/handleError.js';
+
+const MAX_JSON_BODY_BYTES = 16 * 1024;
+
+function disableCaching(_request, response, next) {
+  response.set('Cache-Control', 'no-store');
+  next();
+}
+
+function refuseUnknownRoute(request) {
+  throw new ApiError('not_found', `No route matches this ${request.method} request`);
+}
+
+export function createHttpApp(context) {
+  const app = express();
+  app.set('trust proxy', context.config.trustedProxyCount);
+  app.set('etag', false);
+  app.use(createRequestLogger(context.logger), helmet(), disableCaching);
+  app.use(express.json({ limit: MAX_JSON_BODY_BYTES }));
+
+  app.use(createHealthRouter(context), createAuthRouter(context));
+
+  // Every route below requires an access token.
+  app.use(createAuthentication(context), createPremiumExpiry(context));
+  app.use(createAccountRouter(context), createSettingsRouter(context));
+
+  // Every route below is closed to a suspended member.
+  app.use(refuseSuspendedUser);
+  app.use(
+    createProfileRouter(context),
+    createPreferencesRouter(context),
+    createCitiesRouter(context),
+    createMediaRouter(context),
+    createPhotosRouter(context),
+    createVerificationRouter(context),
+    createDiscoveryRouter(context),
+    createLikesRouter(context),
+    createMatchesRouter(context),
+    createChatRouter(context),
+    createNotificationsRouter(context),
+    createSubscriptionRouter(context),
+    createSafetyRouter(context),
+    createModerationRouter(context),
+  );
+
+  app.use(refuseUnknownRoute, handleError);
+  return app;
+}

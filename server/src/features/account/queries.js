@@ -1,0 +1,24 @@
+/** The columns of the `user` object in `request.user` and in responses. */
+export const USER_COLUMNS = `
+  users.id, users.role, users.status, users.locale, users.time_zone, users.is_paused,
+  users.is_premium, users.premium_until, users.suspension_reason, users.suspension_note,
+  users.created_at,
+  json_build_object('matches', users.notifies_matches, 'messages', users.notifies_messages)
+    AS notifications`;
+
+export function findUser(client, userId) {
+  return client.queryRow(`SELECT ${USER_COLUMNS} FROM users WHERE id = $1`, [userId]);
+}
+
+export async function updateUser(client, userId, { locale, timeZone, isPaused, notifications }) {
+  await client.executeStatement(
+    `UPDATE users
+     SET locale = coalesce($2, locale),
+         time_zone = coalesce($3, time_zone),
+         is_paused = coalesce($4, is_paused),
+         notifies_matches = coalesce($5, notifies_matches),
+         notifies_messages = coalesce($6, notifies_messages)
+     WHERE id = $1`,
+    [userId, locale, timeZone, isPaused, notifications.matches, notifications.messages],
+  );
+}

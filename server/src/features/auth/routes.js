@@ -1,0 +1,31 @@
+import { refreshTokenSchema, signInSchema } from '@wiama/common/schemas/auth.js';
+import { Router } from 'express';
+import { validateInput } from '../../http/validateInput.js';
+import { endSession, refreshSession, signIn } from './service.js';
+
+export function createAuthRouter(context) {
+  const router = Router();
+
+  router.use('/auth', async (request, _response, next) => {
+    await context.rateLimiter.consumeLimit('authentication', request.ip);
+    next();
+  });
+
+  router.post('/auth/session', async (request, response) => {
+    response.json(await signIn(context, validateInput(signInSchema, request.body)));
+  });
+
+  router.post('/auth/refresh', async (request, response) => {
+    const { refreshToken } = validateInput(refreshTokenSchema, request.body);
+    response.json(await refreshSession(context, refreshToken));
+  });
+
+  // The refresh token is the credential, so signing out works after the access token has expired.
+  router.delete('/auth/session', async (request, response) => {
+    const { refreshToken } = validateInput(refreshTokenSchema, request.body);
+    await endSession(context, refreshToken);
+    response.status(204).end();
+  });
+
+  return router;
+}

@@ -1,0 +1,89 @@
+import { addDays } from 'date-fns/addDays';
+import { ApiError } from '../../http/ApiError.js';
+import {
+  deleteSession,
+  deleteUserSessions,
+  findUserBySession,
+  findUserBySubject,
+  insertSession,
+  insertUserIfMissing,
+  rotateSessionToken,
+} from './queries.js';
+import {
+  createRefreshToken,
+  deriveNextRefreshToken,
+  hashRefreshToken,
+  hashSubject,
+  signAccessToken,
+  verifyAccessToken,
+} from './tokens.js';
+
+const SESSION_IDLE_TIMEOUT_DAYS = 90;
+
+/** Creates a session for `userId` and resolves to its `{accessToken, refreshToken}`. */
+export async function createSession(context, userId) {
+  const refreshToken = createRefreshToken();
+  const session = await insertSession(context.database, {
+    userId,
+    ...hashRefreshToken(refreshToken),
+    expiresAt: addDays(context.clock.now(), SESSION_IDLE_TIMEOUT_DAYS),
+  });
+  return { accessToken: await signAccessToken(context, session), refreshToken };
+}
+
+export async function signIn(context, credentials) {
+  const { clock, config, database, identityVerifier } = context;
+  const authSubject = await identityVerifier.verifyIdentityToken(credentials);
+  await insertUserIfMissing(database, {
+    authSubject,
+    subjectHash: hashSubject(config, authSubject),
+    now: clock.now(),
+  });
+  const user = await findUserBySubject(database, authSubject);
+  return { ...(await createSession(context, user.id)), user };
+}
+
+/** Ends the session that issued `refreshToken`, with its push token and its sockets. */
+export async function endSession({ database, realtime }, refreshToken) {
+  const session = await deleteSession(database, hashRefreshToken(refreshToken).familyHash);
+  if (session) {
+    realtime.disconnectSession(session.id);
+  }
+}
+
+export async function refreshSession(context, refreshToken) {
+  const now = context.clock.now();
+  const nextRefreshToken = deriveNextRefreshToken(context.config, refreshToken);
+  const session = await rotateSessionToken(context.database, {
+    ...hashRefreshToken(refreshToken),
+    nextTokenHash: hashRefreshToken(nextRefreshToken).tokenHash,
+    now,
+    expiresAt: addDays(now, SESSION_IDLE_TIMEOUT_DAYS),
+  });
+  if (!session) {
+    // The reuse of an old token means that two parties hold this session.
+    await endSession(context, refreshToken);
+    throw new ApiError('refresh_token_invalid', 'refreshToken is unknown, superseded or expired');
+  }
+  return { accessToken: await signAccessToken(context, session), refreshToken: nextRefreshToken };
+}
+
+/** Ends every session and socket of `userId` when `transaction` commits. */
+export async function endUserSessions({ realtime }, transaction, userId) {
+  await deleteUserSessions(transaction, userId);
+  transaction.runAfterCommit(() => realtime.disconnectUser(userId));
+}
+
+/**
+ * Resolves to `{user, sessionId, expiresAt}` and counts one request against the member's limit.
+ * The session is read on every call, so sign-out, suspension and deletion apply at once.
+ */
+export async function authenticateAccessToken(context, accessToken) {
+  const { sessionId, expiresAt } = await verifyAccessToken(context, accessToken);
+  const user = await findUserBySession(context.database, sessionId);
+  if (!user) {
+    throw new ApiError('unauthorized', 'The session has ended');
+  }
+  await context.rateLimiter.consumeLimit('request', user.id);
+  return { user, sessionId, expiresAt };
+}

@@ -1,0 +1,58 @@
+import { createHash, createHmac, randomBytes } from 'node:crypto';
+import { errors, jwtVerify, SignJWT } from 'jose';
+import { ApiError } from '../../http/ApiError.js';
+
+const ACCESS_TOKEN_LIFETIME_MS = 15 * 60 * 1000;
+
+function computeHmac(secret, text) {
+  return createHmac('sha256', secret).update(text).digest('base64url');
+}
+
+export function signAccessToken({ config, clock }, { userId, sessionId }) {
+  return new SignJWT({ sid: sessionId })
+    .setProtectedHeader({ alg: 'HS256' })
+    .setSubject(userId)
+    .setExpirationTime(new Date(clock.now().getTime() + ACCESS_TOKEN_LIFETIME_MS))
+    .sign(Buffer.from(config.tokenSecret));
+}
+
+/** Resolves to `{sessionId, expiresAt}`, or throws `unauthorized`. */
+export async function verifyAccessToken({ config, clock }, accessToken) {
+  try {
+    const { payload } = await jwtVerify(accessToken, Buffer.from(config.tokenSecret), {
+      algorithms: ['HS256'],
+      currentDate: clock.now(),
+    });
+    return { sessionId: payload.sid, expiresAt: new Date(payload.exp * 1000) };
+  } catch (error) {
+    if (error instanceof errors.JOSEError) {
+      throw new ApiError('unauthorized', 'The access token is missing, invalid or expired');
+    }
+    throw error;
+  }
+}
+
+/**
+ * A refresh token is `<family>.<secret>`. The family stays the same through rotations, which lets
+ * the server recognise the reuse of an old token.
+ */
+export function createRefreshToken() {
+  return `${randomBytes(16).toString('base64url')}.${randomBytes(32).toString('base64url')}`;
+}
+
+/** The successor is deterministic, so a repeated refresh request gets the same token again. */
+export function deriveNextRefreshToken(config, refreshToken) {
+  const [family] = refreshToken.split('.');
+  return `${family}.${computeHmac(config.tokenSecret, `refresh:${refreshToken}`)}`;
+}
+
+/** Returns the two hashes that the database stores instead of `refreshToken`. */
+export function hashRefreshToken(refreshToken) {
+  const computeHash = text => createHash('sha256').update(text).digest('base64url');
+  const [family] = refreshToken.split('.');
+  return { familyHash: computeHash(family), tokenHash: computeHash(refreshToken) };
+}
+
+export function hashSubject(config, authSubject) {
+  return computeHmac(config.subjectHashSecret, authSubject);
+}

@@ -1,0 +1,5 @@
+export async function deliverUnseenNotifications() {}
+
+export async function createNotification() {}
+
+export async function notifyNewMessage() {}

@@ -1,0 +1,3 @@
+export function createPremiumExpiry() {
+  return (_request, _response, next) => next();
+}

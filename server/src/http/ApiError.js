@@ -1,0 +1,29 @@
+import { ERROR_STATUS_BY_CODE } from '@wiama/common/errorCodes.js';
+
+/** An error that the client may see, over HTTP or in a socket ack. */
+export class ApiError extends Error {
+  /**
+   * @param {string} code A key of ERROR_STATUS_BY_CODE.
+   * @param {string} message Technical English. It never contains a member's text.
+   * @param {Record<string, string>} [fields] A validation code for each invalid field.
+   */
+  constructor(code, message, fields) {
+    super(message);
+    this.code = code;
+    this.status = ERROR_STATUS_BY_CODE[code];
+    this.fields = fields;
+  }
+
+  toJSON() {
+    return { code: this.code, message: this.message, fields: this.fields };
+  }
+}
+
+/** Returns `error` if it is an ApiError. Otherwise logs it and returns an `internal_error`. */
+export function convertToApiError(error, logger) {
+  if (error instanceof ApiError) {
+    return error;
+  }
+  logger.error({ err: error }, 'Unexpected error');
+  return new ApiError('internal_error', 'The server failed to process the request');
+}

@@ -1,0 +1,42 @@
+import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { ApiError } from './ApiError.js';
+
+const WINDOW_SECONDS = 60;
+
+/**
+ * Creates the limiter that all server processes share.
+ * @param {Record<string, number>} limitsPerMinute The limit of each kind of action.
+ */
+export function createRateLimiter(database, limitsPerMinute) {
+  const limiters = {};
+  for (const [limitName, limit] of Object.entries(limitsPerMinute)) {
+    limiters[limitName] = new RateLimiterPostgres({
+      storeClient: database.pool,
+      storeType: 'pool',
+      tableName: 'rate_limits',
+      tableCreated: true,
+      keyPrefix: limitName,
+      points: limit,
+      duration: WINDOW_SECONDS,
+      // Past the limit, refuse from memory until the window ends.
+      inMemoryBlockOnConsumed: limit + 1,
+    });
+  }
+
+  return {
+    /** Counts one action for `key`, a user id or an address, or throws `rate_limit_exceeded`. */
+    async consumeLimit(limitName, key) {
+      try {
+        await limiters[limitName].consume(key);
+      } catch (rejection) {
+        if (rejection instanceof RateLimiterRes) {
+          throw new ApiError(
+            'rate_limit_exceeded',
+            `The ${limitName} limit is ${limitsPerMinute[limitName]} a minute`,
+          );
+        }
+        throw rejection;
+      }
+    },
+  };
+}

@@ -1,0 +1,61 @@
+import PgBoss from 'pg-boss';
+
+const POLLING_INTERVAL_SECONDS = 1;
+const STOP_TIMEOUT_MS = 20_000;
+// A job whose process died is retried after expireInSeconds.
+const DEFAULT_QUEUE_OPTIONS = {
+  retryLimit: 5,
+  retryDelay: 5,
+  retryBackoff: true,
+  expireInSeconds: 300,
+};
+
+function createExecutor(connection) {
+  return { executeSql: (statement, values) => connection.query(statement, values) };
+}
+
+/**
+ * Creates a queue for each of `jobs`. A job is `{name, handleJob(context, data), cron?, options?}`,
+ * where `options` are pg-boss queue options. A handler can run twice, so it must be idempotent.
+ */
+export async function createJobQueue({ database, logger, jobs }) {
+  const boss = new PgBoss({ db: createExecutor(database.pool) });
+  boss.on('error', error => logger.error({ err: error }, 'Job queue error'));
+  await boss.start();
+  for (const { name, options } of jobs) {
+    await boss.createQueue(name, { ...DEFAULT_QUEUE_OPTIONS, ...options });
+  }
+
+  async function startWorker(context, { name, handleJob }) {
+    const workerId = await boss.work(
+      name,
+      { pollingIntervalSeconds: POLLING_INTERVAL_SECONDS },
+      async ([{ id, data }]) => {
+        try {
+          await handleJob(context, data);
+        } catch (error) {
+          logger.error({ err: error, jobName: name, jobId: id }, 'Job failed');
+          throw error;
+        }
+        // Fetch the next job without waiting for the polling interval.
+        boss.notifyWorker(workerId);
+      },
+    );
+  }
+
+  return {
+    /** Enqueues the job `name` if and only if `transaction` commits. */
+    async enqueueJob(transaction, name, data) {
+      await boss.send(name, data, { db: createExecutor(transaction.connection) });
+    },
+    async startWorkers(context) {
+      for (const job of jobs) {
+        await startWorker(context, job);
+        if (job.cron) {
+          await boss.schedule(job.name, job.cron);
+        }
+      }
+    },
+    stopWorkers: () => boss.stop({ timeout: STOP_TIMEOUT_MS }),
+  };
+}

@@ -1,0 +1,64 @@
+import { ApiError, convertToApiError } from '../http/ApiError.js';
+import { validateInput } from '../http/validateInput.js';
+
+async function processEvent(context, handler, userId, payload) {
+  try {
+    await context.rateLimiter.consumeLimit('socketEvent', userId);
+    if (!handler) {
+      throw new ApiError('not_found', 'No handler matches this event name');
+    }
+    const input = validateInput(handler.schema, payload);
+    return (await handler.handleEvent(context, userId, input)) ?? {};
+  } catch (error) {
+    return { error: convertToApiError(error, context.logger).toJSON() };
+  }
+}
+
+/**
+ * Authenticates each socket and dispatches its events.
+ * @param {object[]} options.eventHandlers `{eventName, schema, handleEvent(context, userId, input)}`
+ *   for each event. The handler's result, or the error that it throws, becomes the ack.
+ * @param {Function} options.handleConnection Called with `(context, socket)` for each new socket.
+ */
+export function acceptSockets(context, options) {
+  const { authenticateAccessToken, eventHandlers, handleConnection } = options;
+  const { clock, logger, realtime } = context;
+
+  realtime.socketServer.use(async (socket, next) => {
+    try {
+      const { user, sessionId, expiresAt } = await authenticateAccessToken(
+        context,
+        socket.handshake.auth.token,
+      );
+      if (user.status === 'suspended') {
+        throw new ApiError('account_suspended', 'The account is suspended');
+      }
+      socket.data = { userId: user.id, sessionId, expiresAt };
+      next();
+    } catch (error) {
+      const apiError = convertToApiError(error, logger);
+      // Socket.IO sends the `data` of a middleware error to the client.
+      next(Object.assign(new Error(apiError.message), { data: { error: apiError.toJSON() } }));
+    }
+  });
+
+  realtime.socketServer.on('connection', socket => {
+    realtime.joinRooms(socket, socket.data);
+
+    // A socket lasts no longer than its access token. The app refreshes and reconnects.
+    const tokenLifetimeMs = socket.data.expiresAt - clock.now();
+    const expiryTimer = setTimeout(() => socket.disconnect(true), tokenLifetimeMs);
+    socket.on('disconnect', () => clearTimeout(expiryTimer));
+
+    socket.onAny(async (eventName, ...eventArguments) => {
+      const sendAck = typeof eventArguments.at(-1) === 'function' ? eventArguments.pop() : null;
+      const handler = eventHandlers.find(candidate => candidate.eventName === eventName);
+      const ack = await processEvent(context, handler, socket.data.userId, eventArguments[0]);
+      sendAck?.(ack);
+    });
+
+    handleConnection(context, socket).catch(error => {
+      logger.error({ err: error }, 'Socket connection handler failed');
+    });
+  });
+}

@@ -1,0 +1,59 @@
+import assert from 'node:assert/strict';
+import { after, describe, it } from 'node:test';
+import { connectSocket, waitForEvent } from '../support/clients.js';
+import { createWoman, signInMember } from '../support/factories.js';
+import { startTestServer } from '../support/startTestServer.js';
+
+const server = await startTestServer();
+after(() => server.close());
+
+describe('PATCH /me', () => {
+  it('stores the locale and the time zone', async () => {
+    const member = await createWoman(server);
+
+    await member.http.patch('/me', { locale: 'fr', timeZone: 'America/Toronto' });
+
+    const { user } = (await member.http.get('/me')).data;
+    assert.deepEqual([user.locale, user.timeZone], ['fr', 'America/Toronto']);
+  });
+
+  it('keeps the notification switch that the request omits', async () => {
+    const member = await createWoman(server, { user: { notifiesMatches: false } });
+
+    const response = await member.http.patch('/me', { notifications: { messages: false } });
+
+    assert.deepEqual(response.data.user.notifications, { matches: false, messages: false });
+  });
+
+  it('returns 400 naming an unknown time zone', async () => {
+    const member = await createWoman(server);
+
+    const response = await member.http.patch('/me', { timeZone: 'Europe/Atlantis' });
+
+    assert.equal(response.status, 400);
+    assert.deepEqual(response.data.error.fields, { timeZone: 'invalid' });
+  });
+
+  it('ignores role, status and isPremium', async () => {
+    const member = await signInMember(server);
+
+    const response = await member.http.patch('/me', {
+      role: 'moderator',
+      status: 'active',
+      isPremium: true,
+    });
+
+    const { role, status, isPremium } = response.data.user;
+    assert.deepEqual([role, status, isPremium], ['member', 'onboarding', false]);
+  });
+
+  it("emits account:changed to the member's other phone", async () => {
+    const member = await createWoman(server);
+    const otherSocket = await connectSocket(server, await signInMember(server, member.subject));
+    const accountChanged = waitForEvent(otherSocket, 'account:changed');
+
+    await member.http.patch('/me', { isPaused: true });
+
+    assert.deepEqual(await accountChanged, {});
+  });
+});
