@@ -1,0 +1,20 @@
+import { StyleSheet, View } from 'react-native';
+import { App } from '../App.jsx';
+import { StandInMenu } from './StandInMenu.jsx';
+import { TestLoginPicker } from './TestLoginPicker.jsx';
+
+/** The app, with the development tools and `children` drawn above it. */
+export function DevelopmentApp({ services, children }) {
+  return (
+    <View style={styles.container}>
+      <App services={services} />
+      {children}
+      <StandInMenu services={services} />
+      <TestLoginPicker accountProvider={services.accountProvider} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1 },
+});

@@ -1,0 +1,41 @@
+/* In a wide window, the preview keeps the size of a phone. */
+@media (min-width: 520px) {
+  body {
+    display: flex;
+    align-items: center;
+    justify-content: center;
+    background: #ebe6e9;
+  }
+
+  body #root {
+    flex: none;
+    width: 390px;
+    height: min(844px, 100%);
+    border-radius: 24px;
+  }
+}
+
+#root {
+  overflow: clip;
+}
+
+/* The browser's image dragging and text selection would interrupt a mouse swipe. */
+#root img {
+  pointer-events: none;
+}
+
+#root div {
+  user-select: none;
+  scrollbar-width: none;
+}
+
+/* Fields draw their own focus border. */
+#root input,
+#root textarea {
+  outline: none;
+}
+
+/* react-native-web ignores thumbColor while a switch is on. */
+#root div:has(+ input[role='switch']) {
+  background-color: white !important;
+}

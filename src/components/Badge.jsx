@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+import { RADII, SPACING } from '../constants/theme.js';
+import { AppText } from './AppText.jsx';
+import { Icon } from './Icon.jsx';
+import { TONES } from './tones.js';
+
+/** A small pill of status text in one of TONES. */
+export function Badge({ label, iconName, tone = 'accent', style }) {
+  const { backgroundColor, color } = TONES[tone];
+  return (
+    <View style={[styles.badge, { backgroundColor }, style]}>
+      {iconName && <Icon name={iconName} size={14} color={color} />}
+      <AppText variant="captionBold" color={color} style={styles.label}>
+        {label}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  badge: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.s + 2,
+    paddingVertical: SPACING.xs + 2,
+    borderRadius: RADII.pill,
+  },
+  label: { flexShrink: 1 },
+});

@@ -1,0 +1,42 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { COLORS, RADII, SPACING } from '../constants/theme.js';
+import { AppText } from './AppText.jsx';
+import { Button } from './Button.jsx';
+import { Icon } from './Icon.jsx';
+import { Lattice } from './Lattice.jsx';
+
+/** A centred explanation that fills its parent. `action` holds the props of its Button. */
+export function EmptyState({ iconName, title, message, action, children }) {
+  return (
+    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+      <View style={styles.illustration}>
+        <Lattice color={COLORS.accentBright} opacity={0.16} />
+        <Icon name={iconName} size={48} color={COLORS.accentBright} />
+      </View>
+      <AppText role="heading" variant="smallTitle" isCentered>
+        {title}
+      </AppText>
+      <AppText color={COLORS.textSecondary} isCentered>
+        {message}
+      </AppText>
+      {action && <Button {...action} style={styles.action} />}
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.s, padding: SPACING.l },
+  illustration: {
+    width: 120,
+    height: 120,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: SPACING.m,
+    borderRadius: RADII.pill,
+    backgroundColor: COLORS.tint,
+    overflow: 'hidden',
+  },
+  action: { marginTop: SPACING.m },
+});

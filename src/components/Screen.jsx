@@ -1,0 +1,32 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLORS } from '../constants/theme.js';
+import { OfflineBanner } from './OfflineBanner.jsx';
+
+/**
+ * The frame of every screen: safe-area insets, status bar and offline banner.
+ * @param {string[]} [props.edges] The insets to apply. A tab screen passes `['top']`.
+ * @param {React.ReactNode} [props.background] Drawn edge to edge behind the content.
+ */
+export function Screen(props) {
+  const { edges = ['top', 'bottom'], backgroundColor = COLORS.white } = props;
+  const { background, isDark, style, children } = props;
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const paddingTop = edges.includes('top') ? insets.top : 0;
+  const paddingBottom = edges.includes('bottom') ? insets.bottom : 0;
+
+  return (
+    <View style={[styles.fill, { backgroundColor, paddingTop, paddingBottom }]}>
+      {isFocused && <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />}
+      {background}
+      <OfflineBanner topInset={insets.top - paddingTop} />
+      <View style={[styles.fill, style]}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACING } from '../constants/theme.js';
+
+/**
+ * A screen's scrolling content. The focused field and the optional `footer` stay above the keyboard.
+ * @param {number} [props.gutter] 24, or 16 beside cards.
+ */
+export function ScrollBody({ ref, gutter = SPACING.l, footer, style, children }) {
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <>
+      <KeyboardAwareScrollView
+        ref={ref}
+        bottomOffset={footerHeight + SPACING.xl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, { paddingHorizontal: gutter }, style]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      {footer && (
+        <KeyboardStickyView
+          offset={{ opened: insets.bottom }}
+          onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+          style={[styles.footer, { paddingHorizontal: gutter }]}
+        >
+          {footer}
+        </KeyboardStickyView>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACING.m, paddingTop: SPACING.s, paddingBottom: SPACING.m },
+  footer: { gap: SPACING.s, paddingTop: SPACING.s, paddingBottom: SPACING.sm },
+});

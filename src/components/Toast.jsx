@@ -1,0 +1,61 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLORS, RADII, SHADOWS, SIZES, SPACING } from '../constants/theme.js';
+import { AppText } from './AppText.jsx';
+import { Icon } from './Icon.jsx';
+import { Touchable } from './Touchable.jsx';
+
+// The header's buttons and the tab bar stay reachable.
+const EDGE_OFFSET = 68;
+
+/** A floating message. Screens show one through `showToast`. */
+export function Toast({ iconName, message, action, isAtBottom }) {
+  const insets = useSafeAreaInsets();
+  const position = isAtBottom
+    ? { bottom: insets.bottom + EDGE_OFFSET }
+    : { top: insets.top + EDGE_OFFSET };
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  return (
+    <Animated.View entering={FadeIn} role="alert" style={[styles.toast, position]}>
+      <Icon name={iconName} color={COLORS.white} />
+      <AppText variant="secondary" color={COLORS.white} style={styles.message}>
+        {message}
+      </AppText>
+      {action && (
+        <Touchable label={action.label} onPress={action.onPress} style={styles.action}>
+          <AppText variant="bodyBold" color={COLORS.accentLight}>
+            {action.label}
+          </AppText>
+        </Touchable>
+      )}
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    ...SHADOWS.card,
+    position: 'absolute',
+    left: SPACING.m,
+    right: SPACING.m,
+    minHeight: SIZES.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.m,
+    paddingVertical: SPACING.s,
+    borderRadius: RADII.control,
+    borderWidth: 1,
+    borderColor: COLORS.lightOverlay,
+    backgroundColor: COLORS.dark,
+    pointerEvents: 'box-none',
+  },
+  message: { flex: 1, pointerEvents: 'none' },
+  action: { minHeight: SIZES.touchTarget, minWidth: SIZES.touchTarget, justifyContent: 'center' },
+});

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { COLORS } from '../../constants/theme.js';
+import { AppText } from '../AppText.jsx';
+import { Button } from '../Button.jsx';
+import { BottomSheet } from './BottomSheet.jsx';
+
+export function ConfirmSheet(props) {
+  const { title, message, confirmLabel, isDestructive, isLoading, onConfirm, onClose } = props;
+  const { t } = useTranslation();
+  return (
+    <BottomSheet
+      title={title}
+      onClose={onClose}
+      footer={
+        <>
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'destructive' : 'primary'}
+            isLoading={isLoading}
+            onPress={() => onConfirm()}
+          />
+          <Button label={t('common.cancel')} variant="secondary" onPress={onClose} />
+        </>
+      }
+    >
+      <AppText color={COLORS.textSecondary}>{message}</AppText>
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,85 @@
+export const COLORS = {
+  accent: '#CC2840',
+  accentBright: '#E94057',
+  accentLight: '#FF8FA0',
+  tint: '#FFF0F3',
+  tintStrong: '#FFE1E7',
+
+  white: '#FFFFFF',
+  groupedBackground: '#F7F7F7',
+  surface: '#F2F2F4',
+  border: '#E8E8E8',
+  borderStrong: '#8E8E93',
+  dark: '#1B1020',
+  transparent: 'transparent',
+
+  text: '#111111',
+  textSecondary: '#666666',
+  textOnDark: '#D9D2DC',
+
+  pass: '#D9581E',
+  superLike: '#7C3AED',
+  destructive: '#B91C1C',
+  destructiveTint: '#FEECEC',
+  success: '#1B7649',
+  successTint: '#E3F5EA',
+  successOnDark: '#7BE0A4',
+  warning: '#92400E',
+  warningTint: '#FEF3C7',
+  premiumSurface: '#FFFBF0',
+  premiumBorder: '#FDE68A',
+
+  scrim: 'rgba(27, 16, 32, 0.5)',
+  darkOverlay: 'rgba(27, 16, 32, 0.66)',
+  lightOverlay: 'rgba(255, 255, 255, 0.2)',
+  whiteTransparent: 'rgba(255, 255, 255, 0)',
+};
+
+export const GRADIENTS = {
+  brand: ['#E03450', '#8A2387'],
+  cardShade: ['rgba(27, 16, 32, 0)', 'rgba(27, 16, 32, 0.62)', 'rgba(27, 16, 32, 0.92)'],
+  paywall: ['#FFE9EE', '#FFFFFF', '#F4EEFD'],
+  fadeToWhite: [COLORS.whiteTransparent, COLORS.white],
+  placeholders: [
+    ['#F5B7AC', '#C2598A'],
+    ['#D5C1EF', '#8B55B8'],
+    ['#BCE0D5', '#5C9BAA'],
+    ['#FADBA9', '#D98363'],
+  ],
+};
+
+export const SPACING = { xs: 4, s: 8, sm: 12, m: 16, l: 24, xl: 32, xxl: 40 };
+
+export const RADII = { tile: 12, control: 16, group: 18, card: 24, sheet: 32, pill: 999 };
+
+export const SIZES = { button: 56, headerButton: 48, touchTarget: 44 };
+
+export const FONTS = {
+  regular: 'Figtree_400Regular',
+  semiBold: 'Figtree_600SemiBold',
+  bold: 'Figtree_700Bold',
+  extraBold: 'Figtree_800ExtraBold',
+};
+
+export const TEXT_STYLES = {
+  brand: { fontFamily: FONTS.extraBold, fontSize: 52, lineHeight: 62, letterSpacing: -1.5 },
+  largeTitle: { fontFamily: FONTS.bold, fontSize: 32, lineHeight: 38, letterSpacing: -0.6 },
+  title: { fontFamily: FONTS.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.5 },
+  smallTitle: { fontFamily: FONTS.bold, fontSize: 24, lineHeight: 30, letterSpacing: -0.3 },
+  tagline: { fontFamily: FONTS.regular, fontSize: 20, lineHeight: 27 },
+  headline: { fontFamily: FONTS.bold, fontSize: 18, lineHeight: 24 },
+  button: { fontFamily: FONTS.bold, fontSize: 17, lineHeight: 22 },
+  bodyBold: { fontFamily: FONTS.bold, fontSize: 16, lineHeight: 22 },
+  body: { fontFamily: FONTS.regular, fontSize: 16, lineHeight: 22 },
+  secondaryBold: { fontFamily: FONTS.semiBold, fontSize: 14, lineHeight: 19 },
+  secondary: { fontFamily: FONTS.regular, fontSize: 14, lineHeight: 19 },
+  captionBold: { fontFamily: FONTS.semiBold, fontSize: 12, lineHeight: 16 },
+  caption: { fontFamily: FONTS.regular, fontSize: 12, lineHeight: 16 },
+};
+
+export const SHADOWS = {
+  control: { boxShadow: '0 4px 14px rgba(27, 16, 32, 0.12)' },
+  card: { boxShadow: '0 8px 24px rgba(27, 16, 32, 0.18)' },
+  accent: { boxShadow: '0 8px 20px rgba(233, 64, 87, 0.35)' },
+  tabBar: { boxShadow: '0 -2px 12px rgba(27, 16, 32, 0.06)' },
+};

@@ -1,0 +1,50 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
+import { useApiMutation } from '../../services/http/useApiMutation.js';
+import { QUERY_KEYS } from '../../services/queryKeys.js';
+import { useServices } from '../../services/ServicesProvider.jsx';
+
+/** The query of GET /me. It is persisted, so the app opens offline. */
+export function useAccountQuery(select) {
+  const { httpClient } = useServices();
+  return useQuery({
+    queryKey: QUERY_KEYS.account,
+    queryFn: async () => (await httpClient.get('/me')).data,
+    meta: { isPersisted: true },
+    gcTime: Infinity,
+    refetchOnMount: false,
+    select,
+  });
+}
+
+/**
+ * Returns `{user, profile, preferences, photos, selfie, quota}`, or the part that `select` returns.
+ * Signed-in screens mount only after it has loaded.
+ */
+export function useAccount(select) {
+  return useAccountQuery(select).data;
+}
+
+/** Returns a function that caches the account from the response of a route that changed it. */
+export function useAccountWriter() {
+  const queryClient = useQueryClient();
+  return useCallback(
+    account => queryClient.setQueryData(QUERY_KEYS.account, account),
+    [queryClient],
+  );
+}
+
+export async function patchAccount(httpClient, changes) {
+  return (await httpClient.patch('/me', changes)).data;
+}
+
+/** The mutation of PATCH /me. */
+export function useUpdateAccount() {
+  const { httpClient } = useServices();
+  const writeAccount = useAccountWriter();
+  return useApiMutation({
+    mutationFn: changes => patchAccount(httpClient, changes),
+    scope: { id: 'account' },
+    onSuccess: writeAccount,
+  });
+}

@@ -1,0 +1,26 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useMemberRemovalListener } from '../../../services/memberRemoval.js';
+import { clearAllPhotoCaches, clearPhotoMemoryCache } from '../../../services/photoCache.js';
+import { QUERY_KEYS } from '../../../services/queryKeys.js';
+import { useServices } from '../../../services/ServicesProvider.jsx';
+import { useSocketEvent } from '../../../services/socket/useSocketEvent.js';
+import { SOCKET_EVENTS } from '@wiama/common/socketEvents.js';
+
+/** Makes a member's photos clear when a match starts, and takes them back when it ends. */
+export function usePhotoPrivacy() {
+  const { crashReporter, session } = useServices();
+  const queryClient = useQueryClient();
+
+  useSocketEvent(SOCKET_EVENTS.matchNew, () => {
+    queryClient.invalidateQueries({ queryKey: QUERY_KEYS.profiles });
+  });
+
+  useMemberRemovalListener(userId => {
+    // A reset drops the cached profile at once. An invalidation would show it until the refetch.
+    queryClient.resetQueries({ queryKey: [...QUERY_KEYS.profiles, userId] });
+    clearPhotoMemoryCache().catch(crashReporter.recordError);
+  });
+
+  useEffect(() => session.addSignOutListener(clearAllPhotoCaches), [session]);
+}

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { BrandCover } from '../../../components/BrandCover.jsx';
+import { Button } from '../../../components/Button.jsx';
+import { QueryContent } from '../../../components/QueryContent.jsx';
+import { Screen } from '../../../components/Screen.jsx';
+import { useIsOnline } from '../../../services/deviceStatus.js';
+import { useServices } from '../../../services/ServicesProvider.jsx';
+import { useAccountQuery } from '../api.js';
+
+/** Shown until the account has loaded from the phone's cache or the server. */
+export function AccountLoadingScreen() {
+  const { t } = useTranslation();
+  const { session } = useServices();
+  const accountQuery = useAccountQuery();
+  const isOnline = useIsOnline();
+
+  if (accountQuery.data || (isOnline && !accountQuery.isError)) {
+    return <BrandCover />;
+  }
+  return (
+    <Screen>
+      <QueryContent query={accountQuery} />
+      <Button variant="text" label={t('auth.signOut.action')} onPress={session.signOut} />
+    </Screen>
+  );
+}

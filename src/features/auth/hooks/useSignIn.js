@@ -1,0 +1,31 @@
+import { useState } from 'react';
+import { RequestError } from '../../../services/http/RequestError.js';
+import { useServices } from '../../../services/ServicesProvider.jsx';
+import { hideToast, showErrorToast } from '../../../services/toasts.js';
+
+/** Signs in through the account provider. `status` is 'idle', 'pending' or 'failed'. */
+export function useSignIn() {
+  const { accountProvider, crashReporter, session } = useServices();
+  const [status, setStatus] = useState('idle');
+
+  async function startSignIn() {
+    hideToast();
+    setStatus('pending');
+    try {
+      // Null means that the member closed the provider's page.
+      const identity = await accountProvider.requestIdentity();
+      if (identity) {
+        await session.signIn(identity);
+      }
+      setStatus('idle');
+    } catch (error) {
+      if (!(error instanceof RequestError)) {
+        crashReporter.recordError(error);
+      }
+      showErrorToast(error.isTransient ? error : { code: 'identity_token_invalid' });
+      setStatus('failed');
+    }
+  }
+
+  return { status, startSignIn };
+}

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText.jsx';
+import { BackButton } from '../../../components/BackButton.jsx';
+import { BrandMark } from '../../../components/BrandMark.jsx';
+import { Button } from '../../../components/Button.jsx';
+import { Lattice } from '../../../components/Lattice.jsx';
+import { RowLayout } from '../../../components/lists/RowLayout.jsx';
+import { Notice } from '../../../components/Notice.jsx';
+import { Screen } from '../../../components/Screen.jsx';
+import { ScrollBody } from '../../../components/ScrollBody.jsx';
+import { COLORS, SPACING } from '../../../constants/theme.js';
+import { useIsOnline } from '../../../services/deviceStatus.js';
+import { useSession } from '../../../services/session/useSession.js';
+import { useSignIn } from '../hooks/useSignIn.js';
+
+export function SignInScreen() {
+  const { t } = useTranslation();
+  const { status, startSignIn } = useSignIn();
+  const hasSessionExpired = useSession(state => state.hasExpired);
+  const isOnline = useIsOnline();
+
+  return (
+    <Screen background={<Lattice color={COLORS.accentBright} opacity={0.14} isFading />}>
+      <ScrollBody
+        footer={
+          <Button
+            label={t(status === 'failed' ? 'common.retry' : 'auth.signIn.submit')}
+            iconName={status === 'failed' ? 'refresh' : 'lock-closed'}
+            isLoading={status === 'pending'}
+            isDisabled={!isOnline}
+            onPress={startSignIn}
+          />
+        }
+      >
+        <BackButton />
+        <View style={styles.introduction}>
+          <BrandMark size={88} isInverted />
+          <AppText role="heading" variant="largeTitle" isCentered>
+            {t('auth.signIn.title')}
+          </AppText>
+          <AppText color={COLORS.textSecondary} isCentered>
+            {t('auth.signIn.subtitle')}
+          </AppText>
+        </View>
+        {hasSessionExpired && <Notice iconName="time" message={t('auth.signIn.sessionEnded')} />}
+        <View>
+          <RowLayout iconName="key-outline" label={t('auth.signIn.noPassword')} />
+          <RowLayout iconName="eye-off-outline" label={t('auth.signIn.accountHidden')} />
+          <RowLayout iconName="trash-outline" label={t('auth.signIn.dataControl')} />
+        </View>
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.sm },
+});

@@ -1,0 +1,88 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText.jsx';
+import { BrandMark } from '../../../components/BrandMark.jsx';
+import { Button } from '../../../components/Button.jsx';
+import { Gradient } from '../../../components/Gradient.jsx';
+import { Icon } from '../../../components/Icon.jsx';
+import { Lattice } from '../../../components/Lattice.jsx';
+import { LegalLinks } from '../../../components/LegalLinks.jsx';
+import { Screen } from '../../../components/Screen.jsx';
+import { ScrollBody } from '../../../components/ScrollBody.jsx';
+import { SegmentedControl } from '../../../components/SegmentedControl.jsx';
+import { COLORS, SPACING } from '../../../constants/theme.js';
+import { changeLocale } from '../../../i18n/i18n.js';
+import { LOCALES } from '@wiama/common/enums.js';
+
+const HIGHLIGHTS = [
+  { iconName: 'shield-checkmark', textKey: 'auth.welcome.verified' },
+  { iconName: 'eye-off', textKey: 'auth.welcome.blurred' },
+  { iconName: 'heart', textKey: 'auth.welcome.marriage' },
+];
+
+export function WelcomeScreen({ navigation }) {
+  const { t, i18n } = useTranslation();
+  const localeOptions = LOCALES.map(locale => ({
+    value: locale,
+    label: locale.toUpperCase(),
+    accessibleLabel: t(`options.locale.${locale}`),
+  }));
+
+  return (
+    <Screen
+      isDark
+      background={
+        <>
+          <Gradient />
+          <Lattice opacity={0.2} isFading />
+        </>
+      }
+    >
+      <ScrollBody style={styles.body}>
+        <SegmentedControl
+          isOnDark
+          options={localeOptions}
+          value={i18n.language}
+          onChange={changeLocale}
+          style={styles.localeToggle}
+        />
+        <View style={styles.brand}>
+          <BrandMark size={108} />
+          <AppText role="heading" variant="brand" color={COLORS.white}>
+            {t('common.appName')}
+          </AppText>
+          <AppText variant="tagline" color={COLORS.white} isCentered>
+            {t('auth.welcome.tagline')}
+          </AppText>
+        </View>
+        <View style={styles.highlights}>
+          {HIGHLIGHTS.map(({ iconName, textKey }) => (
+            <View key={textKey} style={styles.highlight}>
+              <Icon name={iconName} size={20} color={COLORS.white} />
+              <AppText color={COLORS.white} style={styles.highlightText}>
+                {t(textKey)}
+              </AppText>
+            </View>
+          ))}
+        </View>
+        <View>
+          <Button
+            variant="light"
+            label={t('auth.welcome.signIn')}
+            onPress={() => navigation.navigate('SignIn')}
+          />
+          <LegalLinks color={COLORS.white} />
+        </View>
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { paddingBottom: 0 },
+  localeToggle: { alignSelf: 'flex-end' },
+  brand: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.s },
+  highlights: { gap: SPACING.sm, marginBottom: SPACING.s },
+  highlight: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  highlightText: { flex: 1 },
+});

@@ -1,0 +1,3 @@
+export function ChatProvider({ children }) {
+  return children;
+}

@@ -1,0 +1,3 @@
+export function useTotalUnreadCount() {
+  return 0;
+}

@@ -1,0 +1,3 @@
+export function PublicProfile() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function useLikeCount() {
+  return 0;
+}

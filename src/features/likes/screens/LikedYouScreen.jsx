@@ -1,0 +1,3 @@
+export function LikedYouScreen() {
+  return null;
+}

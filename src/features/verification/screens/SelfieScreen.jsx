@@ -1,0 +1,3 @@
+export function SelfieScreen() {
+  return null;
+}

@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../components/AppText.jsx';
+import { CountBadge } from '../components/CountBadge.jsx';
+import { Icon } from '../components/Icon.jsx';
+import { Touchable } from '../components/Touchable.jsx';
+import { COLORS, RADII, SHADOWS, SIZES, SPACING } from '../constants/theme.js';
+import { useTotalUnreadCount } from '../features/chat/hooks/useTotalUnreadCount.js';
+import { useLikeCount } from '../features/likes/api.js';
+
+const ICON_NAMES = {
+  Discover: 'albums',
+  LikedYou: 'heart',
+  Chats: 'chatbubble-ellipses',
+  MyProfile: 'person',
+};
+
+function TabButton({ routeName, isSelected, badgeCount, onPress }) {
+  const { t } = useTranslation();
+  const title = t(`common.tabs.${routeName}`);
+  const color = isSelected ? COLORS.accent : COLORS.textSecondary;
+  return (
+    <Touchable
+      role="tab"
+      label={badgeCount > 0 ? t('common.tabWithBadge', { title, count: badgeCount }) : title}
+      aria-selected={isSelected}
+      onPress={onPress}
+      style={styles.tab}
+    >
+      {isSelected && <View style={styles.indicator} />}
+      <View>
+        <Icon name={ICON_NAMES[routeName]} size={24} color={color} />
+        <CountBadge count={badgeCount} style={styles.badge} />
+      </View>
+      <AppText variant="captionBold" color={color} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        {title}
+      </AppText>
+    </Touchable>
+  );
+}
+
+export function TabBar({ state, navigation, insets }) {
+  const badgeCounts = { LikedYou: useLikeCount(), Chats: useTotalUnreadCount() };
+  return (
+    <View role="tablist" style={[styles.tabBar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map((route, routeIndex) => (
+        <TabButton
+          key={route.key}
+          routeName={route.name}
+          isSelected={routeIndex === state.index}
+          badgeCount={badgeCounts[route.name] ?? 0}
+          onPress={() => navigation.navigate(route.name)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tabBar: { ...SHADOWS.tabBar, flexDirection: 'row', backgroundColor: COLORS.white },
+  tab: {
+    flex: 1,
+    minHeight: SIZES.button,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingTop: SPACING.xs,
+  },
+  indicator: {
+    position: 'absolute',
+    top: 0,
+    width: 30,
+    height: 3,
+    borderRadius: RADII.pill,
+    backgroundColor: COLORS.accent,
+  },
+  badge: { position: 'absolute', top: -5, left: 15, borderWidth: 1.5, borderColor: COLORS.white },
+});

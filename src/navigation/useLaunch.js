@@ -1,0 +1,32 @@
+import { Figtree_400Regular } from '@expo-google-fonts/figtree/400Regular';
+import { Figtree_600SemiBold } from '@expo-google-fonts/figtree/600SemiBold';
+import { Figtree_700Bold } from '@expo-google-fonts/figtree/700Bold';
+import { Figtree_800ExtraBold } from '@expo-google-fonts/figtree/800ExtraBold';
+import { loadAsync as loadFonts } from 'expo-font';
+import { useEffect, useState } from 'react';
+import { FONTS } from '../constants/theme.js';
+import { restoreLocale } from '../i18n/i18n.js';
+import { useServices } from '../services/ServicesProvider.jsx';
+
+const FONT_FILES = {
+  [FONTS.regular]: Figtree_400Regular,
+  [FONTS.semiBold]: Figtree_600SemiBold,
+  [FONTS.bold]: Figtree_700Bold,
+  [FONTS.extraBold]: Figtree_800ExtraBold,
+};
+
+/** Loads the fonts, the language and the stored sign-in. Returns true once all have settled. */
+export function useLaunch() {
+  const { crashReporter, session } = useServices();
+  const [isLaunched, setIsLaunched] = useState(false);
+
+  useEffect(() => {
+    const tasks = [loadFonts(FONT_FILES), restoreLocale(), session.restoreSession()];
+    // The app is usable without any one of them, so a failure is reported and launch continues.
+    Promise.all(tasks.map(task => task.catch(crashReporter.recordError))).then(() => {
+      setIsLaunched(true);
+    });
+  }, [crashReporter, session]);
+
+  return isLaunched;
+}

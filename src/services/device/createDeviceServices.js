@@ -1,0 +1,37 @@
+import LinearGradient from 'react-native-linear-gradient';
+import { camera } from './camera.jsx';
+import { crashReporter } from './crashReporter.js';
+import { createDatabaseAdapter } from './createDatabaseAdapter.js';
+import { createNetworkMonitor } from './createNetworkMonitor.js';
+import { createPushService } from './createPushService.js';
+import { faceDetector } from './faceDetector.js';
+import { fileDownload } from './fileDownload.js';
+import { haptics } from './haptics.js';
+import { imagePicker } from './imagePicker.js';
+import { keychain } from './keychain.js';
+import { location } from './location.js';
+import { permissions } from './permissions.js';
+import { screenCapture } from './screenCapture.js';
+import { unavailableSubscriptions } from './unavailableSubscriptions.js';
+
+/** Creates the adapters that every phone build uses, in release and in development. */
+export function createDeviceServices(config) {
+  return {
+    config,
+    camera,
+    crashReporter,
+    createDatabaseAdapter,
+    faceDetector,
+    fileDownload,
+    GradientView: LinearGradient,
+    haptics,
+    imagePicker,
+    keychain,
+    location,
+    network: createNetworkMonitor(config.apiUrl),
+    permissions,
+    push: createPushService(),
+    screenCapture,
+    subscriptions: unavailableSubscriptions,
+  };
+}

@@ -1,0 +1,33 @@
+import {
+  addScreenshotListener,
+  allowScreenCaptureAsync,
+  disableAppSwitcherProtectionAsync,
+  enableAppSwitcherProtectionAsync,
+  preventScreenCaptureAsync,
+} from 'expo-screen-capture';
+import { Platform } from 'react-native';
+
+const MAX_BLUR_INTENSITY = 1;
+
+// On Android, FLAG_SECURE also blanks the app switcher, and the two app switcher calls throw.
+export const screenCapture = {
+  async preventCapture() {
+    await preventScreenCaptureAsync();
+    if (Platform.OS === 'ios') {
+      await enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY);
+    }
+  },
+
+  async allowCapture() {
+    await allowScreenCaptureAsync();
+    if (Platform.OS === 'ios') {
+      await disableAppSwitcherProtectionAsync();
+    }
+  },
+
+  /** Calls `listener` when the system reports a screenshot. Returns a function that stops it. */
+  subscribeToScreenshots(listener) {
+    const subscription = addScreenshotListener(listener);
+    return () => subscription.remove();
+  },
+};

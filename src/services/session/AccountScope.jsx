@@ -1,0 +1,79 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { createContext, useContext, useEffect, useState } from 'react';
+import { RequestError } from '../http/RequestError.js';
+import { useServices } from '../ServicesProvider.jsx';
+import { createSocketClient } from '../socket/createSocketClient.js';
+import { hideToast } from '../toasts.js';
+import { createAccountStorage } from './createAccountStorage.js';
+
+const STALE_TIME_MS = 30_000;
+// Increment it when the shape of a persisted response changes. The app then reloads that response.
+const QUERY_CACHE_VERSION = '1';
+
+const AccountScopeContext = createContext(null);
+
+function createQueryClient(crashReporter) {
+  function reportUnexpectedError(error) {
+    if (!(error instanceof RequestError)) {
+      crashReporter.recordError(error);
+    }
+  }
+  return new QueryClient({
+    queryCache: new QueryCache({ onError: reportUnexpectedError }),
+    mutationCache: new MutationCache({ onError: reportUnexpectedError }),
+    defaultOptions: {
+      queries: { retry: false, staleTime: STALE_TIME_MS },
+      // Offline, a write fails at once. By default it would wait, and run unexpectedly later.
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}
+
+function createScope(userId, { config, crashReporter, session }) {
+  const accountStorage = createAccountStorage(userId);
+  return {
+    userId,
+    accountStorage,
+    ...createSocketClient(config.apiUrl, session),
+    queryClient: createQueryClient(crashReporter),
+    persistOptions: {
+      persister: createAsyncStoragePersister({ storage: accountStorage, key: 'queries' }),
+      buster: QUERY_CACHE_VERSION,
+      maxAge: Infinity,
+      dehydrateOptions: {
+        shouldDehydrateQuery: query => Boolean(query.meta?.isPersisted && query.state.data),
+        shouldDehydrateMutation: () => false,
+      },
+    },
+  };
+}
+
+/** Owns the query cache, storage and socket of `userId`, and clears them at sign-out. */
+export function AccountScope({ userId, children }) {
+  const services = useServices();
+  const [scope] = useState(() => createScope(userId, services));
+
+  useEffect(() => scope.maintainConnection(), [scope]);
+  useEffect(() => () => scope.queryClient.clear(), [scope]);
+  useEffect(
+    () =>
+      services.session.addSignOutListener(() => {
+        hideToast();
+        return scope.accountStorage.destroyStorage();
+      }),
+    [scope, services],
+  );
+
+  return (
+    <PersistQueryClientProvider client={scope.queryClient} persistOptions={scope.persistOptions}>
+      <AccountScopeContext value={scope}>{children}</AccountScopeContext>
+    </PersistQueryClientProvider>
+  );
+}
+
+/** Returns `{userId, accountStorage, socket}` of the signed-in account. */
+export function useAccountScope() {
+  return useContext(AccountScopeContext);
+}

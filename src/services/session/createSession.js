@@ -1,0 +1,99 @@
+import { createStore } from 'zustand/vanilla';
+import { createAnonymousHttpClient } from '../http/createHttpClient.js';
+import { RequestError } from '../http/RequestError.js';
+
+/**
+ * Creates the owner of the credentials, `{userId, accessToken, refreshToken}`. They are null in
+ * `store` while signed out; `hasExpired` is then true if the server ended the session.
+ */
+export function createSession({ config, keychain, crashReporter }) {
+  const anonymousClient = createAnonymousHttpClient(config.apiUrl);
+  const store = createStore(() => ({ credentials: null, hasExpired: false }));
+  const signOutListeners = new Set();
+  let pendingRefresh = null;
+
+  function getCredentials() {
+    return store.getState().credentials;
+  }
+
+  async function clearSession({ hasExpired }) {
+    // The listeners are copied first, because signing out unmounts the components that own them.
+    const cleanups = [...signOutListeners, keychain.clearCredentials];
+    store.setState({ credentials: null, hasExpired });
+    const results = await Promise.allSettled(cleanups.map(async runCleanup => runCleanup()));
+    for (const { reason } of results.filter(result => result.status === 'rejected')) {
+      crashReporter.recordError(reason);
+    }
+  }
+
+  async function rotateTokens(credentials) {
+    try {
+      const { refreshToken } = credentials;
+      const { data: tokens } = await anonymousClient.post('/auth/refresh', { refreshToken });
+      // The member can sign out while the request is in flight.
+      if (getCredentials() === credentials) {
+        store.setState({ credentials: { ...credentials, ...tokens } });
+        await keychain.writeCredentials(getCredentials());
+      }
+    } catch (error) {
+      // Only the server's refusal ends the session. After a network error the token still works.
+      if (error.code === 'refresh_token_invalid' && getCredentials() === credentials) {
+        await clearSession({ hasExpired: true });
+      }
+      throw error;
+    } finally {
+      pendingRefresh = null;
+    }
+  }
+
+  return {
+    store,
+    getCredentials,
+
+    async restoreSession() {
+      store.setState({ credentials: await keychain.readCredentials() });
+    },
+
+    async signIn({ identityToken, nonce }) {
+      const { data } = await anonymousClient.post('/auth/session', { identityToken, nonce });
+      const { user, accessToken, refreshToken } = data;
+      const credentials = { userId: user.id, accessToken, refreshToken };
+      await keychain.writeCredentials(credentials);
+      store.setState({ credentials, hasExpired: false });
+    },
+
+    /** Clears the phone first, so that signing out also works offline. */
+    async signOut() {
+      const credentials = getCredentials();
+      await clearSession({ hasExpired: false });
+      if (credentials) {
+        await anonymousClient
+          .delete('/auth/session', { data: { refreshToken: credentials.refreshToken } })
+          .catch(crashReporter.recordError);
+      }
+    },
+
+    /**
+     * Replaces `staleCredentials`, which the server refused. Concurrent callers share one request.
+     * Rejects if that account is no longer signed in, so a call is never repeated as another member.
+     */
+    async refreshCredentials(staleCredentials) {
+      const credentials = getCredentials();
+      if (credentials && credentials.accessToken === staleCredentials?.accessToken) {
+        pendingRefresh ??= rotateTokens(credentials);
+        await pendingRefresh;
+      }
+      if (!staleCredentials || getCredentials()?.userId !== staleCredentials.userId) {
+        throw new RequestError({ code: 'unauthorized', message: 'The account has signed out' });
+      }
+    },
+
+    /** Runs and awaits `listener` at sign-out. Returns a function that removes it. */
+    addSignOutListener(listener) {
+      signOutListeners.add(listener);
+      return () => {
+        signOutListeners.delete(listener);
+      };
+    },
+  };
+}

@@ -1,0 +1,71 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { io } from 'socket.io-client';
+
+const RECONNECTION_DELAY_MS = 3000;
+
+/** Creates the socket of the signed-in account. It connects once `maintainConnection` is called. */
+export function createSocketClient(apiUrl, session) {
+  let sentCredentials = null;
+  let isMaintained = false;
+  let reconnectionTimer;
+
+  const socket = io(apiUrl, {
+    autoConnect: false,
+    forceNew: true,
+    transports: ['websocket'],
+    // A callback, so that each connection attempt sends the current token.
+    auth(sendAuth) {
+      sentCredentials = session.getCredentials();
+      sendAuth({ token: sentCredentials?.accessToken });
+    },
+  });
+
+  function updateConnection() {
+    clearTimeout(reconnectionTimer);
+    if (!(isMaintained && onlineManager.isOnline() && focusManager.isFocused())) {
+      socket.disconnect();
+    } else if (!socket.active) {
+      socket.connect();
+    }
+  }
+
+  function scheduleReconnection() {
+    if (isMaintained) {
+      reconnectionTimer = setTimeout(updateConnection, RECONNECTION_DELAY_MS);
+    }
+  }
+
+  // Socket.IO retries transport failures itself, but stops when the server refuses the handshake.
+  socket.on('connect_error', error => {
+    const errorCode = error.data?.error.code;
+    if (errorCode === 'unauthorized') {
+      session.refreshCredentials(sentCredentials).then(updateConnection, scheduleReconnection);
+    } else if (errorCode) {
+      scheduleReconnection();
+    }
+  });
+
+  // The server closes a socket whose token expired or whose session ended. The next handshake
+  // then leads to a refresh or to Sign-in.
+  socket.on('disconnect', reason => {
+    if (reason === 'io server disconnect') {
+      updateConnection();
+    }
+  });
+
+  /** Stays connected while online and in the foreground. Returns a function that disconnects. */
+  function maintainConnection() {
+    const unsubscribeFromNetwork = onlineManager.subscribe(updateConnection);
+    const unsubscribeFromAppState = focusManager.subscribe(updateConnection);
+    isMaintained = true;
+    updateConnection();
+    return () => {
+      unsubscribeFromNetwork();
+      unsubscribeFromAppState();
+      isMaintained = false;
+      updateConnection();
+    };
+  }
+
+  return { socket, maintainConnection };
+}

@@ -1,0 +1,28 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { timeoutManager } from '@tanstack/react-query';
+import { cleanup, configure } from '@testing-library/react-native';
+import { runCleanups } from './cleanups.js';
+import { fakeAppState } from './fakeAppState.js';
+
+configure({ asyncUtilTimeout: 15_000 });
+
+// A query's garbage collection timer would keep the test process alive for five minutes.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearTimeout: timer => clearTimeout(timer),
+  clearInterval: timer => clearInterval(timer),
+});
+
+beforeEach(() => {
+  // Responses arrive over real sockets, so React must render them without an enclosing act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  fakeAppState.currentState = 'active';
+  jest.clearAllMocks();
+});
+
+afterEach(async () => {
+  cleanup();
+  await runCleanups();
+  await AsyncStorage.clear();
+});
