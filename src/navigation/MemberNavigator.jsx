@@ -12,6 +12,7 @@ import { EditProfileSectionScreen } from '../features/profile/screens/EditProfil
 import { ProfilePreviewScreen } from '../features/profile/screens/ProfilePreviewScreen.jsx';
 import { BlockedMembersScreen } from '../features/safety/screens/BlockedMembersScreen.jsx';
 import { PastMatchesScreen } from '../features/safety/screens/PastMatchesScreen.jsx';
+import { ReportSentScreen } from '../features/safety/screens/ReportSentScreen.jsx';
 import { DataExportScreen } from '../features/settings/screens/DataExportScreen.jsx';
 import { DeleteAccountScreen } from '../features/settings/screens/DeleteAccountScreen.jsx';
 import { SettingsScreen } from '../features/settings/screens/SettingsScreen.jsx';
@@ -51,6 +52,7 @@ export function MemberNavigator() {
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="BlockedMembers" component={BlockedMembersScreen} />
       <Stack.Screen name="PastMatches" component={PastMatchesScreen} />
+      <Stack.Screen name="ReportSent" component={ReportSentScreen} options={FADE} />
       <Stack.Screen name="DataExport" component={DataExportScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       {isModerator && (

@@ -17,7 +17,7 @@ async function waitForPhotos(page) {
 }
 
 /**
- * Defines scenes: `{[title]: async ({server, openApp, t, captureScreen}) => {}}`. A scene reaches
+ * Defines scenes: `{[title]: async ({server, openApp, locale, t, captureScreen}) => {}}`. It reaches
  * screens in the project's language and on its phone, and calls `captureScreen(page, name)` on each.
  * That checks the screen's language and labels, and saves a screenshot if the project asks for one.
  */
@@ -46,6 +46,7 @@ export function defineScenes(scenes) {
       await runScene({
         server,
         openApp: member => openApp(member, { locale, phone: PHONES[phoneName] }),
+        locale,
         t: createTranslator(locale),
         captureScreen,
       });
