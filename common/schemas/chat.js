@@ -1,0 +1,43 @@
+import { object } from 'yup';
+import { REACTION_EMOJIS } from '../enums.js';
+import { MAX_MESSAGE_LENGTH } from '../limits.js';
+import {
+  createEnumSchema,
+  createIdSchema,
+  createIntegerSchema,
+  createTextSchema,
+} from './fields.js';
+
+const MAX_CLIENT_ID_LENGTH = 64;
+const MAX_DATABASE_INTEGER = 2 ** 31 - 1;
+
+export const MESSAGE_PAGE_SIZE = 50;
+
+export const messageBodySchema = createTextSchema(MAX_MESSAGE_LENGTH).required('required');
+
+export const newMessageSchema = object({
+  matchId: createIdSchema().required('required'),
+  body: messageBodySchema,
+  clientId: createTextSchema(MAX_CLIENT_ID_LENGTH).required('required'),
+});
+
+export const typingSchema = object({ matchId: createIdSchema().required('required') });
+
+export const readReceiptSchema = object({
+  matchId: createIdSchema().required('required'),
+  upToId: createIdSchema().required('required'),
+});
+
+export const reactionSchema = object({
+  messageId: createIdSchema().required('required'),
+  emoji: createEnumSchema(REACTION_EMOJIS).nullable().defined('required'),
+});
+
+export const messagePageSchema = object({
+  beforeSequence: createIntegerSchema(1, MAX_DATABASE_INTEGER),
+  afterVersion: createIntegerSchema(0, MAX_DATABASE_INTEGER).test(
+    'exclusive',
+    'invalid',
+    (afterVersion, { parent }) => afterVersion === undefined || parent.beforeSequence === undefined,
+  ),
+});

@@ -1,0 +1,181 @@
+// A message as both members receive it. A removed message keeps its text only as evidence.
+const MESSAGE_COLUMNS = `
+  message.id, message.match_id, message.sender_id, message.client_id, message.sequence,
+  message.version, message.created_at, message.read_at, message.is_removed, message.labels,
+  cardinality(message.labels) > 0 AS flagged,
+  CASE WHEN message.is_removed THEN '' ELSE message.body END AS body,
+  (
+    SELECT coalesce(
+      json_agg(json_build_object('userId', user_id, 'emoji', emoji) ORDER BY user_id), '[]'
+    )
+    FROM reactions
+    WHERE message_id = message.id
+  ) AS reactions`;
+
+/** Returns `{otherUserId, version, unreadCount}`, or null unless `userId` is in the active match. */
+export function findChat(client, { matchId, userId }) {
+  return client.queryRow(
+    `SELECT side.other_user_id, matches.version,
+       count_unread_messages(side.match_id, side.other_user_id) AS unread_count
+     FROM active_match_sides side
+     JOIN matches ON matches.id = side.match_id
+     WHERE side.match_id = $1 AND side.user_id = $2`,
+    [matchId, userId],
+  );
+}
+
+/** Locks the match and returns `{otherUserId, version}`, or null where findChat would. */
+export function lockChat(transaction, { matchId, userId }) {
+  // The status is tested on the locked row too, since the match can end during the wait.
+  return transaction.queryRow(
+    `SELECT side.other_user_id, matches.version
+     FROM active_match_sides side
+     JOIN matches ON matches.id = side.match_id AND matches.status = 'active'
+     WHERE side.match_id = $1 AND side.user_id = $2
+     FOR NO KEY UPDATE OF matches`,
+    [matchId, userId],
+  );
+}
+
+/**
+ * Checks membership, takes the next sequence and version, and inserts the message in one statement.
+ * Returns the message with `recipientId`, or null if the sender is not in the active match or has
+ * already used `clientId` there.
+ */
+export function insertMessage(client, { matchId, senderId, clientId, body, labels, createdAt }) {
+  return client.queryRow({
+    // A named statement is planned once for each connection.
+    name: 'insert-message',
+    text: `
+      WITH chat AS (
+        UPDATE matches
+        SET version = version + 1, last_sequence = last_sequence + 1
+        FROM active_match_sides side
+        WHERE matches.id = $1 AND matches.status = 'active'
+          AND side.match_id = $1 AND side.user_id = $2
+          AND NOT EXISTS (
+            SELECT FROM messages WHERE sender_id = $2 AND match_id = $1 AND client_id = $3
+          )
+        RETURNING matches.version, matches.last_sequence, side.other_user_id
+      ), message AS (
+        INSERT INTO messages
+          (match_id, sender_id, client_id, sequence, version, body, labels, created_at)
+        SELECT $1, $2, $3, last_sequence, version, $4, $5, $6 FROM chat
+        RETURNING *
+      )
+      SELECT ${MESSAGE_COLUMNS}, chat.other_user_id AS recipient_id FROM message, chat`,
+    values: [matchId, senderId, clientId, body, labels, createdAt],
+  });
+}
+
+/** Returns the message that `senderId` sent as `clientId` to an active match, with `recipientId`. */
+export function findSentMessage(client, { matchId, senderId, clientId }) {
+  return client.queryRow(
+    `SELECT ${MESSAGE_COLUMNS}, side.other_user_id AS recipient_id
+     FROM messages message
+     JOIN active_match_sides side ON side.match_id = $1 AND side.user_id = $2
+     WHERE message.match_id = $1 AND message.sender_id = $2 AND message.client_id = $3`,
+    [matchId, senderId, clientId],
+  );
+}
+
+export function findMessage(client, messageId) {
+  return client.queryRow(`SELECT ${MESSAGE_COLUMNS} FROM messages message WHERE id = $1`, [
+    messageId,
+  ]);
+}
+
+/** Returns the last message of each of `matches` that has one. */
+export function findLastMessages(client, matches) {
+  return client.queryRows(
+    `SELECT ${MESSAGE_COLUMNS}
+     FROM unnest($1::uuid[], $2::integer[]) AS last_message (match_id, sequence)
+     JOIN messages message USING (match_id, sequence)`,
+    [matches.map(match => match.id), matches.map(match => match.lastSequence)],
+  );
+}
+
+/** Returns the newest messages first. Without `beforeSequence` it starts at the last message. */
+export function findMessagesBefore(client, { matchId, beforeSequence, limit }) {
+  return client.queryRows(
+    `SELECT ${MESSAGE_COLUMNS}
+     FROM messages message
+     WHERE match_id = $1 AND ($2::integer IS NULL OR sequence < $2)
+     ORDER BY sequence DESC
+     LIMIT $3`,
+    [matchId, beforeSequence, limit],
+  );
+}
+
+export function findChangedMessages(client, { matchId, afterVersion, limit }) {
+  return client.queryRows(
+    `SELECT ${MESSAGE_COLUMNS}
+     FROM messages message
+     WHERE match_id = $1 AND version > $2
+     ORDER BY version
+     LIMIT $3`,
+    [matchId, afterVersion, limit],
+  );
+}
+
+/**
+ * Marks the unread messages of `senderId` as read through `upToSequence`, gives each a version after
+ * `previousVersion`, and returns the match's new version.
+ */
+export async function updateReadMessages(transaction, parameters) {
+  const { matchId, senderId, upToSequence, previousVersion, readAt } = parameters;
+  const { version } = await transaction.queryRow(
+    `WITH unread_message AS (
+       SELECT id, row_number() OVER (ORDER BY sequence) AS row_index
+       FROM messages
+       WHERE match_id = $1 AND sender_id = $2 AND read_at IS NULL AND sequence <= $3
+     ), read_message AS (
+       UPDATE messages
+       SET read_at = $5, version = $4::integer + unread_message.row_index
+       FROM unread_message
+       WHERE messages.id = unread_message.id
+     )
+     UPDATE matches
+     SET version = $4::integer + (SELECT count(*) FROM unread_message)
+     WHERE id = $1
+     RETURNING version`,
+    [matchId, senderId, upToSequence, previousVersion, readAt],
+  );
+  return version;
+}
+
+/** Locks the message's match, gives the message its next version, and returns `{userIds, status}`. */
+export function incrementMessageVersion(transaction, messageId) {
+  return transaction.queryRow(
+    `WITH chat AS (
+       UPDATE matches
+       SET version = version + 1
+       WHERE id = (SELECT match_id FROM messages WHERE id = $1)
+       RETURNING version, status, ARRAY[user_a, user_b] AS user_ids
+     )
+     UPDATE messages SET version = chat.version FROM chat WHERE id = $1
+     RETURNING chat.user_ids, chat.status`,
+    [messageId],
+  );
+}
+
+export async function markMessageRemoved(transaction, messageId) {
+  await transaction.executeStatement('UPDATE messages SET is_removed = true WHERE id = $1', [
+    messageId,
+  ]);
+}
+
+export async function upsertReaction(transaction, { messageId, userId, emoji }) {
+  await transaction.executeStatement(
+    `INSERT INTO reactions (message_id, user_id, emoji) VALUES ($1, $2, $3)
+     ON CONFLICT (message_id, user_id) DO UPDATE SET emoji = excluded.emoji`,
+    [messageId, userId, emoji],
+  );
+}
+
+export async function deleteReaction(transaction, { messageId, userId }) {
+  await transaction.executeStatement(
+    'DELETE FROM reactions WHERE message_id = $1 AND user_id = $2',
+    [messageId, userId],
+  );
+}

@@ -1,0 +1,80 @@
+// Completes a query whose `side` holds rows of active_match_sides.
+const SELECT_MATCHES = `
+  SELECT matches.id, matches.created_at, matches.version, matches.last_sequence,
+    side.other_user_id, other_profile.first_name, other_profile.gender,
+    count_unread_messages(side.match_id, side.other_user_id) AS unread_count,
+    ARRAY(
+      SELECT priority FROM unnest(own_profile.priorities) priority
+      WHERE priority = ANY (other_profile.priorities)
+    ) AS shared_priorities,
+    (
+      SELECT id FROM photos
+      WHERE user_id = side.other_user_id AND moderation = 'approved'
+      ORDER BY position
+      LIMIT 1
+    ) AS photo_id
+  FROM side
+  JOIN matches ON matches.id = side.match_id
+  JOIN profiles own_profile ON own_profile.user_id = side.user_id
+  JOIN profiles other_profile ON other_profile.user_id = side.other_user_id
+  ORDER BY side.matched_at DESC, side.match_id DESC`;
+
+/** Returns the active matches of `userId`, newest first, that follow the optional `sortKey`. */
+export function findMatchRows(client, { userId, sortKey, limit }) {
+  return client.queryRows(
+    `WITH side AS (
+       SELECT * FROM active_match_sides
+       WHERE user_id = $1 AND ($2::timestamptz IS NULL OR (matched_at, match_id) < ($2, $3))
+       ORDER BY matched_at DESC, match_id DESC
+       LIMIT $4
+     ) ${SELECT_MATCHES}`,
+    [userId, sortKey?.createdAt, sortKey?.id, limit],
+  );
+}
+
+export function findMatchRow(client, { userId, otherUserId }) {
+  return client.queryRow(
+    `WITH side AS (
+       SELECT * FROM active_match_sides WHERE user_id = $1 AND other_user_id = $2
+     ) ${SELECT_MATCHES}`,
+    [userId, otherUserId],
+  );
+}
+
+export async function insertMatch(transaction, { userId, otherUserId, createdAt }) {
+  await transaction.executeStatement(
+    `INSERT INTO matches (user_a, user_b, created_at)
+     VALUES (least($1::uuid, $2::uuid), greatest($1::uuid, $2::uuid), $3)`,
+    [userId, otherUserId, createdAt],
+  );
+}
+
+/** Returns `{otherUserId}` if `userId` is in the match, whatever its status. */
+export function findMatchSide(client, { matchId, userId }) {
+  return client.queryRow(
+    'SELECT other_user_id FROM match_sides WHERE match_id = $1 AND user_id = $2',
+    [matchId, userId],
+  );
+}
+
+/** Returns `{matchId, otherUserId}` for each match of `userId` that has not ended. */
+export function findOpenMatchSides(client, userId) {
+  return client.queryRows(
+    `SELECT match_id, other_user_id FROM match_sides
+     WHERE user_id = $1 AND status = 'active'
+     ORDER BY match_id`,
+    [userId],
+  );
+}
+
+/** Ends the active match of the two members and returns its `{id}`, or null without one. */
+export function markMatchEnded(transaction, { userId, otherUserId, status, endedAt }) {
+  return transaction.queryRow(
+    `UPDATE matches
+     SET status = $3, ended_at = $4
+     WHERE user_a = least($1::uuid, $2::uuid) AND user_b = greatest($1::uuid, $2::uuid)
+       AND status = 'active'
+     RETURNING id`,
+    [userId, otherUserId, status, endedAt],
+  );
+}

@@ -1,0 +1,114 @@
+import { SOCKET_EVENTS } from '@wiama/common/socketEvents.js';
+import { runPairTransaction } from '../../database/memberTransactions.js';
+import { ApiError } from '../../http/ApiError.js';
+import { createPage } from '../../http/pagination.js';
+import { findLastMessages } from '../chat/queries.js';
+import { createNotification } from '../notifications/service.js';
+import { formatPhoto } from '../photos/formatPhoto.js';
+import {
+  findMatchRow,
+  findMatchRows,
+  findMatchSide,
+  findOpenMatchSides,
+  insertMatch,
+  markMatchEnded,
+} from './queries.js';
+
+const MATCH_PAGE_SIZE = 50;
+
+function formatMatch(row, lastMessages) {
+  return {
+    id: row.id,
+    createdAt: row.createdAt,
+    member: {
+      userId: row.otherUserId,
+      firstName: row.firstName,
+      gender: row.gender,
+      photo: row.photoId && formatPhoto(row.photoId, { isClear: true }),
+    },
+    sharedPriorities: row.sharedPriorities,
+    version: row.version,
+    unreadCount: row.unreadCount,
+    lastMessage: lastMessages.find(message => message.matchId === row.id) ?? null,
+  };
+}
+
+// The event is the same for an unmatch, a block and a report, so it does not reveal which it was.
+function emitMatchEnded({ realtime }, transaction, recipientId, { matchId, userId }) {
+  transaction.runAfterCommit(() => {
+    realtime.emitToUsers([recipientId], SOCKET_EVENTS.matchEnded, { matchId, userId });
+  });
+}
+
+/** Pages by creation time, which never changes, so that no match is missed between two pages. */
+export async function listMatches({ database }, userId, sortKey) {
+  const { rows, nextCursor } = createPage(
+    await findMatchRows(database, { userId, sortKey, limit: MATCH_PAGE_SIZE + 1 }),
+    MATCH_PAGE_SIZE,
+    ({ createdAt, id }) => ({ createdAt, id }),
+  );
+  const lastMessages = await findLastMessages(database, rows);
+  return { matches: rows.map(row => formatMatch(row, lastMessages)), nextCursor };
+}
+
+/** Returns the active match with `otherUserId` as `userId` sees it, or null. */
+export async function findActiveMatch(client, { userId, otherUserId }) {
+  const row = await findMatchRow(client, { userId, otherUserId });
+  return row && formatMatch(row, await findLastMessages(client, [row]));
+}
+
+/** Matches and notifies two locked members. Returns the match as `userId` sees it. */
+export async function createMatch(context, transaction, { userId, otherUserId }) {
+  async function announceMatch(side) {
+    const match = await findActiveMatch(transaction, side);
+    transaction.runAfterCommit(() => {
+      context.realtime.emitToUsers([side.userId], SOCKET_EVENTS.matchNew, { match });
+    });
+    await createNotification(context, transaction, side.userId, {
+      type: 'match',
+      matchId: match.id,
+      userId: side.otherUserId,
+    });
+    return match;
+  }
+
+  await insertMatch(transaction, { userId, otherUserId, createdAt: context.clock.now() });
+  await announceMatch({ userId: otherUserId, otherUserId: userId });
+  return announceMatch({ userId, otherUserId });
+}
+
+/** Ends the active match of two locked members, if any. `status` is 'unmatched' or 'blocked'. */
+export async function endMatch(context, transaction, { userId, otherUserId, status }) {
+  const endedAt = context.clock.now();
+  const match = await markMatchEnded(transaction, { userId, otherUserId, status, endedAt });
+  if (match) {
+    emitMatchEnded(context, transaction, userId, { matchId: match.id, userId: otherUserId });
+    emitMatchEnded(context, transaction, otherUserId, { matchId: match.id, userId });
+  }
+}
+
+/** Ends every match of a locked member whose account is being deleted. */
+export async function endAllMatches(context, transaction, userId) {
+  for (const { otherUserId } of await findOpenMatchSides(transaction, userId)) {
+    await endMatch(context, transaction, { userId, otherUserId, status: 'unmatched' });
+  }
+}
+
+/** Removes a suspended member's chats from the partners' phones, without ending the matches. */
+export async function announceMatchesHidden(context, transaction, userId) {
+  for (const { matchId, otherUserId } of await findOpenMatchSides(transaction, userId)) {
+    emitMatchEnded(context, transaction, otherUserId, { matchId, userId });
+  }
+}
+
+/** Succeeds again for a match that has already ended, so that a lost response can be retried. */
+export async function unmatchMember(context, userId, matchId) {
+  const side = await findMatchSide(context.database, { matchId, userId });
+  if (!side) {
+    throw new ApiError('not_found', `The member has no match ${matchId}`);
+  }
+  const { otherUserId } = side;
+  await runPairTransaction(context.database, [userId, otherUserId], transaction =>
+    endMatch(context, transaction, { userId, otherUserId, status: 'unmatched' }),
+  );
+}
