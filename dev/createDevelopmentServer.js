@@ -3,6 +3,7 @@ import { readConfig } from '../server/src/config.js';
 import { createLogger } from '../server/src/createLogger.js';
 import { createServer } from '../server/src/createServer.js';
 import { migrateDatabase } from '../server/src/database/migrateDatabase.js';
+import { createLocalStorage } from '../server/src/storage/createLocalStorage.js';
 import { systemClock } from '../server/src/time.js';
 import { createDatabaseIfMissing, getDatabaseUrl } from './databases.js';
 import { fakeIdentityVerifier } from './fakeIdentityVerifier.js';
@@ -42,6 +43,7 @@ export async function createDevelopmentServer(config, serviceOverrides = {}) {
   const server = await createServer(config, {
     clock,
     logger,
+    storage: createLocalStorage(config.mediaDirectory),
     identityVerifier: fakeIdentityVerifier,
     receiptVerifier: createFakeReceiptVerifier(clock),
     pushSender: createFakePushSender(),

@@ -2,6 +2,11 @@ import { boolean, number, object, string } from 'yup';
 
 const MIN_SECRET_LENGTH = 32;
 
+const s3SettingSchema = string().when('S3_BUCKET', {
+  is: Boolean,
+  then: schema => schema.required(),
+});
+
 const environmentSchema = object({
   DATABASE_URL: string().required(),
   DATABASE_POOL_SIZE: number().integer().min(2).default(10),
@@ -13,6 +18,11 @@ const environmentSchema = object({
   PORT: number().integer().min(0).max(65_535).default(3000),
   TRUSTED_PROXY_COUNT: number().integer().min(0).default(0),
   MEDIA_DIRECTORY: string().required().default('.data/media'),
+  S3_BUCKET: string(),
+  S3_ENDPOINT: s3SettingSchema,
+  S3_REGION: string().default('us-east-1'),
+  S3_ACCESS_KEY_ID: s3SettingSchema,
+  S3_SECRET_ACCESS_KEY: s3SettingSchema,
   RUN_JOB_WORKERS: boolean().default(true),
   LOG_LEVEL: string().oneOf(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
@@ -38,6 +48,13 @@ export function readConfig(environment) {
     port: settings.PORT,
     trustedProxyCount: settings.TRUSTED_PROXY_COUNT,
     mediaDirectory: settings.MEDIA_DIRECTORY,
+    s3: settings.S3_BUCKET && {
+      bucket: settings.S3_BUCKET,
+      endpoint: settings.S3_ENDPOINT,
+      region: settings.S3_REGION,
+      accessKeyId: settings.S3_ACCESS_KEY_ID,
+      secretAccessKey: settings.S3_SECRET_ACCESS_KEY,
+    },
     runsJobWorkers: settings.RUN_JOB_WORKERS,
     logLevel: settings.LOG_LEVEL,
     rateLimits: RATE_LIMITS,

@@ -12,7 +12,6 @@ import { createRateLimiter } from './http/createRateLimiter.js';
 import { createJobQueue } from './jobs/createJobQueue.js';
 import { acceptSockets } from './realtime/acceptSockets.js';
 import { createRealtime } from './realtime/createRealtime.js';
-import { createLocalStorage } from './storage/createLocalStorage.js';
 
 const JOBS = [...photoJobs, ...verificationJobs, ...settingsJobs];
 
@@ -20,7 +19,7 @@ const JOBS = [...photoJobs, ...verificationJobs, ...settingsJobs];
  * Assembles the HTTP API, the socket server and the job workers. Every route, socket handler and
  * job receives the same `context`.
  * @param {object} config The result of readConfig.
- * @param {object} services clock, logger, identityVerifier, receiptVerifier and pushSender.
+ * @param {object} services clock, logger, storage, identityVerifier, receiptVerifier and pushSender.
  */
 export async function createServer(config, services) {
   const { databaseUrl, databasePoolSize } = config;
@@ -34,7 +33,6 @@ export async function createServer(config, services) {
     database,
     realtime,
     jobQueue,
-    storage: createLocalStorage(config.mediaDirectory),
     rateLimiter: createRateLimiter(database, config.rateLimits),
   };
 

@@ -2,7 +2,7 @@ import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
 import { createPool } from '../database/createPool.js';
 
-const MAX_SOCKET_PAYLOAD_BYTES = 32 * 1024;
+const MAX_SOCKET_PAYLOAD_BYTES = 128 * 1024;
 // One connection listens. The other publishes, which keeps this process's events in order.
 const ADAPTER_CONNECTION_COUNT = 2;
 
