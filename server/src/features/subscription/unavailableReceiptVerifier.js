@@ -1,8 +1,14 @@
 import { ApiError } from '../../http/ApiError.js';
 
-/** The production receipt verifier. No store billing is bundled, so it accepts no receipt. */
+async function refuseStoreRequest() {
+  throw new ApiError('billing_unavailable', 'No store receipt verifier is configured');
+}
+
+/**
+ * The production receipt verifier. No store billing is bundled, so it accepts no receipt.
+ * docs/premium.md describes the interface.
+ */
 export const unavailableReceiptVerifier = {
-  async verifyReceipt() {
-    throw new ApiError('billing_unavailable', 'No store receipt verifier is configured');
-  },
+  verifyReceipt: refuseStoreRequest,
+  fetchSubscription: refuseStoreRequest,
 };

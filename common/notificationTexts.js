@@ -1,0 +1,47 @@
+// The app and the server's push sender show the same texts.
+
+const TEXTS = {
+  en: {
+    match: { title: 'New match', body: 'You like each other. Start the conversation.' },
+    message: { title: 'New message', body: 'Open the chat to read it.' },
+    selfie_verified: { title: 'Selfie verified', body: 'Thank you for keeping Wiama safe.' },
+    profile_approved: { title: 'Profile approved', body: 'A moderator has reviewed your profile.' },
+    photo_rejected: { title: 'A photo wasn’t approved' },
+    profile_rejected: { title: 'Your profile needs a change' },
+    selfie_rejected: { title: 'Your selfie wasn’t approved' },
+    message_removed: { title: 'One of your messages was removed' },
+  },
+  fr: {
+    match: { title: 'Nouveau match', body: 'L’intérêt est réciproque. Lancez la discussion.' },
+    message: { title: 'Nouveau message', body: 'Ouvrez la discussion pour le lire.' },
+    selfie_verified: { title: 'Selfie vérifié', body: 'Merci de rendre Wiama plus sûr.' },
+    profile_approved: { title: 'Profil approuvé', body: 'La modération a relu votre profil.' },
+    photo_rejected: { title: 'Une photo a été refusée' },
+    profile_rejected: { title: 'Votre profil est à modifier' },
+    selfie_rejected: { title: 'Votre selfie a été refusé' },
+    message_removed: { title: 'Un de vos messages a été retiré' },
+  },
+};
+
+const REASON_PREFIXES = { en: 'Reason: ', fr: 'Motif\u00A0: ' };
+
+const REASON_LABELS = {
+  inappropriate: { en: 'Inappropriate content', fr: 'Contenu inapproprié' },
+  identity_mismatch: { en: 'Not the same person', fr: 'Personne différente' },
+  no_face: { en: 'Face not visible', fr: 'Visage non visible' },
+  low_quality: { en: 'Quality too low', fr: 'Qualité insuffisante' },
+  contact_details: { en: 'Contact details', fr: 'Coordonnées personnelles' },
+  harassment: { en: 'Harassment', fr: 'Harcèlement' },
+  scam: { en: 'Scam', fr: 'Arnaque' },
+  underage: { en: 'Under 18', fr: 'Moins de 18\u00A0ans' },
+  other: { en: 'Against the community guidelines', fr: 'Contraire à la charte' },
+};
+
+/**
+ * Returns the `{title, body}` of a notification in `locale`. It takes no member data, so the text
+ * can hold no name or message. The body of a rejection is its `reason`.
+ */
+export function getNotificationText({ type, reason }, locale) {
+  const { title, body } = TEXTS[locale][type];
+  return { title, body: body ?? REASON_PREFIXES[locale] + REASON_LABELS[reason][locale] };
+}

@@ -1,0 +1,65 @@
+export async function insertNotification(client, recipientId, notification, now) {
+  const { id, type, matchId, reason } = notification;
+  await client.executeStatement(
+    `INSERT INTO notifications (id, user_id, type, match_id, reason, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6)`,
+    [id, recipientId, type, matchId, reason, now],
+  );
+}
+
+/** Oldest first. A match that has ended, or whose other member is suspended, is left out. */
+export function findUnseenNotifications(client, recipientId, maxCount) {
+  return client.queryRows(
+    `SELECT notification.id, notification.type, notification.match_id,
+            side.other_user_id AS user_id, notification.reason
+     FROM notifications notification
+     LEFT JOIN active_match_sides side
+       ON side.match_id = notification.match_id AND side.user_id = $1
+     WHERE notification.user_id = $1
+       AND (notification.match_id IS NULL OR side.match_id IS NOT NULL)
+     ORDER BY notification.created_at, notification.id
+     LIMIT $2`,
+    [recipientId, maxCount],
+  );
+}
+
+export async function deleteNotification(client, recipientId, notificationId) {
+  await client.executeStatement('DELETE FROM notifications WHERE id = $1 AND user_id = $2', [
+    notificationId,
+    recipientId,
+  ]);
+}
+
+/** Resolves to the language, switches and push tokens of a member. */
+export function findRecipient(client, recipientId, now) {
+  return client.queryRow(
+    {
+      // Every message runs this statement, so it is named, and planned once for each connection.
+      name: 'findRecipient',
+      text: `SELECT id, locale, notifies_matches, notifies_messages,
+                    ARRAY(
+                      SELECT push_token FROM sessions
+                      WHERE user_id = $1 AND push_token IS NOT NULL AND expires_at > $2
+                    ) AS push_tokens
+             FROM users
+             WHERE id = $1`,
+    },
+    [recipientId, now],
+  );
+}
+
+/** Gives `token` to the session `sessionId`, and takes it from any other session. */
+export async function assignPushToken(transaction, sessionId, token) {
+  // Without the lock, two sessions that register one token at once would violate its unique index.
+  await transaction.executeStatement('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [
+    token,
+  ]);
+  await transaction.executeStatement(
+    'UPDATE sessions SET push_token = NULL WHERE push_token = $2 AND id <> $1',
+    [sessionId, token],
+  );
+  await transaction.executeStatement('UPDATE sessions SET push_token = $2 WHERE id = $1', [
+    sessionId,
+    token,
+  ]);
+}
