@@ -1,18 +1,37 @@
+import pLimit from 'p-limit';
 import sharp from 'sharp';
+import { ApiError } from '../http/ApiError.js';
+import { openImage } from './openImage.js';
 
 const CLEAR_MAX_SIZE = { width: 1200, height: 1600 };
 // Six pixels are too few to hold facial features.
 const THUMBNAIL_SIZE = { width: 6, height: 8 };
 const BLURRED_SIZE = { width: 240, height: 320 };
 const BLUR_SIGMA = 18;
+// A pipeline occupies one of libuv's four threads, which file reads and token checks also need.
+const MAX_CONCURRENT_IMAGE_COUNT = 2;
 
-function createClearRendition(upload) {
-  return sharp(upload, { failOn: 'error' })
-    .rotate()
-    .resize({ ...CLEAR_MAX_SIZE, fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: 'white' })
-    .jpeg({ quality: 85 })
-    .toBuffer();
+const limitConcurrency = pLimit(MAX_CONCURRENT_IMAGE_COUNT);
+
+// No image is decoded twice, so the cache would only keep originals in memory.
+sharp.cache(false);
+
+async function createClearRendition(upload) {
+  try {
+    const image = await openImage(upload);
+    return await image
+      .resize({ ...CLEAR_MAX_SIZE, fit: 'inside', withoutEnlargement: true })
+      .flatten({ background: 'white' })
+      .jpeg({ quality: 85 })
+      .toBuffer();
+  } catch (error) {
+    if (error instanceof ApiError) {
+      throw error;
+    }
+    // libvips appends to one error log for all threads, so later lines can concern another upload.
+    const [cause] = error.message.split('\n');
+    throw new ApiError('image_corrupt', `The image cannot be decoded: ${cause}`);
+  }
 }
 
 async function createBlurredRendition(clearRendition) {
@@ -21,8 +40,13 @@ async function createBlurredRendition(clearRendition) {
   return sharp(thumbnail).resize(BLURRED_SIZE).blur(BLUR_SIGMA).webp({ quality: 90 }).toBuffer();
 }
 
-/** Re-encodes the `upload` buffer as `{clear, blurred}`, both upright and without metadata. */
-export async function createRenditions(upload) {
-  const clear = await createClearRendition(upload);
-  return { clear, blurred: await createBlurredRendition(clear) };
+/**
+ * Re-encodes the `upload` buffer as `{clear, blurred}`, both upright and without metadata. Throws
+ * `file_empty`, `image_format_unsupported`, `image_too_large` or `image_corrupt`.
+ */
+export function createRenditions(upload) {
+  return limitConcurrency(async () => {
+    const clear = await createClearRendition(upload);
+    return { clear, blurred: await createBlurredRendition(clear) };
+  });
 }

@@ -1,10 +1,16 @@
+const OWN_PHOTO_COLUMNS = 'id, position, moderation, reject_reason, reject_note';
+
 export function findOwnPhotos(client, userId) {
   return client.queryRows(
-    `SELECT id, position, moderation, reject_reason, reject_note
-     FROM photos
-     WHERE user_id = $1
-     ORDER BY position`,
+    `SELECT ${OWN_PHOTO_COLUMNS} FROM photos WHERE user_id = $1 ORDER BY position`,
     [userId],
+  );
+}
+
+export function findPhotoByClientId(client, { userId, clientId }) {
+  return client.queryRow(
+    `SELECT ${OWN_PHOTO_COLUMNS} FROM photos WHERE user_id = $1 AND client_id = $2`,
+    [userId, clientId],
   );
 }
 
@@ -14,5 +20,34 @@ export function findPhotoWithAccessLevel(client, { photoId, viewerId }) {
      FROM photos
      WHERE id = $1`,
     [photoId, viewerId],
+  );
+}
+
+export function insertPhoto(client, { photoId, userId, clientId, storageKey, position, now }) {
+  return client.queryRow(
+    `INSERT INTO photos (id, user_id, client_id, storage_key, position, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6)
+     RETURNING ${OWN_PHOTO_COLUMNS}`,
+    [photoId, userId, clientId, storageKey, position, now],
+  );
+}
+
+/** Sets the position of each of `photoIds` to its index. */
+export async function updatePhotoPositions(client, photoIds) {
+  await client.executeStatement(
+    'UPDATE photos SET position = array_position($1::uuid[], id) - 1 WHERE id = ANY ($1)',
+    [photoIds],
+  );
+}
+
+export function deletePhoto(client, photoId) {
+  return client.queryRow('DELETE FROM photos WHERE id = $1 RETURNING storage_key', [photoId]);
+}
+
+/** Stores a moderator's decision. `transaction` is a member transaction of the photo's owner. */
+export async function applyPhotoDecision(transaction, { photoId, isApproved, reason, note }) {
+  await transaction.executeStatement(
+    'UPDATE photos SET moderation = $2, reject_reason = $3, reject_note = $4 WHERE id = $1',
+    isApproved ? [photoId, 'approved', null, null] : [photoId, 'rejected', reason, note],
   );
 }

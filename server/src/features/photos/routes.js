@@ -1,6 +1,8 @@
+import { photoOrderSchema } from '@wiama/common/schemas/photos.js';
 import { Router } from 'express';
-import { validateIdParameter } from '../../http/validateInput.js';
-import { readPhoto } from './service.js';
+import { validateIdParameter, validateInput } from '../../http/validateInput.js';
+import { getAccount } from '../account/service.js';
+import { readPhoto, removePhoto, reorderPhotos } from './service.js';
 
 export function createPhotosRouter(context) {
   const router = Router();
@@ -12,6 +14,17 @@ export function createPhotosRouter(context) {
       forcesBlur: request.query.rendition === 'blurred',
     });
     response.type(contentType).send(content);
+  });
+
+  router.put('/me/photos/order', async (request, response) => {
+    const { photoIds } = validateInput(photoOrderSchema, request.body);
+    await reorderPhotos(context, request.user.id, photoIds);
+    response.json(await getAccount(context, request.user.id));
+  });
+
+  router.delete('/me/photos/:id', async (request, response) => {
+    await removePhoto(context, request.user.id, validateIdParameter(request, 'id'));
+    response.json(await getAccount(context, request.user.id));
   });
 
   return router;

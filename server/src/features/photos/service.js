@@ -1,11 +1,27 @@
+import { randomUUID } from 'node:crypto';
+import { MAX_PHOTO_COUNT } from '@wiama/common/limits.js';
+import { runMemberTransaction } from '../../database/memberTransactions.js';
 import { ApiError } from '../../http/ApiError.js';
-import { readRendition } from '../../images/imageFiles.js';
+import { createRenditions } from '../../images/createRenditions.js';
+import { readRendition, writeRenditions } from '../../images/imageFiles.js';
+import { emitAccountChanged } from '../account/emitAccountChanged.js';
+import { findUser } from '../account/queries.js';
 import { formatPhoto } from './formatPhoto.js';
-import { findOwnPhotos, findPhotoWithAccessLevel } from './queries.js';
+import {
+  deletePhoto,
+  findOwnPhotos,
+  findPhotoByClientId,
+  findPhotoWithAccessLevel,
+  insertPhoto,
+  updatePhotoPositions,
+} from './queries.js';
+
+function formatOwnPhoto(photo) {
+  return { ...photo, ...formatPhoto(photo.id, { isClear: true }) };
+}
 
 export async function getOwnPhotos({ database }, userId) {
-  const photos = await findOwnPhotos(database, userId);
-  return photos.map(photo => ({ ...photo, ...formatPhoto(photo.id, { isClear: true }) }));
+  return (await findOwnPhotos(database, userId)).map(formatOwnPhoto);
 }
 
 function isPhotoVisible({ accessLevel, moderation }) {
@@ -20,4 +36,78 @@ export async function readPhoto({ database, storage }, { photoId, viewerId, forc
   }
   const isBlurred = forcesBlur || photo.accessLevel === 'listed';
   return readRendition(storage, photo.storageKey, isBlurred ? 'blurred' : 'clear');
+}
+
+function appendPhotoRow(context, newPhoto) {
+  const { userId, photoId } = newPhoto;
+  return runMemberTransaction(context.database, userId, async transaction => {
+    const existingPhoto = await findPhotoByClientId(transaction, newPhoto);
+    if (existingPhoto) {
+      return existingPhoto;
+    }
+    const photoCount = (await findOwnPhotos(transaction, userId)).length;
+    if (photoCount >= MAX_PHOTO_COUNT) {
+      throw new ApiError('photo_limit_reached', `A member has at most ${MAX_PHOTO_COUNT} photos`);
+    }
+    await context.jobQueue.enqueueJob(transaction, 'screen-photo', { photoId });
+    emitAccountChanged(context, transaction, userId);
+    return insertPhoto(transaction, {
+      ...newPhoto,
+      position: photoCount,
+      now: context.clock.now(),
+    });
+  });
+}
+
+/**
+ * Adds the `file` buffer as the member's last photo, pending review. A repeated `clientId` resolves
+ * to the photo that it added the first time.
+ */
+export async function addPhoto(context, userId, { file, clientId }) {
+  const renditions = await createRenditions(file);
+  const photoId = randomUUID();
+  const storageKey = `${userId}/photos/${photoId}/`;
+  let photo;
+  try {
+    // The files come first, so that no row ever refers to a missing file.
+    await writeRenditions(context.storage, storageKey, renditions);
+    photo = await appendPhotoRow(context, { photoId, userId, clientId, storageKey });
+  } finally {
+    if (photo?.id !== photoId) {
+      await context.storage.deletePrefix(storageKey);
+    }
+  }
+  return formatOwnPhoto(photo);
+}
+
+export async function reorderPhotos(context, userId, photoIds) {
+  await runMemberTransaction(context.database, userId, async transaction => {
+    const photos = await findOwnPhotos(transaction, userId);
+    if (photos.length !== photoIds.length || !photos.every(({ id }) => photoIds.includes(id))) {
+      throw new ApiError('validation_failed', "photoIds must list each of the member's photos", {
+        photoIds: 'invalid',
+      });
+    }
+    await updatePhotoPositions(transaction, photoIds);
+    emitAccountChanged(context, transaction, userId);
+  });
+}
+
+/** Deletes a photo and its files. After onboarding, a member keeps at least one photo. */
+export async function removePhoto(context, userId, photoId) {
+  await runMemberTransaction(context.database, userId, async transaction => {
+    const photoIds = (await findOwnPhotos(transaction, userId)).map(photo => photo.id);
+    if (!photoIds.includes(photoId)) {
+      throw new ApiError('not_found', `Photo ${photoId} does not exist`);
+    }
+    const remainingPhotoIds = photoIds.filter(id => id !== photoId);
+    const user = await findUser(transaction, userId);
+    if (remainingPhotoIds.length === 0 && user.status !== 'onboarding') {
+      throw new ApiError('last_photo_required', `Photo ${photoId} is the member's only photo`);
+    }
+    const { storageKey } = await deletePhoto(transaction, photoId);
+    await updatePhotoPositions(transaction, remainingPhotoIds);
+    emitAccountChanged(context, transaction, userId);
+    transaction.runAfterCommit(() => context.storage.deletePrefix(storageKey));
+  });
 }

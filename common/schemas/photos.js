@@ -1,0 +1,14 @@
+import { object } from 'yup';
+import { MAX_PHOTO_COUNT } from '../limits.js';
+import { createEnumSchema, createIdSchema, createSetSchema, createTextSchema } from './fields.js';
+
+const MAX_CLIENT_ID_LENGTH = 64;
+
+export const uploadFieldsSchema = object({
+  mediaType: createEnumSchema(['photo', 'selfie']).required('required'),
+  clientId: createTextSchema(MAX_CLIENT_ID_LENGTH).min(1, 'invalid'),
+});
+
+export const photoOrderSchema = object({
+  photoIds: createSetSchema(createIdSchema(), MAX_PHOTO_COUNT).required('required'),
+});

@@ -1,0 +1,53 @@
+import { promisify } from 'node:util';
+import { MAX_UPLOAD_BYTES } from '@wiama/common/limits.js';
+import multer from 'multer';
+import { ApiError } from '../../http/ApiError.js';
+
+const FORM_LIMITS = {
+  fileSize: MAX_UPLOAD_BYTES,
+  files: 2,
+  parts: 16,
+  fieldSize: 1024,
+  fieldNestingDepth: 0,
+};
+
+// An original can hold a GPS position, so it stays in memory and never reaches a disk.
+const parseForm = promisify(multer({ storage: multer.memoryStorage(), limits: FORM_LIMITS }).any());
+
+function convertFormError(error) {
+  if (error.code === 'LIMIT_FILE_SIZE') {
+    return new ApiError('file_too_large', `A file must have at most ${MAX_UPLOAD_BYTES} bytes`);
+  }
+  return new ApiError('malformed_request', `The multipart body is invalid: ${error.message}`);
+}
+
+/**
+ * Reads the multipart body and resolves to `{fields, getFile}`. `getFile(fieldName)` returns that
+ * file's buffer, or throws `validation_failed`.
+ */
+export async function readUploadForm(request, response) {
+  if (!request.is('multipart/form-data')) {
+    throw new ApiError('malformed_request', 'The body must be multipart/form-data');
+  }
+  // multer would wait forever for a stream that closed before it began to listen.
+  if (request.destroyed) {
+    throw new ApiError('malformed_request', 'The request was aborted');
+  }
+  try {
+    await parseForm(request, response);
+  } catch (error) {
+    throw convertFormError(error);
+  }
+
+  function getFile(fieldName) {
+    const file = request.files.find(({ fieldname }) => fieldname === fieldName);
+    if (!file) {
+      throw new ApiError('validation_failed', `The file part "${fieldName}" is missing`, {
+        [fieldName]: 'required',
+      });
+    }
+    return file.buffer;
+  }
+
+  return { fields: { ...request.body }, getFile };
+}

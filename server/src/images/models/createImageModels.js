@@ -1,0 +1,50 @@
+import { Piscina } from 'piscina';
+import sharp from 'sharp';
+
+const MAX_INPUT_SIZE = 800;
+// An idle thread exits, which frees the models' memory.
+const IDLE_TIMEOUT_MS = 10 * 60_000;
+
+// sharp decodes on libuv's threads. It stays out of the worker, which `close` terminates abruptly.
+async function decodeImage(image) {
+  const { data, info } = await sharp(image)
+    .resize(MAX_INPUT_SIZE, MAX_INPUT_SIZE, { fit: 'inside', withoutEnlargement: true })
+    .toColourspace('srgb')
+    .removeAlpha()
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  return { pixels: data, width: info.width, height: info.height };
+}
+
+/**
+ * Creates the face and nudity models. They run in one worker thread, one image at a time, and the
+ * thread and each model load on first use. An `image` is the Buffer of an upright image file.
+ */
+export function createImageModels(logger) {
+  const abortController = new AbortController();
+  const pool = new Piscina({
+    filename: new URL('./worker.js', import.meta.url).href,
+    minThreads: 0,
+    maxThreads: 1,
+    idleTimeout: IDLE_TIMEOUT_MS,
+  });
+  pool.on('error', error => logger.error({ err: error }, 'Model worker error'));
+
+  async function runTask(name, image) {
+    return pool.run(await decodeImage(image), { name, signal: abortController.signal });
+  }
+
+  return {
+    /** Resolves to the number of faces, without computing any descriptor. */
+    countFaces: image => runTask('countFaces', image),
+    /** Resolves to `{descriptor, mirroredDescriptor, yaw}` for each face. */
+    detectFaces: image => runTask('detectFaces', image),
+    /** Resolves to the probability, from 0 to 1, that the image is sexually explicit. */
+    scoreNudity: image => runTask('scoreNudity', image),
+    /** Terminates the thread. Every running, waiting or later task rejects with an AbortError. */
+    async close() {
+      abortController.abort();
+      await pool.destroy();
+    },
+  };
+}

@@ -1,0 +1,55 @@
+import { Piscina } from 'piscina';
+import sharp from 'sharp';
+import { ApiError } from '../http/ApiError.js';
+import { detectImageFormat } from './detectImageFormat.js';
+
+const MAX_PIXEL_COUNT = 210_000_000;
+// The HEIC decoder holds about 20 bytes for each pixel.
+const MAX_HEIC_PIXEL_COUNT = 50_000_000;
+// WebAssembly memory never shrinks. Only ending the idle thread frees it.
+const HEIC_WORKER_IDLE_TIMEOUT_MS = 1000;
+
+// sharp has no HEVC decoder, and the WebAssembly one blocks its thread for seconds.
+const heicWorkerPool = new Piscina({
+  filename: new URL('./heicWorker.js', import.meta.url).href,
+  minThreads: 0,
+  maxThreads: 1,
+  idleTimeout: HEIC_WORKER_IDLE_TIMEOUT_MS,
+});
+
+function assertPixelLimit({ width, height }, maxPixelCount) {
+  if (width * height > maxPixelCount) {
+    throw new ApiError(
+      'image_too_large',
+      `The image must have at most ${maxPixelCount} pixels, received ${width}x${height}`,
+    );
+  }
+}
+
+async function openHeicImage(content) {
+  const maxPixelCount = MAX_HEIC_PIXEL_COUNT;
+  const { width, height, pixels } = await heicWorkerPool.run({ content, maxPixelCount });
+  assertPixelLimit({ width, height }, maxPixelCount);
+  return sharp(pixels, { raw: { width, height, channels: 4 } });
+}
+
+/** Checks the format and dimensions of the `content` buffer, and resolves to a sharp pipeline. */
+export async function openImage(content) {
+  if (content.length === 0) {
+    throw new ApiError('file_empty', 'The file has 0 bytes');
+  }
+  const format = detectImageFormat(content);
+  if (!format) {
+    throw new ApiError(
+      'image_format_unsupported',
+      'The file must be JPEG, PNG, WebP, AVIF or HEIC',
+    );
+  }
+  if (format === 'heic') {
+    return openHeicImage(content);
+  }
+  // By default sharp also fails on warnings, which the JPEG files of some phones cause.
+  const image = sharp(content, { failOn: 'error', limitInputPixels: false, autoOrient: true });
+  assertPixelLimit(await image.metadata(), MAX_PIXEL_COUNT);
+  return image;
+}
