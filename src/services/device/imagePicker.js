@@ -1,1 +1,62 @@
-export const imagePicker = {};
+import { Platform } from 'react-native';
+import ReactNativeBlobUtil from 'react-native-blob-util';
+import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+
+// iOS converts HEIC only if `quality` is below 1, and resizes only if both limits are set.
+const PHOTO_OPTIONS = { mediaType: 'photo', quality: 0.8, maxWidth: 2048, maxHeight: 2048 };
+const ANDROID_FILE_NAME_PREFIX = 'rn_image_picker_lib_temp_';
+
+const fileNamesInUse = new Set();
+
+function getFileName(uri) {
+  return uri.split('/').at(-1);
+}
+
+function readPickedFiles({ assets = [], errorCode, errorMessage }) {
+  if (errorCode) {
+    throw new Error(`The image picker failed with errorCode ${errorCode}`, { cause: errorMessage });
+  }
+  assets.forEach(({ uri }) => fileNamesInUse.add(getFileName(uri)));
+  // The original file name stays on the phone. Android refuses a form part without a type.
+  return assets.map(({ uri, type }) => ({
+    uri,
+    uploadPart: { uri, name: 'photo', type: type ?? 'image/jpeg' },
+  }));
+}
+
+// On Android the library also copies each original into the cache, and never reports that copy.
+async function deleteUnreportedCopies() {
+  const { fs } = ReactNativeBlobUtil;
+  for (const fileName of await fs.ls(fs.dirs.CacheDir)) {
+    if (fileName.startsWith(ANDROID_FILE_NAME_PREFIX) && !fileNamesInUse.has(fileName)) {
+      await fs.unlink(`${fs.dirs.CacheDir}/${fileName}`);
+    }
+  }
+}
+
+/**
+ * Both pick methods resolve to an array of temporary files, `{uri, uploadPart}`, which is empty if
+ * the member cancels. The caller passes each file to deleteFile when it is done with it.
+ */
+export const imagePicker = {
+  /** `maxCount` must be at least 1, because the library treats 0 as unlimited. */
+  async pickFromLibrary(maxCount) {
+    const response = await launchImageLibrary({ ...PHOTO_OPTIONS, selectionLimit: maxCount });
+    // The document picker of older Android versions ignores selectionLimit.
+    const files = readPickedFiles({ ...response, assets: response.assets?.slice(0, maxCount) });
+    if (Platform.OS === 'android') {
+      await deleteUnreportedCopies();
+    }
+    return files;
+  },
+
+  /** Requires the camera permission. */
+  async pickFromCamera() {
+    return readPickedFiles(await launchCamera({ ...PHOTO_OPTIONS, cameraType: 'front' }));
+  },
+
+  async deleteFile({ uri }) {
+    fileNamesInUse.delete(getFileName(uri));
+    await ReactNativeBlobUtil.fs.unlink(decodeURI(uri.replace('file://', '')));
+  },
+};

@@ -1,3 +1,49 @@
-export function EditPhotosScreen() {
-  return null;
+import { usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { RowLayout } from '../../../components/lists/RowLayout.jsx';
+import { Screen } from '../../../components/Screen.jsx';
+import { ScreenHeader } from '../../../components/ScreenHeader.jsx';
+import { ScrollBody } from '../../../components/ScrollBody.jsx';
+import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet.jsx';
+import { SPACING } from '../../../constants/theme.js';
+import { useAccount } from '../../account/api.js';
+import { BlurPreview } from '../components/BlurPreview.jsx';
+import { PhotoEditor } from '../components/PhotoEditor.jsx';
+import { MAX_PHOTO_COUNT } from '@wiama/common/limits.js';
+
+export function EditPhotosScreen({ navigation }) {
+  const { t } = useTranslation();
+  const photoCount = useAccount(account => account.photos.length);
+  const [isUploading, setIsUploading] = useState(false);
+  const [blockedAction, setBlockedAction] = useState(null);
+  usePreventRemove(isUploading, ({ data }) => setBlockedAction(data.action));
+
+  return (
+    <Screen>
+      <ScreenHeader
+        title={t('photos.title')}
+        subtitle={t('common.countOfTotal', { current: photoCount, total: MAX_PHOTO_COUNT })}
+      />
+      <ScrollBody gutter={SPACING.m}>
+        <PhotoEditor onUploadingChange={setIsUploading} />
+        <BlurPreview />
+        <View>
+          <RowLayout iconName="sunny-outline" label={t('photos.tips.face')} />
+          <RowLayout iconName="home-outline" label={t('photos.tips.location')} />
+          <RowLayout iconName="shield-checkmark-outline" label={t('photos.tips.review')} />
+        </View>
+      </ScrollBody>
+      {blockedAction && (
+        <ConfirmSheet
+          title={t('photos.leave.title')}
+          message={t('photos.leave.message')}
+          confirmLabel={t('photos.leave.confirm')}
+          onConfirm={() => navigation.dispatch(blockedAction)}
+          onClose={() => setBlockedAction(null)}
+        />
+      )}
+    </Screen>
+  );
 }

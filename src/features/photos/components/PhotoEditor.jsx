@@ -1,0 +1,76 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText.jsx';
+import { COLORS, SPACING } from '../../../constants/theme.js';
+import { usePhotoOrder } from '../hooks/usePhotoOrder.js';
+import { usePhotoUploads } from '../hooks/usePhotoUploads.js';
+import { PhotoGrid } from './PhotoGrid.jsx';
+import { PhotoMenuSheet } from './PhotoMenuSheet.jsx';
+import { PhotoNotices } from './PhotoNotices.jsx';
+import { PhotoSourceSheet } from './PhotoSourceSheet.jsx';
+import { RemovePhotoSheet } from './RemovePhotoSheet.jsx';
+import { MAX_PHOTO_COUNT } from '@wiama/common/limits.js';
+
+/**
+ * Adds, removes and reorders the member's photos, and saves each change at once. Unmounting cancels
+ * the uploads in progress, which `onUploadingChange(isUploading)` lets the screen prevent.
+ */
+export function PhotoEditor({ onUploadingChange }) {
+  const { t } = useTranslation();
+  const { photos, reorderPhotos } = usePhotoOrder();
+  const { uploads, startUploads, retryUpload, removeUpload } = usePhotoUploads();
+  const [sheet, setSheet] = useState(null);
+
+  const isUploading = uploads.some(upload => !upload.error);
+  useEffect(() => {
+    onUploadingChange(isUploading);
+  }, [isUploading, onUploadingChange]);
+
+  const emptySlotCount = MAX_PHOTO_COUNT - photos.length - uploads.length;
+  // A sheet closes by itself when its photo is removed, on this phone or on another.
+  const selectedPhoto = photos.find(photo => photo.id === sheet?.photoId);
+  const openSourceSheet = () => setSheet({ name: 'source' });
+  const openRemoveSheet = photoId => setSheet({ name: 'remove', photoId });
+  const closeSheet = () => setSheet(null);
+
+  return (
+    <View style={styles.editor}>
+      <PhotoGrid
+        photos={photos}
+        uploads={uploads}
+        onAdd={openSourceSheet}
+        onSelect={photoId => setSheet({ name: 'menu', photoId })}
+        onReorder={reorderPhotos}
+        onRetryUpload={retryUpload}
+        onRemoveUpload={removeUpload}
+      />
+      {photos.length > 1 && (
+        <AppText variant="secondary" color={COLORS.textSecondary}>
+          {t('photos.reorderHint')}
+        </AppText>
+      )}
+      <PhotoNotices photos={photos} uploads={uploads} onRemove={openRemoveSheet} />
+
+      {sheet?.name === 'source' && emptySlotCount > 0 && (
+        <PhotoSourceSheet maxCount={emptySlotCount} onPick={startUploads} onClose={closeSheet} />
+      )}
+      {sheet?.name === 'menu' && selectedPhoto && (
+        <PhotoMenuSheet
+          photo={selectedPhoto}
+          photos={photos}
+          onReorder={reorderPhotos}
+          onRemove={openRemoveSheet}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet?.name === 'remove' && selectedPhoto && (
+        <RemovePhotoSheet photoId={selectedPhoto.id} onAdd={openSourceSheet} onClose={closeSheet} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  editor: { gap: SPACING.sm },
+});
