@@ -1,3 +1,31 @@
+import { createContext, useContext, useEffect, useState } from 'react';
+import { useServices } from '../../services/ServicesProvider.jsx';
+import { useSocketEvent } from '../../services/socket/useSocketEvent.js';
+import { createNotificationStore } from './store/createNotificationStore.js';
+import { SOCKET_EVENTS } from '@wiama/common/socketEvents.js';
+
+const NotificationStoreContext = createContext(null);
+
+/**
+ * Queues the socket's notifications for NotificationRouter, which mounts later, once the account
+ * has loaded. At sign-out it clears the phone's notifications and push token.
+ */
 export function NotificationProvider({ children }) {
-  return children;
+  const { push, session } = useServices();
+  const [store] = useState(createNotificationStore);
+
+  useSocketEvent(SOCKET_EVENTS.notificationNew, store.getState().addNotification);
+  useEffect(
+    () =>
+      session.addSignOutListener(() =>
+        Promise.all([push.clearAllNotifications(), push.unregister()]),
+      ),
+    [push, session],
+  );
+
+  return <NotificationStoreContext value={store}>{children}</NotificationStoreContext>;
+}
+
+export function useNotificationStore() {
+  return useContext(NotificationStoreContext);
 }

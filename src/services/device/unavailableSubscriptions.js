@@ -1,1 +1,16 @@
-export const unavailableSubscriptions = {};
+const NO_ENTITLEMENT = { premium: false, until: null, receipt: null, accountId: null };
+
+/**
+ * The production SubscriptionService. No store billing is bundled, so it offers no package.
+ * docs/premium.md describes the interface.
+ */
+export const unavailableSubscriptions = {
+  setAccountId() {},
+  getPackages: async () => [],
+  async purchase(packageId) {
+    throw new Error(`Cannot purchase ${packageId}: no store billing is bundled`);
+  },
+  restore: async () => NO_ENTITLEMENT,
+  entitlement: async () => NO_ENTITLEMENT,
+  onEntitlementChange: () => () => {},
+};

@@ -1,3 +1,69 @@
-export function NotificationPrompt() {
-  return null;
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button.jsx';
+import { RowLayout } from '../../../components/lists/RowLayout.jsx';
+import { COLORS, RADII, SIZES, SPACING } from '../../../constants/theme.js';
+import { useServices } from '../../../services/ServicesProvider.jsx';
+import { usePermissionQuery, useRequestPermission } from '../api.js';
+import { usePromptDismissal } from '../hooks/usePromptDismissal.js';
+
+/**
+ * Explains notifications before the system asks for the permission, and links to the system
+ * settings after a refusal. It draws nothing once the permission is granted.
+ */
+export function NotificationPrompt({ isDismissible = true, style }) {
+  const { t } = useTranslation();
+  const { crashReporter, permissions } = useServices();
+  const { data: hasPermission } = usePermissionQuery();
+  const { mutate: requestPermission, data: wasGranted, isPending } = useRequestPermission();
+  const { isDismissed, dismissPrompt } = usePromptDismissal();
+
+  const isShown = hasPermission === false && (!isDismissible || isDismissed === false);
+  if (!isShown) {
+    return null;
+  }
+
+  const wasRefused = wasGranted === false;
+  const action = wasRefused
+    ? {
+        label: t('common.openSettings'),
+        onPress: () => permissions.openSettings().catch(crashReporter.recordError),
+      }
+    : { label: t('notifications.prompt.enable'), onPress: () => requestPermission() };
+
+  return (
+    <View style={[styles.card, style]}>
+      <RowLayout
+        iconName={wasRefused ? 'notifications-off' : 'notifications'}
+        label={t(wasRefused ? 'notifications.prompt.refusedTitle' : 'notifications.prompt.title')}
+        description={t(
+          wasRefused ? 'notifications.prompt.refusedMessage' : 'notifications.prompt.message',
+        )}
+      />
+      <View style={styles.actions}>
+        {isDismissible && (
+          <Button
+            variant="text"
+            label={t('notifications.prompt.dismiss')}
+            onPress={() => dismissPrompt()}
+          />
+        )}
+        <Button {...action} isLoading={isPending} style={styles.mainAction} />
+      </View>
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  card: {
+    paddingHorizontal: SPACING.m,
+    paddingTop: SPACING.xs,
+    paddingBottom: SPACING.sm,
+    borderRadius: RADII.group,
+    borderWidth: 1,
+    borderColor: COLORS.border,
+    backgroundColor: COLORS.white,
+  },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: SPACING.s },
+  mainAction: { minHeight: SIZES.touchTarget, borderRadius: RADII.tile },
+});

@@ -1,3 +1,91 @@
-export function FiltersSheet() {
-  return null;
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button.jsx';
+import { Notice } from '../../../components/Notice.jsx';
+import { BottomSheet } from '../../../components/sheets/BottomSheet.jsx';
+import { PickerSheet } from '../../../components/sheets/PickerSheet.jsx';
+import { useIsOnline } from '../../../services/deviceStatus.js';
+import { useAccount } from '../../account/api.js';
+import { useUpdatePreferences } from '../api.js';
+import { useFilterOptions } from '../hooks/useFilterOptions.js';
+import { AdvancedFilters } from './AdvancedFilters.jsx';
+import { RangeFields } from './RangeFields.jsx';
+import {
+  CLEARED_ADVANCED_FILTERS,
+  DEFAULT_PREFERENCES,
+  MAX_FILTER_VALUE_COUNT,
+} from '@wiama/common/schemas/preferences.js';
+
+/** Edits the preferences. It stays open under the Paywall, so a purchase returns to the draft. */
+export function FiltersSheet({ onClose }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const { user, preferences: savedPreferences } = useAccount();
+  const { getFilterOptions } = useFilterOptions();
+  const { mutate: updatePreferences, isPending } = useUpdatePreferences();
+  const [draft, setDraft] = useState(savedPreferences);
+  const [openFilterName, setOpenFilterName] = useState(null);
+  // Premium can lapse while the sheet is open.
+  const preferences = user.isPremium ? draft : { ...draft, ...CLEARED_ADVANCED_FILTERS };
+
+  function openFilter(filterName) {
+    if (user.isPremium) {
+      setOpenFilterName(filterName);
+    } else {
+      navigation.navigate('Paywall', { reason: 'filters' });
+    }
+  }
+
+  return (
+    <>
+      <BottomSheet
+        title={t('preferences.title')}
+        onClose={onClose}
+        headerAction={
+          <Button
+            variant="text"
+            label={t('preferences.reset')}
+            onPress={() => setDraft(DEFAULT_PREFERENCES)}
+          />
+        }
+        footer={
+          <>
+            {!isOnline && (
+              <Notice
+                tone="neutral"
+                iconName="cloud-offline-outline"
+                message={t('preferences.offline')}
+              />
+            )}
+            <Button
+              label={t('preferences.apply')}
+              isLoading={isPending}
+              isDisabled={!isOnline}
+              onPress={() => updatePreferences(preferences, { onSuccess: () => onClose() })}
+            />
+          </>
+        }
+      >
+        <RangeFields value={preferences} onChange={setDraft} />
+        <AdvancedFilters
+          value={preferences}
+          isLocked={!user.isPremium}
+          onChange={setDraft}
+          onFilterPress={openFilter}
+        />
+      </BottomSheet>
+      {openFilterName && user.isPremium && (
+        <PickerSheet
+          title={t(`preferences.filters.${openFilterName}`)}
+          options={getFilterOptions(openFilterName)}
+          value={preferences[openFilterName]}
+          maxCount={MAX_FILTER_VALUE_COUNT}
+          onChange={values => setDraft({ ...preferences, [openFilterName]: values })}
+          onClose={() => setOpenFilterName(null)}
+        />
+      )}
+    </>
+  );
 }

@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent } from 'react';
+import { useStore } from 'zustand';
+import { useMemberRemovalListener } from '../../../services/memberRemoval.js';
+import { useMarkNotificationSeen } from '../api.js';
+import { useNotificationStore } from '../NotificationProvider.jsx';
+import { useMatchOpener } from './useMatchOpener.js';
+
+/**
+ * Displays each notification from the socket and marks it seen. A match stays pending until
+ * `topRoute` is the tabs, so that its screen never interrupts a chat, a form or a purchase.
+ */
+export function usePendingNotifications({ topRoute, displayNotification }) {
+  const navigation = useNavigation();
+  const store = useNotificationStore();
+  const pendingNotifications = useStore(store, state => state.pendingNotifications);
+  const { isMatchAnnounced, removeNotification } = store.getState();
+  const openMatch = useMatchOpener();
+  const { mutate: markNotificationSeen } = useMarkNotificationSeen();
+
+  function finishNotification({ id, type }) {
+    removeNotification(id);
+    // The server does not store message notifications.
+    if (type !== 'message') {
+      markNotificationSeen(id);
+    }
+  }
+
+  function announceMatch(notification) {
+    // Unlike topRoute, this includes a Match screen that the previous notification just opened.
+    const screenName = navigation.getRootState().routes.at(-1).name;
+    if (screenName === 'Tabs') {
+      openMatch(notification);
+    }
+    // Match screens are not stacked. Further matches are found in Chats.
+    if (screenName === 'Match' || isMatchAnnounced(notification.matchId)) {
+      finishNotification(notification);
+    }
+  }
+
+  const processNotification = useEffectEvent(notification => {
+    if (!notification.isSilent) {
+      displayNotification(notification);
+    }
+    if (notification.type === 'match') {
+      announceMatch(notification);
+    } else {
+      finishNotification(notification);
+    }
+  });
+
+  useEffect(() => {
+    pendingNotifications.forEach(notification => processNotification(notification));
+  }, [pendingNotifications, topRoute]);
+
+  useMemberRemovalListener(userId => {
+    pendingNotifications
+      .filter(notification => notification.userId === userId)
+      .forEach(finishNotification);
+  });
+}
