@@ -1,12 +1,15 @@
+-- A used challenge is kept as the record of an attempt, for the daily limit.
 CREATE TABLE selfie_challenges (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   pose text NOT NULL,
-  expires_at timestamptz NOT NULL
+  expires_at timestamptz NOT NULL,
+  used_at timestamptz
 );
 
 CREATE INDEX selfie_challenges_user_id ON selfie_challenges (user_id);
 
+-- The frames are stored unmirrored. Face descriptors are never stored.
 CREATE TABLE selfies (
   id uuid PRIMARY KEY,
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,

@@ -1,1 +1,3 @@
-export const photoJobs = [];
+import { screenPhoto } from './screenPhoto.js';
+
+export const photoJobs = [{ name: 'screen-photo', handleJob: screenPhoto }];

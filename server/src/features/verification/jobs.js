@@ -1,1 +1,3 @@
-export const verificationJobs = [];
+import { COMPARE_SELFIE_JOB, compareSelfie } from './compareSelfie.js';
+
+export const verificationJobs = [{ name: COMPARE_SELFIE_JOB, handleJob: compareSelfie }];

@@ -1,0 +1,63 @@
+import { isDeepStrictEqual } from 'node:util';
+import { runMemberTransaction } from '../../database/memberTransactions.js';
+import { emitAccountChanged } from '../account/emitAccountChanged.js';
+import { createNotification } from '../notifications/service.js';
+import { assessSelfie, createFailedAssessment } from './assessSelfie.js';
+import { applySelfieDecision } from './decisions.js';
+import { detectStoredFaces } from './detectStoredFaces.js';
+import {
+  findComparablePhotoKeys,
+  findComparableSelfie,
+  updateSelfieAssessment,
+} from './queries.js';
+
+export const COMPARE_SELFIE_JOB = 'compare-selfie';
+
+async function assessStoredSelfie(context, selfie, photoKeys) {
+  try {
+    const frontFaces = await detectStoredFaces(context, selfie.frontStorageKey);
+    const poseFaces = await detectStoredFaces(context, selfie.poseStorageKey);
+    const facesByPhoto = [];
+    for (const photoKey of photoKeys) {
+      facesByPhoto.push(await detectStoredFaces(context, photoKey));
+    }
+    return assessSelfie({ pose: selfie.pose, frontFaces, poseFaces, facesByPhoto });
+  } catch (error) {
+    // Moderators see the failure at once. A successful retry of the job overwrites it.
+    const assessment = createFailedAssessment(['comparison_failed']);
+    await updateSelfieAssessment(context.database, selfie.id, assessment);
+    throw error;
+  }
+}
+
+/**
+ * Compares the member's pending selfie with their photos, and verifies the member on a match.
+ * Otherwise the selfie stays pending, which keeps it in the moderators' queue.
+ */
+export async function compareSelfie(context, { userId }) {
+  const { database, jobQueue } = context;
+  const selfie = await findComparableSelfie(database, { userId, status: 'pending' });
+  if (!selfie) {
+    return;
+  }
+  const photoKeys = await findComparablePhotoKeys(database, userId);
+  const assessment = await assessStoredSelfie(context, selfie, photoKeys);
+
+  // The models ran without the member's lock, so the selfie or the photos may have changed.
+  await runMemberTransaction(database, userId, async transaction => {
+    const currentSelfie = await findComparableSelfie(transaction, { userId, status: 'pending' });
+    if (currentSelfie?.id !== selfie.id) {
+      return;
+    }
+    if (!isDeepStrictEqual(await findComparablePhotoKeys(transaction, userId), photoKeys)) {
+      await jobQueue.enqueueJob(transaction, COMPARE_SELFIE_JOB, { userId });
+      return;
+    }
+    await updateSelfieAssessment(transaction, selfie.id, assessment);
+    if (assessment.isVerified) {
+      await applySelfieDecision(transaction, { selfieId: selfie.id, isApproved: true });
+      await createNotification(context, transaction, userId, { type: 'selfie_verified' });
+      emitAccountChanged(context, transaction, userId);
+    }
+  });
+}

@@ -1,0 +1,31 @@
+import sharp from 'sharp';
+import { createRenditions } from '../../images/createRenditions.js';
+import { writeRenditions } from '../../images/imageFiles.js';
+
+function getStoragePrefix({ userId, selfieId }) {
+  return `${userId}/selfies/${selfieId}/`;
+}
+
+async function createUnmirroredRenditions(file, isMirrored) {
+  // The first pass validates the upload and turns it upright, so that the flip is horizontal.
+  const renditions = await createRenditions(file);
+  if (!isMirrored) {
+    return renditions;
+  }
+  return createRenditions(await sharp(renditions.clear).flop().jpeg({ quality: 100 }).toBuffer());
+}
+
+/** Stores both frames unmirrored, and resolves to `{frontStorageKey, poseStorageKey}`. */
+export async function writeSelfieFrames(storage, selfieIds, { frontFile, poseFile, isMirrored }) {
+  const frontRenditions = await createUnmirroredRenditions(frontFile, isMirrored);
+  const poseRenditions = await createUnmirroredRenditions(poseFile, isMirrored);
+  const frontStorageKey = `${getStoragePrefix(selfieIds)}front/`;
+  const poseStorageKey = `${getStoragePrefix(selfieIds)}pose/`;
+  await writeRenditions(storage, frontStorageKey, frontRenditions);
+  await writeRenditions(storage, poseStorageKey, poseRenditions);
+  return { frontStorageKey, poseStorageKey };
+}
+
+export function deleteSelfieFrames(storage, selfieIds) {
+  return storage.deletePrefix(getStoragePrefix(selfieIds));
+}

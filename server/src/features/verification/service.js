@@ -1,0 +1,123 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import { SELFIE_POSES } from '@wiama/common/enums.js';
+import { selfieFieldsSchema } from '@wiama/common/schemas/verification.js';
+import { addSeconds } from 'date-fns/addSeconds';
+import { subHours } from 'date-fns/subHours';
+import { runMemberTransaction } from '../../database/memberTransactions.js';
+import { ApiError } from '../../http/ApiError.js';
+import { validateInput } from '../../http/validateInput.js';
+import { emitAccountChanged } from '../account/emitAccountChanged.js';
+import {
+  consumeChallenge,
+  countUsedChallenges,
+  deleteStaleChallenges,
+  insertChallenge,
+} from './challengeQueries.js';
+import { COMPARE_SELFIE_JOB } from './compareSelfie.js';
+import {
+  clearFaceMatchingConsent,
+  deleteRejectedSelfies,
+  findVerificationState,
+  insertSelfie,
+  updateProfileVerification,
+} from './queries.js';
+import { deleteSelfieFrames, writeSelfieFrames } from './selfieFrames.js';
+
+const CHALLENGE_LIFETIME_SECONDS = 300;
+const ATTEMPT_WINDOW_HOURS = 24;
+const MAX_ATTEMPT_COUNT = 3;
+
+async function assertSelfieIsNeeded(transaction, userId) {
+  const { userStatus, verification } = await findVerificationState(transaction, userId);
+  if (userStatus !== 'active') {
+    throw new ApiError('onboarding_required', `A selfie needs status active, not ${userStatus}`);
+  }
+  if (verification === 'verified') {
+    throw new ApiError('already_verified', 'The member is already verified');
+  }
+  if (verification === 'pending') {
+    throw new ApiError('selfie_pending', 'The member already has a pending selfie');
+  }
+}
+
+/** Issues a single-use pose challenge, which replaces the member's unused one. */
+export function createChallenge({ database, clock }, userId) {
+  return runMemberTransaction(database, userId, async transaction => {
+    const now = clock.now();
+    await assertSelfieIsNeeded(transaction, userId);
+    await deleteStaleChallenges(transaction, {
+      userId,
+      usedBefore: subHours(now, ATTEMPT_WINDOW_HOURS),
+    });
+    if ((await countUsedChallenges(transaction, userId)) >= MAX_ATTEMPT_COUNT) {
+      throw new ApiError(
+        'selfie_attempts_exceeded',
+        `The limit is ${MAX_ATTEMPT_COUNT} selfies in ${ATTEMPT_WINDOW_HOURS} hours`,
+      );
+    }
+    const challenge = await insertChallenge(transaction, {
+      userId,
+      pose: SELFIE_POSES[randomInt(SELFIE_POSES.length)],
+      expiresAt: addSeconds(now, CHALLENGE_LIFETIME_SECONDS),
+    });
+    // A duration, unlike a time, does not depend on the phone's clock being right.
+    return { ...challenge, expiresInSeconds: CHALLENGE_LIFETIME_SECONDS };
+  });
+}
+
+async function recordSelfie(context, transaction, { challengeId, ...selfie }) {
+  const { userId } = selfie;
+  const now = context.clock.now();
+  await assertSelfieIsNeeded(transaction, userId);
+  const challenge = await consumeChallenge(transaction, { challengeId, userId, now });
+  if (!challenge) {
+    throw new ApiError('challenge_expired', `Challenge ${challengeId} is unknown, used or expired`);
+  }
+  for (const { id } of await deleteRejectedSelfies(transaction, userId)) {
+    transaction.runAfterCommit(() => deleteSelfieFrames(context.storage, { userId, selfieId: id }));
+  }
+  await updateProfileVerification(transaction, userId, 'pending');
+  if (selfie.allowsFaceMatching) {
+    await context.jobQueue.enqueueJob(transaction, COMPARE_SELFIE_JOB, { userId });
+  }
+  emitAccountChanged(context, transaction, userId);
+  return insertSelfie(transaction, { ...selfie, pose: challenge.pose, createdAt: now });
+}
+
+/**
+ * Stores a pending selfie in place of any rejected one, and resolves to `{id, status}`.
+ * `fields` is the raw form body, and `frontFile` and `poseFile` are Buffers.
+ */
+export async function submitSelfie(context, user, { fields, frontFile, poseFile }) {
+  const { database, storage } = context;
+  const { challengeId, isMirrored, allowFaceMatching } = validateInput(selfieFieldsSchema, fields);
+  const userId = user.id;
+  const selfieId = randomUUID();
+  try {
+    const storageKeys = await writeSelfieFrames(
+      storage,
+      { userId, selfieId },
+      { frontFile, poseFile, isMirrored },
+    );
+    return await runMemberTransaction(database, userId, transaction =>
+      recordSelfie(context, transaction, {
+        id: selfieId,
+        userId,
+        challengeId,
+        allowsFaceMatching: allowFaceMatching,
+        ...storageKeys,
+      }),
+    );
+  } catch (error) {
+    await deleteSelfieFrames(storage, { userId, selfieId });
+    throw error;
+  }
+}
+
+/** Stops every later comparison with the member's selfie. The verification status is kept. */
+export async function withdrawFaceMatchingConsent(context, userId) {
+  await runMemberTransaction(context.database, userId, async transaction => {
+    await clearFaceMatchingConsent(transaction, userId);
+    emitAccountChanged(context, transaction, userId);
+  });
+}
