@@ -1,0 +1,153 @@
+import { MESSAGE_PAGE_SIZE } from '@wiama/common/schemas/chat.js';
+import { SOCKET_EVENTS } from '@wiama/common/socketEvents.js';
+import { ApiError } from '../../http/ApiError.js';
+import { notifyNewMessage } from '../notifications/service.js';
+import { createSystemReport } from '../safety/createSystemReport.js';
+import { screenText } from '../safety/screening/screenText.js';
+import {
+  deleteReaction,
+  findChangedMessages,
+  findChat,
+  findMessage,
+  findMessagesBefore,
+  findSentMessage,
+  incrementMessageVersion,
+  insertMessage,
+  lockChat,
+  updateReadMessages,
+  upsertReaction,
+} from './queries.js';
+
+const UNIQUE_VIOLATION_CODE = '23505';
+
+// One wording for every cause, so that an error does not reveal whether an id exists.
+function requireRow(row) {
+  if (!row) {
+    throw new ApiError('not_found', 'The match or message is not in an active chat of the member');
+  }
+  return row;
+}
+
+function insertFlaggedMessage(context, values) {
+  return context.database.runTransaction(async transaction => {
+    const message = await insertMessage(transaction, values);
+    if (message) {
+      await createSystemReport(context, transaction, { messageId: message.id });
+    }
+    return message;
+  });
+}
+
+async function storeMessage(context, values) {
+  try {
+    return values.labels.length > 0
+      ? await insertFlaggedMessage(context, values)
+      : await insertMessage(context.database, values);
+  } catch (error) {
+    // A concurrent send of the same clientId committed first.
+    if (error.code === UNIQUE_VIOLATION_CODE) {
+      return null;
+    }
+    throw error;
+  }
+}
+
+/** Stores and broadcasts a message. A repeated `clientId` broadcasts the stored message again. */
+export async function sendMessage(context, userId, { matchId, body, clientId }) {
+  const { clock, database, realtime } = context;
+  const messageKey = { matchId, senderId: userId, clientId };
+  const newMessage = await storeMessage(context, {
+    ...messageKey,
+    body,
+    labels: screenText(body),
+    createdAt: clock.now(),
+  });
+  const { recipientId, ...message } =
+    newMessage ?? requireRow(await findSentMessage(database, messageKey));
+
+  realtime.emitToUsers([userId, recipientId], SOCKET_EVENTS.messageNew, message);
+  if (newMessage) {
+    await notifyNewMessage(context, { recipientId, matchId });
+  }
+  return message;
+}
+
+/** Marks what `userId` received through the message `upToId` as read, and returns the receipt. */
+export function markMessagesRead({ clock, database, realtime }, userId, { matchId, upToId }) {
+  return database.runTransaction(async transaction => {
+    const chat = requireRow(await lockChat(transaction, { matchId, userId }));
+    const lastReadMessage = await findMessage(transaction, upToId);
+    const { sequence } = requireRow(lastReadMessage?.matchId === matchId ? lastReadMessage : null);
+    const readRange = {
+      matchId,
+      upToSequence: sequence,
+      previousVersion: chat.version,
+      readAt: clock.now(),
+    };
+    await updateReadMessages(transaction, { ...readRange, senderId: chat.otherUserId });
+
+    const { version, unreadCount } = requireRow(await findChat(transaction, { matchId, userId }));
+    const receipt = { ...readRange, upToId, readerId: userId, version, unreadCount };
+    if (version > chat.version) {
+      transaction.runAfterCommit(() => {
+        realtime.emitToUsers([userId, chat.otherUserId], SOCKET_EVENTS.messageRead, receipt);
+      });
+    }
+    return receipt;
+  });
+}
+
+/** Replaces the reaction of `userId` to the message, or removes it if `emoji` is null. */
+export function setReaction({ database, realtime }, userId, { messageId, emoji }) {
+  return database.runTransaction(async transaction => {
+    const { matchId } = requireRow(await findMessage(transaction, messageId));
+    const { otherUserId } = requireRow(await lockChat(transaction, { matchId, userId }));
+    if (emoji === null) {
+      await deleteReaction(transaction, { messageId, userId });
+    } else {
+      await upsertReaction(transaction, { messageId, userId, emoji });
+    }
+    await incrementMessageVersion(transaction, messageId);
+
+    const message = await findMessage(transaction, messageId);
+    const reaction = { matchId, messageId, userId, emoji, message };
+    transaction.runAfterCommit(() => {
+      realtime.emitToUsers([userId, otherUserId], SOCKET_EVENTS.reactionSet, reaction);
+    });
+    return reaction;
+  });
+}
+
+/** Forwards `eventName`, typing:start or typing:stop, to the other member. */
+export async function relayTyping({ database, realtime }, userId, { matchId, eventName }) {
+  const { otherUserId } = requireRow(await findChat(database, { matchId, userId }));
+  realtime.emitToUsers([otherUserId], eventName, { matchId, userId });
+}
+
+/** Returns the page before `beforeSequence` in sequence order, or the last page without it. */
+export async function listMessages({ database }, userId, { matchId, beforeSequence }) {
+  const chat = requireRow(await findChat(database, { matchId, userId }));
+  const limit = MESSAGE_PAGE_SIZE + 1;
+  const rows = await findMessagesBefore(database, { matchId, beforeSequence, limit });
+  const page = createMessagePage(chat, rows);
+  return { ...page, messages: page.messages.reverse() };
+}
+
+/** Returns the messages that changed after `afterVersion`, in version order. */
+export async function listChangedMessages({ database }, userId, { matchId, afterVersion }) {
+  // The chat is read first, so that the messages include every change up to its version.
+  const chat = requireRow(await findChat(database, { matchId, userId }));
+  const limit = MESSAGE_PAGE_SIZE + 1;
+  const rows = await findChangedMessages(database, { matchId, afterVersion, limit });
+  const page = createMessagePage(chat, rows);
+  return page.hasMore ? { ...page, version: page.messages.at(-1).version } : page;
+}
+
+function createMessagePage({ version, unreadCount }, rows) {
+  return {
+    messages: rows.slice(0, MESSAGE_PAGE_SIZE),
+    hasMore: rows.length > MESSAGE_PAGE_SIZE,
+    version,
+    unreadCount,
+  };
+}
