@@ -1,7 +1,75 @@
+-- The indexed copy of discoverable_profiles, maintained by refreshSearchProfile. It holds only what
+-- Discover filters and sorts on.
+CREATE TABLE search_profiles (
+  user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
+  gender text,
+  seeking_gender text,
+  birth_date date,
+  age_min smallint,
+  age_max smallint,
+  -- The location, as a point on the unit sphere.
+  unit_x double precision,
+  unit_y double precision,
+  unit_z double precision,
+  practice_level smallint,
+  priority_mask integer,
+  timeline_index smallint,
+  prayer text,
+  diet text,
+  family_status text,
+  education text,
+  origins text[],
+  languages text[]
+);
+
+-- Covers every column, so that Discover is one index-only scan of a band of latitude.
+CREATE INDEX search_profiles_location ON search_profiles
+  (gender, seeking_gender, unit_z, unit_y, unit_x, birth_date, age_min, age_max)
+  INCLUDE (user_id, practice_level, priority_mask, timeline_index, prayer, diet,
+           family_status, education, origins, languages);
+
+-- One bit for each value of PRIORITIES in common/enums.js.
+CREATE FUNCTION build_priority_mask(priorities text[]) RETURNS integer
+LANGUAGE sql IMMUTABLE AS $$
+  SELECT bit_or(1 << array_position(
+    ARRAY['faith', 'family', 'children', 'career', 'learning', 'community', 'travel', 'health',
+          'financial_stability', 'simple_living'],
+    priority
+  ))
+  FROM unnest(priorities) priority
+$$;
+
+-- Also serves the members who are not discoverable, such as a paused match or an unverified viewer.
+CREATE FUNCTION build_search_profile(profile profiles, preference preferences)
+RETURNS search_profiles
+LANGUAGE sql IMMUTABLE AS $$
+  SELECT ROW(
+    profile.user_id,
+    profile.gender,
+    profile.seeking_gender,
+    profile.birth_date,
+    preference.age_min,
+    preference.age_max,
+    cosd(profile.lat) * cosd(profile.lng),
+    cosd(profile.lat) * sind(profile.lng),
+    sind(profile.lat),
+    profile.practice_level,
+    build_priority_mask(profile.priorities),
+    array_position(ARRAY['under_1y', '1_to_2y', 'over_2y'], profile.marriage_timeline),
+    profile.prayer,
+    profile.diet,
+    profile.family_status,
+    profile.education,
+    profile.origins,
+    profile.languages
+  )::search_profiles
+$$;
+
 -- The members who may be shown to others.
 CREATE VIEW discoverable_profiles AS
-SELECT profile.user_id
+SELECT (build_search_profile(profile, preference)).*
 FROM profiles profile
+JOIN preferences preference ON preference.user_id = profile.user_id
 JOIN users ON users.id = profile.user_id
 WHERE users.status = 'active'
   AND NOT users.is_paused
@@ -11,15 +79,17 @@ WHERE users.status = 'active'
     SELECT FROM photos WHERE photos.user_id = profile.user_id AND photos.moderation = 'approved'
   );
 
--- The indexed copy of discoverable_profiles, maintained by refreshSearchProfile.
-CREATE TABLE search_profiles (user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE);
+-- The members who may see others. Everyone else sees only their matches.
+CREATE VIEW eligible_viewers AS
+SELECT user_id FROM profiles WHERE verification IN ('pending', 'verified');
 
 -- The members whom the viewer may find in Discover and Liked you, and swipe on.
 CREATE FUNCTION get_listed_profiles(viewer_user_id uuid) RETURNS SETOF search_profiles
 LANGUAGE sql STABLE AS $$
   SELECT candidate.*
   FROM search_profiles candidate
-  WHERE candidate.user_id <> viewer_user_id
+  WHERE EXISTS (SELECT FROM eligible_viewers WHERE user_id = viewer_user_id)
+    AND candidate.user_id <> viewer_user_id
     AND NOT EXISTS (
       SELECT FROM hidden_pairs pair
       WHERE pair.viewer_id = viewer_user_id AND pair.user_id = candidate.user_id

@@ -1,0 +1,141 @@
+-- Each part of the score is in sixtieths of a point. Every possible value is then an integer, so
+-- the total is rounded exactly, once.
+--
+-- The planner inlines these functions. A subquery in a scalar function, STRICT or another LANGUAGE
+-- would prevent that, and add a function call for each candidate.
+
+CREATE FUNCTION score_practice(viewer search_profiles, candidate search_profiles) RETURNS integer
+LANGUAGE sql IMMUTABLE AS $$
+  SELECT 35 * 60 / 4 * (4 - abs(viewer.practice_level - candidate.practice_level))
+$$;
+
+CREATE FUNCTION count_bits(mask integer) RETURNS integer
+LANGUAGE sql IMMUTABLE AS $$
+  SELECT bit_count(mask::bit(32))::integer
+$$;
+
+CREATE FUNCTION score_priorities(viewer search_profiles, candidate search_profiles) RETURNS integer
+LANGUAGE sql IMMUTABLE AS $$
+  SELECT 20 * 60 * count_bits(viewer.priority_mask & candidate.priority_mask)
+                 / count_bits(viewer.priority_mask | candidate.priority_mask)
+$$;
+
+CREATE FUNCTION score_timeline(viewer search_profiles, candidate search_profiles) RETURNS integer
+LANGUAGE sql IMMUTABLE AS $$
+  SELECT CASE abs(viewer.timeline_index - candidate.timeline_index)
+    WHEN 0 THEN 15 * 60
+    WHEN 1 THEN 7 * 60
+    ELSE 0
+  END
+$$;
+
+CREATE FUNCTION score_prayer(viewer search_profiles, candidate search_profiles) RETURNS integer
+LANGUAGE sql IMMUTABLE AS $$
+  SELECT CASE WHEN viewer.prayer = candidate.prayer THEN 10 * 60 ELSE 0 END
+$$;
+
+CREATE FUNCTION score_diet(viewer search_profiles, candidate search_profiles) RETURNS integer
+LANGUAGE sql IMMUTABLE AS $$
+  SELECT CASE WHEN viewer.diet = candidate.diet THEN 5 * 60 ELSE 0 END
+$$;
+
+CREATE FUNCTION count_set_filters(filters preferences) RETURNS integer
+LANGUAGE sql IMMUTABLE AS $$
+  SELECT (filters.practice_levels <> '{}')::integer
+       + (filters.family_statuses <> '{}')::integer
+       + (filters.educations <> '{}')::integer
+       + (filters.origins <> '{}')::integer
+       + (filters.languages <> '{}')::integer
+$$;
+
+-- The comparisons with '{}' let the planner drop the filters that are not set.
+CREATE FUNCTION count_satisfied_filters(filters preferences, candidate search_profiles)
+RETURNS integer
+LANGUAGE sql IMMUTABLE AS $$
+  SELECT (filters.practice_levels <> '{}'
+          AND candidate.practice_level = ANY (filters.practice_levels))::integer
+       + (filters.family_statuses <> '{}'
+          AND candidate.family_status = ANY (filters.family_statuses))::integer
+       + (filters.educations <> '{}' AND candidate.education = ANY (filters.educations))::integer
+       + (filters.origins <> '{}' AND candidate.origins && filters.origins)::integer
+       + (filters.languages <> '{}' AND candidate.languages && filters.languages)::integer
+$$;
+
+CREATE FUNCTION score_preferences(filters preferences, candidate search_profiles) RETURNS integer
+LANGUAGE sql IMMUTABLE AS $$
+  SELECT CASE count_set_filters(filters)
+    WHEN 0 THEN 15 * 60
+    ELSE 15 * 60 * count_satisfied_filters(filters, candidate) / count_set_filters(filters)
+  END
+$$;
+
+-- The compatibility score, from 0 to 100. Adding 30 sixtieths rounds halves up.
+CREATE FUNCTION compute_score(viewer search_profiles, filters preferences, candidate search_profiles)
+RETURNS integer
+LANGUAGE sql IMMUTABLE AS $$
+  SELECT (score_practice(viewer, candidate)
+        + score_priorities(viewer, candidate)
+        + score_timeline(viewer, candidate)
+        + score_prayer(viewer, candidate)
+        + score_diet(viewer, candidate)
+        + score_preferences(filters, candidate)
+        + 30) / 60
+$$;
+
+CREATE FUNCTION get_earth_radius_meters() RETURNS double precision
+LANGUAGE sql IMMUTABLE AS $$
+  SELECT 6371000::double precision
+$$;
+
+-- The great-circle distance, from the chord. Whole metres make equal distances compare as equal.
+CREATE FUNCTION compute_distance_meters(viewer search_profiles, candidate search_profiles)
+RETURNS integer
+LANGUAGE sql IMMUTABLE AS $$
+  SELECT (2 * get_earth_radius_meters() * asin(least(1, sqrt(
+    (viewer.unit_x - candidate.unit_x) ^ 2
+    + (viewer.unit_y - candidate.unit_y) ^ 2
+    + (viewer.unit_z - candidate.unit_z) ^ 2
+  ) / 2)))::integer
+$$;
+
+-- A condition that search_profiles_location can answer. half_side is in Earth radii.
+CREATE FUNCTION is_in_bounding_box(
+  viewer search_profiles, candidate search_profiles, half_side double precision
+) RETURNS boolean
+LANGUAGE sql IMMUTABLE AS $$
+  SELECT candidate.unit_z BETWEEN viewer.unit_z - half_side AND viewer.unit_z + half_side
+     AND candidate.unit_y BETWEEN viewer.unit_y - half_side AND viewer.unit_y + half_side
+     AND candidate.unit_x BETWEEN viewer.unit_x - half_side AND viewer.unit_x + half_side
+$$;
+
+CREATE FUNCTION compute_age(birth_date date, today date) RETURNS integer
+LANGUAGE sql IMMUTABLE AS $$
+  SELECT extract(year FROM age(today::timestamp, birth_date::timestamp))::integer
+$$;
+
+-- The viewer's Discover candidates, in no order. Pass the arguments as query parameters, so that
+-- the planner folds their fields into constants.
+CREATE FUNCTION get_candidates(viewer search_profiles, filters preferences, today date)
+RETURNS TABLE (user_id uuid, score integer, distance_meters integer)
+LANGUAGE sql STABLE AS $$
+  SELECT candidate.user_id,
+         compute_score(viewer, filters, candidate),
+         compute_distance_meters(viewer, candidate)
+  FROM get_listed_profiles(viewer.user_id) candidate
+  WHERE candidate.gender = viewer.seeking_gender
+    AND candidate.seeking_gender = viewer.gender
+    AND candidate.birth_date <= (today - make_interval(years => filters.age_min))::date
+    AND candidate.birth_date > (today - make_interval(years => filters.age_max + 1))::date
+    AND compute_age(viewer.birth_date, today) BETWEEN candidate.age_min AND candidate.age_max
+    AND is_in_bounding_box(
+      viewer, candidate, (filters.max_distance_km * 1000 + 1) / get_earth_radius_meters()
+    )
+    AND compute_distance_meters(viewer, candidate) <= filters.max_distance_km * 1000
+    AND (
+      filters.use_soft_filters
+      OR count_satisfied_filters(filters, candidate) = count_set_filters(filters)
+    )
+    AND NOT EXISTS (
+      SELECT FROM swipes WHERE from_user = viewer.user_id AND to_user = candidate.user_id
+    )
+$$;

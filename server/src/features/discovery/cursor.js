@@ -1,0 +1,39 @@
+import { hkdfSync } from 'node:crypto';
+import { CompactEncrypt, compactDecrypt, errors } from 'jose';
+import { ApiError } from '../../http/ApiError.js';
+
+// The sort key holds an exact distance. Encryption keeps a member from reading it, and from forging
+// cursors to find it by bisection. Padding keeps the cursor's length from revealing its magnitude.
+const PADDED_SORT_KEY_LENGTH = 96;
+const KEY_BYTE_COUNT = 32;
+
+function deriveKey(config, viewerId) {
+  return Buffer.from(
+    hkdfSync('sha256', config.tokenSecret, viewerId, 'discovery cursor', KEY_BYTE_COUNT),
+  );
+}
+
+/** Resolves to a cursor that holds `sortKey` and that is valid only for `viewerId`. */
+export function encryptCursor(config, viewerId, sortKey) {
+  return new CompactEncrypt(Buffer.from(JSON.stringify(sortKey).padEnd(PADDED_SORT_KEY_LENGTH)))
+    .setProtectedHeader({ alg: 'dir', enc: 'A256GCM' })
+    .encrypt(deriveKey(config, viewerId));
+}
+
+/** Resolves to the sort key in `cursor`, or throws `validation_failed`. */
+export async function decryptCursor(config, viewerId, cursor) {
+  try {
+    const { plaintext } = await compactDecrypt(cursor, deriveKey(config, viewerId), {
+      keyManagementAlgorithms: ['dir'],
+      contentEncryptionAlgorithms: ['A256GCM'],
+    });
+    return JSON.parse(Buffer.from(plaintext));
+  } catch (error) {
+    if (error instanceof errors.JOSEError) {
+      throw new ApiError('validation_failed', 'cursor must be a nextCursor of this route', {
+        cursor: 'invalid',
+      });
+    }
+    throw error;
+  }
+}

@@ -1,0 +1,189 @@
+import assert from 'node:assert/strict';
+import { after, beforeEach, describe, it } from 'node:test';
+import { createMembers, createQuotaUsage, postSwipe } from '../support/discoveryRequests.js';
+import { createMan, createWoman, PREMIUM_USER } from '../support/factories.js';
+import { startTestServer } from '../support/startTestServer.js';
+
+const server = await startTestServer();
+beforeEach(() => server.clock.setTime('2027-03-10T18:00:00Z'));
+after(() => server.close());
+
+const women = await createMembers(server, createWoman, 60);
+
+async function createManWithUsage(usage, user) {
+  const man = await createMan(server, { user });
+  await createQuotaUsage(server, man, usage);
+  return man;
+}
+
+/** Swipes on each of `candidates` until one is refused, and resolves to the accepted count. */
+async function countAcceptedSwipes(man, candidates, action) {
+  let acceptedCount = 0;
+  for (const candidate of candidates) {
+    if ((await postSwipe(man, candidate, action)).status !== 200) {
+      break;
+    }
+    acceptedCount += 1;
+  }
+  return acceptedCount;
+}
+
+describe('discovery quota', () => {
+  for (const action of ['like', 'pass', 'superlike']) {
+    it(`counts a ${action} as one discovery`, async () => {
+      const response = await postSwipe(await createMan(server), women[0], action);
+
+      assert.equal(response.data.quota.discoveriesRemaining, 24);
+    });
+  }
+
+  it('accepts the 25th swipe and refuses the 26th', async () => {
+    const man = await createManWithUsage({ discoveriesUsed: 24 });
+
+    const accepted = await postSwipe(man, women[0]);
+    const refused = await postSwipe(man, women[1]);
+
+    assert.deepEqual([accepted.status, accepted.data.quota.discoveriesRemaining], [200, 0]);
+    assert.deepEqual([refused.status, refused.data.error.code], [429, 'discovery_quota_exceeded']);
+  });
+
+  it('does not store a refused swipe', async () => {
+    const man = await createManWithUsage({ discoveriesUsed: 25 });
+
+    await postSwipe(man, women[0]);
+
+    const { data: profile } = await man.http.get(`/profiles/${women[0].userId}`);
+    assert.equal(profile.viewerAction, null);
+  });
+
+  it('accepts a repeat of the 25th swipe without counting it', async () => {
+    const man = await createManWithUsage({ discoveriesUsed: 24 });
+    await postSwipe(man, women[0]);
+
+    const response = await postSwipe(man, women[0]);
+
+    assert.deepEqual([response.status, response.data.quota.discoveriesUsed], [200, 25]);
+  });
+
+  it('is unlimited with Premium', async () => {
+    const man = await createManWithUsage({ discoveriesUsed: 500 }, PREMIUM_USER);
+
+    const response = await postSwipe(man, women[0]);
+
+    assert.deepEqual([response.status, response.data.quota.discoveriesRemaining], [200, null]);
+  });
+
+  it('applies again when Premium lapses in the middle of a day', async () => {
+    const man = await createManWithUsage(
+      { discoveriesUsed: 40 },
+      { isPremium: true, premiumUntil: '2027-03-10T19:00:00Z' },
+    );
+    server.clock.advanceTime({ hours: 2 });
+
+    const response = await postSwipe(man, women[0]);
+
+    assert.equal(response.data.error?.code, 'discovery_quota_exceeded');
+  });
+});
+
+describe('Super Like quota', () => {
+  it('is 1 a day for a free member', async () => {
+    const man = await createMan(server);
+
+    assert.equal(await countAcceptedSwipes(man, women, 'superlike'), 1);
+  });
+
+  it('is 5 a day with Premium', async () => {
+    const man = await createMan(server, { user: PREMIUM_USER });
+
+    assert.equal(await countAcceptedSwipes(man, women, 'superlike'), 5);
+  });
+
+  it('refuses a Super Like without using a discovery', async () => {
+    const man = await createManWithUsage({ discoveriesUsed: 1, superLikesUsed: 1 });
+
+    const response = await postSwipe(man, women[0], 'superlike');
+
+    assert.equal(response.data.error.code, 'super_like_quota_exceeded');
+    assert.equal((await man.http.get('/me')).data.quota.discoveriesUsed, 1);
+  });
+});
+
+describe('quota reset', () => {
+  for (const [description, timeZone, dateLocal, midnight] of [
+    ['in Paris', 'Europe/Paris', '2027-03-10', '2027-03-10T23:00:00.000Z'],
+    ['in Toronto', 'America/Toronto', '2027-03-10', '2027-03-11T05:00:00.000Z'],
+    ['in Jakarta', 'Asia/Jakarta', '2027-03-10', '2027-03-10T17:00:00.000Z'],
+    ['after a 23-hour day', 'Europe/Paris', '2027-03-28', '2027-03-28T22:00:00.000Z'],
+    ['after a 25-hour day', 'America/Toronto', '2027-11-07', '2027-11-08T05:00:00.000Z'],
+    ['when the clocks skip midnight', 'Asia/Beirut', '2027-03-27', '2027-03-27T22:00:00.000Z'],
+  ]) {
+    it(`happens at local midnight ${description}`, async () => {
+      const usage = { dateLocal, discoveriesUsed: 25, superLikesUsed: 1 };
+      const man = await createManWithUsage(usage, { timeZone });
+
+      server.clock.setTime(new Date(midnight) - 60_000);
+      const { quota } = (await man.http.get('/me')).data;
+      const beforeMidnight = await postSwipe(man, women[0], 'superlike');
+      server.clock.setTime(midnight);
+      const atMidnight = await postSwipe(man, women[0], 'superlike');
+
+      assert.equal(quota.resetsAt, midnight);
+      assert.deepEqual([beforeMidnight.status, atMidnight.status], [429, 200]);
+    });
+  }
+
+  it('is announced 23 hours ahead at the start of a 23-hour day', async () => {
+    server.clock.setTime('2027-03-27T23:00:00Z');
+    const man = await createMan(server);
+
+    const { quota } = (await man.http.get('/discovery')).data;
+
+    assert.equal(quota.resetsAt, '2027-03-28T22:00:00.000Z');
+  });
+});
+
+describe('change of time zone', () => {
+  it('keeps the usage when the date is the same', async () => {
+    const man = await createManWithUsage({ discoveriesUsed: 25 });
+
+    await man.http.patch('/me', { timeZone: 'America/Toronto' });
+
+    assert.equal((await postSwipe(man, women[0])).status, 429);
+  });
+
+  it('never restores a used date', async () => {
+    const man = await createManWithUsage({ discoveriesUsed: 25 });
+    await man.http.patch('/me', { timeZone: 'Asia/Jakarta' });
+    await postSwipe(man, women[0]);
+
+    await man.http.patch('/me', { timeZone: 'Europe/Paris' });
+
+    assert.equal((await postSwipe(man, women[1])).status, 429);
+  });
+
+  it('charges a swipe made in a zone that is a day ahead to that later date', async () => {
+    const man = await createMan(server, { user: { timeZone: 'Asia/Jakarta' } });
+    await postSwipe(man, women[0]);
+    await man.http.patch('/me', { timeZone: 'Europe/Paris' });
+
+    server.clock.advanceTime({ days: 1 });
+
+    assert.equal((await man.http.get('/me')).data.quota.discoveriesRemaining, 24);
+  });
+
+  it('allows 25 swipes for each date, however many zones are visited', async () => {
+    const man = await createMan(server);
+    const timeZones = ['Europe/Paris', 'Pacific/Kiritimati', 'Pacific/Pago_Pago', 'Asia/Jakarta'];
+    const candidates = [...women];
+    const acceptedCounts = [];
+
+    for (const timeZone of timeZones) {
+      await man.http.patch('/me', { timeZone });
+      acceptedCounts.push(await countAcceptedSwipes(man, candidates));
+      candidates.splice(0, acceptedCounts.at(-1));
+    }
+
+    assert.deepEqual(acceptedCounts, [25, 25, 0, 0]);
+  });
+});

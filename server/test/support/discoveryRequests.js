@@ -1,0 +1,48 @@
+import { insertRow } from '../../../dev/seed/insertRow.js';
+import { formatLocalDate } from '../../src/time.js';
+
+export function postSwipe(fromMember, toMember, action = 'like') {
+  return fromMember.http.post('/swipes', { toUser: toMember.userId, action });
+}
+
+export function listUserIds(members) {
+  return members.map(member => member.userId);
+}
+
+/** Follows `nextCursor` through every page of `path`, and resolves to all of the profiles. */
+export async function fetchAllProfiles(member, path) {
+  const profiles = [];
+  let cursor;
+  do {
+    const { data } = await member.http.get(path, { params: { cursor } });
+    profiles.push(...data.profiles);
+    cursor = data.nextCursor;
+  } while (cursor);
+  return profiles;
+}
+
+/** Resolves to `count` members made by the factory `createMember`. */
+export function createMembers(server, createMember, count) {
+  return Promise.all(Array.from({ length: count }, () => createMember(server)));
+}
+
+export async function deleteAllMembers(server) {
+  await server.database.executeStatement('DELETE FROM users');
+}
+
+/** Stores `{discoveriesUsed, superLikesUsed, dateLocal}`. The date defaults to today in Paris. */
+export function createQuotaUsage(server, member, usage) {
+  return insertRow(server.database, 'daily_quotas', {
+    userId: member.userId,
+    dateLocal: formatLocalDate(server.clock.now(), 'Europe/Paris'),
+    ...usage,
+  });
+}
+
+export function createBlock(server, blocker, blockedMember) {
+  return insertRow(server.database, 'blocks', {
+    blockerId: blocker.userId,
+    blockedId: blockedMember.userId,
+    createdAt: server.clock.now(),
+  });
+}
