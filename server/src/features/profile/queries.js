@@ -12,6 +12,13 @@ export function findOwnProfile(client, userId) {
             profile.marriage_timeline, profile.priorities, profile.lat, profile.lng, profile.city,
             profile.verification, profile.moderation,
             revision.status AS revision_status, revision.reject_reason, revision.reject_note,
+            array_remove(ARRAY[
+              CASE WHEN revision.first_name <> profile.first_name THEN 'firstName' END,
+              CASE WHEN revision.birth_date <> profile.birth_date THEN 'birthDate' END,
+              CASE WHEN revision.gender <> profile.gender THEN 'gender' END,
+              CASE WHEN revision.profession <> profile.profession THEN 'profession' END,
+              CASE WHEN revision.bio <> profile.bio THEN 'bio' END
+            ], NULL) AS unpublished_fields,
             users.terms_accepted_at IS NOT NULL AS has_accepted_terms,
             users.sensitive_data_consented_at IS NOT NULL AS has_sensitive_data_consent
      FROM profiles profile
@@ -21,4 +28,80 @@ export function findOwnProfile(client, userId) {
      WHERE profile.user_id = $1`,
     [userId],
   );
+}
+
+/** Updates the columns that `changes` defines. */
+export async function updateProfile(client, userId, changes) {
+  await client.executeStatement(
+    `UPDATE profiles
+     SET first_name = coalesce($2, first_name),
+         birth_date = coalesce($3, birth_date),
+         gender = coalesce($4, gender),
+         seeking_gender = coalesce($5, seeking_gender),
+         profession = coalesce($6, profession),
+         bio = coalesce($7, bio),
+         education = coalesce($8, education),
+         languages = coalesce($9, languages),
+         origins = coalesce($10, origins),
+         family_status = coalesce($11, family_status),
+         practice_level = coalesce($12, practice_level),
+         prayer = coalesce($13, prayer),
+         diet = coalesce($14, diet),
+         marriage_timeline = coalesce($15, marriage_timeline),
+         priorities = coalesce($16, priorities),
+         lat = coalesce($17, lat),
+         lng = coalesce($18, lng),
+         city = coalesce($19, city),
+         country_code = coalesce($20, country_code)
+     WHERE user_id = $1`,
+    [
+      userId,
+      changes.firstName,
+      changes.birthDate,
+      changes.gender,
+      changes.seekingGender,
+      changes.profession,
+      changes.bio,
+      changes.education,
+      changes.languages,
+      changes.origins,
+      changes.familyStatus,
+      changes.practiceLevel,
+      changes.prayer,
+      changes.diet,
+      changes.marriageTimeline,
+      changes.priorities,
+      changes.lat,
+      changes.lng,
+      changes.city,
+      changes.countryCode,
+    ],
+  );
+}
+
+/** Stores `now` as the time of each agreement that is true. A repeated one keeps its first time. */
+export async function recordAgreements(client, userId, agreements) {
+  const { hasAcceptedTerms, hasSensitiveDataConsent, now } = agreements;
+  await client.executeStatement(
+    `UPDATE users
+     SET terms_accepted_at = coalesce(terms_accepted_at, CASE WHEN $2 THEN $4::timestamptz END),
+         sensitive_data_consented_at =
+           coalesce(sensitive_data_consented_at, CASE WHEN $3 THEN $4::timestamptz END)
+     WHERE id = $1`,
+    [userId, hasAcceptedTerms, hasSensitiveDataConsent, now],
+  );
+}
+
+export async function hasCompletedOnboarding(client, userId) {
+  const user = await client.queryRow('SELECT onboarded_at FROM users WHERE id = $1', [userId]);
+  return user.onboardedAt !== null;
+}
+
+/** Resolves to false, and changes nothing, if the user's status is not 'onboarding'. */
+export async function activateUser(client, userId, now) {
+  const rowCount = await client.executeStatement(
+    `UPDATE users SET status = 'active', onboarded_at = $2 WHERE id = $1 AND status = 'onboarding'`,
+    [userId, now],
+  );
+  return rowCount === 1;
 }

@@ -1,5 +1,5 @@
-export async function insertRevision(client, userId, revision) {
-  const { firstName, birthDate, gender, profession, bio, labels, createdAt } = revision;
+export async function insertRevision(client, revision) {
+  const { userId, firstName, birthDate, gender, profession, bio, labels, createdAt } = revision;
   await client.executeStatement(
     `INSERT INTO profile_revisions
        (user_id, first_name, birth_date, gender, profession, bio, labels, created_at)
@@ -49,6 +49,12 @@ export async function rejectUnapprovedProfile(client, revisionId) {
        AND profiles.moderation <> 'approved'`,
     [revisionId],
   );
+}
+
+export async function markProfilePending(client, userId) {
+  await client.executeStatement(`UPDATE profiles SET moderation = 'pending' WHERE user_id = $1`, [
+    userId,
+  ]);
 }
 
 /** Resolves to the moderated values that other members see, or null before the first approval. */

@@ -1,5 +1,30 @@
+import { profileChangesSchema } from '@wiama/common/schemas/profile.js';
 import { Router } from 'express';
+import { validateInput } from '../../http/validateInput.js';
+import { formatLocalDate } from '../../time.js';
+import { getAccount } from '../account/service.js';
+import { changeProfile, discardRevision } from './changeProfile.js';
+import { completeOnboarding } from './completeOnboarding.js';
 
-export function createProfileRouter() {
-  return Router();
+export function createProfileRouter(context) {
+  const router = Router();
+
+  router.patch('/me/profile', async (request, response) => {
+    const today = formatLocalDate(context.clock.now(), request.user.timeZone);
+    const changes = validateInput(profileChangesSchema, request.body, { today });
+    await changeProfile(context, request.user.id, changes);
+    response.json(await getAccount(context, request.user.id));
+  });
+
+  router.delete('/me/profile/revision', async (request, response) => {
+    await discardRevision(context, request.user.id);
+    response.json(await getAccount(context, request.user.id));
+  });
+
+  router.post('/me/onboarding', async (request, response) => {
+    await completeOnboarding(context, request.user);
+    response.json(await getAccount(context, request.user.id));
+  });
+
+  return router;
 }

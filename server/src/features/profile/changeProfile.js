@@ -1,0 +1,83 @@
+import { MODERATED_FIELDS } from '@wiama/common/enums.js';
+import { runMemberTransaction } from '../../database/memberTransactions.js';
+import { ApiError } from '../../http/ApiError.js';
+import { emitAccountChanged } from '../account/emitAccountChanged.js';
+import { resolveLocation } from '../cities/service.js';
+import {
+  findOwnProfile,
+  hasCompletedOnboarding,
+  recordAgreements,
+  updateProfile,
+} from './queries.js';
+import { queueRevision } from './queueRevision.js';
+import {
+  findApprovedValues,
+  markProfilePending,
+  supersedeUnpublishedRevision,
+} from './revisionQueries.js';
+
+/** The fields that reveal religion or origins. */
+const SENSITIVE_FIELDS = ['practiceLevel', 'prayer', 'diet', 'priorities', 'origins'];
+
+function requireConsent(changes, { hasSensitiveDataConsent }) {
+  const sensitiveFields = SENSITIVE_FIELDS.filter(field => field in changes);
+  if (sensitiveFields.length > 0 && !hasSensitiveDataConsent) {
+    throw new ApiError(
+      'consent_required',
+      `hasSensitiveDataConsent must be true to save ${sensitiveFields.join(', ')}`,
+      { hasSensitiveDataConsent: 'must_accept' },
+    );
+  }
+}
+
+function haveSameModeratedValues(firstProfile, secondProfile) {
+  return MODERATED_FIELDS.every(field => firstProfile[field] === secondProfile[field]);
+}
+
+async function replaceRevision(context, transaction, { changedProfile, approvedValues }) {
+  await supersedeUnpublishedRevision(transaction, changedProfile.userId);
+  if (!approvedValues) {
+    await markProfilePending(transaction, changedProfile.userId);
+  }
+  if (!approvedValues || !haveSameModeratedValues(changedProfile, approvedValues)) {
+    await queueRevision(context, transaction, changedProfile);
+  }
+}
+
+/**
+ * Applies `changes`, the result of profileChangesSchema. After onboarding, a change to a moderated
+ * field replaces the member's unpublished revision, and restoring the approved values withdraws it.
+ */
+export async function changeProfile(context, userId, changes) {
+  const hasLocation = 'lat' in changes || 'cityId' in changes;
+  const location = hasLocation ? await resolveLocation(context, changes) : null;
+
+  await runMemberTransaction(context.database, userId, async transaction => {
+    const currentProfile = await findOwnProfile(transaction, userId);
+    const changedProfile = { ...currentProfile, ...changes };
+    requireConsent(changes, changedProfile);
+
+    const approvedValues = await findApprovedValues(transaction, userId);
+    await updateProfile(transaction, userId, { ...changes, ...location, ...approvedValues });
+    await recordAgreements(transaction, userId, { ...changes, now: context.clock.now() });
+    emitAccountChanged(context, transaction, userId);
+
+    const needsReview =
+      !haveSameModeratedValues(changedProfile, currentProfile) &&
+      (await hasCompletedOnboarding(transaction, userId));
+    if (needsReview) {
+      await replaceRevision(context, transaction, { changedProfile, approvedValues });
+    }
+  });
+}
+
+/** Drops the pending or rejected edit of an approved profile, which restores its approved values. */
+export async function discardRevision(context, userId) {
+  await runMemberTransaction(context.database, userId, async transaction => {
+    if (!(await findApprovedValues(transaction, userId))) {
+      throw new ApiError('not_found', 'The profile has no approved values to restore');
+    }
+    await supersedeUnpublishedRevision(transaction, userId);
+    emitAccountChanged(context, transaction, userId);
+  });
+}
