@@ -1,0 +1,33 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+import { Notice } from '../../../components/Notice.jsx';
+import { useServices } from '../../../services/ServicesProvider.jsx';
+
+const INFORMATION = { tone: 'neutral', iconName: 'information-circle-outline' };
+const PENDING = { tone: 'warning', iconName: 'time-outline' };
+const FAILURE = { tone: 'destructive', iconName: 'alert-circle-outline' };
+
+const APPEARANCE_BY_OUTCOME = {
+  cancelled: INFORMATION,
+  nothingToRestore: INFORMATION,
+  deferred: PENDING,
+  activationPending: PENDING,
+  purchaseFailed: FAILURE,
+  restoreFailed: FAILURE,
+  receiptRefused: FAILURE,
+  otherAccount: FAILURE,
+};
+
+/** Explains an `outcome` of useCheckout. */
+export function OutcomeNotice({ outcome }) {
+  const { t } = useTranslation();
+  const { supportEmail } = useServices().config;
+  const message = t(`subscription.outcomes.${outcome}`, { supportEmail });
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  return <Notice {...APPEARANCE_BY_OUTCOME[outcome]} message={message} />;
+}

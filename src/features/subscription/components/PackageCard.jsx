@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '../../../components/AppText.jsx';
+import { Badge } from '../../../components/Badge.jsx';
+import { Touchable } from '../../../components/Touchable.jsx';
+import { COLORS, RADII, SPACING } from '../../../constants/theme.js';
+import { formatPrice, getMonthlyPrice } from '../pricing.js';
+
+/** One package. The billed price is its largest text, as the stores' review rules require. */
+export function PackageCard({ storePackage, savingPercent, isSelected, onPress }) {
+  const { t, i18n } = useTranslation();
+  const { monthCount, price, currencyCode } = storePackage;
+  const duration = t('subscription.duration', { count: monthCount });
+  const billedPrice = formatPrice(price, currencyCode, i18n.language);
+  const monthlyDetail = t('subscription.monthlyDetail', {
+    context: monthCount === 1 ? 'singleMonth' : undefined,
+    price: formatPrice(getMonthlyPrice(storePackage), currencyCode, i18n.language),
+  });
+  const saving = savingPercent > 0 ? t('subscription.saving', { percent: savingPercent }) : null;
+
+  return (
+    <Touchable
+      role="radio"
+      label={[duration, billedPrice, monthlyDetail, saving].filter(Boolean).join(', ')}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.card, isSelected && styles.selectedCard]}
+    >
+      {saving && <Badge tone="solid" label={saving} style={styles.saving} />}
+      <AppText variant="bodyBold">{duration}</AppText>
+      <AppText variant="title" numberOfLines={1} adjustsFontSizeToFit>
+        {billedPrice}
+      </AppText>
+      <AppText variant="secondary" color={COLORS.textSecondary} isCentered>
+        {monthlyDetail}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    alignItems: 'center',
+    paddingHorizontal: SPACING.s,
+    paddingTop: SPACING.m + SPACING.xs,
+    paddingBottom: SPACING.m,
+    borderRadius: RADII.card,
+    borderWidth: 2,
+    borderColor: COLORS.border,
+    backgroundColor: COLORS.white,
+  },
+  selectedCard: { borderColor: COLORS.accent, backgroundColor: COLORS.tint },
+  saving: { position: 'absolute', top: -13, paddingVertical: SPACING.xs },
+});

@@ -1,0 +1,19 @@
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/AppText.jsx';
+import { Button } from '../../../components/Button.jsx';
+import { COLORS } from '../../../constants/theme.js';
+import { formatPrice } from '../pricing.js';
+
+/** The Buy button of `storePackage`, above its renewal terms. Other props are those of Button. */
+export function PurchaseButton({ storePackage, ...buttonProps }) {
+  const { t, i18n } = useTranslation();
+  const price = formatPrice(storePackage.price, storePackage.currencyCode, i18n.language);
+  return (
+    <>
+      <Button variant="gradient" label={t('subscription.buy', { price })} {...buttonProps} />
+      <AppText variant="caption" color={COLORS.textSecondary} isCentered>
+        {t('subscription.renewalTerms', { count: storePackage.monthCount, price })}
+      </AppText>
+    </>
+  );
+}

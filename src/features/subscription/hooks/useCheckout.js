@@ -1,0 +1,66 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useServices } from '../../../services/ServicesProvider.jsx';
+import { useAccountScope } from '../../../services/session/AccountScope.jsx';
+import { isUploadRetryable, RECEIPT_SYNC_QUERY_KEY, useReceiptUploader } from '../api.js';
+
+/**
+ * The `purchase` and `restore` mutations. `outcome` is the key in subscription.outcomes that
+ * explains why the last one did not activate Premium, or null.
+ */
+export function useCheckout() {
+  const { subscriptions } = useServices();
+  const { userId } = useAccountScope();
+  const queryClient = useQueryClient();
+  const uploadReceipt = useReceiptUploader();
+  const [outcome, setOutcome] = useState(null);
+
+  async function activateEntitlement({ premium, accountId, receipt }) {
+    if (!premium) {
+      return 'nothingToRestore';
+    }
+    if (accountId !== userId) {
+      return 'otherAccount';
+    }
+    try {
+      const account = await uploadReceipt(receipt);
+      return account.user.isPremium ? null : 'nothingToRestore';
+    } catch (error) {
+      if (!isUploadRetryable(error)) {
+        return 'receiptRefused';
+      }
+      // useSubscriptionSync repeats the upload until it succeeds.
+      queryClient.invalidateQueries({ queryKey: RECEIPT_SYNC_QUERY_KEY });
+      return 'activationPending';
+    }
+  }
+
+  async function purchasePackage(packageId) {
+    // A member whose earlier receipt has not reached the server must not pay twice.
+    const entitlement = await subscriptions.entitlement();
+    if (entitlement.premium && entitlement.accountId === userId) {
+      return activateEntitlement(entitlement);
+    }
+    const status = await subscriptions.purchase(packageId);
+    return status === 'purchased' ? activateEntitlement(await subscriptions.entitlement()) : status;
+  }
+
+  function createOutcomeCallbacks(failureOutcome) {
+    return {
+      onMutate: () => setOutcome(null),
+      onSuccess: nextOutcome => setOutcome(nextOutcome),
+      onError: () => setOutcome(failureOutcome),
+    };
+  }
+
+  const purchase = useMutation({
+    mutationFn: purchasePackage,
+    ...createOutcomeCallbacks('purchaseFailed'),
+  });
+  const restore = useMutation({
+    mutationFn: async () => activateEntitlement(await subscriptions.restore()),
+    ...createOutcomeCallbacks('restoreFailed'),
+  });
+
+  return { purchase, restore, outcome, isBusy: purchase.isPending || restore.isPending };
+}
