@@ -1,3 +1,11 @@
 const { getDefaultConfig } = require('expo/metro-config');
+const { readAppConfig } = require('./src/readAppConfig.js');
 
-module.exports = getDefaultConfig(__dirname);
+// Throws on an invalid setting, which would otherwise crash the app at launch.
+const appConfig = readAppConfig();
+
+const config = getDefaultConfig(__dirname);
+// Metro caches modules with the settings already inlined, so other settings need another cache.
+config.cacheVersion = JSON.stringify(appConfig);
+
+module.exports = config;

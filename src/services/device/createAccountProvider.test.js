@@ -1,0 +1,175 @@
+import { createHash } from 'node:crypto';
+import { openAuthSessionAsync } from 'expo-web-browser';
+import { createAccountProvider } from './createAccountProvider.js';
+
+// expo-auth-session itself runs unmocked, above its two native dependencies.
+jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
+jest.mock('expo-crypto', () => {
+  const crypto = require('node:crypto');
+  return {
+    CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
+    CryptoEncoding: { BASE64: 'base64' },
+    digestStringAsync: async (algorithm, text, { encoding }) =>
+      crypto.createHash(algorithm).update(text).digest(encoding),
+    getRandomValues: crypto.randomFillSync,
+    randomUUID: crypto.randomUUID,
+  };
+});
+
+const ISSUER = 'https://accounts.example';
+const METADATA_URL = `${ISSUER}/.well-known/openid-configuration`;
+const TOKEN_URL = `${ISSUER}/token`;
+
+const { requestIdentity } = createAccountProvider({ issuer: ISSUER, clientId: 'wiama' });
+let responseBodies;
+
+function redirectWithParams(params) {
+  openAuthSessionAsync.mockImplementation(async (authorizationUrl, redirectUri) => {
+    const state = new URL(authorizationUrl).searchParams.get('state');
+    return { type: 'success', url: `${redirectUri}?${new URLSearchParams({ state, ...params })}` };
+  });
+}
+
+function getAuthorizationParams() {
+  return Object.fromEntries(new URL(openAuthSessionAsync.mock.lastCall[0]).searchParams);
+}
+
+function getTokenParams() {
+  return Object.fromEntries(new URLSearchParams(fetch.mock.lastCall[1].body));
+}
+
+beforeEach(() => {
+  responseBodies = {
+    [METADATA_URL]: { authorization_endpoint: `${ISSUER}/authorize`, token_endpoint: TOKEN_URL },
+    [TOKEN_URL]: { access_token: 'access-token', id_token: 'identity-token' },
+  };
+  globalThis.fetch = jest.fn(async url => ({
+    headers: new Headers(),
+    json: async () => responseBodies[url],
+  }));
+  redirectWithParams({ code: 'authorization-code' });
+});
+
+afterEach(() => jest.useRealTimers());
+
+describe('requestIdentity', () => {
+  it('resolves to the identity token and the nonce of the authorization request', async () => {
+    const identity = await requestIdentity();
+
+    expect(identity).toEqual({
+      identityToken: 'identity-token',
+      nonce: getAuthorizationParams().nonce,
+    });
+  });
+
+  it('requests an authorization code for the openid scope only', async () => {
+    await requestIdentity();
+
+    expect(getAuthorizationParams()).toMatchObject({
+      client_id: 'wiama',
+      redirect_uri: 'com.wiama.app://oauth/callback',
+      response_type: 'code',
+      scope: 'openid',
+    });
+  });
+
+  it('exchanges the code without a client secret', async () => {
+    await requestIdentity();
+
+    expect(getTokenParams()).toEqual({
+      grant_type: 'authorization_code',
+      client_id: 'wiama',
+      redirect_uri: 'com.wiama.app://oauth/callback',
+      code: 'authorization-code',
+      code_verifier: expect.any(String),
+    });
+  });
+
+  it('sends the verifier of the S256 code challenge', async () => {
+    await requestIdentity();
+
+    const digest = createHash('sha256').update(getTokenParams().code_verifier).digest('base64url');
+    expect(getAuthorizationParams()).toMatchObject({
+      code_challenge: digest,
+      code_challenge_method: 'S256',
+    });
+  });
+
+  it('uses a new nonce for each request', async () => {
+    const firstIdentity = await requestIdentity();
+    const secondIdentity = await requestIdentity();
+
+    expect(secondIdentity.nonce).not.toBe(firstIdentity.nonce);
+  });
+
+  it('lets the provider reuse its session for the first sign-in', async () => {
+    await requestIdentity();
+
+    expect(getAuthorizationParams().prompt).toBeUndefined();
+  });
+
+  it('asks the provider to authenticate again for a later sign-in', async () => {
+    await requestIdentity();
+    await requestIdentity();
+
+    expect(getAuthorizationParams().prompt).toBe('login');
+  });
+
+  it('accepts an issuer with a trailing slash', async () => {
+    await createAccountProvider({ issuer: `${ISSUER}/`, clientId: 'wiama' }).requestIdentity();
+
+    expect(fetch.mock.calls[0][0]).toBe(METADATA_URL);
+  });
+
+  it.each(['cancel', 'dismiss'])('resolves to null when the browser returns %s', async type => {
+    openAuthSessionAsync.mockResolvedValue({ type });
+
+    expect(await requestIdentity()).toBeNull();
+  });
+
+  it('rejects when the provider refuses the sign-in', async () => {
+    redirectWithParams({ error: 'access_denied' });
+
+    await expect(requestIdentity()).rejects.toMatchObject({ code: 'access_denied' });
+  });
+
+  it('rejects a redirect with another state', async () => {
+    redirectWithParams({ code: 'authorization-code', state: 'other-state' });
+
+    await expect(requestIdentity()).rejects.toMatchObject({ code: 'state_mismatch' });
+  });
+
+  it('rejects when the issuer refuses the code', async () => {
+    responseBodies[TOKEN_URL] = { error: 'invalid_grant' };
+
+    await expect(requestIdentity()).rejects.toMatchObject({ code: 'invalid_grant' });
+  });
+
+  it('rejects a token response without id_token', async () => {
+    responseBodies[TOKEN_URL] = { access_token: 'access-token' };
+
+    await expect(requestIdentity()).rejects.toThrow('has no id_token');
+  });
+
+  it('rejects metadata without authorization_endpoint', async () => {
+    responseBodies[METADATA_URL] = { message: 'Not found' };
+
+    await expect(requestIdentity()).rejects.toThrow('has no authorization_endpoint');
+  });
+
+  it('rejects with network_error when the issuer is unreachable', async () => {
+    fetch.mockRejectedValue(new Error('fetch failed: The network connection was lost'));
+
+    await expect(requestIdentity()).rejects.toMatchObject({ code: 'network_error' });
+  });
+
+  it('rejects with timeout when the issuer does not respond in 15 seconds', async () => {
+    jest.useFakeTimers();
+    fetch.mockReturnValue(new Promise(() => {}));
+
+    const identity = requestIdentity();
+    jest.advanceTimersByTime(15_000);
+
+    await expect(identity).rejects.toMatchObject({ code: 'timeout' });
+  });
+});
