@@ -1,3 +1,40 @@
+import { createContext, useContext, useEffect, useState } from 'react';
+import { openDatabase } from '../../database/openDatabase.js';
+import { announceMemberRemoval, useMemberRemovalListener } from '../../services/memberRemoval.js';
+import { useServices } from '../../services/ServicesProvider.jsx';
+import { useAccountScope } from '../../services/session/AccountScope.jsx';
+import { createChatClient } from './client/createChatClient.js';
+
+const ChatClientContext = createContext(null);
+
+/** Runs the signed-in account's chat client, and wipes its database at sign-out. */
 export function ChatProvider({ children }) {
-  return children;
+  const services = useServices();
+  const { crashReporter, httpClient, session } = services;
+  const { socket, userId } = useAccountScope();
+  const [client] = useState(() =>
+    createChatClient({
+      userId,
+      database: openDatabase(services, userId),
+      socket,
+      httpClient,
+      crashReporter,
+      onMatchEnded: announceMemberRemoval,
+    }),
+  );
+
+  useEffect(() => {
+    client.startClient();
+    return client.stopClient;
+  }, [client]);
+  useEffect(() => session.addSignOutListener(client.wipeDatabase), [client, session]);
+  useMemberRemovalListener(memberId => {
+    client.synchronizer.removeChat(memberId).catch(crashReporter.recordError);
+  });
+
+  return <ChatClientContext value={client}>{children}</ChatClientContext>;
+}
+
+export function useChatClient() {
+  return useContext(ChatClientContext);
 }

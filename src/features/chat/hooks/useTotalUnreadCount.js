@@ -1,3 +1,12 @@
+import { Q } from '@nozbe/watermelondb';
+import { useMemo } from 'react';
+import { useRecords } from '../../../database/useRecords.js';
+import { useChatClient } from '../ChatProvider.jsx';
+
 export function useTotalUnreadCount() {
-  return 0;
+  const { database } = useChatClient();
+  const unreadChats = useRecords(
+    useMemo(() => database.get('chats').query(Q.where('unread_count', Q.gt(0))), [database]),
+  );
+  return (unreadChats ?? []).reduce((total, chat) => total + chat.unreadCount, 0);
 }

@@ -1,0 +1,43 @@
+import { appSchema, tableSchema } from '@nozbe/watermelondb';
+
+// A change here needs a higher version and a step in migrations.js.
+export const schema = appSchema({
+  version: 1,
+  tables: [
+    tableSchema({
+      name: 'chats',
+      columns: [
+        { name: 'member_id', type: 'string' },
+        { name: 'member', type: 'string' },
+        { name: 'shared_priorities', type: 'string' },
+        { name: 'created_at', type: 'number' },
+        { name: 'version', type: 'number' },
+        { name: 'oldest_sequence', type: 'number' },
+        { name: 'last_message', type: 'string', isOptional: true },
+        { name: 'unread_count', type: 'number' },
+        { name: 'member_read_sequence', type: 'number' },
+        { name: 'pending_read_id', type: 'string', isOptional: true },
+        { name: 'draft', type: 'string' },
+      ],
+    }),
+    tableSchema({
+      name: 'messages',
+      columns: [
+        { name: 'match_id', type: 'string', isIndexed: true },
+        { name: 'client_id', type: 'string', isIndexed: true },
+        { name: 'is_own', type: 'boolean' },
+        { name: 'status', type: 'string', isIndexed: true },
+        { name: 'queue_index', type: 'number' },
+        { name: 'server_id', type: 'string', isOptional: true },
+        { name: 'sequence', type: 'number', isOptional: true },
+        { name: 'version', type: 'number' },
+        { name: 'body', type: 'string' },
+        { name: 'labels', type: 'string', isOptional: true },
+        { name: 'is_removed', type: 'boolean' },
+        { name: 'reactions', type: 'string', isOptional: true },
+        { name: 'pending_reaction', type: 'string', isOptional: true, isIndexed: true },
+        { name: 'created_at', type: 'number' },
+      ],
+    }),
+  ],
+});

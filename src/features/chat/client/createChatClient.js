@@ -1,0 +1,115 @@
+import { RequestError } from '../../../services/http/RequestError.js';
+import { createChatCache } from './createChatCache.js';
+import { createChatTransport } from './createChatTransport.js';
+import { createPendingQueue } from './createPendingQueue.js';
+import { createSynchronizer } from './createSynchronizer.js';
+import { createTypingTracker } from './createTypingTracker.js';
+import {
+  deleteFailedMessage,
+  enqueueMessage,
+  enqueueReaction,
+  enqueueReadReceipt,
+  requeueMessage,
+  saveDraft,
+} from './localChanges.js';
+import { SOCKET_EVENTS } from '@wiama/common/socketEvents.js';
+
+const DEFAULT_TIMINGS = {
+  ackTimeoutMs: 10_000,
+  retryDelayMs: 1000,
+  // Recovers a lost event that no later event reveals.
+  synchronizationIntervalMs: 60_000,
+};
+
+/**
+ * Connects the chat database of `userId` to the server. Screens read the database and call the
+ * actions below, each of which resolves once it is stored. It uses neither React nor React Native.
+ */
+export function createChatClient(options) {
+  const { userId, database, socket, httpClient, crashReporter, onMatchEnded } = options;
+  const { ackTimeoutMs, retryDelayMs, synchronizationIntervalMs } =
+    options.timings ?? DEFAULT_TIMINGS;
+
+  function reportError(error) {
+    if (!(error instanceof RequestError)) {
+      crashReporter.recordError(error);
+    }
+  }
+
+  const taskOptions = { retryDelayMs, reportError };
+  const cache = createChatCache(database, userId);
+  const transport = createChatTransport({ httpClient, socket, ackTimeoutMs });
+  const synchronizer = createSynchronizer({ cache, transport, onMatchEnded, taskOptions });
+  const pendingQueue = createPendingQueue({ database, transport, synchronizer, taskOptions });
+  const typing = createTypingTracker(socket);
+  let synchronizationTimer;
+
+  const socketListeners = Object.entries({
+    connect() {
+      synchronizer.requestSynchronization();
+      pendingQueue.requestRun();
+    },
+    disconnect: typing.clearIndicators,
+    [SOCKET_EVENTS.typingStart]: typing.receiveTypingStart,
+    [SOCKET_EVENTS.typingStop]: typing.receiveTypingStop,
+    [SOCKET_EVENTS.matchNew]: ({ match }) => cache.storeMatches([match]).catch(reportError),
+    [SOCKET_EVENTS.messageNew](message) {
+      if (message.senderId !== userId) {
+        typing.receiveTypingStop(message);
+      }
+      synchronizer.receiveNewMessage(message).catch(reportError);
+    },
+    [SOCKET_EVENTS.messageUpdated]: message =>
+      synchronizer.receiveChangedMessage(message).catch(reportError),
+    [SOCKET_EVENTS.reactionSet]: ({ message }) =>
+      synchronizer.receiveChangedMessage(message).catch(reportError),
+    [SOCKET_EVENTS.messageRead]: receipt =>
+      synchronizer.receiveReadReceipt(receipt).catch(reportError),
+  });
+
+  function startClient() {
+    socketListeners.forEach(([eventName, listener]) => socket.on(eventName, listener));
+    synchronizer.task.startTask();
+    pendingQueue.startTask();
+    synchronizationTimer = setInterval(() => {
+      if (socket.connected) {
+        synchronizer.requestSynchronization();
+      }
+    }, synchronizationIntervalMs);
+  }
+
+  function stopClient() {
+    socketListeners.forEach(([eventName, listener]) => socket.off(eventName, listener));
+    synchronizer.task.stopTask();
+    pendingQueue.stopTask();
+    clearInterval(synchronizationTimer);
+    typing.clearIndicators();
+  }
+
+  return {
+    database,
+    synchronizer,
+    typing,
+    startClient,
+    stopClient,
+
+    sendMessage: (matchId, body) => flushAfter(enqueueMessage(database, matchId, body)),
+    retryMessage: recordId => flushAfter(requeueMessage(database, recordId)),
+    setReaction: (recordId, emoji) => flushAfter(enqueueReaction(database, recordId, emoji)),
+    markChatRead: matchId => flushAfter(enqueueReadReceipt(database, matchId)),
+    deleteFailedMessage: recordId => deleteFailedMessage(database, recordId),
+    saveDraft: (matchId, draft) => saveDraft(database, matchId, draft),
+
+    async wipeDatabase() {
+      stopClient();
+      // A reset aborts the writers behind it. This lets those of the unmounting screens go first.
+      await database.write(async () => {});
+      await database.write(() => database.unsafeResetDatabase());
+    },
+  };
+
+  async function flushAfter(localWrite) {
+    await localWrite;
+    pendingQueue.requestRun();
+  }
+}

@@ -1,0 +1,53 @@
+const MAX_BACKOFF_FACTOR = 16;
+
+/**
+ * Runs `runTask` one call at a time. A request during a run causes one more run, and a failure is
+ * retried after a delay that doubles from `retryDelayMs`.
+ */
+export function createRetryingTask(runTask, { retryDelayMs, reportError }) {
+  let isStarted = false;
+  let isRunning = false;
+  let isRequested = false;
+  let backoffFactor = 1;
+  let retryTimer;
+
+  async function runOnce() {
+    clearTimeout(retryTimer);
+    try {
+      await runTask();
+      backoffFactor = 1;
+    } catch (error) {
+      if (isStarted) {
+        reportError(error);
+        retryTimer = setTimeout(requestRun, retryDelayMs * backoffFactor);
+        backoffFactor = Math.min(backoffFactor * 2, MAX_BACKOFF_FACTOR);
+      }
+    }
+  }
+
+  async function requestRun() {
+    isRequested = true;
+    if (isRunning) {
+      return;
+    }
+    isRunning = true;
+    while (isStarted && isRequested) {
+      isRequested = false;
+      await runOnce();
+    }
+    isRunning = false;
+  }
+
+  return {
+    requestRun,
+    isStarted: () => isStarted,
+    startTask() {
+      isStarted = true;
+      requestRun();
+    },
+    stopTask() {
+      isStarted = false;
+      clearTimeout(retryTimer);
+    },
+  };
+}

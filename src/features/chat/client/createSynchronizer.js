@@ -1,0 +1,107 @@
+import { createStore } from 'zustand/vanilla';
+import { createRetryingTask } from './createRetryingTask.js';
+
+/**
+ * Keeps the cache equal to the server. `store` describes the synchronisation of the match list.
+ * @param {Function} options.onMatchEnded Called with the member's id when a match is found ended.
+ */
+export function createSynchronizer({ cache, transport, onMatchEnded, taskOptions }) {
+  const store = createStore(() => ({ isRunning: false, hasSucceeded: false, error: null }));
+  const staleMatchIds = new Set();
+  const removedMemberIds = new Set();
+  const task = createRetryingTask(runSynchronization, taskOptions);
+  let isListStale = true;
+
+  async function synchronizeList() {
+    // A chat that is added or removed during the request is newer than the response.
+    removedMemberIds.clear();
+    const cachedChats = await cache.listChats();
+    const matches = await transport.fetchAllMatches();
+    // After a sign-out, the response must not refill the wiped database.
+    if (!task.isStarted()) {
+      return;
+    }
+    await cache.storeMatches(matches.filter(match => !removedMemberIds.has(match.member.userId)));
+
+    const versionsById = new Map(matches.map(match => [match.id, match.version]));
+    for (const chat of cachedChats) {
+      if (!versionsById.has(chat.id)) {
+        await cache.deleteChat(chat.memberId);
+        onMatchEnded(chat.memberId);
+      } else if (versionsById.get(chat.id) > chat.version) {
+        staleMatchIds.add(chat.id);
+      }
+    }
+  }
+
+  async function synchronizeChat(matchId) {
+    const chat = await cache.findChat(matchId);
+    let page = { hasMore: Boolean(chat), version: chat?.version };
+    while (page.hasMore && task.isStarted()) {
+      page = await transport.fetchMessages(matchId, { afterVersion: page.version });
+      await cache.storeChangePage(matchId, page);
+    }
+  }
+
+  async function runSynchronization() {
+    try {
+      if (isListStale) {
+        isListStale = false;
+        store.setState({ isRunning: true });
+        await synchronizeList();
+        store.setState({ isRunning: isListStale, hasSucceeded: true, error: null });
+      }
+      for (const matchId of staleMatchIds) {
+        staleMatchIds.delete(matchId);
+        await synchronizeChat(matchId);
+      }
+    } catch (error) {
+      // The retry starts from the list, which shows whether a chat has ended or is still stale.
+      isListStale = true;
+      store.setState({ isRunning: false, error });
+      throw error;
+    }
+  }
+
+  function requestSynchronization() {
+    isListStale = true;
+    task.requestRun();
+  }
+
+  function detectVersionGap({ matchId, version }, cachedVersion) {
+    if (cachedVersion === null) {
+      requestSynchronization();
+    } else if (cachedVersion < version) {
+      staleMatchIds.add(matchId);
+      task.requestRun();
+    }
+  }
+
+  return {
+    store,
+    task,
+    requestSynchronization,
+
+    async receiveNewMessage(message) {
+      detectVersionGap(message, await cache.storeMessage(message, { isNew: true }));
+    },
+
+    async receiveChangedMessage(message) {
+      detectVersionGap(message, await cache.storeMessage(message, { isNew: false }));
+    },
+
+    async receiveReadReceipt(receipt) {
+      detectVersionGap(receipt, await cache.storeReadReceipt(receipt));
+    },
+
+    async removeChat(memberId) {
+      removedMemberIds.add(memberId);
+      await cache.deleteChat(memberId);
+    },
+
+    async loadHistoryPage(matchId, beforeSequence) {
+      const page = await transport.fetchMessages(matchId, { beforeSequence });
+      await cache.storeHistoryPage(matchId, page);
+    },
+  };
+}

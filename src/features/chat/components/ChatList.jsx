@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import { AppText } from '../../../components/AppText.jsx';
+import { Notice } from '../../../components/Notice.jsx';
+import { SPACING } from '../../../constants/theme.js';
+import { NotificationPrompt } from '../../notifications/components/NotificationPrompt.jsx';
+import { useToday } from '../hooks/useToday.js';
+import { ConversationRow } from './ConversationRow.jsx';
+import { NewMatchList } from './NewMatchList.jsx';
+
+function SectionHeading({ title }) {
+  return (
+    <AppText role="heading" variant="bodyBold" style={styles.heading}>
+      {title}
+    </AppText>
+  );
+}
+
+export function ChatList({ newMatches, conversations }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const openChat = useCallback(matchId => navigation.navigate('Chat', { matchId }), [navigation]);
+
+  return (
+    <FlatList
+      data={conversations}
+      keyExtractor={({ chat }) => chat.id}
+      renderItem={({ item }) => <ConversationRow {...item} today={today} onOpenChat={openChat} />}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <>
+          <NotificationPrompt style={styles.notice} />
+          {newMatches.length > 0 && (
+            <>
+              <SectionHeading title={t('chat.list.newMatches')} />
+              <NewMatchList chats={newMatches} onOpenChat={openChat} />
+            </>
+          )}
+          <SectionHeading title={t('chat.list.messages')} />
+        </>
+      }
+      ListEmptyComponent={
+        <Notice
+          tone="neutral"
+          iconName="chatbubble-ellipses-outline"
+          message={t('chat.list.noMessages')}
+          style={styles.notice}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: SPACING.m },
+  heading: { marginHorizontal: SPACING.l, marginTop: SPACING.s, marginBottom: SPACING.xs },
+  notice: { marginHorizontal: SPACING.l, marginVertical: SPACING.s },
+});

@@ -1,0 +1,99 @@
+import { useImperativeHandle, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText.jsx';
+import { TextBox } from '../../../components/fields/TextBox.jsx';
+import { Icon } from '../../../components/Icon.jsx';
+import { Touchable } from '../../../components/Touchable.jsx';
+import { COLORS, RADII, SIZES, SPACING, TEXT_STYLES } from '../../../constants/theme.js';
+import { useComposer } from '../hooks/useComposer.js';
+import { MAX_MESSAGE_LENGTH } from '@wiama/common/limits.js';
+import { countCodePoints } from '@wiama/common/text.js';
+
+const MIN_COUNTED_LENGTH = MAX_MESSAGE_LENGTH - 100;
+
+function LengthCounter({ length }) {
+  const { t } = useTranslation();
+  const isTooLong = length > MAX_MESSAGE_LENGTH;
+  return (
+    <AppText
+      variant="captionBold"
+      color={isTooLong ? COLORS.destructive : COLORS.textSecondary}
+      style={styles.counter}
+    >
+      {t(isTooLong ? 'chat.composer.tooLong' : 'common.countOfTotal', {
+        current: length,
+        total: MAX_MESSAGE_LENGTH,
+      })}
+    </AppText>
+  );
+}
+
+/** It holds its own text, so that a keystroke renders nothing else. `ref` offers `fillText`. */
+export function Composer({ ref, chat, onSend }) {
+  const { t } = useTranslation();
+  const { text, canSend, changeText, sendText } = useComposer(chat);
+  const inputRef = useRef(null);
+  const length = countCodePoints(text);
+
+  useImperativeHandle(ref, () => ({
+    // A greeting that is already typed stays in front.
+    fillText(addedText) {
+      changeText(`${text.trimEnd()} ${addedText}`.trimStart());
+      inputRef.current.focus();
+    },
+  }));
+
+  function handleSend() {
+    sendText();
+    onSend();
+  }
+
+  return (
+    <View style={styles.composer}>
+      {length >= MIN_COUNTED_LENGTH && <LengthCounter length={length} />}
+      <View style={styles.row}>
+        <TextBox
+          ref={inputRef}
+          multiline
+          label={t('chat.composer.label')}
+          placeholder={t('chat.composer.label')}
+          value={text}
+          isInvalid={length > MAX_MESSAGE_LENGTH}
+          onChangeText={changeText}
+          style={styles.input}
+        />
+        <Touchable
+          label={t('chat.composer.send')}
+          isDisabled={!canSend}
+          onPress={handleSend}
+          style={[styles.sendButton, !canSend && styles.disabledSendButton]}
+        >
+          <Icon name="send" size={20} color={canSend ? COLORS.white : COLORS.accentLight} />
+        </Touchable>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  composer: { gap: SPACING.xs, paddingHorizontal: SPACING.m, paddingVertical: SPACING.s },
+  counter: { marginLeft: SPACING.m },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.s },
+  input: {
+    flex: 1,
+    minHeight: SIZES.headerButton,
+    maxHeight: 136,
+    borderRadius: RADII.card,
+    lineHeight: TEXT_STYLES.body.lineHeight,
+  },
+  sendButton: {
+    width: SIZES.headerButton,
+    height: SIZES.headerButton,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+    backgroundColor: COLORS.accent,
+  },
+  disabledSendButton: { opacity: 1, backgroundColor: COLORS.tint },
+});

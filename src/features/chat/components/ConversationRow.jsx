@@ -1,0 +1,93 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText.jsx';
+import { CountBadge } from '../../../components/CountBadge.jsx';
+import { MemberText } from '../../../components/MemberText.jsx';
+import { Touchable } from '../../../components/Touchable.jsx';
+import { COLORS, SPACING } from '../../../constants/theme.js';
+import { formatPreviewTime } from '../formatChatDates.js';
+import { useIsTyping } from '../hooks/useIsTyping.js';
+import { MemberAvatar } from './MemberAvatar.jsx';
+
+const OWN_PREVIEW_KEYS = {
+  sent: 'chat.list.ownPreview',
+  pending: 'chat.list.pendingPreview',
+  failed: 'chat.list.failedPreview',
+};
+
+function usePreview(chat, lastMessage) {
+  const { t } = useTranslation();
+  const isTyping = useIsTyping(chat.id);
+  const color = chat.unreadCount > 0 ? COLORS.text : COLORS.textSecondary;
+
+  if (isTyping) {
+    return { text: t('chat.typing'), color: COLORS.accent };
+  }
+  if (chat.draft.trim() && chat.unreadCount === 0) {
+    return { text: t('chat.list.draftPreview', { text: chat.draft }), color: COLORS.accent };
+  }
+  if (lastMessage.isRemoved) {
+    return { text: t('chat.message.removed'), color };
+  }
+  if (lastMessage.isOwn) {
+    return {
+      text: t(OWN_PREVIEW_KEYS[lastMessage.status], { text: lastMessage.body }),
+      color: lastMessage.status === 'failed' ? COLORS.destructive : color,
+    };
+  }
+  return { text: lastMessage.body, color };
+}
+
+export const ConversationRow = memo(function ConversationRow(props) {
+  const { chat, lastMessage, today, onOpenChat } = props;
+  const { member, unreadCount } = chat;
+  const { t } = useTranslation();
+  const preview = usePreview(chat, lastMessage);
+  const time = formatPreviewTime(lastMessage.createdAt, today);
+  const unreadLabel = unreadCount > 0 && t('chat.list.unreadCount', { count: unreadCount });
+
+  return (
+    <Touchable
+      label={[member.firstName, unreadLabel, preview.text, time].filter(Boolean).join(', ')}
+      onPress={() => onOpenChat(chat.id)}
+      style={styles.row}
+    >
+      <MemberAvatar member={member} size={56} />
+      <View style={styles.content}>
+        <View style={styles.line}>
+          <AppText variant="bodyBold" numberOfLines={1} style={styles.text}>
+            {member.firstName}
+          </AppText>
+          <AppText variant="caption" color={COLORS.textSecondary}>
+            {time}
+          </AppText>
+        </View>
+        <View style={styles.line}>
+          <MemberText
+            variant={unreadCount > 0 ? 'secondaryBold' : 'secondary'}
+            color={preview.color}
+            numberOfLines={1}
+            style={styles.text}
+          >
+            {preview.text.replace(/\s*\n\s*/g, ' ')}
+          </MemberText>
+          <CountBadge count={unreadCount} />
+        </View>
+      </View>
+    </Touchable>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.m, paddingHorizontal: SPACING.l },
+  content: {
+    flex: 1,
+    gap: SPACING.xs,
+    paddingVertical: SPACING.m,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: COLORS.border,
+  },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.s },
+  text: { flex: 1, textAlign: 'left' },
+});

@@ -1,0 +1,46 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText.jsx';
+import { Button } from '../../../components/Button.jsx';
+import { COLORS, SPACING } from '../../../constants/theme.js';
+import { formatFullDate } from '../formatChatDates.js';
+
+function StatusText({ text, children }) {
+  return (
+    <View style={styles.status}>
+      <AppText variant="caption" color={COLORS.textSecondary} isCentered>
+        {text}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
+/** Sits above the oldest shown message: the start of the chat, or the next page's status. */
+export function HistoryStatus({ matchedAt, hasOlderMessages, query }) {
+  const { t } = useTranslation();
+  if (!hasOlderMessages) {
+    return <StatusText text={t('chat.history.start', { date: formatFullDate(matchedAt) })} />;
+  }
+  if (query.isPaused) {
+    return <StatusText text={t('chat.history.offline')} />;
+  }
+  if (query.isError && !query.isFetching) {
+    return (
+      <StatusText text={t('chat.history.failed')}>
+        <Button variant="text" label={t('common.retry')} onPress={() => query.refetch()} />
+      </StatusText>
+    );
+  }
+  return (
+    <ActivityIndicator
+      aria-label={t('common.loading')}
+      color={COLORS.accent}
+      style={styles.status}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { padding: SPACING.m },
+});

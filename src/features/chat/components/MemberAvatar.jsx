@@ -1,0 +1,10 @@
+import { MemberPhoto } from '../../../components/MemberPhoto.jsx';
+
+export function MemberAvatar({ member, size }) {
+  return (
+    <MemberPhoto
+      photo={member.photo}
+      style={{ width: size, height: size, borderRadius: size / 2 }}
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText.jsx';
+import { Icon } from '../../../components/Icon.jsx';
+import { COLORS, RADII, SHADOWS, SPACING } from '../../../constants/theme.js';
+
+const STATUS_ICONS = {
+  pending: { name: 'time-outline', color: COLORS.textSecondary },
+  failed: { name: 'alert-circle', color: COLORS.destructive },
+  sent: { name: 'checkmark', color: COLORS.textSecondary },
+  read: { name: 'checkmark-done', color: COLORS.accent },
+};
+
+/** The line under a bubble: its time or queue status, its ticks and its reactions. */
+export function MessageFooter({ isOwn, status, time, emojis }) {
+  const { t } = useTranslation();
+  const isUnsent = status === 'pending' || status === 'failed';
+  return (
+    <View style={[styles.footer, isOwn && styles.ownFooter]}>
+      <View style={styles.status}>
+        <AppText
+          variant="caption"
+          color={status === 'failed' ? COLORS.destructive : COLORS.textSecondary}
+        >
+          {isUnsent ? t(`chat.message.status.${status}`) : time}
+        </AppText>
+        {isOwn && <Icon size={15} {...STATUS_ICONS[status]} />}
+      </View>
+      {emojis.length > 0 && (
+        <View style={styles.reactions}>
+          <AppText variant="secondary">{emojis.join(' ')}</AppText>
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    justifyContent: 'space-between',
+  },
+  ownFooter: { flexDirection: 'row-reverse' },
+  status: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, marginTop: SPACING.xs },
+  reactions: {
+    ...SHADOWS.control,
+    marginTop: -SPACING.s,
+    marginHorizontal: SPACING.s,
+    paddingHorizontal: SPACING.s,
+    paddingVertical: 3,
+    borderRadius: RADII.pill,
+    backgroundColor: COLORS.white,
+  },
+});

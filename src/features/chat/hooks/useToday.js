@@ -1,0 +1,9 @@
+import { startOfToday } from 'date-fns/startOfToday';
+import { useIsForeground } from '../../../services/deviceStatus.js';
+
+/** Returns the start of the current day, so that memoised rows stop saying "Today" on the next. */
+export function useToday() {
+  // Renders again on each return to the app.
+  useIsForeground();
+  return startOfToday().getTime();
+}
