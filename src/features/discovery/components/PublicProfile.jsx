@@ -1,3 +1,82 @@
-export function PublicProfile() {
-  return null;
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { Badge } from '../../../components/Badge.jsx';
+import { MemberText } from '../../../components/MemberText.jsx';
+import { Skeleton, SkeletonBlock } from '../../../components/Skeleton.jsx';
+import { COLORS, RADII, SPACING } from '../../../constants/theme.js';
+import { ProfileFields } from './ProfileFields.jsx';
+import { ProfileHeading } from './ProfileHeading.jsx';
+import { ProfilePhotos } from './ProfilePhotos.jsx';
+import { ScoreBreakdown } from './ScoreBreakdown.jsx';
+import { LIKE_BUTTON_SIZE, SwipeButtons } from './SwipeButtons.jsx';
+
+/**
+ * A whole profile, as a scroll view that ends with `children`.
+ * @param {(action: string) => void} [props.onSwipe] Adds the swipe buttons below the photos.
+ * @param {object} [props.onScroll] A handler from useAnimatedScrollHandler.
+ */
+export function PublicProfile({ profile, onSwipe, onScroll, children }) {
+  const { t } = useTranslation();
+  const details = [
+    profile.profession,
+    profile.city,
+    profile.distanceKm && t('discovery.distance', { distance: profile.distanceKm }),
+  ].filter(Boolean);
+
+  return (
+    <Animated.ScrollView onScroll={onScroll}>
+      <ProfilePhotos profile={profile} />
+      <View style={styles.roundedEdge} />
+      {onSwipe && <SwipeButtons onSwipe={onSwipe} style={styles.swipeButtons} />}
+      <View style={styles.body}>
+        {profile.hasSuperLikedViewer && (
+          <Badge
+            tone="superLike"
+            iconName="star"
+            label={t('discovery.sentSuperLike')}
+            style={styles.superLike}
+          />
+        )}
+        <ProfileHeading profile={profile} details={details} />
+        {profile.bio !== '' && <MemberText>{profile.bio}</MemberText>}
+        {profile.scoreBreakdown && (
+          <ScoreBreakdown score={profile.score} scoreBreakdown={profile.scoreBreakdown} />
+        )}
+        <ProfileFields profile={profile} />
+        {children}
+      </View>
+    </Animated.ScrollView>
+  );
 }
+
+export function PublicProfileSkeleton() {
+  return (
+    <Skeleton>
+      <SkeletonBlock style={styles.skeletonPhoto} />
+      <View style={styles.roundedEdge} />
+      <View style={styles.body}>
+        <SkeletonBlock style={styles.skeletonName} />
+        <SkeletonBlock style={styles.skeletonBio} />
+        <SkeletonBlock style={styles.skeletonBreakdown} />
+      </View>
+    </Skeleton>
+  );
+}
+
+const styles = StyleSheet.create({
+  roundedEdge: {
+    height: RADII.sheet,
+    marginTop: -RADII.sheet,
+    borderTopLeftRadius: RADII.sheet,
+    borderTopRightRadius: RADII.sheet,
+    backgroundColor: COLORS.white,
+  },
+  swipeButtons: { marginTop: -RADII.sheet - LIKE_BUTTON_SIZE / 2, marginBottom: SPACING.m },
+  body: { gap: SPACING.m, paddingHorizontal: SPACING.l, paddingBottom: SPACING.l },
+  superLike: { alignSelf: 'flex-start', marginBottom: -SPACING.sm },
+  skeletonPhoto: { height: 270, borderRadius: 0 },
+  skeletonName: { width: '50%', height: 32 },
+  skeletonBio: { height: 56 },
+  skeletonBreakdown: { height: 210 },
+});

@@ -1,3 +1,39 @@
-export function PhotoViewerScreen() {
-  return null;
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../components/EmptyState.jsx';
+import { Screen } from '../../../components/Screen.jsx';
+import { ScreenHeader } from '../../../components/ScreenHeader.jsx';
+import { COLORS } from '../../../constants/theme.js';
+import { useProfile } from '../api.js';
+import { PhotoViewer } from '../components/PhotoViewer.jsx';
+import { ProfileQueryContent } from '../components/ProfileQueryContent.jsx';
+import { PublicProfileSkeleton } from '../components/PublicProfile.jsx';
+import { useMemberScreenCloser } from '../hooks/useMemberScreenCloser.js';
+
+export function PhotoViewerScreen({ route }) {
+  const { userId, photoIndex } = route.params;
+  const { t } = useTranslation();
+  const query = useProfile(userId);
+  useMemberScreenCloser(userId);
+
+  if (query.data?.photos.length > 0) {
+    return (
+      <Screen isDark backgroundColor={COLORS.dark}>
+        <PhotoViewer profile={query.data} initialIndex={photoIndex} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen>
+      <ScreenHeader title={t('discovery.photos.title')} />
+      <ProfileQueryContent query={query} skeleton={<PublicProfileSkeleton />}>
+        {() => (
+          <EmptyState
+            iconName="images-outline"
+            title={t('discovery.photos.emptyTitle')}
+            message={t('discovery.photos.emptyMessage')}
+          />
+        )}
+      </ProfileQueryContent>
+    </Screen>
+  );
 }

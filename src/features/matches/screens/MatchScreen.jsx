@@ -1,3 +1,71 @@
-export function MatchScreen() {
-  return null;
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText.jsx';
+import { Button } from '../../../components/Button.jsx';
+import { Lattice } from '../../../components/Lattice.jsx';
+import { Screen } from '../../../components/Screen.jsx';
+import { ScrollBody } from '../../../components/ScrollBody.jsx';
+import { COLORS, SPACING } from '../../../constants/theme.js';
+import { useServices } from '../../../services/ServicesProvider.jsx';
+import { useAccount } from '../../account/api.js';
+import { useProfile } from '../../discovery/api.js';
+import { useMemberScreenCloser } from '../../discovery/hooks/useMemberScreenCloser.js';
+import { MatchPortraits } from '../components/MatchPortraits.jsx';
+
+/** Offline, or until the other member's profile loads, it is shown without their name and photo. */
+export function MatchScreen({ navigation, route }) {
+  const { matchId, userId } = route.params;
+  const { t } = useTranslation();
+  const { haptics } = useServices();
+  const { data: profile, isUnavailable } = useProfile(userId);
+  const ownPhoto = useAccount(account =>
+    account.photos.find(photo => photo.moderation === 'approved'),
+  );
+  const closeScreen = useMemberScreenCloser(userId);
+
+  useEffect(() => {
+    haptics.playLightImpact();
+  }, [haptics]);
+
+  useEffect(() => {
+    if (isUnavailable) {
+      closeScreen();
+    }
+  }, [closeScreen, isUnavailable]);
+
+  const buttons = (
+    <>
+      <Button
+        label={t('matches.sendMessage')}
+        onPress={() => navigation.replace('Chat', { matchId })}
+      />
+      <Button variant="light" label={t('matches.keepSwiping')} onPress={closeScreen} />
+    </>
+  );
+
+  return (
+    <Screen
+      backgroundColor={COLORS.tint}
+      background={<Lattice isFading color={COLORS.accentBright} opacity={0.2} />}
+    >
+      <ScrollBody footer={buttons}>
+        <MatchPortraits ownPhoto={ownPhoto} otherPhoto={profile?.photos[0]} />
+        <View style={styles.texts}>
+          <AppText role="heading" variant="largeTitle" color={COLORS.accent} isCentered>
+            {t('matches.title')}
+          </AppText>
+          <AppText color={COLORS.textSecondary} isCentered>
+            {profile
+              ? t('matches.message', { name: profile.firstName })
+              : t('matches.messageWithoutName')}
+          </AppText>
+        </View>
+      </ScrollBody>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  texts: { flexGrow: 0.1, gap: SPACING.s },
+});

@@ -1,0 +1,53 @@
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { QUERY_KEYS } from '../../services/queryKeys.js';
+import { useServices } from '../../services/ServicesProvider.jsx';
+
+export function getProfileQueryKey(userId) {
+  return [...QUERY_KEYS.profiles, userId];
+}
+
+/**
+ * The query of GET /profiles/:userId. A cached profile is shown while it is checked again. If the
+ * server no longer shows it, `isUnavailable` is true and there is no `data`.
+ */
+export function useProfile(userId) {
+  const { httpClient } = useServices();
+  const { data, error, isError, isFetching, refetch } = useQuery({
+    queryKey: getProfileQueryKey(userId),
+    queryFn: async () => (await httpClient.get(`/profiles/${userId}`)).data,
+    refetchOnMount: 'always',
+  });
+  const isUnavailable = error?.code === 'not_found';
+  return {
+    data: isUnavailable ? undefined : data,
+    isUnavailable,
+    error,
+    isError,
+    isFetching,
+    refetch,
+  };
+}
+
+// A member whose score changes between two requests can be on both pages.
+function listUniqueProfiles({ pages }) {
+  const profiles = pages.flatMap(page => page.profiles);
+  return [...new Map(profiles.map(profile => [profile.userId, profile])).values()];
+}
+
+/** The query of GET /discovery. It never goes stale, so no card moves under the member's finger. */
+export function useDiscoveryQuery() {
+  const { httpClient } = useServices();
+  return useInfiniteQuery({
+    queryKey: QUERY_KEYS.discovery,
+    queryFn: async ({ pageParam: cursor }) =>
+      (await httpClient.get('/discovery', { params: { cursor } })).data,
+    initialPageParam: null,
+    getNextPageParam: page => page.nextCursor,
+    select: listUniqueProfiles,
+    staleTime: Infinity,
+  });
+}
+
+export async function postSwipe(httpClient, { profile, action }) {
+  return (await httpClient.post('/swipes', { toUser: profile.userId, action })).data;
+}

@@ -1,0 +1,74 @@
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSharedValue } from 'react-native-reanimated';
+import { Skeleton, SkeletonBlock } from '../../../components/Skeleton.jsx';
+import { RADII, SPACING } from '../../../constants/theme.js';
+import { useSwipe } from '../hooks/useSwipe.js';
+import { SwipeableCard } from './SwipeableCard.jsx';
+import { SwipeButtons } from './SwipeButtons.jsx';
+import { SWIPE_ACTIONS } from '@wiama/common/enums.js';
+
+// The covered cards are mounted so that their photos load before they are shown.
+const MOUNTED_CARD_COUNT = 4;
+// Used until the first layout.
+const ESTIMATED_CARD_WIDTH = 360;
+
+/** The first of `profiles` above the next ones, and the buttons that act on it. */
+export function CardStack({ profiles }) {
+  const { canSwipe, swipeProfile } = useSwipe();
+  const [cardWidth, setCardWidth] = useState(ESTIMATED_CARD_WIDTH);
+  const topCardRef = useRef(null);
+  const topDrag = useSharedValue({ userId: null, progress: 0 });
+
+  function storeCardWidth({ nativeEvent: { layout } }) {
+    // A hidden screen can report a width of 0.
+    if (layout.width > 0) {
+      setCardWidth(layout.width);
+    }
+  }
+
+  const cards = profiles
+    .slice(0, MOUNTED_CARD_COUNT)
+    .map((profile, stackIndex) => (
+      <SwipeableCard
+        key={profile.userId}
+        ref={stackIndex === 0 ? topCardRef : undefined}
+        profile={profile}
+        stackIndex={stackIndex}
+        topUserId={profiles[0].userId}
+        topDrag={topDrag}
+        cardWidth={cardWidth}
+        allowedActions={SWIPE_ACTIONS.filter(canSwipe)}
+        onSwipe={swipeProfile}
+      />
+    ));
+
+  return (
+    <>
+      <View onLayout={storeCardWidth} style={styles.stack}>
+        {cards.reverse()}
+      </View>
+      <SwipeButtons
+        onSwipe={action => topCardRef.current.startSwipe(action)}
+        style={styles.buttons}
+      />
+    </>
+  );
+}
+
+export function CardStackSkeleton() {
+  return (
+    <>
+      <Skeleton style={styles.stack}>
+        <SkeletonBlock style={styles.skeletonCard} />
+      </Skeleton>
+      <SwipeButtons isDisabled style={styles.buttons} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { flex: 1, marginTop: SPACING.sm, marginHorizontal: SPACING.m },
+  buttons: { marginVertical: SPACING.sm + 2 },
+  skeletonCard: { flex: 1, borderRadius: RADII.card },
+});

@@ -1,0 +1,58 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '../../../components/Badge.jsx';
+import { Gradient } from '../../../components/Gradient.jsx';
+import { MemberPhoto } from '../../../components/MemberPhoto.jsx';
+import { GRADIENTS, RADII, SPACING } from '../../../constants/theme.js';
+import { useAccount } from '../../account/api.js';
+import { listHighlightKeys } from '../compatibility.js';
+import { BlurBadge } from './BlurBadge.jsx';
+import { ProfileHeading } from './ProfileHeading.jsx';
+
+// The shade starts this far above the text, so that it is dark enough at the first line.
+const SHADE_EXTENSION = 150;
+
+/** The face of a Discover card. The enclosing control carries its accessible name. */
+export const ProfileCard = memo(function ProfileCard({ profile }) {
+  const { t } = useTranslation();
+  const viewerPriorities = useAccount(account => account.profile.priorities);
+
+  return (
+    <MemberPhoto photo={profile.photos[0]} style={styles.photo}>
+      <View aria-hidden style={styles.content}>
+        <View style={[styles.badges, styles.topBadges]}>
+          <Badge
+            tone="darkOverlay"
+            iconName="location"
+            label={t('discovery.distanceBadge', { distance: profile.distanceKm })}
+          />
+          <BlurBadge />
+        </View>
+        <View style={styles.summary}>
+          <Gradient isVertical colors={GRADIENTS.cardShade} style={styles.shade} />
+          {profile.hasSuperLikedViewer && (
+            <View style={styles.badges}>
+              <Badge tone="superLike" iconName="star" label={t('discovery.sentSuperLike')} />
+            </View>
+          )}
+          <ProfileHeading isOnCard profile={profile} details={[profile.profession, profile.city]} />
+          <View style={styles.badges}>
+            {listHighlightKeys(profile, viewerPriorities).map(key => (
+              <Badge key={key} tone="lightOverlay" label={t(key)} />
+            ))}
+          </View>
+        </View>
+      </View>
+    </MemberPhoto>
+  );
+});
+
+const styles = StyleSheet.create({
+  photo: { flex: 1, borderRadius: RADII.card },
+  content: { flex: 1, justifyContent: 'flex-end' },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs + 2 },
+  topBadges: { justifyContent: 'space-between', marginBottom: 'auto', padding: SPACING.m },
+  summary: { gap: SPACING.s, padding: SPACING.m },
+  shade: { top: -SHADE_EXTENSION },
+});

@@ -1,0 +1,80 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../../../components/AppText.jsx';
+import { BackButton } from '../../../components/BackButton.jsx';
+import { IconButton } from '../../../components/IconButton.jsx';
+import { COLORS, RADII, SIZES, SPACING } from '../../../constants/theme.js';
+import { useIsOnline } from '../../../services/deviceStatus.js';
+import { getPhotoHeight } from './ProfilePhotos.jsx';
+
+const HEADER_HEIGHT = SIZES.headerButton + 2 * SPACING.s;
+const FADE_DISTANCE = 48;
+
+/**
+ * The buttons that float over the photos. A white bar with the name fades in behind them as the
+ * photos scroll away. Until `profile` has loaded, there is only the back button.
+ */
+export function ProfileDetailHeader({ profile, scrollOffset, onReport, onBlock }) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  // The offline banner already takes the top inset.
+  const topInset = useIsOnline() ? insets.top : 0;
+  const opaqueOffset = profile
+    ? getPhotoHeight(profile) - RADII.sheet - topInset - HEADER_HEIGHT
+    : Infinity;
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: clamp(1 - (opaqueOffset - scrollOffset.get()) / FADE_DISTANCE, 0, 1),
+  }));
+  const name = profile?.firstName;
+
+  return (
+    <View style={[styles.header, { paddingTop: topInset + SPACING.s }]}>
+      <Animated.View style={[styles.bar, fadeStyle]} />
+      <BackButton />
+      <Animated.View aria-hidden style={[styles.title, fadeStyle]}>
+        <AppText variant="headline" numberOfLines={1}>
+          {name}
+        </AppText>
+      </Animated.View>
+      {profile && (
+        <>
+          <IconButton
+            iconName="flag-outline"
+            label={t('discovery.report', { name })}
+            onPress={onReport}
+          />
+          <IconButton
+            iconName="ban-outline"
+            label={t('discovery.block', { name })}
+            onPress={onBlock}
+          />
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    zIndex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.s,
+    paddingHorizontal: SPACING.m,
+    paddingBottom: SPACING.s,
+    pointerEvents: 'box-none',
+  },
+  bar: {
+    ...StyleSheet.absoluteFill,
+    borderBottomWidth: 1,
+    borderColor: COLORS.border,
+    backgroundColor: COLORS.white,
+  },
+  title: { flex: 1, paddingLeft: SPACING.xs },
+});

@@ -1,0 +1,122 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText.jsx';
+import { Icon } from '../../../components/Icon.jsx';
+import { RowLayout } from '../../../components/lists/RowLayout.jsx';
+import { COLORS, RADII, SPACING } from '../../../constants/theme.js';
+import { useOptions } from '../../../i18n/useOptions.js';
+import { useAccount } from '../../account/api.js';
+
+const BACKGROUND_ICON_NAMES = {
+  education: 'school-outline',
+  languages: 'language-outline',
+  origins: 'earth-outline',
+  familyStatus: 'people-outline',
+};
+
+function Section({ title, style, children }) {
+  return (
+    <View>
+      <AppText role="heading" variant="bodyBold">
+        {title}
+      </AppText>
+      <View style={style}>{children}</View>
+    </View>
+  );
+}
+
+/** `isShared` marks an answer that the viewer also gave. */
+function AnswerChip({ answer, isShared }) {
+  const { t } = useTranslation();
+  return (
+    <View style={[styles.chip, isShared && styles.sharedChip]}>
+      {isShared && <Icon name="checkmark" size={16} />}
+      <AppText
+        variant="secondary"
+        color={isShared ? COLORS.accent : COLORS.text}
+        aria-label={isShared ? t('discovery.fields.sharedAnswer', { answer }) : undefined}
+        style={styles.answer}
+      >
+        {answer}
+      </AppText>
+    </View>
+  );
+}
+
+/** Every answer of `profile` that its heading and bio do not show. */
+export function ProfileFields({ profile }) {
+  const { t } = useTranslation();
+  const { getOptionLabel } = useOptions();
+  const viewerProfile = useAccount(account => account.profile);
+  const isOwnProfile = viewerProfile.userId === profile.userId;
+
+  const isShared = (field, value) => !isOwnProfile && [viewerProfile[field]].flat().includes(value);
+  const formatField = field =>
+    [profile[field]]
+      .flat()
+      .map(value => getOptionLabel(field, value, profile.gender))
+      .join(', ');
+  const faithAnswers = {
+    practiceLevel: formatField('practiceLevel'),
+    prayer: t(`discovery.fields.prayer.${profile.prayer}`),
+    diet: t(`discovery.fields.diet.${profile.diet}`),
+    marriageTimeline: t(`discovery.fields.marriageTimeline.${profile.marriageTimeline}`),
+  };
+
+  return (
+    <>
+      <Section title={t('discovery.sections.faith')} style={styles.chips}>
+        {Object.entries(faithAnswers).map(([field, answer]) => (
+          <AnswerChip key={field} answer={answer} isShared={isShared(field, profile[field])} />
+        ))}
+      </Section>
+      <Section title={t('discovery.sections.priorities')} style={styles.chips}>
+        {profile.priorities.map(priority => (
+          <AnswerChip
+            key={priority}
+            answer={getOptionLabel('priorities', priority)}
+            isShared={isShared('priorities', priority)}
+          />
+        ))}
+      </Section>
+      <Section title={t('discovery.sections.background')}>
+        <RowLayout
+          iconName="briefcase-outline"
+          label={profile.profession}
+          description={t('discovery.fields.profession')}
+        />
+        {Object.entries(BACKGROUND_ICON_NAMES).map(([field, iconName]) => (
+          <RowLayout
+            key={field}
+            iconName={iconName}
+            label={formatField(field) || t('discovery.fields.notStated')}
+            description={t(`discovery.fields.${field}`)}
+          />
+        ))}
+      </Section>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.s,
+    paddingTop: SPACING.sm,
+    paddingBottom: SPACING.xs,
+  },
+  chip: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.s,
+    borderRadius: RADII.pill,
+    borderWidth: 1,
+    borderColor: COLORS.border,
+  },
+  sharedChip: { borderColor: COLORS.tintStrong, backgroundColor: COLORS.tint },
+  answer: { flexShrink: 1 },
+});

@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText.jsx';
+import { COLORS, RADII, SPACING } from '../../../constants/theme.js';
+import { roundBreakdown } from '../compatibility.js';
+
+const MIN_COMPATIBLE_SCORE = 60;
+
+function BreakdownRow({ part, points, maxPoints }) {
+  const { t } = useTranslation();
+  const partName = t(`discovery.breakdown.parts.${part}`);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={t('discovery.breakdown.row', { partName, points, maxPoints })}
+      style={styles.row}
+    >
+      <AppText variant="secondary" style={styles.partName}>
+        {partName}
+      </AppText>
+      <View style={styles.track}>
+        <View style={[styles.bar, { width: `${(100 * points) / maxPoints}%` }]} />
+      </View>
+      <AppText variant="secondary" color={COLORS.textSecondary} style={styles.points}>
+        {[points, maxPoints].join('/')}
+      </AppText>
+    </View>
+  );
+}
+
+export function ScoreBreakdown({ score, scoreBreakdown }) {
+  const { t } = useTranslation();
+  const titleKey = score >= MIN_COMPATIBLE_SCORE ? 'title' : 'lowScoreTitle';
+  return (
+    <View style={styles.card}>
+      <AppText role="heading" variant="bodyBold">
+        {t(`discovery.breakdown.${titleKey}`)}
+      </AppText>
+      {roundBreakdown(scoreBreakdown).map(entry => (
+        <BreakdownRow key={entry.part} {...entry} />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: SPACING.s,
+    padding: SPACING.m,
+    borderRadius: RADII.group,
+    backgroundColor: COLORS.groupedBackground,
+  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.s },
+  partName: { minWidth: 82 },
+  track: { flex: 1, height: 6, borderRadius: RADII.pill, backgroundColor: COLORS.border },
+  bar: { flex: 1, borderRadius: RADII.pill, backgroundColor: COLORS.accentBright },
+  points: { minWidth: 44, textAlign: 'right', fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Gradient } from '../../../components/Gradient.jsx';
+import { Icon } from '../../../components/Icon.jsx';
+import { Touchable } from '../../../components/Touchable.jsx';
+import { COLORS, RADII, SHADOWS, SPACING } from '../../../constants/theme.js';
+import { useIsOnline } from '../../../services/deviceStatus.js';
+import { SWIPE_ICONS } from '../swipeIcons.js';
+
+export const LIKE_BUTTON_SIZE = 80;
+const SIDE_BUTTON_SIZE = 62;
+
+function SwipeButton({ action, isDisabled, onSwipe }) {
+  const { t } = useTranslation();
+  const isLike = action === 'like';
+  const { name, color } = SWIPE_ICONS[action];
+  return (
+    <Touchable
+      label={t(`discovery.actions.${action}`)}
+      isDisabled={isDisabled}
+      onPress={() => onSwipe(action)}
+      style={[styles.button, isLike ? styles.likeButton : styles.sideButton]}
+    >
+      {isLike && <Gradient style={styles.gradient} />}
+      <Icon name={name} size={isLike ? 38 : 28} color={isLike ? COLORS.white : color} />
+    </Touchable>
+  );
+}
+
+/** Pass, Like and Super Like. They are also disabled while the phone is offline. */
+export function SwipeButtons({ isDisabled, onSwipe, style }) {
+  const isOnline = useIsOnline();
+  return (
+    <View style={[styles.row, style]}>
+      {['pass', 'like', 'superlike'].map(action => (
+        <SwipeButton
+          key={action}
+          action={action}
+          isDisabled={isDisabled || !isOnline}
+          onSwipe={onSwipe}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignSelf: 'center',
+    alignItems: 'center',
+    gap: SPACING.m + SPACING.xs,
+  },
+  button: {
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+  },
+  likeButton: { ...SHADOWS.accent, width: LIKE_BUTTON_SIZE, backgroundColor: COLORS.accent },
+  sideButton: { ...SHADOWS.control, width: SIDE_BUTTON_SIZE, backgroundColor: COLORS.white },
+  gradient: { borderRadius: RADII.pill },
+});

@@ -1,0 +1,73 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+import { useStore } from 'zustand';
+import { useIsForeground } from '../../../services/deviceStatus.js';
+import { useMemberRemovalListener } from '../../../services/memberRemoval.js';
+import { QUERY_KEYS } from '../../../services/queryKeys.js';
+import { useDiscoveryQuery } from '../api.js';
+import { useSwipeStore } from '../store/swipeStore.js';
+
+const PREFETCH_CANDIDATE_COUNT = 12;
+const MAX_DATA_AGE_MS = 30 * 60 * 1000;
+
+async function removeCandidate(queryClient, userId) {
+  // A page request in flight would write the earlier pages back.
+  if (queryClient.getQueryData(QUERY_KEYS.discovery)) {
+    await queryClient.cancelQueries({ queryKey: QUERY_KEYS.discovery });
+  }
+  const removeFromPage = page => ({
+    ...page,
+    profiles: page.profiles.filter(profile => profile.userId !== userId),
+  });
+  queryClient.setQueryData(
+    QUERY_KEYS.discovery,
+    data => data && { ...data, pages: data.pages.map(removeFromPage) },
+  );
+}
+
+/**
+ * Returns a query result whose `data` lists the profiles that remain to be swiped on. It loads the
+ * next page well before they run out, and `data` is undefined if they run out first.
+ */
+export function useCandidates() {
+  const queryClient = useQueryClient();
+  const query = useDiscoveryQuery();
+  const { hasNextPage, fetchNextPage, dataUpdatedAt, isError, isFetching, refetch } = query;
+  const swipedUserIds = useStore(useSwipeStore(), state => state.swipedUserIds);
+  const candidates = query.data?.filter(profile => !swipedUserIds.has(profile.userId));
+  const candidateCount = candidates?.length;
+  const isFocused = useIsFocused();
+  const isForeground = useIsForeground();
+
+  useMemberRemovalListener(userId => removeCandidate(queryClient, userId));
+
+  // candidateCount repeats a failed request at the next swipe. dataUpdatedAt continues past a page
+  // that added no candidate.
+  useEffect(() => {
+    if (hasNextPage && candidateCount <= PREFETCH_CANDIDATE_COUNT) {
+      fetchNextPage({ cancelRefetch: false });
+    }
+  }, [candidateCount, dataUpdatedAt, fetchNextPage, hasNextPage]);
+
+  const reloadIfOutdated = useEffectEvent(() => {
+    if (candidates && Date.now() - dataUpdatedAt > MAX_DATA_AGE_MS) {
+      queryClient.resetQueries({ queryKey: QUERY_KEYS.discovery });
+    } else if (candidateCount === 0) {
+      refetch({ cancelRefetch: false });
+    }
+  });
+  useEffect(() => {
+    if (isFocused && isForeground) {
+      reloadIfOutdated();
+    }
+  }, [isFocused, isForeground]);
+
+  const isWaitingForPage = candidateCount === 0 && hasNextPage;
+  return {
+    data: isWaitingForPage ? undefined : candidates,
+    isError,
+    isFetching,
+    refetch: isWaitingForPage ? fetchNextPage : refetch,
+  };
+}
