@@ -23,3 +23,6 @@ export const PREMIUM_DAILY_SUPER_LIKE_LIMIT = 5;
 export const EXPORT_RETENTION_DAYS = 7;
 export const ENDED_MATCH_RETENTION_DAYS = 30;
 export const PURGE_DELAY_DAYS = 21;
+
+// A moderation queue is counted up to this many items.
+export const MAX_QUEUE_COUNT = 1000;

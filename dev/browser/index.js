@@ -1,6 +1,7 @@
 import './preview.css';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
+import { consoleCrashReporter } from '../consoleCrashReporter.js';
 import { DevelopmentApp } from '../DevelopmentApp.jsx';
 import { DEVELOPMENT_APP_CONFIG } from '../developmentAppConfig.js';
 import { createFakeAccountProvider } from '../fakeAccountProvider.js';
@@ -27,7 +28,7 @@ const services = {
   },
   accountProvider: createFakeAccountProvider(),
   ...createBrowserCamera(),
-  crashReporter: { recordError: error => console.warn('Crash report:', error) },
+  crashReporter: consoleCrashReporter,
   createDatabaseAdapter: createBrowserDatabaseAdapter,
   fileDownload: browserFileDownload,
   GradientView: BrowserGradient,

@@ -39,3 +39,8 @@
 #root div:has(+ input[role='switch']) {
   background-color: white !important;
 }
+
+/* A multiline field grows with its text, as on a phone. */
+#root textarea {
+  field-sizing: content;
+}

@@ -28,7 +28,13 @@ const environmentSchema = object({
 });
 
 // Actions a minute. `authentication` is counted for each address, the others for each member.
-const RATE_LIMITS = { authentication: 1200, request: 3000, upload: 30, socketEvent: 1200 };
+const RATE_LIMITS = {
+  authentication: 1200,
+  request: 3000,
+  upload: 30,
+  report: 20,
+  socketEvent: 1200,
+};
 
 /** Reads the settings from `environment`. Throws an error that names each invalid one. */
 export function readConfig(environment) {

@@ -9,6 +9,7 @@ import { photoJobs } from './features/photos/jobs.js';
 import { settingsJobs } from './features/settings/jobs.js';
 import { verificationJobs } from './features/verification/jobs.js';
 import { createRateLimiter } from './http/createRateLimiter.js';
+import { createImageModels } from './images/models/createImageModels.js';
 import { createJobQueue } from './jobs/createJobQueue.js';
 import { acceptSockets } from './realtime/acceptSockets.js';
 import { createRealtime } from './realtime/createRealtime.js';
@@ -33,6 +34,7 @@ export async function createServer(config, services) {
     database,
     realtime,
     jobQueue,
+    imageModels: createImageModels(logger),
     rateLimiter: createRateLimiter(database, config.rateLimits),
   };
 
@@ -58,7 +60,8 @@ export async function createServer(config, services) {
     },
     /** Finishes the requests and jobs in progress, then closes every connection. */
     async close() {
-      await jobQueue.stopWorkers();
+      // A model job is aborted instead of awaited. The queue retries it.
+      await Promise.all([jobQueue.stopWorkers(), context.imageModels.close()]);
       await realtime.close();
       await database.pool.end();
     },

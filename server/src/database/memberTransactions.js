@@ -20,10 +20,17 @@ async function refreshSearchProfile(transaction, userId) {
  * search_profiles. Every change to a user, profile, preferences or photo row goes through it.
  */
 export function runMemberTransaction(database, userId, callback) {
+  return runMembersTransaction(database, [userId], callback);
+}
+
+/** runMemberTransaction for a change to all of `userIds` at once. */
+export function runMembersTransaction(database, userIds, callback) {
   return database.runTransaction(async transaction => {
-    await lockUsers(transaction, [userId]);
+    await lockUsers(transaction, userIds);
     const result = await callback(transaction);
-    await refreshSearchProfile(transaction, userId);
+    for (const userId of userIds) {
+      await refreshSearchProfile(transaction, userId);
+    }
     return result;
   });
 }

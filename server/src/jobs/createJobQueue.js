@@ -34,7 +34,8 @@ export async function createJobQueue({ database, logger, jobs }) {
         try {
           await handleJob(context, data);
         } catch (error) {
-          logger.error({ err: error, jobName: name, jobId: id }, 'Job failed');
+          const level = error.name === 'AbortError' ? 'info' : 'error';
+          logger[level]({ err: error, jobName: name, jobId: id }, 'Job failed');
           throw error;
         }
         // Fetch the next job without waiting for the polling interval.

@@ -5,11 +5,15 @@ import { Icon } from '../Icon.jsx';
 import { Touchable } from '../Touchable.jsx';
 import { Field } from './Field.jsx';
 
-/** Full-width cards that choose one of `options`. Other props are those of Field. */
-export function ChoiceCardField({ options, value, onChange, ...fieldProps }) {
+/** Cards that choose one of `options`. Other props are those of Field. */
+export function ChoiceCardField({ options, value, isHorizontal, onChange, ...fieldProps }) {
   return (
     <Field {...fieldProps}>
-      <View role="radiogroup" aria-label={fieldProps.label} style={styles.cards}>
+      <View
+        role="radiogroup"
+        aria-label={fieldProps.label}
+        style={[styles.cards, isHorizontal && styles.row]}
+      >
         {options.map(option => {
           const isSelected = option.value === value;
           return (
@@ -19,9 +23,9 @@ export function ChoiceCardField({ options, value, onChange, ...fieldProps }) {
               label={option.label}
               aria-checked={isSelected}
               onPress={() => onChange(option.value)}
-              style={[styles.card, isSelected && styles.selectedCard]}
+              style={[styles.card, isHorizontal && styles.fill, isSelected && styles.selectedCard]}
             >
-              <AppText color={isSelected ? COLORS.white : COLORS.text} style={styles.label}>
+              <AppText color={isSelected ? COLORS.white : COLORS.text} style={styles.fill}>
                 {option.label}
               </AppText>
               {isSelected && <Icon name="checkmark" color={COLORS.white} />}
@@ -46,5 +50,6 @@ const styles = StyleSheet.create({
     borderColor: COLORS.border,
   },
   selectedCard: { borderColor: COLORS.accent, backgroundColor: COLORS.accent },
-  label: { flex: 1 },
+  fill: { flex: 1 },
+  row: { flexDirection: 'row' },
 });

@@ -18,9 +18,6 @@ function SheetFrame({ title, headerAction, footer, hasOwnList, onClose, children
   const { dragGesture, dragStyle } = useDragToClose(onClose);
   useSheetRegistration();
   useBackButton(onClose);
-  useEffect(() => {
-    Keyboard.dismiss();
-  }, []);
 
   return (
     <View role="dialog" aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
@@ -82,6 +79,9 @@ function SheetFrame({ title, headerAction, footer, hasOwnList, onClose, children
  */
 export function BottomSheet(props) {
   const sheetId = useId();
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
   return (
     <Portal>
       <SheetFrame key={sheetId} {...props} />

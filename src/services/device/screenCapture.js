@@ -11,15 +11,15 @@ const MAX_BLUR_INTENSITY = 1;
 
 // On Android, FLAG_SECURE also blanks the app switcher, and the two app switcher calls throw.
 export const screenCapture = {
-  async preventCapture() {
-    await preventScreenCaptureAsync();
+  async preventCapture(key) {
+    await preventScreenCaptureAsync(key);
     if (Platform.OS === 'ios') {
       await enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY);
     }
   },
 
-  async allowCapture() {
-    await allowScreenCaptureAsync();
+  async allowCapture(key) {
+    await allowScreenCaptureAsync(key);
     if (Platform.OS === 'ios') {
       await disableAppSwitcherProtectionAsync();
     }

@@ -3,12 +3,17 @@ import { createStore } from 'zustand/vanilla';
 // React unmounts a popped screen before its native exit animation ends.
 const RELEASE_DELAY_MS = 1000;
 
+let instanceCount = 0;
+
 /**
  * Keeps screen capture blocked while at least one view needs it. The `status` in `store` is 'off',
  * 'pending', 'active' or 'failed', and is 'active' only after the system has confirmed the block.
  */
 export function createScreenProtection({ screenCapture, crashReporter }) {
   const store = createStore(() => ({ status: 'off' }));
+  // Android remounts the app in a new, unprotected window after a configuration change. With its own
+  // key, the new instance protects that window, and the old instance's release cannot undo it.
+  const key = `protection-${++instanceCount}`;
   let referenceCount = 0;
   let releaseTimer;
   let latestRequestId = 0;
@@ -21,7 +26,7 @@ export function createScreenProtection({ screenCapture, crashReporter }) {
     setStatus('pending');
     nativeCalls = nativeCalls.then(async () => {
       try {
-        await screenCapture.preventCapture();
+        await screenCapture.preventCapture(key);
         setStatus('active');
       } catch (error) {
         crashReporter.recordError(error);
@@ -33,7 +38,9 @@ export function createScreenProtection({ screenCapture, crashReporter }) {
   function disableProtection() {
     latestRequestId += 1;
     store.setState({ status: 'off' });
-    nativeCalls = nativeCalls.then(screenCapture.allowCapture).catch(crashReporter.recordError);
+    nativeCalls = nativeCalls
+      .then(() => screenCapture.allowCapture(key))
+      .catch(crashReporter.recordError);
   }
 
   return {
