@@ -1,5 +1,5 @@
--- Columns are null until their onboarding step is saved. Once moderation is 'approved', the
--- moderated columns hold approved values only, and edits wait in profile_revisions.
+-- Columns are null until their onboarding step is saved. After onboarding, an edit of a moderated
+-- column waits in profile_revisions, and reaches this table only when a moderator approves it.
 CREATE TABLE profiles (
   user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
   first_name text,

@@ -34,10 +34,17 @@ function haveSameModeratedValues(firstProfile, secondProfile) {
   return MODERATED_FIELDS.every(field => firstProfile[field] === secondProfile[field]);
 }
 
-async function replaceRevision(context, transaction, { changedProfile, approvedValues }) {
-  await supersedeUnpublishedRevision(transaction, changedProfile.userId);
+function omitModeratedFields(changes) {
+  const entries = Object.entries(changes).filter(([field]) => !MODERATED_FIELDS.includes(field));
+  return Object.fromEntries(entries);
+}
+
+async function replaceRevision(context, transaction, changedProfile) {
+  const { userId } = changedProfile;
+  await supersedeUnpublishedRevision(transaction, userId);
+  const approvedValues = await findApprovedValues(transaction, userId);
   if (!approvedValues) {
-    await markProfilePending(transaction, changedProfile.userId);
+    await markProfilePending(transaction, userId);
   }
   if (!approvedValues || !haveSameModeratedValues(changedProfile, approvedValues)) {
     await queueRevision(context, transaction, changedProfile);
@@ -56,18 +63,15 @@ export async function changeProfile(context, userId, changes) {
     const currentProfile = await findOwnProfile(transaction, userId);
     const changedProfile = { ...currentProfile, ...changes };
     requireConsent(changes, changedProfile);
-
-    const approvedValues = await findApprovedValues(transaction, userId);
-    await updateProfile(transaction, userId, { ...changes, ...location, ...approvedValues });
     await recordAgreements(transaction, userId, { ...changes, now: context.clock.now() });
-    emitAccountChanged(context, transaction, userId);
 
-    const needsReview =
-      !haveSameModeratedValues(changedProfile, currentProfile) &&
-      (await hasCompletedOnboarding(transaction, userId));
-    if (needsReview) {
-      await replaceRevision(context, transaction, { changedProfile, approvedValues });
+    const isOnboarded = await hasCompletedOnboarding(transaction, userId);
+    const directChanges = isOnboarded ? omitModeratedFields(changes) : changes;
+    await updateProfile(transaction, userId, { ...directChanges, ...location });
+    if (isOnboarded && !haveSameModeratedValues(changedProfile, currentProfile)) {
+      await replaceRevision(context, transaction, changedProfile);
     }
+    emitAccountChanged(context, transaction, userId);
   });
 }
 

@@ -57,7 +57,7 @@ export async function markProfilePending(client, userId) {
   ]);
 }
 
-/** Resolves to the moderated values that other members see, or null before the first approval. */
+/** Resolves to the moderated values of an approved profile, or null for any other. */
 export function findApprovedValues(client, userId) {
   return client.queryRow(
     `SELECT first_name, birth_date, gender, profession, bio

@@ -1,3 +1,24 @@
-export function EditProfileSectionScreen() {
-  return null;
+import { useTranslation } from 'react-i18next';
+import { Screen } from '../../../components/Screen.jsx';
+import { ScreenHeader } from '../../../components/ScreenHeader.jsx';
+import { ScrollBody } from '../../../components/ScrollBody.jsx';
+import { LocationEditor } from '../components/LocationEditor.jsx';
+import { SectionEditor } from '../components/SectionEditor.jsx';
+
+/** `route.params.section` is 'location' or a key of PROFILE_SECTIONS. */
+export function EditProfileSectionScreen({ route }) {
+  const { t } = useTranslation();
+  const { section } = route.params;
+  return (
+    <Screen>
+      <ScreenHeader title={t(`profile.sections.${section}`)} />
+      {section === 'location' ? (
+        <ScrollBody>
+          <LocationEditor />
+        </ScrollBody>
+      ) : (
+        <SectionEditor section={section} />
+      )}
+    </Screen>
+  );
 }

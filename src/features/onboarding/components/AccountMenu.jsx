@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/AppText.jsx';
+import { IconButton } from '../../../components/IconButton.jsx';
+import { MenuSheet } from '../../../components/sheets/MenuSheet.jsx';
+import { COLORS } from '../../../constants/theme.js';
+import { changeLocale } from '../../../i18n/i18n.js';
+import { SignOutSheet } from '../../auth/components/SignOutSheet.jsx';
+
+/** The settings that a member needs before having a profile: language, sign-out and deletion. */
+export function AccountMenu() {
+  const { t, i18n } = useTranslation();
+  const navigation = useNavigation();
+  const [sheetName, setSheetName] = useState(null);
+  const closeSheet = () => setSheetName(null);
+
+  const items = [
+    {
+      iconName: 'language-outline',
+      label: t('onboarding.menu.switchLanguage'),
+      onPress: () => changeLocale(i18n.language === 'fr' ? 'en' : 'fr'),
+    },
+    {
+      iconName: 'log-out-outline',
+      label: t('auth.signOut.action'),
+      onPress: () => setSheetName('signOut'),
+    },
+    {
+      iconName: 'trash-outline',
+      label: t('onboarding.menu.deleteAccount'),
+      isDestructive: true,
+      onPress() {
+        closeSheet();
+        navigation.navigate('DeleteAccount');
+      },
+    },
+  ];
+
+  return (
+    <>
+      <IconButton
+        iconName="ellipsis-horizontal"
+        label={t('onboarding.menu.title')}
+        onPress={() => setSheetName('menu')}
+      />
+      {sheetName === 'menu' && (
+        <MenuSheet title={t('onboarding.menu.title')} items={items} onClose={closeSheet}>
+          <AppText color={COLORS.textSecondary}>{t('onboarding.menu.note')}</AppText>
+        </MenuSheet>
+      )}
+      {sheetName === 'signOut' && <SignOutSheet onClose={closeSheet} />}
+    </>
+  );
+}

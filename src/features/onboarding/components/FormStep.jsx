@@ -1,0 +1,50 @@
+import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../../../components/AppText.jsx';
+import { LegalLinks } from '../../../components/LegalLinks.jsx';
+import { COLORS } from '../../../constants/theme.js';
+import { FormField, ProfileForm } from '../../profile/fields/ProfileForm.jsx';
+import { useOnSuccess } from '../../profile/hooks/useOnSuccess.js';
+import { useProfileForm } from '../../profile/hooks/useProfileForm.js';
+import { PROFILE_SECTIONS } from '../../profile/profileSections.js';
+import { FIELD_NAMES_BY_STEP } from '../stepRules.js';
+import { AgreementField } from './AgreementField.jsx';
+import { StepTitle } from './StepTitle.jsx';
+
+/** The step of one of PROFILE_SECTIONS, followed by the agreement that its answers need. */
+export function FormStep({ stepName, draftValues, onDraftChange, onSaved }) {
+  const { t } = useTranslation();
+  const { Fields } = PROFILE_SECTIONS[stepName];
+  const profileForm = useProfileForm(FIELD_NAMES_BY_STEP[stepName], draftValues);
+  const { subscribe } = profileForm.form;
+  const handleFormChange = useEffectEvent(({ values }) => onDraftChange(values));
+
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: state => handleFormChange(state) }),
+    [subscribe],
+  );
+  useOnSuccess(profileForm.isSaved, onSaved);
+
+  return (
+    <ProfileForm profileForm={profileForm} submitLabel={t('common.continue')}>
+      <StepTitle stepName={stepName} />
+      <Fields />
+      {stepName === 'identity' && (
+        <FormField name="hasAcceptedTerms" component={AgreementField} label={t('onboarding.terms')}>
+          <LegalLinks documents={['terms', 'guidelines', 'privacy']} />
+        </FormField>
+      )}
+      {stepName === 'faith' && (
+        <FormField
+          name="hasSensitiveDataConsent"
+          component={AgreementField}
+          label={t('onboarding.consent')}
+        >
+          <AppText variant="caption" color={COLORS.textSecondary}>
+            {t('onboarding.consentNote')}
+          </AppText>
+        </FormField>
+      )}
+    </ProfileForm>
+  );
+}

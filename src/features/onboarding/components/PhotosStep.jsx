@@ -1,0 +1,16 @@
+import { useAccount } from '../../account/api.js';
+import { BlurPreview } from '../../photos/components/BlurPreview.jsx';
+import { PhotoEditor } from '../../photos/components/PhotoEditor.jsx';
+import { PhotoTips } from '../../photos/components/PhotoTips.jsx';
+import { StepLayout } from './StepLayout.jsx';
+
+export function PhotosStep({ isUploading, onUploadingChange, onContinue }) {
+  const hasPhoto = useAccount(account => account.photos.length > 0);
+  return (
+    <StepLayout stepName="photos" isDisabled={!hasPhoto || isUploading} onPress={onContinue}>
+      <PhotoEditor onUploadingChange={onUploadingChange} />
+      {hasPhoto && <BlurPreview />}
+      <PhotoTips />
+    </StepLayout>
+  );
+}

@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../../components/Notice.jsx';
+import { useIsOnline } from '../../../services/deviceStatus.js';
+import { useAccount } from '../../account/api.js';
+import { useUpdatePreferences } from '../../preferences/api.js';
+import { RangeFields } from '../../preferences/components/RangeFields.jsx';
+import { getToday } from '../../profile/birthDates.js';
+import { useOnSuccess } from '../../profile/hooks/useOnSuccess.js';
+import { useCompleteOnboarding } from '../api.js';
+import { findStepOfFields } from '../stepRules.js';
+import { StepLayout } from './StepLayout.jsx';
+import { calculateAge } from '@wiama/common/age.js';
+import { MAX_AGE, MIN_AGE } from '@wiama/common/limits.js';
+
+const SUGGESTED_AGE_DIFFERENCE = 6;
+
+function suggestRanges({ profile, preferences }) {
+  const age = calculateAge(profile.birthDate, getToday());
+  return {
+    ageMin: Math.max(age - SUGGESTED_AGE_DIFFERENCE, MIN_AGE),
+    ageMax: Math.min(age + SUGGESTED_AGE_DIFFERENCE, MAX_AGE),
+    maxDistanceKm: preferences.maxDistanceKm,
+  };
+}
+
+/** The last step. `onMissingStep(stepName)` is called if the server finds an earlier one unsaved. */
+export function PreferencesStep({ draftValues, onDraftChange, onMissingStep }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const account = useAccount();
+  const [ranges, setRanges] = useState(() => draftValues ?? suggestRanges(account));
+  const updatePreferences = useUpdatePreferences();
+  const completeOnboarding = useCompleteOnboarding({
+    onError(error) {
+      if (error.code === 'onboarding_incomplete') {
+        onMissingStep(findStepOfFields(Object.keys(error.fields)));
+      }
+    },
+  });
+  useOnSuccess(updatePreferences.isSuccess, completeOnboarding.mutate);
+
+  function handleChange(changedRanges) {
+    setRanges(changedRanges);
+    onDraftChange(changedRanges);
+  }
+
+  return (
+    <StepLayout
+      stepName="preferences"
+      label={t('onboarding.finish')}
+      isLoading={updatePreferences.isPending || completeOnboarding.isPending}
+      isDisabled={!isOnline}
+      onPress={() => updatePreferences.mutate(ranges)}
+    >
+      <RangeFields value={ranges} onChange={handleChange} />
+      <Notice
+        tone="accent"
+        iconName="shield-checkmark"
+        title={t('onboarding.selfieNext.title')}
+        message={t('onboarding.selfieNext.message')}
+      />
+    </StepLayout>
+  );
+}

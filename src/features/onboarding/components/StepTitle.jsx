@@ -1,0 +1,24 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, View } from 'react-native';
+import { AppText } from '../../../components/AppText.jsx';
+import { COLORS } from '../../../constants/theme.js';
+
+export function StepTitle({ stepName }) {
+  const { t } = useTranslation();
+  const title = t(`onboarding.steps.${stepName}.title`);
+
+  // The steps share one screen, so a screen reader does not notice the change by itself.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [title]);
+
+  return (
+    <View>
+      <AppText role="heading" variant="title">
+        {title}
+      </AppText>
+      <AppText color={COLORS.textSecondary}>{t(`onboarding.steps.${stepName}.subtitle`)}</AppText>
+    </View>
+  );
+}

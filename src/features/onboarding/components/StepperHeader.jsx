@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText.jsx';
+import { BackButton } from '../../../components/BackButton.jsx';
+import { COLORS, RADII, SPACING } from '../../../constants/theme.js';
+import { STEP_NAMES } from '../stepRules.js';
+import { AccountMenu } from './AccountMenu.jsx';
+
+export function StepperHeader({ stepIndex, onBack }) {
+  const { t } = useTranslation();
+  const position = { current: stepIndex + 1, total: STEP_NAMES.length };
+  return (
+    <View style={styles.header}>
+      {stepIndex > 0 && <BackButton onPress={onBack} />}
+      <View
+        accessible
+        role="progressbar"
+        aria-label={t('onboarding.progress', position)}
+        style={styles.progress}
+      >
+        {STEP_NAMES.map((stepName, index) => (
+          <View
+            key={stepName}
+            style={[styles.segment, index <= stepIndex && styles.filledSegment]}
+          />
+        ))}
+        <AppText variant="secondary" color={COLORS.textSecondary} style={styles.counter}>
+          {t('common.countOfTotal', position)}
+        </AppText>
+      </View>
+      <AccountMenu />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.l,
+    paddingVertical: SPACING.s,
+  },
+  progress: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  segment: { flex: 1, height: 6, borderRadius: RADII.pill, backgroundColor: COLORS.border },
+  filledSegment: { backgroundColor: COLORS.accentBright },
+  counter: { marginLeft: SPACING.xs },
+});

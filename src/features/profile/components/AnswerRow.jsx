@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText.jsx';
+import { Badge } from '../../../components/Badge.jsx';
+import { MemberText } from '../../../components/MemberText.jsx';
+import { COLORS, SPACING } from '../../../constants/theme.js';
+
+/** A label and its answer, which wraps below it when long. `badge` holds the props of a Badge. */
+export function AnswerRow({ label, answer, badge }) {
+  return (
+    <View accessible style={styles.row}>
+      <View style={styles.label}>
+        <AppText variant="secondary" color={COLORS.textSecondary}>
+          {label}
+        </AppText>
+        {badge && <Badge {...badge} style={styles.badge} />}
+      </View>
+      <MemberText style={styles.answer}>{answer}</MemberText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.m,
+    rowGap: SPACING.xs,
+    paddingTop: SPACING.sm,
+    borderTopWidth: 1,
+    borderTopColor: COLORS.surface,
+  },
+  label: { flexDirection: 'row', alignItems: 'center', gap: SPACING.s },
+  badge: { paddingVertical: 2 },
+  answer: { flexShrink: 1 },
+});

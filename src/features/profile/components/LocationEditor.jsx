@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button.jsx';
+import { Notice } from '../../../components/Notice.jsx';
+import { SPACING } from '../../../constants/theme.js';
+import { useIsOnline } from '../../../services/deviceStatus.js';
+import { useServices } from '../../../services/ServicesProvider.jsx';
+import { useAccount } from '../../account/api.js';
+import { useLocationEditor } from '../hooks/useLocationEditor.js';
+import { CitySearchSheet } from './CitySearchSheet.jsx';
+import { LocationCard } from './LocationCard.jsx';
+
+/** Shows the member's town, and saves a new location as soon as it is found or chosen. */
+export function LocationEditor() {
+  const { t } = useTranslation();
+  const { permissions } = useServices();
+  const isOnline = useIsOnline();
+  const city = useAccount(account => account.profile.city);
+  const { failure, isBusy, saveCurrentPosition, saveCity } = useLocationEditor();
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
+  const settingsAction = { label: t('common.openSettings'), onPress: permissions.openSettings };
+
+  function handleSelectCity(cityId) {
+    setIsSearchOpen(false);
+    saveCity(cityId);
+  }
+
+  return (
+    <>
+      {failure ? (
+        <Notice
+          iconName="location-outline"
+          title={t(`profile.location.failures.${failure}.title`)}
+          message={t(`profile.location.failures.${failure}.message`)}
+          action={failure === 'blocked' ? settingsAction : undefined}
+        />
+      ) : (
+        <LocationCard city={city} />
+      )}
+      <View style={styles.actions}>
+        <Button
+          variant={city || failure ? 'secondary' : 'primary'}
+          iconName="navigate"
+          label={t(failure ? 'common.retry' : 'profile.location.usePosition')}
+          isLoading={isBusy}
+          isDisabled={!isOnline}
+          onPress={saveCurrentPosition}
+        />
+        <Button
+          variant={failure ? 'primary' : 'secondary'}
+          iconName="search"
+          label={t('profile.location.chooseCity')}
+          isDisabled={!isOnline}
+          onPress={() => setIsSearchOpen(true)}
+        />
+      </View>
+      <Notice tone="neutral" iconName="lock-closed" message={t('profile.location.privacy')} />
+      {isSearchOpen && (
+        <CitySearchSheet onSelect={handleSelectCity} onClose={() => setIsSearchOpen(false)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { gap: SPACING.s },
+});

@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListGroup } from '../../../components/lists/ListGroup.jsx';
+import { ListRow } from '../../../components/lists/ListRow.jsx';
+import { SignOutSheet } from '../../auth/components/SignOutSheet.jsx';
+import { PauseRow } from './PauseRow.jsx';
+
+export function ProfileMenu({ user, revisionStatus }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
+
+  return (
+    <>
+      <ListGroup>
+        {user.role === 'moderator' && (
+          <ListRow
+            iconName="shield-checkmark-outline"
+            label={t('profile.menu.moderation')}
+            onPress={() => navigation.navigate('Moderation')}
+          />
+        )}
+        <ListRow
+          iconName="create-outline"
+          label={t('profile.menu.edit')}
+          value={revisionStatus && t(`profile.revision.statuses.${revisionStatus}`)}
+          onPress={() => navigation.navigate('EditProfile')}
+        />
+        <ListRow
+          iconName="eye-outline"
+          label={t('profile.menu.preview')}
+          onPress={() => navigation.navigate('ProfilePreview')}
+        />
+        <ListRow
+          iconName="diamond-outline"
+          label={t('profile.menu.premium')}
+          value={t(user.isPremium ? 'profile.menu.premiumPlan' : 'profile.menu.freePlan')}
+          onPress={() => navigation.navigate('Paywall', { reason: 'general' })}
+        />
+        <PauseRow isPaused={user.isPaused} />
+      </ListGroup>
+      <ListGroup>
+        <ListRow
+          iconName="log-out-outline"
+          label={t('auth.signOut.action')}
+          hasChevron={false}
+          onPress={() => setIsConfirmingSignOut(true)}
+        />
+      </ListGroup>
+      {isConfirmingSignOut && <SignOutSheet onClose={() => setIsConfirmingSignOut(false)} />}
+    </>
+  );
+}
