@@ -1,0 +1,188 @@
+import assert from 'node:assert/strict';
+import { after, describe, it } from 'node:test';
+import { createNotification as createNotificationFixture } from '../../../test/fixtures/notifications.js';
+import { runMemberTransaction } from '../../src/database/memberTransactions.js';
+import { sendMessage } from '../../src/features/chat/service.js';
+import { createNotification, notifyNewMessage } from '../../src/features/notifications/service.js';
+import { assertSameShape } from '../support/assertSameShape.js';
+import { connectSocket, createSocket, waitForEvent, waitUntil } from '../support/clients.js';
+import { createMan, createMatchedPair, createWoman } from '../support/factories.js';
+import { startTestServer } from '../support/startTestServer.js';
+import { likeMutually, storeNotification } from './support.js';
+
+const PHOTO_REJECTION = { type: 'photo_rejected', reason: 'no_face' };
+// Events arrive in order, so every earlier notification has arrived once this one has.
+const SENTINEL = { type: 'profile_approved' };
+
+const server = await startTestServer();
+after(() => server.close());
+
+/** Resolves to the notifications that `socket` receives before the sentinel. */
+async function collectNotifications(socket) {
+  const notifications = [];
+  socket.on('notification:new', notification => notifications.push(notification));
+  await waitUntil(() => notifications.at(-1)?.type === SENTINEL.type);
+  return notifications.filter(({ type }) => type !== SENTINEL.type);
+}
+
+async function getNotificationsOnConnect(member) {
+  server.clock.advanceTime({ minutes: 1 });
+  await storeNotification(server, member, SENTINEL);
+  return collectNotifications(createSocket(server, member));
+}
+
+async function createNotifiedPair(womanAttributes) {
+  const [woman, man] = [await createWoman(server, womanAttributes), await createMan(server)];
+  return { woman, man, matchId: await likeMutually(woman, man) };
+}
+
+describe('notification:new while connected', () => {
+  it('tells both members of a match about the other', async () => {
+    const [woman, man] = [await createWoman(server), await createMan(server)];
+    const womanEvent = waitForEvent(await connectSocket(server, woman), 'notification:new');
+    const manEvent = waitForEvent(await connectSocket(server, man), 'notification:new');
+
+    await likeMutually(woman, man);
+
+    assert.equal((await womanEvent).userId, man.userId);
+    assert.equal((await manEvent).userId, woman.userId);
+  });
+
+  it('announces a message without its text or sender', async () => {
+    const { woman, man, matchId } = await createMatchedPair(server);
+    const event = waitForEvent(await connectSocket(server, woman), 'notification:new');
+
+    await sendMessage(server.context, man.userId, { matchId, body: 'Salam', clientId: 'first' });
+
+    const { id, ...content } = await event;
+    assert.deepEqual(content, {
+      type: 'message',
+      matchId,
+      userId: null,
+      reason: null,
+      isSilent: false,
+    });
+  });
+
+  it('omits a message when the message switch is off', async () => {
+    const { woman, matchId } = await createMatchedPair(server);
+    await woman.http.patch('/me', { notifications: { messages: false } });
+    const notifications = collectNotifications(await connectSocket(server, woman));
+
+    await notifyNewMessage(server.context, { recipientId: woman.userId, matchId });
+
+    await storeNotification(server, woman, SENTINEL);
+    assert.deepEqual(await notifications, []);
+  });
+
+  it('omits a notification whose transaction rolls back', async () => {
+    const member = await createWoman(server);
+    const notifications = collectNotifications(await connectSocket(server, member));
+
+    const failingTransaction = server.database.runTransaction(async transaction => {
+      await createNotification(server.context, transaction, member.userId, PHOTO_REJECTION);
+      throw new Error('Scripted rollback');
+    });
+
+    await assert.rejects(failingTransaction, /Scripted rollback/);
+    await storeNotification(server, member, SENTINEL);
+    assert.deepEqual(await notifications, []);
+  });
+});
+
+describe('notification:new on connect', () => {
+  it('delivers a match that was made while the app was closed', async () => {
+    const { woman, man, matchId } = await createNotifiedPair();
+
+    const [{ id, ...content }] = await getNotificationsOnConnect(woman);
+
+    assert.deepEqual(content, {
+      type: 'match',
+      matchId,
+      userId: man.userId,
+      reason: null,
+      isSilent: false,
+    });
+  });
+
+  it("has the shape of the app's fixture", async () => {
+    const { woman } = await createNotifiedPair();
+
+    const [notification] = await getNotificationsOnConnect(woman);
+
+    assertSameShape(createNotificationFixture(), notification);
+  });
+
+  it('delivers a silent match when the match switch is off', async () => {
+    const { woman } = await createNotifiedPair({ user: { notifiesMatches: false } });
+
+    const [notification] = await getNotificationsOnConnect(woman);
+
+    assert.equal(notification.isSilent, true);
+  });
+
+  it('delivers an unseen rejection again, with its reason', async () => {
+    const member = await createWoman(server);
+    await storeNotification(server, member, PHOTO_REJECTION);
+    await getNotificationsOnConnect(member);
+
+    const [{ type, reason }] = await getNotificationsOnConnect(member);
+
+    assert.deepEqual([type, reason], ['photo_rejected', 'no_face']);
+  });
+
+  it('omits a notification that was marked seen', async () => {
+    const member = await createWoman(server);
+    await storeNotification(server, member, PHOTO_REJECTION);
+    const [{ id }] = await getNotificationsOnConnect(member);
+
+    await member.http.put(`/notifications/${id}/seen`);
+
+    assert.deepEqual(await getNotificationsOnConnect(member), []);
+  });
+
+  it('keeps a notification that another member marks seen', async () => {
+    const { woman, man } = await createNotifiedPair();
+    const [notification] = await getNotificationsOnConnect(woman);
+
+    await man.http.put(`/notifications/${notification.id}/seen`);
+
+    assert.deepEqual(await getNotificationsOnConnect(woman), [notification]);
+  });
+
+  it('omits a match that was unmatched since', async () => {
+    const { woman, man, matchId } = await createNotifiedPair();
+
+    await man.http.delete(`/matches/${matchId}`);
+
+    assert.deepEqual(await getNotificationsOnConnect(woman), []);
+  });
+
+  it('omits a match that a block has ended', async () => {
+    const { woman, man } = await createNotifiedPair();
+
+    await man.http.post('/blocks', { blockedId: woman.userId });
+
+    assert.deepEqual(await getNotificationsOnConnect(woman), []);
+  });
+
+  it('omits a match whose other member is suspended', async () => {
+    const { woman, man } = await createNotifiedPair();
+
+    await runMemberTransaction(server.database, man.userId, transaction =>
+      transaction.executeStatement("UPDATE users SET status = 'suspended' WHERE id = $1", [
+        man.userId,
+      ]),
+    );
+
+    assert.deepEqual(await getNotificationsOnConnect(woman), []);
+  });
+
+  it('omits messages', async () => {
+    const { woman, matchId } = await createMatchedPair(server);
+
+    await notifyNewMessage(server.context, { recipientId: woman.userId, matchId });
+
+    assert.deepEqual(await getNotificationsOnConnect(woman), []);
+  });
+});

@@ -1,0 +1,168 @@
+import assert from 'node:assert/strict';
+import { after, describe, it } from 'node:test';
+import { unavailableReceiptVerifier } from '../../src/features/subscription/unavailableReceiptVerifier.js';
+import { connectSocket, waitForEvent } from '../support/clients.js';
+import { createMan, createSwipe, createWoman } from '../support/factories.js';
+import { startTestServer } from '../support/startTestServer.js';
+import {
+  createManWithUsage,
+  createReceipt,
+  getAccount,
+  swipeOnNewWoman,
+  uploadReceipt,
+} from './support.js';
+
+const server = await startTestServer();
+const { receiptVerifier } = server.context;
+after(() => server.close());
+
+describe('PUT /me/subscription', () => {
+  it("grants Premium until the verified receipt's expiry", async () => {
+    const member = await createMan(server);
+
+    const response = await uploadReceipt(member, createReceipt(member, '2099-05-01T10:00:00Z'));
+
+    const { isPremium, premiumUntil } = response.data.user;
+    assert.deepEqual([isPremium, premiumUntil], [true, '2099-05-01T10:00:00.000Z']);
+  });
+
+  it('lifts the discovery limit for the rest of the day', async () => {
+    const member = await createManWithUsage(server, { discoveriesUsed: 25 });
+    await uploadReceipt(member, 'dev:premium');
+
+    const response = await swipeOnNewWoman(server, member, 'like');
+
+    assert.equal(response.data.quota.discoveriesUsed, 26);
+  });
+
+  it('returns 400 for a receipt that the verifier refuses', async () => {
+    const member = await createMan(server);
+
+    const response = await uploadReceipt(member, 'premium');
+
+    assert.deepEqual([response.status, response.data.error.code], [400, 'receipt_invalid']);
+  });
+
+  it("refuses another account's receipt and grants neither account", async () => {
+    const [buyer, otherMember] = [await createMan(server), await createMan(server)];
+
+    const response = await uploadReceipt(otherMember, createReceipt(buyer, '2099-05-01'));
+
+    assert.equal(response.data.error.code, 'receipt_invalid');
+    assert.equal((await getAccount(otherMember)).user.isPremium, false);
+    assert.equal((await getAccount(buyer)).user.isPremium, false);
+  });
+
+  it('revokes Premium and clears the filters for a lapsed receipt', async () => {
+    const member = await createMan(server);
+    await uploadReceipt(member, 'dev:premium');
+    await member.http.patch('/me/preferences', { origins: ['SN'] });
+
+    const { user, preferences } = (await uploadReceipt(member, 'dev:lapsed')).data;
+
+    assert.deepEqual([user.isPremium, preferences.origins], [false, []]);
+  });
+
+  it('keeps Premium when the lapsed receipt is from a second store', async testContext => {
+    const member = await createMan(server);
+    await uploadReceipt(member, 'dev:premium');
+    testContext.mock.method(receiptVerifier, 'verifyReceipt', async () => ({
+      id: 'second-store-subscription',
+      accountId: member.userId,
+      expiresAt: new Date('2020-01-01'),
+    }));
+
+    const response = await uploadReceipt(member, 'second-store-receipt');
+
+    assert.equal(response.data.user.isPremium, true);
+  });
+
+  it('emits account:changed', async () => {
+    const member = await createMan(server);
+    const accountChanged = waitForEvent(await connectSocket(server, member), 'account:changed');
+
+    await uploadReceipt(member, 'dev:premium');
+
+    assert.deepEqual(await accountChanged, {});
+  });
+});
+
+describe('the production receipt verifier', () => {
+  const receiptFactories = {
+    'dev:premium': () => 'dev:premium',
+    "the fake store's receipt": member => createReceipt(member, '2099-05-01'),
+  };
+
+  for (const [receiptName, createMemberReceipt] of Object.entries(receiptFactories)) {
+    it(`refuses ${receiptName}`, async testContext => {
+      const { verifyReceipt } = unavailableReceiptVerifier;
+      testContext.mock.method(receiptVerifier, 'verifyReceipt', verifyReceipt);
+      const member = await createMan(server);
+
+      const response = await uploadReceipt(member, createMemberReceipt(member));
+
+      assert.deepEqual([response.status, response.data.error.code], [503, 'billing_unavailable']);
+      assert.equal((await getAccount(member)).user.isPremium, false);
+    });
+  }
+});
+
+describe('direct API calls by a free member', () => {
+  const premiumFields = { isPremium: true, premiumUntil: '2099-01-01T00:00:00Z' };
+
+  for (const route of ['/me', '/me/profile', '/me/preferences']) {
+    it(`cannot set isPremium through PATCH ${route}`, async () => {
+      const member = await createMan(server);
+
+      const response = await member.http.patch(route, { ...premiumFields, user: premiumFields });
+
+      assert.equal(response.data.user.isPremium, false);
+    });
+  }
+
+  it('cannot set isPremium without a receipt', async () => {
+    const member = await createMan(server);
+
+    const response = await member.http.put('/me/subscription', premiumFields);
+
+    assert.deepEqual(response.data.error.fields, { receipt: 'required' });
+  });
+
+  it('cannot exceed the discovery quota', async () => {
+    const member = await createManWithUsage(server, { discoveriesUsed: 25 });
+
+    const response = await swipeOnNewWoman(server, member, 'pass', premiumFields);
+
+    assert.equal(response.data.error.code, 'discovery_quota_exceeded');
+  });
+
+  it('cannot exceed the Super Like quota', async () => {
+    const member = await createManWithUsage(server, { discoveriesUsed: 1, superLikesUsed: 1 });
+
+    const response = await swipeOnNewWoman(server, member, 'superlike', premiumFields);
+
+    assert.equal(response.data.error.code, 'super_like_quota_exceeded');
+  });
+
+  it('receive only the count from GET /likes', async () => {
+    const member = await createMan(server);
+    await createSwipe(server, await createWoman(server), member);
+
+    const response = await member.http.get('/likes', { params: premiumFields });
+
+    assert.deepEqual(response.data, { likeCount: 1, profiles: [], nextCursor: null });
+  });
+
+  it('receive the same Discover page and profile before and after an ordinary like', async () => {
+    const toronto = { profile: { lat: 43.65, lng: -79.38 } };
+    const member = await createMan(server, toronto);
+    await Promise.all([1, 2, 3].map(() => createWoman(server, toronto)));
+    const { profiles } = (await member.http.get('/discovery')).data;
+    const sender = profiles[2];
+
+    await createSwipe(server, sender, member);
+
+    assert.deepEqual((await member.http.get('/discovery')).data.profiles, profiles);
+    assert.deepEqual((await member.http.get(`/profiles/${sender.userId}`)).data, sender);
+  });
+});
