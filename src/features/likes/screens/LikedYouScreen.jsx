@@ -1,3 +1,57 @@
-export function LikedYouScreen() {
-  return null;
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../../components/EmptyState.jsx';
+import { QueryContent } from '../../../components/QueryContent.jsx';
+import { Screen } from '../../../components/Screen.jsx';
+import { ScreenHeader } from '../../../components/ScreenHeader.jsx';
+import { useAccount } from '../../account/api.js';
+import { useLikesQuery } from '../api.js';
+import { LikeGrid } from '../components/LikeGrid.jsx';
+import { LikesSkeleton } from '../components/LikesSkeleton.jsx';
+import { LockedLikes } from '../components/LockedLikes.jsx';
+
+export function LikedYouScreen({ navigation }) {
+  const { t } = useTranslation();
+  const isPremium = useAccount(account => account.user.isPremium);
+  const query = useLikesQuery();
+  const { refetch: reloadLikes } = query;
+  const likeCount = query.data?.likeCount ?? 0;
+
+  // No socket event announces a like, so each visit reloads them.
+  useFocusEffect(
+    useCallback(() => {
+      reloadLikes();
+    }, [reloadLikes]),
+  );
+
+  function renderLikes() {
+    if (likeCount === 0) {
+      return (
+        <EmptyState
+          iconName="heart-outline"
+          title={t('likes.empty.title')}
+          message={t('likes.empty.message')}
+          action={{
+            label: t('likes.empty.action'),
+            onPress: () => navigation.navigate('Discover'),
+          }}
+        />
+      );
+    }
+    return isPremium ? <LikeGrid query={query} /> : <LockedLikes likeCount={likeCount} />;
+  }
+
+  return (
+    <Screen edges={['top']}>
+      <ScreenHeader
+        isRoot
+        title={t('likes.title')}
+        subtitle={likeCount > 0 ? t('likes.subtitle', { count: likeCount }) : null}
+      />
+      <QueryContent query={query} skeleton={<LikesSkeleton />}>
+        {renderLikes}
+      </QueryContent>
+    </Screen>
+  );
 }
