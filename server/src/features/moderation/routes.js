@@ -1,5 +1,84 @@
+import { MODERATION_QUEUES } from '@wiama/common/enums.js';
+import { createIntegerSchema } from '@wiama/common/schemas/fields.js';
+import { decisionSchema } from '@wiama/common/schemas/moderation.js';
 import { Router } from 'express';
+import { ApiError } from '../../http/ApiError.js';
+import { decodeCursor } from '../../http/pagination.js';
+import { timeSortKeySchema } from '../../http/timeSortKeySchema.js';
+import { validateIdParameter, validateInput } from '../../http/validateInput.js';
+import { decideItem } from './decideItem.js';
+import { listQueueItems } from './listQueueItems.js';
+import { readMedia } from './media.js';
+import { countQueueItems } from './queueQueries.js';
+import { listSuspensions, reinstateSubject } from './suspensions.js';
 
-export function createModerationRouter() {
-  return Router();
+const LOWEST_PRIORITY = 4;
+
+const queueSortKeySchema = timeSortKeySchema.shape({
+  priority: createIntegerSchema(1, LOWEST_PRIORITY).required(),
+});
+
+function requireModeratorRole(request, _response, next) {
+  if (request.user.role !== 'moderator') {
+    throw new ApiError('moderator_required', 'This route requires the moderator role');
+  }
+  next();
+}
+
+function validateQueueParameter({ params }) {
+  if (!MODERATION_QUEUES.includes(params.queue)) {
+    throw new ApiError('not_found', `queue must be one of ${MODERATION_QUEUES.join(', ')}`);
+  }
+  return params.queue;
+}
+
+function createMediaHandler(context, { isPoseFrame }) {
+  return async (request, response) => {
+    const { content, contentType } = await readMedia(context, {
+      moderatorId: request.user.id,
+      mediaId: validateIdParameter(request, 'id'),
+      isPoseFrame,
+      rendition: request.query.rendition === 'blurred' ? 'blurred' : 'clear',
+    });
+    response.type(contentType).send(content);
+  };
+}
+
+export function createModerationRouter(context) {
+  const router = Router();
+  router.use('/moderation', requireModeratorRole);
+
+  router.get('/moderation/media/:id', createMediaHandler(context, { isPoseFrame: false }));
+  router.get('/moderation/media/:id/pose', createMediaHandler(context, { isPoseFrame: true }));
+
+  router.get('/moderation/counts', async (request, response) => {
+    response.json(await countQueueItems(context.database, request.user.id));
+  });
+
+  router.get('/moderation/suspensions', async (request, response) => {
+    const sortKey = decodeCursor(request.query.cursor, timeSortKeySchema);
+    response.json(await listSuspensions(context, sortKey));
+  });
+
+  router.delete('/moderation/suspensions/:userId', async (request, response) => {
+    const userId = validateIdParameter(request, 'userId');
+    await reinstateSubject(context, { moderatorId: request.user.id, userId });
+    response.status(204).end();
+  });
+
+  router.get('/moderation/:queue', async (request, response) => {
+    const queue = validateQueueParameter(request);
+    const sortKey = decodeCursor(request.query.cursor, queueSortKeySchema);
+    response.json(await listQueueItems(context, { queue, moderatorId: request.user.id, sortKey }));
+  });
+
+  router.post('/moderation/:queue/:id/decision', async (request, response) => {
+    const queue = validateQueueParameter(request);
+    const itemId = validateIdParameter(request, 'id');
+    const fields = validateInput(decisionSchema, request.body);
+    await decideItem(context, { ...fields, queue, itemId, moderatorId: request.user.id });
+    response.json({ id: itemId, decision: fields.decision });
+  });
+
+  return router;
 }

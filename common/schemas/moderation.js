@@ -1,0 +1,15 @@
+import { object } from 'yup';
+import { MODERATION_DECISIONS, MODERATION_REASONS } from '../enums.js';
+import { MAX_NOTE_LENGTH } from '../limits.js';
+import { createEnumSchema, createTextSchema } from './fields.js';
+
+export const decisionSchema = object({
+  decision: createEnumSchema(MODERATION_DECISIONS).required('required'),
+  reason: createEnumSchema(MODERATION_REASONS)
+    .when('decision', { is: 'approve', then: schema => schema.nullable().strip() })
+    .when('decision', { is: 'reject', then: schema => schema.required('required') })
+    .when('decision', { is: 'suspend', then: schema => schema.default('other') }),
+  note: createTextSchema(MAX_NOTE_LENGTH)
+    .nullable()
+    .transform(note => (note === '' ? null : note)),
+});

@@ -1,0 +1,55 @@
+import { runMembersTransaction } from '../../database/memberTransactions.js';
+import { ApiError } from '../../http/ApiError.js';
+import { emitAccountChanged } from '../account/emitAccountChanged.js';
+import { findUser } from '../account/queries.js';
+import { createNotification } from '../notifications/service.js';
+import { findSubjectUserIds, insertAuditEntry } from './queries.js';
+import { QUEUES } from './queues/index.js';
+import { suspendSubject } from './suspensions.js';
+
+const NOTIFIED_STATUSES = ['onboarding', 'active'];
+
+async function getOpenItem(client, { queue, itemId }) {
+  const item = await QUEUES[queue].findItem(client, itemId);
+  if (!item) {
+    throw new ApiError('not_found', `The ${queue} queue has no item ${itemId}`);
+  }
+  if (!item.isOpen) {
+    throw new ApiError('already_decided', `Item ${itemId} is decided or superseded`);
+  }
+  return item;
+}
+
+async function notifyMember(context, transaction, userId, notification) {
+  const { status } = await findUser(transaction, userId);
+  if (NOTIFIED_STATUSES.includes(status)) {
+    await createNotification(context, transaction, userId, notification);
+  }
+}
+
+/**
+ * Applies and logs a moderator's decision. `suspend` also rejects the item.
+ * @param {object} input `{moderatorId, queue, itemId, decision, reason, note}`.
+ */
+export async function decideItem(context, input) {
+  const { clock, database } = context;
+  const { moderatorId, queue, decision, reason, note } = input;
+  const { userId, reporterId } = await getOpenItem(database, input);
+  const subjectUserIds = await findSubjectUserIds(database, userId);
+  if (subjectUserIds.includes(moderatorId) || reporterId === moderatorId) {
+    throw new ApiError('self_review_forbidden', 'The moderator owns or reported this item');
+  }
+
+  await runMembersTransaction(database, subjectUserIds, async transaction => {
+    // Another decision or an edit may have closed the item before the lock was acquired.
+    const item = await getOpenItem(transaction, input);
+    const notificationType = await QUEUES[queue].applyDecision(context, transaction, item, input);
+    if (decision === 'suspend') {
+      await suspendSubject(context, transaction, { userId, reason, note });
+    } else if (notificationType) {
+      await notifyMember(context, transaction, userId, { type: notificationType, reason });
+    }
+    emitAccountChanged(context, transaction, userId);
+    await insertAuditEntry(transaction, { ...input, userId, createdAt: clock.now() });
+  });
+}

@@ -1,0 +1,66 @@
+export function findReportItem(client, reportId) {
+  return client.queryRow(
+    `SELECT id, target_user_id AS user_id, reporter_id, context, ref_id, status = 'open' AS is_open
+     FROM reports
+     WHERE id = $1`,
+    [reportId],
+  );
+}
+
+export function findReportDetails(client, reportIds) {
+  return client.queryRows(
+    `SELECT id, source, target_user_id, context, ref_id, reason, note, labels, status, snapshot,
+            ARRAY(SELECT id FROM report_photos WHERE report_id = reports.id ORDER BY position)
+              AS photo_ids
+     FROM reports
+     WHERE id = ANY ($1)`,
+    [reportIds],
+  );
+}
+
+/** Resolves to the messages of both members that are still stored, in each report's range. */
+export function findStoredMessages(client, reportIds) {
+  return client.queryRows(
+    `SELECT reports.id AS report_id, message.id, message.sender_id, message.sequence, message.body,
+            message.created_at
+     FROM reports
+     JOIN messages message USING (match_id)
+     WHERE reports.id = ANY ($1)
+       AND message.sequence BETWEEN (reports.snapshot ->> 'firstSequence')::integer
+                                AND (reports.snapshot ->> 'lastSequence')::integer
+       AND NOT message.is_removed`,
+    [reportIds],
+  );
+}
+
+export function findDisplayedMessage(client, messageId) {
+  return client.queryRow('SELECT id FROM messages WHERE id = $1 AND NOT is_removed', [messageId]);
+}
+
+export async function updateReportStatus(client, reportId, status) {
+  await client.executeStatement('UPDATE reports SET status = $2 WHERE id = $1', [reportId, status]);
+}
+
+/**
+ * Hides a profile until its next revision is approved. The reason is stored on a rejected revision,
+ * unless an edit is already pending: the moderator has not seen that one, so it stays queued.
+ */
+export async function unpublishProfile(client, { userId, reason, note, now }) {
+  await client.executeStatement(
+    `WITH rejected_revision AS (
+       INSERT INTO profile_revisions (user_id, first_name, birth_date, gender, profession, bio,
+                                      status, reject_reason, reject_note, created_at)
+       SELECT user_id, first_name, birth_date, gender, profession, bio, 'rejected', $2, $3, $4
+       FROM profiles
+       WHERE user_id = $1
+       ON CONFLICT (user_id) WHERE status IN ('pending', 'rejected')
+       DO UPDATE SET reject_reason = $2, reject_note = $3
+         WHERE profile_revisions.status = 'rejected'
+       RETURNING status
+     )
+     UPDATE profiles
+     SET moderation = coalesce((SELECT status FROM rejected_revision), 'pending')
+     WHERE user_id = $1`,
+    [userId, reason, note, now],
+  );
+}

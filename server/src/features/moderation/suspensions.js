@@ -1,0 +1,44 @@
+import { runMembersTransaction } from '../../database/memberTransactions.js';
+import { ApiError } from '../../http/ApiError.js';
+import { createPage } from '../../http/pagination.js';
+import { endUserSessions } from '../auth/service.js';
+import { announceMatchesHidden } from '../matches/service.js';
+import {
+  findSubjectUserIds,
+  findSuspensions,
+  insertAuditEntry,
+  markSubjectReinstated,
+  markSubjectSuspended,
+} from './queries.js';
+
+const PAGE_SIZE = 50;
+
+/** Suspends every account of `userId`'s sign-in subject. The caller has locked them. */
+export async function suspendSubject(context, transaction, { userId, reason, note }) {
+  const now = context.clock.now();
+  const accounts = await markSubjectSuspended(transaction, { userId, reason, note, now });
+  for (const account of accounts) {
+    await endUserSessions(context, transaction, account.id);
+    await announceMatchesHidden(context, transaction, account.id);
+  }
+}
+
+export async function reinstateSubject({ clock, database }, { moderatorId, userId }) {
+  const subjectUserIds = await findSubjectUserIds(database, userId);
+  await runMembersTransaction(database, subjectUserIds, async transaction => {
+    if ((await markSubjectReinstated(transaction, userId)) === 0) {
+      throw new ApiError('not_found', `No suspended member has the id ${userId}`);
+    }
+    const createdAt = clock.now();
+    await insertAuditEntry(transaction, { moderatorId, userId, decision: 'reinstate', createdAt });
+  });
+}
+
+export async function listSuspensions({ database }, sortKey) {
+  const { rows, nextCursor } = createPage(
+    await findSuspensions(database, { sortKey, limit: PAGE_SIZE + 1 }),
+    PAGE_SIZE,
+    suspension => ({ time: suspension.suspendedAt, id: suspension.userId }),
+  );
+  return { suspensions: rows, nextCursor };
+}

@@ -1,0 +1,31 @@
+import { runPairTransaction } from '../../database/memberTransactions.js';
+import { createPage } from '../../http/pagination.js';
+import { hideMember, requireKnownMember } from './hideMember.js';
+import { deleteBlock, findBlocks, insertBlock } from './memberQueries.js';
+
+const PAGE_SIZE = 50;
+
+export function blockMember(context, { blockerId, blockedId }) {
+  const pair = { userId: blockerId, otherUserId: blockedId };
+  return runPairTransaction(context.database, [blockerId, blockedId], async transaction => {
+    await requireKnownMember(transaction, pair);
+    await insertBlock(transaction, { blockerId, blockedId, createdAt: context.clock.now() });
+    await hideMember(context, transaction, pair);
+  });
+}
+
+/** Removes the block, if any. A match that it ended stays ended. */
+export function unblockMember({ database }, { blockerId, blockedId }) {
+  return runPairTransaction(database, [blockerId, blockedId], transaction =>
+    deleteBlock(transaction, { blockerId, blockedId }),
+  );
+}
+
+export async function listBlocks({ database }, blockerId, sortKey) {
+  const { rows, nextCursor } = createPage(
+    await findBlocks(database, { blockerId, sortKey, limit: PAGE_SIZE + 1 }),
+    PAGE_SIZE,
+    block => ({ time: block.createdAt, id: block.blockedId }),
+  );
+  return { blocks: rows, nextCursor };
+}

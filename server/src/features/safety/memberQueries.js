@@ -1,0 +1,76 @@
+/** Resolves to the match of two members, active or ended, or to null. */
+export function findPairMatch(client, { userId, otherUserId }) {
+  return client.queryRow(
+    `SELECT id, last_sequence
+     FROM matches
+     WHERE user_a = least($1::uuid, $2::uuid) AND user_b = greatest($1::uuid, $2::uuid)`,
+    [userId, otherUserId],
+  );
+}
+
+export function findApprovedProfile(client, userId) {
+  return client.queryRow(
+    `SELECT user_id FROM profiles WHERE user_id = $1 AND moderation = 'approved'`,
+    [userId],
+  );
+}
+
+export async function insertBlock(client, { blockerId, blockedId, createdAt }) {
+  await client.executeStatement(
+    `INSERT INTO blocks (blocker_id, blocked_id, created_at)
+     VALUES ($1, $2, $3)
+     ON CONFLICT DO NOTHING`,
+    [blockerId, blockedId, createdAt],
+  );
+}
+
+export async function deleteBlock(client, { blockerId, blockedId }) {
+  await client.executeStatement('DELETE FROM blocks WHERE blocker_id = $1 AND blocked_id = $2', [
+    blockerId,
+    blockedId,
+  ]);
+}
+
+export function findBlocks(client, { blockerId, sortKey, limit }) {
+  return client.queryRows(
+    `SELECT block.blocked_id, profile.first_name, profile.gender, block.created_at
+     FROM blocks block
+     JOIN users ON users.id = block.blocked_id
+     JOIN profiles profile ON profile.user_id = block.blocked_id
+     WHERE block.blocker_id = $1
+       AND users.status <> 'deleted'
+       AND ($2::timestamptz IS NULL OR (block.created_at, block.blocked_id) < ($2, $3))
+     ORDER BY block.created_at DESC, block.blocked_id DESC
+     LIMIT $4`,
+    [blockerId, sortKey?.time, sortKey?.id, limit],
+  );
+}
+
+/**
+ * A match with a suspended member is listed like an ended one, so that the list does not reveal the
+ * suspension. A deleted member stays reportable, without a name.
+ */
+export function findPastMatches(client, { userId, endedAfter, sortKey, limit }) {
+  return client.queryRows(
+    `WITH past_matches AS (
+       SELECT side.match_id AS id, side.other_user_id AS user_id, side.matched_at,
+              least(matches.ended_at, other_user.suspended_at) AS ended_at,
+              other_user.status = 'deleted' AS is_deleted
+       FROM match_sides side
+       JOIN matches ON matches.id = side.match_id
+       JOIN users other_user ON other_user.id = side.other_user_id
+       WHERE side.user_id = $1
+     )
+     SELECT past.id, past.user_id, past.matched_at, past.ended_at, profile.gender,
+            CASE WHEN NOT past.is_deleted THEN profile.first_name END AS first_name,
+            EXISTS (
+              SELECT FROM reports WHERE reporter_id = $1 AND target_user_id = past.user_id
+            ) AS is_reported
+     FROM past_matches past
+     JOIN profiles profile USING (user_id)
+     WHERE past.ended_at > $2 AND ($3::timestamptz IS NULL OR (past.ended_at, past.id) < ($3, $4))
+     ORDER BY past.ended_at DESC, past.id DESC
+     LIMIT $5`,
+    [userId, endedAfter, sortKey?.time, sortKey?.id, limit],
+  );
+}

@@ -1,0 +1,182 @@
+import assert from 'node:assert/strict';
+import { after, describe, it } from 'node:test';
+import { connectSocket, waitForEvent } from '../support/clients.js';
+import {
+  createMan,
+  createMatchedPair,
+  createModerator,
+  createWoman,
+  signInMember,
+} from '../support/factories.js';
+import { getAllPages, postDecision, postReport } from '../support/moderation.js';
+import { startTestServer } from '../support/startTestServer.js';
+
+const SUSPENSION = { decision: 'suspend', reason: 'scam', note: 'Demandes d’argent' };
+
+const server = await startTestServer();
+const moderator = await createModerator(server);
+after(() => server.close());
+
+async function suspendMember(member) {
+  const report = await postReport(await createWoman(server), member);
+  const response = await postDecision(moderator, 'reports', report.data.id, SUSPENSION);
+  assert.equal(response.status, 200);
+}
+
+async function createSuspendedMan() {
+  const man = await createMan(server);
+  await suspendMember(man);
+  return man;
+}
+
+function reinstateMember({ userId }) {
+  return moderator.http.delete(`/moderation/suspensions/${userId}`);
+}
+
+async function getAccountAfterSignIn({ subject }) {
+  return (await (await signInMember(server, subject)).http.get('/me')).data;
+}
+
+describe('suspension', () => {
+  it('ends the access and refresh tokens', async () => {
+    const man = await createSuspendedMan();
+
+    const account = await man.http.get('/me');
+    const refresh = await server.http.post('/auth/refresh', { refreshToken: man.refreshToken });
+
+    assert.deepEqual([account.status, refresh.status], [401, 401]);
+  });
+
+  it('closes an open socket', async () => {
+    const man = await createMan(server);
+    const disconnection = waitForEvent(await connectSocket(server, man), 'disconnect');
+
+    await suspendMember(man);
+
+    assert.equal(await disconnection, 'io server disconnect');
+  });
+
+  it("removes the chat from a match's phone", async () => {
+    const { woman, man, matchId } = await createMatchedPair(server);
+    const matchEnded = waitForEvent(await connectSocket(server, woman), 'match:ended');
+
+    await suspendMember(man);
+
+    assert.deepEqual(await matchEnded, { matchId, userId: man.userId });
+  });
+
+  it("lists the member among a match's past matches", async () => {
+    const { woman, man } = await createMatchedPair(server);
+
+    await suspendMember(man);
+
+    const { pastMatches } = (await woman.http.get('/me/past-matches')).data;
+    assert.deepEqual(
+      pastMatches.map(match => match.userId),
+      [man.userId],
+    );
+  });
+
+  it('hides the profile', async () => {
+    const man = await createSuspendedMan();
+
+    assert.equal((await moderator.http.get(`/profiles/${man.userId}`)).status, 404);
+  });
+
+  it('gives the reason and the note after a new sign-in', async () => {
+    const { user } = await getAccountAfterSignIn(await createSuspendedMan());
+
+    assert.deepEqual(
+      [user.status, user.suspensionReason, user.suspensionNote],
+      ['suspended', 'scam', 'Demandes d’argent'],
+    );
+  });
+
+  it('rejects the photo that it was decided on', async () => {
+    const man = await createMan(server, { photos: [{ moderation: 'pending' }] });
+
+    await postDecision(moderator, 'photos', man.photoIds[0], { decision: 'suspend' });
+
+    const [photo] = (await getAccountAfterSignIn(man)).photos;
+    assert.deepEqual([photo.moderation, photo.rejectReason], ['rejected', 'other']);
+  });
+
+  it('covers an account that the subject creates later', async () => {
+    const man = await createMan(server);
+    await man.http.delete('/me');
+
+    await suspendMember(man);
+
+    assert.equal((await getAccountAfterSignIn(man)).user.status, 'suspended');
+  });
+
+  it('covers the account that replaced a deleted one', async () => {
+    const man = await createMan(server);
+    await man.http.delete('/me');
+    const newAccount = await signInMember(server, man.subject);
+
+    await suspendMember(man);
+
+    assert.equal((await newAccount.http.get('/me')).status, 401);
+    assert.equal((await getAccountAfterSignIn(man)).user.status, 'suspended');
+  });
+
+  it('adds the member to the list of suspensions', async () => {
+    const man = await createSuspendedMan();
+
+    const suspensions = await getAllPages(moderator, '/moderation/suspensions', 'suspensions');
+
+    const [{ userId, firstName, reason }] = suspensions;
+    assert.deepEqual([userId, firstName, reason], [man.userId, 'Yusuf', 'scam']);
+  });
+});
+
+describe('reinstatement', () => {
+  it('shows the profile again', async () => {
+    const man = await createSuspendedMan();
+
+    await reinstateMember(man);
+
+    assert.equal((await moderator.http.get(`/profiles/${man.userId}`)).status, 200);
+  });
+
+  it('restores the matches', async () => {
+    const { woman, man, matchId } = await createMatchedPair(server);
+    await suspendMember(man);
+
+    await reinstateMember(man);
+
+    const { matches } = (await woman.http.get('/matches')).data;
+    assert.deepEqual(
+      matches.map(match => match.id),
+      [matchId],
+    );
+  });
+
+  it("of a deleted account lets the subject's new account start onboarding", async () => {
+    const man = await createMan(server);
+    await man.http.delete('/me');
+    await suspendMember(man);
+    await signInMember(server, man.subject);
+
+    await reinstateMember(man);
+
+    assert.equal((await getAccountAfterSignIn(man)).user.status, 'onboarding');
+  });
+
+  it('follows the suspension in the audit log', async () => {
+    const man = await createSuspendedMan();
+
+    await reinstateMember(man);
+
+    const entries = await server.database.queryRows(
+      'SELECT decision FROM moderation_decisions WHERE user_id = $1 ORDER BY created_at',
+      [man.userId],
+    );
+    assert.deepEqual(entries, [{ decision: 'suspend' }, { decision: 'reinstate' }]);
+  });
+
+  it('returns 404 for a member who is not suspended', async () => {
+    assert.equal((await reinstateMember(await createMan(server))).status, 404);
+  });
+});
