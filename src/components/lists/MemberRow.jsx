@@ -1,0 +1,65 @@
+import { StyleSheet, View } from 'react-native';
+import { COLORS, RADII, SIZES, SPACING } from '../../constants/theme.js';
+import { AppText } from '../AppText.jsx';
+import { Gradient } from '../Gradient.jsx';
+import { Icon } from '../Icon.jsx';
+import { Touchable } from '../Touchable.jsx';
+
+/**
+ * A card for a member whose photos the viewer may not see.
+ * @param {string[]} props.details The lines under the name. Empty ones are left out.
+ * @param {{label: string, onPress: Function}} [props.action] A button at the end of the row.
+ */
+export function MemberRow({ name, details, action, children }) {
+  return (
+    <View style={styles.row}>
+      <View style={styles.avatar}>
+        <Gradient />
+        <Icon name="person" size={20} color={COLORS.white} />
+      </View>
+      <View style={styles.texts}>
+        <AppText variant="bodyBold">{name}</AppText>
+        {details.filter(Boolean).map((detail, lineIndex) => (
+          <AppText key={lineIndex} variant="caption" color={COLORS.textSecondary}>
+            {detail}
+          </AppText>
+        ))}
+      </View>
+      {action && (
+        <Touchable label={`${action.label} ${name}`} onPress={action.onPress} style={styles.action}>
+          <AppText variant="secondaryBold" color={COLORS.accent}>
+            {action.label}
+          </AppText>
+        </Touchable>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    padding: SPACING.sm,
+    borderRadius: RADII.group,
+    backgroundColor: COLORS.white,
+  },
+  avatar: {
+    width: SIZES.touchTarget,
+    height: SIZES.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+    overflow: 'hidden',
+  },
+  texts: { flex: 1, gap: 2 },
+  action: {
+    minHeight: SIZES.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADII.tile,
+    backgroundColor: COLORS.tint,
+  },
+});

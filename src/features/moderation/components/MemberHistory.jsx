@@ -1,0 +1,24 @@
+import { useTranslation } from 'react-i18next';
+import { COLORS } from '../../../constants/theme.js';
+import { DetailRow } from './DetailRow.jsx';
+
+export function MemberHistory({ item }) {
+  const { t } = useTranslation(undefined, { keyPrefix: 'moderation.history' });
+  const { reportCount, rejectionCount, suspensionCount } = item.member;
+  const otherReportCount = item.source === 'member' ? reportCount - 1 : reportCount;
+  return (
+    <>
+      <DetailRow
+        label={t('reports')}
+        value={otherReportCount || t('none')}
+        color={otherReportCount > 0 ? COLORS.warning : COLORS.text}
+      />
+      {rejectionCount > 0 && (
+        <DetailRow label={t('rejections')} value={rejectionCount} color={COLORS.warning} />
+      )}
+      {suspensionCount > 0 && (
+        <DetailRow label={t('suspensions')} value={suspensionCount} color={COLORS.destructive} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '../../../components/Badge.jsx';
+import { MemberPhoto } from '../../../components/MemberPhoto.jsx';
+import { Touchable } from '../../../components/Touchable.jsx';
+import { COLORS, RADII, SIZES, SPACING } from '../../../constants/theme.js';
+
+/**
+ * One of `photos`, uncropped so that no part escapes review, above thumbnails that select it.
+ * @param {string[]} [props.labels] A caption for each photo. The default is its position.
+ * @param {boolean} [props.isWide] For a pane that is alone in its PhotoPaneRow.
+ */
+export function PhotoPane({ photos, labels, isWide }) {
+  const { t } = useTranslation();
+  const [selectedIndex, setSelectedIndex] = useState(0);
+  const getLabel = index =>
+    labels?.[index] ?? t('moderation.photo.position', { current: index + 1, total: photos.length });
+
+  return (
+    <View style={styles.pane}>
+      <MemberPhoto
+        photo={photos[selectedIndex]}
+        contentFit="contain"
+        style={[styles.photo, isWide && styles.widePhoto]}
+      >
+        <Badge tone="darkOverlay" label={getLabel(selectedIndex)} />
+      </MemberPhoto>
+      {photos.length > 1 && (
+        <View role="tablist" style={styles.thumbnails}>
+          {photos.map((photo, index) => (
+            <Touchable
+              key={photo.url}
+              role="tab"
+              label={getLabel(index)}
+              aria-selected={index === selectedIndex}
+              onPress={() => setSelectedIndex(index)}
+              style={[styles.thumbnail, index === selectedIndex && styles.selectedThumbnail]}
+            >
+              <MemberPhoto photo={photo} style={styles.thumbnailPhoto} />
+            </Touchable>
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function PhotoPaneRow({ children }) {
+  return <View style={styles.row}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.s },
+  pane: { flex: 1, gap: SPACING.xs },
+  photo: {
+    aspectRatio: 3 / 4,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    padding: SPACING.xs + 2,
+    borderRadius: RADII.tile,
+    backgroundColor: COLORS.dark,
+  },
+  widePhoto: { aspectRatio: 1 },
+  thumbnails: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 2 },
+  thumbnail: {
+    width: SIZES.touchTarget,
+    height: SIZES.touchTarget,
+    padding: 2,
+    borderRadius: RADII.tile,
+    borderWidth: 2,
+    borderColor: COLORS.transparent,
+  },
+  selectedThumbnail: { borderColor: COLORS.accentBright },
+  thumbnailPhoto: { flex: 1, borderRadius: RADII.tile - 4 },
+});

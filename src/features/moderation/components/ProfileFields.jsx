@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { useOptions } from '../../../i18n/useOptions.js';
+import { DetailRow } from './DetailRow.jsx';
+import { DetailSection } from './DetailSection.jsx';
+import { QuotedText } from './QuotedText.jsx';
+
+const FIELD_ORDER = ['firstName', 'profession', 'birthDate', 'gender', 'bio'];
+
+function ProfileField({ field, value, previousValue = value }) {
+  const { t } = useTranslation(undefined, { keyPrefix: 'moderation.profile' });
+  const { getOptionLabel } = useOptions();
+  const label = t(`fields.${field}`);
+
+  function formatValue(fieldValue) {
+    if (field === 'birthDate') {
+      return t('birthDateValue', { date: new Date(fieldValue) });
+    }
+    return field === 'gender' ? getOptionLabel('gender', fieldValue) : fieldValue || t('empty');
+  }
+
+  if (previousValue !== value) {
+    return (
+      <DetailSection title={label}>
+        <QuotedText label={t('before')} text={formatValue(previousValue)} />
+        <QuotedText label={t('after')} text={formatValue(value)} tone="accent" />
+      </DetailSection>
+    );
+  }
+  if (field === 'bio') {
+    return <QuotedText label={label} text={formatValue(value)} />;
+  }
+  return <DetailRow label={label} value={formatValue(value)} />;
+}
+
+/** The moderated fields in `values`. Those that differ from `previousValues` come first. */
+export function ProfileFields({ values, previousValues }) {
+  const fields = FIELD_ORDER.filter(field => field in values);
+  const isChanged = field => previousValues && previousValues[field] !== values[field];
+  return [...fields.filter(isChanged), ...fields.filter(field => !isChanged(field))].map(field => (
+    <ProfileField
+      key={field}
+      field={field}
+      value={values[field]}
+      previousValue={previousValues?.[field]}
+    />
+  ));
+}
