@@ -1,0 +1,30 @@
+import { expect } from '@playwright/test';
+import { addMessage } from '../server/test/support/chat.js';
+import { createMatchedPair } from '../server/test/support/factories.js';
+import { locateMessage, longPressMessage, openChat } from './support/chatActions.js';
+import { test } from './support/fixtures.js';
+
+const BODY = 'Assalamu alaikum';
+
+test('6: a reaction appears for both members, and another replaces it', async ({
+  server,
+  openApp,
+}) => {
+  const { woman, man, matchId } = await createMatchedPair(server);
+  await addMessage(server, man, matchId, BODY);
+  const [womanPage, manPage] = await Promise.all([openApp(woman), openApp(man)]);
+  await Promise.all([openChat(womanPage, 'Yusuf'), openChat(manPage, 'Salma')]);
+
+  await longPressMessage(womanPage, BODY);
+  await womanPage.getByRole('button', { name: 'Heart', exact: true }).click();
+  for (const page of [womanPage, manPage]) {
+    await expect(locateMessage(page, BODY)).toContainText('❤️');
+  }
+
+  await longPressMessage(womanPage, BODY);
+  await womanPage.getByRole('button', { name: 'Dua', exact: true }).click();
+  for (const page of [womanPage, manPage]) {
+    await expect(locateMessage(page, BODY)).toContainText('🤲');
+    await expect(locateMessage(page, BODY)).not.toContainText('❤️');
+  }
+});

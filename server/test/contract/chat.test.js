@@ -1,0 +1,50 @@
+import { after, describe, it } from 'node:test';
+import {
+  createMatch,
+  createMatchPage,
+  createMessage,
+  createMessagePage,
+  createReaction,
+  createReadReceipt,
+} from '../../../test/fixtures/chat.js';
+import { assertSameShape } from '../support/assertSameShape.js';
+import { addMessage, createConnectedPair, getMessagePage } from '../support/chat.js';
+import { startTestServer } from '../support/startTestServer.js';
+
+const server = await startTestServer();
+const { woman, man, manSocket, matchId } = await createConnectedPair(server);
+const { id: messageId } = await addMessage(server, woman, matchId);
+after(() => server.close());
+
+describe('chat fixtures', () => {
+  it('match GET /matches', async () => {
+    const response = await man.http.get('/matches');
+
+    assertSameShape(
+      createMatchPage([createMatch({ lastMessage: createMessage() })]),
+      response.data,
+    );
+  });
+
+  it('match GET /matches/:id/messages', async () => {
+    assertSameShape(createMessagePage([createMessage()]), await getMessagePage(man, matchId));
+  });
+
+  it('match the ack of message:send', async () => {
+    const ack = await manSocket.emitWithAck('message:send', { matchId, body: 'a', clientId: 'a' });
+
+    assertSameShape(createMessage(), ack);
+  });
+
+  it('match the ack of message:read', async () => {
+    const ack = await manSocket.emitWithAck('message:read', { matchId, upToId: messageId });
+
+    assertSameShape(createReadReceipt(), ack);
+  });
+
+  it('match the ack of reaction:set', async () => {
+    const ack = await manSocket.emitWithAck('reaction:set', { messageId, emoji: '👍' });
+
+    assertSameShape(createReaction(createMessage(), { userId: man.userId, emoji: '👍' }), ack);
+  });
+});

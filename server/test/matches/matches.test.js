@@ -1,0 +1,198 @@
+import assert from 'node:assert/strict';
+import { after, describe, it } from 'node:test';
+import { runMemberTransaction, runPairTransaction } from '../../src/database/memberTransactions.js';
+import * as matchService from '../../src/features/matches/service.js';
+import { addMessage, createConnectedPair, getMatches, getMessagePage } from '../support/chat.js';
+import { connectSocket, waitForEvent, waitUntil } from '../support/clients.js';
+import { createMan, createMatch, createMatchedPair, createWoman } from '../support/factories.js';
+import { startTestServer } from '../support/startTestServer.js';
+
+const server = await startTestServer();
+const { context, database } = server;
+after(() => server.close());
+
+describe('GET /matches', () => {
+  async function getMatchWithWoman(attributes) {
+    const woman = await createWoman(server, attributes);
+    const man = await createMan(server);
+    await createMatch(server, man, woman);
+    return { woman, match: (await getMatches(man))[0] };
+  }
+
+  it('shows the other member with her first approved photo, clear', async () => {
+    const { woman, match } = await getMatchWithWoman({ photos: [{ moderation: 'pending' }, {}] });
+
+    const photoId = woman.photoIds[1];
+    assert.deepEqual(match.member, {
+      userId: woman.userId,
+      firstName: 'Salma',
+      gender: 'female',
+      photo: { id: photoId, url: `/photos/${photoId}`, isClear: true },
+    });
+  });
+
+  it('has a null photo when none is approved', async () => {
+    const { match } = await getMatchWithWoman({ photos: [{ moderation: 'rejected' }] });
+
+    assert.equal(match.member.photo, null);
+  });
+
+  it('lists the priorities that both members chose', async () => {
+    const { match } = await getMatchWithWoman({ profile: { priorities: ['travel', 'family'] } });
+
+    assert.deepEqual(match.sharedPriorities, ['family']);
+  });
+
+  it('holds the last message', async () => {
+    const { woman, man, matchId } = await createMatchedPair(server);
+    await addMessage(server, woman, matchId, 'First');
+    await addMessage(server, man, matchId, 'Second');
+
+    const [match] = await getMatches(woman);
+
+    assert.equal(match.lastMessage.body, 'Second');
+  });
+
+  it('pages 51 matches without losing one that gets a message between the pages', async () => {
+    const man = await createMan(server);
+    const matchIds = await Promise.all(
+      Array.from({ length: 51 }, async () =>
+        createMatch(server, man, await createWoman(server, { photos: [] })),
+      ),
+    );
+    const { data: firstPage } = await man.http.get('/matches');
+    const remainingId = matchIds.find(id => !firstPage.matches.some(match => match.id === id));
+    await addMessage(server, man, remainingId);
+
+    const { data } = await man.http.get('/matches', { params: { cursor: firstPage.nextCursor } });
+
+    assert.deepEqual(
+      { ids: data.matches.map(match => match.id), nextCursor: data.nextCursor },
+      { ids: [remainingId], nextCursor: null },
+    );
+  });
+
+  it('omits the match of a suspended member', async () => {
+    const { woman, man } = await createMatchedPair(server);
+
+    await runMemberTransaction(database, man.userId, transaction =>
+      transaction.executeStatement("UPDATE users SET status = 'suspended' WHERE id = $1", [
+        man.userId,
+      ]),
+    );
+
+    assert.deepEqual(await getMatches(woman), []);
+  });
+});
+
+describe('createMatch', () => {
+  it('sends each member the match from their own side', async () => {
+    const members = [await createWoman(server), await createMan(server)];
+    const sockets = await Promise.all(members.map(member => connectSocket(server, member)));
+    const events = Promise.all(sockets.map(socket => waitForEvent(socket, 'match:new')));
+    const [userId, otherUserId] = members.map(member => member.userId);
+
+    await runPairTransaction(database, [userId, otherUserId], transaction =>
+      matchService.createMatch(context, transaction, { userId, otherUserId }),
+    );
+
+    const names = (await events).map(({ match }) => match.member.firstName);
+    assert.deepEqual(names, ['Yusuf', 'Salma']);
+  });
+});
+
+describe('DELETE /matches/:id', () => {
+  it('removes the match for both members', async () => {
+    const { woman, man, matchId } = await createMatchedPair(server);
+
+    await woman.http.delete(`/matches/${matchId}`);
+
+    assert.deepEqual([await getMatches(woman), await getMatches(man)], [[], []]);
+  });
+
+  it("sends each member match:ended with the other's id", async () => {
+    const { woman, man, womanSocket, manSocket, matchId } = await createConnectedPair(server);
+    const events = [womanSocket, manSocket].map(socket => waitForEvent(socket, 'match:ended'));
+
+    await woman.http.delete(`/matches/${matchId}`);
+
+    assert.deepEqual(await Promise.all(events), [
+      { matchId, userId: man.userId },
+      { matchId, userId: woman.userId },
+    ]);
+  });
+
+  it('closes the history', async () => {
+    const { woman, man, matchId } = await createMatchedPair(server);
+
+    await woman.http.delete(`/matches/${matchId}`);
+
+    assert.equal((await getMessagePage(man, matchId)).error.code, 'not_found');
+  });
+
+  it('succeeds when it is repeated', async () => {
+    const { woman, matchId } = await createMatchedPair(server);
+    await woman.http.delete(`/matches/${matchId}`);
+
+    const response = await woman.http.delete(`/matches/${matchId}`);
+
+    assert.equal(response.status, 204);
+  });
+
+  it('refuses a message that waits for the lock of the ending match', async () => {
+    const { woman, man, manSocket, matchId } = await createConnectedPair(server);
+    const pair = { userId: woman.userId, otherUserId: man.userId };
+    let ack;
+
+    await runPairTransaction(database, Object.values(pair), async transaction => {
+      await matchService.endMatch(context, transaction, { ...pair, status: 'blocked' });
+      ack = manSocket.emitWithAck('message:send', { matchId, body: 'Salam', clientId: 'a' });
+      await waitUntil(() =>
+        database.queryRow(
+          `SELECT pid FROM pg_stat_activity
+           WHERE datname = current_database() AND wait_event_type = 'Lock'`,
+        ),
+      );
+    });
+
+    assert.equal((await ack).error.code, 'not_found');
+  });
+});
+
+describe("another pair's match", () => {
+  it('cannot be read', async () => {
+    const { matchId } = await createMatchedPair(server);
+    const stranger = await createMan(server);
+
+    const response = await stranger.http.get(`/matches/${matchId}/messages`);
+
+    assert.equal(response.status, 404);
+  });
+
+  it('cannot be ended', async () => {
+    const { matchId } = await createMatchedPair(server);
+    const stranger = await createMan(server);
+
+    const response = await stranger.http.delete(`/matches/${matchId}`);
+
+    assert.equal(response.status, 404);
+  });
+});
+
+for (const [functionName, expectedStatus] of [
+  ['endAllMatches', 'unmatched'],
+  ['announceMatchesHidden', 'active'],
+]) {
+  it(`${functionName} tells the partner, and leaves the match ${expectedStatus}`, async () => {
+    const { man, womanSocket } = await createConnectedPair(server);
+    const event = waitForEvent(womanSocket, 'match:ended');
+
+    await runMemberTransaction(database, man.userId, transaction =>
+      matchService[functionName](context, transaction, man.userId),
+    );
+
+    const { matchId } = await event;
+    const match = await database.queryRow('SELECT status FROM matches WHERE id = $1', [matchId]);
+    assert.equal(match.status, expectedStatus);
+  });
+}

@@ -1,0 +1,110 @@
+import { EventEmitter } from 'node:events';
+import { openDatabase } from '../../../src/database/openDatabase.js';
+import { createChatClient } from '../../../src/features/chat/client/createChatClient.js';
+import { createHttpClient } from '../../../src/services/http/createHttpClient.js';
+import { RequestError } from '../../../src/services/http/RequestError.js';
+import { createSocketClient } from '../../../src/services/socket/createSocketClient.js';
+import { createTestDatabaseFactory } from '../../../test/createTestDatabaseFactory.js';
+
+const TIMINGS = { ackTimeoutMs: 10_000, retryDelayMs: 1, synchronizationIntervalMs: 500 };
+
+function wrapSocket(socket, injectFault) {
+  const emitter = new EventEmitter();
+  let delayedEvent = null;
+
+  socket.on('connect', () => emitter.emit('connect'));
+  socket.onAny((...event) => {
+    if (injectFault('lostEvent')) {
+      return;
+    }
+    if (!delayedEvent && injectFault('reorderedEvent')) {
+      delayedEvent = event;
+      return;
+    }
+    emitter.emit(...event);
+    if (delayedEvent) {
+      emitter.emit(...delayedEvent);
+      delayedEvent = null;
+    }
+  });
+
+  async function emitWithAck(timeoutMs, ...event) {
+    if (injectFault('lostRequest')) {
+      throw new Error('Injected lost request');
+    }
+    if (injectFault('lostAck')) {
+      socket.emit(...event);
+      throw new Error('Injected lost ack');
+    }
+    return socket.timeout(timeoutMs).emitWithAck(...event);
+  }
+
+  return {
+    get connected() {
+      return socket.connected;
+    },
+    on: emitter.on.bind(emitter),
+    off: emitter.off.bind(emitter),
+    timeout: timeoutMs => ({ emitWithAck: (...event) => emitWithAck(timeoutMs, ...event) }),
+  };
+}
+
+/**
+ * Runs the app's chat client, database and socket for `member` against the real `server`.
+ * @param {Function} injectFault Returns whether the named fault occurs this time.
+ */
+export async function startUnreliableChatClient(server, member, injectFault) {
+  const { userId } = member;
+  const credentials = { userId, accessToken: await member.getAccessToken() };
+  const session = { getCredentials: () => credentials };
+  const errors = [];
+  const crashReporter = { recordError: error => errors.push(error) };
+  const services = { crashReporter, createDatabaseAdapter: createTestDatabaseFactory() };
+
+  const httpClient = createHttpClient(server.url, session);
+  httpClient.defaults.proxy = false;
+  httpClient.interceptors.response.use(response => {
+    if (injectFault('lostResponse')) {
+      throw new RequestError({ code: 'network_error', message: 'Injected lost response' });
+    }
+    return response;
+  });
+
+  function launchApp() {
+    const { socket, maintainConnection } = createSocketClient(server.url, session);
+    const client = createChatClient({
+      userId,
+      database: openDatabase(services, userId),
+      socket: wrapSocket(socket, injectFault),
+      httpClient,
+      crashReporter,
+      onMatchEnded: memberId => errors.push(new Error(`The match with ${memberId} was dropped`)),
+      timings: TIMINGS,
+    });
+    client.startClient();
+    return { client, socket, closeConnection: maintainConnection() };
+  }
+
+  let app = launchApp();
+
+  function stopApp() {
+    app.client.stopClient();
+    app.closeConnection();
+  }
+
+  return {
+    errors,
+    stopApp,
+    getClient: () => app.client,
+    fetchRecords: (table, ...clauses) =>
+      app.client.database
+        .get(table)
+        .query(...clauses)
+        .fetch(),
+    reconnectSocket: () => app.socket.disconnect().connect(),
+    restartApp() {
+      stopApp();
+      app = launchApp();
+    },
+  };
+}
