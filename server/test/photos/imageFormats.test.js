@@ -1,0 +1,151 @@
+import assert from 'node:assert/strict';
+import { after, describe, it } from 'node:test';
+import fc from 'fast-check';
+import sharp from 'sharp';
+import { createRenditions } from '../../src/images/createRenditions.js';
+import { readPhotoFixture, signInMember } from '../support/factories.js';
+import { listStoredFiles, uploadPhoto } from '../support/media.js';
+import { startTestServer } from '../support/startTestServer.js';
+
+const server = await startTestServer();
+after(() => server.close());
+
+const UPRIGHT_JPEG = await readPhotoFixture('upright.jpg');
+const UPRIGHT_HEIC = await readPhotoFixture('heic-named-as.jpg');
+const UPRIGHT_IMAGE = { format: 'jpeg', width: 600, height: 800, top: 'red', bottom: 'blue' };
+
+async function uploadAndDownload(content, params) {
+  const member = await signInMember(server);
+  const { data: photo } = await uploadPhoto(member, content);
+  return (await member.http.get(photo.url, { params, responseType: 'arraybuffer' })).data;
+}
+
+async function describeImage(content) {
+  const { format, width, height } = await sharp(content).metadata();
+  const pixels = await sharp(content).resize(1, 4, { fit: 'fill' }).raw().toBuffer();
+  const getColorName = ([red, , blue]) => (red > blue ? 'red' : 'blue');
+  return {
+    format,
+    width,
+    height,
+    top: getColorName(pixels),
+    bottom: getColorName(pixels.subarray(9)),
+  };
+}
+
+function createJpegDeclaring(width, height) {
+  const content = Buffer.from(UPRIGHT_JPEG);
+  const frameHeaderOffset = content.indexOf(Buffer.from([0xff, 0xc0]));
+  content.writeUInt16BE(height, frameHeaderOffset + 5);
+  content.writeUInt16BE(width, frameHeaderOffset + 7);
+  return content;
+}
+
+function createHeicDeclaring(width, height) {
+  const content = Buffer.from(UPRIGHT_HEIC);
+  const sizeBoxOffset = content.indexOf('ispe');
+  content.writeUInt32BE(width, sizeBoxOffset + 8);
+  content.writeUInt32BE(height, sizeBoxOffset + 12);
+  return content;
+}
+
+const REFUSED_FILES = {
+  'truncated.jpg': [await readPhotoFixture('truncated.jpg'), 400, 'image_corrupt'],
+  'svg-named-as.jpg': [await readPhotoFixture('svg-named-as.jpg'), 415, 'image_format_unsupported'],
+  'a TIFF file': [await sharp(UPRIGHT_JPEG).tiff().toBuffer(), 415, 'image_format_unsupported'],
+  'an MP4 video': [Buffer.from('\0\0\0\x14ftypisom\0\0\0\0mp42'), 415, 'image_format_unsupported'],
+  'a truncated HEIC file': [UPRIGHT_HEIC.subarray(0, 40), 400, 'image_corrupt'],
+  'an empty file': [Buffer.alloc(0), 400, 'file_empty'],
+  'a 30 MB file': [Buffer.concat([UPRIGHT_JPEG], 30_000_000), 413, 'file_too_large'],
+  'a 225-megapixel JPEG': [createJpegDeclaring(15_000, 15_000), 413, 'image_too_large'],
+  'a 54-megapixel HEIC': [createHeicDeclaring(9000, 6000), 413, 'image_too_large'],
+};
+
+describe('accepted photos', () => {
+  for (const fileName of [
+    'upright.jpg',
+    'orientation-6.jpg',
+    'heic-named-as.jpg',
+    'nonstandard-scan-header.jpg',
+    'cmyk.jpg',
+    'alpha.png',
+    'upright.webp',
+  ]) {
+    it(`serves ${fileName} as an upright JPEG`, async () => {
+      const served = await uploadAndDownload(await readPhotoFixture(fileName));
+
+      assert.deepEqual(await describeImage(served), UPRIGHT_IMAGE);
+    });
+  }
+
+  it('serves an AVIF file as an upright JPEG', async () => {
+    const served = await uploadAndDownload(
+      await sharp(UPRIGHT_JPEG).avif({ effort: 0 }).toBuffer(),
+    );
+
+    assert.deepEqual(await describeImage(served), UPRIGHT_IMAGE);
+  });
+
+  it('reduces a 200-megapixel JPEG to 1200x1600', async () => {
+    const canvas = { width: 12_240, height: 16_320, channels: 3, background: 'red' };
+    const jpeg = await sharp({ create: canvas }).jpeg({ optimiseCoding: false }).toBuffer();
+
+    const { width, height } = await describeImage(await uploadAndDownload(jpeg));
+
+    assert.deepEqual([width, height], [1200, 1600]);
+  });
+
+  for (const rendition of ['clear', 'blurred']) {
+    it(`leaves no metadata of gps.jpg in the ${rendition} rendition`, async () => {
+      const served = await uploadAndDownload(await readPhotoFixture('gps.jpg'), { rendition });
+
+      const { exif, icc, iptc, xmp, comments } = await sharp(served).metadata();
+      assert.deepEqual([exif, icc, iptc, xmp, comments].filter(Boolean), []);
+    });
+  }
+});
+
+describe('refused photos', () => {
+  for (const [description, [content, status, code]] of Object.entries(REFUSED_FILES)) {
+    it(`returns ${status} ${code} for ${description} and stores nothing`, async () => {
+      const member = await signInMember(server);
+
+      const response = await uploadPhoto(member, content);
+
+      assert.deepEqual([response.status, response.data.error.code], [status, code]);
+      assert.deepEqual((await member.http.get('/me')).data.photos, []);
+      assert.deepEqual(await listStoredFiles(server, member), []);
+    });
+  }
+});
+
+describe('createRenditions', () => {
+  it('either re-encodes a JPEG with an altered header byte or throws a 4xx error', async () => {
+    const property = fc.asyncProperty(fc.nat(300), fc.nat(255), async (offset, byte) => {
+      const content = Buffer.from(UPRIGHT_JPEG).fill(byte, offset, offset + 1);
+
+      const status = await createRenditions(content).then(
+        () => 201,
+        error => error.status,
+      );
+
+      assert.ok([201, 400, 413, 415].includes(status), `Received status ${status}`);
+    });
+
+    await fc.assert(property, { seed: 1, numRuns: 40 });
+  });
+
+  it("runs eight parallel images on at most two of libuv's four threads", async t => {
+    let maxTaskCount = 0;
+    function recordTaskCount() {
+      const { queue: queuedCount, process: runningCount } = sharp.counters();
+      maxTaskCount = Math.max(maxTaskCount, queuedCount + runningCount);
+    }
+    sharp.queue.on('change', recordTaskCount);
+    t.after(() => sharp.queue.off('change', recordTaskCount));
+
+    await Promise.all(Array.from({ length: 8 }, () => createRenditions(UPRIGHT_JPEG)));
+
+    assert.ok([1, 2].includes(maxTaskCount), `Received maxTaskCount ${maxTaskCount}`);
+  });
+});

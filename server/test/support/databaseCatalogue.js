@@ -1,0 +1,34 @@
+/** Resolves to the quoted `{tableName, columnName}` of each column that references users.id. */
+export function listUserColumns(database) {
+  return database.queryRows(
+    `SELECT conrelid::regclass::text AS table_name, quote_ident(attname) AS column_name
+     FROM pg_constraint
+     JOIN pg_attribute ON attrelid = conrelid AND attnum = ANY (conkey)
+     WHERE contype = 'f' AND confrelid = 'users'::regclass`,
+  );
+}
+
+/** The same for every column of every table, including the job queue's. */
+export function listAllColumns(database) {
+  return database.queryRows(
+    `SELECT relid::regclass::text AS table_name, quote_ident(attname) AS column_name
+     FROM pg_stat_user_tables
+     JOIN pg_attribute ON attrelid = relid
+     WHERE attnum > 0 AND NOT attisdropped`,
+  );
+}
+
+/** Resolves to those of `columns` in which a value, cast to text, contains one of `texts`. */
+export async function findColumnsContaining(database, columns, texts) {
+  const matchingColumns = [];
+  for (const column of columns) {
+    const row = await database.queryRow(
+      `SELECT FROM ${column.tableName} WHERE ${column.columnName}::text LIKE ANY ($1) LIMIT 1`,
+      [texts.map(text => `%${text}%`)],
+    );
+    if (row) {
+      matchingColumns.push(column);
+    }
+  }
+  return matchingColumns;
+}
