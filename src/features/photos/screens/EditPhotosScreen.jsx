@@ -1,8 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { RowLayout } from '../../../components/lists/RowLayout.jsx';
 import { Screen } from '../../../components/Screen.jsx';
 import { ScreenHeader } from '../../../components/ScreenHeader.jsx';
 import { ScrollBody } from '../../../components/ScrollBody.jsx';
@@ -11,6 +9,7 @@ import { SPACING } from '../../../constants/theme.js';
 import { useAccount } from '../../account/api.js';
 import { BlurPreview } from '../components/BlurPreview.jsx';
 import { PhotoEditor } from '../components/PhotoEditor.jsx';
+import { PhotoTips } from '../components/PhotoTips.jsx';
 import { MAX_PHOTO_COUNT } from '@wiama/common/limits.js';
 
 export function EditPhotosScreen({ navigation }) {
@@ -29,11 +28,7 @@ export function EditPhotosScreen({ navigation }) {
       <ScrollBody gutter={SPACING.m}>
         <PhotoEditor onUploadingChange={setIsUploading} />
         <BlurPreview />
-        <View>
-          <RowLayout iconName="sunny-outline" label={t('photos.tips.face')} />
-          <RowLayout iconName="home-outline" label={t('photos.tips.location')} />
-          <RowLayout iconName="shield-checkmark-outline" label={t('photos.tips.review')} />
-        </View>
+        <PhotoTips />
       </ScrollBody>
       {blockedAction && (
         <ConfirmSheet

@@ -1,3 +1,89 @@
-export function SettingsScreen() {
-  return null;
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListGroup } from '../../../components/lists/ListGroup.jsx';
+import { ListRow } from '../../../components/lists/ListRow.jsx';
+import { Screen } from '../../../components/Screen.jsx';
+import { ScreenHeader } from '../../../components/ScreenHeader.jsx';
+import { ScrollBody } from '../../../components/ScrollBody.jsx';
+import { COLORS, SPACING } from '../../../constants/theme.js';
+import { useAccount } from '../../account/api.js';
+import { SignOutSheet } from '../../auth/components/SignOutSheet.jsx';
+import { NotificationPrompt } from '../../notifications/components/NotificationPrompt.jsx';
+import { PauseRow } from '../../profile/components/PauseRow.jsx';
+import { LanguageRow } from '../components/LanguageRow.jsx';
+import { NotificationSwitchRow } from '../components/NotificationSwitchRow.jsx';
+import { SupportRow } from '../components/SupportRow.jsx';
+import { ICON_NAME_BY_DOCUMENT } from '../legalDocuments.js';
+
+export function SettingsScreen({ navigation }) {
+  const { t } = useTranslation();
+  const isPaused = useAccount(account => account.user.isPaused);
+  const [isSignOutSheetOpen, setIsSignOutSheetOpen] = useState(false);
+
+  return (
+    <Screen backgroundColor={COLORS.groupedBackground}>
+      <ScreenHeader title={t('settings.title')} />
+      <ScrollBody gutter={SPACING.m}>
+        <ListGroup>
+          <LanguageRow />
+        </ListGroup>
+
+        <NotificationPrompt isDismissible={false} />
+        <ListGroup
+          title={t('settings.notifications.title')}
+          footnote={t('settings.notifications.footnote')}
+        >
+          <NotificationSwitchRow category="matches" iconName="heart-outline" />
+          <NotificationSwitchRow category="messages" iconName="chatbubble-outline" />
+        </ListGroup>
+
+        <ListGroup title={t('settings.safety.title')}>
+          <PauseRow isPaused={isPaused} />
+          <ListRow
+            iconName="ban-outline"
+            label={t('settings.safety.blockedMembers')}
+            onPress={() => navigation.navigate('BlockedMembers')}
+          />
+          <ListRow
+            iconName="flag-outline"
+            label={t('settings.safety.pastMatches')}
+            onPress={() => navigation.navigate('PastMatches')}
+          />
+        </ListGroup>
+
+        <ListGroup title={t('settings.support.title')}>
+          {Object.entries(ICON_NAME_BY_DOCUMENT).map(([document, iconName]) => (
+            <ListRow
+              key={document}
+              iconName={iconName}
+              label={t(`legal.${document}.title`)}
+              onPress={() => navigation.navigate('LegalDocument', { document })}
+            />
+          ))}
+          <SupportRow />
+        </ListGroup>
+
+        <ListGroup title={t('settings.account')}>
+          <ListRow
+            iconName="download-outline"
+            label={t('settings.export.title')}
+            onPress={() => navigation.navigate('DataExport')}
+          />
+          <ListRow
+            iconName="log-out-outline"
+            label={t('auth.signOut.action')}
+            hasChevron={false}
+            onPress={() => setIsSignOutSheetOpen(true)}
+          />
+          <ListRow
+            isDestructive
+            iconName="trash-outline"
+            label={t('settings.deletion.title')}
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        </ListGroup>
+      </ScrollBody>
+      {isSignOutSheetOpen && <SignOutSheet onClose={() => setIsSignOutSheetOpen(false)} />}
+    </Screen>
+  );
 }

@@ -1,0 +1,88 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { useApiMutation } from '../../services/http/useApiMutation.js';
+import { useServices } from '../../services/ServicesProvider.jsx';
+import { showToast } from '../../services/toasts.js';
+
+const EXPORT_QUERY_KEY = ['dataExport'];
+const EXPORT_POLLING_INTERVAL_MS = 2000;
+const TOAST_ICON_BY_DOWNLOAD_RESULT = {
+  downloaded: 'checkmark-circle',
+  shared: 'checkmark-circle',
+  denied: 'alert-circle',
+};
+
+async function fetchExport(httpClient) {
+  try {
+    return (await httpClient.get('/me/export')).data;
+  } catch (error) {
+    if (error.code === 'not_found') {
+      return null;
+    }
+    throw error;
+  }
+}
+
+/** The query of the member's latest export, or null. It polls while the export is being built. */
+export function useExportQuery() {
+  const { httpClient } = useServices();
+  return useQuery({
+    queryKey: EXPORT_QUERY_KEY,
+    queryFn: () => fetchExport(httpClient),
+    staleTime: 0,
+    refetchInterval: query =>
+      query.state.data?.status === 'requested' && EXPORT_POLLING_INTERVAL_MS,
+  });
+}
+
+export function useRequestExport() {
+  const { httpClient } = useServices();
+  const queryClient = useQueryClient();
+  return useApiMutation({
+    mutationFn: async () => (await httpClient.post('/me/export')).data,
+    onSuccess: dataExport => queryClient.setQueryData(EXPORT_QUERY_KEY, dataExport),
+  });
+}
+
+export function useDownloadExport() {
+  const { t } = useTranslation();
+  const { config, fileDownload, httpClient, session } = useServices();
+  const queryClient = useQueryClient();
+
+  async function downloadExport() {
+    // The download bypasses the HTTP client. This request refreshes an expired token for it.
+    const dataExport = await fetchExport(httpClient);
+    queryClient.setQueryData(EXPORT_QUERY_KEY, dataExport);
+    if (dataExport.status !== 'ready') {
+      return 'cancelled';
+    }
+    return fileDownload.saveFile({
+      url: `${config.apiUrl}/me/export/file`,
+      headers: { Authorization: `Bearer ${session.getCredentials().accessToken}` },
+      fileName: 'wiama-export.zip',
+      mimeType: 'application/zip',
+    });
+  }
+
+  return useApiMutation({
+    mutationFn: downloadExport,
+    onSuccess(result) {
+      const iconName = TOAST_ICON_BY_DOWNLOAD_RESULT[result];
+      if (iconName) {
+        showToast(t(`settings.export.result.${result}`), { iconName });
+      }
+    },
+  });
+}
+
+export function useDeleteAccount() {
+  const { t } = useTranslation();
+  const { httpClient, session } = useServices();
+  return useApiMutation({
+    mutationFn: () => httpClient.delete('/me'),
+    async onSuccess() {
+      await session.signOut();
+      showToast(t('settings.deletion.done'));
+    },
+  });
+}

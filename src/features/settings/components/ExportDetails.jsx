@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button.jsx';
+import { ListGroup } from '../../../components/lists/ListGroup.jsx';
+import { RowLayout } from '../../../components/lists/RowLayout.jsx';
+import { Notice } from '../../../components/Notice.jsx';
+import { ScrollBody } from '../../../components/ScrollBody.jsx';
+import { SPACING } from '../../../constants/theme.js';
+import { useIsOnline } from '../../../services/deviceStatus.js';
+import { useDownloadExport, useRequestExport } from '../api.js';
+import { SummaryCard } from './SummaryCard.jsx';
+import { EXPORT_RETENTION_DAYS } from '@wiama/common/limits.js';
+
+const CARD_PROPS_BY_STATUS = {
+  none: { iconName: 'archive-outline' },
+  requested: { isBusy: true },
+  ready: { iconName: 'checkmark', tone: 'success' },
+  expired: { iconName: 'time-outline', tone: 'warning' },
+};
+const EXPIRY_FORMAT = { day: 'numeric', month: 'long', hour: 'numeric', minute: '2-digit' };
+
+function ExportActions({ status }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { mutate: requestExport, isPending: isRequesting } = useRequestExport();
+  const { mutate: downloadExport, isPending: isDownloading } = useDownloadExport();
+  return (
+    <>
+      {status === 'ready' && (
+        <Button
+          label={t('settings.export.download')}
+          iconName="download-outline"
+          isLoading={isDownloading}
+          isDisabled={!isOnline || isRequesting}
+          onPress={() => downloadExport()}
+        />
+      )}
+      <Button
+        label={t(status === 'none' ? 'settings.export.request' : 'settings.export.requestAgain')}
+        variant={status === 'ready' ? 'text' : 'primary'}
+        isLoading={isRequesting}
+        isDisabled={!isOnline || isDownloading}
+        onPress={() => requestExport()}
+      />
+    </>
+  );
+}
+
+/** The status, contents and actions of `dataExport`, which is null before the first request. */
+export function ExportDetails({ dataExport }) {
+  const { t, i18n } = useTranslation();
+  const { status, expiresAt } = dataExport ?? { status: 'none' };
+  const expiryTime = expiresAt && new Date(expiresAt).toLocaleString(i18n.language, EXPIRY_FORMAT);
+
+  return (
+    <ScrollBody
+      gutter={SPACING.m}
+      footer={status !== 'requested' && <ExportActions status={status} />}
+    >
+      <SummaryCard
+        {...CARD_PROPS_BY_STATUS[status]}
+        title={t(`settings.export.${status}.title`)}
+        message={t(`settings.export.${status}.message`, {
+          expiryTime,
+          exportDays: EXPORT_RETENTION_DAYS,
+        })}
+      />
+      {status === 'ready' && (
+        <Notice iconName="lock-closed" message={t('settings.export.warning')} />
+      )}
+      <ListGroup
+        title={t('settings.export.contents.title')}
+        footnote={t('settings.export.contents.footnote')}
+      >
+        <RowLayout iconName="person-outline" label={t('settings.export.contents.profile')} />
+        <RowLayout iconName="images-outline" label={t('settings.export.contents.photos')} />
+        <RowLayout iconName="chatbubble-outline" label={t('settings.export.contents.messages')} />
+        <RowLayout iconName="heart-outline" label={t('settings.export.contents.activity')} />
+      </ListGroup>
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,48 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText.jsx';
+import { Icon } from '../../../components/Icon.jsx';
+import { Lattice } from '../../../components/Lattice.jsx';
+import { TONES } from '../../../components/tones.js';
+import { COLORS, RADII, SPACING } from '../../../constants/theme.js';
+
+/** The card that opens a settings page, with an icon in one of TONES, or a spinner if `isBusy`. */
+export function SummaryCard({ iconName, tone = 'accent', isBusy, title, message }) {
+  const { backgroundColor, color } = TONES[tone];
+  return (
+    <View aria-live="polite" style={styles.card}>
+      <Lattice color={color} opacity={0.12} isFading />
+      <View aria-hidden style={[styles.disc, { backgroundColor }]}>
+        {isBusy ? (
+          <ActivityIndicator color={color} />
+        ) : (
+          <Icon name={iconName} size={30} color={color} />
+        )}
+      </View>
+      <AppText role="heading" variant="headline" isCentered>
+        {title}
+      </AppText>
+      <AppText color={COLORS.textSecondary} isCentered>
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    alignItems: 'center',
+    gap: SPACING.xs,
+    padding: SPACING.l,
+    borderRadius: RADII.group,
+    backgroundColor: COLORS.white,
+    overflow: 'hidden',
+  },
+  disc: {
+    width: 64,
+    height: 64,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: SPACING.s,
+    borderRadius: RADII.pill,
+  },
+});
