@@ -21,12 +21,12 @@ const SHARED_OPTIONS = {
   eyebrows: ['defaultNatural', 'raisedExcitedNatural'],
   eyes: ['default'],
   hairColor: ['2c1b18', '4a312c'],
-  mouth: ['twinkle', 'smile'],
+  mouth: ['twinkle'],
   skinColor: ['edb98a', 'd08b5b', 'ae7047', '8a5a3b'],
 };
 const OPTIONS_BY_GENDER = {
   female: {
-    top: ['hijab', 'hijab', 'hijab', 'hijab', 'straight01', 'bun', 'curvy'],
+    top: [...Array(8).fill('hijab'), 'straight01', 'curvy', 'hijab', 'hijab'],
     hatColor: ['2f7f79', 'c9566b', '8a2387', 'e0a030', '5b6fb5', '7c5a48'],
     facialHairProbability: 0,
   },

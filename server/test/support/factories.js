@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import fs from 'node:fs/promises';
 import path from 'node:path';
+import { insertMatch } from '../../../dev/seed/insertMatch.js';
 import { insertMember } from '../../../dev/seed/insertMember.js';
 import { insertRow } from '../../../dev/seed/insertRow.js';
 import { signIn } from '../../src/features/auth/service.js';
@@ -98,13 +99,9 @@ export function createSwipe(server, fromMember, toMember, action = 'like') {
 }
 
 /** Inserts mutual likes and their match, without notifications, and resolves to the match's id. */
-export async function createMatch(server, firstMember, secondMember) {
-  await createSwipe(server, firstMember, secondMember);
-  await createSwipe(server, secondMember, firstMember);
-  const [userA, userB] = [firstMember.userId, secondMember.userId].sort();
-  const createdAt = server.clock.now();
-  const match = await insertRow(server.database, 'matches', { userA, userB, createdAt });
-  return match.id;
+export function createMatch(server, firstMember, secondMember) {
+  const userIds = [firstMember.userId, secondMember.userId];
+  return insertMatch(server.database, userIds, server.clock.now());
 }
 
 export async function createMatchedPair(server) {

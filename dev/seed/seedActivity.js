@@ -1,0 +1,52 @@
+import { addMinutes } from 'date-fns/addMinutes';
+import {
+  markMessagesRead,
+  sendMessage,
+  setReaction,
+} from '../../server/src/features/chat/service.js';
+import { CONVERSATIONS } from './conversations.js';
+import { insertMatch } from './insertMatch.js';
+import { insertRow } from './insertRow.js';
+
+const INCOMING_LIKE_COUNT = 7;
+const MESSAGE_INTERVAL_MINUTES = 4;
+
+async function seedConversation(
+  context,
+  userId,
+  otherUserId,
+  { ageMinutes, unreadCount, messages },
+) {
+  const matchedAt = addMinutes(context.clock.now(), -ageMinutes);
+  const matchId = await insertMatch(context.database, [userId, otherUserId], matchedAt);
+
+  for (const [messageIndex, { isOwn, body, emoji }] of messages.entries()) {
+    const [senderId, recipientId] = isOwn ? [userId, otherUserId] : [otherUserId, userId];
+    const sentAt = addMinutes(matchedAt, (messageIndex + 1) * MESSAGE_INTERVAL_MINUTES);
+    const pastContext = { ...context, clock: { now: () => sentAt } };
+    const clientId = `seed-${messageIndex}`;
+    const message = await sendMessage(pastContext, senderId, { matchId, body, clientId });
+    if (messageIndex < messages.length - unreadCount) {
+      await markMessagesRead(pastContext, recipientId, { matchId, upToId: message.id });
+    }
+    if (emoji) {
+      await setReaction(pastContext, recipientId, { messageId: message.id, emoji });
+    }
+  }
+}
+
+/** Gives `userId` matches, conversations and incoming likes from the first of `candidateIds`. */
+export async function seedActivity(context, userId, candidateIds) {
+  for (const [conversationIndex, conversation] of CONVERSATIONS.entries()) {
+    await seedConversation(context, userId, candidateIds[conversationIndex], conversation);
+  }
+  const likerIds = candidateIds.slice(CONVERSATIONS.length).slice(0, INCOMING_LIKE_COUNT);
+  for (const [likerIndex, fromUser] of likerIds.entries()) {
+    await insertRow(context.database, 'swipes', {
+      fromUser,
+      toUser: userId,
+      action: likerIndex === 0 ? 'superlike' : 'like',
+      createdAt: addMinutes(context.clock.now(), -90 * likerIndex),
+    });
+  }
+}

@@ -1,0 +1,47 @@
+import assert from 'node:assert/strict';
+import { after, describe, it } from 'node:test';
+import { seedDatabase } from '../../../dev/seed/seedDatabase.js';
+import { fetchAllProfiles } from '../support/discoveryRequests.js';
+import { signInMember } from '../support/factories.js';
+import { startTestServer } from '../support/startTestServer.js';
+
+const server = await startTestServer();
+after(() => server.close());
+await seedDatabase(server.context);
+
+describe('development seed', () => {
+  for (const [subject, expectedName] of [
+    ['yusuf', 'Salma'],
+    ['salma', 'Yusuf'],
+  ]) {
+    it(`puts ${expectedName} first in the Discover of dev:${subject}`, async () => {
+      const [firstProfile] = await fetchAllProfiles(
+        await signInMember(server, subject),
+        '/discovery',
+      );
+
+      assert.equal(firstProfile.firstName, expectedName);
+    });
+  }
+
+  for (const subject of ['yusuf', 'salma', 'premium']) {
+    it(`gives dev:${subject} more than 25 candidates`, async () => {
+      const profiles = await fetchAllProfiles(await signInMember(server, subject), '/discovery');
+
+      assert.ok(profiles.length > 25, `Found ${profiles.length} candidates`);
+    });
+
+    it(`gives dev:${subject} seven likes and five matches`, async () => {
+      const { http } = await signInMember(server, subject);
+
+      assert.equal((await http.get('/likes')).data.likeCount, 7);
+      assert.equal((await http.get('/matches')).data.matches.length, 5);
+    });
+  }
+
+  it('adds no member on a second run', async () => {
+    await seedDatabase(server.context);
+
+    assert.deepEqual(await server.database.queryRow('SELECT count(*) FROM users'), { count: 148 });
+  });
+});
