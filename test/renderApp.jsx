@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { Profiler } from 'react';
 import { App } from '../App.jsx';
 import { hideToast } from '../src/services/toasts.js';
 import { registerCleanup } from './cleanups.js';
@@ -20,8 +21,12 @@ const DEFAULT_RESPONSES = {
   ...DEFAULT_NOTIFICATIONS_RESPONSES,
 };
 
-async function launchApp(services) {
-  render(<App services={services} />);
+async function launchApp(services, onCommit = () => {}) {
+  render(
+    <Profiler id="app" onRender={onCommit}>
+      <App services={services} />
+    </Profiler>,
+  );
   await waitFor(() => expect(screen.queryAllByTestId('brand-cover').length).toBe(0));
 }
 
@@ -29,6 +34,7 @@ async function launchApp(services) {
  * Renders the whole app against the fake server, and resolves once its first screen is shown.
  * @param {object} [options.responses] A script for each route, such as `{'GET /likes': body}`.
  * @param {object} [options.services] Services to add or replace.
+ * @param {Function} [options.onCommit] Called after every React commit.
  */
 export async function renderApp(options = {}) {
   const { locale = 'en', isSignedIn = true, isOnline = true } = options;
@@ -47,7 +53,7 @@ export async function renderApp(options = {}) {
   };
   await AsyncStorage.setItem('settings:locale', locale);
   registerCleanup(hideToast);
-  await launchApp(services);
+  await launchApp(services, options.onCommit);
 
   return {
     ...server,
@@ -58,7 +64,7 @@ export async function renderApp(options = {}) {
     /** Unmounts the app and launches it again with the same keychain, storage and database. */
     async restartApp() {
       screen.unmount();
-      await launchApp(services);
+      await launchApp(services, options.onCommit);
     },
   };
 }

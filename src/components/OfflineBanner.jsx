@@ -1,13 +1,17 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { COLORS, SPACING } from '../constants/theme.js';
 import { useIsOnline } from '../services/deviceStatus.js';
 import { AppText } from './AppText.jsx';
 import { Icon } from './Icon.jsx';
+import { useAnnouncement } from './useAnnouncement.js';
 
 export function OfflineBanner({ topInset }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const isFocused = useIsFocused();
+  useAnnouncement(isFocused && !isOnline && t('common.offline'));
   if (isOnline) {
     return null;
   }

@@ -1,8 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  useKeyboardState,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SPACING } from '../constants/theme.js';
+import { COLORS, SPACING } from '../constants/theme.js';
 
 /**
  * A screen's scrolling content. The focused field and the optional `footer` stay above the keyboard.
@@ -11,11 +15,13 @@ import { SPACING } from '../constants/theme.js';
 export function ScrollBody({ ref, gutter = SPACING.l, footer, style, children }) {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
   return (
     <>
       <KeyboardAwareScrollView
         ref={ref}
         bottomOffset={footerHeight + SPACING.xl}
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingHorizontal: gutter }, style]}
       >
@@ -25,7 +31,11 @@ export function ScrollBody({ ref, gutter = SPACING.l, footer, style, children })
         <KeyboardStickyView
           offset={{ opened: insets.bottom }}
           onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
-          style={[styles.footer, { paddingHorizontal: gutter }]}
+          style={[
+            styles.footer,
+            isKeyboardVisible && styles.liftedFooter,
+            { paddingHorizontal: gutter },
+          ]}
         >
           {footer}
         </KeyboardStickyView>
@@ -37,4 +47,6 @@ export function ScrollBody({ ref, gutter = SPACING.l, footer, style, children })
 const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: SPACING.m, paddingTop: SPACING.s, paddingBottom: SPACING.m },
   footer: { gap: SPACING.s, paddingTop: SPACING.s, paddingBottom: SPACING.sm },
+  // The keyboard lifts the footer over the content.
+  liftedFooter: { backgroundColor: COLORS.white },
 });

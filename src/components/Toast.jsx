@@ -1,11 +1,11 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, RADII, SHADOWS, SIZES, SPACING } from '../constants/theme.js';
 import { AppText } from './AppText.jsx';
 import { Icon } from './Icon.jsx';
 import { Touchable } from './Touchable.jsx';
+import { useAnnouncement } from './useAnnouncement.js';
 
 // The header's buttons and the tab bar stay reachable.
 const EDGE_OFFSET = 68;
@@ -17,9 +17,7 @@ export function Toast({ iconName, message, action, isAtBottom }) {
     ? { bottom: insets.bottom + EDGE_OFFSET }
     : { top: insets.top + EDGE_OFFSET };
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <Animated.View entering={FadeIn} role="alert" style={[styles.toast, position]}>

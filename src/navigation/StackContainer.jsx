@@ -11,6 +11,9 @@ const NAVIGATION_THEME = {
   colors: { ...DefaultTheme.colors, primary: COLORS.accent, background: COLORS.white },
 };
 
+// On iOS 26 the back gesture starts anywhere by default, so dragging a slider would pop its screen.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 function renderScreenLayout({ children }) {
   return <SheetHost>{children}</SheetHost>;
 }
@@ -25,7 +28,7 @@ export function StackContainer({ initialRouteNames, listeners, children }) {
   const initialState = { routes: initialRouteNames.map(name => ({ name })) };
   return (
     <NavigationContainer theme={NAVIGATION_THEME} initialState={initialState}>
-      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderScreenLayout}>
         {children}
         <Stack.Screen name="LegalDocument" component={LegalDocumentScreen} />
       </Stack.Navigator>

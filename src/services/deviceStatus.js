@@ -2,18 +2,23 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
+function subscribeToAppState(listener) {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
 /**
- * Feeds the network and app states to react-query's managers, which the whole app reads them from.
+ * Feeds the network and app states to react-query's managers, which queries and the socket follow.
  * Returns a function that stops it.
  */
 export function trackDeviceStatus(network) {
-  focusManager.setFocused(AppState.currentState !== 'background');
-  const appStateSubscription = AppState.addEventListener('change', appState => {
-    focusManager.setFocused(appState === 'active');
-  });
+  // iOS is 'inactive' under a system prompt, which is no reason to close the socket.
+  const updateFocus = () => focusManager.setFocused(AppState.currentState !== 'background');
+  updateFocus();
+  const unsubscribeFromAppState = subscribeToAppState(updateFocus);
   const unsubscribeFromNetwork = network.subscribe(isOnline => onlineManager.setOnline(isOnline));
   return () => {
-    appStateSubscription.remove();
+    unsubscribeFromAppState();
     unsubscribeFromNetwork();
   };
 }
@@ -22,6 +27,7 @@ export function useIsOnline() {
   return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
 }
 
+/** False in the background, and also in the app switcher or under a system prompt. */
 export function useIsForeground() {
-  return useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  return useSyncExternalStore(subscribeToAppState, () => AppState.currentState === 'active');
 }

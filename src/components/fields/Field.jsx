@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { COLORS, SPACING } from '../../constants/theme.js';
 import { AppText } from '../AppText.jsx';
+import { useAnnouncement } from '../useAnnouncement.js';
 
 /**
  * The label, hint and error around an input.
@@ -10,6 +11,8 @@ import { AppText } from '../AppText.jsx';
  */
 export function Field({ label, detail, hint, errorCode, children }) {
   const { t } = useTranslation();
+  const errorMessage = errorCode && t([`validation.${errorCode}`, 'validation.invalid']);
+  useAnnouncement(errorMessage);
   return (
     <View style={styles.field}>
       {label && (
@@ -26,8 +29,8 @@ export function Field({ label, detail, hint, errorCode, children }) {
       )}
       {children}
       {errorCode && (
-        <AppText role="alert" aria-live="polite" variant="secondary" color={COLORS.destructive}>
-          {t([`validation.${errorCode}`, 'validation.invalid'])}
+        <AppText role="alert" variant="secondary" color={COLORS.destructive}>
+          {errorMessage}
         </AppText>
       )}
       {hint && !errorCode && (
