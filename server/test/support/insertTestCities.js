@@ -5,7 +5,7 @@ const TEST_CITIES = [
   { id: 2988507, name: 'Paris', lat: 48.85341, lng: 2.3488, population: 2_138_551 },
   { id: 2980291, name: 'Saint-Étienne', lat: 45.43389, lng: 4.39, population: 176_280 },
   { id: 2980916, name: 'Saint-Denis', lat: 48.93564, lng: 2.35387, population: 96_128 },
-  { id: 2980080, name: 'Saint-Galmier', lat: 45.59786, lng: 4.31086, population: 5717 },
+  { id: 2980052, name: 'Saint-Galmier', lat: 45.59787, lng: 4.31086, population: 5485 },
 ];
 
 /** Stores five French cities, for a test that does not need the seconds that importCities takes. */

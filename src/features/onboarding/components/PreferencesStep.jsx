@@ -6,6 +6,7 @@ import { useAccount } from '../../account/api.js';
 import { useUpdatePreferences } from '../../preferences/api.js';
 import { RangeFields } from '../../preferences/components/RangeFields.jsx';
 import { getToday } from '../../profile/birthDates.js';
+import { SummaryCard } from '../../profile/components/SummaryCard.jsx';
 import { useOnSuccess } from '../../profile/hooks/useOnSuccess.js';
 import { useCompleteOnboarding } from '../api.js';
 import { findStepOfFields } from '../stepRules.js';
@@ -53,9 +54,14 @@ export function PreferencesStep({ draftValues, onDraftChange, onMissingStep }) {
       isDisabled={!isOnline}
       onPress={() => updatePreferences.mutate(ranges)}
     >
+      <SummaryCard
+        iconName="heart"
+        title={t('onboarding.ranges.age', ranges)}
+        caption={t('onboarding.ranges.distance', { ...ranges, city: account.profile.city })}
+      />
       <RangeFields value={ranges} onChange={handleChange} />
       <Notice
-        tone="accent"
+        tone="neutral"
         iconName="shield-checkmark"
         title={t('onboarding.selfieNext.title')}
         message={t('onboarding.selfieNext.message')}

@@ -76,6 +76,7 @@ function CitySearch({ onSelect }) {
       <TextBox
         label={t('profile.citySearch.label')}
         placeholder={t('profile.citySearch.label')}
+        autoFocus
         autoCapitalize="words"
         autoCorrect={false}
         enterKeyHint="search"

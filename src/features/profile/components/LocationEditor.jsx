@@ -9,7 +9,7 @@ import { useServices } from '../../../services/ServicesProvider.jsx';
 import { useAccount } from '../../account/api.js';
 import { useLocationEditor } from '../hooks/useLocationEditor.js';
 import { CitySearchSheet } from './CitySearchSheet.jsx';
-import { LocationCard } from './LocationCard.jsx';
+import { SummaryCard } from './SummaryCard.jsx';
 
 /** Shows the member's town, and saves a new location as soon as it is found or chosen. */
 export function LocationEditor() {
@@ -19,7 +19,6 @@ export function LocationEditor() {
   const city = useAccount(account => account.profile.city);
   const { failure, isBusy, saveCurrentPosition, saveCity } = useLocationEditor();
   const [isSearchOpen, setIsSearchOpen] = useState(false);
-  const settingsAction = { label: t('common.openSettings'), onPress: permissions.openSettings };
 
   function handleSelectCity(cityId) {
     setIsSearchOpen(false);
@@ -29,14 +28,25 @@ export function LocationEditor() {
   return (
     <>
       {failure ? (
-        <Notice
-          iconName="location-outline"
+        <SummaryCard
+          iconName="compass"
           title={t(`profile.location.failures.${failure}.title`)}
-          message={t(`profile.location.failures.${failure}.message`)}
-          action={failure === 'blocked' ? settingsAction : undefined}
-        />
+          caption={t(`profile.location.failures.${failure}.message`)}
+        >
+          {failure === 'blocked' && (
+            <Button
+              variant="text"
+              label={t('common.openSettings')}
+              onPress={permissions.openSettings}
+            />
+          )}
+        </SummaryCard>
       ) : (
-        <LocationCard city={city} />
+        <SummaryCard
+          iconName="location"
+          title={city}
+          caption={t(city ? 'profile.location.shownTown' : 'profile.location.noTown')}
+        />
       )}
       <View style={styles.actions}>
         <Button

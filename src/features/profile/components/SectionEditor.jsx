@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/Notice.jsx';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet.jsx';
-import { showToast } from '../../../services/toasts.js';
 import { ProfileForm } from '../fields/ProfileForm.jsx';
 import { useOnSuccess } from '../hooks/useOnSuccess.js';
 import { useProfileForm } from '../hooks/useProfileForm.js';
@@ -20,10 +19,7 @@ export function SectionEditor({ section }) {
   const hasUnsavedChanges = profileForm.form.formState.isDirty && !profileForm.isSaved;
 
   usePreventRemove(hasUnsavedChanges, ({ data }) => setPreventedAction(data.action));
-  useOnSuccess(profileForm.isSaved, () => {
-    showToast(t('profile.edit.saved'));
-    navigation.goBack();
-  });
+  useOnSuccess(profileForm.isSaved, navigation.goBack);
 
   return (
     <>

@@ -21,7 +21,7 @@ export function useProfileForm(fieldNames, draftValues) {
 
   function showServerErrors({ fields = {} }) {
     for (const name of fieldNames.filter(fieldName => fieldName in fields)) {
-      form.setError(name, { message: fields[name] });
+      form.setError(name, { message: fields[name] }, { shouldFocus: true });
     }
   }
 

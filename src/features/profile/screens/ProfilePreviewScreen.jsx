@@ -1,3 +1,50 @@
-export function ProfilePreviewScreen() {
-  return null;
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Notice } from '../../../components/Notice.jsx';
+import { QueryContent } from '../../../components/QueryContent.jsx';
+import { Screen } from '../../../components/Screen.jsx';
+import { ScreenHeader } from '../../../components/ScreenHeader.jsx';
+import { SPACING } from '../../../constants/theme.js';
+import { useAccount } from '../../account/api.js';
+import { useProfile } from '../../discovery/api.js';
+import { PublicProfile, PublicProfileSkeleton } from '../../discovery/components/PublicProfile.jsx';
+import { getToday } from '../birthDates.js';
+import { findHiddenReason } from '../findHiddenReason.js';
+import { calculateAge } from '@wiama/common/age.js';
+
+/** A profile without an approved version is previewed with the values last submitted. */
+function createPreview(publicProfile, ownProfile) {
+  if (ownProfile.moderation === 'approved') {
+    return publicProfile;
+  }
+  const { firstName, birthDate, gender, profession, bio } = ownProfile;
+  const age = calculateAge(birthDate, getToday());
+  return { ...publicProfile, firstName, age, gender, profession, bio };
 }
+
+export function ProfilePreviewScreen() {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const profileQuery = useProfile(account.user.id);
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('profile.preview.title')} />
+      <Notice
+        tone="neutral"
+        iconName="eye"
+        message={t(
+          findHiddenReason(account) ? 'profile.preview.hidden' : 'profile.preview.approved',
+        )}
+        style={styles.notice}
+      />
+      <QueryContent query={profileQuery} skeleton={<PublicProfileSkeleton />}>
+        {publicProfile => <PublicProfile profile={createPreview(publicProfile, account.profile)} />}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: SPACING.m, marginBottom: SPACING.sm },
+});

@@ -1,4 +1,3 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { Gradient } from '../../../components/Gradient.jsx';
@@ -6,26 +5,26 @@ import { Icon } from '../../../components/Icon.jsx';
 import { Lattice } from '../../../components/Lattice.jsx';
 import { COLORS, RADII, SPACING } from '../../../constants/theme.js';
 
-/** The town that other members see. `city` is null until a location is saved. */
-export function LocationCard({ city }) {
-  const { t } = useTranslation();
+/** An illustrated card that takes the free height of a screen. `children` follow its caption. */
+export function SummaryCard({ iconName, title, caption, children }) {
   return (
     <View aria-live="polite" style={styles.card}>
       <Lattice color={COLORS.accentBright} opacity={0.18} isFading />
       <View style={styles.outerDisc}>
         <View style={styles.innerDisc}>
           <Gradient />
-          <Icon name="location" size={28} color={COLORS.white} />
+          <Icon name={iconName} size={28} color={COLORS.white} />
         </View>
       </View>
-      {city && (
+      {title && (
         <AppText variant="smallTitle" isCentered>
-          {city}
+          {title}
         </AppText>
       )}
       <AppText variant="secondary" color={COLORS.textSecondary} isCentered>
-        {t(city ? 'profile.location.shownTown' : 'profile.location.noTown')}
+        {caption}
       </AppText>
+      {children}
     </View>
   );
 }

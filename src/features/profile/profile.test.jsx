@@ -1,0 +1,170 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createErrorBody } from '../../../test/createFakeApi.js';
+import { createAccount, createOwnPhoto, USER_ID } from '../../../test/fixtures/account.js';
+import { createProfile } from '../../../test/fixtures/discovery.js';
+import { pressControl, renderApp } from '../../../test/renderApp.jsx';
+
+const REJECTED_EDIT = {
+  bio: 'Call me',
+  revisionStatus: 'rejected',
+  unpublishedFields: ['bio'],
+  rejectReason: 'contact_details',
+  rejectNote: 'No phone number.',
+};
+
+async function openMyProfile(accountOverrides, responses) {
+  const app = await renderApp({ account: createAccount(accountOverrides), responses });
+  await pressControl('Profile', 'tab');
+  await screen.findByText('Only your matches see these unblurred.');
+  return app;
+}
+
+async function editBio(bio, saveResponse) {
+  const app = await openMyProfile({}, { 'PATCH /me/profile': saveResponse });
+  await pressControl('Edit profile');
+  await pressControl('Edit: Background');
+  fireEvent.changeText(await screen.findByLabelText('About me'), bio);
+  await screen.findByDisplayValue(bio);
+  return app;
+}
+
+describe('My profile', () => {
+  it('shows the reason of a rejected photo', async () => {
+    const rejectedPhoto = createOwnPhoto({
+      id: 'own-photo-2',
+      moderation: 'rejected',
+      rejectReason: 'no_face',
+    });
+
+    await openMyProfile({ photos: [createOwnPhoto(), rejectedPhoto] });
+
+    expect(screen.getByText('Photo 2 rejected: Face not visible')).toBeOnTheScreen();
+  });
+
+  it('shows the reason of a rejected selfie in the visibility banner', async () => {
+    await openMyProfile({
+      profile: { verification: 'rejected' },
+      selfie: { id: 'selfie-1', status: 'rejected', rejectReason: 'low_quality', rejectNote: null },
+    });
+
+    expect(screen.getByText(/^Reason: Quality too low\. Take a new selfie/)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['member', 0],
+    ['moderator', 1],
+  ])('shows a %s %i Moderation rows', async (role, expectedRowCount) => {
+    await openMyProfile({ user: { role } });
+
+    expect(screen.queryAllByRole('button', { name: 'Moderation' }).length).toBe(expectedRowCount);
+  });
+
+  it('pauses the profile after a confirmation', async () => {
+    const app = await openMyProfile(
+      {},
+      { 'PATCH /me': createAccount({ user: { isPaused: true } }) },
+    );
+    await pressControl('Pause my profile, Off');
+
+    await pressControl('Pause profile');
+
+    await screen.findByRole('button', { name: 'Pause my profile, On' });
+    expect(app.api.getRequests('PATCH /me')[0].body).toEqual({ isPaused: true });
+  });
+
+  it('resumes a paused profile from the visibility banner', async () => {
+    const app = await openMyProfile({ user: { isPaused: true } }, { 'PATCH /me': createAccount() });
+
+    await pressControl('Resume profile');
+
+    await screen.findByRole('button', { name: 'Pause my profile, Off' });
+    expect(app.api.getRequests('PATCH /me')[0].body).toEqual({ isPaused: false });
+  });
+});
+
+describe('See how others see me', () => {
+  it.each([
+    ['approved', 'Stored bio'],
+    ['pending', 'Edited bio'],
+  ])('shows an edited profile that is %s with "%s"', async (moderation, expectedBio) => {
+    await openMyProfile(
+      { profile: { moderation, bio: 'Edited bio', revisionStatus: 'pending' } },
+      { [`GET /profiles/${USER_ID}`]: createProfile({ userId: USER_ID, bio: 'Stored bio' }) },
+    );
+
+    await pressControl('See how others see me');
+
+    expect(await screen.findByText(expectedBio)).toBeOnTheScreen();
+  });
+});
+
+describe('Edit profile', () => {
+  it('returns to the overview with the saved text marked as in review', async () => {
+    const profile = { bio: 'New bio', revisionStatus: 'pending', unpublishedFields: ['bio'] };
+    await editBio('New bio', createAccount({ profile }));
+
+    await pressControl('Save');
+
+    await screen.findByRole('heading', { name: 'Edit profile' });
+    expect(screen.getByText('New bio')).toBeOnTheScreen();
+    expect(screen.getByText('In review')).toBeOnTheScreen();
+  });
+
+  it('counts and sends a bio of 500 emoji', async () => {
+    const app = await editBio('🌙'.repeat(500), createAccount());
+    expect(screen.getByText('500/500')).toBeOnTheScreen();
+
+    await pressControl('Save');
+
+    await screen.findByRole('heading', { name: 'Edit profile' });
+    expect(app.api.getRequests('PATCH /me/profile')[0].body.bio).toBe('🌙'.repeat(500));
+  });
+
+  it('keeps the text when the save fails', async () => {
+    await editBio('New bio', createErrorBody('internal_error'));
+
+    await pressControl('Save');
+
+    await screen.findByRole('button', { name: 'Retry' });
+    expect(screen.getByLabelText('About me')).toHaveDisplayValue('New bio');
+  });
+
+  it('keeps unsaved text when the member cancels leaving', async () => {
+    await editBio('New bio');
+    await pressControl('Back');
+
+    await pressControl('Cancel');
+
+    expect(await screen.findByLabelText('About me')).toHaveDisplayValue('New bio');
+  });
+
+  it('drops unsaved text when the member confirms leaving', async () => {
+    await editBio('New bio');
+    await pressControl('Back');
+
+    await pressControl('Discard changes');
+
+    expect(await screen.findByText('Happiest outdoors.')).toBeOnTheScreen();
+  });
+
+  it("shows the reason and the moderator's note of a rejected edit", async () => {
+    await openMyProfile({ profile: REJECTED_EDIT });
+
+    await pressControl('Edit profile, Not approved');
+
+    expect(await screen.findByText(/Contact details\. .*“No phone number\.”/)).toBeOnTheScreen();
+  });
+
+  it('restores the approved text after a confirmation', async () => {
+    await openMyProfile(
+      { profile: REJECTED_EDIT },
+      { 'DELETE /me/profile/revision': createAccount() },
+    );
+    await pressControl('Edit profile, Not approved');
+    await pressControl('Restore previous version');
+
+    await pressControl('Restore');
+
+    expect(await screen.findByText('Happiest outdoors.')).toBeOnTheScreen();
+  });
+});
