@@ -1,8 +1,7 @@
 import { runMemberTransaction } from '../../database/memberTransactions.js';
-import { readRendition } from '../../images/imageFiles.js';
-import { detectStoredFaces } from '../verification/detectStoredFaces.js';
 import { showsOnlyOtherPeople } from '../verification/faceComparison.js';
 import { findComparableSelfie } from '../verification/queries.js';
+import { readClearImage } from '../verification/readClearImage.js';
 import { findPhotoToScreen, updatePhotoLabels } from './screeningQueries.js';
 
 const NUDITY_SCORE_THRESHOLD = 0.5;
@@ -11,8 +10,7 @@ async function getNudityLabels({ imageModels }, image) {
   return (await imageModels.scoreNudity(image)) > NUDITY_SCORE_THRESHOLD ? ['nudity'] : [];
 }
 
-async function getFaceLabels(context, image, userId) {
-  const { database, imageModels } = context;
+async function getFaceLabels({ database, imageModels, storage }, image, userId) {
   const selfie = await findComparableSelfie(database, { userId, status: 'verified' });
   if (!selfie) {
     // A descriptor is biometric data, so none is computed without the member's consent.
@@ -22,8 +20,9 @@ async function getFaceLabels(context, image, userId) {
   if (photoFaces.length === 0) {
     return ['no_face'];
   }
+  const selfieImage = await readClearImage(storage, selfie.frontStorageKey);
   // A moderator may have verified a selfie in which the detector finds no face, or several.
-  const selfieFaces = await detectStoredFaces(context, selfie.frontStorageKey);
+  const selfieFaces = await imageModels.detectFaces(selfieImage);
   const isMismatch = selfieFaces.length === 1 && showsOnlyOtherPeople(photoFaces, selfieFaces[0]);
   return isMismatch ? ['face_mismatch'] : [];
 }
@@ -35,7 +34,7 @@ export async function screenPhoto(context, { photoId }) {
   if (!photo) {
     return;
   }
-  const { content: image } = await readRendition(storage, photo.storageKey, 'clear');
+  const image = await readClearImage(storage, photo.storageKey);
   const labels = [
     ...(await getNudityLabels(context, image)),
     ...(await getFaceLabels(context, image, photo.userId)),

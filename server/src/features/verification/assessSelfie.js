@@ -1,7 +1,7 @@
 import {
   calculateFaceMatchScore,
   isSamePerson,
-  isSamePicture,
+  sharesPicture,
   showsOnlyOtherPeople,
 } from './faceComparison.js';
 
@@ -18,9 +18,11 @@ function listFailedChecks(hasFailedByCheck) {
 }
 
 // In an unmirrored image, the member's left is the image's right, where yaw is positive.
-function detectPose(frontFace, poseFace) {
-  const yawChange = poseFace.yaw - frontFace.yaw;
-  if (Math.abs(yawChange) <= MIN_YAW_CHANGE) {
+function detectPose(frontFrame, poseFrame) {
+  const yawChange = poseFrame.faces[0].yaw - frontFrame.faces[0].yaw;
+  // Mirroring one picture changes its yaw too, although no head has turned.
+  const isMirrorImage = sharesPicture(frontFrame.faces, poseFrame.mirroredFaces);
+  if (Math.abs(yawChange) <= MIN_YAW_CHANGE || isMirrorImage) {
     return null;
   }
   return yawChange > 0 ? 'turn_left' : 'turn_right';
@@ -30,30 +32,29 @@ function detectPose(frontFace, poseFace) {
  * Decides whether a selfie verifies its member. It never rejects one.
  * @param {object} selfie
  * @param {string} selfie.pose The pose that the challenge asked for.
- * @param {object[]} selfie.frontFaces The faces in the unmirrored front frame.
- * @param {object[]} selfie.poseFaces The faces in the unmirrored pose frame.
+ * @param {object} selfie.frontFrame The result of analyzeFrame for the front frame.
+ * @param {object} selfie.poseFrame The result of analyzeFrame for the pose frame.
  * @param {object[][]} selfie.facesByPhoto The faces in each profile photo.
  * @returns `{isVerified, faceMatchScore, detectedPose, failedChecks}`
  */
-export function assessSelfie({ pose, frontFaces, poseFaces, facesByPhoto }) {
+export function assessSelfie({ pose, frontFrame, poseFrame, facesByPhoto }) {
+  const frames = [frontFrame, poseFrame];
   const failedFrameChecks = listFailedChecks({
-    no_face: frontFaces.length === 0 || poseFaces.length === 0,
-    multiple_faces: frontFaces.length > 1 || poseFaces.length > 1,
+    no_face: frames.some(({ faces }) => faces.length === 0),
+    multiple_faces: frames.some(({ faces }) => faces.length > 1),
   });
   if (failedFrameChecks.length > 0) {
     return createFailedAssessment(failedFrameChecks);
   }
 
-  const [frontFace] = frontFaces;
-  const [poseFace] = poseFaces;
+  const [frontFace] = frontFrame.faces;
+  const frameFaces = frames.flatMap(({ faces, mirroredFaces }) => [...faces, ...mirroredFaces]);
   const photoFaces = facesByPhoto.flat();
-  const detectedPose = detectPose(frontFace, poseFace);
+  const detectedPose = detectPose(frontFrame, poseFrame);
   const failedChecks = listFailedChecks({
-    frames_mismatch: !isSamePerson(frontFace, poseFace),
+    frames_mismatch: !isSamePerson(frontFace, poseFrame.faces[0]),
     wrong_pose: detectedPose !== pose,
-    copied_photo: photoFaces.some(
-      face => isSamePicture(frontFace, face) || isSamePicture(poseFace, face),
-    ),
+    copied_photo: sharesPicture(frameFaces, photoFaces),
     photo_mismatch: facesByPhoto.some(faces => showsOnlyOtherPeople(faces, frontFace)),
     no_photo_face: photoFaces.length === 0,
   });

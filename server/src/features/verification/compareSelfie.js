@@ -2,30 +2,33 @@ import { isDeepStrictEqual } from 'node:util';
 import { runMemberTransaction } from '../../database/memberTransactions.js';
 import { emitAccountChanged } from '../account/emitAccountChanged.js';
 import { createNotification } from '../notifications/service.js';
+import { analyzeFrame } from './analyzeFrame.js';
 import { assessSelfie, createFailedAssessment } from './assessSelfie.js';
 import { applySelfieDecision } from './decisions.js';
-import { detectStoredFaces } from './detectStoredFaces.js';
 import {
   findComparablePhotoKeys,
   findComparableSelfie,
   updateSelfieAssessment,
 } from './queries.js';
+import { readClearImage } from './readClearImage.js';
 
 export const COMPARE_SELFIE_JOB = 'compare-selfie';
 
-async function assessStoredSelfie(context, selfie, photoKeys) {
+async function assessStoredSelfie({ database, imageModels, storage }, selfie, photoKeys) {
   try {
-    const frontFaces = await detectStoredFaces(context, selfie.frontStorageKey);
-    const poseFaces = await detectStoredFaces(context, selfie.poseStorageKey);
+    const frontImage = await readClearImage(storage, selfie.frontStorageKey);
+    const poseImage = await readClearImage(storage, selfie.poseStorageKey);
+    const frontFrame = await analyzeFrame(imageModels, frontImage);
+    const poseFrame = await analyzeFrame(imageModels, poseImage);
     const facesByPhoto = [];
     for (const photoKey of photoKeys) {
-      facesByPhoto.push(await detectStoredFaces(context, photoKey));
+      facesByPhoto.push(await imageModels.detectFaces(await readClearImage(storage, photoKey)));
     }
-    return assessSelfie({ pose: selfie.pose, frontFaces, poseFaces, facesByPhoto });
+    return assessSelfie({ pose: selfie.pose, frontFrame, poseFrame, facesByPhoto });
   } catch (error) {
     // Moderators see the failure at once. A successful retry of the job overwrites it.
     const assessment = createFailedAssessment(['comparison_failed']);
-    await updateSelfieAssessment(context.database, selfie.id, assessment);
+    await updateSelfieAssessment(database, selfie.id, assessment);
     throw error;
   }
 }

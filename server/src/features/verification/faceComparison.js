@@ -3,20 +3,20 @@
 /** Above this distance, two faces count as different people. */
 const MAX_SAME_PERSON_DISTANCE = 0.55;
 /** Below this distance, two faces count as the same picture. */
-const MAX_COPY_DISTANCE = 0.2;
+const MAX_COPY_DISTANCE = 0.19;
 
-function calculateDistance(firstDescriptor, secondDescriptor) {
-  return Math.hypot(...firstDescriptor.map((value, index) => value - secondDescriptor[index]));
+function calculateDistance(face, otherFace) {
+  return Math.hypot(...face.descriptor.map((value, index) => value - otherFace.descriptor[index]));
 }
 
 export function isSamePerson(face, otherFace) {
-  return calculateDistance(face.descriptor, otherFace.descriptor) <= MAX_SAME_PERSON_DISTANCE;
+  return calculateDistance(face, otherFace) <= MAX_SAME_PERSON_DISTANCE;
 }
 
-/** Whether `face` is `otherFace` or its mirror image, possibly resized or re-encoded. */
-export function isSamePicture(face, otherFace) {
-  return [otherFace.descriptor, otherFace.mirroredDescriptor].some(
-    descriptor => calculateDistance(face.descriptor, descriptor) < MAX_COPY_DISTANCE,
+/** Whether a face is in both lists as the same picture, possibly cropped or re-encoded. */
+export function sharesPicture(faces, otherFaces) {
+  return faces.some(face =>
+    otherFaces.some(otherFace => calculateDistance(face, otherFace) < MAX_COPY_DISTANCE),
   );
 }
 
@@ -25,8 +25,8 @@ export function showsOnlyOtherPeople(photoFaces, memberFace) {
   return photoFaces.length > 0 && !photoFaces.some(face => isSamePerson(face, memberFace));
 }
 
-/** Returns a score from 0 to 1. The distance 0.45 scores 0.8. */
+/** Returns a score from 0 to 1, in hundredths as moderators read it. The distance 0.45 scores 0.8. */
 export function calculateFaceMatchScore(face, otherFace) {
-  const distance = calculateDistance(face.descriptor, otherFace.descriptor);
-  return Math.min(Math.max(1.7 - 2 * distance, 0), 1);
+  const percentage = Math.floor(170 - 200 * calculateDistance(face, otherFace));
+  return Math.min(Math.max(percentage, 0), 100) / 100;
 }

@@ -37,7 +37,7 @@ export function createImageModels(logger) {
   return {
     /** Resolves to the number of faces, without computing any descriptor. */
     countFaces: image => runTask('countFaces', image),
-    /** Resolves to `{descriptor, mirroredDescriptor, yaw}` for each face. */
+    /** Resolves to `{descriptor, yaw}` for each face. */
     detectFaces: image => runTask('detectFaces', image),
     /** Resolves to the probability, from 0 to 1, that the image is sexually explicit. */
     scoreNudity: image => runTask('scoreNudity', image),

@@ -9,10 +9,17 @@ const MODEL_DIRECTORY = fileURLToPath(
 // The package's tiny detector misses many faces framed by a hijab. SSD MobileNet finds them.
 const DETECTOR_OPTIONS = new faceApi.SsdMobilenetv1Options({ minConfidence: 0.5, maxResults: 10 });
 const CLOSE_UP_PADDING_RATIO = 0.3;
+const MIN_RELATIVE_FACE_WIDTH = 0.4;
 
 await faceApi.nets.ssdMobilenetv1.loadFromDisk(MODEL_DIRECTORY);
 await faceApi.nets.faceLandmark68Net.loadFromDisk(MODEL_DIRECTORY);
 await faceApi.nets.faceRecognitionNet.loadFromDisk(MODEL_DIRECTORY);
+
+// A detection much smaller than the largest is a distant bystander, or a false one on an ear.
+function removeBackgroundFaces(faces) {
+  const maxWidth = Math.max(...faces.map(({ detection }) => detection.box.width));
+  return faces.filter(({ detection }) => detection.box.width >= maxWidth * MIN_RELATIVE_FACE_WIDTH);
+}
 
 async function detectLandmarksWithPadding(image, padding) {
   const paddedImage = tf.pad(image, [
@@ -26,7 +33,7 @@ async function detectLandmarksWithPadding(image, padding) {
       .detectAllFaces(paddedImage, DETECTOR_OPTIONS)
       .withFaceLandmarks()
       .run();
-    return faces.map(({ landmarks }) =>
+    return removeBackgroundFaces(faces).map(({ landmarks }) =>
       landmarks.positions.map(({ x, y }) => ({ x: x - padding, y: y - padding })),
     );
   } finally {
@@ -44,28 +51,21 @@ async function detectLandmarks(image) {
   return detectLandmarksWithPadding(image, padding);
 }
 
-/** Returns the face, upright and at the recognition model's size, and its mirror image. */
-function createAlignedCrops(image, landmarks) {
-  return tf.tidy(() => {
-    const crop = tf.image.transform(
-      tf.expandDims(image),
-      [calculateCropTransform(landmarks)],
-      'bilinear',
-      'constant',
-      0,
-      [FACE_CROP_SIZE, FACE_CROP_SIZE],
-    );
-    return [crop, tf.image.flipLeftRight(crop)];
-  });
+/** Returns the face upright, at the recognition model's size. */
+function createAlignedCrop(image, landmarks) {
+  const transforms = [calculateCropTransform(landmarks)];
+  const cropShape = [FACE_CROP_SIZE, FACE_CROP_SIZE];
+  return tf.tidy(() =>
+    tf.image.transform(tf.expandDims(image), transforms, 'bilinear', 'constant', 0, cropShape),
+  );
 }
 
 async function describeFace(image, landmarks) {
-  const crops = createAlignedCrops(image, landmarks);
+  const crop = createAlignedCrop(image, landmarks);
   try {
-    const [descriptor, mirroredDescriptor] = await faceApi.computeFaceDescriptor(crops);
-    return { descriptor, mirroredDescriptor, yaw: calculateYaw(landmarks) };
+    return { descriptor: await faceApi.computeFaceDescriptor(crop), yaw: calculateYaw(landmarks) };
   } finally {
-    tf.dispose(crops);
+    crop.dispose();
   }
 }
 

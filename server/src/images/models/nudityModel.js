@@ -1,3 +1,4 @@
+// The CommonJS build of nsfwjs takes many seconds and about 1 GB to load the same weights.
 import { load } from 'nsfwjs/core';
 import { MobileNetV2MidModel } from 'nsfwjs/models/mobilenet_v2_mid';
 
