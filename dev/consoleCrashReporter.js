@@ -1,0 +1,3 @@
+export const consoleCrashReporter = {
+  recordError: error => console.warn('Crash report:', error),
+};
