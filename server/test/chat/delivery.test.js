@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, before, describe, it } from 'node:test';
 import { Q } from '@nozbe/watermelondb';
 import { REACTION_EMOJIS } from '@wiama/common/enums.js';
-import fc from 'fast-check';
+import { createRandom } from '../../../dev/seed/createRandom.js';
 import { findMessagesBefore } from '../../src/features/chat/queries.js';
 import { getMatches } from '../support/chat.js';
 import { waitUntil } from '../support/clients.js';
@@ -24,13 +24,11 @@ const FAULT_PERCENTAGES = {
   restart: 2,
 };
 
-const randomNumbers = fc.sample(fc.noBias(fc.infiniteStream(fc.nat())), { seed: SEED })[0];
-const getRandomInteger = limit => randomNumbers.next().value % limit;
-const pickItem = items => items[getRandomInteger(items.length)];
+const { getNextFloat, pickItem } = createRandom(SEED);
 const faultCounts = {};
 
 function injectFault(faultName) {
-  const occurs = getRandomInteger(100) < FAULT_PERCENTAGES[faultName];
+  const occurs = getNextFloat() * 100 < FAULT_PERCENTAGES[faultName];
   if (occurs) {
     faultCounts[faultName] = (faultCounts[faultName] ?? 0) + 1;
   }
@@ -39,10 +37,10 @@ function injectFault(faultName) {
 
 async function runRandomActions(phone, matchId) {
   const [chat] = await phone.fetchRecords('chats');
-  if (chat.unreadCount > 0 && getRandomInteger(10) === 0) {
+  if (chat.unreadCount > 0 && getNextFloat() < 0.1) {
     await phone.getClient().markChatRead(matchId);
   }
-  if (chat.lastMessage && getRandomInteger(20) === 0) {
+  if (chat.lastMessage && getNextFloat() < 0.05) {
     const message = pickItem(await phone.fetchRecords('messages', Q.where('status', 'sent')));
     await phone.getClient().setReaction(message.id, pickItem([...REACTION_EMOJIS, null]));
   }

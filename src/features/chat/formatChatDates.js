@@ -1,5 +1,6 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameYear } from 'date-fns/isSameYear';
+import { lightFormat } from 'date-fns/lightFormat';
 import { uses24HourClock } from 'react-native-localize';
 import { i18n } from '../../i18n/i18n.js';
 
@@ -16,7 +17,8 @@ function formatPastDay(time, now, nameLength) {
     return i18n.t('chat.yesterday');
   }
   if (dayCount < DAYS_IN_WEEK) {
-    return formatDate(time, { weekday: nameLength });
+    const weekday = formatDate(time, { weekday: nameLength });
+    return weekday[0].toUpperCase() + weekday.slice(1);
   }
   const dayAndMonth = { day: 'numeric', month: nameLength };
   return formatDate(
@@ -30,11 +32,9 @@ function isTodayOrLater(time, now) {
   return differenceInCalendarDays(now, time) <= 0;
 }
 
+// It runs for every bubble, and Hermes builds a platform formatter for each toLocaleTimeString.
 export function formatClockTime(time) {
-  const hourOptions = uses24HourClock()
-    ? { hour: '2-digit', hourCycle: 'h23' }
-    : { hour: 'numeric', hourCycle: 'h12' };
-  return new Date(time).toLocaleTimeString(i18n.language, { ...hourOptions, minute: '2-digit' });
+  return lightFormat(time, uses24HourClock() ? 'HH:mm' : 'h:mm a');
 }
 
 export function formatFullDate(time) {

@@ -119,12 +119,12 @@ export function findChangedMessages(client, { matchId, afterVersion, limit }) {
 }
 
 /**
- * Marks the unread messages of `senderId` as read through `upToSequence`, gives each a version after
- * `previousVersion`, and returns the match's new version.
+ * Marks the unread messages of `senderId` as read through `upToSequence`. Each takes one of the
+ * match's versions after `previousVersion`.
  */
 export async function updateReadMessages(transaction, parameters) {
   const { matchId, senderId, upToSequence, previousVersion, readAt } = parameters;
-  const { version } = await transaction.queryRow(
+  await transaction.executeStatement(
     `WITH unread_message AS (
        SELECT id, row_number() OVER (ORDER BY sequence) AS row_index
        FROM messages
@@ -137,11 +137,9 @@ export async function updateReadMessages(transaction, parameters) {
      )
      UPDATE matches
      SET version = $4::integer + (SELECT count(*) FROM unread_message)
-     WHERE id = $1
-     RETURNING version`,
+     WHERE id = $1`,
     [matchId, senderId, upToSequence, previousVersion, readAt],
   );
-  return version;
 }
 
 /** Locks the message's match, gives the message its next version, and returns `{userIds, status}`. */

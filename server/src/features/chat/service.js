@@ -124,6 +124,15 @@ export async function relayTyping({ database, realtime }, userId, { matchId, eve
   realtime.emitToUsers([otherUserId], eventName, { matchId, userId });
 }
 
+function createMessagePage({ version, unreadCount }, rows) {
+  return {
+    messages: rows.slice(0, MESSAGE_PAGE_SIZE),
+    hasMore: rows.length > MESSAGE_PAGE_SIZE,
+    version,
+    unreadCount,
+  };
+}
+
 /** Returns the page before `beforeSequence` in sequence order, or the last page without it. */
 export async function listMessages({ database }, userId, { matchId, beforeSequence }) {
   const chat = requireRow(await findChat(database, { matchId, userId }));
@@ -141,13 +150,4 @@ export async function listChangedMessages({ database }, userId, { matchId, after
   const rows = await findChangedMessages(database, { matchId, afterVersion, limit });
   const page = createMessagePage(chat, rows);
   return page.hasMore ? { ...page, version: page.messages.at(-1).version } : page;
-}
-
-function createMessagePage({ version, unreadCount }, rows) {
-  return {
-    messages: rows.slice(0, MESSAGE_PAGE_SIZE),
-    hasMore: rows.length > MESSAGE_PAGE_SIZE,
-    version,
-    unreadCount,
-  };
 }

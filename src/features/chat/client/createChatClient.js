@@ -86,6 +86,11 @@ export function createChatClient(options) {
     typing.clearIndicators();
   }
 
+  async function flushAfterWrite(localWrite) {
+    await localWrite;
+    pendingQueue.requestRun();
+  }
+
   return {
     database,
     synchronizer,
@@ -93,10 +98,10 @@ export function createChatClient(options) {
     startClient,
     stopClient,
 
-    sendMessage: (matchId, body) => flushAfter(enqueueMessage(database, matchId, body)),
-    retryMessage: recordId => flushAfter(requeueMessage(database, recordId)),
-    setReaction: (recordId, emoji) => flushAfter(enqueueReaction(database, recordId, emoji)),
-    markChatRead: matchId => flushAfter(enqueueReadReceipt(database, matchId)),
+    sendMessage: (matchId, body) => flushAfterWrite(enqueueMessage(database, matchId, body)),
+    retryMessage: recordId => flushAfterWrite(requeueMessage(database, recordId)),
+    setReaction: (recordId, emoji) => flushAfterWrite(enqueueReaction(database, recordId, emoji)),
+    markChatRead: matchId => flushAfterWrite(enqueueReadReceipt(database, matchId)),
     deleteFailedMessage: recordId => deleteFailedMessage(database, recordId),
     saveDraft: (matchId, draft) => saveDraft(database, matchId, draft),
 
@@ -107,9 +112,4 @@ export function createChatClient(options) {
       await database.write(() => database.unsafeResetDatabase());
     },
   };
-
-  async function flushAfter(localWrite) {
-    await localWrite;
-    pendingQueue.requestRun();
-  }
 }

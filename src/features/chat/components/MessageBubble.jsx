@@ -28,6 +28,7 @@ export function MessageBubble({ message, maxLineCount }) {
 const styles = StyleSheet.create({
   bubble: {
     minWidth: SIZES.touchTarget,
+    maxWidth: '100%',
     minHeight: SIZES.touchTarget,
     justifyContent: 'center',
     paddingHorizontal: SPACING.sm + 2,

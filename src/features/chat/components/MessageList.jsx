@@ -3,9 +3,9 @@ import { useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { CountBadge } from '../../../components/CountBadge.jsx';
+import { Gradient } from '../../../components/Gradient.jsx';
 import { IconButton } from '../../../components/IconButton.jsx';
-import { RADII, SHADOWS, SPACING } from '../../../constants/theme.js';
-import { formatDaySeparator } from '../formatChatDates.js';
+import { COLORS, RADII, SHADOWS, SPACING } from '../../../constants/theme.js';
 import { useReadReceipts } from '../hooks/useReadReceipts.js';
 import { useToday } from '../hooks/useToday.js';
 import { HistoryStatus } from './HistoryStatus.jsx';
@@ -14,6 +14,7 @@ import { MessageRow } from './MessageRow.jsx';
 // Within this offset the list follows new messages. Beyond it, it keeps its position.
 const FOLLOW_OFFSET = 120;
 const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: FOLLOW_OFFSET };
+const TOP_FADE_COLORS = [COLORS.white, COLORS.whiteTransparent];
 
 function LatestMessageButton({ unreadCount, onPress }) {
   const { t } = useTranslation();
@@ -49,7 +50,8 @@ export function MessageList({ ref, chat, messageWindow, onSelectMessage }) {
       <MessageRow
         message={message}
         memberName={chat.member.firstName}
-        dayLabel={isFirstOfDay ? formatDaySeparator(message.createdAt, today) : null}
+        isFirstOfDay={isFirstOfDay}
+        today={today}
         isRead={isDelivered && message.sequence <= chat.memberReadSequence}
         onSelect={onSelectMessage}
       />
@@ -80,6 +82,7 @@ export function MessageList({ ref, chat, messageWindow, onSelectMessage }) {
           />
         }
       />
+      <Gradient isVertical colors={TOP_FADE_COLORS} style={styles.topFade} />
       {!isAtLatest && (
         <LatestMessageButton unreadCount={chat.unreadCount} onPress={scrollToLatest} />
       )}
@@ -90,6 +93,7 @@ export function MessageList({ ref, chat, messageWindow, onSelectMessage }) {
 const styles = StyleSheet.create({
   container: { flex: 1 },
   content: { paddingHorizontal: SPACING.m },
+  topFade: { height: SPACING.m },
   latestButton: {
     ...SHADOWS.control,
     position: 'absolute',
@@ -97,5 +101,5 @@ const styles = StyleSheet.create({
     bottom: SPACING.s,
     borderRadius: RADII.pill,
   },
-  badge: { position: 'absolute', top: -SPACING.s },
+  badge: { position: 'absolute', top: -SPACING.s, borderWidth: 1.5, borderColor: COLORS.white },
 });

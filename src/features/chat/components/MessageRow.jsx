@@ -7,7 +7,7 @@ import { AppText } from '../../../components/AppText.jsx';
 import { Icon } from '../../../components/Icon.jsx';
 import { COLORS, RADII, SPACING } from '../../../constants/theme.js';
 import { useAccountScope } from '../../../services/session/AccountScope.jsx';
-import { formatClockTime } from '../formatChatDates.js';
+import { formatClockTime, formatDaySeparator } from '../formatChatDates.js';
 import { useLongPress } from '../hooks/useLongPress.js';
 import { getWarningLabel, listEmojis } from '../messageDisplay.js';
 import { FailedMessageActions } from './FailedMessageActions.jsx';
@@ -62,7 +62,12 @@ function SelectableMessage({ message, memberName, isRead, onSelect }) {
         accessible
         aria-label={labelParts.filter(Boolean).join(', ')}
         {...screenReaderProps}
-        style={[styles.message, isOwn && styles.ownMessage, pressStyle]}
+        style={[
+          styles.message,
+          isOwn && styles.ownMessage,
+          emojis.length > 0 && styles.withReactions,
+          pressStyle,
+        ]}
       >
         <MessageBubble message={message} />
         <MessageFooter isOwn={isOwn} status={status} time={time} emojis={emojis} />
@@ -71,13 +76,12 @@ function SelectableMessage({ message, memberName, isRead, onSelect }) {
   );
 }
 
-/** One item of the message list. `dayLabel` is given to the first message of each day. */
-export const MessageRow = memo(function MessageRow({ dayLabel, ...messageProps }) {
+export const MessageRow = memo(function MessageRow({ isFirstOfDay, today, ...messageProps }) {
   const { message } = messageProps;
   const screeningLabel = getWarningLabel(message);
   return (
     <View style={styles.row}>
-      {dayLabel && (
+      {isFirstOfDay && (
         <AppText
           role="heading"
           variant="captionBold"
@@ -85,7 +89,7 @@ export const MessageRow = memo(function MessageRow({ dayLabel, ...messageProps }
           isCentered
           style={styles.daySeparator}
         >
-          {dayLabel}
+          {formatDaySeparator(message.createdAt, today)}
         </AppText>
       )}
       <SelectableMessage {...messageProps} />
@@ -100,6 +104,8 @@ const styles = StyleSheet.create({
   daySeparator: { marginVertical: SPACING.s },
   message: { maxWidth: MAX_BUBBLE_WIDTH, alignSelf: 'flex-start', alignItems: 'flex-start' },
   ownMessage: { alignSelf: 'flex-end', alignItems: 'flex-end' },
+  // A short bubble widens, so that its reactions still overlap it.
+  withReactions: { alignItems: 'stretch' },
   warning: {
     width: MAX_BUBBLE_WIDTH,
     flexDirection: 'row',

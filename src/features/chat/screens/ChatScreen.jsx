@@ -1,4 +1,3 @@
-import { StackActions } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,6 +9,7 @@ import { QueryContent } from '../../../components/QueryContent.jsx';
 import { Screen } from '../../../components/Screen.jsx';
 import { useMemberRemovalListener } from '../../../services/memberRemoval.js';
 import { useServices } from '../../../services/ServicesProvider.jsx';
+import { useScreenCloser } from '../../../services/useScreenCloser.js';
 import { ChatHeader } from '../components/ChatHeader.jsx';
 import { ChatSheet } from '../components/ChatSheet.jsx';
 import { ChatSkeleton } from '../components/ChatSkeleton.jsx';
@@ -21,6 +21,7 @@ export function ChatScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const insets = useSafeAreaInsets();
+  const closeScreen = useScreenCloser();
   const chatQuery = useChat(matchId);
   const member = chatQuery.data?.member;
   const [sheet, setSheet] = useState(null);
@@ -28,8 +29,7 @@ export function ChatScreen({ navigation, route }) {
   // A match that is ended from a sheet closes the screen. Otherwise the screen says what happened.
   useMemberRemovalListener(userId => {
     if (userId === sheet?.member.userId) {
-      const target = navigation.getState().key;
-      navigation.dispatch({ ...StackActions.pop(), source: route.key, target });
+      closeScreen();
     }
   });
 

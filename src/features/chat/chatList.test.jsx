@@ -1,0 +1,199 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+import { createErrorBody } from '../../../test/createFakeApi.js';
+import { createAccount, createSessionResponse, USER_ID } from '../../../test/fixtures/account.js';
+import {
+  createMatch,
+  createMatchPage,
+  createMessage,
+  MATCH_ID,
+  MATCHED_USER_ID,
+} from '../../../test/fixtures/chat.js';
+import { pressControl } from '../../../test/renderApp.jsx';
+import { renderChat, renderChatList, sendText, typeText } from '../../../test/renderChat.js';
+import { openDatabase } from '../../database/openDatabase.js';
+
+const EVERY_ELEMENT = { includeHiddenElements: true };
+
+/** Reopens the member's database, and resolves to its `[chatCount, messageCount]`. */
+function countStoredRecords({ services }) {
+  const database = openDatabase(services, USER_ID);
+  return Promise.all(['chats', 'messages'].map(table => database.get(table).query().fetchCount()));
+}
+
+function waitForPersistedAccount() {
+  return waitFor(async () =>
+    expect(await AsyncStorage.getItem(`account:${USER_ID}:queries`)).toContain('Yusuf'),
+  );
+}
+
+describe('the Chats list', () => {
+  it('adds a new match when it is made', async () => {
+    const app = await renderChatList({ responses: { 'GET /matches': createMatchPage([]) } });
+    await screen.findByText('No matches yet');
+
+    app.sockets.emitEvent('match:new', { match: createMatch() });
+
+    expect(await screen.findByRole('button', { name: 'Salma, new match' })).toBeOnTheScreen();
+  });
+
+  it('orders the conversations of every page by their last message', async () => {
+    const salma = createMatch({ lastMessage: createMessage() });
+    const nour = createMatch({
+      id: 'match-2',
+      member: { userId: 'user-2', firstName: 'Nour' },
+      lastMessage: createMessage({ matchId: 'match-2', createdAt: '2027-01-05T08:00:00.000Z' }),
+    });
+    const getPage = ({ query }) =>
+      query.cursor ? createMatchPage([nour]) : { matches: [salma], nextCursor: 'page-2' };
+
+    await renderChatList({ responses: { 'GET /matches': getPage } });
+
+    const names = await screen.findAllByText(/^(Salma|Nour)$/);
+    expect(names.map(name => name.props.children)).toEqual(['Nour', 'Salma']);
+  });
+
+  it('counts a message that is broadcast twice as one unread message', async () => {
+    const app = await renderChatList();
+    await screen.findByText('Salma');
+
+    for (const sequence of [1, 1, 2]) {
+      app.sockets.emitEvent('message:new', createMessage({ sequence }));
+    }
+
+    await screen.findByLabelText(/^Salma, 2 unread messages, Message 2/);
+    expect(screen.getByRole('tab', { name: 'Chats, 2 new' })).toBeOnTheScreen();
+  });
+
+  it('shows who is typing', async () => {
+    const app = await renderChatList({ messages: [createMessage()] });
+
+    app.sockets.emitEvent('typing:start', { matchId: MATCH_ID, userId: MATCHED_USER_ID });
+
+    expect(await screen.findByLabelText(/^Salma, Typing…/)).toBeOnTheScreen();
+  });
+
+  it('offers Retry when nothing is cached and the list cannot be loaded', async () => {
+    await renderChatList({ responses: { 'GET /matches': createErrorBody('internal_error') } });
+
+    expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  });
+
+  it('shows the cached chats on a cold start without a server', async () => {
+    const app = await renderChatList({ messages: [createMessage()] });
+    await screen.findByText('Message 1');
+    await waitForPersistedAccount();
+    app.setOnline(false);
+    await app.stopServer();
+
+    await app.restartApp();
+    await pressControl('Chats', 'tab');
+
+    expect(await screen.findByText('Message 1')).toBeOnTheScreen();
+  });
+});
+
+describe('an ended match', () => {
+  it.each([
+    ['Unmatch', `DELETE /matches/${MATCH_ID}`],
+    ['Block', 'POST /blocks'],
+  ])('is deleted from the phone after %s and its confirmation', async (action, route) => {
+    const app = await renderChat({ messages: [createMessage()], responses: { [route]: {} } });
+    await pressControl('Chat options');
+    await pressControl(action);
+    await screen.findByText(`${action} Salma?`);
+
+    await pressControl(action);
+
+    await screen.findByText('No matches yet');
+    expect(await countStoredRecords(app)).toEqual([0, 0]);
+  });
+
+  it('replaces the open chat with an explanation', async () => {
+    const app = await renderChat({ messages: [createMessage()] });
+
+    app.sockets.emitEvent('match:ended', { matchId: MATCH_ID, userId: MATCHED_USER_ID });
+
+    await screen.findByText('This chat has ended');
+    expect(screen.queryAllByText(/Salma|Message 1/, EVERY_ELEMENT)).toHaveLength(0);
+  });
+
+  it('is found on reconnection, which also clears its photos from memory', async () => {
+    const app = await renderChatList({ messages: [createMessage()] });
+    await screen.findByText('Salma');
+    app.setOnline(false);
+    app.api.setResponse('GET /matches', createMatchPage([]));
+
+    app.setOnline(true);
+
+    await screen.findByText('No matches yet');
+    await waitFor(() => expect(Image.clearMemoryCache).toHaveBeenCalled());
+  });
+});
+
+describe('screenshot protection', () => {
+  it('is announced in the chat', async () => {
+    await renderChat();
+
+    expect(screen.getByText('Screenshot protection is on')).toBeOnTheScreen();
+  });
+
+  it('hides the previews when it fails', async () => {
+    const screenCapture = {
+      preventCapture: jest.fn().mockRejectedValue(new Error('The window is not visible')),
+      allowCapture: jest.fn(),
+    };
+
+    await renderChatList({ messages: [createMessage()], services: { screenCapture } });
+
+    await screen.findByText('Hidden for now');
+    expect(screen.queryAllByText('Message 1', EVERY_ELEMENT)).toHaveLength(0);
+  });
+});
+
+describe('after a sign-out with a cached message, a pending message and a draft', () => {
+  async function signOut() {
+    const app = await renderChat({ messages: [createMessage()] });
+    app.setOnline(false);
+    await sendText('Pending text');
+    typeText('Draft text');
+    await pressControl('Back');
+    await pressControl('Profile', 'tab');
+    await pressControl('Sign out');
+    await screen.findByRole('button', { name: 'Cancel' });
+    await pressControl('Sign out');
+    app.setOnline(true);
+    await pressControl('Sign in');
+    return app;
+  }
+
+  async function signInOtherMember(app) {
+    const account = createAccount({ user: { id: 'other-user' } });
+    app.api.setResponse('POST /auth/session', createSessionResponse(account));
+    app.api.setResponse('GET /me', account);
+    // A successful synchronisation would delete leftover chats, and so hide them from this test.
+    app.api.setResponse('GET /matches', createErrorBody('internal_error'));
+    await pressControl('Continue with my account');
+    await pressControl('Chats', 'tab');
+    await app.waitForSocket();
+    await screen.findByRole('button', { name: 'Retry' });
+  }
+
+  it('the next member sees and sends none of them', async () => {
+    const app = await signOut();
+
+    await signInOtherMember(app);
+
+    expect(screen.queryAllByText(/Salma|Message 1| text$/, EVERY_ELEMENT)).toHaveLength(0);
+    expect(app.sockets.getPayloads('message:send')).toEqual([]);
+  });
+
+  it("the first member's database is empty", async () => {
+    const app = await signOut();
+
+    await signInOtherMember(app);
+
+    expect(await countStoredRecords(app)).toEqual([0, 0]);
+  });
+});

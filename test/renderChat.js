@@ -1,0 +1,80 @@
+import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { USER_ID } from './fixtures/account.js';
+import {
+  createMatch,
+  createMatchPage,
+  createMessage,
+  createMessagePage,
+  createReadReceipt,
+  MATCH_ID,
+} from './fixtures/chat.js';
+import { pressControl, renderApp } from './renderApp.jsx';
+
+export const MESSAGES_ROUTE = `GET /matches/${MATCH_ID}/messages`;
+
+/** Returns the messages from `firstSequence` to `lastSequence`. */
+export function createMessages(firstSequence, lastSequence) {
+  return Array.from({ length: lastSequence - firstSequence + 1 }, (_value, index) =>
+    createMessage({ sequence: firstSequence + index }),
+  );
+}
+
+/** Returns an ack script for message:send that numbers the messages from `firstSequence`. */
+export function createSendAck(firstSequence = 1) {
+  let sequence = firstSequence;
+  return payload => createMessage({ ...payload, senderId: USER_ID, sequence: sequence++ });
+}
+
+/** Renders the Chats tab with one match, Salma, whose chat ends with `options.messages`. */
+export async function renderChatList({ messages = [], match, responses, ...options } = {}) {
+  const app = await renderApp({
+    ...options,
+    responses: {
+      'GET /matches': createMatchPage([createMatch({ lastMessage: messages.at(-1), ...match })]),
+      [MESSAGES_ROUTE]: createMessagePage(messages, { hasMore: messages[0]?.sequence > 1 }),
+      ...responses,
+    },
+  });
+  app.sockets.setAck('message:send', createSendAck((messages.at(-1)?.sequence ?? 0) + 1));
+  app.sockets.setAck(
+    'message:read',
+    createReadReceipt({ readerId: USER_ID, previousVersion: 0, version: 0 }),
+  );
+  // The launch and the socket's connection each synchronise once.
+  await app.waitForSocket();
+  await waitFor(() => expect(app.api.getRequests('GET /matches').length).toBeGreaterThan(1));
+  await pressControl(/^Chats/, 'tab');
+  return app;
+}
+
+export async function openChat() {
+  await pressControl(/^Salma,/);
+  await screen.findByLabelText('Your message');
+}
+
+/** Like renderChatList, then opens the chat and waits for its messages. */
+export async function renderChat(options = {}) {
+  const app = await renderChatList(options);
+  await openChat();
+  const expectedCount = Math.min(options.messages?.length ?? 0, 2);
+  await waitFor(() => expect(listMessageLabels().length).toBeGreaterThanOrEqual(expectedCount));
+  return app;
+}
+
+export function typeText(text) {
+  fireEvent.changeText(screen.getByLabelText('Your message'), text);
+}
+
+/** Sends `text` and waits for its bubble. */
+export async function sendText(text) {
+  typeText(text);
+  await pressControl('Send');
+  await within(await screen.findByTestId('message-list')).findByText(text);
+}
+
+/** Returns what a screen reader says for each rendered message, oldest first. */
+export function listMessageLabels() {
+  const list = screen.queryByTestId('message-list');
+  const messages = list ? within(list).queryAllByLabelText(/^(You|Salma),/) : [];
+  return messages.map(message => message.props['aria-label']).reverse();
+}
