@@ -1,40 +1,25 @@
 import assert from 'node:assert/strict';
-import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { text as readText } from 'node:stream/consumers';
 import { after, describe, it } from 'node:test';
 import { connectSocket, createHttpClient, waitForEvent, waitUntil } from '../support/clients.js';
 import { createMatchedPair, createWoman } from '../support/factories.js';
+import { spawnEntryPoint } from '../support/spawnEntryPoint.js';
 import { startTestServer } from '../support/startTestServer.js';
 
 // The test server and the production processes share one database, as several servers do.
 const server = await startTestServer();
-const { config } = server.context;
-const SETTINGS = {
-  DATABASE_URL: config.databaseUrl,
-  TOKEN_SECRET: config.tokenSecret,
-  SUBJECT_HASH_SECRET: config.subjectHashSecret,
-  MEDIA_DIRECTORY: config.mediaDirectory,
-  OIDC_ISSUER: server.url,
-  OIDC_CLIENT_ID: 'wiama-app',
-  PORT: '0',
-  RUN_JOB_WORKERS: 'false',
-};
 const childProcesses = [];
 
-function spawnEntryPoint(fileName, settings = SETTINGS) {
-  const entryPath = path.join(import.meta.dirname, '../../src', fileName);
-  const childProcess = spawn(process.execPath, [entryPath], {
-    env: { ...process.env, ...settings },
-  });
+function startProcess(fileName, settingOverrides) {
+  const childProcess = spawnEntryPoint(server, fileName, settingOverrides);
   childProcesses.push(childProcess);
   return childProcess;
 }
 
 async function startProductionServer() {
-  const childProcess = spawnEntryPoint('main.js');
+  const childProcess = startProcess('main.js');
   const logEntries = [];
   createInterface(childProcess.stdout).on('line', line => logEntries.push(JSON.parse(line)));
   const { url } = await waitUntil(() => logEntries.find(entry => entry.url), 120_000);
@@ -50,7 +35,7 @@ after(async () => {
 
 describe('production server', () => {
   it('exits with the name of a missing setting', async () => {
-    const childProcess = spawnEntryPoint('main.js', { ...SETTINGS, TOKEN_SECRET: undefined });
+    const childProcess = startProcess('main.js', { TOKEN_SECRET: undefined });
 
     const [errorOutput, [exitCode]] = await Promise.all([
       readText(childProcess.stderr),
@@ -59,6 +44,15 @@ describe('production server', () => {
 
     assert.match(errorOutput, /^Invalid settings: TOKEN_SECRET is a required field$/m);
     assert.equal(exitCode, 1);
+  });
+
+  it('refuses a development receipt', async () => {
+    const member = await createWoman(server);
+    const http = createHttpClient(production.url, member.getAccessToken);
+
+    const response = await http.put('/me/subscription', { receipt: 'dev:premium' });
+
+    assert.equal(response.data.error.code, 'billing_unavailable');
   });
 
   it('logs each request with the id that it returns in X-Request-Id', async () => {
@@ -96,7 +90,7 @@ describe('worker process', () => {
     const member = await createWoman(server);
     await member.http.post('/me/export');
 
-    spawnEntryPoint('worker.js');
+    startProcess('worker.js');
 
     await waitUntil(
       async () => (await member.http.get('/me/export')).data.status === 'ready',

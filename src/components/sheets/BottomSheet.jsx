@@ -16,11 +16,17 @@ function SheetFrame({ title, headerAction, footer, hasOwnList, onClose, children
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { dragGesture, dragStyle } = useDragToClose(onClose);
-  useSheetRegistration();
+  const { isCovered } = useSheetRegistration();
   useBackButton(onClose);
 
   return (
-    <View role="dialog" aria-modal onAccessibilityEscape={onClose} style={StyleSheet.absoluteFill}>
+    <View
+      role="dialog"
+      aria-modal={!isCovered}
+      aria-hidden={isCovered}
+      onAccessibilityEscape={onClose}
+      style={StyleSheet.absoluteFill}
+    >
       <Animated.View entering={FadeIn} exiting={FadeOut} style={styles.backdrop}>
         <Pressable
           role="button"

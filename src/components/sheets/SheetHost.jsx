@@ -1,33 +1,35 @@
 import { PortalProvider } from '@gorhom/portal';
-import { createContext, useContext, useEffect, useState } from 'react';
+import { createContext, useContext, useEffect, useId, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-const SheetCountContext = createContext(null);
+const OpenSheetsContext = createContext(null);
 
 /**
  * Wraps one stack screen and draws its sheets above it, tab bar included. Unlike a native modal, a
  * sheet stays inside the screenshot-protected window.
  */
 export function SheetHost({ children }) {
-  const [sheetCount, setSheetCount] = useState(0);
+  const [sheetIds, setSheetIds] = useState([]);
   return (
-    <SheetCountContext value={setSheetCount}>
+    <OpenSheetsContext value={{ sheetIds, setSheetIds }}>
       <PortalProvider>
-        <View collapsable={false} aria-hidden={sheetCount > 0} style={styles.screen}>
+        <View collapsable={false} aria-hidden={sheetIds.length > 0} style={styles.screen}>
           {children}
         </View>
       </PortalProvider>
-    </SheetCountContext>
+    </OpenSheetsContext>
   );
 }
 
 /** Hides the screen from screen readers while the calling sheet is mounted. */
 export function useSheetRegistration() {
-  const setSheetCount = useContext(SheetCountContext);
+  const { sheetIds, setSheetIds } = useContext(OpenSheetsContext);
+  const sheetId = useId();
   useEffect(() => {
-    setSheetCount(count => count + 1);
-    return () => setSheetCount(count => count - 1);
-  }, [setSheetCount]);
+    setSheetIds(ids => [...ids, sheetId]);
+    return () => setSheetIds(ids => ids.filter(id => id !== sheetId));
+  }, [setSheetIds, sheetId]);
+  return { isCovered: sheetIds.slice(0, -1).includes(sheetId) };
 }
 
 const styles = StyleSheet.create({

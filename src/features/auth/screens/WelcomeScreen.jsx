@@ -7,12 +7,10 @@ import { Gradient } from '../../../components/Gradient.jsx';
 import { Icon } from '../../../components/Icon.jsx';
 import { Lattice } from '../../../components/Lattice.jsx';
 import { LegalLinks } from '../../../components/LegalLinks.jsx';
+import { LocaleToggle } from '../../../components/LocaleToggle.jsx';
 import { Screen } from '../../../components/Screen.jsx';
 import { ScrollBody } from '../../../components/ScrollBody.jsx';
-import { SegmentedControl } from '../../../components/SegmentedControl.jsx';
 import { COLORS, SPACING } from '../../../constants/theme.js';
-import { changeLocale } from '../../../i18n/i18n.js';
-import { LOCALES } from '@wiama/common/enums.js';
 
 const HIGHLIGHTS = [
   { iconName: 'shield-checkmark', textKey: 'auth.welcome.verified' },
@@ -21,12 +19,7 @@ const HIGHLIGHTS = [
 ];
 
 export function WelcomeScreen({ navigation }) {
-  const { t, i18n } = useTranslation();
-  const localeOptions = LOCALES.map(locale => ({
-    value: locale,
-    label: locale.toUpperCase(),
-    accessibleLabel: t(`options.locale.${locale}`),
-  }));
+  const { t } = useTranslation();
 
   return (
     <Screen
@@ -39,13 +32,7 @@ export function WelcomeScreen({ navigation }) {
       }
     >
       <ScrollBody style={styles.body}>
-        <SegmentedControl
-          isOnDark
-          options={localeOptions}
-          value={i18n.language}
-          onChange={changeLocale}
-          style={styles.localeToggle}
-        />
+        <LocaleToggle isOnDark style={styles.localeToggle} />
         <View style={styles.brand}>
           <BrandMark size={108} />
           <AppText role="heading" variant="brand" color={COLORS.white}>
