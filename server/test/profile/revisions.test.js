@@ -1,0 +1,205 @@
+import assert from 'node:assert/strict';
+import { after, describe, it } from 'node:test';
+import { createMan, createMatch, createModerator, createWoman } from '../support/factories.js';
+import { startTestServer } from '../support/startTestServer.js';
+
+const REJECTION = { decision: 'reject', reason: 'contact_details', note: 'No phone number.' };
+
+const server = await startTestServer();
+const moderator = await createModerator(server);
+const viewer = await createMan(server);
+after(() => server.close());
+
+function findPendingRevisions(member) {
+  return server.database.queryRows(
+    `SELECT id, profession, bio, labels FROM profile_revisions WHERE user_id = $1 AND status = 'pending'`,
+    [member.userId],
+  );
+}
+
+function postDecision(revisionId, decision) {
+  return moderator.http.post(`/moderation/profiles/${revisionId}/decision`, decision);
+}
+
+async function rejectRevision(revisionId) {
+  assert.equal((await postDecision(revisionId, REJECTION)).status, 200);
+}
+
+/** Creates a woman whose bio 'Old bio' has a pending edit, and resolves to her and its id. */
+async function createEditedMember(profile) {
+  const member = await createWoman(server, { profile: { bio: 'Old bio', ...profile } });
+  await member.http.patch('/me/profile', { bio: 'New bio' });
+  const [revision] = await findPendingRevisions(member);
+  return { member, revisionId: revision.id };
+}
+
+async function fetchOwnProfile(member) {
+  return (await member.http.get('/me')).data.profile;
+}
+
+async function fetchPublicProfile(member) {
+  return (await viewer.http.get(`/profiles/${member.userId}`)).data;
+}
+
+describe('an edit of an approved profile', () => {
+  for (const changes of [
+    { firstName: 'Selma' },
+    { profession: 'Urbaniste' },
+    { bio: 'New bio' },
+    { birthDate: '1990-01-01' },
+    { gender: 'male' },
+  ]) {
+    it(`shows others the approved ${Object.keys(changes)} while it is pending`, async () => {
+      const member = await createWoman(server);
+      const approvedProfile = await fetchPublicProfile(member);
+
+      const response = await member.http.patch('/me/profile', changes);
+
+      assert.deepEqual(response.data.profile.unpublishedFields, Object.keys(changes));
+      assert.deepEqual(await fetchPublicProfile(member), approvedProfile);
+    });
+  }
+
+  it('shows the owner the pending text', async () => {
+    const { member } = await createEditedMember();
+
+    const { bio, revisionStatus } = await fetchOwnProfile(member);
+
+    assert.deepEqual([bio, revisionStatus], ['New bio', 'pending']);
+  });
+
+  it('publishes a field that is not moderated at once', async () => {
+    const member = await createWoman(server);
+
+    await member.http.patch('/me/profile', { education: 'doctorate' });
+
+    assert.equal((await fetchPublicProfile(member)).education, 'doctorate');
+  });
+
+  it('keeps the pending revision when the same text is sent again', async () => {
+    const { member, revisionId } = await createEditedMember();
+
+    await member.http.patch('/me/profile', { bio: 'New bio' });
+
+    assert.equal((await findPendingRevisions(member))[0].id, revisionId);
+  });
+
+  it('withdraws the revision when the approved text is sent again', async () => {
+    const { member } = await createEditedMember();
+
+    await member.http.patch('/me/profile', { bio: 'Old bio' });
+
+    assert.deepEqual(await findPendingRevisions(member), []);
+  });
+
+  it('merges parallel edits into one pending revision', async () => {
+    const member = await createWoman(server);
+
+    await Promise.all([
+      member.http.patch('/me/profile', { profession: 'Urbaniste' }),
+      member.http.patch('/me/profile', { bio: 'New bio' }),
+    ]);
+
+    const revisions = await findPendingRevisions(member);
+    assert.deepEqual(
+      revisions.map(({ profession, bio }) => [profession, bio]),
+      [['Urbaniste', 'New bio']],
+    );
+  });
+
+  it('is labelled by the screening of every text field', async () => {
+    const member = await createWoman(server);
+
+    await member.http.patch('/me/profile', {
+      profession: 'insta: salma.b',
+      bio: 'Appelez le 06.39.98.12.34',
+    });
+
+    assert.deepEqual((await findPendingRevisions(member))[0].labels, [
+      'social_handle',
+      'phone_number',
+    ]);
+  });
+});
+
+describe('a decision on an edit', () => {
+  it('publishes the approved text', async () => {
+    const { member, revisionId } = await createEditedMember();
+
+    await postDecision(revisionId, { decision: 'approve' });
+
+    assert.equal((await fetchPublicProfile(member)).bio, 'New bio');
+  });
+
+  it('publishes nothing if the member has edited the text since', async () => {
+    const { member, revisionId } = await createEditedMember();
+    await member.http.patch('/me/profile', { bio: 'Unreviewed bio' });
+
+    const response = await postDecision(revisionId, { decision: 'approve' });
+
+    assert.equal(response.status, 409);
+    assert.equal((await fetchPublicProfile(member)).bio, 'Old bio');
+  });
+
+  it('keeps the approved text visible after a rejection', async () => {
+    const { member, revisionId } = await createEditedMember();
+
+    await rejectRevision(revisionId);
+
+    assert.equal((await fetchPublicProfile(member)).bio, 'Old bio');
+  });
+
+  it('gives the owner the reason and the note of a rejection', async () => {
+    const { member, revisionId } = await createEditedMember();
+
+    await rejectRevision(revisionId);
+
+    const { revisionStatus, rejectReason, rejectNote } = await fetchOwnProfile(member);
+    assert.deepEqual(
+      [revisionStatus, rejectReason, rejectNote],
+      ['rejected', 'contact_details', 'No phone number.'],
+    );
+  });
+});
+
+describe('a profile that is not approved', () => {
+  it('is rejected with its revision', async () => {
+    const { member, revisionId } = await createEditedMember({ moderation: 'pending' });
+
+    await rejectRevision(revisionId);
+
+    assert.equal((await fetchOwnProfile(member)).moderation, 'rejected');
+  });
+
+  it('returns from rejected to pending when its text changes', async () => {
+    const { member } = await createEditedMember({ moderation: 'rejected' });
+
+    assert.equal((await fetchOwnProfile(member)).moderation, 'pending');
+  });
+
+  it('shows no unreviewed text to an existing match', async () => {
+    const { member } = await createEditedMember({ moderation: 'rejected' });
+    await createMatch(server, member, viewer);
+
+    assert.equal((await fetchPublicProfile(member)).bio, 'Old bio');
+  });
+});
+
+describe('DELETE /me/profile/revision', () => {
+  it('restores the approved text after a rejection', async () => {
+    const { member, revisionId } = await createEditedMember();
+    await rejectRevision(revisionId);
+
+    const { profile } = (await member.http.delete('/me/profile/revision')).data;
+
+    assert.deepEqual([profile.bio, profile.revisionStatus], ['Old bio', null]);
+  });
+
+  it('returns 404 for a profile that is not approved', async () => {
+    const { member } = await createEditedMember({ moderation: 'pending' });
+
+    const response = await member.http.delete('/me/profile/revision');
+
+    assert.equal(response.status, 404);
+  });
+});
