@@ -26,6 +26,7 @@ export const COLORS = {
   successOnDark: '#7BE0A4',
   warning: '#92400E',
   warningTint: '#FEF3C7',
+  warningOnDark: '#FDE68A',
   premiumSurface: '#FFFBF0',
   premiumBorder: '#FDE68A',
 

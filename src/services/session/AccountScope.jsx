@@ -26,7 +26,7 @@ function createQueryClient(crashReporter) {
     defaultOptions: {
       queries: { retry: false, staleTime: STALE_TIME_MS },
       // Offline, a write fails at once. By default it would wait, and run unexpectedly later.
-      mutations: { networkMode: 'always', gcTime: 0 },
+      mutations: { networkMode: 'always' },
     },
   });
 }
