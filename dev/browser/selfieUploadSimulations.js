@@ -1,0 +1,23 @@
+/** Calls `handleUpload(request, form)` in place of sending the next selfie. */
+function interceptNextSelfieUpload(handleUpload) {
+  const { send } = XMLHttpRequest.prototype;
+  XMLHttpRequest.prototype.send = function sendOrIntercept(body) {
+    if (body instanceof FormData && body.get('mediaType') === 'selfie') {
+      XMLHttpRequest.prototype.send = send;
+      handleUpload(this, body);
+    } else {
+      send.call(this, body);
+    }
+  };
+}
+
+export const SELFIE_UPLOAD_SIMULATIONS = {
+  'Fail the next selfie upload': () =>
+    interceptNextSelfieUpload(request => request.dispatchEvent(new ProgressEvent('error'))),
+  // The server answers an unknown challenge as it answers an expired one.
+  'Expire the pose challenge': () =>
+    interceptNextSelfieUpload((request, form) => {
+      form.set('challengeId', crypto.randomUUID());
+      request.send(form);
+    }),
+};

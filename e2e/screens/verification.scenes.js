@@ -1,0 +1,141 @@
+import { createModerator } from '../../server/test/support/factories.js';
+import { createPendingSelfie, createUnverifiedMember } from '../../server/test/support/selfies.js';
+import {
+  captureBothFrames,
+  openSelfieCamera,
+  pressShutter,
+} from '../support/completeSelfieFlow.js';
+import { runSimulation } from '../support/fixtures.js';
+import { defineScenes } from './support/defineScenes.js';
+
+const REJECTION_NOTES = {
+  en: 'The room is too dark to see your face.',
+  fr: 'La pièce est trop sombre pour voir votre visage.',
+};
+
+function pressButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+async function decideLatestSelfie(moderator, member, decision) {
+  const { selfie } = (await member.http.get('/me')).data;
+  await moderator.http.post(`/moderation/selfies/${selfie.id}/decision`, decision);
+}
+
+/** Opens the app for a member without a selfie, with helpers that wait for a state and capture it. */
+async function openSelfieScreen({ server, openApp, t, captureScreen }) {
+  const member = await createUnverifiedMember(server);
+  const page = await openApp(member);
+
+  async function captureState(titleKey, name) {
+    await page
+      .getByText(t(titleKey, { context: 'female' }), { exact: true })
+      .filter({ visible: true })
+      .first()
+      .waitFor();
+    await captureScreen(page, `selfie-${name}`);
+  }
+  const capturePrompt = name =>
+    captureState(`verification.prompts.${name}.title`, name.replaceAll('_', '-'));
+  async function captureAdvice(simulation, promptName) {
+    await runSimulation(page, simulation);
+    await pressShutter(page, t);
+    await capturePrompt(promptName);
+  }
+
+  return { member, page, captureState, capturePrompt, captureAdvice };
+}
+
+defineScenes({
+  async 'Selfie, from the introduction to verified'(scene) {
+    const { server, t, captureScreen } = scene;
+    const { member, page, captureState, capturePrompt, captureAdvice } =
+      await openSelfieScreen(scene);
+    await captureState('verification.title', 'introduction');
+    await pressButton(page, t('common.continue'));
+    await captureState('verification.reviewMethod.title', 'consent');
+
+    await openSelfieCamera(page, t);
+    await page.getByTestId('camera-view').waitFor();
+    await capturePrompt('front');
+    await captureAdvice('Show no face', 'no_face');
+    await captureAdvice('Show two faces', 'multiple_faces');
+    await captureAdvice('Stand too far away', 'too_far');
+    await captureAdvice('Turn too far', 'not_facing_forward');
+    await captureAdvice('Fail the next capture', 'capture_failed');
+
+    await pressShutter(page, t);
+    await page.getByTestId(/^selfie-prompt-turn_/).waitFor();
+    await captureScreen(page, 'selfie-pose');
+    await captureAdvice('Keep facing forward', 'not_turned');
+    await captureAdvice('Turn too far', 'turned_too_far');
+    await captureAdvice('Expire the pose challenge', 'challenge_expired');
+
+    await runSimulation(page, 'Fail the next selfie upload');
+    await captureBothFrames(page, t);
+    await capturePrompt('upload_failed');
+
+    await page.route('**/media', async route => {
+      await capturePrompt('upload');
+      await route.continue();
+    });
+    await pressButton(page, t('verification.capture.resend'));
+    await captureState('verification.pending.title', 'pending');
+
+    await decideLatestSelfie(await createModerator(server), member, { decision: 'approve' });
+    await captureState('verification.verified.message', 'verified');
+    await pressButton(page, t('verification.consent.withdraw'));
+    await captureState('verification.consent.message', 'consent-withdrawal');
+  },
+
+  async 'Selfie errors, rejection and attempt limit'(scene) {
+    const { server, locale, t } = scene;
+    const { member, page, captureState } = await openSelfieScreen(scene);
+    await runSimulation(page, 'Remove the front camera');
+    await pressButton(page, t('common.continue'));
+    await openSelfieCamera(page, t);
+    await captureState('verification.errors.unavailable.title', 'no-camera');
+
+    await runSimulation(page, 'Restore the front camera');
+    await runSimulation(page, 'Deny camera permission');
+    await pressButton(page, t('common.retry'));
+    await captureState('verification.errors.denied.title', 'camera-denied');
+
+    await runSimulation(page, 'Block camera permission');
+    await pressButton(page, t('verification.errors.denied.action'));
+    await captureState('verification.errors.blocked.title', 'camera-blocked');
+
+    await page.route('**/me/selfie-challenge', route => route.abort());
+    await pressButton(page, t('common.openSettings'));
+    await captureState('common.loadFailed', 'challenge-failed');
+
+    await page.context().setOffline(true);
+    await captureState('common.offlineTitle', 'offline');
+
+    await page.unrouteAll();
+    await runSimulation(page, 'Fail the next protection request');
+    await page.context().setOffline(false);
+    await captureState('verification.prompts.unprotected.title', 'unprotected');
+
+    await pressButton(page, t('common.retry'));
+    await page.getByTestId('camera-view').waitFor();
+    await runSimulation(page, 'Fail the open camera');
+    await captureState('verification.errors.cameraFailed.title', 'camera-failed');
+
+    const moderator = await createModerator(server);
+    for (const note of [undefined, undefined, REJECTION_NOTES[locale]]) {
+      await createPendingSelfie(member, { allowFaceMatching: false });
+      await decideLatestSelfie(moderator, member, {
+        decision: 'reject',
+        reason: 'low_quality',
+        note,
+      });
+    }
+    await page.getByText(REJECTION_NOTES[locale]).filter({ visible: true }).waitFor();
+    await captureState('verification.rejected.title', 'rejected');
+
+    await pressButton(page, t('verification.rejected.retake'));
+    await openSelfieCamera(page, t);
+    await captureState('verification.errors.attemptsExceeded.title', 'attempts-exceeded');
+  },
+});

@@ -1,0 +1,30 @@
+import { createTranslator } from '../screens/support/translations.js';
+
+/** Consents to face matching on the step after the introduction, and opens the camera. */
+export async function openSelfieCamera(page, t) {
+  await page
+    .getByRole('radio', { name: t('verification.reviewMethod.faceMatching.label') })
+    .click();
+  await page.getByRole('button', { name: t('verification.reviewMethod.submit') }).click();
+}
+
+export function pressShutter(page, t) {
+  return page
+    .getByRole('button', { name: t('verification.capture.shutter'), disabled: false })
+    .click();
+}
+
+export async function captureBothFrames(page, t) {
+  await pressShutter(page, t);
+  await page.getByTestId(/^selfie-prompt-turn_/).waitFor();
+  await pressShutter(page, t);
+}
+
+/** Goes from the Selfie introduction to Discover, and leaves a pending selfie. */
+export async function completeSelfieFlow(page, t = createTranslator('en')) {
+  await page.getByText(t('verification.introduction.message')).waitFor();
+  await page.getByRole('button', { name: t('common.continue') }).click();
+  await openSelfieCamera(page, t);
+  await captureBothFrames(page, t);
+  await page.getByRole('button', { name: t('verification.openDiscover') }).click();
+}

@@ -1,0 +1,63 @@
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText.jsx';
+import { Gradient } from '../../../components/Gradient.jsx';
+import { Icon } from '../../../components/Icon.jsx';
+import { Lattice } from '../../../components/Lattice.jsx';
+import { TONES } from '../../../components/tones.js';
+import { COLORS, RADII, SPACING } from '../../../constants/theme.js';
+
+/** A portrait emblem with a status icon in one of TONES, above a title and its explanation. */
+export function SelfieHeading({ iconName, tone, title, message }) {
+  const { backgroundColor, color } = TONES[tone];
+  return (
+    <View style={styles.heading}>
+      <View style={styles.emblem}>
+        <View style={styles.portrait}>
+          <Gradient />
+          <Lattice />
+          <Icon name="person" size={48} color={COLORS.white} />
+        </View>
+        <View style={[styles.status, { backgroundColor }]}>
+          <Icon name={iconName} size={20} color={color} />
+        </View>
+      </View>
+      <AppText role="heading" variant="title" isCentered>
+        {title}
+      </AppText>
+      <AppText color={COLORS.textSecondary} isCentered>
+        {message}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.s },
+  emblem: {
+    marginBottom: SPACING.xs,
+    padding: SPACING.xs + 1,
+    borderRadius: RADII.pill,
+    borderWidth: 3,
+    borderColor: COLORS.tintStrong,
+  },
+  portrait: {
+    width: 96,
+    height: 96,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+    overflow: 'hidden',
+  },
+  status: {
+    position: 'absolute',
+    right: -SPACING.s,
+    bottom: -SPACING.xs,
+    width: 44,
+    height: 44,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+    borderWidth: 3,
+    borderColor: COLORS.white,
+  },
+});
