@@ -27,7 +27,7 @@ const servers = concurrently(
     { name: 'api', command: 'node dev/server.js', env: { HOST: apiHost } },
     {
       name: 'metro',
-      command: 'expo start dev/phone --dev-client --port 8081',
+      command: 'expo start dev/phone --port 8081',
       env: { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_API_URL: apiUrl },
     },
   ],
