@@ -46,9 +46,9 @@ defineScenes({
     await awa.addMessage(man, 'Merci, je vais le lire');
     server.clock.advanceTime({ days: 3 });
     const ines = await createChat(server, man, 'Inès');
-    await ines.addMessage(man, 'Assalamu alaikum');
+    await ines.addMessage(man, 'Assalamou aleykoum');
     const salma = await createChat(server, man, 'Salma');
-    await salma.addMessage(salma.woman, 'Wa alaikum salam');
+    await salma.addMessage(salma.woman, 'Wa aleykoum salam');
     await salma.addMessage(salma.woman, 'Samedi me convient, incha’Allah');
     await createChat(server, man, 'Khady');
     await createChat(server, man, 'Nour');
@@ -62,7 +62,7 @@ defineScenes({
     await page.getByText(t('chat.openers.message')).waitFor();
     await captureScreen(page, 'chat-empty');
 
-    await page.getByRole('textbox').fill('Assalamu alaikum. '.repeat(56));
+    await page.getByRole('textbox').fill('Assalamou aleykoum. '.repeat(51));
     await captureScreen(page, 'chat-too-long');
   },
 
@@ -87,8 +87,11 @@ defineScenes({
     const man = await createMan(server);
     const chat = await createChat(server, man, 'Salma');
     const { woman, matchId, addMessage } = chat;
-    await addMessage(man, 'Assalamu alaikum Salma. Comment imaginez-vous la vie de famille ?');
-    const reply = await addMessage(woman, 'Wa alaikum salam ! Un foyer calme, ouvert le vendredi.');
+    await addMessage(man, 'Assalamou aleykoum Salma. Comment imaginez-vous la vie de famille ?');
+    const reply = await addMessage(
+      woman,
+      'Wa aleykoum salam ! Un foyer calme, ouvert le vendredi.',
+    );
     await addMessage(woman, 'Vous pouvez joindre mon père au 06 39 98 12 34');
     await markMessagesRead(server.context, woman.userId, { matchId, upToId: reply.id });
     await setReaction(server.context, man.userId, { messageId: reply.id, emoji: '❤️' });

@@ -132,6 +132,27 @@ describe('an ended match', () => {
   });
 });
 
+describe('a chat that is opened before it is cached', () => {
+  async function openUncachedChat(serverMatches) {
+    const app = await renderChatList({ responses: { 'GET /matches': createMatchPage([]) } });
+    await screen.findByText('No matches yet');
+    app.api.setResponse('GET /matches', createMatchPage(serverMatches));
+    app.services.push.pressNotification({ data: { type: 'message', matchId: MATCH_ID } });
+  }
+
+  it('is fetched', async () => {
+    await openUncachedChat([createMatch()]);
+
+    expect(await screen.findByText('You matched with Salma')).toBeOnTheScreen();
+  });
+
+  it('has ended if the server does not list it', async () => {
+    await openUncachedChat([]);
+
+    expect(await screen.findByText('This chat has ended')).toBeOnTheScreen();
+  });
+});
+
 describe('screenshot protection', () => {
   it('is announced in the chat', async () => {
     await renderChat();

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createErrorBody } from '../../../test/createFakeApi.js';
+import { fakeAppState } from '../../../test/fakeAppState.js';
 import { CREDENTIALS, ROTATED_TOKENS, USER_ID } from '../../../test/fixtures/account.js';
 import {
   createMatch,
@@ -202,8 +203,8 @@ describe('a received message', () => {
   it.each([
     [
       'the app is in the background',
-      app => app.setAppState('background'),
-      app => app.setAppState('active'),
+      () => fakeAppState.setAppState('background'),
+      () => fakeAppState.setAppState('active'),
     ],
     ['the list is scrolled up', () => scrollMessageList(300), () => scrollMessageList(0)],
     ['the chat is covered', () => pressControl('Salma, view profile'), () => pressControl('Back')],
@@ -215,11 +216,11 @@ describe('a received message', () => {
     app.sockets.emitEvent('message:new', createMessage({ sequence: 3 }));
     await waitFor(() => expect(sendResponse).toBeDefined());
 
-    await hideChat(app);
+    await hideChat();
     sendResponse(createMessagePage(createMessages(2, 3), { unreadCount: 2 }));
     await screen.findByLabelText('Chats, 2 new', { includeHiddenElements: true });
     expect(app.sockets.getPayloads('message:read')).toEqual([]);
-    await showChat(app);
+    await showChat();
 
     const expectedPayloads = [{ matchId: MATCH_ID, upToId: 'message-3' }];
     await waitFor(() => expect(app.sockets.getPayloads('message:read')).toEqual(expectedPayloads));

@@ -1,6 +1,6 @@
 import SQLiteAdapter from '@nozbe/watermelondb/adapters/sqlite';
 
 export function createDatabaseAdapter(options) {
-  // WatermelonDB installs its JSI mode through the bridge, which the New Architecture lacks.
+  // JSI mode needs RCTCxxBridge on iOS, which is now a stub, and a separate module on Android.
   return new SQLiteAdapter({ ...options, jsi: false });
 }

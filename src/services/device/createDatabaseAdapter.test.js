@@ -1,3 +1,4 @@
+import { logger } from '@nozbe/watermelondb/utils/common';
 import { NativeModules } from 'react-native';
 import { openDatabase } from '../../database/openDatabase.js';
 
@@ -8,6 +9,9 @@ const bridge = {
 };
 NativeModules.WMDatabaseBridge = bridge;
 const { createDatabaseAdapter } = require('./createDatabaseAdapter.js');
+
+// WatermelonDB logs the progress of each set-up.
+jest.spyOn(logger, 'log').mockImplementation();
 
 async function setUpDatabase() {
   const crashReporter = { recordError: jest.fn() };

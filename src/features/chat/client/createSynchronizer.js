@@ -6,7 +6,7 @@ import { createRetryingTask } from './createRetryingTask.js';
  * @param {Function} options.onMatchEnded Called with the member's id when a match is found ended.
  */
 export function createSynchronizer({ cache, transport, onMatchEnded, taskOptions }) {
-  const store = createStore(() => ({ isRunning: false, hasSucceeded: false, error: null }));
+  const store = createStore(() => ({ isPending: false, hasSucceeded: false, error: null }));
   const staleMatchIds = new Set();
   const removedMemberIds = new Set();
   const task = createRetryingTask(runSynchronization, taskOptions);
@@ -47,9 +47,8 @@ export function createSynchronizer({ cache, transport, onMatchEnded, taskOptions
     try {
       if (isListStale) {
         isListStale = false;
-        store.setState({ isRunning: true });
         await synchronizeList();
-        store.setState({ isRunning: isListStale, hasSucceeded: true, error: null });
+        store.setState({ isPending: isListStale, hasSucceeded: true, error: null });
       }
       for (const matchId of staleMatchIds) {
         staleMatchIds.delete(matchId);
@@ -58,13 +57,14 @@ export function createSynchronizer({ cache, transport, onMatchEnded, taskOptions
     } catch (error) {
       // The retry starts from the list, which shows whether a chat has ended or is still stale.
       isListStale = true;
-      store.setState({ isRunning: false, error });
+      store.setState({ isPending: false, error });
       throw error;
     }
   }
 
   function requestSynchronization() {
     isListStale = true;
+    store.setState({ isPending: true });
     task.requestRun();
   }
 

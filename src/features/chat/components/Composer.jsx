@@ -56,6 +56,7 @@ export function Composer({ ref, chat, onSend }) {
         <TextBox
           ref={inputRef}
           multiline
+          autoComplete="off"
           label={t('chat.composer.label')}
           placeholder={t('chat.composer.label')}
           value={text}
