@@ -9,11 +9,15 @@ const OUTPUT_DIRECTORY = 'build/screenshots';
 const HIDE_STAND_IN_MENU = '[data-testid="stand-in-menu"] { display: none; }';
 
 async function waitForPhotos(page) {
-  await page.waitForFunction(() =>
-    [...document.querySelectorAll('[data-testid$="-photo"]')]
+  await page.waitForFunction(() => {
+    // A lazy image outside the viewport would never load.
+    for (const image of document.images) {
+      image.loading = 'eager';
+    }
+    return [...document.querySelectorAll('[data-testid$="-photo"]')]
       .filter(photo => navigator.onLine && photo.checkVisibility())
-      .every(photo => photo.querySelector('img')?.complete),
-  );
+      .every(photo => photo.querySelector('img')?.complete);
+  });
 }
 
 /**
