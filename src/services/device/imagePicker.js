@@ -6,7 +6,7 @@ import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 const PHOTO_OPTIONS = { mediaType: 'photo', quality: 0.8, maxWidth: 2048, maxHeight: 2048 };
 const ANDROID_FILE_NAME_PREFIX = 'rn_image_picker_lib_temp_';
 
-const fileNamesInUse = new Set();
+const reportedFileNames = new Set();
 
 function getFileName(uri) {
   return uri.split('/').at(-1);
@@ -16,7 +16,7 @@ function readPickedFiles({ assets = [], errorCode, errorMessage }) {
   if (errorCode) {
     throw new Error(`The image picker failed with errorCode ${errorCode}`, { cause: errorMessage });
   }
-  assets.forEach(({ uri }) => fileNamesInUse.add(getFileName(uri)));
+  assets.forEach(({ uri }) => reportedFileNames.add(getFileName(uri)));
   // The original file name stays on the phone. Android refuses a form part without a type.
   return assets.map(({ uri, type }) => ({
     uri,
@@ -28,7 +28,7 @@ function readPickedFiles({ assets = [], errorCode, errorMessage }) {
 async function deleteUnreportedCopies() {
   const { fs } = ReactNativeBlobUtil;
   for (const fileName of await fs.ls(fs.dirs.CacheDir)) {
-    if (fileName.startsWith(ANDROID_FILE_NAME_PREFIX) && !fileNamesInUse.has(fileName)) {
+    if (fileName.startsWith(ANDROID_FILE_NAME_PREFIX) && !reportedFileNames.has(fileName)) {
       await fs.unlink(`${fs.dirs.CacheDir}/${fileName}`);
     }
   }
@@ -56,7 +56,6 @@ export const imagePicker = {
   },
 
   async deleteFile({ uri }) {
-    fileNamesInUse.delete(getFileName(uri));
     await ReactNativeBlobUtil.fs.unlink(decodeURI(uri.replace('file://', '')));
   },
 };

@@ -1,30 +1,18 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { RowLayout } from '../../../components/lists/RowLayout.jsx';
-import { SegmentedControl } from '../../../components/SegmentedControl.jsx';
-import { COLORS, SPACING } from '../../../constants/theme.js';
-import { changeLocale } from '../../../i18n/i18n.js';
-import { LOCALES } from '@wiama/common/enums.js';
+import { LocaleToggle } from '../../../components/LocaleToggle.jsx';
+import { COLORS } from '../../../constants/theme.js';
 
 export function LanguageRow() {
-  const { t, i18n } = useTranslation();
-  const options = LOCALES.map(value => ({
-    value,
-    label: value.toUpperCase(),
-    accessibleLabel: t(`options.locale.${value}`),
-  }));
+  const { t } = useTranslation();
   return (
     <RowLayout iconName="language-outline" label={t('settings.language')}>
-      <SegmentedControl
-        options={options}
-        value={i18n.language}
-        onChange={changeLocale}
-        style={styles.control}
-      />
+      <LocaleToggle style={styles.toggle} />
     </RowLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  control: { marginVertical: -SPACING.xs / 2, backgroundColor: COLORS.groupedBackground },
+  toggle: { backgroundColor: COLORS.groupedBackground },
 });
