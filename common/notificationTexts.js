@@ -33,7 +33,7 @@ const REASON_LABELS = {
   contact_details: { en: 'Contact details', fr: 'Coordonnées personnelles' },
   harassment: { en: 'Harassment', fr: 'Harcèlement' },
   scam: { en: 'Scam', fr: 'Arnaque' },
-  underage: { en: 'Under 18', fr: 'Moins de 18\u00A0ans' },
+  underage: { en: 'Under 18', fr: 'Moins de 18 ans' },
   other: { en: 'Against the community guidelines', fr: 'Contraire à la charte' },
 };
 

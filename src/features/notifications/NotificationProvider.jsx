@@ -8,13 +8,16 @@ const NotificationStoreContext = createContext(null);
 
 /**
  * Queues the socket's notifications for NotificationRouter, which mounts later, once the account
- * has loaded. At sign-out it clears the phone's notifications and push token.
+ * has loaded. It clears an ended match's notification, and at sign-out all of them and the token.
  */
 export function NotificationProvider({ children }) {
-  const { push, session } = useServices();
+  const { crashReporter, push, session } = useServices();
   const [store] = useState(createNotificationStore);
 
   useSocketEvent(SOCKET_EVENTS.notificationNew, store.getState().addNotification);
+  useSocketEvent(SOCKET_EVENTS.matchEnded, ({ matchId }) => {
+    push.clearNotification(matchId).catch(crashReporter.recordError);
+  });
   useEffect(
     () =>
       session.addSignOutListener(() =>

@@ -13,22 +13,17 @@ function isGranted({ authorizationStatus }) {
 }
 
 async function displayNotification({ id, title, body, channel, data }) {
-  // SECRET keeps the notification off a secured lock screen. Android 7 reads both options from the
-  // notification, and later versions from its channel.
-  const displayOptions = {
-    importance: AndroidImportance.HIGH,
-    visibility: AndroidVisibility.SECRET,
-  };
   // Creating an existing channel updates its name, which follows the app's language.
-  await notifee.createChannel({ ...channel, ...displayOptions });
+  await notifee.createChannel({ ...channel, importance: AndroidImportance.HIGH });
   await notifee.displayNotification({
     id,
     title,
     body,
     data,
     android: {
-      ...displayOptions,
       channelId: channel.id,
+      // SECRET keeps the notification off a secured lock screen.
+      visibility: AndroidVisibility.SECRET,
       smallIcon: 'ic_notification',
       color: COLORS.accent,
       // Without a pressAction, a press does not open the app.

@@ -58,7 +58,7 @@ describe('display', () => {
   it('shows a banner that can be pressed while the app is in the foreground', async () => {
     const expectedOptions = Platform.select({
       ios: { foregroundPresentationOptions: { banner: true } },
-      android: { channelId: 'messages', importance: 4, pressAction: { id: 'default' } },
+      android: { channelId: 'messages', pressAction: { id: 'default' } },
     });
 
     await createPushService().displayNotification(NOTIFICATION);

@@ -38,7 +38,7 @@ function ProfileSummary({ profile, onPress }) {
         </View>
         <View style={styles.caption}>
           <Gradient colors={GRADIENTS.cardShade} isVertical />
-          <AppText variant="headline" color={COLORS.white} numberOfLines={2}>
+          <AppText variant="bodyBold" color={COLORS.white} numberOfLines={1} ellipsizeMode="middle">
             {nameAndAge}
           </AppText>
           <AppText variant="secondary" color={COLORS.textOnDark} numberOfLines={1}>
@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
     padding: SPACING.s + 2,
   },
   star: { padding: SPACING.xs + 2, borderRadius: RADII.pill, backgroundColor: COLORS.superLike },
-  caption: { padding: SPACING.sm, paddingTop: SPACING.xxl },
+  caption: { padding: SPACING.sm, paddingRight: SPACING.xs, paddingTop: SPACING.xxl },
   actions: { flexDirection: 'row', gap: SPACING.s, marginTop: SPACING.s, marginBottom: SPACING.s },
   action: {
     flex: 1,

@@ -6,6 +6,7 @@ import { QueryContent } from '../../../components/QueryContent.jsx';
 import { Screen } from '../../../components/Screen.jsx';
 import { ScreenHeader } from '../../../components/ScreenHeader.jsx';
 import { useAccount } from '../../account/api.js';
+import { VisibilityNotice } from '../../profile/components/VisibilityNotice.jsx';
 import { useLikesQuery } from '../api.js';
 import { LikeGrid } from '../components/LikeGrid.jsx';
 import { LikesSkeleton } from '../components/LikesSkeleton.jsx';
@@ -36,7 +37,9 @@ export function LikedYouScreen({ navigation }) {
             label: t('likes.empty.action'),
             onPress: () => navigation.navigate('Discover'),
           }}
-        />
+        >
+          <VisibilityNotice isCompact />
+        </EmptyState>
       );
     }
     return isPremium ? <LikeGrid query={query} /> : <LockedLikes likeCount={likeCount} />;

@@ -54,8 +54,10 @@ export function usePendingNotifications({ topRoute, displayNotification }) {
   }, [pendingNotifications, topRoute]);
 
   useMemberRemovalListener(userId => {
-    pendingNotifications
-      .filter(notification => notification.userId === userId)
+    // The store can already hold a notification that no render has seen.
+    store
+      .getState()
+      .pendingNotifications.filter(notification => notification.userId === userId)
       .forEach(finishNotification);
   });
 }

@@ -27,7 +27,7 @@ export function BenefitList({ highlightedBenefit, isCompact }) {
 }
 
 const styles = StyleSheet.create({
-  list: { gap: SPACING.sm },
+  list: { gap: SPACING.sm, marginVertical: SPACING.s },
   compactList: { gap: SPACING.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   label: { flex: 1 },

@@ -4,7 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 import { Notice } from '../../../components/Notice.jsx';
 import { useServices } from '../../../services/ServicesProvider.jsx';
 
-const INFORMATION = { tone: 'neutral', iconName: 'information-circle-outline' };
+const INFORMATION = { tone: 'warning', iconName: 'information-circle-outline' };
 const PENDING = { tone: 'warning', iconName: 'time-outline' };
 const FAILURE = { tone: 'destructive', iconName: 'alert-circle-outline' };
 

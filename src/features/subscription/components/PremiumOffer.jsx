@@ -70,5 +70,5 @@ export function PremiumOffer({ checkout, children }) {
 const styles = StyleSheet.create({
   body: { paddingTop: 0 },
   // The links keep their touch targets, but overlap the footer's spacing.
-  legalLinks: { marginTop: -SPACING.m, marginBottom: -SPACING.sm },
+  legalLinks: { marginTop: -SPACING.s, marginBottom: -SPACING.sm },
 });

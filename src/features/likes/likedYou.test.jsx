@@ -1,0 +1,92 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createErrorBody } from '../../../test/createFakeApi.js';
+import { createProfile, createSwipeResponse } from '../../../test/fixtures/discovery.js';
+import { createLikesPage } from '../../../test/fixtures/likes.js';
+import { createPremiumAccount } from '../../../test/fixtures/subscription.js';
+import { pressControl, renderApp } from '../../../test/renderApp.jsx';
+
+const SALMA = createProfile({ hasSuperLikedViewer: true });
+const AWA = createProfile({ userId: 'awa', firstName: 'Awa' });
+
+async function openPremiumGrid(responses) {
+  const app = await renderApp({
+    account: createPremiumAccount(),
+    responses: {
+      'GET /likes': createLikesPage([SALMA, AWA]),
+      'GET /profiles/salma': SALMA,
+      ...responses,
+    },
+  });
+  await pressControl(/^Liked you/, 'tab');
+  return app;
+}
+
+function waitForTileRemoval(nameAndAge) {
+  return waitFor(() => expect(screen.queryAllByText(nameAndAge).length).toBe(0));
+}
+
+describe('Liked you for a free member', () => {
+  it('leads from the tab badge and the placeholders to the Paywall', async () => {
+    await renderApp({ responses: { 'GET /likes': createLikesPage([], { likeCount: 3 }) } });
+    await pressControl('Liked you, 3 new', 'tab');
+
+    await pressControl('3 hidden profiles, shown with Premium');
+
+    expect(await screen.findByText(/^See who would like to meet you/)).toBeOnTheScreen();
+  });
+});
+
+describe('Liked you for a Premium member', () => {
+  it('opens a profile from its tile', async () => {
+    await openPremiumGrid();
+
+    await pressControl('Salma, 27, Lyon, 90% compatible, sent you a Super Like');
+
+    expect(await screen.findByText(SALMA.bio)).toBeOnTheScreen();
+  });
+
+  it('opens the Match screen after a like', async () => {
+    await openPremiumGrid({ 'POST /swipes': createSwipeResponse({ match: { id: 'match-1' } }) });
+
+    await pressControl('Like Salma');
+
+    expect(await screen.findByText('It’s a match')).toBeOnTheScreen();
+  });
+
+  it('removes the tile after a pass', async () => {
+    const app = await openPremiumGrid({ 'POST /swipes': createSwipeResponse() });
+
+    await pressControl('Pass on Awa');
+
+    await waitForTileRemoval('Awa, 27');
+    await waitFor(() =>
+      expect(app.api.getRequests('POST /swipes')[0].body).toEqual({
+        toUser: 'awa',
+        action: 'pass',
+      }),
+    );
+  });
+
+  it('removes a blocked member even if the reload fails', async () => {
+    const app = await openPremiumGrid();
+    await screen.findByText('Awa, 27');
+    await app.waitForSocket();
+    app.api.setResponse('GET /likes', createErrorBody('internal_error'));
+
+    app.sockets.emitEvent('member:hidden', { userId: 'awa' });
+
+    await waitForTileRemoval('Awa, 27');
+    expect(screen.getByText('Salma, 27')).toBeOnTheScreen();
+  });
+
+  it('loads the next page at the end of the grid', async () => {
+    const firstPage = createLikesPage([SALMA], { likeCount: 2, nextCursor: 'page-2' });
+    await openPremiumGrid({
+      'GET /likes': ({ query }) => (query.cursor === 'page-2' ? createLikesPage([AWA]) : firstPage),
+    });
+
+    fireEvent(await screen.findByTestId('like-grid'), 'endReached');
+
+    expect(await screen.findByText('Awa, 27')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,119 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createErrorBody } from '../../../test/createFakeApi.js';
+import { createAccount } from '../../../test/fixtures/account.js';
+import { createDiscoveryPage, createProfile } from '../../../test/fixtures/discovery.js';
+import { createPremiumAccount } from '../../../test/fixtures/subscription.js';
+import { pressControl, renderApp } from '../../../test/renderApp.jsx';
+
+const SAVE_ROUTE = 'PATCH /me/preferences';
+
+async function openFilters(account = createAccount()) {
+  const app = await renderApp({
+    account,
+    responses: { [SAVE_ROUTE]: ({ body }) => ({ ...account, preferences: body }) },
+  });
+  await pressControl(/^Filters/);
+  await screen.findByLabelText('Distance');
+  return app;
+}
+
+async function incrementSlider(label, expectedText) {
+  const event = { nativeEvent: { actionName: 'increment' } };
+  fireEvent(screen.getByLabelText(label), 'accessibilityAction', event);
+  await waitFor(() =>
+    expect(screen.getByLabelText(label)).toHaveAccessibilityValue({ text: expectedText }),
+  );
+}
+
+/** Applies the filters and resolves to the request's body. */
+async function applyFilters(app) {
+  await pressControl('Show profiles');
+  return waitFor(() => app.api.getRequests(SAVE_ROUTE)[0].body);
+}
+
+describe('Filters for a free member', () => {
+  it('reloads Discover after saving the distance', async () => {
+    const app = await openFilters();
+    await incrementSlider('Distance', '75 km');
+    app.api.setResponse('GET /discovery', createDiscoveryPage([createProfile()]));
+
+    const { maxDistanceKm } = await applyFilters(app);
+
+    expect(maxDistanceKm).toBe(75);
+    expect(await screen.findByRole('button', { name: /^Salma, 27/ })).toBeOnTheScreen();
+  });
+
+  it('raises the maximum age when the minimum passes it', async () => {
+    const app = await openFilters(createAccount({ preferences: { ageMin: 30, ageMax: 30 } }));
+
+    await incrementSlider('Minimum age', '31');
+
+    expect(await applyFilters(app)).toMatchObject({ ageMin: 31, ageMax: 31 });
+  });
+
+  it('keeps the draft and shows the error when saving fails', async () => {
+    const app = await openFilters();
+    app.api.setResponse(SAVE_ROUTE, createErrorBody('internal_error'));
+    await incrementSlider('Distance', '75 km');
+
+    await applyFilters(app);
+
+    expect(await screen.findByText(/^Something went wrong on our side/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Distance')).toHaveAccessibilityValue({ text: '75 km' });
+  });
+
+  it('returns from a purchase unlocked, with the draft', async () => {
+    const app = await openFilters();
+    app.api.setResponse('PUT /me/subscription', createPremiumAccount());
+    await incrementSlider('Distance', '75 km');
+    await pressControl('Origins, requires Premium');
+
+    await pressControl(/^Buy/);
+
+    expect(await screen.findByRole('button', { name: 'Origins, Any' })).toBeOnTheScreen();
+    expect(screen.getByLabelText('Distance')).toHaveAccessibilityValue({ text: '75 km' });
+  });
+});
+
+describe('Filters for a Premium member', () => {
+  const filteredAccount = createPremiumAccount({ preferences: { origins: ['SN'] } });
+
+  it('saves the picked values', async () => {
+    const app = await openFilters(createPremiumAccount());
+    await pressControl('Practice level, Any');
+
+    await pressControl('Very practising', 'checkbox');
+    await pressControl('Done');
+
+    expect((await applyFilters(app)).practiceLevels).toEqual([5]);
+  });
+
+  it('saves "Also show close matches"', async () => {
+    const app = await openFilters(filteredAccount);
+
+    await pressControl('Also show close matches', 'switch');
+
+    await screen.findByRole('switch', { checked: true });
+    expect((await applyFilters(app)).useSoftFilters).toBe(true);
+  });
+
+  it('restores the defaults on Reset', async () => {
+    const app = await openFilters(filteredAccount);
+
+    await pressControl('Reset');
+
+    await screen.findByRole('button', { name: 'Origins, Any' });
+    expect(await applyFilters(app)).toMatchObject({ ageMin: 18, ageMax: 99, origins: [] });
+  });
+
+  it('sends no advanced filter after a lapse while the sheet is open', async () => {
+    const app = await openFilters(filteredAccount);
+    await app.waitForSocket();
+    app.api.setResponse('GET /me', createAccount());
+
+    app.sockets.emitEvent('account:changed', {});
+
+    await screen.findByRole('button', { name: 'Origins, requires Premium' });
+    expect((await applyFilters(app)).origins).toEqual([]);
+  });
+});
