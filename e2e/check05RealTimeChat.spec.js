@@ -1,15 +1,19 @@
 import { expect } from '@playwright/test';
 import { createMatchedPair } from '../server/test/support/factories.js';
-import { locateMessage, openChat, sendChatMessage } from './support/chatActions.js';
+import {
+  locateMessage,
+  openChat,
+  openChatOnBothPhones,
+  sendChatMessage,
+} from './support/chatActions.js';
 import { test } from './support/fixtures.js';
 
 test('5: the other member sees typing and then the message, and the sender the read tick', async ({
   server,
   openApp,
 }) => {
-  const { woman, man } = await createMatchedPair(server);
-  const [senderPage, readerPage] = await Promise.all([openApp(man), openApp(woman)]);
-  await Promise.all([openChat(senderPage, 'Salma'), openChat(readerPage, 'Yusuf')]);
+  const pair = await createMatchedPair(server);
+  const [senderPage, readerPage] = await openChatOnBothPhones(openApp, pair);
 
   await senderPage.getByRole('textbox').pressSequentially('Assalamu alaikum');
   await expect(readerPage.getByRole('button', { name: 'Typing…' })).toBeVisible();

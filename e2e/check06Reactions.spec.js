@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { addMessage } from '../server/test/support/chat.js';
 import { createMatchedPair } from '../server/test/support/factories.js';
-import { locateMessage, longPressMessage, openChat } from './support/chatActions.js';
+import { locateMessage, longPressMessage, openChatOnBothPhones } from './support/chatActions.js';
 import { test } from './support/fixtures.js';
 
 const BODY = 'Assalamu alaikum';
@@ -12,8 +12,7 @@ test('6: a reaction appears for both members, and another replaces it', async ({
 }) => {
   const { woman, man, matchId } = await createMatchedPair(server);
   await addMessage(server, man, matchId, BODY);
-  const [womanPage, manPage] = await Promise.all([openApp(woman), openApp(man)]);
-  await Promise.all([openChat(womanPage, 'Yusuf'), openChat(manPage, 'Salma')]);
+  const [manPage, womanPage] = await openChatOnBothPhones(openApp, { man, woman });
 
   await longPressMessage(womanPage, BODY);
   await womanPage.getByRole('button', { name: 'Heart', exact: true }).click();

@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { createMatchedPair } from '../server/test/support/factories.js';
-import { locateMessage, openChat, sendChatMessage } from './support/chatActions.js';
+import { locateMessage, openChatOnBothPhones, sendChatMessage } from './support/chatActions.js';
 import { test } from './support/fixtures.js';
 
 const BODY = 'Written in a tunnel';
@@ -9,9 +9,8 @@ test('10: an offline message shows "Sending" and is delivered on reconnection', 
   server,
   openApp,
 }) => {
-  const { woman, man } = await createMatchedPair(server);
-  const [senderPage, readerPage] = await Promise.all([openApp(man), openApp(woman)]);
-  await Promise.all([openChat(senderPage, 'Salma'), openChat(readerPage, 'Yusuf')]);
+  const pair = await createMatchedPair(server);
+  const [senderPage, readerPage] = await openChatOnBothPhones(openApp, pair);
 
   await senderPage.context().setOffline(true);
   await expect(senderPage.getByRole('alert')).toContainText('You’re offline');

@@ -5,6 +5,13 @@ export async function openChat(page, firstName, tabName = 'Chats') {
   await page.getByRole('textbox').waitFor();
 }
 
+/** Opens the chat of createMatchedPair's members on two phones: `[manPage, womanPage]`. */
+export async function openChatOnBothPhones(openApp, { man, woman }) {
+  const pages = await Promise.all([openApp(man), openApp(woman)]);
+  await Promise.all([openChat(pages[0], 'Salma'), openChat(pages[1], 'Yusuf')]);
+  return pages;
+}
+
 export async function sendChatMessage(page, body, sendLabel = 'Send') {
   await page.getByRole('textbox').fill(body);
   await page.getByRole('button', { name: sendLabel, exact: true }).click();

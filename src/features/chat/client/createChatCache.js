@@ -134,7 +134,9 @@ export function createChatCache(database, userId) {
         if (message.version !== chat.version + 1) {
           return {};
         }
-        const isUnread = isNew && message.senderId !== userId && !message.readAt;
+        // A resent message is broadcast in its current state, and was then counted earlier.
+        const hasChanged = message.readAt || message.isRemoved || message.reactions.length > 0;
+        const isUnread = isNew && !hasChanged && message.senderId !== userId;
         return { version: message.version, unreadCount: chat.unreadCount + (isUnread ? 1 : 0) };
       }),
 

@@ -60,6 +60,17 @@ describe('a GET /matches response that is overtaken', () => {
   });
 });
 
+it('counts a resent message once when it carries a missed reaction', async () => {
+  const match = createMatch({ lastMessage: createMessage(), unreadCount: 1 });
+  const { cache, synchronizer } = startSynchronizer({ fetchAllMatches: async () => [match] });
+  await waitForMatchList(synchronizer);
+  const reactions = [{ userId: MATCHED_USER_ID, emoji: '👍' }];
+
+  await synchronizer.receiveNewMessage(createMessage({ version: 2, reactions }));
+
+  expect((await cache.findChat(MATCH_ID)).unreadCount).toBe(1);
+});
+
 it('counts five unread messages whichever of their events arrive, in any order', async () => {
   const messages = [1, 2, 3, 4, 5].map(sequence => createMessage({ sequence }));
   const eventLists = fc.array(fc.constantFrom(...messages), { maxLength: 6 });
