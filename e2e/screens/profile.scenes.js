@@ -40,6 +40,10 @@ async function openWithButton(page, buttonName, expectedText) {
   await page.getByText(expectedText).filter({ visible: true }).first().waitFor();
 }
 
+function goBack(page, t) {
+  return page.getByRole('button', { name: t('common.back'), exact: true }).click();
+}
+
 function openSection(page, t, section, expectedText) {
   const title = t(`profile.sections.${section}`);
   return openWithButton(page, t('profile.edit.sectionAction', { title }), expectedText);
@@ -50,13 +54,12 @@ defineScenes({
     const page = await openApp(
       await createSalma(server, { secondPhoto: { moderation: 'pending' } }),
     );
-    const goBack = () => page.getByRole('button', { name: t('common.back'), exact: true }).click();
     await openMyProfile(page, t);
     await captureScreen(page, 'my-profile');
 
     await openWithButton(page, t('profile.menu.preview'), BIO);
     await captureScreen(page, 'profile-preview');
-    await goBack();
+    await goBack(page, t);
 
     await openWithButton(page, t('profile.menu.edit'), t('profile.sections.identity'));
     await captureScreen(page, 'edit-profile');
@@ -70,13 +73,13 @@ defineScenes({
     ]) {
       await openSection(page, t, section, t(expectedKey));
       await captureScreen(page, `edit-profile-${section}`);
-      await goBack();
+      await goBack(page, t);
     }
 
     await openSection(page, t, 'identity', t('profile.hints.firstName'));
     await page.getByRole('textbox', { name: t('profile.fields.firstName') }).fill('Selma');
     await captureScreen(page, 'edit-profile-identity');
-    await goBack();
+    await goBack(page, t);
     await page.getByRole('dialog').waitFor();
     await captureScreen(page, 'edit-profile-discard');
     await page.getByRole('button', { name: t('common.cancel') }).click();
@@ -90,7 +93,7 @@ defineScenes({
     );
     await captureScreen(page, 'edit-profile-restore');
     await page.getByRole('button', { name: t('common.cancel') }).click();
-    await goBack();
+    await goBack(page, t);
 
     await openWithButton(page, t('profile.pause.row'), t('profile.pause.title'));
     await captureScreen(page, 'my-profile-pause');
@@ -116,5 +119,15 @@ defineScenes({
       t('profile.sections.identity'),
     );
     await captureScreen(page, 'edit-profile-rejected');
+
+    await member.http.patch('/me/profile', { bio: BIO });
+    await page.getByText(t('profile.revision.first.pending.title')).waitFor();
+    await captureScreen(page, 'edit-profile-resubmitted');
+    await goBack(page, t);
+    await captureScreen(page, 'my-profile-pending');
+
+    await page.context().setOffline(true);
+    await openWithButton(page, t('profile.menu.preview'), t('common.offlineTitle'));
+    await captureScreen(page, 'profile-preview-offline');
   },
 });

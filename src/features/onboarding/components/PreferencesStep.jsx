@@ -6,7 +6,7 @@ import { useAccount } from '../../account/api.js';
 import { useUpdatePreferences } from '../../preferences/api.js';
 import { RangeFields } from '../../preferences/components/RangeFields.jsx';
 import { getToday } from '../../profile/birthDates.js';
-import { SummaryCard } from '../../profile/components/SummaryCard.jsx';
+import { IllustratedCard } from '../../profile/components/IllustratedCard.jsx';
 import { useOnSuccess } from '../../profile/hooks/useOnSuccess.js';
 import { useCompleteOnboarding } from '../api.js';
 import { findStepOfFields } from '../stepRules.js';
@@ -54,7 +54,7 @@ export function PreferencesStep({ draftValues, onDraftChange, onMissingStep }) {
       isDisabled={!isOnline}
       onPress={() => updatePreferences.mutate(ranges)}
     >
-      <SummaryCard
+      <IllustratedCard
         iconName="heart"
         title={t('onboarding.ranges.age', ranges)}
         caption={t('onboarding.ranges.distance', { ...ranges, city: account.profile.city })}

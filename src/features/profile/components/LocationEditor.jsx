@@ -9,7 +9,7 @@ import { useServices } from '../../../services/ServicesProvider.jsx';
 import { useAccount } from '../../account/api.js';
 import { useLocationEditor } from '../hooks/useLocationEditor.js';
 import { CitySearchSheet } from './CitySearchSheet.jsx';
-import { SummaryCard } from './SummaryCard.jsx';
+import { IllustratedCard } from './IllustratedCard.jsx';
 
 /** Shows the member's town, and saves a new location as soon as it is found or chosen. */
 export function LocationEditor() {
@@ -28,7 +28,7 @@ export function LocationEditor() {
   return (
     <>
       {failure ? (
-        <SummaryCard
+        <IllustratedCard
           iconName="compass"
           title={t(`profile.location.failures.${failure}.title`)}
           caption={t(`profile.location.failures.${failure}.message`)}
@@ -40,9 +40,9 @@ export function LocationEditor() {
               onPress={permissions.openSettings}
             />
           )}
-        </SummaryCard>
+        </IllustratedCard>
       ) : (
-        <SummaryCard
+        <IllustratedCard
           iconName="location"
           title={city}
           caption={t(city ? 'profile.location.shownTown' : 'profile.location.noTown')}

@@ -33,6 +33,11 @@ export function ProfileMenu({ user, revisionStatus }) {
           onPress={() => navigation.navigate('ProfilePreview')}
         />
         <ListRow
+          iconName="scan-outline"
+          label={t('verification.menuLabel')}
+          onPress={() => navigation.navigate('Selfie')}
+        />
+        <ListRow
           iconName="diamond-outline"
           label={t('profile.menu.premium')}
           value={t(user.isPremium ? 'profile.menu.premiumPlan' : 'profile.menu.freePlan')}

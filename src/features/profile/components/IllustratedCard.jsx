@@ -5,8 +5,8 @@ import { Icon } from '../../../components/Icon.jsx';
 import { Lattice } from '../../../components/Lattice.jsx';
 import { COLORS, RADII, SPACING } from '../../../constants/theme.js';
 
-/** An illustrated card that takes the free height of a screen. `children` follow its caption. */
-export function SummaryCard({ iconName, title, caption, children }) {
+/** A card that takes the free height of a screen. `children` follow its caption. */
+export function IllustratedCard({ iconName, title, caption, children }) {
   return (
     <View aria-live="polite" style={styles.card}>
       <Lattice color={COLORS.accentBright} opacity={0.18} isFading />
@@ -45,5 +45,12 @@ const styles = StyleSheet.create({
     borderRadius: RADII.pill,
     backgroundColor: COLORS.tintStrong,
   },
-  innerDisc: { padding: SPACING.m, borderRadius: RADII.pill, overflow: 'hidden' },
+  innerDisc: {
+    width: 60,
+    height: 60,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+    overflow: 'hidden',
+  },
 });
