@@ -116,6 +116,19 @@ describe('POST /media with a selfie', () => {
     assert.equal((await viewer.http.get(`/profiles/${member.userId}`)).status, 404);
   });
 
+  it('does not serve the frames to a member, even their owner', async () => {
+    const member = await createUnverifiedMember(server);
+    const { selfieId } = await createPendingSelfie(member);
+    const urls = [`/photos/${selfieId}`, `/moderation/media/${selfieId}`];
+
+    const responses = await Promise.all(urls.map(url => member.http.get(url)));
+
+    assert.deepEqual(responses.map(getErrorSummary), [
+      [404, 'not_found'],
+      [403, 'moderator_required'],
+    ]);
+  });
+
   it('records no consent when allowFaceMatching is omitted', async () => {
     const member = await createUnverifiedMember(server);
 

@@ -3,7 +3,7 @@
 /** Above this distance, two faces count as different people. */
 const MAX_SAME_PERSON_DISTANCE = 0.55;
 /** Below this distance, two faces count as the same picture. */
-const MAX_COPY_DISTANCE = 0.19;
+const MAX_COPY_DISTANCE = 0.2;
 
 function calculateDistance(face, otherFace) {
   return Math.hypot(...face.descriptor.map((value, index) => value - otherFace.descriptor[index]));

@@ -65,6 +65,17 @@ export function createChallenge({ database, clock }, userId) {
   });
 }
 
+async function removeRejectedSelfies({ logger, storage }, transaction, userId) {
+  for (const { id: selfieId } of await deleteRejectedSelfies(transaction, userId)) {
+    // The new selfie is committed by then, so a storage error must not fail its upload.
+    transaction.runAfterCommit(() =>
+      deleteSelfieFrames(storage, { userId, selfieId }).catch(error =>
+        logger.error({ err: error, selfieId }, 'Deleting a rejected selfie failed'),
+      ),
+    );
+  }
+}
+
 async function recordSelfie(context, transaction, { challengeId, ...selfie }) {
   const { userId } = selfie;
   const now = context.clock.now();
@@ -73,9 +84,7 @@ async function recordSelfie(context, transaction, { challengeId, ...selfie }) {
   if (!challenge) {
     throw new ApiError('challenge_expired', `Challenge ${challengeId} is unknown, used or expired`);
   }
-  for (const { id } of await deleteRejectedSelfies(transaction, userId)) {
-    transaction.runAfterCommit(() => deleteSelfieFrames(context.storage, { userId, selfieId: id }));
-  }
+  await removeRejectedSelfies(context, transaction, userId);
   await updateProfileVerification(transaction, userId, 'pending');
   if (selfie.allowsFaceMatching) {
     await context.jobQueue.enqueueJob(transaction, COMPARE_SELFIE_JOB, { userId });

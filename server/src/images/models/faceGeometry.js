@@ -74,3 +74,11 @@ export function calculateCropTransform(landmarks) {
   const offsetY = imageCenter.y - scaledSine * cropCenter.x - scaledCosine * cropCenter.y;
   return [scaledCosine, -scaledSine, offsetX, scaledSine, scaledCosine, offsetY, 0, 0];
 }
+
+/** Applies a `transform` from calculateCropTransform to a point of the crop. */
+export function transformPoint(transform, { x, y }) {
+  return {
+    x: transform[0] * x + transform[1] * y + transform[2],
+    y: transform[3] * x + transform[4] * y + transform[5],
+  };
+}

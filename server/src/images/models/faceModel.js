@@ -1,7 +1,12 @@
 import { fileURLToPath } from 'node:url';
 import * as tf from '@tensorflow/tfjs';
 import faceApi from '@vladmandic/face-api/dist/face-api.node-wasm.js';
-import { calculateCropTransform, calculateYaw, FACE_CROP_SIZE } from './faceGeometry.js';
+import {
+  calculateCropTransform,
+  calculateYaw,
+  FACE_CROP_SIZE,
+  transformPoint,
+} from './faceGeometry.js';
 
 const MODEL_DIRECTORY = fileURLToPath(
   new URL('model', import.meta.resolve('@vladmandic/face-api/package.json')),
@@ -51,22 +56,33 @@ async function detectLandmarks(image) {
   return detectLandmarksWithPadding(image, padding);
 }
 
-/** Returns the face upright, at the recognition model's size. */
-function createAlignedCrop(image, landmarks) {
-  const transforms = [calculateCropTransform(landmarks)];
+/** Resolves to `runModel(crop)`, where `crop` is the face, upright and at the models' size. */
+async function runOnAlignedCrop(image, transform, runModel) {
   const cropShape = [FACE_CROP_SIZE, FACE_CROP_SIZE];
-  return tf.tidy(() =>
-    tf.image.transform(tf.expandDims(image), transforms, 'bilinear', 'constant', 0, cropShape),
+  const crop = tf.tidy(() =>
+    tf.image.transform(tf.expandDims(image), [transform], 'bilinear', 'constant', 0, cropShape),
   );
-}
-
-async function describeFace(image, landmarks) {
-  const crop = createAlignedCrop(image, landmarks);
   try {
-    return { descriptor: await faceApi.computeFaceDescriptor(crop), yaw: calculateYaw(landmarks) };
+    return await runModel(crop);
   } finally {
     crop.dispose();
   }
+}
+
+// The first landmarks vary with the detector's box. Without a second pass, cropping a photo moves
+// its descriptor enough to hide a copy.
+async function refineLandmarks(image, landmarks) {
+  const transform = calculateCropTransform(landmarks);
+  const { positions } = await runOnAlignedCrop(image, transform, faceApi.detectFaceLandmarks);
+  return positions.map(point => transformPoint(transform, point));
+}
+
+async function describeFace(image, landmarks) {
+  const transform = calculateCropTransform(landmarks);
+  return {
+    descriptor: await runOnAlignedCrop(image, transform, faceApi.computeFaceDescriptor),
+    yaw: calculateYaw(landmarks),
+  };
 }
 
 export async function countFaces(image) {
@@ -76,7 +92,7 @@ export async function countFaces(image) {
 export async function detectFaces(image) {
   const faces = [];
   for (const landmarks of await detectLandmarks(image)) {
-    faces.push(await describeFace(image, landmarks));
+    faces.push(await describeFace(image, await refineLandmarks(image, landmarks)));
   }
   return faces;
 }
