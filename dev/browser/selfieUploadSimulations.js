@@ -11,13 +11,18 @@ function interceptNextSelfieUpload(handleUpload) {
   };
 }
 
+function replaceNextUploadPart(name, value) {
+  interceptNextSelfieUpload((request, form) => {
+    form.set(name, value);
+    request.send(form);
+  });
+}
+
 export const SELFIE_UPLOAD_SIMULATIONS = {
   'Fail the next selfie upload': () =>
     interceptNextSelfieUpload(request => request.dispatchEvent(new ProgressEvent('error'))),
+  'Corrupt the next selfie upload': () =>
+    replaceNextUploadPart('poseFile', new File(['not an image'], 'frame.jpg')),
   // The server answers an unknown challenge as it answers an expired one.
-  'Expire the pose challenge': () =>
-    interceptNextSelfieUpload((request, form) => {
-      form.set('challengeId', crypto.randomUUID());
-      request.send(form);
-    }),
+  'Expire the pose challenge': () => replaceNextUploadPart('challengeId', crypto.randomUUID()),
 };

@@ -2,12 +2,14 @@ import { createModerator } from '../../server/test/support/factories.js';
 import { createPendingSelfie, createUnverifiedMember } from '../../server/test/support/selfies.js';
 import {
   captureBothFrames,
+  captureFrontFrame,
   openSelfieCamera,
   pressShutter,
 } from '../support/completeSelfieFlow.js';
 import { runSimulation } from '../support/fixtures.js';
 import { defineScenes } from './support/defineScenes.js';
 
+const HIDE_NOTIFICATION_BANNERS = '[data-testid="notification-banner"] { display: none; }';
 const REJECTION_NOTES = {
   en: 'The room is too dark to see your face.',
   fr: 'La pièce est trop sombre pour voir votre visage.',
@@ -15,6 +17,13 @@ const REJECTION_NOTES = {
 
 function pressButton(page, name) {
   return page.getByRole('button', { name, exact: true }).click();
+}
+
+function setPageVisibility(page, visibilityState) {
+  return page.evaluate(value => {
+    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  }, visibilityState);
 }
 
 async function decideLatestSelfie(moderator, member, decision) {
@@ -26,6 +35,7 @@ async function decideLatestSelfie(moderator, member, decision) {
 async function openSelfieScreen({ server, openApp, t, captureScreen }) {
   const member = await createUnverifiedMember(server);
   const page = await openApp(member);
+  await page.addStyleTag({ content: HIDE_NOTIFICATION_BANNERS });
 
   async function captureState(titleKey, name) {
     await page
@@ -64,12 +74,20 @@ defineScenes({
     await captureAdvice('Turn too far', 'not_facing_forward');
     await captureAdvice('Fail the next capture', 'capture_failed');
 
-    await pressShutter(page, t);
-    await page.getByTestId(/^selfie-prompt-turn_/).waitFor();
+    await captureFrontFrame(page, t);
     await captureScreen(page, 'selfie-pose');
     await captureAdvice('Keep facing forward', 'not_turned');
     await captureAdvice('Turn too far', 'turned_too_far');
     await captureAdvice('Expire the pose challenge', 'challenge_expired');
+
+    await captureFrontFrame(page, t);
+    await setPageVisibility(page, 'hidden');
+    await setPageVisibility(page, 'visible');
+    await capturePrompt('interrupted');
+
+    await runSimulation(page, 'Corrupt the next selfie upload');
+    await captureBothFrames(page, t);
+    await capturePrompt('upload_refused');
 
     await runSimulation(page, 'Fail the next selfie upload');
     await captureBothFrames(page, t);

@@ -14,9 +14,13 @@ export function pressShutter(page, t) {
     .click();
 }
 
-export async function captureBothFrames(page, t) {
+export async function captureFrontFrame(page, t) {
   await pressShutter(page, t);
   await page.getByTestId(/^selfie-prompt-turn_/).waitFor();
+}
+
+export async function captureBothFrames(page, t) {
+  await captureFrontFrame(page, t);
   await pressShutter(page, t);
 }
 
