@@ -66,6 +66,7 @@ describe('accepted photos', () => {
     'upright.jpg',
     'orientation-6.jpg',
     'heic-named-as.jpg',
+    'tiled-rotated.heic',
     'nonstandard-scan-header.jpg',
     'cmyk.jpg',
     'alpha.png',

@@ -1,65 +1,35 @@
 import { randomUUID } from 'node:crypto';
 import { insertRow } from '../../../dev/seed/insertRow.js';
-import { sendMessage, setReaction } from '../../src/features/chat/service.js';
-import { writeRenditions } from '../../src/images/imageFiles.js';
-import {
-  createMan,
-  createMatch,
-  createSwipe,
-  createWoman,
-  FIXTURE_RENDITIONS,
-} from './factories.js';
+import { setReaction } from '../../src/features/chat/service.js';
+import { createMan, createMatch, createSwipe, createWoman } from './factories.js';
+import { insertSelfie, postReport, sendConversation } from './moderation.js';
 
 export const PARTNER_MESSAGE = 'Wa alaykum salam';
 
 let memberCount = 0;
 
-async function addSelfie({ clock, context, database }, userId) {
-  const id = randomUUID();
-  const frontStorageKey = `${userId}/selfies/${id}/front/`;
-  const poseStorageKey = `${userId}/selfies/${id}/pose/`;
-  await writeRenditions(context.storage, frontStorageKey, FIXTURE_RENDITIONS);
-  await writeRenditions(context.storage, poseStorageKey, FIXTURE_RENDITIONS);
-  await insertRow(database, 'selfies', {
-    id,
-    userId,
-    frontStorageKey,
-    poseStorageKey,
-    pose: 'turn_left',
-    allowsFaceMatching: true,
-    status: 'verified',
-    createdAt: clock.now(),
-  });
-  await database.runTransaction(transaction =>
-    context.jobQueue.enqueueJob(transaction, 'compare-selfie', { userId }),
+async function addSelfie(server, member) {
+  await server.database.runTransaction(transaction =>
+    server.context.jobQueue.enqueueJob(transaction, 'compare-selfie', { userId: member.userId }),
   );
-  return id;
+  await insertSelfie(server, member, { status: 'verified' });
 }
 
 async function addChat(server, member, partner, texts) {
-  const { context } = server;
   const matchId = await createMatch(server, member, partner);
-  await sendMessage(context, member.userId, { matchId, body: texts.message, clientId: '1' });
-  const reply = await sendMessage(context, partner.userId, {
-    matchId,
-    body: PARTNER_MESSAGE,
-    clientId: '1',
-  });
-  await setReaction(context, member.userId, { messageId: reply.id, emoji: '😊' });
+  const [, messageId] = await sendConversation(server, matchId, [
+    [member, texts.message],
+    [partner, PARTNER_MESSAGE],
+  ]);
+  await setReaction(server.context, member.userId, { messageId, emoji: '😊' });
   return matchId;
 }
 
 // The two members chat first, so that each report has messages to take a snapshot of.
 async function addMutualReports(server, member, reporter, texts) {
-  const matchId = await createMatch(server, member, reporter);
-  await sendMessage(server.context, member.userId, { matchId, body: texts.message, clientId: '1' });
-  const report = { context: 'profile', reason: 'harassment' };
-  await member.http.post('/reports', {
-    ...report,
-    targetUserId: reporter.userId,
-    note: texts.reportNote,
-  });
-  await reporter.http.post('/reports', { ...report, targetUserId: member.userId });
+  await addChat(server, member, reporter, texts);
+  await postReport(member, reporter, { note: texts.reportNote });
+  await postReport(reporter, member);
 }
 
 async function addOtherRows({ clock, database }, userId, otherUserId, texts) {
@@ -109,10 +79,10 @@ export async function createMemberWithHistory(server) {
     Array.from({ length: 4 }, () => createMan(server)),
   );
 
-  const selfieId = await addSelfie(server, member.userId);
+  await addSelfie(server, member);
   const matchId = await addChat(server, member, partner, texts);
   await createSwipe(server, liker, member);
   await addMutualReports(server, member, reporter, texts);
   await addOtherRows(server, member.userId, blockedMember.userId, texts);
-  return { member, partner, liker, reporter, matchId, selfieId, texts };
+  return { member, partner, liker, reporter, matchId, texts };
 }

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../../components/lists/ListGroup.jsx';
 import { ListRow } from '../../../components/lists/ListRow.jsx';
@@ -7,18 +6,17 @@ import { ScreenHeader } from '../../../components/ScreenHeader.jsx';
 import { ScrollBody } from '../../../components/ScrollBody.jsx';
 import { COLORS, SPACING } from '../../../constants/theme.js';
 import { useAccount } from '../../account/api.js';
-import { SignOutSheet } from '../../auth/components/SignOutSheet.jsx';
 import { NotificationPrompt } from '../../notifications/components/NotificationPrompt.jsx';
 import { PauseRow } from '../../profile/components/PauseRow.jsx';
 import { LanguageRow } from '../components/LanguageRow.jsx';
 import { NotificationSwitchRow } from '../components/NotificationSwitchRow.jsx';
+import { SignOutRow } from '../components/SignOutRow.jsx';
 import { SupportRow } from '../components/SupportRow.jsx';
 import { ICON_NAME_BY_DOCUMENT } from '../legalDocuments.js';
 
 export function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
   const isPaused = useAccount(account => account.user.isPaused);
-  const [isSignOutSheetOpen, setIsSignOutSheetOpen] = useState(false);
 
   return (
     <Screen backgroundColor={COLORS.groupedBackground}>
@@ -69,12 +67,7 @@ export function SettingsScreen({ navigation }) {
             label={t('settings.export.title')}
             onPress={() => navigation.navigate('DataExport')}
           />
-          <ListRow
-            iconName="log-out-outline"
-            label={t('auth.signOut.action')}
-            hasChevron={false}
-            onPress={() => setIsSignOutSheetOpen(true)}
-          />
+          <SignOutRow />
           <ListRow
             isDestructive
             iconName="trash-outline"
@@ -83,7 +76,6 @@ export function SettingsScreen({ navigation }) {
           />
         </ListGroup>
       </ScrollBody>
-      {isSignOutSheetOpen && <SignOutSheet onClose={() => setIsSignOutSheetOpen(false)} />}
     </Screen>
   );
 }
