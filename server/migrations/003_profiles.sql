@@ -66,6 +66,8 @@ CREATE TABLE preferences (
 CREATE TABLE photos (
   id uuid PRIMARY KEY,
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  -- The app repeats an upload with the same client_id, so a lost response adds no second photo.
+  client_id text,
   storage_key text NOT NULL,
   position smallint NOT NULL CHECK (position BETWEEN 0 AND 5),
   moderation text NOT NULL DEFAULT 'pending'
@@ -74,6 +76,7 @@ CREATE TABLE photos (
   reject_note text,
   labels text[] NOT NULL DEFAULT '{}',
   created_at timestamptz NOT NULL,
+  UNIQUE (user_id, client_id),
   -- Deferrable, so that one UPDATE can reorder the photos.
   UNIQUE (user_id, position) DEFERRABLE
 );

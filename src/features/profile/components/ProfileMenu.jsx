@@ -1,15 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../../components/lists/ListGroup.jsx';
 import { ListRow } from '../../../components/lists/ListRow.jsx';
-import { SignOutSheet } from '../../auth/components/SignOutSheet.jsx';
+import { SignOutRow } from '../../settings/components/SignOutRow.jsx';
 import { PauseRow } from './PauseRow.jsx';
 
 export function ProfileMenu({ user, revisionStatus }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
 
   return (
     <>
@@ -46,14 +44,8 @@ export function ProfileMenu({ user, revisionStatus }) {
         <PauseRow isPaused={user.isPaused} />
       </ListGroup>
       <ListGroup>
-        <ListRow
-          iconName="log-out-outline"
-          label={t('auth.signOut.action')}
-          hasChevron={false}
-          onPress={() => setIsConfirmingSignOut(true)}
-        />
+        <SignOutRow />
       </ListGroup>
-      {isConfirmingSignOut && <SignOutSheet onClose={() => setIsConfirmingSignOut(false)} />}
     </>
   );
 }
