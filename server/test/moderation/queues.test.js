@@ -111,6 +111,23 @@ describe('GET /moderation/:queue', () => {
     );
   });
 
+  it("shows the member's history of reports and rejections", async () => {
+    const man = await createMan(server, { photos: [PENDING_PHOTO, PENDING_PHOTO] });
+    await postDecision(moderator, 'photos', man.photoIds[0], {
+      decision: 'reject',
+      reason: 'other',
+    });
+    await postReport(await createWoman(server), man);
+    await postReport(await createWoman(server), man);
+
+    const [{ member }] = await getQueueItems(moderator, 'photos', man);
+
+    assert.deepEqual(
+      [member.reportCount, member.rejectionCount, member.suspensionCount],
+      [2, 1, 0],
+    );
+  });
+
   it("leaves out the moderator's own items", async () => {
     const owner = await createWoman(server, {
       user: { role: 'moderator' },

@@ -17,6 +17,11 @@ async function getProfileStatus(viewer, member) {
   return (await viewer.http.get(`/profiles/${member.userId}`)).status;
 }
 
+async function isInDiscover(viewer, member) {
+  const { profiles } = (await viewer.http.get('/discovery')).data;
+  return profiles.some(profile => profile.userId === member.userId);
+}
+
 for (const [actionName, hideMember] of Object.entries({ block: postBlock, report: postReport })) {
   describe(`the effect of a ${actionName}`, () => {
     it('hides each profile from the other member', async () => {
@@ -28,6 +33,20 @@ for (const [actionName, hideMember] of Object.entries({ block: postBlock, report
         [await getProfileStatus(woman, man), await getProfileStatus(man, woman)],
         [404, 404],
       );
+    });
+
+    it('removes the member from Discover', async () => {
+      // Far from the other tests' members, so that the man is on the first page.
+      const profile = { lat: 33.6, lng: -7.6 };
+      const [woman, man] = await Promise.all([
+        createWoman(server, { profile }),
+        createMan(server, { profile }),
+      ]);
+      assert.equal(await isInDiscover(woman, man), true);
+
+      await hideMember(woman, man);
+
+      assert.equal(await isInDiscover(woman, man), false);
     });
 
     it('removes the like from Liked you', async () => {

@@ -82,11 +82,14 @@ export function useSuspensions() {
   });
 }
 
-export function useReinstateMember() {
+export function useReinstateMember({ onSuccess }) {
   const { httpClient } = useServices();
   const queryClient = useQueryClient();
   return useApiMutation({
     mutationFn: userId => httpClient.delete(`/moderation/suspensions/${userId}`),
-    onSuccess: () => queryClient.invalidateQueries({ queryKey: ['moderation'] }),
+    async onSuccess() {
+      await queryClient.invalidateQueries({ queryKey: ['moderation'] });
+      onSuccess();
+    },
   });
 }

@@ -55,15 +55,16 @@ export function useBlockMember({ onSuccess }) {
   });
 }
 
-export function useUnblockMember() {
+export function useUnblockMember({ onSuccess }) {
   const { httpClient } = useServices();
   const queryClient = useQueryClient();
   return useApiMutation({
     mutationFn: blockedId => httpClient.delete(`/blocks/${blockedId}`),
-    onSuccess() {
+    async onSuccess() {
       queryClient.invalidateQueries({ queryKey: QUERY_KEYS.discovery });
       queryClient.invalidateQueries({ queryKey: QUERY_KEYS.likes });
-      return queryClient.invalidateQueries({ queryKey: QUERY_KEYS.blocks });
+      await queryClient.invalidateQueries({ queryKey: QUERY_KEYS.blocks });
+      onSuccess();
     },
   });
 }

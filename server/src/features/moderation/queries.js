@@ -73,7 +73,7 @@ export function markSubjectReinstated(client, userId) {
 
 export function findSuspensions(client, { sortKey, limit }) {
   return client.queryRows(
-    `SELECT users.id AS user_id, profile.first_name, profile.gender, users.suspended_at,
+    `SELECT users.id AS user_id, profile.first_name, users.suspended_at,
             users.suspension_reason AS reason, users.suspension_note AS note,
             users.status = 'deleted' AS is_deleted
      FROM users

@@ -52,7 +52,7 @@ export function findReviewableItem(client, { moderatorId, userId }) {
 
 export function findMemberSummaries(client, { userIds, now }) {
   return client.queryRows(
-    `SELECT users.id, users.status, profile.first_name, profile.gender, profile.city,
+    `SELECT users.id, users.status, profile.first_name, profile.city,
             extract(year FROM age($2, profile.birth_date))::integer AS age,
             (SELECT count(*) FROM reports WHERE target_user_id = users.id AND source = 'member')
               AS report_count,

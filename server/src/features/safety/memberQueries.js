@@ -33,7 +33,7 @@ export async function deleteBlock(client, { blockerId, blockedId }) {
 
 export function findBlocks(client, { blockerId, sortKey, limit }) {
   return client.queryRows(
-    `SELECT block.blocked_id, profile.first_name, profile.gender, block.created_at
+    `SELECT block.blocked_id, profile.first_name, block.created_at
      FROM blocks block
      JOIN users ON users.id = block.blocked_id
      JOIN profiles profile ON profile.user_id = block.blocked_id
@@ -52,25 +52,31 @@ export function findBlocks(client, { blockerId, sortKey, limit }) {
  */
 export function findPastMatches(client, { userId, endedAfter, sortKey, limit }) {
   return client.queryRows(
-    `WITH past_matches AS (
+    `WITH own_matches AS MATERIALIZED (
        SELECT side.match_id AS id, side.other_user_id AS user_id, side.matched_at,
-              least(matches.ended_at, other_user.suspended_at) AS ended_at,
-              other_user.status = 'deleted' AS is_deleted
+              coalesce(
+                (SELECT ended_at FROM matches WHERE id = side.match_id),
+                (SELECT suspended_at FROM users WHERE id = side.other_user_id)
+              ) AS ended_at
        FROM match_sides side
-       JOIN matches ON matches.id = side.match_id
-       JOIN users other_user ON other_user.id = side.other_user_id
        WHERE side.user_id = $1
+     ),
+     page AS (
+       SELECT *
+       FROM own_matches
+       WHERE ended_at > $2 AND ($3::timestamptz IS NULL OR (ended_at, id) < ($3, $4))
+       ORDER BY ended_at DESC, id DESC
+       LIMIT $5
      )
-     SELECT past.id, past.user_id, past.matched_at, past.ended_at, profile.gender,
-            CASE WHEN NOT past.is_deleted THEN profile.first_name END AS first_name,
+     SELECT page.*, profile.gender,
+            CASE WHEN users.status <> 'deleted' THEN profile.first_name END AS first_name,
             EXISTS (
-              SELECT FROM reports WHERE reporter_id = $1 AND target_user_id = past.user_id
+              SELECT FROM reports WHERE reporter_id = $1 AND target_user_id = page.user_id
             ) AS is_reported
-     FROM past_matches past
-     JOIN profiles profile USING (user_id)
-     WHERE past.ended_at > $2 AND ($3::timestamptz IS NULL OR (past.ended_at, past.id) < ($3, $4))
-     ORDER BY past.ended_at DESC, past.id DESC
-     LIMIT $5`,
+     FROM page
+     JOIN users ON users.id = page.user_id
+     JOIN profiles profile ON profile.user_id = page.user_id
+     ORDER BY page.ended_at DESC, page.id DESC`,
     [userId, endedAfter, sortKey?.time, sortKey?.id, limit],
   );
 }

@@ -23,7 +23,7 @@ export function findMessage(client, messageId) {
 
 export function findSentMessages(client, { matchId, senderId, firstSequence, lastSequence }) {
   return client.queryRows(
-    `SELECT id, sequence, body, created_at
+    `SELECT id, sequence, body
      FROM messages
      WHERE match_id = $1 AND sender_id = $2 AND sequence BETWEEN $3 AND $4 AND NOT is_removed
      ORDER BY sequence`,

@@ -5,11 +5,13 @@ import { DetailRow } from './DetailRow.jsx';
 export function MemberHistory({ item }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'moderation.history' });
   const { reportCount, rejectionCount, suspensionCount } = item.member;
-  const otherReportCount = item.source === 'member' ? reportCount - 1 : reportCount;
+  // reportCount counts the reports by members, including the item itself.
+  const isMemberReport = item.source === 'member';
+  const otherReportCount = isMemberReport ? reportCount - 1 : reportCount;
   return (
     <>
       <DetailRow
-        label={t('reports')}
+        label={t(isMemberReport ? 'otherReports' : 'reports')}
         value={otherReportCount || t('none')}
         color={otherReportCount > 0 ? COLORS.warning : COLORS.text}
       />

@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     padding: SPACING.xs + 2,
     borderRadius: RADII.tile,
-    backgroundColor: COLORS.dark,
+    backgroundColor: COLORS.surface,
   },
   widePhoto: { aspectRatio: 1 },
   thumbnails: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 2 },

@@ -34,9 +34,9 @@ function ProfileField({ field, value, previousValue = value }) {
 
 /** The moderated fields in `values`. Those that differ from `previousValues` come first. */
 export function ProfileFields({ values, previousValues }) {
-  const fields = FIELD_ORDER.filter(field => field in values);
   const isChanged = field => previousValues && previousValues[field] !== values[field];
-  return [...fields.filter(isChanged), ...fields.filter(field => !isChanged(field))].map(field => (
+  const unchangedFields = FIELD_ORDER.filter(field => !isChanged(field));
+  return [...FIELD_ORDER.filter(isChanged), ...unchangedFields].map(field => (
     <ProfileField
       key={field}
       field={field}

@@ -1,6 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Field } from '../../../components/fields/Field.jsx';
 import { TextField } from '../../../components/fields/TextField.jsx';
 import { ReasonList } from '../../../components/lists/ReasonList.jsx';
 import { useOptions } from '../../../i18n/useOptions.js';
@@ -32,14 +33,16 @@ export function ReasonForm({ reasons, pendingReason, noteDraftRef, onSubmit }) {
         value={field.value}
         onChange={changeNote}
       />
-      <ReasonList
-        options={reasons.map(value => ({
-          value,
-          label: getOptionLabel('moderationReason', value),
-        }))}
-        pendingReason={pendingReason}
-        onSelect={reason => form.handleSubmit(({ note }) => onSubmit({ reason, note }))()}
-      />
+      <Field label={t('moderation.reasonSheet.reasonLabel')}>
+        <ReasonList
+          options={reasons.map(value => ({
+            value,
+            label: getOptionLabel('moderationReason', value),
+          }))}
+          pendingReason={pendingReason}
+          onSelect={reason => form.handleSubmit(({ note }) => onSubmit({ reason, note }))()}
+        />
+      </Field>
     </>
   );
 }

@@ -5,12 +5,12 @@ import { useReinstateMember } from '../api.js';
 
 export function ReinstateSheet({ userId, name, onClose }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'moderation.suspensions' });
-  const reinstateMember = useReinstateMember();
-
-  function handleSuccess() {
-    onClose();
-    showToast(t('done', { name }));
-  }
+  const reinstateMember = useReinstateMember({
+    onSuccess() {
+      onClose();
+      showToast(t('done', { name }));
+    },
+  });
 
   return (
     <ConfirmSheet
@@ -18,7 +18,7 @@ export function ReinstateSheet({ userId, name, onClose }) {
       message={t('confirmMessage')}
       confirmLabel={t('reinstate')}
       isLoading={reinstateMember.isPending}
-      onConfirm={() => reinstateMember.mutate(userId, { onSuccess: handleSuccess })}
+      onConfirm={() => reinstateMember.mutate(userId)}
       onClose={onClose}
     />
   );

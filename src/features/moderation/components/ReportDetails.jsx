@@ -1,11 +1,27 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../../components/Badge.jsx';
+import { SPACING } from '../../../constants/theme.js';
 import { DetailSection } from './DetailSection.jsx';
 import { LabelBadges } from './LabelBadges.jsx';
 import { PhotoPane, PhotoPaneRow } from './PhotoPane.jsx';
-import { ProfileFields } from './ProfileFields.jsx';
 import { QuotedText } from './QuotedText.jsx';
+
+function ProfileSnapshot({ profile, photos }) {
+  const { t } = useTranslation(undefined, { keyPrefix: 'moderation.profile' });
+  return (
+    <>
+      <PhotoPaneRow>
+        {photos.length > 0 && <PhotoPane photos={photos} />}
+        <View style={styles.profileFields}>
+          <QuotedText label={t('fields.firstName')} text={profile.firstName} />
+          <QuotedText label={t('fields.profession')} text={profile.profession} />
+        </View>
+      </PhotoPaneRow>
+      <QuotedText label={t('fields.bio')} text={profile.bio || t('empty')} />
+    </>
+  );
+}
 
 function ChatExcerpt({ messages, targetName, reportedMessageId }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'moderation.report' });
@@ -50,12 +66,12 @@ export function ReportDetails({ item }) {
         />
       )}
       {item.note && <QuotedText label={t('moderation.report.note')} text={item.note} />}
-      {photos.length > 0 && (
+      {item.context === 'photo' && (
         <PhotoPaneRow>
-          <PhotoPane photos={photos} isWide />
+          <PhotoPane photos={photos} labels={[t('moderation.report.photo')]} isWide />
         </PhotoPaneRow>
       )}
-      {item.context === 'profile' && <ProfileFields values={profile} />}
+      {item.context === 'profile' && <ProfileSnapshot profile={profile} photos={photos} />}
       {messages.some(message => message !== reportedMessage) && (
         <ChatExcerpt
           messages={messages}
@@ -68,6 +84,7 @@ export function ReportDetails({ item }) {
 }
 
 const styles = StyleSheet.create({
+  profileFields: { flex: 1, gap: SPACING.s },
   targetMessage: { maxWidth: '85%', alignSelf: 'flex-start' },
   otherMessage: { maxWidth: '85%', alignSelf: 'flex-end' },
 });

@@ -5,13 +5,17 @@ import { Icon } from '../../../components/Icon.jsx';
 import { Lattice } from '../../../components/Lattice.jsx';
 import { COLORS, RADII, SPACING } from '../../../constants/theme.js';
 
-export function StatusHeading({ iconName, title, message }) {
+/** The top of a screen that announces something. `children` sit opposite the icon. */
+export function StatusHeading({ iconName, title, message, children }) {
   return (
     <View style={styles.heading}>
-      <View style={styles.iconTile}>
-        <Gradient />
-        <Lattice opacity={0.18} />
-        <Icon name={iconName} size={34} color={COLORS.white} />
+      <View style={styles.iconRow}>
+        <View style={styles.iconTile}>
+          <Gradient />
+          <Lattice opacity={0.18} />
+          <Icon name={iconName} size={34} color={COLORS.white} />
+        </View>
+        {children}
       </View>
       <AppText role="heading" variant="title">
         {title}
@@ -23,6 +27,7 @@ export function StatusHeading({ iconName, title, message }) {
 
 const styles = StyleSheet.create({
   heading: { gap: SPACING.s, paddingTop: SPACING.m, paddingBottom: SPACING.xs },
+  iconRow: { flexDirection: 'row', justifyContent: 'space-between' },
   iconTile: {
     width: 72,
     height: 72,

@@ -6,12 +6,12 @@ import { useUnblockMember } from '../api.js';
 export function UnblockSheet({ block, onClose }) {
   const { t } = useTranslation();
   const { blockedId, firstName: name } = block;
-  const unblockMember = useUnblockMember();
-
-  function handleSuccess() {
-    onClose();
-    showToast(t('safety.unblock.done', { name }));
-  }
+  const unblockMember = useUnblockMember({
+    onSuccess() {
+      onClose();
+      showToast(t('safety.unblock.done', { name }));
+    },
+  });
 
   return (
     <ConfirmSheet
@@ -19,7 +19,7 @@ export function UnblockSheet({ block, onClose }) {
       message={t('safety.unblock.message')}
       confirmLabel={t('safety.unblock.action')}
       isLoading={unblockMember.isPending}
-      onConfirm={() => unblockMember.mutate(blockedId, { onSuccess: handleSuccess })}
+      onConfirm={() => unblockMember.mutate(blockedId)}
       onClose={onClose}
     />
   );

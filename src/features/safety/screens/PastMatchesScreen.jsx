@@ -12,7 +12,8 @@ function PastMatchRow({ match, onReport }) {
   const { userId, gender, matchedAt, endedAt } = match;
   const firstName = match.firstName ?? t('safety.formerMember');
   const details = [
-    t('safety.pastMatches.period', { start: new Date(matchedAt), end: new Date(endedAt) }),
+    t('safety.pastMatches.matched', { date: new Date(matchedAt) }),
+    t('safety.pastMatches.ended', { date: new Date(endedAt) }),
   ];
 
   if (match.isReported) {

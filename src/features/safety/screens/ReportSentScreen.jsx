@@ -3,6 +3,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { BackButton } from '../../../components/BackButton.jsx';
 import { Button } from '../../../components/Button.jsx';
 import { TextField } from '../../../components/fields/TextField.jsx';
 import { Screen } from '../../../components/Screen.jsx';
@@ -49,7 +50,9 @@ export function ReportSentScreen({ navigation, route }) {
           iconName="shield-checkmark"
           title={t('safety.reportSent.title')}
           message={t('safety.reportSent.message', { name })}
-        />
+        >
+          <BackButton isClose />
+        </StatusHeading>
         <TextField
           multiline
           label={t('safety.reportSent.noteLabel')}

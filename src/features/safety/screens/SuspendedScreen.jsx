@@ -1,6 +1,4 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 import { LegalLinks } from '../../../components/LegalLinks.jsx';
 import { ListGroup } from '../../../components/lists/ListGroup.jsx';
 import { ListRow } from '../../../components/lists/ListRow.jsx';
@@ -9,25 +7,16 @@ import { Screen } from '../../../components/Screen.jsx';
 import { ScrollBody } from '../../../components/ScrollBody.jsx';
 import { COLORS } from '../../../constants/theme.js';
 import { useOptions } from '../../../i18n/useOptions.js';
-import { useServices } from '../../../services/ServicesProvider.jsx';
-import { showToast } from '../../../services/toasts.js';
 import { useAccount } from '../../account/api.js';
-import { SignOutSheet } from '../../auth/components/SignOutSheet.jsx';
+import { SignOutRow } from '../../settings/components/SignOutRow.jsx';
+import { SupportRow } from '../../settings/components/SupportRow.jsx';
 import { StatusHeading } from '../components/StatusHeading.jsx';
 
 export function SuspendedScreen({ navigation }) {
   const { t } = useTranslation();
   const { getOptionLabel } = useOptions();
-  const { supportEmail: email } = useServices().config;
   const { suspensionReason, suspensionNote } = useAccount(account => account.user);
-  const [isSignOutOpen, setIsSignOutOpen] = useState(false);
   const reasonLines = [getOptionLabel('moderationReason', suspensionReason), suspensionNote];
-
-  function contactSupport() {
-    Linking.openURL(`mailto:${email}`).catch(() => {
-      showToast(t('safety.suspended.noMailApp', { email }), { iconName: 'mail' });
-    });
-  }
 
   return (
     <Screen backgroundColor={COLORS.groupedBackground}>
@@ -43,22 +32,13 @@ export function SuspendedScreen({ navigation }) {
           message={reasonLines.filter(Boolean).join('\n')}
         />
         <ListGroup>
-          <ListRow
-            iconName="mail-outline"
-            label={t('safety.suspended.contact')}
-            description={email}
-            onPress={contactSupport}
-          />
+          <SupportRow />
           <ListRow
             iconName="download-outline"
             label={t('safety.suspended.export')}
             onPress={() => navigation.navigate('DataExport')}
           />
-          <ListRow
-            iconName="log-out-outline"
-            label={t('auth.signOut.action')}
-            onPress={() => setIsSignOutOpen(true)}
-          />
+          <SignOutRow />
           <ListRow
             isDestructive
             iconName="trash-outline"
@@ -68,7 +48,6 @@ export function SuspendedScreen({ navigation }) {
         </ListGroup>
         <LegalLinks documents={['guidelines', 'terms', 'privacy']} />
       </ScrollBody>
-      {isSignOutOpen && <SignOutSheet onClose={() => setIsSignOutOpen(false)} />}
     </Screen>
   );
 }

@@ -21,8 +21,7 @@ export function findReportDetails(client, reportIds) {
 /** Resolves to the messages of both members that are still stored, in each report's range. */
 export function findStoredMessages(client, reportIds) {
   return client.queryRows(
-    `SELECT reports.id AS report_id, message.id, message.sender_id, message.sequence, message.body,
-            message.created_at
+    `SELECT reports.id AS report_id, message.id, message.sender_id, message.sequence, message.body
      FROM reports
      JOIN messages message USING (match_id)
      WHERE reports.id = ANY ($1)

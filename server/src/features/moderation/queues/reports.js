@@ -24,10 +24,9 @@ function mergeMessages(report, storedMessages) {
   );
   return [...copiedMessages, ...otherMessages]
     .sort((first, second) => first.sequence - second.sequence)
-    .map(({ id, body, createdAt, senderId }) => ({
+    .map(({ id, body, senderId }) => ({
       id,
       body,
-      createdAt,
       isFromTarget: senderId === report.targetUserId,
     }));
 }

@@ -1,0 +1,52 @@
+import assert from 'node:assert/strict';
+import { after, describe, it } from 'node:test';
+import { MODERATION_QUEUES } from '@wiama/common/enums.js';
+import { createQueueItem, QUEUE_COUNTS, SUSPENSION } from '../../../test/fixtures/moderation.js';
+import { createBlock, createPastMatch, REPORT } from '../../../test/fixtures/safety.js';
+import { assertSameShape } from '../support/assertSameShape.js';
+import { createMan, createMatch, createModerator, createWoman } from '../support/factories.js';
+import { insertSelfie, postReport, sendConversation } from '../support/moderation.js';
+import { startTestServer } from '../support/startTestServer.js';
+
+const server = await startTestServer();
+after(() => server.close());
+
+// The man has one item in each queue.
+const moderator = await createModerator(server);
+const woman = await createWoman(server);
+const man = await createMan(server, { photos: [{}, { moderation: 'pending' }] });
+await sendConversation(server, await createMatch(server, woman, man), [[man, 'Salam']]);
+await man.http.patch('/me/profile', { bio: 'Nouvelle présentation' });
+await insertSelfie(server, man, { faceMatchScore: 0.5, detectedPose: 'turn_left' });
+const reportResponse = await postReport(woman, man);
+await woman.http.post('/blocks', { blockedId: man.userId });
+await createMan(server, { user: { status: 'suspended', suspendedAt: server.clock.now() } });
+
+async function assertPageShape(member, path, listKey, fixture) {
+  const { data } = await member.http.get(path);
+  assert.equal(data[listKey].length, 1);
+  assertSameShape({ [listKey]: [fixture], nextCursor: null }, data);
+}
+
+describe('safety fixtures', () => {
+  it('match POST /reports', () => assertSameShape(REPORT, reportResponse.data));
+
+  it('match GET /blocks', () => assertPageShape(woman, '/blocks', 'blocks', createBlock()));
+
+  it('match GET /me/past-matches', () =>
+    assertPageShape(woman, '/me/past-matches', 'pastMatches', createPastMatch()));
+});
+
+describe('moderation fixtures', () => {
+  for (const queue of MODERATION_QUEUES) {
+    it(`match GET /moderation/${queue}`, () =>
+      assertPageShape(moderator, `/moderation/${queue}`, 'items', createQueueItem(queue)));
+  }
+
+  it('match GET /moderation/counts', async () => {
+    assertSameShape(QUEUE_COUNTS, (await moderator.http.get('/moderation/counts')).data);
+  });
+
+  it('match GET /moderation/suspensions', () =>
+    assertPageShape(moderator, '/moderation/suspensions', 'suspensions', SUSPENSION));
+});
