@@ -2,6 +2,7 @@ import { useInfiniteQuery, useQueryClient } from '@tanstack/react-query';
 import { useMemberRemovalListener } from '../../services/memberRemoval.js';
 import { QUERY_KEYS } from '../../services/queryKeys.js';
 import { useServices } from '../../services/ServicesProvider.jsx';
+import { useAccount } from '../account/api.js';
 
 function mergePages({ pages }) {
   return { likeCount: pages[0].likeCount, profiles: pages.flatMap(page => page.profiles) };
@@ -19,19 +20,23 @@ function removeProfile(likes, userId) {
 export function useLikesQuery() {
   const { httpClient } = useServices();
   const queryClient = useQueryClient();
+  const isPremium = useAccount(account => account.user.isPremium);
+  const queryKey = [...QUERY_KEYS.likes, { isPremium }];
 
   useMemberRemovalListener(userId => {
-    queryClient.setQueryData(QUERY_KEYS.likes, likes => likes && removeProfile(likes, userId));
-    queryClient.invalidateQueries({ queryKey: QUERY_KEYS.likes });
+    queryClient.setQueryData(queryKey, likes => likes && removeProfile(likes, userId));
+    queryClient.invalidateQueries({ queryKey });
   });
 
   return useInfiniteQuery({
-    queryKey: QUERY_KEYS.likes,
+    queryKey,
     queryFn: async ({ pageParam: cursor }) =>
       (await httpClient.get('/likes', { params: { cursor } })).data,
     initialPageParam: null,
     getNextPageParam: page => page.nextCursor,
     select: mergePages,
+    // The profiles leave the cache as soon as Premium lapses.
+    gcTime: 0,
   });
 }
 

@@ -36,22 +36,22 @@ function useReceiptSync(user) {
   );
 }
 
-function usePremiumQueryReset(isPremium) {
+// A lapse clears the advanced filters, which changes the candidates.
+function useDiscoveryResetOnLapse(isPremium) {
   const queryClient = useQueryClient();
   const wasPremium = useRef(isPremium);
 
   useEffect(() => {
-    if (wasPremium.current !== isPremium) {
-      wasPremium.current = isPremium;
-      queryClient.resetQueries({ queryKey: QUERY_KEYS.likes });
+    if (wasPremium.current && !isPremium) {
       queryClient.resetQueries({ queryKey: QUERY_KEYS.discovery });
     }
+    wasPremium.current = isPremium;
   }, [isPremium, queryClient]);
 }
 
-/** Reports purchases, renewals and lapses to the server, and reloads what Premium changes. */
+/** Reports purchases, renewals and lapses to the server, and reloads Discover after a lapse. */
 export function useSubscriptionSync() {
   const user = useAccount(account => account.user);
   useReceiptSync(user);
-  usePremiumQueryReset(user.isPremium);
+  useDiscoveryResetOnLapse(user.isPremium);
 }
