@@ -31,7 +31,7 @@ async function decideLatestSelfie(moderator, member, decision) {
   await moderator.http.post(`/moderation/selfies/${selfie.id}/decision`, decision);
 }
 
-/** Opens the app for a member without a selfie, with helpers that wait for a state and capture it. */
+/** Opens the app for a member without a selfie, with functions that capture its states. */
 async function openSelfieScreen({ server, openApp, t, captureScreen }) {
   const member = await createUnverifiedMember(server);
   const page = await openApp(member);

@@ -65,7 +65,7 @@ function addSelfieIfMissing(account, selfie) {
   return { ...account, profile: { ...account.profile, verification: selfie.status }, selfie };
 }
 
-/** The mutation of POST /media for `{challengeId, allowFaceMatching, frontFrame, poseFrame, signal}`. */
+/** Uploads `{challengeId, allowFaceMatching, frontFrame, poseFrame, signal}` to POST /media. */
 export function useUploadSelfie({ onProgress, onError }) {
   const { httpClient } = useServices();
   const queryClient = useQueryClient();

@@ -140,14 +140,13 @@ describe('the upload', () => {
   });
 
   it('shows the pending status when the server already holds the selfie', async () => {
-    const app = await renderCamera({
-      responses: { 'POST /media': createErrorBody('selfie_pending') },
+    const app = await renderCamera();
+    app.api.setResponse('POST /media', () => {
+      app.api.setResponse('GET /me', createAccountWithSelfie());
+      return createErrorBody('selfie_pending');
     });
-    await app.waitForSocket();
-    await captureFrontFrame(app);
-    app.api.setResponse('GET /me', createAccountWithSelfie());
 
-    await captureFaces(app, [TURNED_FACE]);
+    await captureBothFrames(app);
 
     expect(await screen.findByText(PENDING_TITLE)).toBeOnTheScreen();
   });

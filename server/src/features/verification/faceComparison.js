@@ -25,7 +25,7 @@ export function showsOnlyOtherPeople(photoFaces, memberFace) {
   return photoFaces.length > 0 && !photoFaces.some(face => isSamePerson(face, memberFace));
 }
 
-/** Returns a score from 0 to 1, in hundredths as moderators read it. The distance 0.45 scores 0.8. */
+/** Returns a score from 0 to 1, rounded down to hundredths. The distance 0.45 scores 0.8. */
 export function calculateFaceMatchScore(face, otherFace) {
   const percentage = Math.floor(170 - 200 * calculateDistance(face, otherFace));
   return Math.min(Math.max(percentage, 0), 100) / 100;

@@ -41,7 +41,7 @@ function getKeyPoints(landmarks) {
 
 /**
  * Returns the nose's offset from the midpoint of the eyes, as a fraction of the distance between
- * them, positive to the right. It is measured along the eye line, so tilting the head changes nothing.
+ * them, positive to the right. It is measured along the eye line, so a tilt does not change it.
  */
 export function calculateYaw(landmarks) {
   const [leftEye, rightEye, noseTip] = getKeyPoints(landmarks);

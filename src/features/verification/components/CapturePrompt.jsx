@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { Icon } from '../../../components/Icon.jsx';
+import { useAnnouncement } from '../../../components/useAnnouncement.js';
 import { COLORS, SPACING } from '../../../constants/theme.js';
 import { useAccount } from '../../account/api.js';
-import { useAnnouncement } from '../hooks/useAnnouncement.js';
 
 /**
  * The instruction or advice under the oval. `name` is a key of `verification.prompts`. While the
@@ -18,7 +18,7 @@ export function CapturePrompt({ name, pose }) {
     context: gender,
     direction: pose && t(`verification.directions.${pose}`),
   });
-  useAnnouncement(title, message);
+  useAnnouncement(`${title}. ${message}`);
 
   // The live view is a mirror, so the member's left is also the screen's left.
   return (

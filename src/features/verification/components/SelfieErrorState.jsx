@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/EmptyState.jsx';
 import { SelfieLayout } from './SelfieLayout.jsx';
 
-/** Says why no selfie can be taken. `name` is a key of `verification.errors`. Other props are those of EmptyState. */
+/** Shows the texts of `name`, a key of `verification.errors`. Other props go to EmptyState. */
 export function SelfieErrorState({ name, ...emptyStateProps }) {
   const { t } = useTranslation();
   return (

@@ -4,9 +4,9 @@ import { Button } from '../../../components/Button.jsx';
 import { RowLayout } from '../../../components/lists/RowLayout.jsx';
 import { Notice } from '../../../components/Notice.jsx';
 import { ScrollBody } from '../../../components/ScrollBody.jsx';
+import { useAnnouncement } from '../../../components/useAnnouncement.js';
 import { useOptions } from '../../../i18n/useOptions.js';
 import { useAccount } from '../../account/api.js';
-import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { SelfieHeading } from './SelfieHeading.jsx';
 import { SelfieLayout } from './SelfieLayout.jsx';
 
@@ -16,7 +16,7 @@ export function SelfieRejection({ onContinue }) {
   const selfie = useAccount(account => account.selfie);
   const title = t('verification.rejected.title');
   const reason = getOptionLabel('moderationReason', selfie?.rejectReason ?? 'other');
-  useAnnouncement(title, reason);
+  useAnnouncement(`${title}. ${reason}`);
 
   return (
     <SelfieLayout>

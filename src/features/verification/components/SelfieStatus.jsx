@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button.jsx';
 import { ScrollBody } from '../../../components/ScrollBody.jsx';
+import { useAnnouncement } from '../../../components/useAnnouncement.js';
 import { useAccount } from '../../account/api.js';
-import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { FaceMatchingConsent } from './FaceMatchingConsent.jsx';
 import { ReviewProgress } from './ReviewProgress.jsx';
 import { SelfieHeading } from './SelfieHeading.jsx';
@@ -21,7 +21,7 @@ export function SelfieStatus({ status }) {
   const gender = useAccount(account => account.profile.gender);
   const title = t(`verification.${status}.title`, { context: gender });
   const message = t(`verification.${status}.message`);
-  useAnnouncement(title, message);
+  useAnnouncement(`${title}. ${message}`);
 
   return (
     <SelfieLayout>
