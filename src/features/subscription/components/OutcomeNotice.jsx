@@ -1,7 +1,6 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
 import { Notice } from '../../../components/Notice.jsx';
+import { useAnnouncement } from '../../../components/useAnnouncement.js';
 import { useServices } from '../../../services/ServicesProvider.jsx';
 
 const INFORMATION = { tone: 'warning', iconName: 'information-circle-outline' };
@@ -24,10 +23,7 @@ export function OutcomeNotice({ outcome }) {
   const { t } = useTranslation();
   const { supportEmail } = useServices().config;
   const message = t(`subscription.outcomes.${outcome}`, { supportEmail });
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return <Notice {...APPEARANCE_BY_OUTCOME[outcome]} message={message} />;
 }
