@@ -56,7 +56,6 @@ export function AccountScope({ userId, children }) {
   const [scope] = useState(() => createScope(userId, services));
 
   useEffect(() => scope.maintainConnection(), [scope]);
-  useEffect(() => () => scope.queryClient.clear(), [scope]);
   useEffect(
     () =>
       services.session.addSignOutListener(() => {
