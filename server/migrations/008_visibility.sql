@@ -1,9 +1,9 @@
 -- The indexed copy of discoverable_profiles, maintained by refreshSearchProfile. It holds only what
--- Discover filters and sorts on.
+-- Discover filters and sorts on. Index keys have a fixed width, as text keys double the scan time.
 CREATE TABLE search_profiles (
   user_id uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
-  gender text,
-  seeking_gender text,
+  is_female boolean,
+  seeks_female boolean,
   birth_date date,
   age_min smallint,
   age_max smallint,
@@ -14,8 +14,8 @@ CREATE TABLE search_profiles (
   practice_level smallint,
   priority_mask integer,
   timeline_index smallint,
-  prayer text,
-  diet text,
+  prayer_index smallint,
+  diet_index smallint,
   family_status text,
   education text,
   origins text[],
@@ -24,19 +24,26 @@ CREATE TABLE search_profiles (
 
 -- Covers every column, so that Discover is one index-only scan of a band of latitude.
 CREATE INDEX search_profiles_location ON search_profiles
-  (gender, seeking_gender, unit_z, unit_y, unit_x, birth_date, age_min, age_max)
-  INCLUDE (user_id, practice_level, priority_mask, timeline_index, prayer, diet,
+  (is_female, seeks_female, unit_z, birth_date, age_min, age_max, unit_y, unit_x)
+  INCLUDE (user_id, practice_level, priority_mask, timeline_index, prayer_index, diet_index,
            family_status, education, origins, languages);
 
 -- One bit for each value of PRIORITIES in common/enums.js.
 CREATE FUNCTION build_priority_mask(priorities text[]) RETURNS integer
-LANGUAGE sql IMMUTABLE AS $$
-  SELECT bit_or(1 << array_position(
-    ARRAY['faith', 'family', 'children', 'career', 'learning', 'community', 'travel', 'health',
-          'financial_stability', 'simple_living'],
-    priority
-  ))
-  FROM unnest(priorities) priority
+LANGUAGE plpgsql IMMUTABLE AS $$
+DECLARE
+  priority text;
+  mask integer := 0;
+BEGIN
+  FOREACH priority IN ARRAY priorities LOOP
+    mask := mask | (1 << array_position(
+      ARRAY['faith', 'family', 'children', 'career', 'learning', 'community', 'travel', 'health',
+            'financial_stability', 'simple_living'],
+      priority
+    ));
+  END LOOP;
+  RETURN mask;
+END
 $$;
 
 -- Also serves the members who are not discoverable, such as a paused match or an unverified viewer.
@@ -45,8 +52,8 @@ RETURNS search_profiles
 LANGUAGE sql IMMUTABLE AS $$
   SELECT ROW(
     profile.user_id,
-    profile.gender,
-    profile.seeking_gender,
+    profile.gender = 'female',
+    profile.seeking_gender = 'female',
     profile.birth_date,
     preference.age_min,
     preference.age_max,
@@ -56,8 +63,8 @@ LANGUAGE sql IMMUTABLE AS $$
     profile.practice_level,
     build_priority_mask(profile.priorities),
     array_position(ARRAY['under_1y', '1_to_2y', 'over_2y'], profile.marriage_timeline),
-    profile.prayer,
-    profile.diet,
+    array_position(ARRAY['five_daily', 'most_days', 'sometimes', 'not_yet'], profile.prayer),
+    array_position(ARRAY['always_halal', 'mostly_halal', 'no_restriction'], profile.diet),
     profile.family_status,
     profile.education,
     profile.origins,
@@ -97,9 +104,11 @@ LANGUAGE sql STABLE AS $$
 $$;
 
 -- What the viewer may see of a member: 'owner', 'match', 'listed', or null for nothing.
+-- Every photo request calls it, so it is in PL/pgSQL, which keeps its plan for the connection.
 CREATE FUNCTION get_access_level(viewer_user_id uuid, member_user_id uuid) RETURNS text
-LANGUAGE sql STABLE AS $$
-  SELECT CASE
+LANGUAGE plpgsql STABLE AS $$
+BEGIN
+  RETURN CASE
     WHEN viewer_user_id = member_user_id THEN 'owner'
     WHEN EXISTS (
       SELECT FROM active_match_sides
@@ -108,5 +117,6 @@ LANGUAGE sql STABLE AS $$
     WHEN EXISTS (
       SELECT FROM get_listed_profiles(viewer_user_id) WHERE user_id = member_user_id
     ) THEN 'listed'
-  END
+  END;
+END
 $$;

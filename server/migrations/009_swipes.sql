@@ -3,7 +3,7 @@ CREATE TABLE swipes (
   to_user uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   action text NOT NULL CHECK (action IN ('like', 'pass', 'superlike')),
   created_at timestamptz NOT NULL,
-  PRIMARY KEY (from_user, to_user)
+  PRIMARY KEY (from_user, to_user) INCLUDE (action)
 );
 
 -- The order of Liked you, read backwards: Super Likes first, then the newest.
@@ -17,9 +17,12 @@ LANGUAGE sql STABLE AS $$
   JOIN get_listed_profiles(viewer_user_id) sender ON sender.user_id = incoming.from_user
   WHERE incoming.to_user = viewer_user_id
     AND incoming.action <> 'pass'
+    -- OFFSET 0 keeps this one key lookup for each like. As a join, it can be planned to compare each
+    -- like with each of the viewer's swipes.
     AND NOT EXISTS (
       SELECT FROM swipes answer
       WHERE answer.from_user = viewer_user_id AND answer.to_user = incoming.from_user
+      OFFSET 0
     )
 $$;
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
-import { MARRIAGE_TIMELINES, PRIORITIES } from '@wiama/common/enums.js';
+import { DIETS, MARRIAGE_TIMELINES, PRAYERS, PRIORITIES } from '@wiama/common/enums.js';
 import { insertRow } from '../../../dev/seed/insertRow.js';
 import { createBlock } from '../support/discoveryRequests.js';
 import {
@@ -90,9 +90,14 @@ describe('compatibility score', () => {
     assert.equal(bitCount, PRIORITIES.length);
   });
 
-  for (const marriageTimeline of MARRIAGE_TIMELINES) {
-    it(`gives full points for the shared timeline ${marriageTimeline}`, async () => {
-      const attributes = { profile: { marriageTimeline } };
+  const sharedAnswers = [
+    ...MARRIAGE_TIMELINES.map(marriageTimeline => ({ marriageTimeline })),
+    ...PRAYERS.map(prayer => ({ prayer })),
+    ...DIETS.map(diet => ({ diet })),
+  ];
+  for (const answer of sharedAnswers) {
+    it(`gives full points for the shared answer ${Object.values(answer)}`, async () => {
+      const attributes = { profile: answer };
 
       const profile = await fetchWomanProfile({
         viewerAttributes: attributes,

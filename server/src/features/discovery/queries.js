@@ -1,42 +1,16 @@
-/**
- * `searchProfile` and `filters` are rows in PostgreSQL's text format, which findCandidates sends
- * back as parameters.
- */
-export function findViewer(client, userId) {
-  return client.queryRow(
-    {
-      name: 'findViewer',
-      text: `SELECT build_search_profile(profile, filters)::text AS search_profile,
-                    filters::text,
-                    EXISTS (SELECT FROM eligible_viewers WHERE user_id = $1) AS is_eligible
-             FROM profiles profile
-             JOIN preferences filters USING (user_id)
-             WHERE user_id = $1`,
-    },
+export async function isEligibleViewer(client, userId) {
+  const row = await client.queryRow(
+    { name: 'isEligibleViewer', text: 'SELECT FROM eligible_viewers WHERE user_id = $1' },
     [userId],
   );
+  return row !== null;
 }
 
-/**
- * Resolves to the first `limit` candidates that sort after the candidate `after`, which may be null.
- * The statement is not named, because its speed depends on a plan made for these parameters.
- */
-export function findCandidates(client, { viewer, today, after, limit }) {
+/** Resolves to the first `limit` candidates that sort after the candidate `after`, if one is given. */
+export function findCandidates(client, { viewerId, today, limit, after }) {
   return client.queryRows(
-    `SELECT user_id, score, distance_meters
-     FROM get_candidates($1, $2, $3)
-     WHERE $4::integer IS NULL OR (-score, distance_meters, user_id) > (-$4, $5, $6)
-     ORDER BY score DESC, distance_meters, user_id
-     LIMIT $7`,
-    [
-      viewer.searchProfile,
-      viewer.filters,
-      today,
-      after?.score,
-      after?.distanceMeters,
-      after?.userId,
-      limit,
-    ],
+    { name: 'findCandidates', text: 'SELECT * FROM get_candidate_page($1, $2, $3, $4, $5, $6)' },
+    [viewerId, today, limit, after?.score, after?.distanceMeters, after?.userId],
   );
 }
 

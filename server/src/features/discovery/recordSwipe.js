@@ -2,9 +2,9 @@ import { runPairTransaction } from '../../database/memberTransactions.js';
 import { ApiError } from '../../http/ApiError.js';
 import { findUser } from '../account/queries.js';
 import { createMatch, findActiveMatch } from '../matches/service.js';
-import { getEligibleViewer } from './getEligibleViewer.js';
 import { findAccessLevel } from './queries.js';
 import { consumeQuota, getQuota } from './quota.js';
+import { requireEligibleViewer } from './requireEligibleViewer.js';
 import { hasLiked, insertSwipe } from './swipeQueries.js';
 
 /**
@@ -15,7 +15,7 @@ export function recordSwipe(context, userId, { toUser, action }) {
   const pair = { userId, otherUserId: toUser };
   return runPairTransaction(context.database, [userId, toUser], async transaction => {
     const user = await findUser(transaction, userId);
-    await getEligibleViewer(transaction, user);
+    await requireEligibleViewer(transaction, user);
     const accessLevel = await findAccessLevel(transaction, { viewerId: userId, userId: toUser });
     if (accessLevel === null || accessLevel === 'owner') {
       throw new ApiError('not_found', `toUser ${toUser} is not a profile that can be swiped on`);

@@ -1,9 +1,9 @@
 import { formatLocalDate } from '../../time.js';
 import { decryptCursor, encryptCursor } from './cursor.js';
-import { getEligibleViewer } from './getEligibleViewer.js';
 import { getPublicProfiles } from './publicProfiles.js';
 import { findCandidates } from './queries.js';
 import { getQuota } from './quota.js';
+import { requireEligibleViewer } from './requireEligibleViewer.js';
 
 const PAGE_SIZE = 20;
 
@@ -13,11 +13,11 @@ const PAGE_SIZE = 20;
  */
 export async function getDiscoveryPage(context, user, cursor) {
   const { clock, config, database } = context;
-  const viewer = await getEligibleViewer(database, user);
+  await requireEligibleViewer(database, user);
   const after = cursor === undefined ? null : await decryptCursor(config, user.id, cursor);
   const today = formatLocalDate(clock.now(), user.timeZone);
   const [candidates, quota] = await Promise.all([
-    findCandidates(database, { viewer, today, after, limit: PAGE_SIZE + 1 }),
+    findCandidates(database, { viewerId: user.id, today, after, limit: PAGE_SIZE + 1 }),
     getQuota(context, user),
   ]);
 
