@@ -1,19 +1,15 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
+import { useCallback } from 'react';
 
 /**
  * Returns a function that removes the calling screen from its stack, even from beneath other
- * screens. Only its first call has an effect.
+ * screens. A second call does nothing.
  */
 export function useScreenCloser() {
   const navigation = useNavigation();
-  const isClosed = useRef(false);
-
-  return useCallback(() => {
-    if (!isClosed.current) {
-      isClosed.current = true;
-      // With a target, the router pops the screen that dispatched the action and not the top one.
-      navigation.dispatch({ ...StackActions.pop(), target: navigation.getState().key });
-    }
-  }, [navigation]);
+  return useCallback(
+    // With a target, the router pops the screen that dispatched the action and not the top one.
+    () => navigation.dispatch({ ...StackActions.pop(), target: navigation.getState().key }),
+    [navigation],
+  );
 }

@@ -6,6 +6,33 @@ export function getProfileQueryKey(userId) {
   return [...QUERY_KEYS.profiles, userId];
 }
 
+/** Removes the card of `userId` from the pages that Discover has loaded. */
+export async function removeCandidate(queryClient, userId) {
+  // A page request in flight would write the earlier pages back.
+  if (queryClient.getQueryData(QUERY_KEYS.discovery)) {
+    await queryClient.cancelQueries({ queryKey: QUERY_KEYS.discovery });
+  }
+  const removeFromPage = page => ({
+    ...page,
+    profiles: page.profiles.filter(profile => profile.userId !== userId),
+  });
+  queryClient.setQueryData(
+    QUERY_KEYS.discovery,
+    data => data && { ...data, pages: data.pages.map(removeFromPage) },
+  );
+}
+
+async function fetchProfile(httpClient, queryClient, userId) {
+  try {
+    return (await httpClient.get(`/profiles/${userId}`)).data;
+  } catch (error) {
+    if (error.code === 'not_found') {
+      await removeCandidate(queryClient, userId);
+    }
+    throw error;
+  }
+}
+
 /**
  * The query of GET /profiles/:userId. A cached profile is shown while it is checked again. If the
  * server no longer shows it, `isUnavailable` is true and there is no `data`.
@@ -14,7 +41,7 @@ export function useProfile(userId) {
   const { httpClient } = useServices();
   const { data, error, isError, isFetching, refetch } = useQuery({
     queryKey: getProfileQueryKey(userId),
-    queryFn: async () => (await httpClient.get(`/profiles/${userId}`)).data,
+    queryFn: ({ client }) => fetchProfile(httpClient, client, userId),
     refetchOnMount: 'always',
   });
   const isUnavailable = error?.code === 'not_found';

@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { COLORS, RADII } from '../../../constants/theme.js';
 import { useProfileOpener } from '../hooks/useProfileOpener.js';
 import { ProfileCard } from './ProfileCard.jsx';
 import { SWIPE_ACTIONS } from '@wiama/common/enums.js';
@@ -21,8 +23,13 @@ function describeProfile(t, profile) {
 export function CardControl({ profile, isDisabled, onAction }) {
   const { t } = useTranslation();
   const openProfile = useProfileOpener();
+  // Every drag starts with a press, which the pressed state of Touchable would turn into a render.
+  const isPressed = useSharedValue(false);
+  const highlightStyle = useAnimatedStyle(() => ({
+    opacity: withTiming(isPressed.get() ? 0.5 : 0),
+  }));
+
   return (
-    // Touchable would dim the pressed card, and show the next one through it.
     <Pressable
       role="button"
       aria-label={describeProfile(t, profile)}
@@ -34,14 +41,21 @@ export function CardControl({ profile, isDisabled, onAction }) {
       onAccessibilityAction={event => onAction(event.nativeEvent.actionName)}
       disabled={isDisabled}
       onPress={() => openProfile(profile)}
-      style={({ pressed }) => [styles.control, pressed && styles.pressed]}
+      onPressIn={() => isPressed.set(true)}
+      onPressOut={() => isPressed.set(false)}
+      style={styles.control}
     >
       <ProfileCard profile={profile} />
+      <Animated.View style={[styles.highlight, highlightStyle]} />
     </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
   control: { flex: 1 },
-  pressed: { transform: [{ scale: 0.99 }] },
+  highlight: {
+    ...StyleSheet.absoluteFill,
+    borderRadius: RADII.card,
+    backgroundColor: COLORS.lightOverlay,
+  },
 });

@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { Skeleton, SkeletonBlock } from '../../../components/Skeleton.jsx';
-import { RADII, SPACING } from '../../../constants/theme.js';
+import { COLORS, RADII, SPACING } from '../../../constants/theme.js';
 import { useSwipe } from '../hooks/useSwipe.js';
 import { SwipeableCard } from './SwipeableCard.jsx';
 import { SwipeButtons } from './SwipeButtons.jsx';
@@ -60,7 +60,10 @@ export function CardStackSkeleton() {
   return (
     <>
       <Skeleton style={styles.stack}>
-        <SkeletonBlock style={styles.skeletonCard} />
+        <View style={styles.skeletonCard}>
+          <SkeletonBlock style={styles.skeletonName} />
+          <SkeletonBlock style={styles.skeletonDetails} />
+        </View>
       </Skeleton>
       <SwipeButtons isDisabled style={styles.buttons} />
     </>
@@ -70,5 +73,14 @@ export function CardStackSkeleton() {
 const styles = StyleSheet.create({
   stack: { flex: 1, marginTop: SPACING.sm, marginHorizontal: SPACING.m },
   buttons: { marginVertical: SPACING.sm + 2 },
-  skeletonCard: { flex: 1, borderRadius: RADII.card },
+  skeletonCard: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    gap: SPACING.sm,
+    padding: SPACING.l,
+    borderRadius: RADII.card,
+    backgroundColor: COLORS.surface,
+  },
+  skeletonName: { width: '45%', height: 28 },
+  skeletonDetails: { width: '70%', height: 16 },
 });

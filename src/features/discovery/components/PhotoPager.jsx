@@ -7,15 +7,15 @@ import { ScrollView, View } from 'react-native';
  */
 export function PhotoPager({ ref, photos, photoIndex, onIndexChange, renderPhoto }) {
   const scrollViewRef = useRef(null);
-  const [pageWidth, setPageWidth] = useState(0);
+  const [pageSize, setPageSize] = useState({ width: 0, height: 0 });
 
   function showPhoto(index, animated = true) {
-    scrollViewRef.current.scrollTo({ x: index * pageWidth, animated });
+    scrollViewRef.current.scrollTo({ x: index * pageSize.width, animated });
   }
 
   function reportIndex({ nativeEvent: { contentOffset } }) {
-    if (pageWidth > 0) {
-      const nearestIndex = Math.round(contentOffset.x / pageWidth);
+    if (pageSize.width > 0) {
+      const nearestIndex = Math.round(contentOffset.x / pageSize.width);
       onIndexChange(Math.min(Math.max(nearestIndex, 0), photos.length - 1));
     }
   }
@@ -30,12 +30,12 @@ export function PhotoPager({ ref, photos, photoIndex, onIndexChange, renderPhoto
       bounces={false}
       showsHorizontalScrollIndicator={false}
       scrollEventThrottle={32}
-      onLayout={event => setPageWidth(event.nativeEvent.layout.width)}
+      onLayout={event => setPageSize(event.nativeEvent.layout)}
       onContentSizeChange={() => showPhoto(photoIndex, false)}
       onScroll={reportIndex}
     >
       {photos.map((photo, index) => (
-        <View key={photo.id} style={{ width: pageWidth }}>
+        <View key={photo.id} style={{ width: pageSize.width, height: pageSize.height }}>
           {renderPhoto(photo, index)}
         </View>
       ))}

@@ -52,7 +52,12 @@ const styles = StyleSheet.create({
   photo: { flex: 1, borderRadius: RADII.card },
   content: { flex: 1, justifyContent: 'flex-end' },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs + 2 },
-  topBadges: { justifyContent: 'space-between', marginBottom: 'auto', padding: SPACING.m },
+  topBadges: {
+    zIndex: 1,
+    justifyContent: 'space-between',
+    marginBottom: 'auto',
+    padding: SPACING.m,
+  },
   summary: { gap: SPACING.s, padding: SPACING.m },
   shade: { top: -SHADE_EXTENSION },
 });

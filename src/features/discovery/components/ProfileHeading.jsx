@@ -5,19 +5,19 @@ import { Icon } from '../../../components/Icon.jsx';
 import { COLORS, SPACING } from '../../../constants/theme.js';
 import { ScoreRing } from './ScoreRing.jsx';
 
-/** The name, age, `details` and score of `profile`. On a card, the text is white and truncated. */
+const MAX_SHORT_NAME_LENGTH = 9;
+
+/** The name, age, `details` and score of `profile`. */
 export function ProfileHeading({ profile, details, isOnCard }) {
   const { t } = useTranslation();
-  const maxLineCount = isOnCard ? 2 : undefined;
   return (
     <View style={styles.heading}>
       <View style={styles.texts}>
         <View style={styles.nameRow}>
           <AppText
             role={isOnCard ? undefined : 'heading'}
-            variant="title"
+            variant={profile.firstName.length > MAX_SHORT_NAME_LENGTH ? 'smallTitle' : 'title'}
             color={isOnCard ? COLORS.white : COLORS.text}
-            numberOfLines={maxLineCount}
             style={styles.name}
           >
             {t('common.nameAndAge', { name: profile.firstName, age: profile.age })}
@@ -34,9 +34,8 @@ export function ProfileHeading({ profile, details, isOnCard }) {
         <AppText
           variant={isOnCard ? 'body' : 'secondary'}
           color={isOnCard ? COLORS.white : COLORS.textSecondary}
-          numberOfLines={maxLineCount}
         >
-          {details.join(' · ')}
+          {details.join('\u00A0· ')}
         </AppText>
       </View>
       {profile.score !== null && <ScoreRing score={profile.score} isOnDark={isOnCard} />}

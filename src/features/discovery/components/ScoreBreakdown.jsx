@@ -52,7 +52,7 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.groupedBackground,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.s },
-  partName: { minWidth: 82 },
+  partName: { minWidth: 88 },
   track: { flex: 1, height: 6, borderRadius: RADII.pill, backgroundColor: COLORS.border },
   bar: { flex: 1, borderRadius: RADII.pill, backgroundColor: COLORS.accentBright },
   points: { minWidth: 44, textAlign: 'right', fontVariant: ['tabular-nums'] },

@@ -14,15 +14,24 @@ function SwipeButton({ action, isDisabled, onSwipe }) {
   const { t } = useTranslation();
   const isLike = action === 'like';
   const { name, color } = SWIPE_ICONS[action];
+  const enabledColor = isLike ? COLORS.white : color;
   return (
     <Touchable
       label={t(`discovery.actions.${action}`)}
       isDisabled={isDisabled}
       onPress={() => onSwipe(action)}
-      style={[styles.button, isLike ? styles.likeButton : styles.sideButton]}
+      style={[
+        styles.button,
+        isLike ? styles.likeButton : styles.sideButton,
+        isDisabled && styles.disabled,
+      ]}
     >
-      {isLike && <Gradient style={styles.gradient} />}
-      <Icon name={name} size={isLike ? 38 : 28} color={isLike ? COLORS.white : color} />
+      {isLike && !isDisabled && <Gradient style={styles.gradient} />}
+      <Icon
+        name={name}
+        size={isLike ? 38 : 28}
+        color={isDisabled ? COLORS.borderStrong : enabledColor}
+      />
     </Touchable>
   );
 }
@@ -59,5 +68,7 @@ const styles = StyleSheet.create({
   },
   likeButton: { ...SHADOWS.accent, width: LIKE_BUTTON_SIZE, backgroundColor: COLORS.accent },
   sideButton: { ...SHADOWS.control, width: SIDE_BUTTON_SIZE, backgroundColor: COLORS.white },
+  // A translucent button would show the photo behind it.
+  disabled: { ...SHADOWS.control, opacity: 1, backgroundColor: COLORS.surface },
   gradient: { borderRadius: RADII.pill },
 });

@@ -5,26 +5,11 @@ import { useStore } from 'zustand';
 import { useIsForeground } from '../../../services/deviceStatus.js';
 import { useMemberRemovalListener } from '../../../services/memberRemoval.js';
 import { QUERY_KEYS } from '../../../services/queryKeys.js';
-import { useDiscoveryQuery } from '../api.js';
+import { removeCandidate, useDiscoveryQuery } from '../api.js';
 import { useSwipeStore } from '../store/swipeStore.js';
 
 const PREFETCH_CANDIDATE_COUNT = 12;
 const MAX_DATA_AGE_MS = 30 * 60 * 1000;
-
-async function removeCandidate(queryClient, userId) {
-  // A page request in flight would write the earlier pages back.
-  if (queryClient.getQueryData(QUERY_KEYS.discovery)) {
-    await queryClient.cancelQueries({ queryKey: QUERY_KEYS.discovery });
-  }
-  const removeFromPage = page => ({
-    ...page,
-    profiles: page.profiles.filter(profile => profile.userId !== userId),
-  });
-  queryClient.setQueryData(
-    QUERY_KEYS.discovery,
-    data => data && { ...data, pages: data.pages.map(removeFromPage) },
-  );
-}
 
 /**
  * Returns a query result whose `data` lists the profiles that remain to be swiped on. It loads the
@@ -33,7 +18,7 @@ async function removeCandidate(queryClient, userId) {
 export function useCandidates() {
   const queryClient = useQueryClient();
   const query = useDiscoveryQuery();
-  const { hasNextPage, fetchNextPage, dataUpdatedAt, isError, isFetching, refetch } = query;
+  const { hasNextPage, fetchNextPage, dataUpdatedAt, error, isError, isFetching, refetch } = query;
   const swipedUserIds = useStore(useSwipeStore(), state => state.swipedUserIds);
   const candidates = query.data?.filter(profile => !swipedUserIds.has(profile.userId));
   const candidateCount = candidates?.length;
@@ -66,6 +51,7 @@ export function useCandidates() {
   const isWaitingForPage = candidateCount === 0 && hasNextPage;
   return {
     data: isWaitingForPage ? undefined : candidates,
+    error,
     isError,
     isFetching,
     refetch: isWaitingForPage ? fetchNextPage : refetch,

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { Button } from '../../../components/Button.jsx';
 import { Notice } from '../../../components/Notice.jsx';
 import { Screen } from '../../../components/Screen.jsx';
-import { SPACING } from '../../../constants/theme.js';
+import { COLORS, SPACING } from '../../../constants/theme.js';
 import { BlockSheet } from '../../safety/components/BlockSheet.jsx';
 import { ReportSheet } from '../../safety/components/ReportSheet.jsx';
 import { useProfile } from '../api.js';
@@ -55,12 +55,13 @@ export function ProfileDetailScreen({ navigation, route }) {
         )}
       </ProfileQueryContent>
       {profile?.matchId && (
-        <Button
-          label={t('matches.sendMessage')}
-          iconName="chatbubble-ellipses"
-          onPress={() => navigation.navigate('Chat', { matchId: profile.matchId }, { pop: true })}
-          style={styles.chatButton}
-        />
+        <View style={styles.footer}>
+          <Button
+            label={t('matches.sendMessage')}
+            iconName="chatbubble-ellipses"
+            onPress={() => navigation.navigate('Chat', { matchId: profile.matchId }, { pop: true })}
+          />
+        </View>
       )}
       {profile && openSheetName === 'report' && (
         <ReportSheet member={profile} context="profile" onClose={closeSheet} />
@@ -71,5 +72,10 @@ export function ProfileDetailScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  chatButton: { marginHorizontal: SPACING.l, marginVertical: SPACING.sm },
+  footer: {
+    paddingHorizontal: SPACING.l,
+    paddingVertical: SPACING.sm,
+    borderTopWidth: 1,
+    borderColor: COLORS.border,
+  },
 });

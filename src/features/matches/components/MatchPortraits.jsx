@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
   own: { left: '4%', bottom: '3%' },
   other: { right: '4%', top: '3%' },
   photo: { flex: 1, borderRadius: RADII.card },
-  mark: { position: 'absolute', top: '58%', alignSelf: 'center' },
+  mark: { position: 'absolute', top: '62%', left: '47%' },
 });

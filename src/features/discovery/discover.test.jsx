@@ -1,0 +1,191 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { createErrorBody } from '../../../test/createFakeApi.js';
+import { createAccount } from '../../../test/fixtures/account.js';
+import {
+  createDiscoveryPage,
+  createProfile,
+  createQuota,
+  createSwipeResponse,
+} from '../../../test/fixtures/discovery.js';
+import { pressControl, renderApp } from '../../../test/renderApp.jsx';
+import { findTopCard, INES, renderDiscover, SALMA } from '../../../test/renderDiscover.js';
+
+const MARYAM = createProfile({ userId: 'maryam', firstName: 'Maryam' });
+
+const withholdResponse = () => new Promise(() => {});
+
+describe('a swipe', () => {
+  it('shows the next card and counts down before the server answers', async () => {
+    await renderDiscover({ responses: { 'POST /swipes': withholdResponse } });
+
+    await pressControl('Pass');
+
+    expect(await findTopCard('Inès')).toBeOnTheScreen();
+    expect(await screen.findByText('24 left today')).toBeOnTheScreen();
+  });
+
+  it('can be sent with a screen-reader action', async () => {
+    const app = await renderDiscover();
+
+    fireEvent(await findTopCard('Salma'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'superlike' },
+    });
+
+    await waitFor(() =>
+      expect(app.getSwipes()).toEqual([{ toUser: 'salma', action: 'superlike' }]),
+    );
+  });
+
+  it('puts the card and the count back when it fails', async () => {
+    await renderDiscover({ responses: { 'POST /swipes': createErrorBody('internal_error') } });
+
+    await pressControl('Like');
+
+    await screen.findByRole('button', { name: 'Retry' });
+    expect(await findTopCard('Salma')).toBeOnTheScreen();
+    expect(await screen.findByText('25 left today')).toBeOnTheScreen();
+  });
+
+  it('drops the card of a member who is no longer available', async () => {
+    await renderDiscover({ responses: { 'POST /swipes': createErrorBody('not_found') } });
+
+    await pressControl('Like');
+
+    await screen.findByText('This is no longer available.');
+    expect(await findTopCard('Inès')).toBeOnTheScreen();
+  });
+
+  it('is disabled offline', async () => {
+    const app = await renderDiscover();
+
+    app.setOnline(false);
+
+    expect(screen.getByRole('button', { name: 'Like' })).toBeDisabled();
+    await waitFor(() => expect(getByGestureTestId('card-drag-salma').config.enabled).toBe(false));
+  });
+});
+
+describe('the quota', () => {
+  it('lets the 25th swipe through and opens the Paywall on the next', async () => {
+    const app = await renderDiscover({
+      account: createAccount({ quota: { discoveriesRemaining: 1 } }),
+      responses: {
+        'POST /swipes': createSwipeResponse({ quota: createQuota({ discoveriesRemaining: 0 }) }),
+      },
+    });
+    await pressControl('Like');
+    await findTopCard('Inès');
+    await screen.findByText('0 left today');
+
+    await pressControl('Like');
+
+    expect(await screen.findByText(/You’ve seen today’s 25 profiles/)).toBeOnTheScreen();
+    await waitFor(() => expect(app.getSwipes()).toEqual([{ toUser: 'salma', action: 'like' }]));
+  });
+
+  it('keeps the card under the Paywall when only the server knows that it is used', async () => {
+    await renderDiscover({
+      responses: { 'POST /swipes': createErrorBody('discovery_quota_exceeded') },
+    });
+    await pressControl('Like');
+    await screen.findByText(/You’ve seen today’s 25 profiles/);
+
+    await pressControl('Close');
+
+    expect(await findTopCard('Salma')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['opens the Paywall for a free member', false, /You get another at midnight/],
+    ['tells a Premium member to wait', true, /You get more at midnight/],
+  ])('%s without a Super Like', async (_description, isPremium, expectedText) => {
+    await renderDiscover({
+      account: createAccount({ user: { isPremium }, quota: { superLikesRemaining: 0 } }),
+    });
+
+    await pressControl('Super Like');
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+});
+
+describe('paging', () => {
+  function renderTwoPages(getSecondPage) {
+    const firstPage = createDiscoveryPage([SALMA], { nextCursor: 'second-page' });
+    return renderDiscover({
+      responses: { 'GET /discovery': ({ query }) => (query.cursor ? getSecondPage() : firstPage) },
+    });
+  }
+
+  it('loads the next page and its photos before the cards run out', async () => {
+    await renderTwoPages(() => createDiscoveryPage([INES, MARYAM]));
+
+    await waitFor(() =>
+      expect(screen.getAllByTestId('blurred-photo', { includeHiddenElements: true }).length).toBe(
+        3,
+      ),
+    );
+  });
+
+  it('does not repeat a card whose swipe is in flight', async () => {
+    const app = await renderTwoPages(() => createDiscoveryPage([SALMA, INES]));
+    app.api.setResponse('POST /swipes', withholdResponse);
+
+    await pressControl('Like');
+
+    expect(await findTopCard('Inès')).toBeOnTheScreen();
+  });
+
+  it('offers Retry, and not the empty state, when the next page fails', async () => {
+    const getSecondPage = jest.fn(() => createErrorBody('internal_error'));
+    await renderTwoPages(getSecondPage);
+    await pressControl('Pass');
+    const retryButton = await screen.findByRole('button', { name: 'Retry' });
+    getSecondPage.mockReturnValue(createDiscoveryPage([INES]));
+
+    fireEvent.press(retryButton);
+
+    expect(await findTopCard('Inès')).toBeOnTheScreen();
+  });
+});
+
+describe('Discover', () => {
+  it('drops a member who was blocked on another phone', async () => {
+    const app = await renderDiscover();
+    await app.waitForSocket();
+
+    app.sockets.emitEvent('member:hidden', { userId: 'salma' });
+
+    expect(await findTopCard('Inès')).toBeOnTheScreen();
+  });
+
+  it('opens Filters from the empty state', async () => {
+    await renderApp();
+
+    await pressControl('Widen filters');
+
+    expect(await screen.findByRole('heading', { name: 'Filters' })).toBeOnTheScreen();
+  });
+
+  it('looks for new members when the app returns to an empty stack', async () => {
+    const app = await renderApp();
+    await screen.findByText('No more profiles');
+    app.api.setResponse('GET /discovery', createDiscoveryPage([SALMA]));
+
+    app.setAppState('background');
+    app.setAppState('active');
+
+    expect(await findTopCard('Salma')).toBeOnTheScreen();
+  });
+
+  it('shows the way to verification, and requests no profile, after a rejected selfie', async () => {
+    const app = await renderApp({
+      account: createAccount({ profile: { verification: 'rejected' } }),
+    });
+
+    expect(await screen.findByRole('button', { name: 'Verify my profile' })).toBeEnabled();
+    await app.waitForSocket();
+    expect(app.api.getRequests('GET /discovery')).toEqual([]);
+  });
+});
