@@ -2,6 +2,16 @@ import { createIdSchema } from '@wiama/common/schemas/fields.js';
 import { object, ValidationError } from 'yup';
 import { ApiError } from './ApiError.js';
 
+// yup converts a value of the wrong type to a string recursively, which can overflow the stack.
+const MAX_NESTING_DEPTH = 8;
+
+function exceedsDepth(value, maxDepth) {
+  if (value === null || typeof value !== 'object') {
+    return false;
+  }
+  return maxDepth === 0 || Object.values(value).some(child => exceedsDepth(child, maxDepth - 1));
+}
+
 function createValidationError(error) {
   const fields = {};
   for (const { path, message } of error.inner) {
@@ -18,6 +28,12 @@ function createValidationError(error) {
 export function validateInput(schema, input = {}, schemaContext) {
   if (input === null || typeof input !== 'object' || Array.isArray(input)) {
     throw new ApiError('validation_failed', 'The input must be a JSON object');
+  }
+  if (exceedsDepth(input, MAX_NESTING_DEPTH)) {
+    throw new ApiError(
+      'validation_failed',
+      `The input has over ${MAX_NESTING_DEPTH} nested levels`,
+    );
   }
   try {
     return schema.validateSync(input, {

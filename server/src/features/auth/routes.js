@@ -3,11 +3,17 @@ import { Router } from 'express';
 import { validateInput } from '../../http/validateInput.js';
 import { endSession, refreshSession, signIn } from './service.js';
 
+// Behind a proxy, request.ip is the unvalidated text of X-Forwarded-For.
+const MAX_ADDRESS_LENGTH = 45;
+
 export function createAuthRouter(context) {
   const router = Router();
 
   router.use('/auth', async (request, _response, next) => {
-    await context.rateLimiter.consumeLimit('authentication', request.ip);
+    await context.rateLimiter.consumeLimit(
+      'authentication',
+      request.ip?.slice(0, MAX_ADDRESS_LENGTH),
+    );
     next();
   });
 
