@@ -1,4 +1,5 @@
 import { ERROR_STATUS_BY_CODE } from '@wiama/common/errorCodes.js';
+import { isConnectionError } from '../database/isConnectionError.js';
 
 /** An error that the client may see, over HTTP or in a socket ack. */
 export class ApiError extends Error {
@@ -19,10 +20,14 @@ export class ApiError extends Error {
   }
 }
 
-/** Returns `error` if it is an ApiError. Otherwise logs it and returns an `internal_error`. */
+/** Returns `error` if it is an ApiError. Otherwise logs it and returns one without its details. */
 export function convertToApiError(error, logger) {
   if (error instanceof ApiError) {
     return error;
+  }
+  if (isConnectionError(error)) {
+    logger.warn({ err: error }, 'Connection error');
+    return new ApiError('service_unavailable', 'The database or the storage is unreachable');
   }
   logger.error({ err: error }, 'Unexpected error');
   return new ApiError('internal_error', 'The server failed to process the request');

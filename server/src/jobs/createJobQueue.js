@@ -1,8 +1,12 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import PgBoss from 'pg-boss';
+import { isConnectionError } from '../database/isConnectionError.js';
 
 const POLLING_INTERVAL_SECONDS = 1;
 const STOP_TIMEOUT_MS = 20_000;
-// A job whose process died is retried after expireInSeconds.
+const RECONNECTION_DELAY_MS = 500;
+// A job whose process died is retried by the first maintenance after its expireInSeconds.
+const MAINTENANCE_INTERVAL_SECONDS = 10;
 const DEFAULT_QUEUE_OPTIONS = {
   retryLimit: 5,
   retryDelay: 5,
@@ -14,12 +18,33 @@ function createExecutor(connection) {
   return { executeSql: (statement, values) => connection.query(statement, values) };
 }
 
+// pg-boss does not await the statements that complete or fail a job, so their rejection would end
+// the process.
+function createRetryingExecutor(pool) {
+  async function executeSql(statement, values) {
+    try {
+      return await pool.query(statement, values);
+    } catch (error) {
+      if (!isConnectionError(error) || pool.ending) {
+        throw error;
+      }
+      await delay(RECONNECTION_DELAY_MS);
+      return executeSql(statement, values);
+    }
+  }
+
+  return { executeSql };
+}
+
 /**
  * Creates a queue for each of `jobs`. A job is `{name, handleJob(context, data), cron?, options?}`,
  * where `options` are pg-boss queue options. A handler can run twice, so it must be idempotent.
  */
 export async function createJobQueue({ database, logger, jobs }) {
-  const boss = new PgBoss({ db: createExecutor(database.pool) });
+  const boss = new PgBoss({
+    db: createRetryingExecutor(database.pool),
+    maintenanceIntervalSeconds: MAINTENANCE_INTERVAL_SECONDS,
+  });
   boss.on('error', error => logger.error({ err: error }, 'Job queue error'));
   await boss.start();
   for (const { name, options } of jobs) {
