@@ -2,19 +2,30 @@ import { once } from 'node:events';
 import http from 'node:http';
 import { createHttpApp } from './createHttpApp.js';
 import { createDatabase } from './database/createDatabase.js';
+import { disconnectEndedSessions } from './features/auth/disconnectEndedSessions.js';
 import { authenticateAccessToken } from './features/auth/service.js';
 import { chatEventHandlers } from './features/chat/events.js';
 import { deliverUnseenNotifications } from './features/notifications/service.js';
 import { photoJobs } from './features/photos/jobs.js';
 import { settingsJobs } from './features/settings/jobs.js';
 import { verificationJobs } from './features/verification/jobs.js';
+import { closeHttpServer } from './http/closeHttpServer.js';
 import { createRateLimiter } from './http/createRateLimiter.js';
 import { createImageModels } from './images/models/createImageModels.js';
 import { createJobQueue } from './jobs/createJobQueue.js';
 import { acceptSockets } from './realtime/acceptSockets.js';
 import { createRealtime } from './realtime/createRealtime.js';
+import { startInterval } from './startInterval.js';
 
 const JOBS = [...photoJobs, ...verificationJobs, ...settingsJobs];
+// Longer than the usual 60 s of a proxy, so that it never reuses a connection that is closing.
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+const SESSION_CHECK_INTERVAL_MS = 30_000;
+
+async function handleConnection(context, socket) {
+  await disconnectEndedSessions(context, [socket]);
+  await deliverUnseenNotifications(context, socket);
+}
 
 /**
  * Assembles the HTTP API, the socket server and the job workers. Every route, socket handler and
@@ -35,15 +46,23 @@ export async function createServer(config, services) {
     realtime,
     jobQueue,
     imageModels: createImageModels(logger),
-    rateLimiter: createRateLimiter(database, config.rateLimits),
+    rateLimiter: createRateLimiter({ database, logger }, config.rateLimits),
   };
 
-  const httpServer = http.createServer(createHttpApp(context));
+  const httpServer = http.createServer(
+    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
+    createHttpApp(context),
+  );
   realtime.socketServer.attach(httpServer);
   acceptSockets(context, {
     authenticateAccessToken,
     eventHandlers: chatEventHandlers,
-    handleConnection: deliverUnseenNotifications,
+    handleConnection,
+  });
+  const checkSessions = () => disconnectEndedSessions(context, realtime.listLocalSockets());
+  const sessionTimer = startInterval(checkSessions, {
+    intervalMs: SESSION_CHECK_INTERVAL_MS,
+    logger,
   });
 
   return {
@@ -60,8 +79,15 @@ export async function createServer(config, services) {
     },
     /** Finishes the requests and jobs in progress, then closes every connection. */
     async close() {
-      // A model job is aborted instead of awaited. The queue retries it.
-      await Promise.all([jobQueue.stopWorkers(), context.imageModels.close()]);
+      clearInterval(sessionTimer);
+      context.rateLimiter.close();
+      realtime.closeSockets();
+      await Promise.all([
+        closeHttpServer(httpServer),
+        jobQueue.stopWorkers(),
+        // A model job is aborted instead of awaited. The queue retries it.
+        context.imageModels.close(),
+      ]);
       await realtime.close();
       await database.pool.end();
     },

@@ -5,6 +5,7 @@ import { createPool } from '../database/createPool.js';
 const MAX_SOCKET_PAYLOAD_BYTES = 128 * 1024;
 // One connection listens. The other publishes, which keeps this process's events in order.
 const ADAPTER_CONNECTION_COUNT = 2;
+const BATCH_EVENT = 'batch';
 
 // The adapter replaces a terminated LISTEN connection without releasing it, which would exhaust
 // the pool.
@@ -31,8 +32,30 @@ export function createRealtime({ databaseUrl, logger }) {
     }),
   });
 
+  const unpublishedEvents = [];
+
+  function emitLocally({ userIds, eventName, payload }) {
+    socketServer.local.to(userIds.map(userId => `user:${userId}`)).emit(eventName, payload);
+  }
+
+  // The events of one iteration of the event loop share one NOTIFY. The publishing connection
+  // completes at most one statement an iteration, so it would otherwise fall behind under load.
+  function publishEvents() {
+    if (unpublishedEvents.length > 0) {
+      socketServer.serverSideEmit(BATCH_EVENT, unpublishedEvents.splice(0));
+    }
+  }
+
+  function disconnectRoom(room) {
+    publishEvents();
+    socketServer.in(room).disconnectSockets(true);
+  }
+
+  socketServer.on(BATCH_EVENT, events => events.forEach(emitLocally));
+
   return {
     socketServer,
+    listLocalSockets: () => [...socketServer.of('/').sockets.values()],
     joinRooms(socket, { userId, sessionId }) {
       socket.join([`user:${userId}`, `session:${sessionId}`]);
     },
@@ -40,13 +63,18 @@ export function createRealtime({ databaseUrl, logger }) {
     emitToUsers(userIds, eventName, payload = {}) {
       // Socket.IO treats an empty room list as every socket.
       if (userIds.length > 0) {
-        socketServer.to(userIds.map(userId => `user:${userId}`)).emit(eventName, payload);
+        const event = { userIds, eventName, payload };
+        emitLocally(event);
+        unpublishedEvents.push(event);
+        setImmediate(publishEvents);
       }
     },
-    disconnectUser: userId => socketServer.in(`user:${userId}`).disconnectSockets(true),
-    disconnectSession: sessionId => socketServer.in(`session:${sessionId}`).disconnectSockets(true),
-    /** Closes the sockets and the HTTP server that they are attached to. */
+    disconnectUser: userId => disconnectRoom(`user:${userId}`),
+    disconnectSession: sessionId => disconnectRoom(`session:${sessionId}`),
+    /** Closes this process's sockets, which makes their phones reconnect. Emitting still works. */
+    closeSockets: () => socketServer.engine.close(),
     async close() {
+      publishEvents();
       await socketServer.close();
       await pool.end();
     },

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
 import { createDevelopmentServer } from '../../../dev/createDevelopmentServer.js';
+import { insertRow } from '../../../dev/seed/insertRow.js';
 import { connectSocket, createHttpClient, waitForEvent } from '../support/clients.js';
 import { createWoman } from '../support/factories.js';
 import { startTestServer } from '../support/startTestServer.js';
@@ -32,11 +33,36 @@ describe('rate limits', () => {
   });
 
   it('counts the requests of one member across servers', async () => {
-    const member = await createMemberAtRequestLimit();
+    const member = await createWoman(server);
+    const secondClient = createHttpClient(secondServerUrl, member.getAccessToken);
+    await member.http.get('/me');
+    await server.context.rateLimiter.shareCounts();
+    await secondClient.get('/me');
+    await secondServer.context.rateLimiter.shareCounts();
 
-    const response = await createHttpClient(secondServerUrl, member.getAccessToken).get('/me');
+    const response = await secondClient.get('/me');
 
     assert.equal(response.status, 429);
+  });
+
+  it('counts the uploads of one member across servers without delay', async () => {
+    const member = await createWoman(server);
+    await member.http.post('/media');
+    await member.http.post('/media');
+
+    const response = await createHttpClient(secondServerUrl, member.getAccessToken).post('/media');
+
+    assert.equal(response.data.error.message, 'The upload limit is 2 a minute');
+  });
+
+  it('restarts the shared count when its window has ended', async () => {
+    const member = await createWoman(server);
+    const key = `request:${member.userId}`;
+    await insertRow(server.database, 'rate_limits', { key, points: 2, expire: Date.now() });
+    await member.http.get('/me');
+    await server.context.rateLimiter.shareCounts();
+
+    assert.equal((await member.http.get('/me')).status, 200);
   });
 
   it('does not count another member at the same address', async () => {

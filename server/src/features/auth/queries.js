@@ -86,3 +86,13 @@ export function deleteSession(client, familyHash) {
 export async function deleteUserSessions(client, userId) {
   await client.executeStatement('DELETE FROM sessions WHERE user_id = $1', [userId]);
 }
+
+/** Resolves to those of `sessionIds` that have ended. */
+export async function findEndedSessionIds(client, sessionIds) {
+  const rows = await client.queryRows(
+    `SELECT id FROM unnest($1::uuid[]) requested (id)
+     WHERE NOT EXISTS (SELECT FROM sessions WHERE sessions.id = requested.id)`,
+    [sessionIds],
+  );
+  return rows.map(row => row.id);
+}
