@@ -1,5 +1,6 @@
 import { runPairTransaction } from '../../database/memberTransactions.js';
 import { createPage } from '../../http/pagination.js';
+import { declineIncomingLike } from '../discovery/declineIncomingLike.js';
 import { hideMember, requireKnownMember } from './hideMember.js';
 import { deleteBlock, findBlocks, insertBlock } from './memberQueries.js';
 
@@ -11,6 +12,8 @@ export function blockMember(context, { blockerId, blockedId }) {
     await requireKnownMember(transaction, pair);
     await insertBlock(transaction, { blockerId, blockedId, createdAt: context.clock.now() });
     await hideMember(context, transaction, pair);
+    // Otherwise a free member could block, see likeCount fall, unblock, and know who liked them.
+    await declineIncomingLike(context, transaction, pair);
   });
 }
 

@@ -4,6 +4,7 @@ import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../../components/AppText.jsx';
 import { BackButton } from '../../../components/BackButton.jsx';
+import { Gradient } from '../../../components/Gradient.jsx';
 import { IconButton } from '../../../components/IconButton.jsx';
 import { COLORS, RADII, SIZES, SPACING } from '../../../constants/theme.js';
 import { useIsOnline } from '../../../services/deviceStatus.js';
@@ -11,6 +12,8 @@ import { getPhotoHeight } from './ProfilePhotos.jsx';
 
 const HEADER_HEIGHT = SIZES.headerButton + 2 * SPACING.s;
 const FADE_DISTANCE = 48;
+// Keeps the dark status bar legible over a dark photo.
+const STATUS_BAR_SHADE = [COLORS.white, COLORS.whiteTransparent];
 
 /**
  * The buttons that float over the photos. A white bar with the name fades in behind them as the
@@ -31,6 +34,7 @@ export function ProfileDetailHeader({ profile, scrollOffset, onReport, onBlock }
 
   return (
     <View style={[styles.header, { paddingTop: topInset + SPACING.s }]}>
+      <Gradient isVertical colors={STATUS_BAR_SHADE} style={styles.shade} />
       <Animated.View style={[styles.bar, fadeStyle]} />
       <BackButton />
       <Animated.View aria-hidden style={[styles.title, fadeStyle]}>
@@ -70,6 +74,7 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.s,
     pointerEvents: 'box-none',
   },
+  shade: { opacity: 0.6 },
   bar: {
     ...StyleSheet.absoluteFill,
     borderBottomWidth: 1,
