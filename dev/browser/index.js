@@ -12,6 +12,7 @@ import { browserFileDownload } from './browserFileDownload.js';
 import { BrowserGradient } from './BrowserGradient.jsx';
 import { browserKeychain } from './browserKeychain.js';
 import { browserNetwork } from './browserNetwork.js';
+import { cancelClickAfterDrag } from './cancelClickAfterDrag.js';
 import { createBrowserCamera } from './createBrowserCamera.jsx';
 import { createBrowserDatabaseAdapter } from './createBrowserDatabaseAdapter.js';
 import { createBrowserImagePicker } from './createBrowserImagePicker.js';
@@ -43,6 +44,7 @@ const services = {
   subscriptions: createFakeSubscriptions(),
 };
 
+cancelClickAfterDrag();
 mapEscapeToBackButton();
 
 registerRootComponent(() =>
