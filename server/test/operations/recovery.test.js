@@ -3,7 +3,8 @@ import { after, describe, it } from 'node:test';
 import { createDevelopmentServer } from '../../../dev/createDevelopmentServer.js';
 import { createJobQueue } from '../../src/jobs/createJobQueue.js';
 import { connectSocket, waitUntil } from '../support/clients.js';
-import { createMatchedPair, createWoman } from '../support/factories.js';
+import { createMatchedPair, createWoman, FIXTURE_RENDITIONS } from '../support/factories.js';
+import { listStoredFiles, uploadPhoto } from '../support/media.js';
 import { startTestServer } from '../support/startTestServer.js';
 import { terminateConnections } from '../support/terminateConnections.js';
 import { lockTable } from './support/lockTable.js';
@@ -49,6 +50,14 @@ describe('terminated database connections', () => {
     );
 
     assert.equal(ack.error.code, 'service_unavailable');
+  });
+
+  it('keeps the files of an interrupted upload, whose row may have committed', async () => {
+    const member = await createWoman(server, { photos: [] });
+
+    await interruptAction('photos', () => uploadPhoto(member, FIXTURE_RENDITIONS.clear));
+
+    assert.equal((await listStoredFiles(server, member)).length, 2);
   });
 
   it('resumes socket delivery between servers', async test => {

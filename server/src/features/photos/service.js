@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_PHOTO_COUNT } from '@wiama/common/limits.js';
+import { isConnectionError } from '../../database/isConnectionError.js';
 import { runMemberTransaction } from '../../database/memberTransactions.js';
 import { ApiError } from '../../http/ApiError.js';
 import { createRenditions } from '../../images/createRenditions.js';
@@ -72,10 +73,15 @@ export async function addPhoto(context, userId, { file, clientId }) {
     // The files come first, so that no row ever refers to a missing file.
     await writeRenditions(context.storage, storageKey, renditions);
     photo = await appendPhotoRow(context, { photoId, userId, clientId, storageKey });
-  } finally {
-    if (photo?.id !== photoId) {
+  } catch (error) {
+    // After a lost connection the row may have committed. If not, deleteOrphanFiles cleans up.
+    if (!isConnectionError(error)) {
       await context.storage.deletePrefix(storageKey);
     }
+    throw error;
+  }
+  if (photo.id !== photoId) {
+    await context.storage.deletePrefix(storageKey);
   }
   return formatOwnPhoto(photo);
 }

@@ -3,6 +3,7 @@ import { SELFIE_POSES } from '@wiama/common/enums.js';
 import { selfieFieldsSchema } from '@wiama/common/schemas/verification.js';
 import { addSeconds } from 'date-fns/addSeconds';
 import { subHours } from 'date-fns/subHours';
+import { isConnectionError } from '../../database/isConnectionError.js';
 import { runMemberTransaction } from '../../database/memberTransactions.js';
 import { ApiError } from '../../http/ApiError.js';
 import { validateInput } from '../../http/validateInput.js';
@@ -118,7 +119,10 @@ export async function submitSelfie(context, user, { fields, frontFile, poseFile 
       }),
     );
   } catch (error) {
-    await deleteSelfieFrames(storage, { userId, selfieId });
+    // After a lost connection the row may have committed. If not, deleteOrphanFiles cleans up.
+    if (!isConnectionError(error)) {
+      await deleteSelfieFrames(storage, { userId, selfieId });
+    }
     throw error;
   }
 }
