@@ -19,10 +19,11 @@ CREATE INDEX matches_ended_at ON matches (ended_at) WHERE ended_at IS NOT NULL;
 
 -- Each match, once from each side.
 CREATE VIEW match_sides AS
-SELECT id AS match_id, user_a AS user_id, user_b AS other_user_id, status, created_at AS matched_at
+SELECT id AS match_id, user_a AS user_id, user_b AS other_user_id, status,
+       created_at AS matched_at, ended_at
 FROM matches
 UNION ALL
-SELECT id, user_b, user_a, status, created_at FROM matches;
+SELECT id, user_b, user_a, status, created_at, ended_at FROM matches;
 
 -- A match with a suspended member is hidden, not ended, so that reinstatement restores it.
 CREATE VIEW active_match_sides AS

@@ -4,11 +4,19 @@ function convertToCamelCase(columnName) {
   return columnName.replace(/_([a-z])/g, (_match, letter) => letter.toUpperCase());
 }
 
+function renameColumns(row, columns) {
+  const renamedRow = {};
+  for (const { name, key } of columns) {
+    renamedRow[key] = row[name];
+  }
+  return renamedRow;
+}
+
 function createQueryMethods(connection) {
   async function queryRows(statement, values) {
     const { fields, rows } = await connection.query(statement, values);
     const columns = fields.map(({ name }) => ({ name, key: convertToCamelCase(name) }));
-    return rows.map(row => Object.fromEntries(columns.map(({ name, key }) => [key, row[name]])));
+    return rows.map(row => renameColumns(row, columns));
   }
 
   return {
@@ -24,7 +32,8 @@ function createQueryMethods(connection) {
 
 /**
  * Creates the database handle. It and its transactions have the same query methods, so a query
- * function takes either as its `client`.
+ * function takes either as its `client`. A statement is SQL text, or `{name, text}` to have it
+ * planned once for each connection. Name only those whose best plan is the same for all values.
  */
 export function createDatabase(poolOptions) {
   const pool = createPool(poolOptions);

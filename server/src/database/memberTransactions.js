@@ -10,7 +10,10 @@ async function lockUsers(transaction, userIds) {
 async function refreshSearchProfile(transaction, userId) {
   await transaction.executeStatement('DELETE FROM search_profiles WHERE user_id = $1', [userId]);
   await transaction.executeStatement(
-    'INSERT INTO search_profiles SELECT * FROM discoverable_profiles WHERE user_id = $1',
+    {
+      name: 'insertSearchProfile',
+      text: 'INSERT INTO search_profiles SELECT * FROM discoverable_profiles WHERE user_id = $1',
+    },
     [userId],
   );
 }

@@ -3,8 +3,9 @@ import { after, describe, it } from 'node:test';
 import { createNotification as createNotificationFixture } from '../../../test/fixtures/notifications.js';
 import { runMemberTransaction } from '../../src/database/memberTransactions.js';
 import { sendMessage } from '../../src/features/chat/service.js';
-import { createNotification, notifyNewMessage } from '../../src/features/notifications/service.js';
+import { createNotification } from '../../src/features/notifications/service.js';
 import { assertSameShape } from '../support/assertSameShape.js';
+import { addMessage } from '../support/chat.js';
 import { connectSocket, createSocket, waitForEvent, waitUntil } from '../support/clients.js';
 import { createMan, createMatchedPair, createWoman } from '../support/factories.js';
 import { startTestServer } from '../support/startTestServer.js';
@@ -65,11 +66,11 @@ describe('notification:new while connected', () => {
   });
 
   it('omits a message when the message switch is off', async () => {
-    const { woman, matchId } = await createMatchedPair(server);
+    const { woman, man, matchId } = await createMatchedPair(server);
     await woman.http.patch('/me', { notifications: { messages: false } });
     const notifications = collectNotifications(await connectSocket(server, woman));
 
-    await notifyNewMessage(server.context, { recipientId: woman.userId, matchId });
+    await addMessage(server, man, matchId);
 
     await storeNotification(server, woman, SENTINEL);
     assert.deepEqual(await notifications, []);
@@ -179,9 +180,9 @@ describe('notification:new on connect', () => {
   });
 
   it('omits messages', async () => {
-    const { woman, matchId } = await createMatchedPair(server);
+    const { woman, man, matchId } = await createMatchedPair(server);
 
-    await notifyNewMessage(server.context, { recipientId: woman.userId, matchId });
+    await addMessage(server, man, matchId);
 
     assert.deepEqual(await getNotificationsOnConnect(woman), []);
   });

@@ -7,7 +7,13 @@ export const USER_COLUMNS = `
     AS notifications`;
 
 export function findUser(client, userId) {
-  return client.queryRow(`SELECT ${USER_COLUMNS} FROM users WHERE id = $1`, [userId]);
+  return client.queryRow(
+    {
+      name: 'findUser',
+      text: `SELECT ${USER_COLUMNS} FROM users WHERE id = $1`,
+    },
+    [userId],
+  );
 }
 
 export async function updateUser(client, userId, { locale, timeZone, isPaused, notifications }) {

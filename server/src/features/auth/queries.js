@@ -43,7 +43,6 @@ export function findUserBySubject(client, authSubject) {
 export function findUserBySession(client, sessionId) {
   return client.queryRow(
     {
-      // Every request runs this statement, so it is named, and planned once for each connection.
       name: 'findUserBySession',
       text: `SELECT ${USER_COLUMNS}
              FROM sessions

@@ -1,4 +1,4 @@
-import { createHash, createHmac, randomBytes } from 'node:crypto';
+import { createHash, createHmac, randomBytes, subtle } from 'node:crypto';
 import { errors, jwtVerify, SignJWT } from 'jose';
 import { ApiError } from '../../http/ApiError.js';
 
@@ -8,18 +8,33 @@ function computeHmac(secret, text) {
   return createHmac('sha256', secret).update(text).digest('base64url');
 }
 
-export function signAccessToken({ config, clock }, { userId, sessionId }) {
+const tokenKeysBySecret = new Map();
+
+// Given the secret's bytes, jose would import a key for every token.
+function getTokenKey({ tokenSecret }) {
+  if (!tokenKeysBySecret.has(tokenSecret)) {
+    const algorithm = { name: 'HMAC', hash: 'SHA-256' };
+    const key = subtle.importKey('raw', Buffer.from(tokenSecret), algorithm, false, [
+      'sign',
+      'verify',
+    ]);
+    tokenKeysBySecret.set(tokenSecret, key);
+  }
+  return tokenKeysBySecret.get(tokenSecret);
+}
+
+export async function signAccessToken({ config, clock }, { userId, sessionId }) {
   return new SignJWT({ sid: sessionId })
     .setProtectedHeader({ alg: 'HS256' })
     .setSubject(userId)
     .setExpirationTime(new Date(clock.now().getTime() + ACCESS_TOKEN_LIFETIME_MS))
-    .sign(Buffer.from(config.tokenSecret));
+    .sign(await getTokenKey(config));
 }
 
 /** Resolves to `{sessionId, expiresAt}`, or throws `unauthorized`. */
 export async function verifyAccessToken({ config, clock }, accessToken) {
   try {
-    const { payload } = await jwtVerify(accessToken, Buffer.from(config.tokenSecret), {
+    const { payload } = await jwtVerify(accessToken, await getTokenKey(config), {
       algorithms: ['HS256'],
       currentDate: clock.now(),
     });

@@ -15,11 +15,14 @@ const MESSAGE_COLUMNS = `
 /** Returns `{otherUserId, version, unreadCount}`, or null unless `userId` is in the active match. */
 export function findChat(client, { matchId, userId }) {
   return client.queryRow(
-    `SELECT side.other_user_id, matches.version,
-       count_unread_messages(side.match_id, side.other_user_id) AS unread_count
-     FROM active_match_sides side
-     JOIN matches ON matches.id = side.match_id
-     WHERE side.match_id = $1 AND side.user_id = $2`,
+    {
+      name: 'findChat',
+      text: `SELECT side.other_user_id, matches.version,
+               count_unread_messages(side.match_id, side.other_user_id) AS unread_count
+             FROM active_match_sides side
+             JOIN matches ON matches.id = side.match_id
+             WHERE side.match_id = $1 AND side.user_id = $2`,
+    },
     [matchId, userId],
   );
 }
@@ -28,24 +31,26 @@ export function findChat(client, { matchId, userId }) {
 export function lockChat(transaction, { matchId, userId }) {
   // The status is tested on the locked row too, since the match can end during the wait.
   return transaction.queryRow(
-    `SELECT side.other_user_id, matches.version
-     FROM active_match_sides side
-     JOIN matches ON matches.id = side.match_id AND matches.status = 'active'
-     WHERE side.match_id = $1 AND side.user_id = $2
-     FOR NO KEY UPDATE OF matches`,
+    {
+      name: 'lockChat',
+      text: `SELECT side.other_user_id, matches.version
+             FROM active_match_sides side
+             JOIN matches ON matches.id = side.match_id AND matches.status = 'active'
+             WHERE side.match_id = $1 AND side.user_id = $2
+             FOR NO KEY UPDATE OF matches`,
+    },
     [matchId, userId],
   );
 }
 
 /**
  * Checks membership, takes the next sequence and version, and inserts the message in one statement.
- * Returns the message with `recipientId`, or null if the sender is not in the active match or has
+ * Returns the message with `recipient`, or null if the sender is not in the active match or has
  * already used `clientId` there.
  */
 export function insertMessage(client, { matchId, senderId, clientId, body, labels, createdAt }) {
   return client.queryRow({
-    // A named statement is planned once for each connection.
-    name: 'insert-message',
+    name: 'insertMessage',
     text: `
       WITH chat AS (
         UPDATE matches
@@ -63,17 +68,19 @@ export function insertMessage(client, { matchId, senderId, clientId, body, label
         SELECT $1, $2, $3, last_sequence, version, $4, $5, $6 FROM chat
         RETURNING *
       )
-      SELECT ${MESSAGE_COLUMNS}, chat.other_user_id AS recipient_id FROM message, chat`,
+      SELECT ${MESSAGE_COLUMNS}, recipient
+      FROM message, chat, get_recipient(chat.other_user_id, $6)`,
     values: [matchId, senderId, clientId, body, labels, createdAt],
   });
 }
 
-/** Returns the message that `senderId` sent as `clientId` to an active match, with `recipientId`. */
+/** Returns the message that `senderId` sent as `clientId` to an active match, with `recipient`. */
 export function findSentMessage(client, { matchId, senderId, clientId }) {
   return client.queryRow(
-    `SELECT ${MESSAGE_COLUMNS}, side.other_user_id AS recipient_id
+    `SELECT ${MESSAGE_COLUMNS}, recipient
      FROM messages message
      JOIN active_match_sides side ON side.match_id = $1 AND side.user_id = $2
+     CROSS JOIN get_recipient(side.other_user_id, message.created_at)
      WHERE message.match_id = $1 AND message.sender_id = $2 AND message.client_id = $3`,
     [matchId, senderId, clientId],
   );

@@ -62,12 +62,12 @@ export async function sendMessage(context, userId, { matchId, body, clientId }) 
     labels: screenText(body),
     createdAt: clock.now(),
   });
-  const { recipientId, ...message } =
+  const { recipient, ...message } =
     newMessage ?? requireRow(await findSentMessage(database, messageKey));
 
-  realtime.emitToUsers([userId, recipientId], SOCKET_EVENTS.messageNew, message);
+  realtime.emitToUsers([userId, recipient.id], SOCKET_EVENTS.messageNew, message);
   if (newMessage) {
-    await notifyNewMessage(context, { recipientId, matchId });
+    notifyNewMessage(context, { recipient, matchId });
   }
   return message;
 }

@@ -34,9 +34,12 @@ export function findMatchRows(client, { userId, sortKey, limit }) {
 
 export function findMatchRow(client, { userId, otherUserId }) {
   return client.queryRow(
-    `WITH side AS (
-       SELECT * FROM active_match_sides WHERE user_id = $1 AND other_user_id = $2
-     ) ${SELECT_MATCHES}`,
+    {
+      name: 'findMatchRow',
+      text: `WITH side AS (
+               SELECT * FROM active_match_sides WHERE user_id = $1 AND other_user_id = $2
+             ) ${SELECT_MATCHES}`,
+    },
     [userId, otherUserId],
   );
 }

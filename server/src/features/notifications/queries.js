@@ -10,15 +10,18 @@ export async function insertNotification(client, recipientId, notification, now)
 /** Oldest first. A match that has ended, or whose other member is suspended, is left out. */
 export function findUnseenNotifications(client, recipientId, maxCount) {
   return client.queryRows(
-    `SELECT notification.id, notification.type, notification.match_id,
-            side.other_user_id AS user_id, notification.reason
-     FROM notifications notification
-     LEFT JOIN active_match_sides side
-       ON side.match_id = notification.match_id AND side.user_id = $1
-     WHERE notification.user_id = $1
-       AND (notification.match_id IS NULL OR side.match_id IS NOT NULL)
-     ORDER BY notification.created_at, notification.id
-     LIMIT $2`,
+    {
+      name: 'findUnseenNotifications',
+      text: `SELECT notification.id, notification.type, notification.match_id,
+                    side.other_user_id AS user_id, notification.reason
+             FROM notifications notification
+             LEFT JOIN active_match_sides side
+               ON side.match_id = notification.match_id AND side.user_id = $1
+             WHERE notification.user_id = $1
+               AND (notification.match_id IS NULL OR side.match_id IS NOT NULL)
+             ORDER BY notification.created_at, notification.id
+             LIMIT $2`,
+    },
     [recipientId, maxCount],
   );
 }
@@ -31,21 +34,12 @@ export async function deleteNotification(client, recipientId, notificationId) {
 }
 
 /** Resolves to the language, switches and push tokens of a member. */
-export function findRecipient(client, recipientId, now) {
-  return client.queryRow(
-    {
-      // Every message runs this statement, so it is named, and planned once for each connection.
-      name: 'findRecipient',
-      text: `SELECT id, locale, notifies_matches, notifies_messages,
-                    ARRAY(
-                      SELECT push_token FROM sessions
-                      WHERE user_id = $1 AND push_token IS NOT NULL AND expires_at > $2
-                    ) AS push_tokens
-             FROM users
-             WHERE id = $1`,
-    },
+export async function findRecipient(client, recipientId, now) {
+  const row = await client.queryRow(
+    { name: 'findRecipient', text: 'SELECT recipient FROM get_recipient($1, $2)' },
     [recipientId, now],
   );
+  return row.recipient;
 }
 
 /** Gives `token` to the session `sessionId`, and takes it from any other session. */

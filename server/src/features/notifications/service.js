@@ -56,18 +56,10 @@ export async function createNotification(context, transaction, recipientId, cont
   transaction.runAfterCommit(() => sendNotification(context, recipient, notification));
 }
 
-/**
- * Sends the notification of a committed message, without storing it. It never rejects, because the
- * message itself was delivered.
- */
-export async function notifyNewMessage(context, { recipientId, matchId }) {
-  try {
-    const recipient = await findRecipient(context.database, recipientId, context.clock.now());
-    if (recipient?.notifiesMessages) {
-      sendNotification(context, recipient, buildNotification({ type: 'message', matchId }));
-    }
-  } catch (error) {
-    context.logger.error({ err: error }, 'Message notification failed');
+/** Sends the notification of a committed message, without storing it. */
+export function notifyNewMessage(context, { recipient, matchId }) {
+  if (recipient.notifiesMessages) {
+    sendNotification(context, recipient, buildNotification({ type: 'message', matchId }));
   }
 }
 

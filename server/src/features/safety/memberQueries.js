@@ -55,7 +55,7 @@ export function findPastMatches(client, { userId, endedAfter, sortKey, limit }) 
     `WITH own_matches AS MATERIALIZED (
        SELECT side.match_id AS id, side.other_user_id AS user_id, side.matched_at,
               coalesce(
-                (SELECT ended_at FROM matches WHERE id = side.match_id),
+                side.ended_at,
                 (SELECT suspended_at FROM users WHERE id = side.other_user_id)
               ) AS ended_at
        FROM match_sides side
