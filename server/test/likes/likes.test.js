@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, describe, it } from 'node:test';
+import { insertPopulation } from '../../../benchmarks/support/insertPopulation.js';
 import { runMemberTransaction } from '../../src/database/memberTransactions.js';
 import {
   createBlock,
@@ -150,5 +151,19 @@ describe('a free member', () => {
     const [profile] = await fetchAllProfiles(viewer, '/discovery');
 
     assert.equal(profile.hasSuperLikedViewer, true);
+  });
+});
+
+describe('likeCount', () => {
+  it('stops at 1,000', async () => {
+    await insertPopulation(server, 1300);
+    const viewer = await createWoman(server);
+    await server.database.executeStatement(
+      `INSERT INTO swipes (from_user, to_user, action, created_at)
+       SELECT user_id, $1, 'like', $2 FROM search_profiles WHERE user_id <> $1`,
+      [viewer.userId, server.clock.now()],
+    );
+
+    assert.equal((await fetchLikes(viewer)).likeCount, 1000);
   });
 });

@@ -26,6 +26,14 @@ function waitForTileRemoval(nameAndAge) {
 }
 
 describe('Liked you for a free member', () => {
+  it("presents the server's maximum count as a lower bound", async () => {
+    await renderApp({ responses: { 'GET /likes': createLikesPage([], { likeCount: 1000 }) } });
+
+    await pressControl(/^Liked you/, 'tab');
+
+    expect(await screen.findByText(/^At least 1,000 people/)).toBeOnTheScreen();
+  });
+
   it('leads from the tab badge and the placeholders to the Paywall', async () => {
     await renderApp({ responses: { 'GET /likes': createLikesPage([], { likeCount: 3 }) } });
     await pressControl('Liked you, 3 new', 'tab');

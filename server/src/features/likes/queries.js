@@ -1,5 +1,8 @@
-export async function countIncomingLikes(client, viewerId) {
-  const row = await client.queryRow('SELECT count(*) FROM get_incoming_likes($1)', [viewerId]);
+export async function countIncomingLikes(client, { viewerId, limit }) {
+  const row = await client.queryRow(
+    'SELECT count(*) FROM (SELECT FROM get_incoming_likes($1) LIMIT $2) incoming',
+    [viewerId, limit],
+  );
   return row.count;
 }
 

@@ -1,3 +1,4 @@
+import { MAX_LIKE_COUNT } from '@wiama/common/limits.js';
 import { createPage } from '../../http/pagination.js';
 import { getPublicProfiles } from '../discovery/publicProfiles.js';
 import { countIncomingLikes, findIncomingLikes } from './queries.js';
@@ -19,7 +20,7 @@ async function getSenderPage(context, user, after) {
 /** Resolves to the body of GET /likes. A free member receives the count and nothing else. */
 export async function getLikesPage(context, user, after) {
   const [likeCount, page] = await Promise.all([
-    countIncomingLikes(context.database, user.id),
+    countIncomingLikes(context.database, { viewerId: user.id, limit: MAX_LIKE_COUNT }),
     user.isPremium ? getSenderPage(context, user, after) : EMPTY_PAGE,
   ]);
   return { likeCount, ...page };

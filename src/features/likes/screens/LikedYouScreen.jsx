@@ -11,6 +11,13 @@ import { useLikesQuery } from '../api.js';
 import { LikeGrid } from '../components/LikeGrid.jsx';
 import { LikesSkeleton } from '../components/LikesSkeleton.jsx';
 import { LockedLikes } from '../components/LockedLikes.jsx';
+import { MAX_LIKE_COUNT } from '@wiama/common/limits.js';
+
+function formatLikeCount(t, likeCount) {
+  return likeCount < MAX_LIKE_COUNT
+    ? t('likes.subtitle', { count: likeCount })
+    : t('likes.subtitleAtLimit', { limit: MAX_LIKE_COUNT });
+}
 
 export function LikedYouScreen({ navigation }) {
   const { t } = useTranslation();
@@ -50,7 +57,7 @@ export function LikedYouScreen({ navigation }) {
       <ScreenHeader
         isRoot
         title={t('likes.title')}
-        subtitle={likeCount > 0 ? t('likes.subtitle', { count: likeCount }) : null}
+        subtitle={likeCount > 0 ? formatLikeCount(t, likeCount) : null}
       />
       <QueryContent query={query} skeleton={<LikesSkeleton />}>
         {renderLikes}
