@@ -5,6 +5,7 @@ import { seedDatabase } from './seed/seedDatabase.js';
 import { TEST_LOGINS } from './testLogins.js';
 
 async function startDevelopmentServer() {
+  console.log('Preparing the database. The first start also imports cities and seeds members.');
   const server = await createDevelopmentServer(readDevelopmentConfig(process.env));
   await importCities(server.context.database);
   await seedDatabase(server.context);

@@ -21,6 +21,7 @@ function AccountStatusNavigator() {
     return (
       <StackContainer key={status} initialRouteNames={['Onboarding']}>
         <Stack.Screen name="Onboarding" component={OnboardingScreen} />
+        <Stack.Screen name="DataExport" component={DataExportScreen} />
         <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
       </StackContainer>
     );

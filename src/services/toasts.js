@@ -20,6 +20,14 @@ export function showErrorToast(error, onRetry) {
   });
 }
 
+/** Removes the current toast's button if it calls `onPress`. */
+export function removeToastAction(onPress) {
+  const { toast } = useToastStore.getState();
+  if (toast?.action && toast.action.onPress === onPress) {
+    useToastStore.setState({ toast: { ...toast, action: null } });
+  }
+}
+
 export function hideToast() {
   useToastStore.setState({ toast: null });
 }

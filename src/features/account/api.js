@@ -34,17 +34,26 @@ export function useAccountWriter() {
   );
 }
 
-export async function patchAccount(httpClient, changes) {
-  return (await httpClient.patch('/me', changes)).data;
-}
-
-/** The mutation of PATCH /me. */
-export function useUpdateAccount() {
+/**
+ * The mutation of a route that responds with the account, which it caches. These mutations run one
+ * at a time, so an earlier response cannot replace a later one. `options` go to useApiMutation.
+ * @param {Function} sendRequest Called with `(httpClient, variables)`. Resolves to the response.
+ */
+export function useAccountMutation(sendRequest, { onSuccess, ...options } = {}) {
   const { httpClient } = useServices();
   const writeAccount = useAccountWriter();
   return useApiMutation({
-    mutationFn: changes => patchAccount(httpClient, changes),
+    ...options,
+    mutationFn: async variables => (await sendRequest(httpClient, variables)).data,
     scope: { id: 'account' },
-    onSuccess: writeAccount,
+    onSuccess(account, variables) {
+      writeAccount(account);
+      return onSuccess?.(account, variables);
+    },
   });
+}
+
+/** The mutation of PATCH /me. */
+export function useUpdateAccount(options) {
+  return useAccountMutation((httpClient, changes) => httpClient.patch('/me', changes), options);
 }

@@ -1,16 +1,25 @@
 import { useMutation } from '@tanstack/react-query';
-import { showErrorToast } from '../toasts.js';
+import { useEffect, useRef } from 'react';
+import { removeToastAction, showErrorToast } from '../toasts.js';
 
 /**
- * useMutation that never fails silently: an error shows a toast, with Retry if it is transient.
+ * useMutation whose error shows a toast, with Retry if it is transient.
  * @param {string[]} [options.handledErrorCodes] Codes that the caller presents itself.
+ * @param {boolean} [options.showsErrors] False for a request that the member did not start.
  */
-export function useApiMutation({ handledErrorCodes = [], onError, ...options }) {
+export function useApiMutation(options) {
+  const { handledErrorCodes = [], showsErrors = true, onError, ...mutationOptions } = options;
+  const retryRef = useRef(null);
+
+  // Leaving the form or the confirmation abandons the change, so Retry must not send it.
+  useEffect(() => () => removeToastAction(retryRef.current), []);
+
   const mutation = useMutation({
-    ...options,
+    ...mutationOptions,
     onError(error, variables, ...otherArguments) {
-      if (!handledErrorCodes.includes(error.code)) {
-        showErrorToast(error, error.isTransient ? () => mutation.mutate(variables) : undefined);
+      if (showsErrors && !handledErrorCodes.includes(error.code)) {
+        retryRef.current = error.isTransient ? () => mutation.mutate(variables) : null;
+        showErrorToast(error, retryRef.current);
       }
       return onError?.(error, variables, ...otherArguments);
     },

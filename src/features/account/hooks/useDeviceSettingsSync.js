@@ -1,26 +1,19 @@
-import { useMutation } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getTimeZone } from 'react-native-localize';
 import { useIsForeground, useIsOnline } from '../../../services/deviceStatus.js';
-import { useServices } from '../../../services/ServicesProvider.jsx';
-import { patchAccount, useAccount, useAccountWriter } from '../api.js';
+import { useAccount, useUpdateAccount } from '../api.js';
 
 /**
  * Sends this phone's language and time zone to the server. A failed attempt is repeated at the next
  * return to the foreground or the network.
  */
 export function useDeviceSettingsSync() {
-  const { httpClient } = useServices();
   const locale = useTranslation().i18n.language;
   const user = useAccount(account => account.user);
   const isOnline = useIsOnline();
   const isForeground = useIsForeground();
-  const { mutate: sendSettings } = useMutation({
-    mutationFn: settings => patchAccount(httpClient, settings),
-    scope: { id: 'account' },
-    onSuccess: useAccountWriter(),
-  });
+  const { mutate: sendSettings } = useUpdateAccount({ showsErrors: false });
 
   // The stored values are not dependencies, or two phones would overwrite each other forever.
   const sendChangedSettings = useEffectEvent(settings => {
