@@ -6,11 +6,9 @@ import { createEnumSchema, createIdSchema, createTextSchema } from './fields.js'
 export const reportSchema = object({
   targetUserId: createIdSchema().required('required'),
   context: createEnumSchema(REPORT_CONTEXTS).required('required'),
-  refId: createIdSchema().when('context', {
-    is: context => context === 'photo' || context === 'message',
-    then: schema => schema.required('required'),
-    otherwise: schema => schema.nullable().strip(),
-  }),
+  refId: createIdSchema()
+    .nullable()
+    .when('context', { is: 'profile', then: schema => schema.strip() }),
   reason: createEnumSchema(REPORT_REASONS).required('required'),
   note: createTextSchema(MAX_NOTE_LENGTH).nullable(),
 });

@@ -23,3 +23,8 @@ export async function readRendition(storage, storageKey, rendition) {
   }
   return { content: await readStream(stream), contentType };
 }
+
+/** Resolves to the bytes of the clear rendition. */
+export async function readClearImage(storage, storageKey) {
+  return (await readRendition(storage, storageKey, 'clear')).content;
+}

@@ -4,8 +4,8 @@ import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 import { after, describe, it } from 'node:test';
 import { promisify } from 'node:util';
-import { createHttpApp } from '../../src/createHttpApp.js';
 import { createModerator, createWoman } from '../support/factories.js';
+import { listRoutes } from '../support/listRoutes.js';
 import { startTestServer } from '../support/startTestServer.js';
 
 const COMMAND_PATH = path.join(import.meta.dirname, '../../src/moderatorCommand.js');
@@ -13,16 +13,7 @@ const COMMAND_PATH = path.join(import.meta.dirname, '../../src/moderatorCommand.
 const server = await startTestServer();
 after(() => server.close());
 
-function listRoutes(router) {
-  return router.stack.flatMap(({ route, handle }) => {
-    if (route) {
-      return Object.keys(route.methods).map(method => `${method.toUpperCase()} ${route.path}`);
-    }
-    return handle.stack ? listRoutes(handle) : [];
-  });
-}
-
-const ROUTES = listRoutes(createHttpApp(server.context).router).sort();
+const ROUTES = listRoutes(server.context).sort();
 
 /** Calls each of `routes`, and resolves to those that did not answer with `errorCode`. */
 async function findUnguardedRoutes(routes, createCaller, errorCode) {

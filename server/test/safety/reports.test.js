@@ -69,13 +69,16 @@ describe('POST /reports', () => {
     assert.equal((await getQueueItems(moderator, 'reports', man)).length, 1);
   });
 
-  it('returns 400 for a message report without refId', async () => {
-    const { woman, man } = await createMatchedPair(server);
+  for (const context of ['photo', 'message']) {
+    it(`queues a ${context} report without refId with the photos and the chat`, async () => {
+      const { woman, man } = await createNumberedChat(2);
 
-    const response = await postReport(woman, man, { context: 'message' });
+      await postReport(woman, man, { context });
 
-    assert.deepEqual(response.data.error.fields, { refId: 'required' });
-  });
+      const { photos, messages } = (await getReportItem(man)).snapshot;
+      assert.deepEqual([photos.length, messages.length], [1, 2]);
+    });
+  }
 
   it("returns 404 for a message of another member's chat", async () => {
     const { man, messageIds } = await createNumberedChat(1);

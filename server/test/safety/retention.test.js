@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
 import { settingsJobs } from '../../src/features/settings/jobs.js';
 import { createMatchedPair, createModerator } from '../support/factories.js';
+import { listStoredFiles } from '../support/media.js';
 import {
   getQueueItems,
   postDecision,
@@ -20,12 +21,16 @@ async function runScheduledJobsAfter(duration) {
   }
 }
 
-async function countReportFiles({ userId }) {
-  const keys = [];
-  for await (const { key } of server.context.storage.listFiles(`${userId}/reports/`)) {
-    keys.push(key);
-  }
-  return keys.length;
+async function countReportFiles(member) {
+  return (await listStoredFiles(server, member)).filter(key => key.startsWith('reports/')).length;
+}
+
+async function readReportRow(reportId) {
+  const { content } = await server.database.queryRow(
+    'SELECT reports::text AS content FROM reports WHERE id = $1',
+    [reportId],
+  );
+  return content;
 }
 
 async function createReportedChat() {
@@ -75,16 +80,21 @@ describe("the lifetime of a report's evidence", () => {
     assert.equal(await countReportFiles(man), 0);
   });
 
+  it('deletes the copied text when the report is dismissed', async () => {
+    const { reportId } = await createReportedChat();
+
+    await postDecision(await createModerator(server), 'reports', reportId);
+
+    assert.doesNotMatch(await readReportRow(reportId), /His message|Yusuf/);
+  });
+
   it('holds nothing of a purged reporter', async () => {
     const { woman, reportId } = await createReportedChat();
     await woman.http.delete('/me');
 
     await runScheduledJobsAfter({ days: 22 });
 
-    const { content } = await server.database.queryRow(
-      'SELECT reports::text AS content FROM reports WHERE id = $1',
-      [reportId],
-    );
+    const content = await readReportRow(reportId);
     assert.match(content, /His message/);
     assert.doesNotMatch(content, new RegExp(`Her |Salma|${woman.userId}`));
   });

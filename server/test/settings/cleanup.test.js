@@ -71,8 +71,8 @@ describe('deleteExpiredRows', () => {
 describe('deleteOrphanFiles', () => {
   const ORPHAN_KEY = 'photos/interrupted/clear.jpg';
 
-  async function listFilesAfter(elapsedTime, member) {
-    await context.storage.writeFile(`${member.userId}/${ORPHAN_KEY}`, Buffer.from('bytes'));
+  async function listFilesAfter(elapsedTime, member, key = ORPHAN_KEY) {
+    await context.storage.writeFile(`${member.userId}/${key}`, Buffer.from('bytes'));
     clock.advanceTime(elapsedTime);
     await deleteOrphanFiles(context);
     return listStoredFiles(server, member);
@@ -90,6 +90,12 @@ describe('deleteOrphanFiles', () => {
     const keys = await listFilesAfter({ hours: 1 }, await createWoman(server));
 
     assert.ok(keys.includes(ORPHAN_KEY));
+  });
+
+  it('keeps a file in a directory that it does not know', async () => {
+    const keys = await listFilesAfter({ days: 2 }, await createWoman(server), 'voice/note.m4a');
+
+    assert.ok(keys.includes('voice/note.m4a'));
   });
 
   it('keeps the file of a user id that the database does not know', async () => {

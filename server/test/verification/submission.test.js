@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, describe, it } from 'node:test';
 import sharp from 'sharp';
-import { readClearImage } from '../../src/features/verification/readClearImage.js';
+import { readClearImage } from '../../src/images/imageFiles.js';
 import { createMan, createWoman, readPhotoFixture, signInMember } from '../support/factories.js';
 import { listStoredFiles } from '../support/media.js';
 import {

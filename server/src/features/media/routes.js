@@ -12,7 +12,7 @@ async function receiveMedia(context, request, response) {
   if (mediaType === 'photo') {
     return addPhoto(context, request.user.id, { file: getFile('file'), clientId });
   }
-  return submitSelfie(context, request.user, {
+  return submitSelfie(context, request.user.id, {
     fields,
     frontFile: getFile('frontFile'),
     poseFile: getFile('poseFile'),

@@ -1,3 +1,3 @@
-import { screenPhoto } from './screenPhoto.js';
+import { SCREEN_PHOTO_JOB, screenPhoto } from './screenPhoto.js';
 
-export const photoJobs = [{ name: 'screen-photo', handleJob: screenPhoto }];
+export const photoJobs = [{ name: SCREEN_PHOTO_JOB, handleJob: screenPhoto }];

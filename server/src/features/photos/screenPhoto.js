@@ -1,8 +1,10 @@
 import { runMemberTransaction } from '../../database/memberTransactions.js';
+import { readClearImage } from '../../images/imageFiles.js';
 import { showsOnlyOtherPeople } from '../verification/faceComparison.js';
 import { findComparableSelfie } from '../verification/queries.js';
-import { readClearImage } from '../verification/readClearImage.js';
 import { findPhotoToScreen, updatePhotoLabels } from './screeningQueries.js';
+
+export const SCREEN_PHOTO_JOB = 'screen-photo';
 
 const NUDITY_SCORE_THRESHOLD = 0.5;
 

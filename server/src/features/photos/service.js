@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_PHOTO_COUNT } from '@wiama/common/limits.js';
-import { isConnectionError } from '../../database/isConnectionError.js';
 import { runMemberTransaction } from '../../database/memberTransactions.js';
 import { ApiError } from '../../http/ApiError.js';
 import { createRenditions } from '../../images/createRenditions.js';
 import { readRendition, writeRenditions } from '../../images/imageFiles.js';
+import { discardFiles, discardFilesOnError } from '../../storage/fileDeletion.js';
 import { emitAccountChanged } from '../account/emitAccountChanged.js';
 import { findUser } from '../account/queries.js';
 import { formatPhoto } from './formatPhoto.js';
@@ -16,6 +16,7 @@ import {
   insertPhoto,
   updatePhotoPositions,
 } from './queries.js';
+import { SCREEN_PHOTO_JOB } from './screenPhoto.js';
 
 function formatOwnPhoto(photo) {
   return { ...photo, ...formatPhoto(photo.id, { isClear: true }) };
@@ -50,7 +51,7 @@ function appendPhotoRow(context, newPhoto) {
     if (photoCount >= MAX_PHOTO_COUNT) {
       throw new ApiError('photo_limit_reached', `A member has at most ${MAX_PHOTO_COUNT} photos`);
     }
-    await context.jobQueue.enqueueJob(transaction, 'screen-photo', { photoId });
+    await context.jobQueue.enqueueJob(transaction, SCREEN_PHOTO_JOB, { photoId });
     emitAccountChanged(context, transaction, userId);
     return insertPhoto(transaction, {
       ...newPhoto,
@@ -68,20 +69,13 @@ export async function addPhoto(context, userId, { file, clientId }) {
   const renditions = await createRenditions(file);
   const photoId = randomUUID();
   const storageKey = `${userId}/photos/${photoId}/`;
-  let photo;
-  try {
+  const photo = await discardFilesOnError(context, storageKey, async () => {
     // The files come first, so that no row ever refers to a missing file.
     await writeRenditions(context.storage, storageKey, renditions);
-    photo = await appendPhotoRow(context, { photoId, userId, clientId, storageKey });
-  } catch (error) {
-    // After a lost connection the row may have committed. If not, deleteOrphanFiles cleans up.
-    if (!isConnectionError(error)) {
-      await context.storage.deletePrefix(storageKey);
-    }
-    throw error;
-  }
+    return appendPhotoRow(context, { photoId, userId, clientId, storageKey });
+  });
   if (photo.id !== photoId) {
-    await context.storage.deletePrefix(storageKey);
+    await discardFiles(context, storageKey);
   }
   return formatOwnPhoto(photo);
 }
@@ -114,6 +108,6 @@ export async function removePhoto(context, userId, photoId) {
     const { storageKey } = await deletePhoto(transaction, photoId);
     await updatePhotoPositions(transaction, remainingPhotoIds);
     emitAccountChanged(context, transaction, userId);
-    transaction.runAfterCommit(() => context.storage.deletePrefix(storageKey));
+    transaction.runAfterCommit(() => discardFiles(context, storageKey));
   });
 }

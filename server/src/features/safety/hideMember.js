@@ -1,18 +1,14 @@
 import { SOCKET_EVENTS } from '@wiama/common/socketEvents.js';
 import { ApiError } from '../../http/ApiError.js';
 import { endMatch } from '../matches/service.js';
-import { findApprovedProfile, findPairMatch } from './memberQueries.js';
+import { wasProfileEverApproved } from './memberQueries.js';
 
 /**
  * Throws `not_found` unless `userId` may have seen `otherUserId`. Current visibility is not
  * required, so that pausing, unmatching or blocking first is no way to avoid a block or a report.
  */
-export async function requireKnownMember(client, pair) {
-  const { userId, otherUserId } = pair;
-  const isKnown =
-    userId !== otherUserId &&
-    ((await findApprovedProfile(client, otherUserId)) || (await findPairMatch(client, pair)));
-  if (!isKnown) {
+export async function requireKnownMember(client, { userId, otherUserId }) {
+  if (userId === otherUserId || !(await wasProfileEverApproved(client, otherUserId))) {
     throw new ApiError('not_found', `No other member has the id ${otherUserId}`);
   }
 }

@@ -8,11 +8,15 @@ export function findPairMatch(client, { userId, otherUserId }) {
   );
 }
 
-export function findApprovedProfile(client, userId) {
-  return client.queryRow(
-    `SELECT user_id FROM profiles WHERE user_id = $1 AND moderation = 'approved'`,
+/** Only a decision on a report can take a profile's approval away. */
+export async function wasProfileEverApproved(client, userId) {
+  const profile = await client.queryRow(
+    `SELECT FROM profiles
+     WHERE user_id = $1
+       AND (moderation = 'approved' OR EXISTS (SELECT FROM reports WHERE target_user_id = $1))`,
     [userId],
   );
+  return profile !== null;
 }
 
 export async function insertBlock(client, { blockerId, blockedId, createdAt }) {

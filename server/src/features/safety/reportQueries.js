@@ -22,15 +22,16 @@ export function insertReport(client, report) {
   );
 }
 
-export function findOpenReport(client, { reporterId, targetUserId, refId }) {
+export function findOpenReport(client, { reporterId, targetUserId, context, refId }) {
   return client.queryRow(
     `SELECT ${REPORT_COLUMNS}
      FROM reports
      WHERE reporter_id = $1
        AND target_user_id = $2
-       AND ref_id IS NOT DISTINCT FROM $3
+       AND context = $3
+       AND ref_id IS NOT DISTINCT FROM $4
        AND status = 'open'`,
-    [reporterId, targetUserId, refId],
+    [reporterId, targetUserId, context, refId],
   );
 }
 

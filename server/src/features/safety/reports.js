@@ -1,4 +1,5 @@
 import { ENDED_MATCH_RETENTION_DAYS } from '@wiama/common/limits.js';
+import { getReportedContentType } from '@wiama/common/reports.js';
 import { subDays } from 'date-fns/subDays';
 import { runPairTransaction } from '../../database/memberTransactions.js';
 import { ApiError } from '../../http/ApiError.js';
@@ -43,7 +44,7 @@ const CONTENT_FINDERS = {
 async function insertReportWithSnapshot(context, transaction, input) {
   const { reporterId, targetUserId } = input;
   const match = await findPairMatch(transaction, { userId: reporterId, otherUserId: targetUserId });
-  const content = await CONTENT_FINDERS[input.context](transaction, input, match);
+  const content = await CONTENT_FINDERS[getReportedContentType(input)](transaction, input, match);
   if (!content) {
     throw new ApiError('not_found', `The member has no ${input.context} ${input.refId}`);
   }

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { readRendition, writeRenditions } from '../../images/imageFiles.js';
+import { discardFiles } from '../../storage/fileDeletion.js';
 import {
   deleteReportPhotos,
   findProfileText,
@@ -51,7 +52,7 @@ export async function createPhotoSnapshot({ storage }, transaction, { photos, ..
   }
 }
 
-export async function deletePhotoSnapshot({ storage }, transaction, report) {
+export async function deletePhotoSnapshot(context, transaction, report) {
   await deleteReportPhotos(transaction, report.reportId);
-  transaction.runAfterCommit(() => storage.deletePrefix(getStoragePrefix(report)));
+  transaction.runAfterCommit(() => discardFiles(context, getStoragePrefix(report)));
 }

@@ -12,23 +12,27 @@ export function deleteRowsBefore(client, { tableName, timeColumn, cutoff, limit 
   );
 }
 
-/** Resolves to `{storageKeys}`, every key or prefix that the member's rows refer to, or to null. */
-export function findFileOwner(client, userId) {
-  return client.queryRow(
-    `SELECT ARRAY(
-       SELECT storage_key FROM photos WHERE user_id = $1
-       UNION ALL
-       SELECT unnest(ARRAY[front_storage_key, pose_storage_key]) FROM selfies WHERE user_id = $1
-       UNION ALL
-       SELECT file_key FROM data_exports WHERE user_id = $1 AND file_key IS NOT NULL
-       UNION ALL
-       SELECT storage_key
-       FROM report_photos
-       JOIN reports ON reports.id = report_photos.report_id
-       WHERE reports.target_user_id = $1
-     ) AS storage_keys
+/**
+ * Resolves to a Map from each of the member's storage directories to the keys and prefixes that
+ * rows refer to. It is empty for an unknown `userId`.
+ */
+export async function findStorageKeysByDirectory(client, userId) {
+  const row = await client.queryRow(
+    `SELECT
+       ARRAY(SELECT storage_key FROM photos WHERE user_id = $1) AS photos,
+       ARRAY(
+         SELECT unnest(ARRAY[front_storage_key, pose_storage_key]) FROM selfies WHERE user_id = $1
+       ) AS selfies,
+       ARRAY(SELECT file_key FROM data_exports WHERE user_id = $1 AND status = 'ready') AS exports,
+       ARRAY(
+         SELECT storage_key
+         FROM report_photos
+         JOIN reports ON reports.id = report_photos.report_id
+         WHERE reports.target_user_id = $1
+       ) AS reports
      FROM users
      WHERE id = $1`,
     [userId],
   );
+  return new Map(Object.entries(row ?? {}));
 }

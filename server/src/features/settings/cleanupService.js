@@ -1,7 +1,7 @@
 import { ENDED_MATCH_RETENTION_DAYS } from '@wiama/common/limits.js';
 import { createIdSchema } from '@wiama/common/schemas/fields.js';
 import { subDays } from 'date-fns/subDays';
-import { deleteRowsBefore, findFileOwner } from './cleanupQueries.js';
+import { deleteRowsBefore, findStorageKeysByDirectory } from './cleanupQueries.js';
 
 const DELETE_BATCH_SIZE = 1000;
 // A younger file can belong to an upload whose row is not committed yet.
@@ -33,22 +33,26 @@ export async function deleteExpiredRows({ clock, database }) {
 }
 
 /**
- * Deletes the files that an interrupted upload, removal or export left behind. The files of unknown
- * users are kept, so that a server started on the wrong database cannot empty the storage.
+ * Deletes the files that an interrupted upload, removal or export left behind. Files of an unknown
+ * user or in an unknown directory are kept, so that neither the wrong database nor a new kind of
+ * file causes a loss.
  */
 export async function deleteOrphanFiles({ clock, database, storage }) {
   const modifiedBefore = subDays(clock.now(), MIN_ORPHAN_FILE_AGE_DAYS);
-  let ownerId = null;
-  let owner = null;
+  let ownerId;
+  let keysByDirectory;
   for await (const { key, modifiedAt } of storage.listFiles('')) {
+    const [userId, directory] = key.split('/');
+    if (modifiedAt >= modifiedBefore || !userIdSchema.isValidSync(userId)) {
+      continue;
+    }
     // A member's files are listed consecutively, so each member costs one query.
-    const [userId] = key.split('/');
     if (userId !== ownerId) {
       ownerId = userId;
-      owner = userIdSchema.isValidSync(userId) ? await findFileOwner(database, userId) : null;
+      keysByDirectory = await findStorageKeysByDirectory(database, userId);
     }
-    const isOrphan = owner && !owner.storageKeys.some(storageKey => key.startsWith(storageKey));
-    if (isOrphan && modifiedAt < modifiedBefore) {
+    const referencedKeys = keysByDirectory.get(directory);
+    if (referencedKeys && !referencedKeys.some(referencedKey => key.startsWith(referencedKey))) {
       await storage.deleteFile(key);
     }
   }

@@ -1,4 +1,4 @@
-import { readRendition } from '../../images/imageFiles.js';
+import { readClearImage } from '../../images/imageFiles.js';
 import { findPreferences } from '../preferences/queries.js';
 import { findOwnProfile } from '../profile/queries.js';
 import {
@@ -16,8 +16,7 @@ function createJsonEntry(baseName, value) {
 }
 
 async function createImageEntry(storage, baseName, storageKey) {
-  const { content } = await readRendition(storage, storageKey, 'clear');
-  return { name: `${baseName}.jpg`, content };
+  return { name: `${baseName}.jpg`, content: await readClearImage(storage, storageKey) };
 }
 
 async function* listImageEntries({ database, storage }, userId) {

@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { runMemberTransaction } from '../../database/memberTransactions.js';
+import { readClearImage } from '../../images/imageFiles.js';
 import { emitAccountChanged } from '../account/emitAccountChanged.js';
 import { createNotification } from '../notifications/service.js';
 import { analyzeFrame } from './analyzeFrame.js';
@@ -10,7 +11,6 @@ import {
   findComparableSelfie,
   updateSelfieAssessment,
 } from './queries.js';
-import { readClearImage } from './readClearImage.js';
 
 export const COMPARE_SELFIE_JOB = 'compare-selfie';
 

@@ -2,7 +2,7 @@ import sharp from 'sharp';
 import { createRenditions } from '../../images/createRenditions.js';
 import { writeRenditions } from '../../images/imageFiles.js';
 
-function getStoragePrefix({ userId, selfieId }) {
+export function getSelfiePrefix(userId, selfieId) {
   return `${userId}/selfies/${selfieId}/`;
 }
 
@@ -16,16 +16,12 @@ async function createUnmirroredRenditions(file, isMirrored) {
 }
 
 /** Stores both frames unmirrored, and resolves to `{frontStorageKey, poseStorageKey}`. */
-export async function writeSelfieFrames(storage, selfieIds, { frontFile, poseFile, isMirrored }) {
+export async function writeSelfieFrames(storage, prefix, { frontFile, poseFile, isMirrored }) {
   const frontRenditions = await createUnmirroredRenditions(frontFile, isMirrored);
   const poseRenditions = await createUnmirroredRenditions(poseFile, isMirrored);
-  const frontStorageKey = `${getStoragePrefix(selfieIds)}front/`;
-  const poseStorageKey = `${getStoragePrefix(selfieIds)}pose/`;
+  const frontStorageKey = `${prefix}front/`;
+  const poseStorageKey = `${prefix}pose/`;
   await writeRenditions(storage, frontStorageKey, frontRenditions);
   await writeRenditions(storage, poseStorageKey, poseRenditions);
   return { frontStorageKey, poseStorageKey };
-}
-
-export function deleteSelfieFrames(storage, selfieIds) {
-  return storage.deletePrefix(getStoragePrefix(selfieIds));
 }

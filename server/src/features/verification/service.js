@@ -3,10 +3,10 @@ import { SELFIE_POSES } from '@wiama/common/enums.js';
 import { selfieFieldsSchema } from '@wiama/common/schemas/verification.js';
 import { addSeconds } from 'date-fns/addSeconds';
 import { subHours } from 'date-fns/subHours';
-import { isConnectionError } from '../../database/isConnectionError.js';
 import { runMemberTransaction } from '../../database/memberTransactions.js';
 import { ApiError } from '../../http/ApiError.js';
 import { validateInput } from '../../http/validateInput.js';
+import { discardFiles, discardFilesOnError } from '../../storage/fileDeletion.js';
 import { emitAccountChanged } from '../account/emitAccountChanged.js';
 import {
   consumeChallenge,
@@ -22,7 +22,7 @@ import {
   insertSelfie,
   updateProfileVerification,
 } from './queries.js';
-import { deleteSelfieFrames, writeSelfieFrames } from './selfieFrames.js';
+import { getSelfiePrefix, writeSelfieFrames } from './selfieFrames.js';
 
 const CHALLENGE_LIFETIME_SECONDS = 300;
 const ATTEMPT_WINDOW_HOURS = 24;
@@ -66,14 +66,9 @@ export function createChallenge({ database, clock }, userId) {
   });
 }
 
-async function removeRejectedSelfies({ logger, storage }, transaction, userId) {
+async function removeRejectedSelfies(context, transaction, userId) {
   for (const { id: selfieId } of await deleteRejectedSelfies(transaction, userId)) {
-    // The new selfie is committed by then, so a storage error must not fail its upload.
-    transaction.runAfterCommit(() =>
-      deleteSelfieFrames(storage, { userId, selfieId }).catch(error =>
-        logger.error({ err: error, selfieId }, 'Deleting a rejected selfie failed'),
-      ),
-    );
+    transaction.runAfterCommit(() => discardFiles(context, getSelfiePrefix(userId, selfieId)));
   }
 }
 
@@ -98,33 +93,17 @@ async function recordSelfie(context, transaction, { challengeId, ...selfie }) {
  * Stores a pending selfie in place of any rejected one, and resolves to `{id, status}`.
  * `fields` is the raw form body, and `frontFile` and `poseFile` are Buffers.
  */
-export async function submitSelfie(context, user, { fields, frontFile, poseFile }) {
-  const { database, storage } = context;
+export function submitSelfie(context, userId, { fields, frontFile, poseFile }) {
   const { challengeId, isMirrored, allowFaceMatching } = validateInput(selfieFieldsSchema, fields);
-  const userId = user.id;
-  const selfieId = randomUUID();
-  try {
-    const storageKeys = await writeSelfieFrames(
-      storage,
-      { userId, selfieId },
-      { frontFile, poseFile, isMirrored },
+  const selfie = { id: randomUUID(), userId, challengeId, allowsFaceMatching: allowFaceMatching };
+  const prefix = getSelfiePrefix(userId, selfie.id);
+  return discardFilesOnError(context, prefix, async () => {
+    const frames = { frontFile, poseFile, isMirrored };
+    const storageKeys = await writeSelfieFrames(context.storage, prefix, frames);
+    return runMemberTransaction(context.database, userId, transaction =>
+      recordSelfie(context, transaction, { ...selfie, ...storageKeys }),
     );
-    return await runMemberTransaction(database, userId, transaction =>
-      recordSelfie(context, transaction, {
-        id: selfieId,
-        userId,
-        challengeId,
-        allowsFaceMatching: allowFaceMatching,
-        ...storageKeys,
-      }),
-    );
-  } catch (error) {
-    // After a lost connection the row may have committed. If not, deleteOrphanFiles cleans up.
-    if (!isConnectionError(error)) {
-      await deleteSelfieFrames(storage, { userId, selfieId });
-    }
-    throw error;
-  }
+  });
 }
 
 /** Stops every later comparison with the member's selfie. The verification status is kept. */

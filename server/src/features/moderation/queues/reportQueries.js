@@ -13,7 +13,7 @@ export function findReportDetails(client, reportIds) {
             ARRAY(SELECT id FROM report_photos WHERE report_id = reports.id ORDER BY position)
               AS photo_ids
      FROM reports
-     WHERE id = ANY ($1)`,
+     WHERE id = ANY ($1) AND status = 'open'`,
     [reportIds],
   );
 }
@@ -36,8 +36,16 @@ export function findDisplayedMessage(client, messageId) {
   return client.queryRow('SELECT id FROM messages WHERE id = $1 AND NOT is_removed', [messageId]);
 }
 
-export async function updateReportStatus(client, reportId, status) {
-  await client.executeStatement('UPDATE reports SET status = $2 WHERE id = $1', [reportId, status]);
+export async function markReportActioned(client, reportId) {
+  await client.executeStatement("UPDATE reports SET status = 'actioned' WHERE id = $1", [reportId]);
+}
+
+/** Also empties the snapshot, whose messages would otherwise outlive their chat. */
+export async function markReportDismissed(client, reportId) {
+  await client.executeStatement(
+    "UPDATE reports SET status = 'dismissed', snapshot = '{}' WHERE id = $1",
+    [reportId],
+  );
 }
 
 /**

@@ -1,3 +1,4 @@
+import { getReportedContentType } from '@wiama/common/reports.js';
 import { removeMessage } from '../../chat/removeMessage.js';
 import { applyPhotoDecision } from '../../photos/queries.js';
 import { findApprovedPhotos } from '../../safety/snapshotQueries.js';
@@ -8,8 +9,9 @@ import {
   findReportDetails,
   findReportItem,
   findStoredMessages,
+  markReportActioned,
+  markReportDismissed,
   unpublishProfile,
-  updateReportStatus,
 } from './reportQueries.js';
 
 /** The snapshot has the target's messages. The rest are read from the chat while it is stored. */
@@ -81,13 +83,16 @@ const CONTENT_REMOVERS = {
 
 /** As in the other queues, the decision is about the content: `approve` keeps it. */
 async function applyDecision(context, transaction, report, input) {
-  const isApproved = input.decision === 'approve';
-  await updateReportStatus(transaction, report.id, isApproved ? 'dismissed' : 'actioned');
   await deletePhotoSnapshot(context, transaction, {
     reportId: report.id,
     targetUserId: report.userId,
   });
-  return isApproved ? null : CONTENT_REMOVERS[report.context](context, transaction, report, input);
+  if (input.decision === 'approve') {
+    await markReportDismissed(transaction, report.id);
+    return null;
+  }
+  await markReportActioned(transaction, report.id);
+  return CONTENT_REMOVERS[getReportedContentType(report)](context, transaction, report, input);
 }
 
 export const reportQueue = { findItem: findReportItem, loadDetails, applyDecision };
