@@ -36,6 +36,8 @@ export function createFakeSocketServer(httpServer) {
       receivedEvents.filter(event => event.eventName === eventName).map(event => event.payload),
     getConnectionCount: () => socketServer.sockets.sockets.size,
     disconnectSockets: () => socketServer.disconnectSockets(true),
+    /** Closes the transports, as a server restart does. */
+    dropConnections: () => socketServer.sockets.sockets.forEach(socket => socket.conn.close()),
     close: () => socketServer.close(),
   };
 }

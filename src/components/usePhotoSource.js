@@ -12,7 +12,7 @@ function getRetryDelayMs(failureCount) {
 export function usePhotoSource(url, rendition) {
   const { config, httpClient, session } = useServices();
   const isOnline = useIsOnline();
-  const [attempt, setAttempt] = useState(() => ({ key: 0, ...session.getCredentials() }));
+  const [attempt, setAttempt] = useState({ key: 0, credentials: session.getCredentials() });
   const [failureCount, setFailureCount] = useState(0);
   const path = rendition === 'blurred' ? `${url}?rendition=blurred` : url;
 
@@ -27,7 +27,7 @@ export function usePhotoSource(url, rendition) {
     // refreshes an expired token, and tells a transient failure from a photo that is gone.
     const timer = setTimeout(() => {
       httpClient.head(path).then(
-        () => setAttempt(({ key }) => ({ key: key + 1, ...session.getCredentials() })),
+        () => setAttempt(({ key }) => ({ key: key + 1, credentials: session.getCredentials() })),
         error => error.isTransient && handleError(),
       );
     }, getRetryDelayMs(failureCount));
@@ -37,9 +37,9 @@ export function usePhotoSource(url, rendition) {
   const source = useMemo(
     () => ({
       uri: config.apiUrl + path,
-      headers: { Authorization: `Bearer ${attempt.accessToken}` },
+      headers: { Authorization: `Bearer ${attempt.credentials?.accessToken}` },
       // iOS ignores headers in its cache keys, so the key names the viewer and the rendition.
-      cacheKey: `${attempt.userId}:${path}`,
+      cacheKey: `${attempt.credentials?.userId}:${path}`,
     }),
     [attempt, config.apiUrl, path],
   );

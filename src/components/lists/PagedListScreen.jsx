@@ -1,26 +1,13 @@
-import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { COLORS, SPACING } from '../../constants/theme.js';
+import { loadNextPage } from '../../services/http/usePagedList.js';
 import { AppText } from '../AppText.jsx';
-import { Button } from '../Button.jsx';
 import { EmptyState } from '../EmptyState.jsx';
 import { QueryContent } from '../QueryContent.jsx';
 import { Screen } from '../Screen.jsx';
 import { ScreenHeader } from '../ScreenHeader.jsx';
 import { ListSkeleton } from '../Skeleton.jsx';
-
-function NextPageStatus({ query }) {
-  const { t } = useTranslation();
-  if (query.isFetchingNextPage) {
-    return <ActivityIndicator aria-label={t('common.loading')} color={COLORS.accent} />;
-  }
-  if (query.isFetchNextPageError) {
-    return (
-      <Button label={t('common.retry')} variant="text" onPress={() => query.fetchNextPage()} />
-    );
-  }
-  return null;
-}
+import { NextPageStatus } from './NextPageStatus.jsx';
 
 /**
  * A screen that lists the rows of a usePagedList `query` under `introduction`.
@@ -28,12 +15,6 @@ function NextPageStatus({ query }) {
  */
 export function PagedListScreen(props) {
   const { title, introduction, emptyState, query, getRowKey, renderRow, children } = props;
-
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) {
-      query.fetchNextPage();
-    }
-  }
 
   function renderList(rows) {
     if (rows.length === 0) {
@@ -45,7 +26,7 @@ export function PagedListScreen(props) {
         data={rows}
         keyExtractor={getRowKey}
         renderItem={({ item }) => renderRow(item)}
-        onEndReached={loadNextPage}
+        onEndReached={() => loadNextPage(query)}
         ListHeaderComponent={
           <AppText variant="secondary" color={COLORS.textSecondary} style={styles.introduction}>
             {introduction}

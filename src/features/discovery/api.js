@@ -1,4 +1,5 @@
-import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
+import { removeCachedRows, usePagedList } from '../../services/http/usePagedList.js';
 import { QUERY_KEYS } from '../../services/queryKeys.js';
 import { useServices } from '../../services/ServicesProvider.jsx';
 
@@ -8,18 +9,12 @@ export function getProfileQueryKey(userId) {
 
 /** Removes the card of `userId` from the pages that Discover has loaded. */
 export async function removeCandidate(queryClient, userId) {
+  const queryKey = QUERY_KEYS.discovery;
   // A page request in flight would write the earlier pages back.
-  if (queryClient.getQueryData(QUERY_KEYS.discovery)) {
-    await queryClient.cancelQueries({ queryKey: QUERY_KEYS.discovery });
+  if (queryClient.getQueryData(queryKey)) {
+    await queryClient.cancelQueries({ queryKey });
   }
-  const removeFromPage = page => ({
-    ...page,
-    profiles: page.profiles.filter(profile => profile.userId !== userId),
-  });
-  queryClient.setQueryData(
-    QUERY_KEYS.discovery,
-    data => data && { ...data, pages: data.pages.map(removeFromPage) },
-  );
+  removeCachedRows(queryClient, { queryKey, listKey: 'profiles' }, row => row.userId === userId);
 }
 
 async function fetchProfile(httpClient, queryClient, userId) {
@@ -63,13 +58,9 @@ function listUniqueProfiles({ pages }) {
 
 /** The query of GET /discovery. It never goes stale, so no card moves under the member's finger. */
 export function useDiscoveryQuery() {
-  const { httpClient } = useServices();
-  return useInfiniteQuery({
+  return usePagedList({
     queryKey: QUERY_KEYS.discovery,
-    queryFn: async ({ pageParam: cursor }) =>
-      (await httpClient.get('/discovery', { params: { cursor } })).data,
-    initialPageParam: null,
-    getNextPageParam: page => page.nextCursor,
+    path: '/discovery',
     select: listUniqueProfiles,
     staleTime: Infinity,
   });

@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createErrorBody } from '../../../test/createFakeApi.js';
 import { createAccount } from '../../../test/fixtures/account.js';
+import { createMatch } from '../../../test/fixtures/chat.js';
 import {
   createDiscoveryPage,
   createProfile,
@@ -54,6 +55,21 @@ describe('a swipe', () => {
 
     await screen.findByText('This is no longer available.');
     expect(await findTopCard('Inès')).toBeOnTheScreen();
+  });
+
+  it("does not reload a free member's like count", async () => {
+    const quota = createQuota({ discoveriesRemaining: 10 });
+    const app = await renderDiscover({
+      responses: { 'POST /swipes': createSwipeResponse({ quota }) },
+    });
+
+    await pressControl('Pass');
+
+    // A reload would reach the server before the second swipe.
+    await screen.findByText('10 left today');
+    await pressControl('Pass');
+    await waitFor(() => expect(app.getSwipes()).toHaveLength(2));
+    expect(app.api.getRequests('GET /likes')).toHaveLength(1);
   });
 
   it('is disabled offline', async () => {
@@ -158,6 +174,29 @@ describe('Discover', () => {
     app.sockets.emitEvent('member:hidden', { userId: 'salma' });
 
     expect(await findTopCard('Inès')).toBeOnTheScreen();
+  });
+
+  it('drops a member who was matched on another phone', async () => {
+    const app = await renderDiscover();
+    await app.waitForSocket();
+    app.api.setResponse('GET /matches', withholdResponse);
+
+    app.sockets.emitEvent('match:new', { match: createMatch({ member: { userId: 'salma' } }) });
+
+    expect(await findTopCard('Inès')).toBeOnTheScreen();
+  });
+
+  it('replaces its error with the cards when the socket reconnects', async () => {
+    const app = await renderApp({
+      responses: { 'GET /discovery': createErrorBody('service_unavailable') },
+    });
+    await screen.findByRole('button', { name: 'Retry' });
+    await app.waitForSocket();
+    app.api.setResponse('GET /discovery', createDiscoveryPage([SALMA]));
+
+    app.sockets.dropConnections();
+
+    expect(await findTopCard('Salma')).toBeOnTheScreen();
   });
 
   it('opens Filters from the empty state', async () => {

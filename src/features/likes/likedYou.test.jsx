@@ -61,6 +61,38 @@ describe('Liked you for a Premium member', () => {
     expect(await screen.findByText('It’s a match')).toBeOnTheScreen();
   });
 
+  it('opens one Match screen for two likes in flight', async () => {
+    const responders = [];
+    const app = await openPremiumGrid({
+      'POST /swipes': () => new Promise(resolve => responders.push(resolve)),
+      'GET /profiles/awa': AWA,
+    });
+    await pressControl('Like Salma');
+    await pressControl('Like Awa');
+    await waitFor(() => expect(responders).toHaveLength(2));
+    responders[0](createSwipeResponse({ match: { id: 'match-1' } }));
+    await screen.findByText('It’s a match');
+    app.api.setResponse('GET /likes', createLikesPage([]));
+
+    responders[1](createSwipeResponse({ match: { id: 'match-2' } }));
+
+    await screen.findByLabelText('Liked you', { includeHiddenElements: true });
+    expect(screen.getAllByText('It’s a match', { includeHiddenElements: true }).length).toBe(1);
+  });
+
+  it('lowers the count after a pass', async () => {
+    const app = await openPremiumGrid({
+      'POST /swipes'() {
+        app.api.setResponse('GET /likes', createLikesPage([SALMA]));
+        return createSwipeResponse();
+      },
+    });
+
+    await pressControl('Pass on Awa');
+
+    expect(await screen.findByRole('tab', { name: 'Liked you, 1 new' })).toBeOnTheScreen();
+  });
+
   it('removes the tile after a pass', async () => {
     const app = await openPremiumGrid({ 'POST /swipes': createSwipeResponse() });
 

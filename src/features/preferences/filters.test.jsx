@@ -62,6 +62,18 @@ describe('Filters for a free member', () => {
     expect(screen.getByLabelText('Distance')).toHaveAccessibilityValue({ text: '75 km' });
   });
 
+  it('withdraws Retry when the member closes the sheet', async () => {
+    const app = await openFilters();
+    app.api.setResponse(SAVE_ROUTE, createErrorBody('internal_error'));
+    await applyFilters(app);
+    await screen.findByText('Retry');
+
+    await pressControl('Close');
+
+    await waitFor(() => expect(screen.queryAllByText('Retry').length).toBe(0));
+    expect(screen.getByText(/^Something went wrong on our side/)).toBeOnTheScreen();
+  });
+
   it('returns from a purchase unlocked, with the draft', async () => {
     const app = await openFilters();
     app.api.setResponse('PUT /me/subscription', createPremiumAccount());

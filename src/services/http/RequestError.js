@@ -30,3 +30,10 @@ export function convertAxiosError({ code, message, response }) {
     message,
   });
 }
+
+/** Records `error` unless it is a RequestError, which is no defect of the app. */
+export function reportUnexpectedError(crashReporter, error) {
+  if (!(error instanceof RequestError)) {
+    crashReporter.recordError(error);
+  }
+}

@@ -16,3 +16,19 @@ export function usePagedList({ path, listKey, ...options }) {
     ...options,
   });
 }
+
+/** For a list's onEndReached. After a failure, only the Retry of NextPageStatus loads the page. */
+export function loadNextPage(query) {
+  if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
+    query.fetchNextPage();
+  }
+}
+
+/** Removes the rows for which `isRemoved(row)` is true from the cached pages of `queryKey`. */
+export function removeCachedRows(queryClient, { queryKey, listKey }, isRemoved) {
+  const filterPage = page => ({ ...page, [listKey]: page[listKey].filter(row => !isRemoved(row)) });
+  queryClient.setQueryData(
+    queryKey,
+    data => data && { ...data, pages: data.pages.map(filterPage) },
+  );
+}

@@ -2,7 +2,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { createContext, useContext, useEffect, useState } from 'react';
-import { RequestError } from '../http/RequestError.js';
+import { reportUnexpectedError } from '../http/RequestError.js';
 import { useServices } from '../ServicesProvider.jsx';
 import { createSocketClient } from '../socket/createSocketClient.js';
 import { hideToast } from '../toasts.js';
@@ -15,14 +15,10 @@ const QUERY_CACHE_VERSION = '1';
 const AccountScopeContext = createContext(null);
 
 function createQueryClient(crashReporter) {
-  function reportUnexpectedError(error) {
-    if (!(error instanceof RequestError)) {
-      crashReporter.recordError(error);
-    }
-  }
+  const onError = error => reportUnexpectedError(crashReporter, error);
   return new QueryClient({
-    queryCache: new QueryCache({ onError: reportUnexpectedError }),
-    mutationCache: new MutationCache({ onError: reportUnexpectedError }),
+    queryCache: new QueryCache({ onError }),
+    mutationCache: new MutationCache({ onError }),
     defaultOptions: {
       queries: { retry: false, staleTime: STALE_TIME_MS },
       // Offline, a write fails at once. By default it would wait, and run unexpectedly later.
@@ -31,13 +27,25 @@ function createQueryClient(crashReporter) {
   });
 }
 
+function reloadFailedQueries(queryClient) {
+  queryClient.refetchQueries({
+    type: 'active',
+    predicate: ({ state }) => state.status === 'error' && state.data === undefined,
+  });
+}
+
 function createScope(userId, { config, crashReporter, session }) {
   const accountStorage = createAccountStorage(userId);
+  const queryClient = createQueryClient(crashReporter);
+  const { socket, maintainConnection } = createSocketClient(config.apiUrl, session);
+  // `reconnect` follows an outage during which the phone still reported a network.
+  socket.io.on('reconnect', () => reloadFailedQueries(queryClient));
   return {
     userId,
     accountStorage,
-    ...createSocketClient(config.apiUrl, session),
-    queryClient: createQueryClient(crashReporter),
+    queryClient,
+    socket,
+    maintainConnection,
     persistOptions: {
       persister: createAsyncStoragePersister({ storage: accountStorage, key: 'queries' }),
       buster: QUERY_CACHE_VERSION,
@@ -50,7 +58,7 @@ function createScope(userId, { config, crashReporter, session }) {
   };
 }
 
-/** Owns the query cache, storage and socket of `userId`, and clears them at sign-out. */
+/** Owns the query cache, storage and socket of `userId`, which end at sign-out. */
 export function AccountScope({ userId, children }) {
   const services = useServices();
   const [scope] = useState(() => createScope(userId, services));

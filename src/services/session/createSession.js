@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { createAnonymousHttpClient } from '../http/createHttpClient.js';
-import { RequestError } from '../http/RequestError.js';
+import { reportUnexpectedError, RequestError } from '../http/RequestError.js';
 
 /**
  * Creates the owner of the credentials, `{userId, accessToken, refreshToken}`. They are null in
@@ -69,7 +69,7 @@ export function createSession({ config, keychain, crashReporter }) {
       if (credentials) {
         await anonymousClient
           .delete('/auth/session', { data: { refreshToken: credentials.refreshToken } })
-          .catch(crashReporter.recordError);
+          .catch(error => reportUnexpectedError(crashReporter, error));
       }
     },
 

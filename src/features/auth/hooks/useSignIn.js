@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { RequestError } from '../../../services/http/RequestError.js';
+import { reportUnexpectedError } from '../../../services/http/RequestError.js';
 import { useServices } from '../../../services/ServicesProvider.jsx';
 import { hideToast, showErrorToast } from '../../../services/toasts.js';
 
@@ -19,9 +19,7 @@ export function useSignIn() {
       }
       setStatus('idle');
     } catch (error) {
-      if (!(error instanceof RequestError)) {
-        crashReporter.recordError(error);
-      }
+      reportUnexpectedError(crashReporter, error);
       showErrorToast(error.isTransient ? error : { code: 'identity_token_invalid' });
       setStatus('failed');
     }

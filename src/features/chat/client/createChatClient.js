@@ -1,4 +1,4 @@
-import { RequestError } from '../../../services/http/RequestError.js';
+import { reportUnexpectedError } from '../../../services/http/RequestError.js';
 import { createChatCache } from './createChatCache.js';
 import { createChatTransport } from './createChatTransport.js';
 import { createPendingQueue } from './createPendingQueue.js';
@@ -30,12 +30,7 @@ export function createChatClient(options) {
   const { ackTimeoutMs, retryDelayMs, synchronizationIntervalMs } =
     options.timings ?? DEFAULT_TIMINGS;
 
-  function reportError(error) {
-    if (!(error instanceof RequestError)) {
-      crashReporter.recordError(error);
-    }
-  }
-
+  const reportError = error => reportUnexpectedError(crashReporter, error);
   const taskOptions = { retryDelayMs, reportError };
   const cache = createChatCache(database, userId);
   const transport = createChatTransport({ httpClient, socket, ackTimeoutMs });

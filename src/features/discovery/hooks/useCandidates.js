@@ -5,10 +5,12 @@ import { useStore } from 'zustand';
 import { useIsForeground } from '../../../services/deviceStatus.js';
 import { useMemberRemovalListener } from '../../../services/memberRemoval.js';
 import { QUERY_KEYS } from '../../../services/queryKeys.js';
+import { useSocketEvent } from '../../../services/socket/useSocketEvent.js';
 import { removeCandidate, useDiscoveryQuery } from '../api.js';
 import { useSwipeStore } from '../store/swipeStore.js';
+import { SOCKET_EVENTS } from '@wiama/common/socketEvents.js';
 
-const PREFETCH_CANDIDATE_COUNT = 12;
+const PREFETCH_CANDIDATE_COUNT = 18;
 const MAX_DATA_AGE_MS = 30 * 60 * 1000;
 
 /**
@@ -19,13 +21,15 @@ export function useCandidates() {
   const queryClient = useQueryClient();
   const query = useDiscoveryQuery();
   const { hasNextPage, fetchNextPage, dataUpdatedAt, error, isError, isFetching, refetch } = query;
-  const swipedUserIds = useStore(useSwipeStore(), state => state.swipedUserIds);
+  const { swipedUserIds, addSwipe } = useStore(useSwipeStore());
   const candidates = query.data?.filter(profile => !swipedUserIds.has(profile.userId));
   const candidateCount = candidates?.length;
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
 
   useMemberRemovalListener(userId => removeCandidate(queryClient, userId));
+  // The like that made the match can come from the member's other phone.
+  useSocketEvent(SOCKET_EVENTS.matchNew, ({ match }) => addSwipe(match.member.userId));
 
   // candidateCount repeats a failed request at the next swipe. dataUpdatedAt continues past a page
   // that added no candidate.

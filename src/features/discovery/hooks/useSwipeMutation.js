@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useApiMutation } from '../../../services/http/useApiMutation.js';
 import { QUERY_KEYS } from '../../../services/queryKeys.js';
 import { useServices } from '../../../services/ServicesProvider.jsx';
+import { isLikeLoaded } from '../../likes/api.js';
 import { useMatchOpener } from '../../notifications/hooks/useMatchOpener.js';
 import { getProfileQueryKey, postSwipe } from '../api.js';
 import { addQuotaUsage } from '../quota.js';
@@ -53,7 +54,11 @@ export function useSwipeMutation(onQuotaError) {
         updateQuota(() => quota);
       }
       queryClient.setQueryData(getProfileQueryKey(userId), applySwipe(swipe, match));
-      queryClient.invalidateQueries({ queryKey: QUERY_KEYS.likes });
+      // A reload after every swipe would delay the next page, and a count that fell after a pass
+      // would show a free member whose like it was.
+      if (match || isLikeLoaded(queryClient, userId)) {
+        queryClient.invalidateQueries({ queryKey: QUERY_KEYS.likes });
+      }
       if (match) {
         openMatch({ matchId: match.id, userId });
       }

@@ -1,37 +1,12 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList, StyleSheet } from 'react-native';
-import { Notice } from '../../../components/Notice.jsx';
-import { COLORS, SPACING } from '../../../constants/theme.js';
+import { FlatList } from 'react-native';
+import { NextPageStatus } from '../../../components/lists/NextPageStatus.jsx';
 import { useIsOnline } from '../../../services/deviceStatus.js';
+import { loadNextPage } from '../../../services/http/usePagedList.js';
 import { useProfileOpener } from '../../discovery/hooks/useProfileOpener.js';
 import { useSwipe } from '../../discovery/hooks/useSwipe.js';
 import { LikeTile } from './LikeTile.jsx';
 import { tileStyles } from './tileStyles.js';
-
-function NextPageStatus({ query }) {
-  const { t } = useTranslation();
-  if (query.isFetchingNextPage) {
-    return (
-      <ActivityIndicator
-        aria-label={t('common.loading')}
-        color={COLORS.accent}
-        style={styles.status}
-      />
-    );
-  }
-  if (query.isFetchNextPageError) {
-    return (
-      <Notice
-        iconName="alert-circle-outline"
-        message={t('likes.nextPageFailed')}
-        action={{ label: t('common.retry'), onPress: () => query.fetchNextPage() }}
-        style={styles.status}
-      />
-    );
-  }
-  return null;
-}
 
 /** What a Premium member sees: the profiles of the useLikesQuery result `query`. */
 export function LikeGrid({ query }) {
@@ -44,12 +19,6 @@ export function LikeGrid({ query }) {
     setIsRefreshing(true);
     await query.refetch();
     setIsRefreshing(false);
-  }
-
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) {
-      query.fetchNextPage();
-    }
   }
 
   return (
@@ -70,13 +39,9 @@ export function LikeGrid({ query }) {
       )}
       refreshing={isRefreshing && isOnline}
       onRefresh={refreshLikes}
-      onEndReached={loadNextPage}
+      onEndReached={() => loadNextPage(query)}
       ListFooterComponent={<NextPageStatus query={query} />}
       contentContainerStyle={tileStyles.grid}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  status: { margin: SPACING.s, marginBottom: SPACING.m },
-});

@@ -1,23 +1,23 @@
-import { useNavigation } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { NavigationContainerRefContext } from '@react-navigation/native';
+import { useContext } from 'react';
 import { useNotificationStore } from '../NotificationProvider.jsx';
 
 /**
- * Returns `openMatch({matchId, userId})`, which opens the Match screen once for each match. A
- * swipe's response and the match's notification both call it, in either order.
+ * Returns `openMatch({matchId, userId})`, which opens the Match screen once for each match, and only
+ * above the tabs. A swipe's response and the match's notification both call it, in either order.
  */
 export function useMatchOpener() {
-  const navigation = useNavigation();
-  const store = useNotificationStore();
+  const rootNavigation = useContext(NavigationContainerRefContext);
+  const { isMatchAnnounced, markMatchAnnounced } = useNotificationStore().getState();
 
-  return useCallback(
-    ({ matchId, userId }) => {
-      const { isMatchAnnounced, markMatchAnnounced } = store.getState();
-      if (!isMatchAnnounced(matchId)) {
-        markMatchAnnounced(matchId);
-        navigation.navigate('Match', { matchId, userId });
-      }
-    },
-    [navigation, store],
-  );
+  return ({ matchId, userId }) => {
+    const topRouteName = rootNavigation.getRootState()?.routes.at(-1).name;
+    if (topRouteName === 'Tabs' && !isMatchAnnounced(matchId)) {
+      markMatchAnnounced(matchId);
+      rootNavigation.navigate('Match', { matchId, userId });
+    } else if (topRouteName === 'Match') {
+      // Match screens are not stacked. Further matches are found in Chats.
+      markMatchAnnounced(matchId);
+    }
+  };
 }

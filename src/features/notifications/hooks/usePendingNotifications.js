@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useStore } from 'zustand';
 import { useMemberRemovalListener } from '../../../services/memberRemoval.js';
@@ -11,7 +10,6 @@ import { useMatchOpener } from './useMatchOpener.js';
  * `topRoute` is the tabs, so that its screen never interrupts a chat, a form or a purchase.
  */
 export function usePendingNotifications({ topRoute, displayNotification }) {
-  const navigation = useNavigation();
   const store = useNotificationStore();
   const pendingNotifications = useStore(store, state => state.pendingNotifications);
   const { isMatchAnnounced, removeNotification } = store.getState();
@@ -27,13 +25,8 @@ export function usePendingNotifications({ topRoute, displayNotification }) {
   }
 
   function announceMatch(notification) {
-    // Unlike topRoute, this includes a Match screen that the previous notification just opened.
-    const screenName = navigation.getRootState().routes.at(-1).name;
-    if (screenName === 'Tabs') {
-      openMatch(notification);
-    }
-    // Match screens are not stacked. Further matches are found in Chats.
-    if (screenName === 'Match' || isMatchAnnounced(notification.matchId)) {
+    openMatch(notification);
+    if (isMatchAnnounced(notification.matchId)) {
       finishNotification(notification);
     }
   }

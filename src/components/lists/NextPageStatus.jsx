@@ -1,0 +1,34 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { COLORS, SPACING } from '../../constants/theme.js';
+import { translateError } from '../../i18n/translateError.js';
+import { Notice } from '../Notice.jsx';
+
+/** The footer of the list of a usePagedList `query`. */
+export function NextPageStatus({ query }) {
+  const { t } = useTranslation();
+  if (query.isFetchingNextPage) {
+    return (
+      <ActivityIndicator
+        aria-label={t('common.loading')}
+        color={COLORS.accent}
+        style={styles.status}
+      />
+    );
+  }
+  if (query.isFetchNextPageError) {
+    return (
+      <Notice
+        iconName="alert-circle-outline"
+        message={translateError(query.error)}
+        action={{ label: t('common.retry'), onPress: () => query.fetchNextPage() }}
+        style={styles.status}
+      />
+    );
+  }
+  return null;
+}
+
+const styles = StyleSheet.create({
+  status: { margin: SPACING.s, marginBottom: SPACING.m },
+});
