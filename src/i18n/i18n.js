@@ -3,12 +3,15 @@ import 'intl-pluralrules';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { findBestLanguageTag } from 'react-native-localize';
+import { findBestLanguageTag, getCountry } from 'react-native-localize';
 import * as englishTranslations from './en/index.js';
 import * as frenchTranslations from './fr/index.js';
 import { LOCALES } from '@wiama/common/enums.js';
 
 const LOCALE_STORAGE_KEY = 'settings:locale';
+const MONTH_FIRST_COUNTRY_CODES = ['CA', 'PH', 'US'];
+const FULL_DATE_OPTIONS = { day: 'numeric', month: 'long', year: 'numeric' };
+const SHORT_DATE_OPTIONS = { day: 'numeric', month: 'short' };
 
 export const i18n = createInstance();
 
@@ -22,6 +25,25 @@ i18n.use(initReactI18next).init({
   // React Native renders strings as text, so HTML escaping would corrupt names such as N'Déye.
   interpolation: { escapeValue: false },
 });
+
+/**
+ * Formats `time` in the app's language, in the day and month order of the phone's region.
+ * @param {Intl.DateTimeFormatOptions} [options]
+ */
+export function formatDate(time, options = FULL_DATE_OPTIONS) {
+  const date = new Date(time);
+  if (i18n.language === 'fr') {
+    // Intl omits the ordinal that French requires on the first of a month.
+    return date.toLocaleString('fr', options).replace(/^1 /, '1er ');
+  }
+  // Intl has no English data for many regions, such as en-MA, and would fall back to en-US.
+  const isMonthFirst = MONTH_FIRST_COUNTRY_CODES.includes(getCountry());
+  return date.toLocaleString(isMonthFirst ? 'en-US' : 'en-GB', options);
+}
+
+// For `{{date, fullDate}}` and `{{date, shortDate}}` in a translation.
+i18n.services.formatter.add('fullDate', time => formatDate(time));
+i18n.services.formatter.add('shortDate', time => formatDate(time, SHORT_DATE_OPTIONS));
 
 /** Applies the language chosen on this phone, or else the system's. */
 export async function restoreLocale() {

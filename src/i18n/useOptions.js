@@ -45,8 +45,9 @@ export function useOptions() {
 
   return useMemo(() => {
     function getOptionLabel(field, value, gender) {
+      // options.origins replaces only formal ISO names, such as "Syrian Arab Republic".
       return field === 'origins'
-        ? countries.getName(value, locale)
+        ? t(`options.origins.${value}`, { defaultValue: countries.getName(value, locale) })
         : t(`options.${field}.${value}`, { context: gender });
     }
 
