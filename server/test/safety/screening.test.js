@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import fc from 'fast-check';
-import { BLOCKLISTED_TERMS } from '../../src/features/safety/screening/blocklist.js';
+import { TERMS_BY_LANGUAGE } from '../../src/features/safety/screening/blocklist.js';
 import { screenText } from '../../src/features/safety/screening/screenText.js';
 
 const FLAGGED_TEXTS = [
@@ -10,6 +10,7 @@ const FLAGGED_TEXTS = [
   ['۰۶۳۹۹۸۱۲۳۴', ['phone_number']],
   ['+33 (0)6 39 98 12 34', ['phone_number']],
   ['zero six 39 98 un deux trois quatre', ['phone_number']],
+  ['zéro six trente-neuf quatre-vingt-dix-huit douze trente et un', ['phone_number']],
   ['wa.me/33639981234', ['link', 'phone_number']],
   ['https://example.ca', ['link']],
   ['salma@example.org', ['link']],
@@ -19,6 +20,8 @@ const FLAGGED_TEXTS = [
   ['@salma_b', ['social_handle']],
   ['سنابي salma69', ['social_handle']],
   ['fdp', ['blocklisted_term']],
+  ['t es moche', ['blocklisted_term']],
+  ['Prête-moi 1 500 €', ['blocklisted_term']],
   ['SALOOOOPE', ['blocklisted_term']],
   ['c0nnnnard', ['blocklisted_term']],
   ['bi\u200btch', ['blocklisted_term']],
@@ -38,6 +41,8 @@ const ORDINARY_TEXTS = [
   'du 12/05/2027 - 13/06/2027',
   '2015-2018 2019-2021',
   '150 000 - 200 000 €',
+  'Envoie-moi 2 recettes',
+  'J’ai vingt-huit ans',
   'Je viens du Niger, lui du Pakistan',
   'Un pique-nique avec le député',
   'Je n’utilise pas Instagram',
@@ -58,8 +63,12 @@ describe('screenText', () => {
     });
   }
 
-  it('flags every blocklisted term inside a sentence in capitals', () => {
-    const missedTerms = BLOCKLISTED_TERMS.filter(
+  it('flags the last alternative of every blocklisted term, in capitals inside a sentence', () => {
+    const terms = TERMS_BY_LANGUAGE.flat().map(words =>
+      words.map(alternatives => alternatives.at(-1).replace('#', '50 €')).join(' '),
+    );
+
+    const missedTerms = terms.filter(
       term => !screenText(`Bon, ${term.toUpperCase()}!`).includes('blocklisted_term'),
     );
 

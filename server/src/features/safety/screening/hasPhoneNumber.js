@@ -1,5 +1,8 @@
 const DIGIT_WORD_PATTERN =
   /\b(?:zero|one|two|three|four|five|six|seven|eight|nine|un|deux|trois|quatre|cinq|sept|huit|neuf)\b/g;
+// French numbers are read in pairs of digits, such as "quatre-vingt-dix-huit".
+const DIGIT_PAIR_WORD_PATTERN =
+  /\b(?:dix|onze|douze|treize|quatorze|quinze|seize|vingts?|trente|quarante|cinquante|soixante)(?:[ -]et)?\b/g;
 
 // The lookarounds keep a pattern from matching a part of a longer number.
 const OTHER_NUMBER_PATTERNS = {
@@ -17,5 +20,7 @@ export function hasPhoneNumber(normalizedText) {
     text = text.replace(pattern, '#');
   }
   // Only the number of digits matters, so every spelled digit becomes the same one.
-  return PHONE_NUMBER_PATTERN.test(text.replace(DIGIT_WORD_PATTERN, '0'));
+  return PHONE_NUMBER_PATTERN.test(
+    text.replace(DIGIT_WORD_PATTERN, '0').replace(DIGIT_PAIR_WORD_PATTERN, '00'),
+  );
 }

@@ -1,9 +1,9 @@
 const NETWORK_SOURCE =
-  '(?:insta|instagram|ig|snap|snapchat|telegram|whatsapp|whatsap|watsap|tiktok|facebook|fb|discord|skype|viber|kik)';
+  '(?:insta|instagram|ig|snap|snapchat|telegram|whatsapp|whatsap|watsap|tiktok|facebook|fb|discord|skype|viber|kik|twitter|messenger|wechat)';
 const ARABIC_NETWORK_SOURCE =
   '(?:انستا|انستغرام|انستقرام|سناب|واتس|تلغرام|تليجرام|تيليجرام|فيسبوك)';
 const CONTACT_VERB_SOURCE =
-  '(?:add|follow|dm|text|message|find|contact|ajoute|ajoutez|suis|suivez|ecris|ecrivez|contacte|contactez|rejoins)';
+  '(?:add|follow|dm|text|message|find|contact|reach|call|cherche|retrouve|appelle|ajoute|ajoutez|suis|suivez|ecris|ecrivez|contacte|contactez|rejoins)';
 
 const HANDLE_PATTERNS = [
   // "@salma.b"
@@ -13,7 +13,9 @@ const HANDLE_PATTERNS = [
   // "snap salma_69"
   new RegExp(`\\b${NETWORK_SOURCE} [a-z]+(?:[._][a-z]|[._]?\\d)`),
   // "mon snap c'est salma"
-  new RegExp(`\\b(?:mon|my) (?:compte )?${NETWORK_SOURCE},? (?:handle |id )?(?:c'?est|is)\\b`),
+  new RegExp(
+    `\\b(?:mon|my) (?:compte |pseudo )?${NETWORK_SOURCE},? (?:handle |id |name |username )?(?:c'?est|is)\\b`,
+  ),
   // "add me on telegram"
   new RegExp(`\\b${CONTACT_VERB_SOURCE}[ -](?:me|moi) (?:on|sur) ${NETWORK_SOURCE}\\b`),
   // A network's name in Arabic script, then a word in Latin script.
