@@ -1,6 +1,6 @@
 // The app and the server's push sender show the same texts.
 
-const TEXTS = {
+export const NOTIFICATION_TEXTS = {
   en: {
     match: { title: 'New match', body: 'You like each other. Start the conversation.' },
     message: { title: 'New message', body: 'Open the chat to read it.' },
@@ -15,9 +15,9 @@ const TEXTS = {
     match: { title: 'Nouveau match', body: 'L’intérêt est réciproque. Lancez la discussion.' },
     message: { title: 'Nouveau message', body: 'Ouvrez la discussion pour le lire.' },
     selfie_verified: { title: 'Selfie vérifié', body: 'Merci de rendre Wiama plus sûr.' },
-    profile_approved: { title: 'Profil approuvé', body: 'La modération a relu votre profil.' },
+    profile_approved: { title: 'Profil validé', body: 'La modération a examiné votre profil.' },
     photo_rejected: { title: 'Une photo a été refusée' },
-    profile_rejected: { title: 'Votre profil est à modifier' },
+    profile_rejected: { title: 'Votre profil est à corriger' },
     selfie_rejected: { title: 'Votre selfie a été refusé' },
     message_removed: { title: 'Un de vos messages a été retiré' },
   },
@@ -42,6 +42,6 @@ const REASON_LABELS = {
  * can hold no name or message. The body of a rejection is its `reason`.
  */
 export function getNotificationText({ type, reason }, locale) {
-  const { title, body } = TEXTS[locale][type];
+  const { title, body } = NOTIFICATION_TEXTS[locale][type];
   return { title, body: body ?? REASON_PREFIXES[locale] + REASON_LABELS[reason][locale] };
 }

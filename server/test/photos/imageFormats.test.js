@@ -137,13 +137,16 @@ describe('createRenditions', () => {
   });
 
   it("runs eight parallel images on at most two of libuv's four threads", async t => {
+    const { toBuffer } = sharp.prototype;
+    let taskCount = 0;
     let maxTaskCount = 0;
-    function recordTaskCount() {
-      const { queue: queuedCount, process: runningCount } = sharp.counters();
-      maxTaskCount = Math.max(maxTaskCount, queuedCount + runningCount);
-    }
-    sharp.queue.on('change', recordTaskCount);
-    t.after(() => sharp.queue.off('change', recordTaskCount));
+    t.mock.method(sharp.prototype, 'toBuffer', async function countTask() {
+      taskCount += 1;
+      maxTaskCount = Math.max(maxTaskCount, taskCount);
+      const output = await toBuffer.call(this);
+      taskCount -= 1;
+      return output;
+    });
 
     await Promise.all(Array.from({ length: 8 }, () => createRenditions(UPRIGHT_JPEG)));
 

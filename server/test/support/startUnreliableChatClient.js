@@ -45,6 +45,7 @@ function wrapSocket(socket, injectFault) {
     },
     on: emitter.on.bind(emitter),
     off: emitter.off.bind(emitter),
+    disconnect: () => socket.disconnect(),
     timeout: timeoutMs => ({ emitWithAck: (...event) => emitWithAck(timeoutMs, ...event) }),
   };
 }
