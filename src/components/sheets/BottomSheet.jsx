@@ -8,6 +8,7 @@ import Animated, { FadeIn, FadeOut, SlideInDown, SlideOutDown } from 'react-nati
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLORS, RADII, SPACING } from '../../constants/theme.js';
 import { AppText } from '../AppText.jsx';
+import { DoubleTapGuard } from '../DoubleTapGuard.jsx';
 import { useBackButton } from '../useBackButton.js';
 import { useSheetRegistration } from './SheetHost.jsx';
 import { useDragToClose } from './useDragToClose.js';
@@ -73,6 +74,7 @@ function SheetFrame({ title, headerAction, footer, hasOwnList, onClose, children
           </Animated.View>
         </Animated.View>
       </KeyboardAvoidingView>
+      <DoubleTapGuard />
     </View>
   );
 }

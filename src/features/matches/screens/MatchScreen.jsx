@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { Button } from '../../../components/Button.jsx';
+import { DoubleTapGuard } from '../../../components/DoubleTapGuard.jsx';
 import { Lattice } from '../../../components/Lattice.jsx';
 import { Screen } from '../../../components/Screen.jsx';
 import { ScrollBody } from '../../../components/ScrollBody.jsx';
@@ -62,6 +63,7 @@ export function MatchScreen({ navigation, route }) {
           </AppText>
         </View>
       </ScrollBody>
+      <DoubleTapGuard />
     </Screen>
   );
 }
