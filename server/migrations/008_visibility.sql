@@ -110,6 +110,8 @@ LANGUAGE plpgsql STABLE AS $$
 BEGIN
   RETURN CASE
     WHEN viewer_user_id = member_user_id THEN 'owner'
+    -- A profile that a moderator has hidden is closed to its matches too.
+    WHEN (SELECT moderation <> 'approved' FROM profiles WHERE user_id = member_user_id) THEN NULL
     WHEN EXISTS (
       SELECT FROM active_match_sides
       WHERE user_id = viewer_user_id AND other_user_id = member_user_id

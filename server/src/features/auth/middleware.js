@@ -1,11 +1,14 @@
 import { ApiError } from '../../http/ApiError.js';
 import { authenticateAccessToken } from './service.js';
 
+export function readAccessToken(request) {
+  return request.get('Authorization')?.match(/^Bearer (.+)$/i)?.[1];
+}
+
 /** Creates the middleware that sets `request.user` and `request.sessionId`. */
 export function createAuthentication(context) {
   return async (request, _response, next) => {
-    const accessToken = request.get('Authorization')?.match(/^Bearer (.+)$/i)?.[1];
-    const { user, sessionId } = await authenticateAccessToken(context, accessToken);
+    const { user, sessionId } = await authenticateAccessToken(context, readAccessToken(request));
     request.user = user;
     request.sessionId = sessionId;
     next();

@@ -1,5 +1,13 @@
 import { USER_COLUMNS } from '../account/queries.js';
 
+/** Locks every account of a sign-in subject, deleted ones included, as a suspension does. */
+export async function lockSubjectUsers(transaction, subjectHash) {
+  await transaction.executeStatement(
+    'SELECT FROM users WHERE subject_hash = $1 ORDER BY id FOR NO KEY UPDATE',
+    [subjectHash],
+  );
+}
+
 /**
  * Creates the account of `authSubject`, with an empty profile and default preferences, unless it
  * exists. The new account of a suspended subject starts suspended.
@@ -80,6 +88,10 @@ export function deleteSession(client, familyHash) {
   return client.queryRow('DELETE FROM sessions WHERE token_family_hash = $1 RETURNING id', [
     familyHash,
   ]);
+}
+
+export async function deleteSessionById(client, sessionId) {
+  await client.executeStatement('DELETE FROM sessions WHERE id = $1', [sessionId]);
 }
 
 export async function deleteUserSessions(client, userId) {

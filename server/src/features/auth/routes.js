@@ -1,7 +1,8 @@
 import { refreshTokenSchema, signInSchema } from '@wiama/common/schemas/auth.js';
 import { Router } from 'express';
 import { validateInput } from '../../http/validateInput.js';
-import { endSession, refreshSession, signIn } from './service.js';
+import { readAccessToken } from './middleware.js';
+import { endSession, endSessionByAccessToken, refreshSession, signIn } from './service.js';
 
 // Behind a proxy, request.ip is the unvalidated text of X-Forwarded-For.
 const MAX_ADDRESS_LENGTH = 45;
@@ -26,10 +27,14 @@ export function createAuthRouter(context) {
     response.json(await refreshSession(context, refreshToken));
   });
 
-  // The refresh token is the credential, so signing out works after the access token has expired.
+  // Either token identifies the session. The refresh token works after the other has expired.
   router.delete('/auth/session', async (request, response) => {
-    const { refreshToken } = validateInput(refreshTokenSchema, request.body);
-    await endSession(context, refreshToken);
+    const { refreshToken } = validateInput(refreshTokenSchema.partial(), request.body);
+    if (refreshToken) {
+      await endSession(context, refreshToken);
+    } else {
+      await endSessionByAccessToken(context, readAccessToken(request));
+    }
     response.status(204).end();
   });
 

@@ -2,11 +2,13 @@ import { addDays } from 'date-fns/addDays';
 import { ApiError } from '../../http/ApiError.js';
 import {
   deleteSession,
+  deleteSessionById,
   deleteUserSessions,
   findUserBySession,
   findUserBySubject,
   insertSession,
   insertUserIfMissing,
+  lockSubjectUsers,
   rotateSessionToken,
 } from './queries.js';
 import {
@@ -34,12 +36,13 @@ export async function createSession(context, userId) {
 export async function signIn(context, credentials) {
   const { clock, config, database, identityVerifier } = context;
   const authSubject = await identityVerifier.verifyIdentityToken(credentials);
-  await insertUserIfMissing(database, {
-    authSubject,
-    subjectHash: hashSubject(config, authSubject),
-    now: clock.now(),
+  const subjectHash = hashSubject(config, authSubject);
+  const user = await database.runTransaction(async transaction => {
+    // Without the lock, a new account could miss a suspension that is about to commit.
+    await lockSubjectUsers(transaction, subjectHash);
+    await insertUserIfMissing(transaction, { authSubject, subjectHash, now: clock.now() });
+    return findUserBySubject(transaction, authSubject);
   });
-  const user = await findUserBySubject(database, authSubject);
   return { ...(await createSession(context, user.id)), user };
 }
 
@@ -49,6 +52,13 @@ export async function endSession({ database, realtime }, refreshToken) {
   if (session) {
     realtime.disconnectSession(session.id);
   }
+}
+
+/** endSession for a client that sends its `accessToken` instead. */
+export async function endSessionByAccessToken(context, accessToken) {
+  const { sessionId } = await verifyAccessToken(context, accessToken);
+  await deleteSessionById(context.database, sessionId);
+  context.realtime.disconnectSession(sessionId);
 }
 
 export async function refreshSession(context, refreshToken) {

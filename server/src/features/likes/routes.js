@@ -1,14 +1,12 @@
 import { SWIPE_ACTIONS } from '@wiama/common/enums.js';
-import { createEnumSchema, createIdSchema } from '@wiama/common/schemas/fields.js';
+import { createEnumSchema } from '@wiama/common/schemas/fields.js';
 import { Router } from 'express';
-import { date, object } from 'yup';
 import { decodeCursor } from '../../http/pagination.js';
+import { timeSortKeySchema } from '../../http/timeSortKeySchema.js';
 import { getLikesPage } from './service.js';
 
-const sortKeySchema = object({
+const sortKeySchema = timeSortKeySchema.shape({
   action: createEnumSchema(SWIPE_ACTIONS).required(),
-  createdAt: date().min(new Date(0)).required(),
-  id: createIdSchema().required(),
 });
 
 export function createLikesRouter(context) {

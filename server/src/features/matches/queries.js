@@ -9,7 +9,8 @@ const SELECT_MATCHES = `
     ) AS shared_priorities,
     (
       SELECT id FROM photos
-      WHERE user_id = side.other_user_id AND moderation = 'approved'
+      WHERE user_id = side.other_user_id AND photos.moderation = 'approved'
+        AND other_profile.moderation = 'approved'
       ORDER BY position
       LIMIT 1
     ) AS photo_id
@@ -28,7 +29,7 @@ export function findMatchRows(client, { userId, sortKey, limit }) {
        ORDER BY matched_at DESC, match_id DESC
        LIMIT $4
      ) ${SELECT_MATCHES}`,
-    [userId, sortKey?.createdAt, sortKey?.id, limit],
+    [userId, sortKey?.time, sortKey?.id, limit],
   );
 }
 

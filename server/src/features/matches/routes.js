@@ -1,20 +1,14 @@
-import { createIdSchema } from '@wiama/common/schemas/fields.js';
 import { Router } from 'express';
-import { date, object } from 'yup';
 import { decodeCursor } from '../../http/pagination.js';
+import { timeSortKeySchema } from '../../http/timeSortKeySchema.js';
 import { validateIdParameter } from '../../http/validateInput.js';
 import { listMatches, unmatchMember } from './service.js';
-
-const sortKeySchema = object({
-  createdAt: date().min(new Date(0)).required(),
-  id: createIdSchema().required(),
-});
 
 export function createMatchesRouter(context) {
   const router = Router();
 
   router.get('/matches', async (request, response) => {
-    const sortKey = decodeCursor(request.query.cursor, sortKeySchema);
+    const sortKey = decodeCursor(request.query.cursor, timeSortKeySchema);
     response.json(await listMatches(context, request.user.id, sortKey));
   });
 

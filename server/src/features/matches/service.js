@@ -45,7 +45,7 @@ export async function listMatches({ database }, userId, sortKey) {
   const { rows, nextCursor } = createPage(
     await findMatchRows(database, { userId, sortKey, limit: MATCH_PAGE_SIZE + 1 }),
     MATCH_PAGE_SIZE,
-    ({ createdAt, id }) => ({ createdAt, id }),
+    ({ createdAt, id }) => ({ time: createdAt, id }),
   );
   const lastMessages = await findLastMessages(database, rows);
   return { matches: rows.map(row => formatMatch(row, lastMessages)), nextCursor };

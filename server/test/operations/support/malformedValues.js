@@ -99,7 +99,6 @@ const impossibleDateJson = fc.constantFrom(...IMPOSSIBLE_DATES).map(date => `"${
 const SORT_KEY = {
   id: UNKNOWN_ID,
   time: '2027-01-01T00:00:00Z',
-  createdAt: '2027-01-01T00:00:00Z',
   action: 'like',
   priority: 1,
 };
