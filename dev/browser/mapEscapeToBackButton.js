@@ -1,6 +1,6 @@
 import { BackHandler } from 'react-native';
 
-/** react-native-web has no back button. This makes the Escape key act as Android's. */
+/** react-native-web has no back button. This makes the Escape key call the app's listeners. */
 export function mapEscapeToBackButton() {
   const listeners = new Set();
   BackHandler.addEventListener = (_eventName, listener) => {

@@ -3,10 +3,14 @@ import { COLORS, SIZES, SPACING } from '../constants/theme.js';
 import { AppText } from './AppText.jsx';
 import { BackButton } from './BackButton.jsx';
 
-/** A screen's title row, with a back button unless `isRoot`. `children` sit at its end. */
-export function ScreenHeader({ title, subtitle, isRoot, children }) {
+/**
+ * A screen's title row, with a back button unless `isRoot`. `children` sit at its end.
+ * @param {number} [props.gutter] The horizontal padding, equal to that of the content below.
+ */
+export function ScreenHeader(props) {
+  const { title, subtitle, isRoot, gutter = isRoot ? SPACING.l : SPACING.m, children } = props;
   return (
-    <View style={[styles.header, isRoot && styles.rootHeader]}>
+    <View style={[styles.header, isRoot && styles.rootHeader, { paddingHorizontal: gutter }]}>
       {!isRoot && <BackButton />}
       <View style={styles.titles}>
         <AppText role="heading" variant={isRoot ? 'title' : 'smallTitle'}>
@@ -29,9 +33,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.m,
     paddingVertical: SPACING.s,
   },
-  rootHeader: { gap: SPACING.s, paddingHorizontal: SPACING.l },
+  // The title keeps its position in every tab, with or without a subtitle.
+  rootHeader: { alignItems: 'flex-start', gap: SPACING.s },
   titles: { flex: 1 },
 });

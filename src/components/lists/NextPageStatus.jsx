@@ -19,7 +19,7 @@ export function NextPageStatus({ query }) {
   if (query.isFetchNextPageError) {
     return (
       <Notice
-        iconName="alert-circle-outline"
+        iconName="alert-circle"
         message={translateError(query.error)}
         action={{ label: t('common.retry'), onPress: () => query.fetchNextPage() }}
         style={styles.status}

@@ -5,7 +5,7 @@ import { Icon } from '../Icon.jsx';
 import { TONES } from '../tones.js';
 
 /** The icon and texts of a list row. `children` sit at its end. */
-export function RowLayout({ iconName, label, description, isDestructive, children }) {
+export function RowLayout({ iconName, label, labelVariant, description, isDestructive, children }) {
   const { backgroundColor, color } = isDestructive ? TONES.destructive : TONES.accent;
   return (
     <View style={styles.row}>
@@ -15,7 +15,9 @@ export function RowLayout({ iconName, label, description, isDestructive, childre
         </View>
       )}
       <View style={styles.texts}>
-        <AppText color={isDestructive ? COLORS.destructive : COLORS.text}>{label}</AppText>
+        <AppText variant={labelVariant} color={isDestructive ? COLORS.destructive : COLORS.text}>
+          {label}
+        </AppText>
         {Boolean(description) && (
           <AppText variant="secondary" color={COLORS.textSecondary}>
             {description}

@@ -2,13 +2,9 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { isSameYear } from 'date-fns/isSameYear';
 import { lightFormat } from 'date-fns/lightFormat';
 import { uses24HourClock } from 'react-native-localize';
-import { i18n } from '../../i18n/i18n.js';
+import { formatDate, i18n } from '../../i18n/i18n.js';
 
 const DAYS_IN_WEEK = 7;
-
-function formatDate(time, options) {
-  return new Date(time).toLocaleDateString(i18n.language, options);
-}
 
 // `nameLength` is 'long' or 'short', for the names of weekdays and months.
 function formatPastDay(time, now, nameLength) {
@@ -35,10 +31,6 @@ function isTodayOrLater(time, now) {
 // It runs for every bubble, and Hermes builds a platform formatter for each toLocaleTimeString.
 export function formatClockTime(time) {
   return lightFormat(time, uses24HourClock() ? 'HH:mm' : 'h:mm a');
-}
-
-export function formatFullDate(time) {
-  return formatDate(time, { day: 'numeric', month: 'long', year: 'numeric' });
 }
 
 export function formatDaySeparator(time, now = Date.now()) {

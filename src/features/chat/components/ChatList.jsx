@@ -45,7 +45,7 @@ export function ChatList({ newMatches, conversations }) {
       ListEmptyComponent={
         <Notice
           tone="neutral"
-          iconName="chatbubble-ellipses-outline"
+          iconName="chatbubble-ellipses"
           message={t('chat.list.noMessages')}
           style={styles.notice}
         />

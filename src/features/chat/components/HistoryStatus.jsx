@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { Button } from '../../../components/Button.jsx';
 import { COLORS, SPACING } from '../../../constants/theme.js';
-import { formatFullDate } from '../formatChatDates.js';
+import { formatDate } from '../../../i18n/i18n.js';
 
 function StatusText({ text, children }) {
   return (
@@ -20,7 +20,7 @@ function StatusText({ text, children }) {
 export function HistoryStatus({ matchedAt, hasOlderMessages, query }) {
   const { t } = useTranslation();
   if (!hasOlderMessages) {
-    return <StatusText text={t('chat.history.start', { date: formatFullDate(matchedAt) })} />;
+    return <StatusText text={t('chat.history.start', { date: formatDate(matchedAt) })} />;
   }
   if (query.isPaused) {
     return <StatusText text={t('chat.history.offline')} />;

@@ -1,10 +1,11 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText.jsx';
 import { Badge } from '../../../components/Badge.jsx';
 import { Gradient } from '../../../components/Gradient.jsx';
 import { MemberPhoto } from '../../../components/MemberPhoto.jsx';
-import { GRADIENTS, RADII, SPACING } from '../../../constants/theme.js';
+import { COLORS, GRADIENTS, RADII, SPACING } from '../../../constants/theme.js';
 import { useAccount } from '../../account/api.js';
 import { listHighlightKeys } from '../compatibility.js';
 import { BlurBadge } from './BlurBadge.jsx';
@@ -12,6 +13,7 @@ import { ProfileHeading } from './ProfileHeading.jsx';
 
 // The shade starts this far above the text, so that it is dark enough at the first line.
 const SHADE_EXTENSION = 150;
+const DETAIL_SEPARATOR = '\u00A0· ';
 
 /** The face of a Discover card. The enclosing control carries its accessible name. */
 export const ProfileCard = memo(function ProfileCard({ profile }) {
@@ -36,7 +38,16 @@ export const ProfileCard = memo(function ProfileCard({ profile }) {
               <Badge tone="superLike" iconName="star" label={t('discovery.sentSuperLike')} />
             </View>
           )}
-          <ProfileHeading isOnCard profile={profile} details={[profile.profession, profile.city]} />
+          <ProfileHeading isOnCard profile={profile}>
+            <View style={styles.details}>
+              <AppText color={COLORS.white} numberOfLines={1} style={styles.profession}>
+                {profile.profession}
+              </AppText>
+              <AppText color={COLORS.white} numberOfLines={1} style={styles.city}>
+                {DETAIL_SEPARATOR + profile.city}
+              </AppText>
+            </View>
+          </ProfileHeading>
           <View style={styles.badges}>
             {listHighlightKeys(profile, viewerPriorities).map(key => (
               <Badge key={key} tone="lightOverlay" label={t(key)} />
@@ -59,5 +70,8 @@ const styles = StyleSheet.create({
     padding: SPACING.m,
   },
   summary: { gap: SPACING.s, padding: SPACING.m },
+  details: { flexDirection: 'row' },
+  profession: { flexShrink: 1 },
+  city: { maxWidth: '60%', flexShrink: 0 },
   shade: { top: -SHADE_EXTENSION },
 });

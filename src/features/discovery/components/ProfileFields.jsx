@@ -65,7 +65,7 @@ export function ProfileFields({ profile }) {
 
   return (
     <>
-      <Section title={t('discovery.sections.faith')} style={styles.chips}>
+      <Section title={t('profile.sections.faith')} style={styles.chips}>
         {Object.entries(faithAnswers).map(([field, answer]) => (
           <AnswerChip key={field} answer={answer} isShared={isShared(field, profile[field])} />
         ))}
@@ -79,18 +79,18 @@ export function ProfileFields({ profile }) {
           />
         ))}
       </Section>
-      <Section title={t('discovery.sections.background')}>
+      <Section title={t('profile.sections.background')}>
         <RowLayout
           iconName="briefcase-outline"
           label={profile.profession}
-          description={t('discovery.fields.profession')}
+          description={t('profile.fields.profession')}
         />
         {Object.entries(BACKGROUND_ICON_NAMES).map(([field, iconName]) => (
           <RowLayout
             key={field}
             iconName={iconName}
-            label={formatField(field) || t('discovery.fields.notStated')}
-            description={t(`discovery.fields.${field}`)}
+            label={formatField(field) || t('profile.edit.noAnswer')}
+            description={t(`profile.fields.${field}`)}
           />
         ))}
       </Section>

@@ -7,8 +7,8 @@ import { ScoreRing } from './ScoreRing.jsx';
 
 const MAX_SHORT_NAME_LENGTH = 9;
 
-/** The name, age, `details` and score of `profile`. */
-export function ProfileHeading({ profile, details, isOnCard }) {
+/** The name, age and score of `profile`. `children` sit under the name. */
+export function ProfileHeading({ profile, isOnCard, children }) {
   const { t } = useTranslation();
   return (
     <View style={styles.heading}>
@@ -31,12 +31,7 @@ export function ProfileHeading({ profile, details, isOnCard }) {
             </View>
           )}
         </View>
-        <AppText
-          variant={isOnCard ? 'body' : 'secondary'}
-          color={isOnCard ? COLORS.white : COLORS.textSecondary}
-        >
-          {details.join('\u00A0· ')}
-        </AppText>
+        {children}
       </View>
       {profile.score !== null && <ScoreRing score={profile.score} isOnDark={isOnCard} />}
     </View>

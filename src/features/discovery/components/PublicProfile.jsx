@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
+import { AppText } from '../../../components/AppText.jsx';
 import { Badge } from '../../../components/Badge.jsx';
 import { MemberText } from '../../../components/MemberText.jsx';
 import { Skeleton, SkeletonBlock } from '../../../components/Skeleton.jsx';
@@ -38,7 +39,11 @@ export function PublicProfile({ profile, onSwipe, onScroll, children }) {
             style={styles.superLike}
           />
         )}
-        <ProfileHeading profile={profile} details={details} />
+        <ProfileHeading profile={profile}>
+          <AppText variant="secondary" color={COLORS.textSecondary}>
+            {details.join(' ·\u00A0')}
+          </AppText>
+        </ProfileHeading>
         {profile.bio !== '' && <MemberText>{profile.bio}</MemberText>}
         {profile.scoreBreakdown && (
           <ScoreBreakdown score={profile.score} scoreBreakdown={profile.scoreBreakdown} />

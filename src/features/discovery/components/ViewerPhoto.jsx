@@ -29,9 +29,9 @@ function ZoomablePhoto({ photo, label }) {
 
   return (
     <GestureDetector gesture={pinchGesture} touchAction="pan-x">
-      <View collapsable={false} style={styles.page}>
+      <View collapsable={false} style={styles.clearPage}>
         <Animated.View style={[styles.zoomedContent, zoomStyle]}>
-          <MemberPhoto photo={photo} label={label} contentFit="contain" style={styles.page} />
+          <MemberPhoto photo={photo} label={label} contentFit="contain" style={styles.fill} />
         </Animated.View>
       </View>
     </GestureDetector>
@@ -51,7 +51,8 @@ export function ViewerPhoto({ photo, label }) {
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1, overflow: 'hidden' },
+  fill: { flex: 1 },
+  clearPage: { flex: 1, marginVertical: SPACING.m, overflow: 'hidden' },
   zoomedContent: { flex: 1, transformOrigin: 'left top' },
   blurredPhoto: {
     flex: 1,

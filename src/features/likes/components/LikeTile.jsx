@@ -29,7 +29,7 @@ function ProfileSummary({ profile, onPress }) {
     <Touchable label={label} onPress={onPress}>
       <MemberPhoto photo={photos[0]} style={[tileStyles.tile, styles.photo]}>
         <View style={styles.badges}>
-          <Badge tone="darkOverlay" label={t('likes.score', { score })} />
+          <Badge tone="darkOverlay" label={t('discovery.percentage', { score })} />
           {hasSuperLikedViewer && (
             <View style={styles.star}>
               <Icon name="star" size={16} color={COLORS.white} />

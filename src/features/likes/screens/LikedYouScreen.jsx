@@ -56,7 +56,7 @@ export function LikedYouScreen({ navigation }) {
     <Screen edges={['top']}>
       <ScreenHeader
         isRoot
-        title={t('likes.title')}
+        title={t('common.tabs.LikedYou')}
         subtitle={likeCount > 0 ? formatLikeCount(t, likeCount) : null}
       />
       <QueryContent query={query} skeleton={<LikesSkeleton />}>

@@ -36,6 +36,7 @@ export function NotificationPrompt({ isDismissible = true, style }) {
       <RowLayout
         iconName={wasRefused ? 'notifications-off' : 'notifications'}
         label={t(wasRefused ? 'notifications.prompt.refusedTitle' : 'notifications.prompt.title')}
+        labelVariant="bodyBold"
         description={t(
           wasRefused ? 'notifications.prompt.refusedMessage' : 'notifications.prompt.message',
         )}

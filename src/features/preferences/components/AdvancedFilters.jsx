@@ -43,7 +43,7 @@ export function AdvancedFilters({ value: preferences, isLocked, onChange, onFilt
 }
 
 const styles = StyleSheet.create({
-  section: { gap: SPACING.s },
+  section: { gap: SPACING.s, paddingBottom: SPACING.s },
   header: {
     flexDirection: 'row',
     alignItems: 'center',

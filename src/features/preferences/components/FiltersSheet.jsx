@@ -6,6 +6,7 @@ import { Notice } from '../../../components/Notice.jsx';
 import { BottomSheet } from '../../../components/sheets/BottomSheet.jsx';
 import { PickerSheet } from '../../../components/sheets/PickerSheet.jsx';
 import { useIsOnline } from '../../../services/deviceStatus.js';
+import { useOnSuccess } from '../../../services/http/useOnSuccess.js';
 import { useAccount } from '../../account/api.js';
 import { useUpdatePreferences } from '../api.js';
 import { useFilterOptions } from '../hooks/useFilterOptions.js';
@@ -24,11 +25,12 @@ export function FiltersSheet({ onClose }) {
   const isOnline = useIsOnline();
   const { user, preferences: savedPreferences } = useAccount();
   const { getFilterOptions } = useFilterOptions();
-  const { mutate: updatePreferences, isPending } = useUpdatePreferences();
+  const { mutate: updatePreferences, isPending, isSuccess } = useUpdatePreferences();
   const [draft, setDraft] = useState(savedPreferences);
   const [openFilterName, setOpenFilterName] = useState(null);
   // Premium can lapse while the sheet is open.
   const preferences = user.isPremium ? draft : { ...draft, ...CLEARED_ADVANCED_FILTERS };
+  useOnSuccess(isSuccess, onClose);
 
   function openFilter(filterName) {
     if (user.isPremium) {
@@ -53,17 +55,13 @@ export function FiltersSheet({ onClose }) {
         footer={
           <>
             {!isOnline && (
-              <Notice
-                tone="neutral"
-                iconName="cloud-offline-outline"
-                message={t('preferences.offline')}
-              />
+              <Notice tone="neutral" iconName="cloud-offline" message={t('preferences.offline')} />
             )}
             <Button
               label={t('preferences.apply')}
               isLoading={isPending}
               isDisabled={!isOnline}
-              onPress={() => updatePreferences(preferences, { onSuccess: () => onClose() })}
+              onPress={() => updatePreferences(preferences)}
             />
           </>
         }
