@@ -1,10 +1,10 @@
-// Prints how often screenText flags each category of screeningMessages.json. That set is
-// model-written and model-labelled. Never tune the detector on it: write a new set after a change.
+// Prints how often screenText flags each category of each set in screeningMessages/. The sets are
+// model-written and model-labelled. Never tune the detector on them.
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { screenText } from '../server/src/features/safety/screening/screenText.js';
 
-const MESSAGES_PATH = path.join(import.meta.dirname, 'screeningMessages.json');
+const SETS_DIRECTORY = path.join(import.meta.dirname, 'screeningMessages');
 
 function formatFlagRate(messages) {
   const flaggedCount = messages.filter(message => screenText(message).length > 0).length;
@@ -19,6 +19,9 @@ function printRates(title, messagesByCategory) {
   }
 }
 
-const { shouldFlag, shouldNotFlag } = JSON.parse(await fs.readFile(MESSAGES_PATH, 'utf8'));
-printRates('Catch rate', shouldFlag);
-printRates('False-alarm rate', shouldNotFlag);
+for (const fileName of await fs.readdir(SETS_DIRECTORY)) {
+  const content = await fs.readFile(path.join(SETS_DIRECTORY, fileName), 'utf8');
+  const { shouldFlag, shouldNotFlag } = JSON.parse(content);
+  printRates(`${fileName} catch rate`, shouldFlag);
+  printRates(`${fileName} false-alarm rate`, shouldNotFlag);
+}
