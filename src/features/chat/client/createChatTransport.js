@@ -10,6 +10,10 @@ export function createChatTransport({ httpClient, socket, ackTimeoutMs }) {
     try {
       return await socket.timeout(ackTimeoutMs).emitWithAck(eventName, payload);
     } catch (error) {
+      // A half-open connection stays `connected` until the ping timeout, up to 45 seconds later.
+      if (socket.connected) {
+        socket.disconnect().connect();
+      }
       throw new RequestError({ code: 'timeout', message: `${eventName}: ${error.message}` });
     }
   }
