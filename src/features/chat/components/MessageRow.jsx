@@ -56,21 +56,22 @@ function SelectableMessage({ message, memberName, isRead, onSelect }) {
     onAccessibilityTap: selectMessage,
   };
 
+  // The role is on an inner view: changing it replaces a DOM element, which detaches its gesture.
   return (
     <GestureDetector gesture={gesture}>
-      <Animated.View
-        accessible
-        aria-label={labelParts.filter(Boolean).join(', ')}
-        {...screenReaderProps}
-        style={[
-          styles.message,
-          isOwn && styles.ownMessage,
-          emojis.length > 0 && styles.withReactions,
-          pressStyle,
-        ]}
-      >
-        <MessageBubble message={message} />
-        <MessageFooter isOwn={isOwn} status={status} time={time} emojis={emojis} />
+      <Animated.View style={[styles.message, isOwn && styles.ownMessage, pressStyle]}>
+        <View
+          accessible
+          aria-label={labelParts.filter(Boolean).join(', ')}
+          {...screenReaderProps}
+          style={[
+            isOwn ? styles.ownContent : styles.receivedContent,
+            emojis.length > 0 && styles.withReactions,
+          ]}
+        >
+          <MessageBubble message={message} />
+          <MessageFooter isOwn={isOwn} status={status} time={time} emojis={emojis} />
+        </View>
       </Animated.View>
     </GestureDetector>
   );
@@ -102,8 +103,10 @@ export const MessageRow = memo(function MessageRow({ isFirstOfDay, today, ...mes
 const styles = StyleSheet.create({
   row: { paddingVertical: SPACING.xs },
   daySeparator: { marginVertical: SPACING.s },
-  message: { maxWidth: MAX_BUBBLE_WIDTH, alignSelf: 'flex-start', alignItems: 'flex-start' },
-  ownMessage: { alignSelf: 'flex-end', alignItems: 'flex-end' },
+  message: { maxWidth: MAX_BUBBLE_WIDTH, alignSelf: 'flex-start' },
+  ownMessage: { alignSelf: 'flex-end' },
+  ownContent: { alignItems: 'flex-end' },
+  receivedContent: { alignItems: 'flex-start' },
   // A short bubble widens, so that its reactions still overlap it.
   withReactions: { alignItems: 'stretch' },
   warning: {
