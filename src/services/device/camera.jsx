@@ -1,13 +1,12 @@
 import { useImperativeHandle } from 'react';
-import ReactNativeBlobUtil from 'react-native-blob-util';
 import {
   Camera,
   CommonResolutions,
   getDefaultCameraDevice,
   usePhotoOutput,
 } from 'react-native-vision-camera';
+import { deleteTemporaryFile } from './temporaryFiles.js';
 
-const FILE_SCHEME = 'file://';
 const MAX_FRAME_SIZE = 1280;
 const JPEG_QUALITY = 85;
 
@@ -29,7 +28,7 @@ async function captureFrame(photoOutput) {
   try {
     image = await photo.toImageAsync();
     const { path, width } = await saveUprightImage(image);
-    const uri = `${FILE_SCHEME}${path}`;
+    const uri = `file://${path}`;
     const uploadPart = { uri, name: 'frame.jpg', type: 'image/jpeg' };
     return { uri, uploadPart, width, isMirrored: photo.isMirrored };
   } finally {
@@ -73,5 +72,5 @@ function CameraView({ ref, isActive, onReadyChange, onError, style }) {
 export const camera = {
   CameraView,
   hasFrontCamera: async () => Boolean(await getDefaultCameraDevice('front')),
-  deleteFrame: frame => ReactNativeBlobUtil.fs.unlink(frame.uri.slice(FILE_SCHEME.length)),
+  deleteFrame: deleteTemporaryFile,
 };

@@ -12,10 +12,15 @@ import { keychain } from './keychain.js';
 import { location } from './location.js';
 import { permissions } from './permissions.js';
 import { screenCapture } from './screenCapture.js';
+import { deleteOrphanedFiles } from './temporaryFiles.js';
 import { unavailableSubscriptions } from './unavailableSubscriptions.js';
 
-/** Creates the adapters that every phone build uses, in release and in development. */
+/**
+ * Creates the adapters that every phone build uses, in release and in development, and deletes the
+ * temporary files that they left in an earlier launch.
+ */
 export function createDeviceServices(config) {
+  deleteOrphanedFiles().catch(crashReporter.recordError);
   return {
     config,
     camera,

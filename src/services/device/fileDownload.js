@@ -1,6 +1,7 @@
 import { PermissionsAndroid, Platform, Share } from 'react-native';
 import ReactNativeBlobUtil from 'react-native-blob-util';
 import { RequestError } from '../http/RequestError.js';
+import { getTemporaryDirectory } from './temporaryFiles.js';
 
 // From this API level, adding a file to Downloads needs no permission.
 const SCOPED_STORAGE_API_LEVEL = 29;
@@ -46,7 +47,7 @@ export const fileDownload = {
    */
   async saveFile(file) {
     const { fs } = ReactNativeBlobUtil;
-    const path = `${fs.dirs.CacheDir}/${file.fileName}`;
+    const path = `${getTemporaryDirectory()}/${file.fileName}`;
     try {
       await downloadToPath(file, path);
       return await (Platform.OS === 'android' ? copyToDownloads(file, path) : shareFile(path));

@@ -5,7 +5,11 @@ import { fileDownload } from './fileDownload.js';
 const mockFetch = jest.fn();
 jest.mock('react-native-blob-util', () => ({
   config: () => ({ fetch: mockFetch }),
-  fs: { dirs: { CacheDir: '/cache' }, exists: jest.fn(async () => true), unlink: jest.fn() },
+  fs: {
+    dirs: { CacheDir: '/cache', DocumentDir: '/Documents' },
+    exists: jest.fn(async () => true),
+    unlink: jest.fn(),
+  },
   MediaCollection: { copyToMediaStore: jest.fn() },
 }));
 
@@ -65,7 +69,7 @@ describe('fileDownload.saveFile', () => {
     jest.spyOn(Share, 'share').mockResolvedValue({ action });
 
     expect(await fileDownload.saveFile(FILE)).toBe(expectedResult);
-    expect(Share.share).toHaveBeenCalledWith({ url: 'file:///cache/export.zip' });
+    expect(Share.share).toHaveBeenCalledWith({ url: 'file:///tmp/export.zip' });
   });
 
   it('saves nothing when the response has an error status', async () => {

@@ -1,6 +1,5 @@
-import { Platform } from 'react-native';
-import ReactNativeBlobUtil from 'react-native-blob-util';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import { deleteTemporaryFile, deleteTemporaryFiles } from './temporaryFiles.js';
 
 // iOS converts HEIC only if `quality` is below 1, and resizes only if both limits are set.
 const PHOTO_OPTIONS = { mediaType: 'photo', quality: 0.8, maxWidth: 2048, maxHeight: 2048 };
@@ -25,13 +24,8 @@ function readPickedFiles({ assets = [], errorCode, errorMessage }) {
 }
 
 // On Android the library also copies each original into the cache, and never reports that copy.
-async function deleteUnreportedCopies() {
-  const { fs } = ReactNativeBlobUtil;
-  for (const fileName of await fs.ls(fs.dirs.CacheDir)) {
-    if (fileName.startsWith(ANDROID_FILE_NAME_PREFIX) && !reportedFileNames.has(fileName)) {
-      await fs.unlink(`${fs.dirs.CacheDir}/${fileName}`);
-    }
-  }
+function isUnreportedCopy(fileName) {
+  return fileName.startsWith(ANDROID_FILE_NAME_PREFIX) && !reportedFileNames.has(fileName);
 }
 
 /**
@@ -44,9 +38,7 @@ export const imagePicker = {
     const response = await launchImageLibrary({ ...PHOTO_OPTIONS, selectionLimit: maxCount });
     // The document picker of older Android versions ignores selectionLimit.
     const files = readPickedFiles({ ...response, assets: response.assets?.slice(0, maxCount) });
-    if (Platform.OS === 'android') {
-      await deleteUnreportedCopies();
-    }
+    await deleteTemporaryFiles(isUnreportedCopy);
     return files;
   },
 
@@ -55,7 +47,5 @@ export const imagePicker = {
     return readPickedFiles(await launchCamera({ ...PHOTO_OPTIONS, cameraType: 'front' }));
   },
 
-  async deleteFile({ uri }) {
-    await ReactNativeBlobUtil.fs.unlink(decodeURI(uri.replace('file://', '')));
-  },
+  deleteFile: deleteTemporaryFile,
 };
