@@ -50,7 +50,7 @@ describe('the location step', () => {
     const app = await openLocationStep();
     app.services.location.findPosition.mockResolvedValueOnce(null);
     await pressControl('Use my location');
-    await screen.findByText('Position not found');
+    await screen.findByText('Location not found');
     await pressControl('Choose a city');
     await searchCity('saint');
 
@@ -71,7 +71,7 @@ describe('the location step', () => {
     await pressControl('Choose a city');
     await searchCity('saint');
     await pressControl('Saint-Étienne, France');
-    await screen.findByText('The town that others see');
+    await screen.findByText('The city that others see');
 
     resolvePosition({ lat: 48.85, lng: 2.35 });
 

@@ -119,21 +119,49 @@ describe('a restart', () => {
 });
 
 describe('the photos step', () => {
-  it('asks before going back during an upload', async () => {
+  async function startUpload(uploadResponse) {
     const uri = 'file:///photo.jpg';
     const file = { uri, uploadPart: { uri, name: 'photo.jpg', type: 'image/jpeg' } };
+    await AsyncStorage.setItem(DRAFT_KEY, '{"stepName":"photos"}');
     const app = await renderApp({
-      account: createAccount({ user: ONBOARDING_USER, photos: [] }),
+      account: createAccount({ user: ONBOARDING_USER }),
       services: { imagePicker: { pickFromLibrary: async () => [file], async deleteFile() {} } },
-      responses: { 'POST /media': () => new Promise(() => {}) },
+      responses: { 'POST /media': uploadResponse },
     });
     await pressControl('Add a photo');
     await pressControl('Choose from my library');
-    await waitFor(() => expect(app.api.getRequests('POST /media')).toHaveLength(1));
+    await waitForRequestBody(app, 'POST /media');
+  }
+
+  it('asks before going back during an upload', async () => {
+    await startUpload(() => new Promise(() => {}));
 
     await pressControl('Back');
 
     expect(await screen.findByRole('heading', { name: 'Leave now?' })).toBeOnTheScreen();
+  });
+
+  it('continues without a failed upload after a confirmation', async () => {
+    await startUpload(createErrorBody('service_unavailable'));
+    await screen.findByText('Photo 2 wasn’t added');
+    await pressControl('Continue');
+
+    await pressControl('Leave');
+
+    expect(await screen.findByLabelText('Step 5 of 6')).toBeOnTheScreen();
+  });
+});
+
+describe('a new step', () => {
+  it('is guarded against a double tap on Continue', async () => {
+    await AsyncStorage.setItem(DRAFT_KEY, '{"stepName":"location"}');
+    await renderApp({ account: createAccount({ user: ONBOARDING_USER }) });
+    const continueButton = await screen.findByRole('button', { name: 'Continue' });
+    await waitFor(() => expect(screen.queryAllByTestId('double-tap-guard').length).toBe(0));
+
+    fireEvent.press(continueButton);
+
+    expect(screen.getByTestId('double-tap-guard')).toBeOnTheScreen();
   });
 });
 
@@ -178,12 +206,12 @@ describe('the account menu', () => {
     expect(await app.services.keychain.readCredentials()).toBeNull();
   });
 
-  it('opens account deletion', async () => {
+  it.each(['Export my data', 'Delete account'])('opens "%s"', async name => {
     await openIdentityStep();
     await pressControl('Account options');
 
-    await pressControl('Delete my account');
+    await pressControl(name);
 
-    expect(await screen.findByRole('heading', { name: /^Delete (my )?account/ })).toBeOnTheScreen();
+    expect(await screen.findByRole('heading', { name })).toBeOnTheScreen();
   });
 });

@@ -1,24 +1,8 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useApiMutation } from '../../services/http/useApiMutation.js';
+import { postMedia } from '../../services/http/postMedia.js';
 import { QUERY_KEYS } from '../../services/queryKeys.js';
 import { useServices } from '../../services/ServicesProvider.jsx';
-import { useAccountWriter } from '../account/api.js';
-
-// On Android the timeout spans the whole transfer.
-const UPLOAD_TIMEOUT_MS = 90_000;
-
-async function postPhoto(httpClient, { clientId, file, abortController }, onProgress) {
-  const form = new FormData();
-  form.append('mediaType', 'photo');
-  form.append('clientId', clientId);
-  form.append('file', file.uploadPart);
-  const response = await httpClient.post('/media', form, {
-    timeout: UPLOAD_TIMEOUT_MS,
-    signal: abortController.signal,
-    onUploadProgress: ({ progress = 0 }) => onProgress(progress),
-  });
-  return response.data;
-}
+import { useAccountMutation } from '../account/api.js';
 
 function addPhotoIfMissing(account, photo) {
   const isMissing = account?.photos.every(({ id }) => id !== photo.id);
@@ -33,7 +17,17 @@ export function useUploadPhoto({ onProgress, onSuccess, onError }) {
   const { httpClient } = useServices();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: upload => postPhoto(httpClient, upload, progress => onProgress(upload, progress)),
+    mutationFn(upload) {
+      const fields = {
+        mediaType: 'photo',
+        clientId: upload.clientId,
+        file: upload.file.uploadPart,
+      };
+      return postMedia(httpClient, fields, {
+        signal: upload.abortController.signal,
+        onProgress: progress => onProgress(upload, progress),
+      });
+    },
     scope: { id: 'photo-upload' },
     onSuccess(photo, upload) {
       queryClient.setQueryData(QUERY_KEYS.account, account => addPhotoIfMissing(account, photo));
@@ -44,19 +38,11 @@ export function useUploadPhoto({ onProgress, onSuccess, onError }) {
 }
 
 export function useReorderPhotos() {
-  const { httpClient } = useServices();
-  return useApiMutation({
-    mutationFn: async photoIds => (await httpClient.put('/me/photos/order', { photoIds })).data,
-    scope: { id: 'account' },
-    onSuccess: useAccountWriter(),
-  });
+  return useAccountMutation((httpClient, photoIds) =>
+    httpClient.put('/me/photos/order', { photoIds }),
+  );
 }
 
 export function useRemovePhoto() {
-  const { httpClient } = useServices();
-  return useApiMutation({
-    mutationFn: async photoId => (await httpClient.delete(`/me/photos/${photoId}`)).data,
-    scope: { id: 'account' },
-    onSuccess: useAccountWriter(),
-  });
+  return useAccountMutation((httpClient, photoId) => httpClient.delete(`/me/photos/${photoId}`));
 }

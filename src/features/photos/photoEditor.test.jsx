@@ -124,6 +124,16 @@ describe('adding a photo', () => {
     expect(services.imagePicker.deleteFile).toHaveBeenCalledWith(PICKED_FILE);
   });
 
+  it('asks before leaving discards a failed upload', async () => {
+    await openEditor({ responses: { 'POST /media': createErrorBody('service_unavailable') } });
+    await addPhoto();
+    await findButton('Retry uploading photo 2');
+
+    await pressControl('Back');
+
+    expect(await screen.findByRole('heading', { name: 'Leave now?' })).toBeOnTheScreen();
+  });
+
   it('deletes the temporary file when the member confirms leaving during an upload', async () => {
     const { services } = await openEditor({ responses: { 'POST /media': withholdResponse } });
     await addPhoto();

@@ -3,9 +3,9 @@ export function findMainPhoto(photos) {
   return photos.find(photo => photo.moderation === 'approved');
 }
 
-/** Returns 'main', 'approved', 'pending' or 'rejected'. */
-export function getPhotoStatus(photo, isMain) {
-  return isMain && photo.moderation === 'approved' ? 'main' : photo.moderation;
+/** Returns 'main', 'approved', 'pending' or 'rejected' for `photo`, one of `photos`. */
+export function getPhotoStatus(photo, photos) {
+  return photo === findMainPhoto(photos) ? 'main' : photo.moderation;
 }
 
 export function isOnlyApprovedPhoto(photos, photoId) {

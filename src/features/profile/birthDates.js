@@ -1,4 +1,5 @@
 import { lightFormat } from 'date-fns/lightFormat';
+import { formatDate } from '../../i18n/i18n.js';
 
 /** The boxes of the birth date field, in the order of entry. */
 export const DATE_PARTS = [
@@ -57,8 +58,7 @@ export function getToday() {
   return lightFormat(new Date(), 'yyyy-MM-dd');
 }
 
-export function formatBirthDate(birthDate, locale) {
+export function formatBirthDate(birthDate) {
   // A date without a time is parsed as UTC midnight.
-  const options = { day: 'numeric', month: 'long', year: 'numeric', timeZone: 'UTC' };
-  return new Intl.DateTimeFormat(locale, options).format(new Date(birthDate));
+  return formatDate(birthDate, { day: 'numeric', month: 'long', year: 'numeric', timeZone: 'UTC' });
 }

@@ -69,7 +69,7 @@ describe('applyDateInput', () => {
 });
 
 describe('formatBirthDate', () => {
-  it('spells out the month in the given language', () => {
-    expect(formatBirthDate('1998-03-15', 'fr')).toBe('15 mars 1998');
+  it('spells out the month', () => {
+    expect(formatBirthDate('1998-03-15')).toBe('15 March 1998');
   });
 });

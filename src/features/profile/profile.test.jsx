@@ -15,7 +15,7 @@ const REJECTED_EDIT = {
 async function openMyProfile(accountOverrides, responses) {
   const app = await renderApp({ account: createAccount(accountOverrides), responses });
   await pressControl('Profile', 'tab');
-  await screen.findByText('Only your matches see these unblurred.');
+  await screen.findByRole('heading', { name: 'Photos' });
   return app;
 }
 

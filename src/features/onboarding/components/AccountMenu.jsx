@@ -8,12 +8,17 @@ import { COLORS } from '../../../constants/theme.js';
 import { changeLocale } from '../../../i18n/i18n.js';
 import { SignOutSheet } from '../../auth/components/SignOutSheet.jsx';
 
-/** The settings that a member needs before having a profile: language, sign-out and deletion. */
+/** The settings that a member needs before having a profile. */
 export function AccountMenu() {
   const { t, i18n } = useTranslation();
   const navigation = useNavigation();
   const [sheetName, setSheetName] = useState(null);
   const closeSheet = () => setSheetName(null);
+
+  function openScreen(screenName) {
+    closeSheet();
+    navigation.navigate(screenName);
+  }
 
   const items = [
     {
@@ -22,18 +27,20 @@ export function AccountMenu() {
       onPress: () => changeLocale(i18n.language === 'fr' ? 'en' : 'fr'),
     },
     {
+      iconName: 'download-outline',
+      label: t('settings.export.title'),
+      onPress: () => openScreen('DataExport'),
+    },
+    {
       iconName: 'log-out-outline',
       label: t('auth.signOut.action'),
       onPress: () => setSheetName('signOut'),
     },
     {
       iconName: 'trash-outline',
-      label: t('onboarding.menu.deleteAccount'),
+      label: t('settings.deletion.title'),
       isDestructive: true,
-      onPress() {
-        closeSheet();
-        navigation.navigate('DeleteAccount');
-      },
+      onPress: () => openScreen('DeleteAccount'),
     },
   ];
 

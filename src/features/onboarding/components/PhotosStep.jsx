@@ -4,11 +4,11 @@ import { PhotoEditor } from '../../photos/components/PhotoEditor.jsx';
 import { PhotoTips } from '../../photos/components/PhotoTips.jsx';
 import { StepLayout } from './StepLayout.jsx';
 
-export function PhotosStep({ isUploading, onUploadingChange, onContinue }) {
+export function PhotosStep({ isUploading, onUploadStatusChange, onContinue }) {
   const hasPhoto = useAccount(account => account.photos.length > 0);
   return (
     <StepLayout stepName="photos" isDisabled={!hasPhoto || isUploading} onPress={onContinue}>
-      <PhotoEditor onUploadingChange={onUploadingChange} />
+      <PhotoEditor onUploadStatusChange={onUploadStatusChange} />
       {hasPhoto && <BlurPreview />}
       <PhotoTips />
     </StepLayout>

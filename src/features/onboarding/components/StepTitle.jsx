@@ -1,7 +1,7 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
+import { useAnnouncement } from '../../../components/useAnnouncement.js';
 import { COLORS } from '../../../constants/theme.js';
 
 export function StepTitle({ stepName }) {
@@ -9,9 +9,7 @@ export function StepTitle({ stepName }) {
   const title = t(`onboarding.steps.${stepName}.title`);
 
   // The steps share one screen, so a screen reader does not notice the change by itself.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <View>

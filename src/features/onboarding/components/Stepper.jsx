@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DoubleTapGuard } from '../../../components/DoubleTapGuard.jsx';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet.jsx';
 import { useBackButton } from '../../../components/useBackButton.js';
 import { useOnboardingDraft } from '../hooks/useOnboardingDraft.js';
@@ -13,20 +14,21 @@ import { StepperHeader } from './StepperHeader.jsx';
 export function Stepper({ storedDraft }) {
   const { t } = useTranslation();
   const { stepName, draftValues, saveDraftValues, openStep } = useOnboardingDraft(storedDraft);
-  const [isUploading, setIsUploading] = useState(false);
-  const [isConfirmingBack, setIsConfirmingBack] = useState(false);
+  const [uploadStatus, setUploadStatus] = useState('idle');
+  const [requestedStepName, setRequestedStepName] = useState(null);
   const stepIndex = STEP_NAMES.indexOf(stepName);
-  const openNextStep = () => openStep(STEP_NAMES[stepIndex + 1]);
 
-  function openPreviousStep() {
-    setIsUploading(false);
-    setIsConfirmingBack(false);
-    openStep(STEP_NAMES[stepIndex - 1]);
+  // Leaving the photos step discards its unfinished uploads, which needs a confirmation.
+  const requestStep = uploadStatus === 'idle' ? openStep : setRequestedStepName;
+  const openNextStep = () => requestStep(STEP_NAMES[stepIndex + 1]);
+  const openPreviousStep = () => requestStep(STEP_NAMES[stepIndex - 1]);
+  useBackButton(openPreviousStep, stepIndex > 0);
+
+  function openRequestedStep() {
+    setUploadStatus('idle');
+    setRequestedStepName(null);
+    openStep(requestedStepName);
   }
-
-  // Leaving the photos step cancels its uploads.
-  const handleBack = isUploading ? () => setIsConfirmingBack(true) : openPreviousStep;
-  useBackButton(handleBack, stepIndex > 0);
 
   function renderStep() {
     const draftProps = { draftValues, onDraftChange: saveDraftValues };
@@ -34,8 +36,8 @@ export function Stepper({ storedDraft }) {
       case 'photos':
         return (
           <PhotosStep
-            isUploading={isUploading}
-            onUploadingChange={setIsUploading}
+            isUploading={uploadStatus === 'uploading'}
+            onUploadStatusChange={setUploadStatus}
             onContinue={openNextStep}
           />
         );
@@ -44,23 +46,25 @@ export function Stepper({ storedDraft }) {
       case 'preferences':
         return <PreferencesStep onMissingStep={openStep} {...draftProps} />;
       default:
-        return (
-          <FormStep key={stepName} stepName={stepName} onSaved={openNextStep} {...draftProps} />
-        );
+        return <FormStep stepName={stepName} onSaved={openNextStep} {...draftProps} />;
     }
   }
 
   return (
     <>
-      <StepperHeader stepIndex={stepIndex} onBack={handleBack} />
-      {renderStep()}
-      {isConfirmingBack && (
+      <StepperHeader stepIndex={stepIndex} onBack={openPreviousStep} />
+      <Fragment key={stepName}>
+        {renderStep()}
+        <DoubleTapGuard />
+      </Fragment>
+      {requestedStepName && (
         <ConfirmSheet
           title={t('photos.leave.title')}
           message={t('photos.leave.message')}
           confirmLabel={t('photos.leave.confirm')}
-          onConfirm={openPreviousStep}
-          onClose={() => setIsConfirmingBack(false)}
+          isDestructive
+          onConfirm={openRequestedStep}
+          onClose={() => setRequestedStepName(null)}
         />
       )}
     </>

@@ -3,15 +3,13 @@ import { StyleSheet } from 'react-native';
 import { Badge } from '../../../components/Badge.jsx';
 import { MemberPhoto } from '../../../components/MemberPhoto.jsx';
 import { SPACING } from '../../../constants/theme.js';
-import { getPhotoStatus } from '../photoRules.js';
 import { TILE_STYLE } from './tileStyle.js';
 
 const BADGE_TONE_BY_STATUS = { main: 'darkOverlay', pending: 'warning', rejected: 'destructive' };
 
-/** One of the member's own photos, with a badge if it is pending, rejected or the main one. */
-export function OwnPhotoTile({ photo, isMain, style }) {
+/** One of the member's own photos, with a badge unless its `status` is 'approved'. */
+export function OwnPhotoTile({ photo, status, style }) {
   const { t } = useTranslation();
-  const status = getPhotoStatus(photo, isMain);
   const tone = BADGE_TONE_BY_STATUS[status];
   return (
     <MemberPhoto photo={photo} style={[styles.tile, style]}>

@@ -12,20 +12,27 @@ import { PhotoSourceSheet } from './PhotoSourceSheet.jsx';
 import { RemovePhotoSheet } from './RemovePhotoSheet.jsx';
 import { MAX_PHOTO_COUNT } from '@wiama/common/limits.js';
 
+function getUploadStatus(uploads) {
+  if (uploads.length === 0) {
+    return 'idle';
+  }
+  return uploads.every(upload => upload.error) ? 'failed' : 'uploading';
+}
+
 /**
- * Adds, removes and reorders the member's photos, and saves each change at once. Unmounting cancels
- * the uploads in progress, which `onUploadingChange(isUploading)` lets the screen prevent.
+ * Adds, removes and reorders the member's photos, and saves each change at once. Unmounting discards
+ * the unfinished uploads, so `onUploadStatusChange` receives 'idle', 'uploading' or 'failed'.
  */
-export function PhotoEditor({ onUploadingChange }) {
+export function PhotoEditor({ onUploadStatusChange }) {
   const { t } = useTranslation();
   const { photos, reorderPhotos } = usePhotoOrder();
   const { uploads, startUploads, retryUpload, removeUpload } = usePhotoUploads();
   const [sheet, setSheet] = useState(null);
 
-  const isUploading = uploads.some(upload => !upload.error);
+  const uploadStatus = getUploadStatus(uploads);
   useEffect(() => {
-    onUploadingChange(isUploading);
-  }, [isUploading, onUploadingChange]);
+    onUploadStatusChange(uploadStatus);
+  }, [onUploadStatusChange, uploadStatus]);
 
   const emptySlotCount = MAX_PHOTO_COUNT - photos.length - uploads.length;
   // A sheet closes by itself when its photo is removed, on this phone or on another.

@@ -4,7 +4,7 @@ import Sortable from 'react-native-sortables';
 import { SPACING } from '../../../constants/theme.js';
 import { useIsOnline } from '../../../services/deviceStatus.js';
 import { useServices } from '../../../services/ServicesProvider.jsx';
-import { findMainPhoto, getPhotoStatus } from '../photoRules.js';
+import { getPhotoStatus } from '../photoRules.js';
 import { AddPhotoTile } from './AddPhotoTile.jsx';
 import { OwnPhotoTile } from './OwnPhotoTile.jsx';
 import { TileButton } from './TileButton.jsx';
@@ -26,19 +26,18 @@ function createSlots(photos, uploads) {
 }
 
 // The corner button opens the same menu as a tap, for members who cannot use gestures.
-function DraggablePhoto({ photo, photoNumber, isMain, onPress }) {
+function DraggablePhoto({ photo, photoNumber, status, onPress }) {
   const { t } = useTranslation();
-  const status = t(`photos.status.${getPhotoStatus(photo, isMain)}`);
   return (
     <View>
       <Sortable.Handle>
         <Sortable.Touchable aria-hidden onTap={onPress}>
-          <OwnPhotoTile photo={photo} isMain={isMain} />
+          <OwnPhotoTile photo={photo} status={status} />
         </Sortable.Touchable>
       </Sortable.Handle>
       <TileButton
         iconName="ellipsis-horizontal"
-        label={t('photos.tileLabel', { photoNumber, status })}
+        label={t('photos.tileLabel', { photoNumber, status: t(`photos.status.${status}`) })}
         accessibilityHint={t('photos.tileHint')}
         onPress={onPress}
       />
@@ -59,7 +58,7 @@ export function PhotoGrid(props) {
         <DraggablePhoto
           photo={photo}
           photoNumber={photoNumber}
-          isMain={photo === findMainPhoto(photos)}
+          status={getPhotoStatus(photo, photos)}
           onPress={() => onSelect(photo.id)}
         />
       );

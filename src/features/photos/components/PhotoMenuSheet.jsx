@@ -4,14 +4,14 @@ import { AppText } from '../../../components/AppText.jsx';
 import { MemberPhoto } from '../../../components/MemberPhoto.jsx';
 import { MenuSheet } from '../../../components/sheets/MenuSheet.jsx';
 import { COLORS, SPACING } from '../../../constants/theme.js';
-import { findMainPhoto, getPhotoStatus, movePhotoId } from '../photoRules.js';
+import { getPhotoStatus, movePhotoId } from '../photoRules.js';
 import { TILE_STYLE } from './tileStyle.js';
 
 /** The actions on `photo`, one of `photos`. They can produce every order that dragging can. */
 export function PhotoMenuSheet({ photo, photos, onReorder, onRemove, onClose }) {
   const { t } = useTranslation();
   const photoIndex = photos.indexOf(photo);
-  const status = getPhotoStatus(photo, photo === findMainPhoto(photos));
+  const status = getPhotoStatus(photo, photos);
 
   function createMoveItem(iconName, label, targetIndex) {
     function movePhoto() {

@@ -9,7 +9,7 @@ function RejectionNotice({ photo, photoNumber, onRemove }) {
   return (
     <Notice
       tone="destructive"
-      iconName="close-circle"
+      iconName="alert-circle"
       title={t('photos.rejection.title', { photoNumber, reason })}
       message={photo.rejectNote || t('photos.rejection.message')}
       action={{

@@ -3,28 +3,22 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { Icon } from '../../../components/Icon.jsx';
 import { MemberPhoto } from '../../../components/MemberPhoto.jsx';
+import { ProgressBar } from '../../../components/ProgressBar.jsx';
 import { Touchable } from '../../../components/Touchable.jsx';
-import { COLORS, RADII, SPACING } from '../../../constants/theme.js';
+import { COLORS, SPACING } from '../../../constants/theme.js';
 import { TileButton } from './TileButton.jsx';
 import { TILE_STYLE } from './tileStyle.js';
 
 function ProgressOverlay({ progress, photoNumber }) {
   const { t } = useTranslation();
-  const percentage = Math.round(progress * 100);
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('photos.upload.progress', { photoNumber })}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percentage}
-      style={styles.overlay}
-    >
+    <View style={styles.overlay}>
       <ActivityIndicator aria-hidden color={COLORS.white} />
-      <View style={styles.track}>
-        <View style={[styles.bar, { width: `${percentage}%` }]} />
-      </View>
+      <ProgressBar
+        label={t('photos.upload.progress', { photoNumber })}
+        progress={progress}
+        style={styles.progressBar}
+      />
     </View>
   );
 }
@@ -79,13 +73,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     backgroundColor: COLORS.darkOverlay,
   },
-  track: {
-    position: 'absolute',
-    right: SPACING.sm,
-    bottom: SPACING.sm,
-    left: SPACING.sm,
-    borderRadius: RADII.pill,
-    backgroundColor: COLORS.lightOverlay,
-  },
-  bar: { height: 4, borderRadius: RADII.pill, backgroundColor: COLORS.white },
+  progressBar: { position: 'absolute', right: SPACING.sm, bottom: SPACING.sm, left: SPACING.sm },
 });

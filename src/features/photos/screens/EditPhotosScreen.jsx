@@ -1,10 +1,9 @@
-import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components/Screen.jsx';
 import { ScreenHeader } from '../../../components/ScreenHeader.jsx';
 import { ScrollBody } from '../../../components/ScrollBody.jsx';
-import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet.jsx';
+import { LeaveConfirmation } from '../../../components/sheets/LeaveConfirmation.jsx';
 import { SPACING } from '../../../constants/theme.js';
 import { useAccount } from '../../account/api.js';
 import { BlurPreview } from '../components/BlurPreview.jsx';
@@ -12,12 +11,10 @@ import { PhotoEditor } from '../components/PhotoEditor.jsx';
 import { PhotoTips } from '../components/PhotoTips.jsx';
 import { MAX_PHOTO_COUNT } from '@wiama/common/limits.js';
 
-export function EditPhotosScreen({ navigation }) {
+export function EditPhotosScreen() {
   const { t } = useTranslation();
   const photoCount = useAccount(account => account.photos.length);
-  const [isUploading, setIsUploading] = useState(false);
-  const [blockedAction, setBlockedAction] = useState(null);
-  usePreventRemove(isUploading, ({ data }) => setBlockedAction(data.action));
+  const [uploadStatus, setUploadStatus] = useState('idle');
 
   return (
     <Screen>
@@ -26,17 +23,15 @@ export function EditPhotosScreen({ navigation }) {
         subtitle={t('common.countOfTotal', { current: photoCount, total: MAX_PHOTO_COUNT })}
       />
       <ScrollBody gutter={SPACING.m}>
-        <PhotoEditor onUploadingChange={setIsUploading} />
+        <PhotoEditor onUploadStatusChange={setUploadStatus} />
         <BlurPreview />
         <PhotoTips />
       </ScrollBody>
-      {blockedAction && (
-        <ConfirmSheet
+      {uploadStatus !== 'idle' && (
+        <LeaveConfirmation
           title={t('photos.leave.title')}
           message={t('photos.leave.message')}
           confirmLabel={t('photos.leave.confirm')}
-          onConfirm={() => navigation.dispatch(blockedAction)}
-          onClose={() => setBlockedAction(null)}
         />
       )}
     </Screen>

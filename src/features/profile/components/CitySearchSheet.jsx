@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { EmptyState } from '../../../components/EmptyState.jsx';
 import { TextBox } from '../../../components/fields/TextBox.jsx';
@@ -8,7 +8,7 @@ import { ListRow } from '../../../components/lists/ListRow.jsx';
 import { QueryContent } from '../../../components/QueryContent.jsx';
 import { BottomSheet } from '../../../components/sheets/BottomSheet.jsx';
 import { ListSkeleton } from '../../../components/Skeleton.jsx';
-import { COLORS } from '../../../constants/theme.js';
+import { COLORS, SPACING } from '../../../constants/theme.js';
 import { useOptions } from '../../../i18n/useOptions.js';
 import { useCitySearch } from '../api.js';
 import { MAX_CITY_QUERY_LENGTH, MIN_CITY_QUERY_LENGTH } from '@wiama/common/schemas/profile.js';
@@ -52,7 +52,7 @@ function CityResults({ query, onSelect }) {
         renderItem={({ item }) => <CityRow city={item} onSelect={onSelect} />}
         keyboardShouldPersistTaps="handled"
         ListFooterComponent={
-          <AppText variant="caption" color={COLORS.textSecondary} isCentered>
+          <AppText variant="caption" color={COLORS.textSecondary} isCentered style={styles.credit}>
             {t('profile.citySearch.credit')}
           </AppText>
         }
@@ -103,3 +103,7 @@ export function CitySearchSheet({ onSelect, onClose }) {
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({
+  credit: { marginTop: SPACING.m },
+});

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/lists/ListRow.jsx';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet.jsx';
+import { useOnSuccess } from '../../../services/http/useOnSuccess.js';
 import { useUpdateAccount } from '../../account/api.js';
-import { useOnSuccess } from '../hooks/useOnSuccess.js';
 
 /** Confirms `action`, which is 'pause' or 'resume'. */
 function PauseSheet({ action, onClose }) {

@@ -7,7 +7,7 @@ import { Touchable } from '../../../components/Touchable.jsx';
 import { COLORS, SPACING } from '../../../constants/theme.js';
 import { AddPhotoTile } from '../../photos/components/AddPhotoTile.jsx';
 import { OwnPhotoTile } from '../../photos/components/OwnPhotoTile.jsx';
-import { findMainPhoto, getPhotoStatus } from '../../photos/photoRules.js';
+import { getPhotoStatus } from '../../photos/photoRules.js';
 import { EditableCard } from './EditableCard.jsx';
 
 const COLUMN_COUNT = 3;
@@ -17,15 +17,16 @@ export function PhotosCard({ photos }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openEditor = () => navigation.navigate('EditPhotos');
-  const mainPhoto = findMainPhoto(photos);
 
   function renderPhoto(photo, photoIndex) {
-    const isMain = photo === mainPhoto;
-    const status = t(`photos.status.${getPhotoStatus(photo, isMain)}`);
-    const label = t('photos.tileLabel', { photoNumber: photoIndex + 1, status });
+    const status = getPhotoStatus(photo, photos);
+    const label = t('photos.tileLabel', {
+      photoNumber: photoIndex + 1,
+      status: t(`photos.status.${status}`),
+    });
     return (
       <Touchable key={photo.id} label={label} onPress={openEditor} style={styles.cell}>
-        <OwnPhotoTile photo={photo} isMain={isMain} />
+        <OwnPhotoTile photo={photo} status={status} />
       </Touchable>
     );
   }

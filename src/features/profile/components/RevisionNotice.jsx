@@ -33,6 +33,7 @@ export function RevisionNotice({ profile }) {
           title={t('profile.revision.restore.title')}
           message={t('profile.revision.restore.message')}
           confirmLabel={t('profile.revision.restore.confirm')}
+          isDestructive
           isLoading={discardRevision.isPending}
           onConfirm={discardRevision.mutate}
           onClose={() => setIsConfirming(false)}

@@ -7,7 +7,7 @@ const TEXT_FIELDS = ['firstName', 'profession', 'bio', 'city'];
 
 /** The answers of `profile` to `fieldNames`. An answer that others do not see yet has a badge. */
 export function SectionAnswers({ profile, fieldNames }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const { getOptionLabel } = useOptions();
 
   function formatAnswer(fieldName) {
@@ -16,7 +16,7 @@ export function SectionAnswers({ profile, fieldNames }) {
       return value;
     }
     if (fieldName === 'birthDate') {
-      return formatBirthDate(value, i18n.language);
+      return formatBirthDate(value);
     }
     const optionField = fieldName === 'seekingGender' ? 'gender' : fieldName;
     const values = Array.isArray(value) ? value : [value];

@@ -1,10 +1,9 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/Notice.jsx';
-import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet.jsx';
+import { LeaveConfirmation } from '../../../components/sheets/LeaveConfirmation.jsx';
+import { useOnSuccess } from '../../../services/http/useOnSuccess.js';
+import { useScreenCloser } from '../../../services/useScreenCloser.js';
 import { ProfileForm } from '../fields/ProfileForm.jsx';
-import { useOnSuccess } from '../hooks/useOnSuccess.js';
 import { useProfileForm } from '../hooks/useProfileForm.js';
 import { PROFILE_SECTIONS } from '../profileSections.js';
 import { MODERATED_FIELDS } from '@wiama/common/enums.js';
@@ -12,14 +11,11 @@ import { MODERATED_FIELDS } from '@wiama/common/enums.js';
 /** The form of one of PROFILE_SECTIONS. Leaving it with unsaved changes needs a confirmation. */
 export function SectionEditor({ section }) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useScreenCloser();
   const { Fields, fieldNames } = PROFILE_SECTIONS[section];
   const profileForm = useProfileForm(fieldNames);
-  const [preventedAction, setPreventedAction] = useState(null);
   const hasUnsavedChanges = profileForm.form.formState.isDirty && !profileForm.isSaved;
-
-  usePreventRemove(hasUnsavedChanges, ({ data }) => setPreventedAction(data.action));
-  useOnSuccess(profileForm.isSaved, navigation.goBack);
+  useOnSuccess(profileForm.isSaved, closeScreen);
 
   return (
     <>
@@ -33,14 +29,11 @@ export function SectionEditor({ section }) {
           />
         )}
       </ProfileForm>
-      {preventedAction && (
-        <ConfirmSheet
+      {hasUnsavedChanges && (
+        <LeaveConfirmation
           title={t('profile.edit.discard.title')}
           message={t('profile.edit.discard.message')}
           confirmLabel={t('profile.edit.discard.action')}
-          isDestructive
-          onConfirm={() => navigation.dispatch(preventedAction)}
-          onClose={() => setPreventedAction(null)}
         />
       )}
     </>

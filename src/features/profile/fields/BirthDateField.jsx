@@ -10,7 +10,7 @@ import { profileSchema } from '@wiama/common/schemas/profile.js';
 
 /** Day, month and year boxes. The hint spells out a valid date, so that a swapped day is noticed. */
 export function BirthDateField({ value, errorCode, onChange }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const inputRefs = useRef([]);
   const today = getToday();
   const hint = profileSchema.fields.birthDate.isValidSync(value, { context: { today } })
@@ -19,7 +19,7 @@ export function BirthDateField({ value, errorCode, onChange }) {
 
   function describeBirthDate(birthDate) {
     return t('profile.hints.validBirthDate', {
-      date: formatBirthDate(birthDate, i18n.language),
+      date: formatBirthDate(birthDate),
       age: calculateAge(birthDate, today),
     });
   }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components/Screen.jsx';
 import { ScreenHeader } from '../../../components/ScreenHeader.jsx';
 import { ScrollBody } from '../../../components/ScrollBody.jsx';
+import { SPACING } from '../../../constants/theme.js';
 import { LocationEditor } from '../components/LocationEditor.jsx';
 import { SectionEditor } from '../components/SectionEditor.jsx';
 
@@ -11,7 +12,7 @@ export function EditProfileSectionScreen({ route }) {
   const { section } = route.params;
   return (
     <Screen>
-      <ScreenHeader title={t(`profile.sections.${section}`)} />
+      <ScreenHeader title={t(`profile.sections.${section}`)} gutter={SPACING.l} />
       {section === 'location' ? (
         <ScrollBody>
           <LocationEditor />

@@ -26,20 +26,27 @@ export function ProfilePreviewScreen() {
   const { t } = useTranslation();
   const account = useAccount();
   const profileQuery = useProfile(account.user.id);
+  const visibility = findHiddenReason(account) ? 'hidden' : 'approved';
+
+  function renderPreview(publicProfile) {
+    return (
+      <>
+        <Notice
+          tone="neutral"
+          iconName="eye"
+          message={t(`profile.preview.${visibility}`)}
+          style={styles.notice}
+        />
+        <PublicProfile profile={createPreview(publicProfile, account.profile)} />
+      </>
+    );
+  }
 
   return (
     <Screen>
       <ScreenHeader title={t('profile.preview.title')} />
-      <Notice
-        tone="neutral"
-        iconName="eye"
-        message={t(
-          findHiddenReason(account) ? 'profile.preview.hidden' : 'profile.preview.approved',
-        )}
-        style={styles.notice}
-      />
       <QueryContent query={profileQuery} skeleton={<PublicProfileSkeleton />}>
-        {publicProfile => <PublicProfile profile={createPreview(publicProfile, account.profile)} />}
+        {renderPreview}
       </QueryContent>
     </Screen>
   );
