@@ -1,6 +1,6 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApiMutation } from '../../services/http/useApiMutation.js';
-import { usePagedList } from '../../services/http/usePagedList.js';
+import { removeCachedRows, usePagedList } from '../../services/http/usePagedList.js';
 import { useServices } from '../../services/ServicesProvider.jsx';
 
 const COUNTS_KEY = ['moderation', 'counts'];
@@ -45,14 +45,8 @@ export function useDecideItem(queue, item) {
   const queryKey = getQueueKey(queue);
 
   function removeItems(isClosed) {
-    const data = queryClient.getQueryData(queryKey);
-    const pages = data?.pages.map(page => ({
-      ...page,
-      items: page.items.filter(queuedItem => !isClosed(queuedItem)),
-    }));
-    if (pages?.some(page => page.items.length > 0)) {
-      queryClient.setQueryData(queryKey, { ...data, pages });
-    } else {
+    removeCachedRows(queryClient, { queryKey, listKey: 'items' }, isClosed);
+    if (queryClient.getQueryData(queryKey)?.pages.every(page => page.items.length === 0)) {
       queryClient.resetQueries({ queryKey });
     }
     queryClient.invalidateQueries({ queryKey: COUNTS_KEY });

@@ -1,3 +1,5 @@
+import { getReportedContentType } from '@wiama/common/reports.js';
+
 const REJECTION_REASONS = {
   photos: [
     'no_face',
@@ -25,7 +27,7 @@ const SUSPENSION_REASONS = [
 /** Returns the translation keys and the reasons of each decision on `item`. */
 export function getDecisionOptions(queue, item) {
   // On a report, the buttons say what they do to the reported content.
-  const contentType = queue === 'reports' ? item.context : 'submission';
+  const contentType = queue === 'reports' ? getReportedContentType(item) : 'submission';
   return {
     approve: { labelKey: `moderation.actions.${contentType}.approve` },
     reject: {

@@ -20,10 +20,12 @@ const NEXT_PHOTO = createQueueItem('photos', {
 });
 
 const findNextItem = () => screen.findByRole('heading', { name: 'Inès, 29 · Lille' });
+const countDoubleTapGuards = () => screen.queryAllByTestId('double-tap-guard').length;
 const getDecisions = app => app.api.getRequests(DECISION_ROUTE).map(request => request.body);
 
-async function openModeration(responses) {
+async function openModeration(responses, onCommit) {
   const app = await renderApp({
+    onCommit,
     account: createAccount({ user: { role: 'moderator' } }),
     responses: {
       'GET /moderation/counts': QUEUE_COUNTS,
@@ -61,6 +63,23 @@ describe('Moderation queue', () => {
 
     await findNextItem();
     expect(getDecisions(app)).toEqual([{ decision: 'approve' }]);
+  });
+
+  it('guards the next item against a double tap on Approve', async () => {
+    const onCommit = jest.fn();
+    await openModeration({}, onCommit);
+    await waitFor(() => expect(countDoubleTapGuards()).toBe(0));
+    let firstGuardCount;
+    onCommit.mockImplementation(() => {
+      if (screen.queryByText('Inès, 29 · Lille')) {
+        firstGuardCount ??= countDoubleTapGuards();
+      }
+    });
+
+    await pressControl('Approve');
+
+    await findNextItem();
+    expect(firstGuardCount).toBe(1);
   });
 
   it('rejects in two taps', async () => {

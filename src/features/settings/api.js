@@ -53,7 +53,7 @@ export function useDownloadExport() {
     // The download bypasses the HTTP client. This request refreshes an expired token for it.
     const dataExport = await fetchExport(httpClient);
     queryClient.setQueryData(EXPORT_QUERY_KEY, dataExport);
-    if (dataExport.status !== 'ready') {
+    if (dataExport?.status !== 'ready') {
       return 'cancelled';
     }
     return fileDownload.saveFile({

@@ -61,10 +61,10 @@ describe('Settings', () => {
     expect(await screen.findByText(/Write to support@wiama.example/)).toBeOnTheScreen();
   });
 
-  it('states the purge delay in the privacy notice', async () => {
+  it('states the purge delay in the privacy policy', async () => {
     await openSettings();
 
-    await pressControl('Privacy notice');
+    await pressControl('Privacy policy');
 
     expect(await screen.findByText(/hidden at once and erased 21 days later/)).toBeOnTheScreen();
   });
@@ -96,7 +96,7 @@ describe('Export my data', () => {
     await openExport(jest.fn(() => READY_EXPORT).mockReturnValueOnce(REQUESTED_EXPORT));
 
     expect(
-      await screen.findByText('The download expires on January 14 at 10:30 AM.'),
+      await screen.findByText('The download expires on 14 January at 10:30.'),
     ).toBeOnTheScreen();
   });
 

@@ -1,8 +1,9 @@
-import { useEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { Button } from '../../../components/Button.jsx';
+import { DoubleTapGuard } from '../../../components/DoubleTapGuard.jsx';
 import { BottomSheet } from '../../../components/sheets/BottomSheet.jsx';
 import { COLORS, SPACING } from '../../../constants/theme.js';
 import { useIsOnline } from '../../../services/deviceStatus.js';
@@ -10,27 +11,14 @@ import { useDecideItem } from '../api.js';
 import { getDecisionOptions } from '../getDecisionOptions.js';
 import { ReasonForm } from './ReasonForm.jsx';
 
-// The next item appears under the finger, so a double tap would otherwise approve it unseen.
-const APPROVAL_DELAY_MS = 350;
-
-function useIsApprovalDelayed() {
-  const [isDelayed, setIsDelayed] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsDelayed(false), APPROVAL_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return isDelayed;
-}
-
 export function DecisionActions({ queue, item, onSkip }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const isApprovalDelayed = useIsApprovalDelayed();
   const decideItem = useDecideItem(queue, item);
   const [sheetDecision, setSheetDecision] = useState(null);
   const noteDraftRef = useRef('');
   const options = getDecisionOptions(queue, item);
-  const isDisabled = !isOnline || !(decideItem.isIdle || decideItem.isError);
+  const isDisabled = !isOnline || decideItem.isPending || decideItem.isSuccess;
 
   return (
     <View style={styles.actions}>
@@ -44,7 +32,7 @@ export function DecisionActions({ queue, item, onSkip }) {
         />
         <Button
           label={t(options.approve.labelKey)}
-          isDisabled={isDisabled || isApprovalDelayed}
+          isDisabled={isDisabled}
           onPress={() => decideItem.mutate({ decision: 'approve' })}
           style={styles.mainButton}
         />
@@ -66,14 +54,13 @@ export function DecisionActions({ queue, item, onSkip }) {
           />
         )}
       </View>
+      <DoubleTapGuard />
       {sheetDecision && (
         <BottomSheet
           title={t(options[sheetDecision].labelKey)}
           onClose={() => setSheetDecision(null)}
         >
-          <AppText variant="secondary" color={COLORS.textSecondary}>
-            {t(options[sheetDecision].messageKey)}
-          </AppText>
+          <AppText color={COLORS.textSecondary}>{t(options[sheetDecision].messageKey)}</AppText>
           <ReasonForm
             reasons={options[sheetDecision].reasons}
             pendingReason={decideItem.isPending ? decideItem.variables.reason : null}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useOptions } from '../../../i18n/useOptions.js';
+import { formatBirthDate } from '../../profile/birthDates.js';
 import { DetailRow } from './DetailRow.jsx';
 import { DetailSection } from './DetailSection.jsx';
 import { QuotedText } from './QuotedText.jsx';
@@ -7,22 +8,24 @@ import { QuotedText } from './QuotedText.jsx';
 const FIELD_ORDER = ['firstName', 'profession', 'birthDate', 'gender', 'bio'];
 
 function ProfileField({ field, value, previousValue = value }) {
-  const { t } = useTranslation(undefined, { keyPrefix: 'moderation.profile' });
+  const { t } = useTranslation();
   const { getOptionLabel } = useOptions();
-  const label = t(`fields.${field}`);
+  const label = t(`profile.fields.${field}`);
 
   function formatValue(fieldValue) {
     if (field === 'birthDate') {
-      return t('birthDateValue', { date: new Date(fieldValue) });
+      return formatBirthDate(fieldValue);
     }
-    return field === 'gender' ? getOptionLabel('gender', fieldValue) : fieldValue || t('empty');
+    return field === 'gender'
+      ? getOptionLabel('gender', fieldValue)
+      : fieldValue || t('moderation.profile.empty');
   }
 
   if (previousValue !== value) {
     return (
       <DetailSection title={label}>
-        <QuotedText label={t('before')} text={formatValue(previousValue)} />
-        <QuotedText label={t('after')} text={formatValue(value)} tone="accent" />
+        <QuotedText label={t('moderation.profile.before')} text={formatValue(previousValue)} />
+        <QuotedText label={t('moderation.profile.after')} text={formatValue(value)} tone="accent" />
       </DetailSection>
     );
   }

@@ -6,19 +6,23 @@ import { DetailSection } from './DetailSection.jsx';
 import { LabelBadges } from './LabelBadges.jsx';
 import { PhotoPane, PhotoPaneRow } from './PhotoPane.jsx';
 import { QuotedText } from './QuotedText.jsx';
+import { getReportedContentType } from '@wiama/common/reports.js';
 
 function ProfileSnapshot({ profile, photos }) {
-  const { t } = useTranslation(undefined, { keyPrefix: 'moderation.profile' });
+  const { t } = useTranslation();
   return (
     <>
       <PhotoPaneRow>
         {photos.length > 0 && <PhotoPane photos={photos} />}
         <View style={styles.profileFields}>
-          <QuotedText label={t('fields.firstName')} text={profile.firstName} />
-          <QuotedText label={t('fields.profession')} text={profile.profession} />
+          <QuotedText label={t('profile.fields.firstName')} text={profile.firstName} />
+          <QuotedText label={t('profile.fields.profession')} text={profile.profession} />
         </View>
       </PhotoPaneRow>
-      <QuotedText label={t('fields.bio')} text={profile.bio || t('empty')} />
+      <QuotedText
+        label={t('profile.fields.bio')}
+        text={profile.bio || t('moderation.profile.empty')}
+      />
     </>
   );
 }
@@ -43,6 +47,7 @@ function ChatExcerpt({ messages, targetName, reportedMessageId }) {
 export function ReportDetails({ item }) {
   const { t } = useTranslation();
   const { profile, photos, messages } = item.snapshot;
+  const contentType = getReportedContentType(item);
   const reportedMessage = messages.find(message => message.id === item.refId);
 
   return (
@@ -66,12 +71,12 @@ export function ReportDetails({ item }) {
         />
       )}
       {item.note && <QuotedText label={t('moderation.report.note')} text={item.note} />}
-      {item.context === 'photo' && (
+      {contentType === 'photo' && (
         <PhotoPaneRow>
           <PhotoPane photos={photos} labels={[t('moderation.report.photo')]} isWide />
         </PhotoPaneRow>
       )}
-      {item.context === 'profile' && <ProfileSnapshot profile={profile} photos={photos} />}
+      {contentType === 'profile' && <ProfileSnapshot profile={profile} photos={photos} />}
       {messages.some(message => message !== reportedMessage) && (
         <ChatExcerpt
           messages={messages}

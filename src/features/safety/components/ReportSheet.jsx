@@ -25,7 +25,7 @@ export function ReportSheet({ member, context, refId, onClose }) {
     <BottomSheet title={t(`safety.report.title.${context}`, { name })} onClose={onClose}>
       <Notice
         tone="neutral"
-        iconName="lock-closed-outline"
+        iconName="lock-closed"
         message={t('safety.report.effect', { name, context: gender })}
       />
       <ReasonList

@@ -5,17 +5,14 @@ import { Icon } from '../../../components/Icon.jsx';
 import { Lattice } from '../../../components/Lattice.jsx';
 import { COLORS, RADII, SPACING } from '../../../constants/theme.js';
 
-/** The top of a screen that announces something. `children` sit opposite the icon. */
-export function StatusHeading({ iconName, title, message, children }) {
+/** The top of a screen that announces something. */
+export function StatusHeading({ iconName, title, message }) {
   return (
     <View style={styles.heading}>
-      <View style={styles.iconRow}>
-        <View style={styles.iconTile}>
-          <Gradient />
-          <Lattice opacity={0.18} />
-          <Icon name={iconName} size={34} color={COLORS.white} />
-        </View>
-        {children}
+      <View style={styles.iconTile}>
+        <Gradient />
+        <Lattice opacity={0.18} />
+        <Icon name={iconName} size={34} color={COLORS.white} />
       </View>
       <AppText role="heading" variant="title">
         {title}
@@ -27,7 +24,6 @@ export function StatusHeading({ iconName, title, message, children }) {
 
 const styles = StyleSheet.create({
   heading: { gap: SPACING.s, paddingTop: SPACING.m, paddingBottom: SPACING.xs },
-  iconRow: { flexDirection: 'row', justifyContent: 'space-between' },
   iconTile: {
     width: 72,
     height: 72,

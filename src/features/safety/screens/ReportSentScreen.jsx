@@ -1,48 +1,48 @@
 import { yupResolver } from '@hookform/resolvers/yup';
-import { usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { BackButton } from '../../../components/BackButton.jsx';
 import { Button } from '../../../components/Button.jsx';
 import { TextField } from '../../../components/fields/TextField.jsx';
 import { Screen } from '../../../components/Screen.jsx';
 import { ScrollBody } from '../../../components/ScrollBody.jsx';
-import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet.jsx';
+import { LeaveConfirmation } from '../../../components/sheets/LeaveConfirmation.jsx';
+import { SPACING } from '../../../constants/theme.js';
+import { useOnSuccess } from '../../../services/http/useOnSuccess.js';
 import { showToast } from '../../../services/toasts.js';
+import { useScreenCloser } from '../../../services/useScreenCloser.js';
 import { useAddReportNote } from '../api.js';
 import { StatusHeading } from '../components/StatusHeading.jsx';
 import { MAX_NOTE_LENGTH } from '@wiama/common/limits.js';
 import { reportNoteSchema } from '@wiama/common/schemas/safety.js';
 
-export function ReportSentScreen({ navigation, route }) {
+export function ReportSentScreen({ route }) {
   const { t } = useTranslation();
   const { reportId, name } = route.params;
   const addNote = useAddReportNote(reportId);
   const form = useForm({ resolver: yupResolver(reportNoteSchema), defaultValues: { note: '' } });
   const { field, fieldState } = useController({ control: form.control, name: 'note' });
-  const [preventedAction, setPreventedAction] = useState(null);
+  const closeScreen = useScreenCloser();
   const hasNote = field.value.trim() !== '';
   const submitNote = form.handleSubmit(fields => addNote.mutate(fields));
 
-  usePreventRemove(hasNote && !addNote.isSuccess, ({ data }) => setPreventedAction(data.action));
-
-  // An effect, because usePreventRemove allows leaving only after the next render.
-  useEffect(() => {
-    if (addNote.isSuccess) {
-      showToast(t('safety.reportSent.noteSent'));
-      navigation.goBack();
-    }
-  }, [addNote.isSuccess, navigation, t]);
+  useOnSuccess(addNote.isSuccess, () => {
+    showToast(t('safety.reportSent.noteSent'));
+    closeScreen();
+  });
 
   return (
     <Screen>
+      <View style={styles.header}>
+        <BackButton isClose />
+      </View>
       <ScrollBody
         footer={
           <Button
             label={t(hasNote ? 'safety.reportSent.sendNote' : 'common.done')}
             isLoading={addNote.isPending}
-            onPress={() => (hasNote ? submitNote() : navigation.goBack())}
+            onPress={hasNote ? submitNote : closeScreen}
           />
         }
       >
@@ -50,9 +50,7 @@ export function ReportSentScreen({ navigation, route }) {
           iconName="shield-checkmark"
           title={t('safety.reportSent.title')}
           message={t('safety.reportSent.message', { name })}
-        >
-          <BackButton isClose />
-        </StatusHeading>
+        />
         <TextField
           multiline
           label={t('safety.reportSent.noteLabel')}
@@ -63,16 +61,17 @@ export function ReportSentScreen({ navigation, route }) {
           onChange={field.onChange}
         />
       </ScrollBody>
-      {preventedAction && (
-        <ConfirmSheet
+      {hasNote && !addNote.isSuccess && (
+        <LeaveConfirmation
           title={t('safety.reportSent.discardTitle')}
           message={t('safety.reportSent.discardMessage')}
           confirmLabel={t('safety.reportSent.discard')}
-          isDestructive
-          onConfirm={() => navigation.dispatch(preventedAction)}
-          onClose={() => setPreventedAction(null)}
         />
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: SPACING.l, paddingTop: SPACING.s },
+});

@@ -27,7 +27,7 @@ export function SuspendedScreen({ navigation }) {
           message={t('safety.suspended.message')}
         />
         <Notice
-          iconName="alert-circle-outline"
+          iconName="alert-circle"
           title={t('safety.suspended.reason')}
           message={reasonLines.filter(Boolean).join('\n')}
         />
@@ -35,18 +35,18 @@ export function SuspendedScreen({ navigation }) {
           <SupportRow />
           <ListRow
             iconName="download-outline"
-            label={t('safety.suspended.export')}
+            label={t('settings.export.title')}
             onPress={() => navigation.navigate('DataExport')}
           />
           <SignOutRow />
           <ListRow
             isDestructive
             iconName="trash-outline"
-            label={t('safety.suspended.delete')}
+            label={t('settings.deletion.title')}
             onPress={() => navigation.navigate('DeleteAccount')}
           />
         </ListGroup>
-        <LegalLinks documents={['guidelines', 'terms', 'privacy']} />
+        <LegalLinks documents={['terms', 'guidelines', 'privacy']} />
       </ScrollBody>
     </Screen>
   );

@@ -4,7 +4,9 @@ import { ListGroup } from '../../../components/lists/ListGroup.jsx';
 import { RowLayout } from '../../../components/lists/RowLayout.jsx';
 import { Notice } from '../../../components/Notice.jsx';
 import { ScrollBody } from '../../../components/ScrollBody.jsx';
+import { useAnnouncement } from '../../../components/useAnnouncement.js';
 import { SPACING } from '../../../constants/theme.js';
+import { formatDate } from '../../../i18n/i18n.js';
 import { useIsOnline } from '../../../services/deviceStatus.js';
 import { useDownloadExport, useRequestExport } from '../api.js';
 import { SummaryCard } from './SummaryCard.jsx';
@@ -16,7 +18,7 @@ const CARD_PROPS_BY_STATUS = {
   ready: { iconName: 'checkmark', tone: 'success' },
   expired: { iconName: 'time-outline', tone: 'warning' },
 };
-const EXPIRY_FORMAT = { day: 'numeric', month: 'long', hour: 'numeric', minute: '2-digit' };
+const EXPIRY_FORMAT = { day: 'numeric', month: 'long', hour: '2-digit', minute: '2-digit' };
 
 function ExportActions({ status }) {
   const { t } = useTranslation();
@@ -47,9 +49,11 @@ function ExportActions({ status }) {
 
 /** The status, contents and actions of `dataExport`, which is null before the first request. */
 export function ExportDetails({ dataExport }) {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const { status, expiresAt } = dataExport ?? { status: 'none' };
-  const expiryTime = expiresAt && new Date(expiresAt).toLocaleString(i18n.language, EXPIRY_FORMAT);
+  const expiryTime = expiresAt && formatDate(expiresAt, EXPIRY_FORMAT);
+  const title = t(`settings.export.${status}.title`);
+  useAnnouncement(title);
 
   return (
     <ScrollBody
@@ -58,7 +62,7 @@ export function ExportDetails({ dataExport }) {
     >
       <SummaryCard
         {...CARD_PROPS_BY_STATUS[status]}
-        title={t(`settings.export.${status}.title`)}
+        title={title}
         message={t(`settings.export.${status}.message`, {
           expiryTime,
           exportDays: EXPORT_RETENTION_DAYS,

@@ -9,7 +9,7 @@ import { Notice } from '../../../components/Notice.jsx';
 import { Screen } from '../../../components/Screen.jsx';
 import { ScreenHeader } from '../../../components/ScreenHeader.jsx';
 import { ScrollBody } from '../../../components/ScrollBody.jsx';
-import { COLORS } from '../../../constants/theme.js';
+import { COLORS, SPACING } from '../../../constants/theme.js';
 import { useIsOnline } from '../../../services/deviceStatus.js';
 import { useAccount } from '../../account/api.js';
 import { useDeleteAccount } from '../api.js';
@@ -28,7 +28,7 @@ export function DeleteAccountScreen() {
 
   return (
     <Screen>
-      <ScreenHeader title={t('settings.deletion.title')} />
+      <ScreenHeader title={t('settings.deletion.title')} gutter={SPACING.l} />
       <ScrollBody
         footer={
           <Button
@@ -47,7 +47,7 @@ export function DeleteAccountScreen() {
           <RowLayout iconName="eye-off-outline" label={t('settings.deletion.hidden')} />
           <RowLayout iconName="trash-outline" label={t('settings.deletion.purged')} />
         </View>
-        <Notice iconName="card-outline" message={t('settings.deletion.subscription')} />
+        <Notice iconName="card" message={t('settings.deletion.subscription')} />
         <TextField
           label={t('settings.deletion.prompt', { phrase })}
           errorCode={isTouched && typedPhrase && !isConfirmed ? 'invalid' : undefined}

@@ -29,7 +29,7 @@ export function SettingsScreen({ navigation }) {
         <NotificationPrompt isDismissible={false} />
         <ListGroup
           title={t('settings.notifications.title')}
-          footnote={t('settings.notifications.footnote')}
+          footnote={t('notifications.prompt.message')}
         >
           <NotificationSwitchRow category="matches" iconName="heart-outline" />
           <NotificationSwitchRow category="messages" iconName="chatbubble-outline" />
@@ -39,7 +39,7 @@ export function SettingsScreen({ navigation }) {
           <PauseRow isPaused={isPaused} />
           <ListRow
             iconName="ban-outline"
-            label={t('settings.safety.blockedMembers')}
+            label={t('safety.blocked.title')}
             onPress={() => navigation.navigate('BlockedMembers')}
           />
           <ListRow

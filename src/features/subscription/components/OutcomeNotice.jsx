@@ -3,9 +3,9 @@ import { Notice } from '../../../components/Notice.jsx';
 import { useAnnouncement } from '../../../components/useAnnouncement.js';
 import { useServices } from '../../../services/ServicesProvider.jsx';
 
-const INFORMATION = { tone: 'warning', iconName: 'information-circle-outline' };
-const PENDING = { tone: 'warning', iconName: 'time-outline' };
-const FAILURE = { tone: 'destructive', iconName: 'alert-circle-outline' };
+const INFORMATION = { tone: 'warning', iconName: 'information-circle' };
+const PENDING = { tone: 'warning', iconName: 'time' };
+const FAILURE = { tone: 'destructive', iconName: 'alert-circle' };
 
 const APPEARANCE_BY_OUTCOME = {
   cancelled: INFORMATION,

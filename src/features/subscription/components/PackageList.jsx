@@ -12,7 +12,7 @@ function PackageListPlaceholder({ query }) {
   const isOnline = useIsOnline();
 
   if (!isOnline) {
-    return <Notice iconName="cloud-offline-outline" message={t('subscription.offline')} />;
+    return <Notice iconName="cloud-offline" message={t('subscription.offline')} />;
   }
   if (query.isFetching) {
     return (
@@ -26,7 +26,7 @@ function PackageListPlaceholder({ query }) {
   }
   return (
     <Notice
-      iconName="storefront-outline"
+      iconName="storefront"
       message={t(query.isError ? 'subscription.packagesFailed' : 'subscription.noPackages')}
       action={{ label: t('common.retry'), onPress: () => query.refetch() }}
     />

@@ -1,24 +1,19 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../services/toasts.js';
+import { useScreenCloser } from '../../../services/useScreenCloser.js';
 
-/** Returns to the previous screen when `isPremium` becomes true. */
+/** Closes the calling screen when `isPremium` becomes true. */
 export function useCloseOnActivation(isPremium) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const isFocused = useIsFocused();
+  const closeScreen = useScreenCloser();
   const wasPremium = useRef(isPremium);
 
   useEffect(() => {
-    // While a legal document covers this screen, goBack would close the document instead.
-    if (!isFocused) {
-      return;
-    }
     if (isPremium && !wasPremium.current) {
       showToast(t('subscription.welcome'), { iconName: 'diamond' });
-      navigation.goBack();
+      closeScreen();
     }
     wasPremium.current = isPremium;
-  }, [isFocused, isPremium, navigation, t]);
+  }, [closeScreen, isPremium, t]);
 }

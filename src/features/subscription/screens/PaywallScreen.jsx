@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BackButton } from '../../../components/BackButton.jsx';
 import { Button } from '../../../components/Button.jsx';
+import { DoubleTapGuard } from '../../../components/DoubleTapGuard.jsx';
 import { Gradient } from '../../../components/Gradient.jsx';
 import { Lattice } from '../../../components/Lattice.jsx';
 import { Screen } from '../../../components/Screen.jsx';
@@ -65,6 +66,7 @@ export function PaywallScreen({ route }) {
           </PremiumOffer>
         )}
       </View>
+      <DoubleTapGuard />
     </Screen>
   );
 }
