@@ -2,13 +2,11 @@ import { defineConfig } from '@playwright/test';
 import { findChromium } from './e2e/support/findChromium.js';
 import { LOCALES } from '@wiama/common/enums.js';
 
-const SCENE_FILES = '*.scenes.js';
-
-const screenshotProjects = LOCALES.flatMap(locale =>
-  ['large', 'small'].map(phoneName => ({
-    name: `screenshots-${locale}-${phoneName}`,
-    testMatch: SCENE_FILES,
-    metadata: { locale, phoneName, savesScreenshots: true },
+const screenshotProjects = LOCALES.flatMap(appLocale =>
+  ['large', 'small'].map(phoneSize => ({
+    name: `screenshots-${appLocale}-${phoneSize}`,
+    testMatch: 'saveScreenshots.js',
+    use: { appLocale, phoneSize },
   })),
 );
 
@@ -18,6 +16,8 @@ export default defineConfig({
   globalSetup: './e2e/support/servePreview.js',
   timeout: 120_000,
   expect: { timeout: 20_000 },
+  // Each test has its own server and database.
+  fullyParallel: true,
   workers: 2,
   reporter: 'list',
   use: {
@@ -25,14 +25,5 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromium() },
   },
-  projects: [
-    { name: 'acceptance', testMatch: '*.spec.js' },
-    {
-      // Acceptance check 12: every scene in French, with no English string on any screen.
-      name: 'acceptance-12-french',
-      testMatch: SCENE_FILES,
-      metadata: { locale: 'fr', phoneName: 'small' },
-    },
-    ...screenshotProjects,
-  ],
+  projects: [{ name: 'acceptance', testMatch: '*.spec.js' }, ...screenshotProjects],
 });

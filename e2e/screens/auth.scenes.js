@@ -1,27 +1,37 @@
-import { defineScenes } from './support/defineScenes.js';
+import { createWoman } from '../../server/test/support/factories.js';
+import { restartAsMember } from '../support/fixtures.js';
+import { failRequests, pressButton, waitForText } from '../support/pageActions.js';
 
-defineScenes({
+export const authScenes = {
   async 'Welcome and Sign-in'({ openApp, t, captureScreen }) {
     const page = await openApp();
-    const signInButton = page.getByRole('button', { name: t('auth.welcome.signIn') });
-    await signInButton.waitFor();
-    await captureScreen(page, 'welcome');
+    await captureScreen(page, 'welcome', t('auth.welcome.signIn'));
 
-    await signInButton.click();
-    await page.getByText(t('auth.signIn.title')).waitFor();
-    await captureScreen(page, 'sign-in');
+    await pressButton(page, t('auth.welcome.signIn'));
+    await captureScreen(page, 'sign-in', t('auth.signIn.title'));
 
-    await page.getByRole('button', { name: t('auth.signIn.submit') }).click();
-    await page.getByRole('button', { name: /^Refuse/ }).click();
-    await page.getByRole('alert').waitFor();
-    await captureScreen(page, 'sign-in-refused');
-  },
-
-  async 'Sign-in offline'({ openApp, t, captureScreen }) {
-    const page = await openApp();
-    await page.getByRole('button', { name: t('auth.welcome.signIn') }).click();
     await page.context().setOffline(true);
-    await page.getByRole('alert').waitFor();
-    await captureScreen(page, 'sign-in-offline');
+    await captureScreen(page, 'sign-in-offline', t('common.offline'));
+
+    await page.context().setOffline(false);
+    await pressButton(page, t('auth.signIn.submit'));
+    await pressButton(page, /^Refuse/);
+    await captureScreen(page, 'sign-in-refused', t('errors.identity_token_invalid'));
   },
-});
+
+  async 'Account loading and the crash screen'({ server, openApp, t, captureScreen }) {
+    const page = await openApp();
+    await waitForText(page, t('auth.welcome.signIn'));
+    await failRequests(page, '**/me');
+    await restartAsMember(page, await createWoman(server));
+    await captureScreen(page, 'account-error', t('common.loadFailed'));
+
+    await page.context().setOffline(true);
+    await captureScreen(page, 'account-offline', t('common.offlineTitle'));
+
+    // An account without a profile makes the first screen throw while it renders.
+    await page.route('**/me', route => route.fulfill({ json: { user: { status: 'active' } } }));
+    await page.context().setOffline(false);
+    await captureScreen(page, 'crash', t('common.crashTitle'));
+  },
+};

@@ -1,30 +1,44 @@
-import { randomUUID } from 'node:crypto';
+import { createPortraitPhotos } from '../../dev/seed/createPortraitPhotos.js';
 import { removeMessage } from '../../server/src/features/chat/removeMessage.js';
 import {
   markMessagesRead,
   relayTyping,
-  sendMessage,
   setReaction,
 } from '../../server/src/features/chat/service.js';
+import { addMessage } from '../../server/test/support/chat.js';
 import { waitUntil } from '../../server/test/support/clients.js';
 import { createMan, createMatch, createWoman } from '../../server/test/support/factories.js';
-import {
-  locateMessage,
-  longPressMessage,
-  openChat,
-  sendChatMessage,
-} from '../support/chatActions.js';
-import { createPortraitPhotos } from '../support/createPortraitPhotos.js';
-import { defineScenes } from './support/defineScenes.js';
+import { locateMessage, longPressMessage, sendChatMessage } from '../support/chatActions.js';
+import { openChat, openTab } from '../support/navigation.js';
+import { failRequests, pressButton } from '../support/pageActions.js';
+import { createSalma } from './createSalma.js';
 
-/** Matches `man` with a new woman. `addMessage(sender, body)` adds to their chat. */
+const TEXTS = {
+  en: {
+    greeting: 'Assalamu alaikum',
+    question: 'Assalamu alaikum Salma. What does a good family life look like to you?',
+    answer: 'Wa alaikum salam! A calm home, and an open door on Fridays.',
+    request: 'I’d love that. May I speak to your family?',
+    phoneNumber: 'You can reach my father on\n06 39 98 12 34',
+    thanks: 'Thank you. I’ll call him on Saturday.',
+    confirmation: 'Saturday works, insha’Allah',
+  },
+  fr: {
+    greeting: 'Assalamou alaykoum',
+    question: 'Assalamou alaykoum Salma. Comment imaginez-vous la vie de famille ?',
+    answer: 'Wa alaykoum salam ! Un foyer calme, ouvert le vendredi.',
+    request: 'Cela me plaît. Puis-je parler à votre famille ?',
+    phoneNumber: 'Vous pouvez joindre mon père au\n06 39 98 12 34',
+    thanks: 'Merci. Je l’appelle samedi.',
+    confirmation: 'Samedi me convient, incha’Allah',
+  },
+};
+
+/** Matches `man` with a new woman named `firstName`, and resolves to `{woman, matchId}`. */
 async function createChat(server, man, firstName) {
   const photos = await createPortraitPhotos(firstName, 'female');
   const woman = await createWoman(server, { profile: { firstName }, photos });
-  const matchId = await createMatch(server, man, woman);
-  const addMessage = (sender, body) =>
-    sendMessage(server.context, sender.userId, { matchId, body, clientId: randomUUID() });
-  return { woman, matchId, addMessage };
+  return { woman, matchId: await createMatch(server, man, woman) };
 }
 
 function showTyping(server, { woman, matchId }, indicator) {
@@ -34,75 +48,74 @@ function showTyping(server, { woman, matchId }, indicator) {
   });
 }
 
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
-
-defineScenes({
-  async 'Chats list'({ server, openApp, t, captureScreen }) {
+export const chatScenes = {
+  async 'Chats list'({ server, openApp, locale, t, captureScreen }) {
+    const texts = TEXTS[locale];
     const man = await createMan(server);
     server.clock.advanceTime({ days: -3 });
-    const awa = await createChat(server, man, 'Awa');
-    await awa.addMessage(man, 'Merci, je vais le lire');
+    const olderChat = await createChat(server, man, 'Awa');
+    await addMessage(server, man, olderChat.matchId, texts.thanks);
     server.clock.advanceTime({ days: 3 });
-    const ines = await createChat(server, man, 'Inès');
-    await ines.addMessage(man, 'Assalamou aleykoum');
-    const salma = await createChat(server, man, 'Salma');
-    await salma.addMessage(salma.woman, 'Wa aleykoum salam');
-    await salma.addMessage(salma.woman, 'Samedi me convient, incha’Allah');
+    const typingChat = await createChat(server, man, 'Inès');
+    await addMessage(server, man, typingChat.matchId, texts.greeting);
+    const unreadChat = await createChat(server, man, 'Leïla');
+    await addMessage(server, unreadChat.woman, unreadChat.matchId, texts.greeting);
+    await addMessage(server, unreadChat.woman, unreadChat.matchId, texts.confirmation);
     await createChat(server, man, 'Khady');
     await createChat(server, man, 'Nour');
 
     const page = await openApp(man);
-    await page.getByRole('tab', { name: t('common.tabs.Chats') }).click();
-    await showTyping(server, ines, page.getByText(t('chat.typing')));
+    await openTab(page, t, 'Chats');
+    await showTyping(server, typingChat, page.getByText(t('chat.typing')));
     await captureScreen(page, 'chats');
 
-    await openChat(page, 'Nour', t('common.tabs.Chats'));
-    await page.getByText(t('chat.openers.message')).waitFor();
-    await captureScreen(page, 'chat-empty');
+    await openChat(page, t, 'Nour');
+    await captureScreen(page, 'chat-empty', t('chat.openers.message'));
 
-    await page.getByRole('textbox').fill('Assalamou aleykoum. '.repeat(51));
+    await page.getByRole('textbox').fill(`${texts.question} `.repeat(16));
     await captureScreen(page, 'chat-too-long');
   },
 
   async 'Chats list without matches'({ server, openApp, t, captureScreen }) {
     const page = await openApp(await createMan(server));
-    await page.getByRole('tab', { name: t('common.tabs.Chats') }).click();
-    await page.getByText(t('chat.list.emptyTitle')).waitFor();
-    await captureScreen(page, 'chats-empty');
+    await openTab(page, t, 'Chats');
+    await captureScreen(page, 'chats-empty', t('chat.list.emptyTitle'));
 
-    await page.route('**/matches', route => route.abort());
+    await failRequests(page, '**/matches');
     await page.reload();
-    await page.getByRole('tab', { name: t('common.tabs.Chats') }).click();
-    await page.getByText(t('common.loadFailed')).waitFor();
-    await captureScreen(page, 'chats-error');
+    await openTab(page, t, 'Chats');
+    await captureScreen(page, 'chats-error', t('common.loadFailed'));
 
     await page.context().setOffline(true);
     await page.getByRole('heading', { name: t('common.offlineTitle') }).waitFor();
     await captureScreen(page, 'chats-offline');
   },
 
-  async Chat({ server, openApp, t, captureScreen }) {
-    const man = await createMan(server);
-    const chat = await createChat(server, man, 'Salma');
-    const { woman, matchId, addMessage } = chat;
-    await addMessage(man, 'Assalamou aleykoum Salma. Comment imaginez-vous la vie de famille ?');
-    const reply = await addMessage(
-      woman,
-      'Wa aleykoum salam ! Un foyer calme, ouvert le vendredi.',
-    );
-    await addMessage(woman, 'Vous pouvez joindre mon père au 06 39 98 12 34');
-    await markMessagesRead(server.context, woman.userId, { matchId, upToId: reply.id });
+  async Chat({ server, openApp, locale, t, captureScreen }) {
+    const texts = TEXTS[locale];
+    const [man, woman] = await Promise.all([createMan(server), createSalma(server, locale)]);
+    const matchId = await createMatch(server, man, woman);
+    await addMessage(server, man, matchId, texts.question);
+    server.clock.advanceTime({ minutes: 4 });
+    const reply = await addMessage(server, woman, matchId, texts.answer);
+    server.clock.advanceTime({ minutes: 2 });
+    const request = await addMessage(server, man, matchId, texts.request);
+    server.clock.advanceTime({ minutes: 5 });
+    await addMessage(server, woman, matchId, texts.phoneNumber);
+    await markMessagesRead(server.context, woman.userId, { matchId, upToId: request.id });
     await setReaction(server.context, man.userId, { messageId: reply.id, emoji: '❤️' });
 
     const page = await openApp(man);
-    await openChat(page, 'Salma', t('common.tabs.Chats'));
-    await locateMessage(page, 'Un foyer calme').waitFor();
-    await showTyping(server, chat, page.getByRole('button', { name: t('chat.typing') }));
+    await openChat(page, t, 'Salma');
+    await locateMessage(page, texts.answer).waitFor();
+    await showTyping(
+      server,
+      { woman, matchId },
+      page.getByRole('button', { name: t('chat.typing') }),
+    );
     await captureScreen(page, 'chat');
 
-    await longPressMessage(page, 'Un foyer calme');
+    await longPressMessage(page, texts.answer);
     await captureScreen(page, 'chat-reactions');
     await pressButton(page, t('chat.reactions.🤲'));
 
@@ -110,60 +123,55 @@ defineScenes({
     await page.getByRole('dialog').waitFor();
     await captureScreen(page, 'chat-menu');
     await pressButton(page, t('chat.unmatch.action'));
-    await page.getByText(t('chat.unmatch.message')).waitFor();
-    await captureScreen(page, 'chat-unmatch');
+    await captureScreen(page, 'chat-unmatch', t('chat.unmatch.message'));
     await pressButton(page, t('common.cancel'));
 
     await page.context().setOffline(true);
-    await sendChatMessage(page, 'Merci. Je l’appelle samedi.', t('chat.composer.send'));
-    await page.getByText(t('chat.message.status.pending'), { exact: true }).waitFor();
-    await captureScreen(page, 'chat-offline');
+    await sendChatMessage(page, t, texts.thanks);
+    await captureScreen(page, 'chat-offline', t('chat.message.status.pending'));
 
     // Without the match list, the app learns of the unmatch only through the refused message.
     await woman.http.delete(`/matches/${matchId}`);
-    await page.route('**/matches', route => route.abort());
+    await failRequests(page, '**/matches');
     await page.context().setOffline(false);
-    await page.getByText(t('chat.message.status.failed'), { exact: true }).waitFor();
-    await captureScreen(page, 'chat-failed');
+    await captureScreen(page, 'chat-failed', t('chat.message.status.failed'));
 
-    await page.unroute('**/matches');
-    await page.getByText(t('chat.ended.title')).waitFor();
-    await captureScreen(page, 'chat-ended');
+    await page.unrouteAll();
+    await captureScreen(page, 'chat-ended', t('chat.ended.title'));
   },
 
-  async 'Chat history'({ server, openApp, t, captureScreen }) {
+  async 'Chat history'({ server, openApp, locale, t, captureScreen }) {
+    const texts = TEXTS[locale];
     const man = await createMan(server);
     server.clock.advanceTime({ days: -9 });
-    const { woman, addMessage } = await createChat(server, man, 'Maryam');
+    const { woman, matchId } = await createChat(server, man, 'Maryam');
     for (let dayIndex = 0; dayIndex < 9; dayIndex += 1) {
-      await addMessage(man, 'Bonne journée à vous');
+      await addMessage(server, man, matchId, texts.greeting);
       server.clock.advanceTime({ days: 1 });
     }
-    const { id: removedId } = await addMessage(woman, 'Bonjour');
+    const { id: removedId } = await addMessage(server, woman, matchId, texts.greeting);
     await server.database.runTransaction(transaction =>
       removeMessage(server.context, transaction, removedId),
     );
-    const { id: messageId } = await addMessage(man, 'Oui');
+    const { id: messageId } = await addMessage(server, man, matchId, 'OK');
     await setReaction(server.context, woman.userId, { messageId, emoji: '😊' });
     await setReaction(server.context, man.userId, { messageId, emoji: '👍' });
-    await addMessage(woman, `Macha’Alla${'a'.repeat(40)}h`);
-    await addMessage(woman, 'أسكن في Lille منذ 2021');
+    await addMessage(server, woman, matchId, `Macha’Alla${'a'.repeat(40)}h`);
+    await addMessage(server, woman, matchId, 'أسكن في Lille منذ 2021');
 
     const page = await openApp(man);
-    await page.route('**/messages?*', route => route.abort());
-    await openChat(page, 'Maryam', t('common.tabs.Chats'));
-    await page.getByText(t('chat.history.failed')).waitFor();
-    await captureScreen(page, 'chat-history-error');
+    await failRequests(page, '**/messages?*');
+    await openChat(page, t, 'Maryam');
+    await captureScreen(page, 'chat-history-error', t('chat.history.failed'));
 
-    await page.unroute('**/messages?*');
+    await page.unrouteAll();
     await pressButton(page, t('common.retry'));
-    await page.getByText(t('chat.message.removed')).waitFor();
-    await captureScreen(page, 'chat-history');
+    await captureScreen(page, 'chat-history', t('chat.message.removed'));
 
     await page.getByText(t('chat.history.start', { date: '' })).scrollIntoViewIfNeeded();
     await page.getByRole('button', { name: t('chat.history.scrollToLatest') }).waitFor();
-    await addMessage(woman, 'Et vous ?');
+    await addMessage(server, woman, matchId, texts.confirmation);
     await page.getByRole('button', { name: t('chat.list.unreadCount', { count: 1 }) }).waitFor();
     await captureScreen(page, 'chat-scrolled');
   },
-});
+};

@@ -1,4 +1,6 @@
+import { expect } from '@playwright/test';
 import { subHours } from 'date-fns/subHours';
+import { createPortraitPhotos } from '../../dev/seed/createPortraitPhotos.js';
 import {
   createMan,
   createMatch,
@@ -10,9 +12,8 @@ import {
   postReport,
   sendConversation,
 } from '../../server/test/support/moderation.js';
-import { createPortraitPhotos } from '../support/createPortraitPhotos.js';
-import { getButton, openModeration, selectQueue } from '../support/moderationActions.js';
-import { defineScenes } from './support/defineScenes.js';
+import { openModeration } from '../support/navigation.js';
+import { failRequests, pressButton, waitForText } from '../support/pageActions.js';
 
 const TEXTS = {
   en: {
@@ -68,52 +69,62 @@ async function createReports(server, texts) {
   await postReport(await createWoman(server), man);
 }
 
-defineScenes({
+export const moderationScenes = {
   async Moderation({ server, openApp, locale, t, captureScreen }) {
     await createSubmissions(server, TEXTS[locale]);
     await createReports(server, TEXTS[locale]);
     const page = await openApp(await createModerator(server));
-    const pressButton = key => getButton(page, t(key)).click();
-    async function captureWhenShown(key, screenName) {
-      await page.getByText(t(key), { exact: true }).filter({ visible: true }).last().waitFor();
-      await captureScreen(page, `moderation-${screenName}`);
-    }
-    async function captureItem(key, screenName) {
-      await page.getByText(t(key), { exact: true }).waitFor();
-      await page.getByRole('button', { disabled: true }).waitFor({ state: 'hidden' });
-      await captureScreen(page, `moderation-${screenName}`);
+    const selectQueue = queue =>
+      page.getByRole('tab', { name: t(`moderation.queues.${queue}`) }).click();
+    async function captureItem(screenName, expectedText) {
+      await waitForText(page, expectedText);
+      await expect(page.getByRole('button', { disabled: true })).toHaveCount(0);
+      await captureScreen(page, screenName);
     }
 
     await openModeration(page, t);
-    await captureItem('moderation.photo.submitted', 'photo');
-    await selectQueue(page, t, 'profiles');
-    await captureItem('moderation.profile.edited', 'profile');
-    await selectQueue(page, t, 'selfies');
-    await captureItem('moderation.selfie.faceMatch', 'selfie');
-    await pressButton('moderation.actions.submission.reject');
-    await captureWhenShown('moderation.reasonSheet.reject', 'reject-sheet');
-    await pressButton('options.moderationReason.low_quality');
-    await captureWhenShown('moderation.emptyTitle', 'empty');
+    await captureItem('moderation-photo', t('moderation.photo.submitted'));
+    await selectQueue('profiles');
+    await captureItem('moderation-profile', t('moderation.profile.edited'));
+    await selectQueue('selfies');
+    await captureItem('moderation-selfie', t('moderation.selfie.faceMatch'));
+    await pressButton(page, t('moderation.actions.submission.reject'));
+    await captureScreen(page, 'moderation-reject-sheet', t('moderation.reasonSheet.reject'));
+    await pressButton(page, t('options.moderationReason.low_quality'));
+    await captureScreen(page, 'moderation-empty', t('moderation.emptyTitle'));
 
-    await page.route('**/moderation/reports', route => route.abort());
-    await selectQueue(page, t, 'reports');
-    await captureWhenShown('common.loadFailed', 'error');
+    await failRequests(page, '**/moderation/reports');
+    await selectQueue('reports');
+    await captureScreen(page, 'moderation-error', t('common.loadFailed'));
     await page.unrouteAll();
-    await pressButton('common.retry');
-    await captureItem('moderation.report.message', 'message-report');
-    await pressButton('moderation.actions.suspend');
-    await captureWhenShown('moderation.reasonSheet.suspend', 'suspend-sheet');
-    await pressButton('options.moderationReason.scam');
-    await captureItem('safety.report.reasons.fake', 'profile-report');
+    await pressButton(page, t('common.retry'));
+    await captureItem('moderation-message-report', t('moderation.report.message'));
+    await pressButton(page, t('moderation.actions.suspend'));
+    await captureScreen(page, 'moderation-suspend-sheet', t('moderation.reasonSheet.suspend'));
+    await pressButton(page, t('options.moderationReason.scam'));
+    await captureItem('moderation-profile-report', t('safety.report.reasons.fake'));
     await page.context().setOffline(true);
-    await captureWhenShown('common.offline', 'offline');
-    await page.context().setOffline(false);
+    await captureScreen(page, 'moderation-offline', t('common.offline'));
 
-    await pressButton('moderation.suspensions.title');
-    await captureWhenShown('moderation.suspensions.intro', 'suspensions');
-    await getButton(page, `${t('moderation.suspensions.reinstate')} Karim`).click();
-    await captureWhenShown('moderation.suspensions.confirmMessage', 'reinstate-sheet');
-    await pressButton('moderation.suspensions.reinstate');
-    await captureWhenShown('moderation.suspensions.emptyTitle', 'suspensions-empty');
+    await pressButton(page, t('moderation.suspensions.title'));
+    await captureScreen(page, 'moderation-suspensions-offline', t('common.offlineTitle'));
+    await failRequests(page, '**/moderation/suspensions');
+    await page.context().setOffline(false);
+    await captureScreen(page, 'moderation-suspensions-error', t('common.loadFailed'));
+    await page.unrouteAll();
+    await pressButton(page, t('common.retry'));
+    await captureScreen(page, 'moderation-suspensions', t('moderation.suspensions.intro'));
+    await pressButton(page, `${t('moderation.suspensions.reinstate')} Karim`);
+    await captureScreen(
+      page,
+      'moderation-reinstate-sheet',
+      t('moderation.suspensions.confirmMessage'),
+    );
+    await pressButton(page, t('moderation.suspensions.reinstate'));
+    await captureScreen(
+      page,
+      'moderation-suspensions-empty',
+      t('moderation.suspensions.emptyTitle'),
+    );
   },
-});
+};

@@ -1,25 +1,27 @@
+import { createPortraitPhotos } from '../../dev/seed/createPortraitPhotos.js';
 import { createMan, createMatch, createWoman } from '../../server/test/support/factories.js';
-import { createPortraitPhotos } from '../support/createPortraitPhotos.js';
-import { runSimulation } from '../support/fixtures.js';
-import { defineScenes } from './support/defineScenes.js';
+import { openTab } from '../support/navigation.js';
+import { pressButton, runSimulation, waitForText } from '../support/pageActions.js';
 
-defineScenes({
+export const notificationsScenes = {
   async 'Notification permission and banner'({ server, openApp, t, captureScreen }) {
     const woman = await createWoman(server);
-    const man = await createMan(server, { photos: await createPortraitPhotos('Yusuf', 'male') });
+    const man = await createMan(server, {
+      photos: await createPortraitPhotos('yusuf-ziani', 'male'),
+    });
     await createMatch(server, woman, man);
     const page = await openApp(woman);
-    const chatsTab = page.getByRole('tab', { name: t('common.tabs.Chats') });
-    await chatsTab.waitFor();
+    await waitForText(page, t('common.tabs.Chats'));
     await runSimulation(page, 'Deny the notification permission');
-    await chatsTab.click();
-    const enableButton = page.getByRole('button', { name: t('notifications.prompt.enable') });
-    await enableButton.waitFor();
-    await captureScreen(page, 'notification-prompt');
+    await openTab(page, t, 'Chats');
+    await captureScreen(page, 'notification-prompt', t('notifications.prompt.title'));
 
-    await enableButton.click();
-    await page.getByText(t('notifications.prompt.refusedTitle')).waitFor();
-    await captureScreen(page, 'notification-prompt-refused');
+    await pressButton(page, t('notifications.prompt.enable'));
+    await captureScreen(
+      page,
+      'notification-prompt-refused',
+      t('notifications.prompt.refusedTitle'),
+    );
 
     await runSimulation(page, 'Push a photo rejection');
     await page.getByRole('alert').waitFor();
@@ -27,9 +29,9 @@ defineScenes({
 
     // A reload restores the fake's permission.
     await page.reload();
-    await chatsTab.click();
+    await openTab(page, t, 'Chats');
     await runSimulation(page, 'Push a photo rejection');
     await page.getByTestId('notification-banner').waitFor();
     await captureScreen(page, 'notification-banner');
   },
-});
+};

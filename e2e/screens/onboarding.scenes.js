@@ -8,24 +8,19 @@ import {
   fillIdentityStep,
   fillPhotosStep,
 } from '../support/completeOnboarding.js';
-import { runSimulation } from '../support/fixtures.js';
-import { defineScenes } from './support/defineScenes.js';
+import { failRequests, getButton, pressButton, runSimulation } from '../support/pageActions.js';
 
-defineScenes({
+export const onboardingScenes = {
   async Onboarding({ server, openApp, t, captureScreen }) {
     await insertTestCities(server);
     const page = await openApp(await signInMember(server));
-    const pressButton = key => page.getByRole('button', { name: t(key) }).click();
-
-    await page.getByText(t('onboarding.steps.identity.title')).waitFor();
-    await captureScreen(page, 'onboarding-1-empty');
-    await pressButton('onboarding.menu.title');
+    await captureScreen(page, 'onboarding-1-empty', t('onboarding.steps.identity.title'));
+    await pressButton(page, t('onboarding.menu.title'));
     await page.getByRole('dialog').waitFor();
     await captureScreen(page, 'onboarding-menu');
     await page.keyboard.press('Escape');
-    await pressButton('common.continue');
-    await page.getByText(t('validation.must_accept')).waitFor();
-    await captureScreen(page, 'onboarding-1-errors');
+    await pressButton(page, t('common.continue'));
+    await captureScreen(page, 'onboarding-1-errors', t('validation.must_accept'));
     await fillIdentityStep(page, t);
     await captureScreen(page, 'onboarding-1-identity');
 
@@ -36,14 +31,14 @@ defineScenes({
 
     await continueToStep(page, t, 'background');
     await fillBackgroundStep(page, t);
-    await pressButton('profile.placeholders.origins');
+    await page.getByRole('button', { name: t('profile.placeholders.origins') }).click();
     await page.getByRole('dialog').waitFor();
     await captureScreen(page, 'onboarding-3-origins');
     await chooseInPicker(page, t, 'Mali');
     await captureScreen(page, 'onboarding-3-background');
 
     await continueToStep(page, t, 'photos');
-    await page.getByRole('button', { name: t('photos.add') }).waitFor();
+    await getButton(page, t('photos.add')).waitFor();
     await captureScreen(page, 'onboarding-4-empty');
     await fillPhotosStep(page, t);
     await captureScreen(page, 'onboarding-4-photos');
@@ -57,29 +52,33 @@ defineScenes({
     ]) {
       await runSimulation(page, simulation);
       await pressButton(
-        failure === 'unavailable' ? 'profile.location.usePosition' : 'common.retry',
+        page,
+        t(failure === 'unavailable' ? 'profile.location.usePosition' : 'common.retry'),
       );
-      await page.getByText(t(`profile.location.failures.${failure}.title`)).waitFor();
-      await captureScreen(page, `onboarding-5-${failure}`);
+      await captureScreen(
+        page,
+        `onboarding-5-${failure}`,
+        t(`profile.location.failures.${failure}.title`),
+      );
     }
 
-    await pressButton('profile.location.chooseCity');
+    await pressButton(page, t('profile.location.chooseCity'));
     await page.getByRole('dialog').waitFor();
     await captureScreen(page, 'city-search');
+    await failRequests(page, '**/cities?*');
     await page.getByRole('textbox').fill('xyz');
-    await page.getByText(t('profile.citySearch.emptyTitle')).waitFor();
-    await captureScreen(page, 'city-search-empty');
+    await captureScreen(page, 'city-search-error', t('common.loadFailed'));
+    await page.unrouteAll();
+    await pressButton(page.getByRole('dialog'), t('common.retry'));
+    await captureScreen(page, 'city-search-empty', t('profile.citySearch.emptyTitle'));
     await page.getByRole('textbox').fill('saint');
-    await page.getByText('Saint-Galmier').waitFor();
-    await captureScreen(page, 'city-search-results');
+    await captureScreen(page, 'city-search-results', 'Saint-Galmier');
     await page.getByText('Saint-Galmier').click();
-    await page.getByText(t('profile.location.shownTown')).waitFor();
-    await captureScreen(page, 'onboarding-5-location');
+    await captureScreen(page, 'onboarding-5-location', t('profile.location.shownTown'));
 
     await continueToStep(page, t, 'preferences');
     await captureScreen(page, 'onboarding-6-preferences');
     await page.context().setOffline(true);
-    await page.getByText(t('common.offline')).waitFor();
-    await captureScreen(page, 'onboarding-6-offline');
+    await captureScreen(page, 'onboarding-6-offline', t('common.offline'));
   },
-});
+};

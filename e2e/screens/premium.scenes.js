@@ -1,8 +1,8 @@
+import { createPortraitPhotos } from '../../dev/seed/createPortraitPhotos.js';
 import { createQuotaUsage } from '../../server/test/support/discoveryRequests.js';
 import { createMan, createSwipe, createWoman } from '../../server/test/support/factories.js';
-import { createPortraitPhotos } from '../support/createPortraitPhotos.js';
-import { runSimulation } from '../support/fixtures.js';
-import { defineScenes } from './support/defineScenes.js';
+import { openTab } from '../support/navigation.js';
+import { failRequests, pressButton, runSimulation } from '../support/pageActions.js';
 
 const SENDER_PROFILES = [
   { firstName: 'Inès', city: 'Villeurbanne', birthDate: '1999-02-11', practiceLevel: 3 },
@@ -11,10 +11,6 @@ const SENDER_PROFILES = [
   { firstName: 'Khady', birthDate: '2000-05-04', marriageTimeline: '1_to_2y' },
   { firstName: 'Nour', birthDate: '1998-12-20', diet: 'mostly_halal' },
 ];
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
 
 function pressBuyButton(page, t) {
   return page.getByRole('button', { name: t('subscription.buy', { price: '' }) }).click();
@@ -34,10 +30,6 @@ async function createMemberWithUsage(server, usage) {
   return member;
 }
 
-function openLikedYou(page, t) {
-  return page.getByRole('tab', { name: t('common.tabs.LikedYou') }).click();
-}
-
 async function createIncomingLikes(server, member) {
   for (const profile of SENDER_PROFILES) {
     const photos = await createPortraitPhotos(profile.firstName, 'female');
@@ -46,7 +38,7 @@ async function createIncomingLikes(server, member) {
   }
 }
 
-defineScenes({
+export const premiumScenes = {
   async Filters({ server, openApp, t, captureScreen }) {
     const page = await openApp(
       await createMan(server, { preferences: { ageMin: 24, ageMax: 34 } }),
@@ -71,7 +63,7 @@ defineScenes({
     await pressButton(page, t('common.done'));
 
     await getFilterRow('languages').click();
-    await page.getByRole('checkbox').nth(2).click();
+    await page.getByRole('checkbox', { name: t('options.languages.ar') }).click();
     await captureScreen(page, 'filters-language-picker');
     await pressButton(page, t('common.done'));
 
@@ -79,56 +71,46 @@ defineScenes({
     await captureScreen(page, 'filters-premium');
 
     await page.context().setOffline(true);
-    await page.getByText(t('preferences.offline')).waitFor();
-    await captureScreen(page, 'filters-offline');
+    await captureScreen(page, 'filters-offline', t('preferences.offline'));
   },
 
   async 'Liked you'({ server, openApp, t, captureScreen }) {
     const member = await createMan(server);
     const page = await openApp(member);
-    await page.route('**/likes', route => route.abort());
+    await failRequests(page, '**/likes');
     await page.reload();
-    await openLikedYou(page, t);
-    await page.getByText(t('common.loadFailed')).waitFor();
-    await captureScreen(page, 'liked-you-error');
+    await openTab(page, t, 'LikedYou');
+    await captureScreen(page, 'liked-you-error', t('common.loadFailed'));
 
     await page.context().setOffline(true);
-    await page.getByText(t('common.offlineTitle')).last().waitFor();
-    await captureScreen(page, 'liked-you-offline');
+    await captureScreen(page, 'liked-you-offline', t('common.offlineTitle'));
 
-    await page.unroute('**/likes');
+    await page.unrouteAll();
     await page.context().setOffline(false);
-    await page.getByText(t('likes.empty.title')).waitFor();
-    await captureScreen(page, 'liked-you-empty');
+    await captureScreen(page, 'liked-you-empty', t('likes.empty.title'));
 
     await createIncomingLikes(server, member);
     await pressButton(page, t('likes.empty.action'));
-    await openLikedYou(page, t);
-    await page.getByText(t('likes.unlock')).waitFor();
-    await captureScreen(page, 'liked-you-locked');
+    await openTab(page, t, 'LikedYou');
+    await captureScreen(page, 'liked-you-locked', t('likes.unlock'));
 
     await pressButton(page, t('likes.unlock'));
     await page.getByRole('radio').first().waitFor();
     await captureScreen(page, 'paywall-likes');
 
     await completePurchase(page, t);
-    await openLikedYou(page, t);
-    await page.getByText('Villeurbanne', { exact: true }).waitFor();
-    await captureScreen(page, 'liked-you-premium');
+    await openTab(page, t, 'LikedYou');
+    await captureScreen(page, 'liked-you-premium', 'Villeurbanne');
   },
 
   async 'Paywall outcomes'({ server, openApp, t, captureScreen }) {
     const page = await openApp(await createMemberWithUsage(server, { discoveriesUsed: 25 }));
-
-    async function captureOutcome(outcome, screenshotName) {
-      await page.getByText(t(`subscription.outcomes.${outcome}`)).waitFor();
-      await captureScreen(page, screenshotName);
-    }
+    const captureOutcome = (outcome, screenName) =>
+      captureScreen(page, screenName, t(`subscription.outcomes.${outcome}`));
 
     await runSimulation(page, 'Withdraw the packages');
     await pressButton(page, t('discovery.actions.like'));
-    await page.getByText(t('subscription.noPackages')).waitFor();
-    await captureScreen(page, 'paywall-no-packages');
+    await captureScreen(page, 'paywall-no-packages', t('subscription.noPackages'));
 
     await runSimulation(page, 'Offer the packages');
     await pressButton(page, t('common.retry'));
@@ -136,24 +118,23 @@ defineScenes({
     await captureScreen(page, 'paywall');
 
     await page.context().setOffline(true);
-    await page.getByRole('alert').last().waitFor();
-    await captureScreen(page, 'paywall-offline');
+    await captureScreen(page, 'paywall-offline', t('common.offline'));
     await page.context().setOffline(false);
 
     await pressButton(page, t('subscription.restore'));
     await captureOutcome('nothingToRestore', 'paywall-nothing-to-restore');
 
-    for (const [simulation, outcome, screenshotName] of [
+    for (const [simulation, outcome, screenName] of [
       ['Cancel the next purchase', 'cancelled', 'paywall-cancelled'],
       ['Fail the next purchase', 'purchaseFailed', 'paywall-failed'],
       ['Defer the next purchase', 'deferred', 'paywall-deferred'],
     ]) {
       await runSimulation(page, simulation);
       await pressBuyButton(page, t);
-      await captureOutcome(outcome, screenshotName);
+      await captureOutcome(outcome, screenName);
     }
 
-    await page.route('**/me/subscription', route => route.abort());
+    await failRequests(page, '**/me/subscription');
     await pressBuyButton(page, t);
     await captureOutcome('activationPending', 'paywall-activation-pending');
   },
@@ -165,9 +146,8 @@ defineScenes({
     await captureScreen(page, 'paywall-super-likes');
 
     await completePurchase(page, t);
-    await page.getByRole('tab', { name: t('common.tabs.MyProfile') }).click();
-    await page.getByRole('button', { name: /Premium/ }).click();
-    await page.getByText(t('subscription.manage')).waitFor();
-    await captureScreen(page, 'paywall-active');
+    await openTab(page, t, 'MyProfile');
+    await pressButton(page, /Premium/);
+    await captureScreen(page, 'paywall-active', t('subscription.manage'));
   },
-});
+};

@@ -1,68 +1,45 @@
 import { insertRow } from '../../dev/seed/insertRow.js';
-import { createWoman } from '../../server/test/support/factories.js';
-import { createPortraitPhotos } from '../support/createPortraitPhotos.js';
-import { defineScenes } from './support/defineScenes.js';
+import { openTab } from '../support/navigation.js';
+import { failRequests, pressButton, waitForText } from '../support/pageActions.js';
+import { createSalma, SALMA_TEXTS } from './createSalma.js';
 
-const BIO =
-  'J’aime les longues marches, la calligraphie et les repas en famille. Je souhaite fonder un foyer paisible.';
+const REJECTED_TEXTS = {
+  en: { bio: 'Write to me on 06 39 98 12 34', rejectNote: 'Please remove the number.' },
+  fr: { bio: 'Écrivez-moi au 06 39 98 12 34', rejectNote: 'Merci de retirer le numéro.' },
+};
 
-async function createSalma(server, { profile, secondPhoto }) {
-  const [firstPortrait, secondPortrait] = await createPortraitPhotos('salma', 'female', 2);
-  return createWoman(server, {
-    profile: { bio: BIO, languages: ['fr', 'ar'], ...profile },
-    photos: [firstPortrait, { ...secondPortrait, ...secondPhoto }],
-  });
-}
-
-function insertRejectedRevision(server, member) {
+function insertRejectedRevision(server, member, locale) {
   return insertRow(server.database, 'profile_revisions', {
     userId: member.userId,
     firstName: 'Salma',
     birthDate: '1997-06-15',
     gender: 'female',
-    profession: 'Architecte',
-    bio: 'Écrivez-moi au 06 39 98 12 34',
+    profession: SALMA_TEXTS[locale].profession,
+    ...REJECTED_TEXTS[locale],
     status: 'rejected',
     rejectReason: 'contact_details',
-    rejectNote: 'Merci de retirer le numéro.',
     createdAt: server.clock.now(),
   });
 }
 
-async function openMyProfile(page, t) {
-  await page.getByRole('tab', { name: t('common.tabs.MyProfile') }).click();
-  await page.getByText(t('profile.photosNote')).waitFor();
-}
-
-/** Presses the button `buttonName`, and waits for the screen or sheet that shows `expectedText`. */
-async function openWithButton(page, buttonName, expectedText) {
-  await page.getByRole('button', { name: buttonName }).click();
-  await page.getByText(expectedText).filter({ visible: true }).first().waitFor();
-}
-
-function goBack(page, t) {
-  return page.getByRole('button', { name: t('common.back'), exact: true }).click();
-}
-
-function openSection(page, t, section, expectedText) {
+function openSection(page, t, section) {
   const title = t(`profile.sections.${section}`);
-  return openWithButton(page, t('profile.edit.sectionAction', { title }), expectedText);
+  return pressButton(page, t('profile.edit.sectionAction', { title }));
 }
 
-defineScenes({
-  async 'My profile and Edit profile'({ server, openApp, t, captureScreen }) {
-    const page = await openApp(
-      await createSalma(server, { secondPhoto: { moderation: 'pending' } }),
-    );
-    await openMyProfile(page, t);
-    await captureScreen(page, 'my-profile');
+export const profileScenes = {
+  async 'My profile and Edit profile'({ server, openApp, locale, t, captureScreen }) {
+    const photos = [{}, { moderation: 'pending' }];
+    const page = await openApp(await createSalma(server, locale, { photos }));
+    await openTab(page, t, 'MyProfile');
+    await captureScreen(page, 'my-profile', t('profile.photosNote'));
 
-    await openWithButton(page, t('profile.menu.preview'), BIO);
-    await captureScreen(page, 'profile-preview');
-    await goBack(page, t);
+    await pressButton(page, t('profile.menu.preview'));
+    await captureScreen(page, 'profile-preview', SALMA_TEXTS[locale].bio);
+    await pressButton(page, t('common.back'));
 
-    await openWithButton(page, t('profile.menu.edit'), t('profile.sections.identity'));
-    await captureScreen(page, 'edit-profile');
+    await pressButton(page, t('profile.menu.edit'));
+    await captureScreen(page, 'edit-profile', t('profile.sections.identity'));
     await page.getByText(t('profile.fields.city')).scrollIntoViewIfNeeded();
     await captureScreen(page, 'edit-profile-end');
 
@@ -71,63 +48,68 @@ defineScenes({
       ['background', 'profile.hints.profession'],
       ['faith', 'profile.questions.prayer'],
     ]) {
-      await openSection(page, t, section, t(expectedKey));
-      await captureScreen(page, `edit-profile-${section}`);
-      await goBack(page, t);
+      await openSection(page, t, section);
+      await captureScreen(page, `edit-profile-${section}`, t(expectedKey));
+      await pressButton(page, t('common.back'));
     }
 
-    await openSection(page, t, 'identity', t('profile.hints.firstName'));
+    await openSection(page, t, 'identity');
     await page.getByRole('textbox', { name: t('profile.fields.firstName') }).fill('Selma');
     await captureScreen(page, 'edit-profile-identity');
-    await goBack(page, t);
-    await page.getByRole('dialog').waitFor();
-    await captureScreen(page, 'edit-profile-discard');
-    await page.getByRole('button', { name: t('common.cancel') }).click();
-    await openWithButton(page, t('common.save'), t('profile.revision.edit.pending.title'));
+    await pressButton(page, t('common.back'));
+    await captureScreen(page, 'edit-profile-discard', t('profile.edit.discard.title'));
+    await pressButton(page, t('common.cancel'));
+
+    await pressButton(page, t('common.save'));
     await page.getByText(t('profile.revision.edit.pending.title')).scrollIntoViewIfNeeded();
     await captureScreen(page, 'edit-profile-pending');
-    await openWithButton(
-      page,
-      t('profile.revision.restore.action'),
-      t('profile.revision.restore.message'),
-    );
-    await captureScreen(page, 'edit-profile-restore');
-    await page.getByRole('button', { name: t('common.cancel') }).click();
-    await goBack(page, t);
+    await pressButton(page, t('profile.revision.restore.action'));
+    await captureScreen(page, 'edit-profile-restore', t('profile.revision.restore.message'));
+    await pressButton(page, t('common.cancel'));
+    await pressButton(page, t('common.back'));
 
-    await openWithButton(page, t('profile.pause.row'), t('profile.pause.title'));
-    await captureScreen(page, 'my-profile-pause');
-    await openWithButton(page, t('profile.pause.action'), t('profile.visibility.paused.message'));
+    const pauseRow = page.getByRole('button', { name: t('profile.pause.row') });
+    await pauseRow.click();
+    await captureScreen(page, 'my-profile-pause', t('profile.pause.title'));
+    await pressButton(page, t('profile.pause.action'));
+    await waitForText(page, t('profile.visibility.paused.message'));
+    await pauseRow.click();
+    await captureScreen(page, 'my-profile-resume', t('profile.resume.title'));
+    await pressButton(page, t('common.cancel'));
     await page.context().setOffline(true);
     await page.getByRole('heading', { name: 'Selma' }).scrollIntoViewIfNeeded();
-    await captureScreen(page, 'my-profile-paused-offline');
+    await captureScreen(page, 'my-profile-paused-offline', t('common.offline'));
   },
 
-  async 'My profile after a rejection'({ server, openApp, t, captureScreen }) {
-    const member = await createSalma(server, {
+  async 'My profile after a rejection'({ server, openApp, locale, t, captureScreen }) {
+    const member = await createSalma(server, locale, {
       profile: { moderation: 'rejected', verification: 'pending' },
-      secondPhoto: { moderation: 'rejected', rejectReason: 'no_face' },
+      photos: [{}, { moderation: 'rejected', rejectReason: 'no_face' }],
     });
-    await insertRejectedRevision(server, member);
+    await insertRejectedRevision(server, member, locale);
     const page = await openApp(member);
-    await openMyProfile(page, t);
-    await captureScreen(page, 'my-profile-rejected');
+    const updateLabel = t('profile.visibility.profileRejected.action');
+    await openTab(page, t, 'MyProfile');
+    await captureScreen(page, 'my-profile-rejected', updateLabel);
 
-    await openWithButton(
+    await pressButton(page, updateLabel);
+    await captureScreen(page, 'edit-profile-rejected', t('profile.sections.identity'));
+
+    await member.http.patch('/me/profile', { bio: SALMA_TEXTS[locale].bio });
+    await captureScreen(
       page,
-      t('profile.visibility.profileRejected.action'),
-      t('profile.sections.identity'),
+      'edit-profile-resubmitted',
+      t('profile.revision.first.pending.title'),
     );
-    await captureScreen(page, 'edit-profile-rejected');
-
-    await member.http.patch('/me/profile', { bio: BIO });
-    await page.getByText(t('profile.revision.first.pending.title')).waitFor();
-    await captureScreen(page, 'edit-profile-resubmitted');
-    await goBack(page, t);
-    await captureScreen(page, 'my-profile-pending');
+    await pressButton(page, t('common.back'));
+    await captureScreen(page, 'my-profile-pending', t('profile.visibility.selfiePending.message'));
 
     await page.context().setOffline(true);
-    await openWithButton(page, t('profile.menu.preview'), t('common.offlineTitle'));
-    await captureScreen(page, 'profile-preview-offline');
+    await pressButton(page, t('profile.menu.preview'));
+    await captureScreen(page, 'profile-preview-offline', t('common.offlineTitle'));
+
+    await failRequests(page, '**/profiles/*');
+    await page.context().setOffline(false);
+    await captureScreen(page, 'profile-preview-error', t('common.loadFailed'));
   },
-});
+};

@@ -1,8 +1,12 @@
+import { createPortraitPhotos } from '../../dev/seed/createPortraitPhotos.js';
 import { createMan, createMatch, createWoman } from '../../server/test/support/factories.js';
-import { createPortraitPhotos } from '../support/createPortraitPhotos.js';
-import { getButton } from '../support/moderationActions.js';
-import { openSettings } from '../support/myProfile.js';
-import { defineScenes } from './support/defineScenes.js';
+import { openSettings } from '../support/navigation.js';
+import { failRequests, pressButton } from '../support/pageActions.js';
+
+const TEXTS = {
+  en: { reportNote: 'He keeps insisting.', suspensionNote: 'Repeated requests for money.' },
+  fr: { reportNote: 'Il insiste.', suspensionNote: 'Demandes d’argent répétées.' },
+};
 
 async function createPastMatch(server, woman, firstName) {
   const man = await createMan(server, { profile: { firstName } });
@@ -10,72 +14,80 @@ async function createPastMatch(server, woman, firstName) {
   return man;
 }
 
-defineScenes({
-  async 'Reports and blocks'({ server, openApp, t, captureScreen }) {
-    const woman = await createWoman(server);
-    await createMan(server, { photos: await createPortraitPhotos('yusuf', 'male') });
-    const page = await openApp(woman);
-    const pressButton = (key, name = 'Yusuf') => getButton(page, t(key, { name })).first().click();
-    async function captureWhenShown(text, screenName) {
-      await page.getByText(text).filter({ visible: true }).first().waitFor();
-      await captureScreen(page, screenName);
-    }
+export const safetyScenes = {
+  async 'Report and block sheets'({ server, openApp, t, captureScreen }) {
+    await createMan(server, { photos: await createPortraitPhotos('yusuf-ziani', 'male') });
+    const page = await openApp(await createWoman(server));
+    await pressButton(page, /^Yusuf/);
 
+    await pressButton(page, t('discovery.report', { name: 'Yusuf' }));
+    await captureScreen(page, 'report-sheet', t('safety.report.reasons.fake'));
+
+    await page.keyboard.press('Escape');
+    await pressButton(page, t('discovery.block', { name: 'Yusuf' }));
+    await captureScreen(page, 'block-sheet', t('safety.block.confirm'));
+  },
+
+  async 'Empty safety lists'({ server, openApp, t, captureScreen }) {
+    const page = await openApp(await createWoman(server));
     await openSettings(page, t);
-    await pressButton('settings.safety.blockedMembers');
-    await captureWhenShown(t('safety.blocked.emptyTitle'), 'blocked-members-empty');
-    await pressButton('common.back');
-    await page.route('**/me/past-matches', route => route.abort());
-    await pressButton('settings.safety.pastMatches');
-    await captureWhenShown(t('common.loadFailed'), 'past-matches-error');
-    await page.unrouteAll();
-    await pressButton('common.retry');
-    await captureWhenShown(t('safety.pastMatches.emptyTitle'), 'past-matches-empty');
-    await pressButton('common.back');
-    await pressButton('common.back');
 
+    for (const [screenName, urlPattern, rowKey, emptyTitleKey] of [
+      ['blocked-members', '**/blocks', 'safety.blocked.title', 'safety.blocked.emptyTitle'],
+      [
+        'past-matches',
+        '**/me/past-matches',
+        'settings.safety.pastMatches',
+        'safety.pastMatches.emptyTitle',
+      ],
+    ]) {
+      await failRequests(page, urlPattern);
+      await pressButton(page, t(rowKey));
+      await captureScreen(page, `${screenName}-error`, t('common.loadFailed'));
+
+      await page.context().setOffline(true);
+      await captureScreen(page, `${screenName}-offline`, t('common.offlineTitle'));
+
+      await page.unrouteAll();
+      await page.context().setOffline(false);
+      await captureScreen(page, `${screenName}-empty`, t(emptyTitleKey));
+      await pressButton(page, t('common.back'));
+    }
+  },
+
+  async 'Past matches and blocked members'({ server, openApp, locale, t, captureScreen }) {
+    const woman = await createWoman(server);
     const blockedMan = await createPastMatch(server, woman, 'Abd el-Karim');
     await woman.http.post('/blocks', { blockedId: blockedMan.userId });
-    await (await createPastMatch(server, woman, 'Bilal')).http.delete('/me');
-    await page.getByRole('tab', { name: t('common.tabs.Discover') }).click();
-    await page.getByRole('button', { name: /^Yusuf/ }).click();
-    await pressButton('discovery.report');
-    await captureWhenShown(t('safety.report.reasons.fake'), 'report-sheet');
-    await page.keyboard.press('Escape');
-    await pressButton('discovery.block');
-    await captureWhenShown(t('common.cancel'), 'block-sheet');
-    await pressButton('common.cancel');
-    await pressButton('common.back');
-
+    const deletedMan = await createPastMatch(server, woman, 'Bilal');
+    await deletedMan.http.delete('/me');
+    const page = await openApp(woman);
     await openSettings(page, t);
-    await pressButton('settings.safety.pastMatches');
-    await getButton(page, `${t('safety.pastMatches.report')} Abd el-Karim`).click();
-    await pressButton('safety.report.reasons.harassment');
-    await captureWhenShown(t('safety.reportSent.title'), 'report-sent');
-    await page.getByRole('textbox').fill('Il insiste.');
-    await pressButton('common.close');
-    await captureWhenShown(t('safety.reportSent.discardTitle'), 'report-note-discard');
-    await pressButton('safety.reportSent.discard');
-    await captureWhenShown(t('safety.pastMatches.reported'), 'past-matches');
 
-    await pressButton('common.back');
-    await pressButton('settings.safety.blockedMembers');
-    await captureWhenShown(t('safety.blocked.intro'), 'blocked-members');
-    await getButton(page, `${t('safety.unblock.action')} Abd el-Karim`).click();
-    await captureWhenShown(t('safety.unblock.message'), 'unblock-sheet');
+    await pressButton(page, t('settings.safety.pastMatches'));
+    await pressButton(page, `${t('safety.pastMatches.report')} Abd el-Karim`);
+    await pressButton(page, t('safety.report.reasons.harassment'));
+    await captureScreen(page, 'report-sent', t('safety.reportSent.title'));
+
+    await page.getByRole('textbox').fill(TEXTS[locale].reportNote);
+    await pressButton(page, t('common.close'));
+    await captureScreen(page, 'report-note-discard', t('safety.reportSent.discardTitle'));
+
+    await pressButton(page, t('safety.reportSent.discard'));
+    await captureScreen(page, 'past-matches', t('safety.pastMatches.reported'));
+
+    await pressButton(page, t('common.back'));
+    await pressButton(page, t('safety.blocked.title'));
+    await captureScreen(page, 'blocked-members', t('safety.blocked.intro'));
+
+    await pressButton(page, `${t('safety.unblock.action')} Abd el-Karim`);
+    await captureScreen(page, 'unblock-sheet', t('safety.unblock.message'));
   },
 
   async Suspended({ server, openApp, locale, t, captureScreen }) {
-    const suspensionNote = {
-      en: 'Repeated requests for money.',
-      fr: 'Demandes d’argent répétées.',
-    }[locale];
-    const page = await openApp(
-      await createMan(server, {
-        user: { status: 'suspended', suspensionReason: 'scam', suspensionNote },
-      }),
-    );
-    await page.getByText(t('safety.suspended.title')).waitFor();
-    await captureScreen(page, 'suspended');
+    const { suspensionNote } = TEXTS[locale];
+    const user = { status: 'suspended', suspensionReason: 'scam', suspensionNote };
+    const page = await openApp(await createMan(server, { user }));
+    await captureScreen(page, 'suspended', t('safety.suspended.title'));
   },
-});
+};

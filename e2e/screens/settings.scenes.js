@@ -1,71 +1,57 @@
 import { createWoman } from '../../server/test/support/factories.js';
-import { openSettings } from '../support/myProfile.js';
-import { defineScenes } from './support/defineScenes.js';
+import { startJobWorkers } from '../support/fixtures.js';
+import { openSettings } from '../support/navigation.js';
+import { failRequests, getButton, pressButton } from '../support/pageActions.js';
 
-/** Opens Settings for a new member. The returned functions take translation keys. */
-async function startScene({ server, openApp, t, captureScreen }) {
-  const page = await openApp(await createWoman(server));
-  await openSettings(page, t);
-  return {
-    page,
-    pressButton: labelKey => page.getByRole('button', { name: t(labelKey), exact: true }).click(),
-    async captureWithText(textKey, screenName) {
-      await page.getByText(t(textKey), { exact: true }).last().scrollIntoViewIfNeeded();
-      await captureScreen(page, screenName);
-    },
-  };
-}
-
-defineScenes({
-  async 'Settings, legal documents and deletion'(scene) {
-    const { page, pressButton, captureWithText } = await startScene(scene);
-    await captureWithText('settings.language', 'settings');
-    await captureWithText('settings.deletion.title', 'settings-end');
+export const settingsScenes = {
+  async 'Settings, legal documents and deletion'({ server, openApp, t, captureScreen }) {
+    const page = await openApp(await createWoman(server));
+    await openSettings(page, t);
+    await captureScreen(page, 'settings');
+    await getButton(page, t('settings.deletion.title')).scrollIntoViewIfNeeded();
+    await captureScreen(page, 'settings-end');
 
     for (const document of ['guidelines', 'privacy', 'terms']) {
-      await pressButton(`legal.${document}.title`);
-      await captureWithText(`legal.${document}.summary.title`, `legal-${document}`);
-      await pressButton('common.back');
+      await pressButton(page, t(`legal.${document}.title`));
+      await captureScreen(page, `legal-${document}`, t(`legal.${document}.summary.title`));
+      await pressButton(page, t('common.back'));
     }
 
-    await pressButton('auth.signOut.action');
-    await captureWithText('auth.signOut.title', 'settings-sign-out');
-    await pressButton('common.cancel');
+    await pressButton(page, t('auth.signOut.action'));
+    await captureScreen(page, 'settings-sign-out', t('auth.signOut.title'));
+    await pressButton(page, t('common.cancel'));
 
-    await pressButton('settings.deletion.title');
-    await captureWithText('settings.deletion.hidden', 'delete-account');
+    await pressButton(page, t('settings.deletion.title'));
+    await captureScreen(page, 'delete-account', t('settings.deletion.hidden'));
 
-    await page.getByRole('textbox').fill(`${scene.t('settings.deletion.phrase').toUpperCase()} `);
-    await pressButton('settings.deletion.submit');
-    await captureWithText('settings.deletion.done', 'delete-account-done');
+    await page.getByRole('textbox').fill(t('settings.deletion.phrase'));
+    await pressButton(page, t('settings.deletion.submit'));
+    await captureScreen(page, 'delete-account-done', t('settings.deletion.done'));
   },
 
-  async 'Data export'(scene) {
-    const { page, pressButton, captureWithText } = await startScene(scene);
+  async 'Data export'({ server, openApp, t, captureScreen }) {
+    const page = await openApp(await createWoman(server));
+    await openSettings(page, t);
     await page.context().setOffline(true);
-    await pressButton('settings.export.title');
-    await captureWithText('common.offlineTitle', 'export-offline');
+    await pressButton(page, t('settings.export.title'));
+    await captureScreen(page, 'export-offline', t('common.offlineTitle'));
 
-    await page.route('**/me/export', route => route.abort());
+    await failRequests(page, '**/me/export');
     await page.context().setOffline(false);
-    await captureWithText('common.loadFailed', 'export-error');
+    await captureScreen(page, 'export-error', t('common.loadFailed'));
 
-    await page.unroute('**/me/export');
-    await pressButton('common.retry');
-    await captureWithText('settings.export.none.title', 'export-none');
+    await page.unrouteAll();
+    await pressButton(page, t('common.retry'));
+    await captureScreen(page, 'export-none', t('settings.export.none.title'));
 
-    // Without polling responses, the status stays requested for the capture.
-    await page.route('**/me/export', route =>
-      route.request().method() === 'GET' ? route.abort() : route.continue(),
-    );
-    await pressButton('settings.export.request');
-    await captureWithText('settings.export.requested.title', 'export-requested');
+    await pressButton(page, t('settings.export.request'));
+    await captureScreen(page, 'export-requested', t('settings.export.requested.title'));
 
-    await page.unroute('**/me/export');
-    await captureWithText('settings.export.ready.title', 'export-ready');
+    await startJobWorkers(server);
+    await captureScreen(page, 'export-ready', t('settings.export.ready.title'));
 
-    scene.server.clock.advanceTime({ days: 7 });
-    await pressButton('settings.export.download');
-    await captureWithText('settings.export.expired.title', 'export-expired');
+    server.clock.advanceTime({ days: 7 });
+    await pressButton(page, t('settings.export.download'));
+    await captureScreen(page, 'export-expired', t('settings.export.expired.title'));
   },
-});
+};

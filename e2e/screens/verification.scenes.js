@@ -6,18 +6,17 @@ import {
   openSelfieCamera,
   pressShutter,
 } from '../support/completeSelfieFlow.js';
-import { runSimulation } from '../support/fixtures.js';
-import { defineScenes } from './support/defineScenes.js';
+import {
+  failRequests,
+  hideNotificationBanners,
+  pressButton,
+  runSimulation,
+} from '../support/pageActions.js';
 
-const HIDE_NOTIFICATION_BANNERS = '[data-testid="notification-banner"] { display: none; }';
 const REJECTION_NOTES = {
   en: 'The room is too dark to see your face.',
   fr: 'La pièce est trop sombre pour voir votre visage.',
 };
-
-function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 function setPageVisibility(page, visibilityState) {
   return page.evaluate(value => {
@@ -35,16 +34,10 @@ async function decideLatestSelfie(moderator, member, decision) {
 async function openSelfieScreen({ server, openApp, t, captureScreen }) {
   const member = await createUnverifiedMember(server);
   const page = await openApp(member);
-  await page.addStyleTag({ content: HIDE_NOTIFICATION_BANNERS });
+  await hideNotificationBanners(page);
 
-  async function captureState(titleKey, name) {
-    await page
-      .getByText(t(titleKey, { context: 'female' }), { exact: true })
-      .filter({ visible: true })
-      .first()
-      .waitFor();
-    await captureScreen(page, `selfie-${name}`);
-  }
+  const captureState = (titleKey, name) =>
+    captureScreen(page, `selfie-${name}`, t(titleKey, { context: 'female' }));
   const capturePrompt = name =>
     captureState(`verification.prompts.${name}.title`, name.replaceAll('_', '-'));
   async function captureAdvice(simulation, promptName) {
@@ -56,12 +49,15 @@ async function openSelfieScreen({ server, openApp, t, captureScreen }) {
   return { member, page, captureState, capturePrompt, captureAdvice };
 }
 
-defineScenes({
+export const verificationScenes = {
   async 'Selfie, from the introduction to verified'(scene) {
     const { server, t, captureScreen } = scene;
     const { member, page, captureState, capturePrompt, captureAdvice } =
       await openSelfieScreen(scene);
     await captureState('verification.title', 'introduction');
+    await pressButton(page, t('common.close'));
+    await captureScreen(page, 'discover-no-selfie', t('discovery.selfie.none.title'));
+    await pressButton(page, t('discovery.selfie.start'));
     await pressButton(page, t('common.continue'));
     await captureState('verification.reviewMethod.title', 'consent');
 
@@ -92,6 +88,9 @@ defineScenes({
     await runSimulation(page, 'Fail the next selfie upload');
     await captureBothFrames(page, t);
     await capturePrompt('upload_failed');
+    await pressButton(page, t('common.close'));
+    await captureState('verification.leave.title', 'leave');
+    await pressButton(page, t('common.cancel'));
 
     await page.route('**/media', async route => {
       await capturePrompt('upload');
@@ -123,7 +122,7 @@ defineScenes({
     await pressButton(page, t('verification.errors.denied.action'));
     await captureState('verification.errors.blocked.title', 'camera-blocked');
 
-    await page.route('**/me/selfie-challenge', route => route.abort());
+    await failRequests(page, '**/me/selfie-challenge');
     await pressButton(page, t('common.openSettings'));
     await captureState('common.loadFailed', 'challenge-failed');
 
@@ -156,4 +155,4 @@ defineScenes({
     await openSelfieCamera(page, t);
     await captureState('verification.errors.attemptsExceeded.title', 'attempts-exceeded');
   },
-});
+};

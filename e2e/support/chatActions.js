@@ -1,20 +1,16 @@
-/** Opens the Chats tab, then the chat or new match with `firstName`. */
-export async function openChat(page, firstName, tabName = 'Chats') {
-  await page.getByRole('tab', { name: tabName }).click();
-  await page.getByRole('button', { name: new RegExp(`^${firstName},`) }).click();
-  await page.getByRole('textbox').waitFor();
-}
+import { openChat } from './navigation.js';
+import { pressButton } from './pageActions.js';
 
 /** Opens the chat of createMatchedPair's members on two phones: `[manPage, womanPage]`. */
-export async function openChatOnBothPhones(openApp, { man, woman }) {
+export async function openChatOnBothPhones(openApp, t, { man, woman }) {
   const pages = await Promise.all([openApp(man), openApp(woman)]);
-  await Promise.all([openChat(pages[0], 'Salma'), openChat(pages[1], 'Yusuf')]);
+  await Promise.all([openChat(pages[0], t, 'Salma'), openChat(pages[1], t, 'Yusuf')]);
   return pages;
 }
 
-export async function sendChatMessage(page, body, sendLabel = 'Send') {
+export async function sendChatMessage(page, t, body) {
   await page.getByRole('textbox').fill(body);
-  await page.getByRole('button', { name: sendLabel, exact: true }).click();
+  await pressButton(page, t('chat.composer.send'));
 }
 
 /** Locates the bubble, with its time, ticks and reactions, whose text includes `body`. */

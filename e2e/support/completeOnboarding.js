@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 import { createPortrait } from '../../dev/seed/createPortrait.js';
 import { addPhotos } from './addPhotos.js';
+import { pressButton } from './pageActions.js';
 
 // Each function fills the open step, for a woman in Lyon. `t` translates in the page's language.
 
@@ -11,11 +12,11 @@ function chooseOption(page, label, role = 'radio') {
 export async function chooseInPicker(page, t, optionLabel) {
   await page.getByRole('textbox', { name: t('common.search') }).fill(optionLabel);
   await chooseOption(page, optionLabel, 'checkbox');
-  await page.getByRole('button', { name: t('common.done') }).click();
+  await pressButton(page, t('common.done'));
 }
 
 export async function continueToStep(page, t, stepName) {
-  await page.getByRole('button', { name: t('common.continue'), exact: true }).click();
+  await pressButton(page, t('common.continue'));
   await page.getByRole('heading', { name: t(`onboarding.steps.${stepName}.title`) }).waitFor();
 }
 
@@ -58,7 +59,7 @@ export async function fillPhotosStep(page, t) {
 }
 
 async function fillLocationStep(page, t) {
-  await page.getByRole('button', { name: t('profile.location.usePosition') }).click();
+  await pressButton(page, t('profile.location.usePosition'));
   await page.getByText('Lyon', { exact: true }).waitFor();
 }
 
@@ -74,5 +75,5 @@ export async function completeOnboarding(page, t, firstName) {
   await continueToStep(page, t, 'location');
   await fillLocationStep(page, t);
   await continueToStep(page, t, 'preferences');
-  await page.getByRole('button', { name: t('onboarding.finish') }).click();
+  await pressButton(page, t('onboarding.finish'));
 }

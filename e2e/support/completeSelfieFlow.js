@@ -1,11 +1,11 @@
-import { createTranslator } from '../screens/support/translations.js';
+import { pressButton } from './pageActions.js';
 
 /** Consents to face matching on the step after the introduction, and opens the camera. */
 export async function openSelfieCamera(page, t) {
   await page
     .getByRole('radio', { name: t('verification.reviewMethod.faceMatching.label') })
     .click();
-  await page.getByRole('button', { name: t('verification.reviewMethod.submit') }).click();
+  await pressButton(page, t('verification.reviewMethod.submit'));
 }
 
 export function pressShutter(page, t) {
@@ -25,10 +25,10 @@ export async function captureBothFrames(page, t) {
 }
 
 /** Goes from the Selfie introduction to Discover, and leaves a pending selfie. */
-export async function completeSelfieFlow(page, t = createTranslator('en')) {
+export async function completeSelfieFlow(page, t) {
   await page.getByText(t('verification.introduction.message')).waitFor();
-  await page.getByRole('button', { name: t('common.continue') }).click();
+  await pressButton(page, t('common.continue'));
   await openSelfieCamera(page, t);
   await captureBothFrames(page, t);
-  await page.getByRole('button', { name: t('verification.openDiscover') }).click();
+  await pressButton(page, t('verification.openDiscover'));
 }

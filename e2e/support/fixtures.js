@@ -1,7 +1,12 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { startTestServer } from '../../server/test/support/startTestServer.js';
+import { createTranslator } from './translations.js';
 
-export const PHONES = {
+// The clocks of the server and of every page start here, so no test depends on the real date or
+// crosses the midnight at which quotas reset.
+const START_TIME = '2027-03-11T18:30:00+01:00';
+const BROWSER_LOCALES = { en: 'en-GB', fr: 'fr-FR' };
+const PHONES = {
   large: { viewport: { width: 390, height: 844 }, insets: { top: 47, bottom: 24 } },
   small: { viewport: { width: 360, height: 640 }, insets: { top: 24, bottom: 0 } },
 };
@@ -14,32 +19,54 @@ function initializeSessionStorage({ apiUrl, credentials }) {
   }
 }
 
+// Runs in the page. Playwright's clock would also replace the timers and animation frames.
+function shiftPageClock(offsetMs) {
+  const SystemDate = Date;
+  window.Date = class extends SystemDate {
+    static now = () => SystemDate.now() + offsetMs;
+
+    constructor(...dateArguments) {
+      super(...(dateArguments.length > 0 ? dateArguments : [Date.now()]));
+    }
+  };
+}
+
 async function getCredentials({ userId, refreshToken, getAccessToken }) {
   return { userId, refreshToken, accessToken: await getAccessToken() };
 }
 
 export const test = baseTest.extend({
-  /** The real server with its job workers, on an empty database. */
+  appLocale: ['en', { option: true }],
+  phoneSize: ['large', { option: true }],
+
+  /** Translates a key into `appLocale`. */
+  async t({ appLocale }, provideFixture) {
+    await provideFixture(createTranslator(appLocale));
+  },
+
+  /** The real server, on an empty database. Jobs stay queued until startJobWorkers is called. */
   // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
   async server({}, provideFixture) {
-    const server = await startTestServer({ config: { runsJobWorkers: true } });
+    const server = await startTestServer();
+    server.clock.setTime(START_TIME);
     await provideFixture(server);
     await server.close();
   },
 
   /**
-   * `openApp(member, {locale, phone})` opens the preview in a new browser context and resolves to
-   * its page. `member` comes from the server's factories; without one the app starts signed out.
-   * An uncaught error in any page fails the test.
+   * `openApp(member)` opens the preview in a new browser context and resolves to its page. `member`
+   * comes from the server's factories; without one the app starts signed out. An uncaught error in
+   * any page fails the test.
    */
-  async openApp({ browser, server }, provideFixture) {
+  async openApp({ browser, server, appLocale, phoneSize }, provideFixture) {
+    const { viewport, insets } = PHONES[phoneSize];
     const contexts = [];
     const pageErrors = [];
 
-    await provideFixture(async (member, { locale = 'en', phone = PHONES.large } = {}) => {
+    await provideFixture(async member => {
       const context = await browser.newContext({
-        viewport: phone.viewport,
-        locale: locale === 'fr' ? 'fr-FR' : 'en-GB',
+        viewport,
+        locale: BROWSER_LOCALES[appLocale],
         timezoneId: 'Europe/Paris',
         reducedMotion: 'reduce',
       });
@@ -47,7 +74,8 @@ export const test = baseTest.extend({
       const page = await context.newPage();
       page.on('pageerror', error => pageErrors.push(error.stack));
       const devTools = await context.newCDPSession(page);
-      await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: phone.insets });
+      await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+      await page.addInitScript(shiftPageClock, server.clock.now() - Date.now());
       await page.addInitScript(initializeSessionStorage, {
         apiUrl: server.url,
         credentials: member ? await getCredentials(member) : null,
@@ -61,8 +89,13 @@ export const test = baseTest.extend({
   },
 });
 
-/** Runs the action `label` of a stand-in from the preview's Simulations menu. */
-export async function runSimulation(page, label) {
-  await page.getByTestId('stand-in-menu').click();
-  await page.getByRole('button', { name: label, exact: true }).click();
+/** Restarts the app in `page`, with its storage, signed in as `member`. */
+export async function restartAsMember(page, member) {
+  const credentials = JSON.stringify(await getCredentials(member));
+  await page.evaluate(value => sessionStorage.setItem('credentials', value), credentials);
+  await page.reload();
+}
+
+export function startJobWorkers({ context }) {
+  return context.jobQueue.startWorkers(context);
 }

@@ -1,0 +1,43 @@
+import { expect } from '@playwright/test';
+import { createMan, createModerator, signInMember } from '../../server/test/support/factories.js';
+import { insertTestCities } from '../../server/test/support/insertTestCities.js';
+import { completeOnboarding } from '../support/completeOnboarding.js';
+import { completeSelfieFlow } from '../support/completeSelfieFlow.js';
+import { startJobWorkers, test } from '../support/fixtures.js';
+import { openModeration } from '../support/navigation.js';
+import { getButton, pressButton } from '../support/pageActions.js';
+
+async function approveAllItems(page, queueTitle, itemCount) {
+  const getTab = name => page.getByRole('tab', { name, exact: true });
+  await getTab(`${queueTitle} ${itemCount}`).click();
+  for (let remainingCount = itemCount; remainingCount > 0; remainingCount--) {
+    await getTab(`${queueTitle} ${remainingCount}`).waitFor();
+    await pressButton(page, 'Approve');
+  }
+  await page.getByText('All caught up').waitFor();
+}
+
+test('a new member appears in Discover once a moderator has approved her', async ({
+  server,
+  openApp,
+  t,
+}) => {
+  await insertTestCities(server);
+  await startJobWorkers(server);
+  const moderator = await createModerator(server);
+  await moderator.http.patch('/me', { isPaused: true });
+  const newMemberPage = await openApp(await signInMember(server));
+  await completeOnboarding(newMemberPage, t, 'Nadia');
+  await completeSelfieFlow(newMemberPage, t);
+  const viewerPage = await openApp(await createMan(server));
+  await expect(viewerPage.getByRole('heading', { name: 'No more profiles' })).toBeVisible();
+
+  const moderatorPage = await openApp(moderator);
+  await openModeration(moderatorPage, t);
+  await approveAllItems(moderatorPage, 'Photos', 2);
+  await approveAllItems(moderatorPage, 'Profiles', 1);
+  await approveAllItems(moderatorPage, 'Selfies', 1);
+  await pressButton(viewerPage, 'Check again');
+
+  await expect(getButton(viewerPage, /^Nadia,/)).toBeVisible();
+});

@@ -1,0 +1,29 @@
+import { createPortraitPhotos } from '../../dev/seed/createPortraitPhotos.js';
+import { createWoman } from '../../server/test/support/factories.js';
+
+export const SALMA_TEXTS = {
+  en: {
+    profession: 'Pharmacist',
+    bio: 'Close to my family, happiest in the mountains. I hope to build a calm and generous home.',
+  },
+  fr: {
+    profession: 'Pharmacienne',
+    bio: 'Proche de ma famille, heureuse à la montagne. J’espère fonder un foyer calme et généreux.',
+  },
+};
+
+/** Creates the member whom most scenes show. Each of `photos` overrides one portrait's columns. */
+export async function createSalma(server, locale, { profile, photos = [{}, {}, {}] } = {}) {
+  const portraits = await createPortraitPhotos('salma-gharbi', 'female', photos.length);
+  return createWoman(server, {
+    profile: {
+      ...SALMA_TEXTS[locale],
+      priorities: ['family', 'faith', 'learning'],
+      languages: ['fr', 'ar', 'kab'],
+      origins: ['DZ', 'FR'],
+      diet: 'mostly_halal',
+      ...profile,
+    },
+    photos: photos.map((photo, index) => ({ ...portraits[index], ...photo })),
+  });
+}

@@ -1,1 +1,0 @@
-export { createPortraitPhotos } from '../../dev/seed/createPortraitPhotos.js';
