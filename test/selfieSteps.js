@@ -29,6 +29,13 @@ export async function openCamera(reviewMethodName = /^Automatic face matching/) 
   await pressControl('Open the camera');
 }
 
+export async function renderCamera(options) {
+  const app = await renderSelfieScreen(options);
+  await openCamera();
+  await screen.findByTestId('camera-view');
+  return app;
+}
+
 /** Presses the shutter, and has the detector resolve to `faces`. */
 export async function captureFaces(app, faces) {
   app.services.faceDetector.detectFaces.mockResolvedValueOnce(faces);

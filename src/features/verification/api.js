@@ -1,11 +1,8 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useApiMutation } from '../../services/http/useApiMutation.js';
+import { postMedia, UPLOAD_TIMEOUT_MS } from '../../services/http/postMedia.js';
 import { QUERY_KEYS } from '../../services/queryKeys.js';
 import { useServices } from '../../services/ServicesProvider.jsx';
-import { useAccountWriter } from '../account/api.js';
-
-// On Android the timeout spans the whole transfer.
-const UPLOAD_TIMEOUT_MS = 60_000;
+import { useAccountMutation } from '../account/api.js';
 
 // The server may already hold a selfie: one from another phone, or one whose response was lost.
 function isAccountOutdated(error) {
@@ -20,8 +17,8 @@ function getRenewalDelayMs({ state: { data: challenge } }) {
   return challenge ? challenge.expiresInSeconds * 1000 - UPLOAD_TIMEOUT_MS : Infinity;
 }
 
-/** The query of a pose challenge. It is renewed while enough time remains to upload an answer. */
-export function useChallengeQuery() {
+/** The query of a pose challenge. `options` go to useQuery. */
+export function useChallengeQuery(options) {
   const { httpClient } = useServices();
   return useQuery({
     queryKey: ['selfieChallenge'],
@@ -35,26 +32,34 @@ export function useChallengeQuery() {
         throw error;
       }
     },
-    staleTime: getRenewalDelayMs,
-    refetchInterval: getRenewalDelayMs,
+    staleTime: Infinity,
     gcTime: 0,
+    ...options,
   });
 }
 
-async function postSelfie(httpClient, selfie, onProgress) {
-  const form = new FormData();
-  form.append('mediaType', 'selfie');
-  form.append('challengeId', selfie.challengeId);
-  form.append('isMirrored', String(selfie.frontFrame.isMirrored));
-  form.append('allowFaceMatching', String(selfie.allowFaceMatching));
-  form.append('frontFile', selfie.frontFrame.uploadPart);
-  form.append('poseFile', selfie.poseFrame.uploadPart);
-  const response = await httpClient.post('/media', form, {
-    timeout: UPLOAD_TIMEOUT_MS,
-    signal: selfie.signal,
-    onUploadProgress: ({ progress = 0 }) => onProgress(progress),
+/**
+ * While `isEnabled`, renews the challenge so that enough time always remains to upload an answer.
+ * Returns a function that renews it at once.
+ */
+export function useChallengeRenewal(isEnabled) {
+  const { refetch } = useChallengeQuery({
+    enabled: isEnabled,
+    staleTime: getRenewalDelayMs,
+    refetchInterval: getRenewalDelayMs,
   });
-  return response.data;
+  return refetch;
+}
+
+function createSelfieFields({ challengeId, allowFaceMatching, frontFrame, poseFrame }) {
+  return {
+    mediaType: 'selfie',
+    challengeId,
+    isMirrored: String(frontFrame.isMirrored),
+    allowFaceMatching: String(allowFaceMatching),
+    frontFile: frontFrame.uploadPart,
+    poseFile: poseFrame.uploadPart,
+  };
 }
 
 // A reload can overtake the upload's response, and may already hold the decision on this selfie.
@@ -70,7 +75,8 @@ export function useUploadSelfie({ onProgress, onError }) {
   const { httpClient } = useServices();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: selfie => postSelfie(httpClient, selfie, onProgress),
+    mutationFn: ({ signal, ...selfie }) =>
+      postMedia(httpClient, createSelfieFields(selfie), { signal, onProgress }),
     onMutate: () => onProgress(0),
     onSuccess({ id, status }, { allowFaceMatching: allowsFaceMatching }) {
       const selfie = { id, status, allowsFaceMatching, rejectReason: null, rejectNote: null };
@@ -81,10 +87,5 @@ export function useUploadSelfie({ onProgress, onError }) {
 }
 
 export function useWithdrawFaceMatchingConsent() {
-  const { httpClient } = useServices();
-  return useApiMutation({
-    mutationFn: async () => (await httpClient.delete('/me/face-matching-consent')).data,
-    scope: { id: 'account' },
-    onSuccess: useAccountWriter(),
-  });
+  return useAccountMutation(httpClient => httpClient.delete('/me/face-matching-consent'));
 }

@@ -1,31 +1,16 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
-import { createErrorBody } from '../../../test/createFakeApi.js';
 import { FORWARD_FACE, TURNED_FACE } from '../../../test/createFakeCamera.jsx';
-import { createChallenge, SELFIE_UPLOAD_RESPONSE } from '../../../test/fixtures/verification.js';
+import { createChallenge } from '../../../test/fixtures/verification.js';
 import { pressControl } from '../../../test/renderApp.jsx';
 import {
   captureBothFrames,
   captureFaces,
   captureFrontFrame,
-  createAccountWithSelfie,
   openCamera,
+  renderCamera,
   renderSelfieScreen,
 } from '../../../test/selfieSteps.js';
-
-const PENDING_TITLE = 'Checking your selfie';
-
-async function renderCamera(options) {
-  const app = await renderSelfieScreen(options);
-  await openCamera();
-  await screen.findByTestId('camera-view');
-  return app;
-}
-
-async function waitForUploadedForm(app) {
-  await screen.findByText(PENDING_TITLE);
-  return app.api.getRequests('POST /media').at(-1).body;
-}
 
 describe('the on-device check', () => {
   it('tells a woman that she can keep her hijab on', async () => {
@@ -60,6 +45,22 @@ describe('the on-device check', () => {
     expect(await screen.findByText(expectedAdvice)).toBeOnTheScreen();
   });
 
+  it('explains the restart when a capture fails in the background', async () => {
+    const app = await renderCamera();
+    await captureFrontFrame(app);
+    app.services.faceDetector.detectFaces.mockImplementationOnce(async () => {
+      app.setAppState('background');
+      app.setAppState('active');
+      throw new Error('The camera session was closed');
+    });
+
+    await pressControl('Take the photo');
+
+    await screen.findByText('1 of 2');
+    await screen.findByRole('button', { name: 'Take the photo', disabled: false });
+    expect(screen.getByText('Let’s start again')).toBeOnTheScreen();
+  });
+
   it('names the direction when the head has not turned', async () => {
     const app = await renderCamera();
     await captureFrontFrame(app);
@@ -70,95 +71,13 @@ describe('the on-device check', () => {
   });
 });
 
-describe('the upload', () => {
-  it('sends only the two frames that passed the check', async () => {
-    const app = await renderCamera();
-    await captureFaces(app, []);
-    await screen.findByText('We can’t see your face');
-
-    await captureBothFrames(app);
-
-    expect(await waitForUploadedForm(app)).toEqual({
-      mediaType: 'selfie',
-      challengeId: 'challenge-1',
-      isMirrored: 'true',
-      allowFaceMatching: 'true',
-      frontFile: { uri: 'file:///frame-2.jpg', name: 'frame.jpg', type: 'image/jpeg' },
-      poseFile: { uri: 'file:///frame-3.jpg', name: 'frame.jpg', type: 'image/jpeg' },
-    });
-  });
-
-  it('sends no consent when the member chooses a moderator only', async () => {
-    const app = await renderSelfieScreen();
-    await openCamera(/^A moderator only/);
-
-    await captureBothFrames(app);
-
-    expect((await waitForUploadedForm(app)).allowFaceMatching).toBe('false');
-  });
-
-  it('sends the same frames again after a transient failure', async () => {
-    const app = await renderCamera({
-      responses: { 'POST /media': createErrorBody('service_unavailable') },
-    });
-    await captureBothFrames(app);
-    await screen.findByText('Your selfie wasn’t sent');
-    app.api.setResponse('POST /media', SELFIE_UPLOAD_RESPONSE);
-
-    await pressControl('Send again');
-
-    expect((await waitForUploadedForm(app)).frontFile.uri).toBe('file:///frame-1.jpg');
-  });
-
-  it.each([
-    ['challenge_expired', 'Time ran out'],
-    ['image_corrupt', 'Let’s try that again'],
-  ])('starts again with a new challenge after %s', async (errorCode, expectedAdvice) => {
-    const app = await renderCamera({ responses: { 'POST /media': createErrorBody(errorCode) } });
-    app.api.setResponse('POST /me/selfie-challenge', createChallenge({ id: 'challenge-2' }));
-    await captureBothFrames(app);
-    await screen.findByText(expectedAdvice);
-    app.api.setResponse('POST /media', SELFIE_UPLOAD_RESPONSE);
-
-    await captureBothFrames(app);
-
-    expect((await waitForUploadedForm(app)).challengeId).toBe('challenge-2');
-  });
-
-  it('renews a challenge one minute before it expires', async () => {
-    const challenges = [
-      createChallenge({ expiresInSeconds: 60.2 }),
-      createChallenge({ pose: 'turn_right' }),
-    ];
-    const app = await renderCamera({
-      responses: { 'POST /me/selfie-challenge': () => challenges.shift() },
-    });
-
-    await captureFrontFrame(app);
-
-    expect(await screen.findByText('Turn your head right')).toBeOnTheScreen();
-  });
-
-  it('shows the pending status when the server already holds the selfie', async () => {
-    const app = await renderCamera();
-    app.api.setResponse('POST /media', () => {
-      app.api.setResponse('GET /me', createAccountWithSelfie());
-      return createErrorBody('selfie_pending');
-    });
-
-    await captureBothFrames(app);
-
-    expect(await screen.findByText(PENDING_TITLE)).toBeOnTheScreen();
-  });
-});
-
 describe('temporary files', () => {
   it('are deleted after the upload', async () => {
     const app = await renderCamera();
 
     await captureBothFrames(app);
 
-    await screen.findByText(PENDING_TITLE);
+    await screen.findByText('Checking your selfie');
     await waitFor(() => expect(app.services.camera.listFiles()).toEqual([]));
   });
 

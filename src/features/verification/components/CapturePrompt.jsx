@@ -8,7 +8,7 @@ import { useAccount } from '../../account/api.js';
 
 /**
  * The instruction or advice under the oval. `name` is a key of `verification.prompts`. While the
- * pose frame is due, an arrow shows the direction of `pose`.
+ * pose frame is due, an arrow shows the direction of `pose`, unless the head has turned too far.
  */
 export function CapturePrompt({ name, pose }) {
   const { t } = useTranslation();
@@ -19,16 +19,19 @@ export function CapturePrompt({ name, pose }) {
     direction: pose && t(`verification.directions.${pose}`),
   });
   useAnnouncement(`${title}. ${message}`);
+  const arrowPose = name === 'turned_too_far' ? null : pose;
 
   // The live view is a mirror, so the member's left is also the screen's left.
   return (
     <View testID={pose && `selfie-prompt-${pose}`} style={styles.prompt}>
       <View style={styles.titleRow}>
-        {pose === 'turn_left' && <Icon name="arrow-back" size={28} color={COLORS.accentLight} />}
+        {arrowPose === 'turn_left' && (
+          <Icon name="arrow-back" size={28} color={COLORS.accentLight} />
+        )}
         <AppText variant="smallTitle" color={COLORS.white} isCentered style={styles.title}>
           {title}
         </AppText>
-        {pose === 'turn_right' && (
+        {arrowPose === 'turn_right' && (
           <Icon name="arrow-forward" size={28} color={COLORS.accentLight} />
         )}
       </View>

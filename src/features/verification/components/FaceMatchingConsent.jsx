@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button.jsx';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet.jsx';
+import { useOnSuccess } from '../../../services/http/useOnSuccess.js';
 import { showToast } from '../../../services/toasts.js';
 import { useAccount } from '../../account/api.js';
 import { useWithdrawFaceMatchingConsent } from '../api.js';
@@ -12,12 +13,7 @@ export function FaceMatchingConsent() {
   const hasConsented = useAccount(account => account.selfie?.allowsFaceMatching);
   const withdrawal = useWithdrawFaceMatchingConsent();
   const [isConfirming, setIsConfirming] = useState(false);
-
-  function withdrawConsent() {
-    withdrawal.mutate(undefined, {
-      onSuccess: () => showToast(t('verification.consent.withdrawn')),
-    });
-  }
+  useOnSuccess(withdrawal.isSuccess, () => showToast(t('verification.consent.withdrawn')));
 
   if (!hasConsented) {
     return null;
@@ -35,7 +31,7 @@ export function FaceMatchingConsent() {
           message={t('verification.consent.message')}
           confirmLabel={t('verification.consent.confirm')}
           isLoading={withdrawal.isPending}
-          onConfirm={withdrawConsent}
+          onConfirm={withdrawal.mutate}
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button.jsx';
 import { Icon } from '../../../components/Icon.jsx';
+import { LeaveConfirmation } from '../../../components/sheets/LeaveConfirmation.jsx';
 import { COLORS } from '../../../constants/theme.js';
 import { useIsForeground } from '../../../services/deviceStatus.js';
 import { useScreenProtection } from '../../../services/protection/useScreenProtection.js';
@@ -71,7 +72,17 @@ export function SelfieCamera({ onCameraError, ...captureOptions }) {
         />
       )}
       {capture.step === 'upload' && (
-        <UploadOverlay progress={capture.uploadProgress} hasFailed={Boolean(capture.uploadError)} />
+        <>
+          <UploadOverlay
+            progress={capture.uploadProgress}
+            hasFailed={Boolean(capture.uploadError)}
+          />
+          <LeaveConfirmation
+            title={t('verification.leave.title')}
+            message={t('verification.leave.message')}
+            confirmLabel={t('verification.leave.confirm')}
+          />
+        </>
       )}
     </CameraLayout>
   );

@@ -36,7 +36,6 @@ export function SelfieChallenge({ allowFaceMatching }) {
     return (
       <SelfieCamera
         challenge={challengeQuery.data}
-        renewChallenge={challengeQuery.refetch}
         allowFaceMatching={allowFaceMatching}
         onCameraError={handleCameraError}
       />

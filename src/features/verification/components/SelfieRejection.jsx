@@ -36,7 +36,7 @@ export function SelfieRejection({ onContinue }) {
           message={t('verification.rejected.message')}
         />
         <Notice
-          iconName="information-circle-outline"
+          iconName="alert-circle"
           tone="destructive"
           title={reason}
           message={selfie?.rejectNote || t('verification.rejected.defaultNote')}

@@ -53,8 +53,11 @@ export function useCheckedFrames(cameraRef) {
       setFrames([...frames, frame]);
       return frontFrame ? { frontFrame, poseFrame: frame, signal } : null;
     } catch (error) {
-      crashReporter.recordError(error);
-      setProblem('capture_failed');
+      // Stopping the camera rejects the capture in progress.
+      if (!signal.aborted) {
+        crashReporter.recordError(error);
+        setProblem('capture_failed');
+      }
       return null;
     } finally {
       setIsCapturing(false);

@@ -1,18 +1,20 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useIsForeground } from '../../../services/deviceStatus.js';
-import { useUploadSelfie } from '../api.js';
+import { useChallengeRenewal, useUploadSelfie } from '../api.js';
 import { useCheckedFrames } from './useCheckedFrames.js';
 
 const STEPS_BY_FRAME_COUNT = ['front', 'pose', 'upload'];
 
 /** Takes the two frames that answer `challenge`, and uploads them. */
-export function useSelfieCapture({ challenge, renewChallenge, allowFaceMatching }) {
+export function useSelfieCapture({ challenge, allowFaceMatching }) {
   const cameraRef = useRef(null);
   const isForeground = useIsForeground();
   const [uploadProgress, setUploadProgress] = useState(0);
   const { frameCount, problem, isCapturing, captureNextFrame, discardFrames } =
     useCheckedFrames(cameraRef);
   const step = STEPS_BY_FRAME_COUNT[frameCount];
+  // A new challenge invalidates the previous one, which the captured frames answer.
+  const renewChallenge = useChallengeRenewal(step !== 'upload');
 
   const upload = useUploadSelfie({
     onProgress: setUploadProgress,
