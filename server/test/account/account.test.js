@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
-import { connectSocket, waitForEvent } from '../support/clients.js';
+import { connectSocket, getAccount, waitForEvent } from '../support/clients.js';
 import { createWoman, signInMember } from '../support/factories.js';
 import { startTestServer } from '../support/startTestServer.js';
 
@@ -13,7 +13,7 @@ describe('PATCH /me', () => {
 
     await member.http.patch('/me', { locale: 'fr', timeZone: 'America/Toronto' });
 
-    const { user } = (await member.http.get('/me')).data;
+    const { user } = await getAccount(member);
     assert.deepEqual([user.locale, user.timeZone], ['fr', 'America/Toronto']);
   });
 

@@ -129,6 +129,14 @@ describe('DELETE /auth/session', () => {
     assert.equal((await postRefresh(member.refreshToken)).status, 401);
   });
 
+  it('ends the session when it receives only the access token', async () => {
+    const member = await signInMember(server);
+
+    await member.http.delete('/auth/session');
+
+    assert.equal((await postRefresh(member.refreshToken)).status, 401);
+  });
+
   it("disconnects the session's socket", async () => {
     const member = await signInMember(server);
     const disconnection = waitForEvent(await connectSocket(server, member), 'disconnect');

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, describe, it } from 'node:test';
+import { getAccount } from '../support/clients.js';
 import { createMembers, createQuotaUsage, postSwipe } from '../support/discoveryRequests.js';
 import { createMan, createWoman, PREMIUM_USER } from '../support/factories.js';
 import { startTestServer } from '../support/startTestServer.js';
@@ -105,7 +106,7 @@ describe('Super Like quota', () => {
     const response = await postSwipe(man, women[0], 'superlike');
 
     assert.equal(response.data.error.code, 'super_like_quota_exceeded');
-    assert.equal((await man.http.get('/me')).data.quota.discoveriesUsed, 1);
+    assert.equal((await getAccount(man)).quota.discoveriesUsed, 1);
   });
 });
 
@@ -123,7 +124,7 @@ describe('quota reset', () => {
       const man = await createManWithUsage(usage, { timeZone });
 
       server.clock.setTime(new Date(midnight) - 60_000);
-      const { quota } = (await man.http.get('/me')).data;
+      const { quota } = await getAccount(man);
       const beforeMidnight = await postSwipe(man, women[0], 'superlike');
       server.clock.setTime(midnight);
       const atMidnight = await postSwipe(man, women[0], 'superlike');
@@ -169,7 +170,7 @@ describe('change of time zone', () => {
 
     server.clock.advanceTime({ days: 1 });
 
-    assert.equal((await man.http.get('/me')).data.quota.discoveriesRemaining, 24);
+    assert.equal((await getAccount(man)).quota.discoveriesRemaining, 24);
   });
 
   it('allows 25 swipes for each date, however many zones are visited', async () => {

@@ -36,15 +36,10 @@ function runModeratorCommand(...commandArguments) {
 }
 
 describe('every registered route', () => {
-  it('requires an access token, except the session routes and the health check', async () => {
+  it('requires an access token, except sign-in, refresh and the health check', async () => {
     const publicRoutes = await findUnguardedRoutes(ROUTES, () => server, 'unauthorized');
 
-    assert.deepEqual(publicRoutes, [
-      'DELETE /auth/session',
-      'GET /health',
-      'POST /auth/refresh',
-      'POST /auth/session',
-    ]);
+    assert.deepEqual(publicRoutes, ['GET /health', 'POST /auth/refresh', 'POST /auth/session']);
   });
 
   it('under /moderation requires the moderator role', async () => {

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
+import { getAllPages } from '../support/clients.js';
 import {
   createMan,
   createMatchedPair,
@@ -8,7 +9,6 @@ import {
   FIXTURE_RENDITIONS,
 } from '../support/factories.js';
 import {
-  getAllPages,
   getQueueItems,
   insertSelfie,
   postDecision,

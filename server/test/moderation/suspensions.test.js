@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
-import { connectSocket, waitForEvent } from '../support/clients.js';
+import { lockTable } from '../operations/support/lockTable.js';
+import { connectSocket, getAllPages, waitForEvent } from '../support/clients.js';
 import {
   createMan,
   createMatchedPair,
@@ -8,7 +9,7 @@ import {
   createWoman,
   signInMember,
 } from '../support/factories.js';
-import { getAllPages, postDecision, postReport } from '../support/moderation.js';
+import { postDecision, postReport } from '../support/moderation.js';
 import { startTestServer } from '../support/startTestServer.js';
 
 const SUSPENSION = { decision: 'suspend', reason: 'scam', note: 'Demandes d’argent' };
@@ -54,6 +55,17 @@ describe('suspension', () => {
     await suspendMember(man);
 
     assert.equal(await disconnection, 'io server disconnect');
+  });
+
+  it("succeeds when the report's photo copies cannot be deleted", async t => {
+    const report = await postReport(await createWoman(server), await createMan(server));
+    t.mock.method(server.context.storage, 'deletePrefix', async () => {
+      throw new Error('Storage is unavailable');
+    });
+
+    const response = await postDecision(moderator, 'reports', report.data.id, SUSPENSION);
+
+    assert.equal(response.status, 200);
   });
 
   it("removes the chat from a match's phone", async () => {
@@ -118,6 +130,20 @@ describe('suspension', () => {
     await suspendMember(man);
 
     assert.equal((await newAccount.http.get('/me')).status, 401);
+    assert.equal((await getAccountAfterSignIn(man)).user.status, 'suspended');
+  });
+
+  it('covers an account that the subject creates before the suspension commits', async () => {
+    const man = await createMan(server);
+    await man.http.delete('/me');
+    const lock = await lockTable(server, 'moderation_decisions');
+    const suspension = suspendMember(man);
+    await lock.waitForBlockedStatement('moderation_decisions');
+
+    const signIn = signInMember(server, man.subject);
+    await Promise.race([signIn, lock.waitForBlockedStatement('subject_hash')]);
+    await Promise.all([lock.releaseLock(), suspension, signIn]);
+
     assert.equal((await getAccountAfterSignIn(man)).user.status, 'suspended');
   });
 

@@ -3,6 +3,7 @@ import { after, describe, it } from 'node:test';
 import fc from 'fast-check';
 import sharp from 'sharp';
 import { createRenditions } from '../../src/images/createRenditions.js';
+import { getAccount } from '../support/clients.js';
 import { readPhotoFixture, signInMember } from '../support/factories.js';
 import { listStoredFiles, uploadPhoto } from '../support/media.js';
 import { startTestServer } from '../support/startTestServer.js';
@@ -114,7 +115,7 @@ describe('refused photos', () => {
       const response = await uploadPhoto(member, content);
 
       assert.deepEqual([response.status, response.data.error.code], [status, code]);
-      assert.deepEqual((await member.http.get('/me')).data.photos, []);
+      assert.deepEqual((await getAccount(member)).photos, []);
       assert.deepEqual(await listStoredFiles(server, member), []);
     });
   }

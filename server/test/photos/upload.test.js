@@ -5,7 +5,7 @@ import { after, describe, it } from 'node:test';
 import { setImmediate as waitForNextTurn } from 'node:timers/promises';
 import { createUploadQueue } from '../../src/features/media/createUploadQueue.js';
 import { ApiError } from '../../src/http/ApiError.js';
-import { waitUntil } from '../support/clients.js';
+import { getAccount, waitUntil } from '../support/clients.js';
 import { createMan, createWoman, readPhotoFixture, signInMember } from '../support/factories.js';
 import { listStoredFiles, uploadPhoto } from '../support/media.js';
 import { startTestServer } from '../support/startTestServer.js';
@@ -49,7 +49,7 @@ describe('POST /media with a photo', () => {
     const { status, data: photo } = await uploadPhoto(member, JPEG);
 
     assert.deepEqual([status, photo.moderation, photo.position], [201, 'pending', 1]);
-    assert.deepEqual((await member.http.get('/me')).data.photos[1], photo);
+    assert.deepEqual((await getAccount(member)).photos[1], photo);
   });
 
   it('hides the new photo from other members', async () => {

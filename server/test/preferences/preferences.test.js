@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
 import { DEFAULT_PREFERENCES } from '@wiama/common/schemas/preferences.js';
+import { getAccount } from '../support/clients.js';
 import { createMan, createWoman, PREMIUM_USER, signInMember } from '../support/factories.js';
 import { startTestServer } from '../support/startTestServer.js';
 
@@ -21,7 +22,7 @@ function patchPreferences(member, changes) {
 }
 
 async function getPreferences(member) {
-  return (await member.http.get('/me')).data.preferences;
+  return (await getAccount(member)).preferences;
 }
 
 describe('PATCH /me/preferences', () => {

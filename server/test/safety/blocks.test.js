@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, describe, it } from 'node:test';
-import { connectSocket, waitForEvent } from '../support/clients.js';
+import { connectSocket, getAllPages, waitForEvent } from '../support/clients.js';
 import { createMan, createMatchedPair, createSwipe, createWoman } from '../support/factories.js';
-import { getAllPages, postReport } from '../support/moderation.js';
+import { postReport } from '../support/moderation.js';
 import { startTestServer } from '../support/startTestServer.js';
 
 const server = await startTestServer();

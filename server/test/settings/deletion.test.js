@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
-import { connectSocket, waitForEvent } from '../support/clients.js';
+import { connectSocket, getAccount, waitForEvent } from '../support/clients.js';
 import { createMan, createMatchedPair, createWoman, signInMember } from '../support/factories.js';
 import { startTestServer } from '../support/startTestServer.js';
 
@@ -77,7 +77,7 @@ describe('DELETE /me', () => {
 
     const newMember = await signInMember(server, member.subject);
 
-    const { user, profile, photos } = (await newMember.http.get('/me')).data;
+    const { user, profile, photos } = await getAccount(newMember);
     assert.deepEqual([user.status, profile.firstName, photos], ['onboarding', null, []]);
   });
 });

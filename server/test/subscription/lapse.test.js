@@ -1,15 +1,10 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
 import { unavailableReceiptVerifier } from '../../src/features/subscription/unavailableReceiptVerifier.js';
+import { getAccount } from '../support/clients.js';
 import { createSwipe, createWoman } from '../support/factories.js';
 import { startTestServer } from '../support/startTestServer.js';
-import {
-  createManWithUsage,
-  createReceipt,
-  getAccount,
-  swipeOnNewWoman,
-  uploadReceipt,
-} from './support.js';
+import { createManWithUsage, createReceipt, swipeOnNewWoman, uploadReceipt } from './support.js';
 
 const server = await startTestServer();
 const { receiptVerifier } = server.context;

@@ -9,10 +9,6 @@ export function createReceipt(member, expiresAt) {
   return `dev:subscription:${member.userId}:${Date.parse(expiresAt)}`;
 }
 
-export async function getAccount(member) {
-  return (await member.http.get('/me')).data;
-}
-
 export async function swipeOnNewWoman(server, member, action, otherFields) {
   const { userId: toUser } = await createWoman(server);
   return member.http.post('/swipes', { toUser, action, ...otherFields });

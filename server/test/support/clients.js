@@ -17,6 +17,22 @@ export function createHttpClient(serverUrl, getAccessToken) {
   return client;
 }
 
+export async function getAccount(member) {
+  return (await member.http.get('/me')).data;
+}
+
+/** Follows `nextCursor` from the first page of `path`, and concatenates each page's `listKey`. */
+export async function getAllPages(member, path, listKey) {
+  const rows = [];
+  let cursor;
+  do {
+    const { data } = await member.http.get(path, { params: { cursor } });
+    rows.push(...data[listKey]);
+    cursor = data.nextCursor;
+  } while (cursor);
+  return rows;
+}
+
 /** Creates a socket for `member`, so that a test can attach listeners before it connects. */
 export function createSocket(server, member) {
   return io(server.url, {

@@ -1,5 +1,6 @@
 import { insertRow } from '../../../dev/seed/insertRow.js';
 import { formatLocalDate } from '../../src/time.js';
+import { getAllPages } from './clients.js';
 
 export function postSwipe(fromMember, toMember, action = 'like') {
   return fromMember.http.post('/swipes', { toUser: toMember.userId, action });
@@ -9,16 +10,8 @@ export function listUserIds(members) {
   return members.map(member => member.userId);
 }
 
-/** Follows `nextCursor` through every page of `path`, and resolves to all of the profiles. */
-export async function fetchAllProfiles(member, path) {
-  const profiles = [];
-  let cursor;
-  do {
-    const { data } = await member.http.get(path, { params: { cursor } });
-    profiles.push(...data.profiles);
-    cursor = data.nextCursor;
-  } while (cursor);
-  return profiles;
+export function fetchAllProfiles(member, path) {
+  return getAllPages(member, path, 'profiles');
 }
 
 /** Resolves to `count` members made by the factory `createMember`. */

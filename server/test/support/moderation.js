@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { insertRow } from '../../../dev/seed/insertRow.js';
 import { sendMessage } from '../../src/features/chat/service.js';
 import { writeRenditions } from '../../src/images/imageFiles.js';
+import { getAllPages } from './clients.js';
 import { FIXTURE_RENDITIONS } from './factories.js';
 
 /** Inserts a pending selfie without comparing it. `attributes` overrides columns and frames. */
@@ -51,18 +52,6 @@ export function postReport(reporter, target, fields) {
 
 export function postDecision(moderator, queue, itemId, fields = { decision: 'approve' }) {
   return moderator.http.post(`/moderation/${queue}/${itemId}/decision`, fields);
-}
-
-/** Follows `nextCursor` from the first page of `path`, and concatenates each page's `listKey`. */
-export async function getAllPages(member, path, listKey) {
-  const rows = [];
-  let cursor;
-  do {
-    const { data } = await member.http.get(path, { params: { cursor } });
-    rows.push(...data[listKey]);
-    cursor = data.nextCursor;
-  } while (cursor);
-  return rows;
 }
 
 /** Resolves to the items about `member` in the moderator's `queue`, in queue order. */

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { after, describe, it } from 'node:test';
 import sharp from 'sharp';
 import { readClearImage } from '../../src/images/imageFiles.js';
+import { getAccount } from '../support/clients.js';
 import { createMan, createWoman, readPhotoFixture, signInMember } from '../support/factories.js';
 import { listStoredFiles } from '../support/media.js';
 import {
@@ -93,7 +94,7 @@ describe('POST /media with a selfie', () => {
 
     const { selfieId } = await createPendingSelfie(member);
 
-    const { profile, selfie } = (await member.http.get('/me')).data;
+    const { profile, selfie } = await getAccount(member);
     assert.deepEqual(
       [profile.verification, selfie.id, selfie.status],
       ['pending', selfieId, 'pending'],
@@ -134,7 +135,7 @@ describe('POST /media with a selfie', () => {
 
     await uploadSelfie(member, { challengeId: (await requestChallenge(member)).id });
 
-    assert.equal((await member.http.get('/me')).data.selfie.allowsFaceMatching, false);
+    assert.equal((await getAccount(member)).selfie.allowsFaceMatching, false);
   });
 
   it('stores a mirrored frame unmirrored', async () => {
@@ -222,7 +223,7 @@ describe('a rejected selfie', () => {
   it('shows its reason and note in GET /me', async () => {
     const member = await createRejectedMember();
 
-    const { profile, selfie } = (await member.http.get('/me')).data;
+    const { profile, selfie } = await getAccount(member);
 
     assert.deepEqual(
       [profile.verification, selfie.rejectReason, selfie.rejectNote],
