@@ -1,18 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { LegalLinks } from '../../../components/LegalLinks.jsx';
-import { ListGroup } from '../../../components/lists/ListGroup.jsx';
-import { ListRow } from '../../../components/lists/ListRow.jsx';
 import { Notice } from '../../../components/Notice.jsx';
 import { Screen } from '../../../components/Screen.jsx';
 import { ScrollBody } from '../../../components/ScrollBody.jsx';
 import { COLORS } from '../../../constants/theme.js';
 import { useOptions } from '../../../i18n/useOptions.js';
 import { useAccount } from '../../account/api.js';
-import { SignOutRow } from '../../settings/components/SignOutRow.jsx';
+import { AccountActions } from '../../settings/components/AccountActions.jsx';
 import { SupportRow } from '../../settings/components/SupportRow.jsx';
 import { StatusHeading } from '../components/StatusHeading.jsx';
 
-export function SuspendedScreen({ navigation }) {
+export function SuspendedScreen() {
   const { t } = useTranslation();
   const { getOptionLabel } = useOptions();
   const { suspensionReason, suspensionNote } = useAccount(account => account.user);
@@ -31,21 +29,9 @@ export function SuspendedScreen({ navigation }) {
           title={t('safety.suspended.reason')}
           message={reasonLines.filter(Boolean).join('\n')}
         />
-        <ListGroup>
+        <AccountActions>
           <SupportRow />
-          <ListRow
-            iconName="download-outline"
-            label={t('settings.export.title')}
-            onPress={() => navigation.navigate('DataExport')}
-          />
-          <SignOutRow />
-          <ListRow
-            isDestructive
-            iconName="trash-outline"
-            label={t('settings.deletion.title')}
-            onPress={() => navigation.navigate('DeleteAccount')}
-          />
-        </ListGroup>
+        </AccountActions>
         <LegalLinks documents={['terms', 'guidelines', 'privacy']} />
       </ScrollBody>
     </Screen>

@@ -8,9 +8,9 @@ import { COLORS, SPACING } from '../../../constants/theme.js';
 import { useAccount } from '../../account/api.js';
 import { NotificationPrompt } from '../../notifications/components/NotificationPrompt.jsx';
 import { PauseRow } from '../../profile/components/PauseRow.jsx';
+import { AccountActions } from '../components/AccountActions.jsx';
 import { LanguageRow } from '../components/LanguageRow.jsx';
 import { NotificationSwitchRow } from '../components/NotificationSwitchRow.jsx';
-import { SignOutRow } from '../components/SignOutRow.jsx';
 import { SupportRow } from '../components/SupportRow.jsx';
 import { ICON_NAME_BY_DOCUMENT } from '../legalDocuments.js';
 
@@ -61,20 +61,7 @@ export function SettingsScreen({ navigation }) {
           <SupportRow />
         </ListGroup>
 
-        <ListGroup title={t('settings.account')}>
-          <ListRow
-            iconName="download-outline"
-            label={t('settings.export.title')}
-            onPress={() => navigation.navigate('DataExport')}
-          />
-          <SignOutRow />
-          <ListRow
-            isDestructive
-            iconName="trash-outline"
-            label={t('settings.deletion.title')}
-            onPress={() => navigation.navigate('DeleteAccount')}
-          />
-        </ListGroup>
+        <AccountActions title={t('settings.account')} />
       </ScrollBody>
     </Screen>
   );
