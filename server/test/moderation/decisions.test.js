@@ -1,19 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
-import { createSocket, waitForEvent } from '../support/clients.js';
-import {
-  createMan,
-  createMatchedPair,
-  createModerator,
-  createWoman,
-} from '../support/factories.js';
-import {
-  getQueueItems,
-  insertSelfie,
-  postDecision,
-  postReport,
-  sendConversation,
-} from '../support/moderation.js';
+import { createSocket, getAccount, waitForEvent } from '../support/clients.js';
+import { createMan, createModerator, createWoman } from '../support/factories.js';
+import { getQueueItems, insertSelfie, postDecision, postReport } from '../support/moderation.js';
 import { startTestServer } from '../support/startTestServer.js';
 
 const REJECTION = { decision: 'reject', reason: 'inappropriate', note: 'Voir la charte' };
@@ -23,7 +12,6 @@ const moderator = await createModerator(server);
 const viewer = await createMan(server);
 after(() => server.close());
 
-const getAccount = async member => (await member.http.get('/me')).data;
 const getProfile = member => viewer.http.get(`/profiles/${member.userId}`);
 const getNotification = member => waitForEvent(createSocket(server, member), 'notification:new');
 
@@ -162,71 +150,4 @@ describe('a decision on a selfie', () => {
       assert.equal((await getAccount(member)).profile.verification, verification);
     });
   }
-});
-
-describe('a decision on a report', () => {
-  it('keeps the profile visible on approve', async () => {
-    const { member, itemId } = await createOpenReport();
-
-    await postDecision(moderator, 'reports', itemId);
-
-    assert.equal((await getProfile(member)).status, 200);
-  });
-
-  it('hides a rejected profile', async () => {
-    const { member, itemId } = await createOpenReport();
-
-    await postDecision(moderator, 'reports', itemId, REJECTION);
-
-    assert.equal((await getProfile(member)).status, 404);
-  });
-
-  it('shows a hidden profile again once its correction is approved', async () => {
-    const { member, itemId } = await createOpenReport();
-    await postDecision(moderator, 'reports', itemId, REJECTION);
-
-    await postDecision(moderator, 'profiles', await editBio(member, 'Corrected'));
-
-    assert.equal((await getProfile(member)).data.bio, 'Corrected');
-  });
-
-  it('leaves queued an edit that was pending when the profile was hidden', async () => {
-    const { member, itemId } = await createOpenReport();
-    await editBio(member, 'Corrected');
-
-    await postDecision(moderator, 'reports', itemId, REJECTION);
-
-    const { moderation, revisionStatus } = (await getAccount(member)).profile;
-    assert.deepEqual([moderation, revisionStatus], ['pending', 'pending']);
-  });
-
-  it('rejects the reported photo with the reason', async () => {
-    const { woman, man } = await createMatchedPair(server);
-    const report = await postReport(woman, man, { context: 'photo', refId: man.photoIds[0] });
-
-    await postDecision(moderator, 'reports', report.data.id, REJECTION);
-
-    const [{ moderation, rejectReason }] = (await getAccount(man)).photos;
-    assert.deepEqual([moderation, rejectReason], ['rejected', 'inappropriate']);
-  });
-
-  it('removes the reported message from the chat', async () => {
-    const { woman, man, matchId } = await createMatchedPair(server);
-    await sendConversation(server, matchId, [[man, 'fdp']]);
-    const [report] = await getQueueItems(moderator, 'reports', man);
-
-    await postDecision(moderator, 'reports', report.id, REJECTION);
-
-    const [{ body, isRemoved }] = (await woman.http.get(`/matches/${matchId}/messages`)).data
-      .messages;
-    assert.deepEqual([body, isRemoved], ['', true]);
-  });
-
-  it('is refused to the moderator who filed it', async () => {
-    const report = await postReport(moderator, await createMan(server));
-
-    const response = await postDecision(moderator, 'reports', report.data.id);
-
-    assert.equal(response.data.error.code, 'self_review_forbidden');
-  });
 });

@@ -71,3 +71,13 @@ export async function unpublishProfile(client, { userId, reason, note, now }) {
     [userId, reason, note, now],
   );
 }
+
+export async function deleteUnansweredLikes(client, recipientId) {
+  await client.executeStatement(
+    `DELETE FROM swipes
+     WHERE to_user = $1
+       AND action <> 'pass'
+       AND from_user NOT IN (SELECT to_user FROM swipes WHERE from_user = $1)`,
+    [recipientId],
+  );
+}

@@ -5,6 +5,7 @@ import { findApprovedPhotos } from '../../safety/snapshotQueries.js';
 import { deletePhotoSnapshot } from '../../safety/snapshots.js';
 import { formatMedia } from '../media.js';
 import {
+  deleteUnansweredLikes,
   findDisplayedMessage,
   findReportDetails,
   findReportItem,
@@ -72,6 +73,8 @@ async function removeReportedProfile(context, transaction, { userId }, { decisio
     return null;
   }
   await unpublishProfile(transaction, { userId, reason, note, now: context.clock.now() });
+  // Otherwise the hidden member could match with their senders, and see their clear photos.
+  await deleteUnansweredLikes(transaction, userId);
   return 'profile_rejected';
 }
 
