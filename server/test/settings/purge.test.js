@@ -10,8 +10,8 @@ import {
   listUserColumns,
 } from '../support/databaseCatalogue.js';
 import { createReadyExport } from '../support/dataExports.js';
-import { createWoman } from '../support/factories.js';
-import { listStoredFiles } from '../support/media.js';
+import { createWoman, FIXTURE_RENDITIONS } from '../support/factories.js';
+import { listStoredFiles, uploadPhoto } from '../support/media.js';
 import { startTestServer } from '../support/startTestServer.js';
 
 const server = await startTestServer();
@@ -26,6 +26,8 @@ async function createMemberWithExport() {
 
 async function deleteAndPurge(member, elapsedTime = { days: 21, hours: 1 }) {
   await member.http.delete('/me');
+  // The limiter's timer would otherwise write the member's request count after the purge.
+  await context.rateLimiter.shareCounts();
   clock.advanceTime(elapsedTime);
   await purgeDeletedAccounts(context);
 }
@@ -66,6 +68,17 @@ describe('purgeDeletedAccounts', () => {
 
     assert.ok(columnsBeforePurge.some(column => column.columnName === 'snapshot'));
     assert.deepEqual(await findRemainingColumns(member, texts), []);
+  });
+
+  it("deletes the jobs of the member's photos and exports", async () => {
+    const member = await createWoman(server);
+    const photo = await uploadPhoto(member, FIXTURE_RENDITIONS.clear);
+    const dataExport = await member.http.post('/me/export');
+
+    await deleteAndPurge(member);
+
+    const ids = { photoId: photo.data.id, exportId: dataExport.data.id };
+    assert.deepEqual(await findRemainingColumns(member, ids), []);
   });
 
   it('deletes photos, selfies, report copies and exports from storage', async () => {

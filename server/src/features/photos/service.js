@@ -51,7 +51,7 @@ function appendPhotoRow(context, newPhoto) {
     if (photoCount >= MAX_PHOTO_COUNT) {
       throw new ApiError('photo_limit_reached', `A member has at most ${MAX_PHOTO_COUNT} photos`);
     }
-    await context.jobQueue.enqueueJob(transaction, SCREEN_PHOTO_JOB, { photoId });
+    await context.jobQueue.enqueueJob(transaction, SCREEN_PHOTO_JOB, { userId, photoId });
     emitAccountChanged(context, transaction, userId);
     return insertPhoto(transaction, {
       ...newPhoto,

@@ -12,7 +12,10 @@ export function findDeletedUsers(client, deletedBefore) {
   );
 }
 
-/** Foreign keys cascade to the member's other rows. The tables of libraries have no such keys. */
+/**
+ * Foreign keys cascade to the member's other rows. Rate limits and jobs have no such keys, so every
+ * job about a member has `userId` in its data.
+ */
 export async function deleteUserRows(client, userId) {
   await client.executeStatement(
     `WITH deleted_limits AS (DELETE FROM rate_limits WHERE split_part(key, ':', 2) = $1),

@@ -13,7 +13,7 @@ export function findRequestedExport(client, exportId) {
 
 export function findStalledExports(client, requestedBefore) {
   return client.queryRows(
-    "SELECT id FROM data_exports WHERE status = 'requested' AND requested_at < $1",
+    "SELECT id, user_id FROM data_exports WHERE status = 'requested' AND requested_at < $1",
     [requestedBefore],
   );
 }

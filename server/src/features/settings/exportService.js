@@ -32,7 +32,7 @@ export function requestExport({ clock, database, jobQueue, storage }, userId) {
     }
     await deleteExport(transaction, userId);
     const dataExport = await insertExport(transaction, userId, clock.now());
-    await jobQueue.enqueueJob(transaction, BUILD_EXPORT_JOB, { exportId: dataExport.id });
+    await jobQueue.enqueueJob(transaction, BUILD_EXPORT_JOB, { userId, exportId: dataExport.id });
     return dataExport;
   });
 }
@@ -76,8 +76,8 @@ export async function buildExport(context, { exportId }) {
 export async function requeueStalledExports({ clock, database, jobQueue }) {
   await database.runTransaction(async transaction => {
     const requestedBefore = subHours(clock.now(), STALLED_EXPORT_AGE_HOURS);
-    for (const { id } of await findStalledExports(transaction, requestedBefore)) {
-      await jobQueue.enqueueJob(transaction, BUILD_EXPORT_JOB, { exportId: id });
+    for (const { id, userId } of await findStalledExports(transaction, requestedBefore)) {
+      await jobQueue.enqueueJob(transaction, BUILD_EXPORT_JOB, { userId, exportId: id });
     }
   });
 }
