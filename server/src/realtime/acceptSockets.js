@@ -1,14 +1,15 @@
+import pLimit from 'p-limit';
 import { ApiError, convertToApiError } from '../http/ApiError.js';
 import { validateInput } from '../http/validateInput.js';
 
-async function processEvent(context, handler, userId, payload) {
+async function processEvent(context, { userId, runInOrder }, handler, payload) {
   try {
     await context.rateLimiter.consumeLimit('socketEvent', userId);
     if (!handler) {
       throw new ApiError('not_found', 'No handler matches this event name');
     }
     const input = validateInput(handler.schema, payload);
-    return (await handler.handleEvent(context, userId, input)) ?? {};
+    return (await runInOrder(() => handler.handleEvent(context, userId, input))) ?? {};
   } catch (error) {
     return { error: convertToApiError(error, context.logger).toJSON() };
   }
@@ -50,10 +51,12 @@ export function acceptSockets(context, options) {
     const expiryTimer = setTimeout(() => socket.disconnect(true), tokenLifetimeMs);
     socket.on('disconnect', () => clearTimeout(expiryTimer));
 
+    // A socket's events run one at a time, so that none overtakes an earlier one.
+    const sender = { userId: socket.data.userId, runInOrder: pLimit(1) };
     socket.onAny(async (eventName, ...eventArguments) => {
       const sendAck = typeof eventArguments.at(-1) === 'function' ? eventArguments.pop() : null;
       const handler = eventHandlers.find(candidate => candidate.eventName === eventName);
-      const ack = await processEvent(context, handler, socket.data.userId, eventArguments[0]);
+      const ack = await processEvent(context, sender, handler, eventArguments[0]);
       sendAck?.(ack);
     });
 
