@@ -1,6 +1,7 @@
 import pg from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
 // By default pg parses a date as local midnight, which shifts it by the server's time zone.
 pg.types.setTypeParser(pg.types.builtins.DATE, text => text);
@@ -13,6 +14,9 @@ export function createPool({ databaseUrl, maxConnectionCount, logger }) {
     connectionString: databaseUrl,
     max: maxConnectionCount,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    // Without probes, a LISTEN connection never notices that the database's host has gone.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     // JIT compilation takes longer than the queries that it would speed up.
     options: '-c jit=off',
   });

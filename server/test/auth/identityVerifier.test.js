@@ -52,6 +52,14 @@ describe('OpenID Connect identity verifier', () => {
     assert.equal(response.status, 200);
   });
 
+  it('throws service_unavailable when the issuer serves no keys', async () => {
+    const verifier = createIdentityVerifier({ issuer: server.url, clientId: CLIENT_ID });
+
+    const verification = verifier.verifyIdentityToken({ identityToken: await signToken() });
+
+    await assert.rejects(verification, { code: 'service_unavailable' });
+  });
+
   const invalidTokenFactories = {
     'a wrong audience': () => signToken({ aud: 'other-app' }),
     'a wrong issuer': () => signToken({ iss: 'https://issuer.example' }),

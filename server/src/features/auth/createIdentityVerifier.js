@@ -21,8 +21,8 @@ export function createIdentityVerifier({ issuer, clientId }) {
   let keySet;
 
   async function verifyClaims(identityToken) {
-    keySet ??= await discoverKeySet(issuer);
     try {
+      keySet ??= await discoverKeySet(issuer);
       const { payload } = await jwtVerify(identityToken, keySet, {
         issuer,
         audience: clientId,
@@ -34,7 +34,10 @@ export function createIdentityVerifier({ issuer, clientId }) {
       if (error instanceof errors.JOSEError && !ISSUER_ERROR_CODES.includes(error.code)) {
         throw new ApiError('identity_token_invalid', `identityToken is invalid: ${error.message}`);
       }
-      throw error;
+      throw new ApiError(
+        'service_unavailable',
+        `The issuer's keys failed to load: ${error.message}`,
+      );
     }
   }
 
