@@ -8,8 +8,8 @@ const CLEAR_MAX_SIZE = { width: 1200, height: 1600 };
 const THUMBNAIL_SIZE = { width: 6, height: 8 };
 const BLURRED_SIZE = { width: 240, height: 320 };
 const BLUR_SIGMA = 18;
-// A pipeline occupies one of libuv's four threads, which file reads and token checks also need.
-const MAX_CONCURRENT_IMAGE_COUNT = 2;
+// A pipeline occupies a core and one of libuv's four threads, both of which requests also need.
+const MAX_CONCURRENT_IMAGE_COUNT = 1;
 
 const limitConcurrency = pLimit(MAX_CONCURRENT_IMAGE_COUNT);
 

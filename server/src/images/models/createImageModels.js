@@ -4,6 +4,8 @@ import sharp from 'sharp';
 const MAX_INPUT_SIZE = 800;
 // An idle thread exits, which frees the models' memory.
 const IDLE_TIMEOUT_MS = 10 * 60_000;
+// On Linux, the thread gives up its core to requests.
+const NICE_INCREMENT = 10;
 
 // sharp decodes on libuv's threads. It stays out of the worker, which `close` terminates abruptly.
 async function decodeImage(image) {
@@ -27,6 +29,7 @@ export function createImageModels(logger) {
     minThreads: 0,
     maxThreads: 1,
     idleTimeout: IDLE_TIMEOUT_MS,
+    niceIncrement: NICE_INCREMENT,
   });
   pool.on('error', error => logger.error({ err: error }, 'Model worker error'));
 
