@@ -199,3 +199,20 @@ describe('refused events', async () => {
     });
   }
 });
+
+describe('events that are emitted without waiting for their acks', () => {
+  it('are handled in the order of emission', async () => {
+    const { woman, manSocket, matchId } = await createConnectedPair(server);
+    const bodies = Array.from({ length: 20 }, (_value, index) => `Message ${index}`);
+
+    await Promise.all(
+      bodies.map(body => manSocket.emitWithAck('message:send', { matchId, body, clientId: body })),
+    );
+
+    const { messages } = await getMessagePage(woman, matchId);
+    assert.deepEqual(
+      messages.map(message => message.body),
+      bodies,
+    );
+  });
+});
