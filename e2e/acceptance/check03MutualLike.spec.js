@@ -3,7 +3,7 @@ import { createMan, createWoman } from '../../server/test/support/factories.js';
 import { test } from '../support/fixtures.js';
 import { dragRight, getButton, pressButton } from '../support/pageActions.js';
 
-test('check 3: a mutual like gives both members the Match screen, a notification and a chat', async ({
+test('check 3: a mutual like gives both a Match screen, a notification and a chat', async ({
   server,
   openApp,
 }) => {

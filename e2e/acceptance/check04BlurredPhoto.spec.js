@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { createMan, createWoman, FIXTURE_RENDITIONS } from '../../server/test/support/factories.js';
 import { test } from '../support/fixtures.js';
-import { getButton, pressButton } from '../support/pageActions.js';
+import { getButton, pressButton, waitForText } from '../support/pageActions.js';
 
 test("check 4: an unmatched card's photo URL returns only the blurred rendition", async ({
   server,
@@ -9,7 +9,7 @@ test("check 4: an unmatched card's photo URL returns only the blurred rendition"
 }) => {
   const man = await createMan(server);
   const page = await openApp(man);
-  await page.getByText('No more profiles').waitFor();
+  await waitForText(page, 'No more profiles');
   const woman = await createWoman(server);
   const photoPath = `/photos/${woman.photoIds[0]}`;
   const photoRequest = page.waitForRequest(request => request.url().includes(photoPath));

@@ -5,7 +5,7 @@ import { test } from '../support/fixtures.js';
 import { openChat } from '../support/navigation.js';
 import { pressButton } from '../support/pageActions.js';
 
-test('check 5: the other member sees typing and then the message, and the sender the read tick', async ({
+test('check 5: typing, the message and its read tick arrive in real time', async ({
   server,
   openApp,
   t,

@@ -29,7 +29,7 @@ test('check 11: an export is requested, then ready, and expires after 7 days', a
     await expect(page.getByText('The download expires on 18 March')).toBeVisible();
   });
 
-  await test.step('on day 7 the zip holds her profile, her photo and only her messages', async () => {
+  await test.step('on day 7 the zip holds her profile, photo and sent messages', async () => {
     server.clock.advanceTime({ days: 6, hours: 23 });
 
     const [download] = await Promise.all([page.waitForEvent('download'), downloadButton.click()]);

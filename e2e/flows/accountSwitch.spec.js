@@ -4,7 +4,7 @@ import { createMan, createMatch, createWoman } from '../../server/test/support/f
 import { locateMessage, sendChatMessage } from '../support/chatActions.js';
 import { test } from '../support/fixtures.js';
 import { openChat, openSettings } from '../support/navigation.js';
-import { getButton, pressButton } from '../support/pageActions.js';
+import { getButton, goOffline, goOnline, pressButton } from '../support/pageActions.js';
 
 const FIRST_ACCOUNT_TEXT = /Zahra|Idriss|Received text|Queued text/;
 
@@ -39,13 +39,13 @@ test('after an offline sign-out, the next member gets nothing of the first', asy
   const page = await openApp(firstMember);
   await openChat(page, t, 'Idriss');
   await expect(locateMessage(page, 'Received text')).toBeVisible();
-  await page.context().setOffline(true);
+  await goOffline(page, t);
   await sendChatMessage(page, t, 'Queued text');
   await expect(locateMessage(page, 'Queued text')).toBeVisible();
   await pressButton(page, 'Back');
 
   await signOut(page, t);
-  await page.context().setOffline(false);
+  await goOnline(page);
   await signIn(page, server, secondMember);
   await addMessage(server, partner, matchId, 'Received text, later');
 

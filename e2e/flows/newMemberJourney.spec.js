@@ -5,7 +5,7 @@ import { completeOnboarding } from '../support/completeOnboarding.js';
 import { completeSelfieFlow } from '../support/completeSelfieFlow.js';
 import { startJobWorkers, test } from '../support/fixtures.js';
 import { openModeration } from '../support/navigation.js';
-import { getButton, pressButton } from '../support/pageActions.js';
+import { getButton, pressButton, waitForText } from '../support/pageActions.js';
 
 async function approveAllItems(page, queueTitle, itemCount) {
   const getTab = name => page.getByRole('tab', { name, exact: true });
@@ -14,7 +14,7 @@ async function approveAllItems(page, queueTitle, itemCount) {
     await getTab(`${queueTitle} ${remainingCount}`).waitFor();
     await pressButton(page, 'Approve');
   }
-  await page.getByText('All caught up').waitFor();
+  await waitForText(page, 'All caught up');
 }
 
 test('a new member appears in Discover once a moderator has approved her', async ({

@@ -10,7 +10,7 @@ import { waitUntil } from '../../server/test/support/clients.js';
 import { createMan, createMatch, createWoman } from '../../server/test/support/factories.js';
 import { locateMessage, longPressMessage, sendChatMessage } from '../support/chatActions.js';
 import { openChat, openTab } from '../support/navigation.js';
-import { failRequests, pressButton } from '../support/pageActions.js';
+import { failRequests, goOffline, goOnline, pressButton } from '../support/pageActions.js';
 import { createSalma } from './createSalma.js';
 
 const TEXTS = {
@@ -76,7 +76,8 @@ export const chatScenes = {
     await captureScreen(page, 'chat-too-long');
   },
 
-  async 'Chats list without matches'({ server, openApp, t, captureScreen }) {
+  async 'Chats list without matches'(scene) {
+    const { server, openApp, t, captureScreen, captureLoadFailures } = scene;
     const page = await openApp(await createMan(server));
     await openTab(page, t, 'Chats');
     await captureScreen(page, 'chats-empty', t('chat.list.emptyTitle'));
@@ -84,11 +85,7 @@ export const chatScenes = {
     await failRequests(page, '**/matches');
     await page.reload();
     await openTab(page, t, 'Chats');
-    await captureScreen(page, 'chats-error', t('common.loadFailed'));
-
-    await page.context().setOffline(true);
-    await page.getByRole('heading', { name: t('common.offlineTitle') }).waitFor();
-    await captureScreen(page, 'chats-offline');
+    await captureLoadFailures(page, 'chats');
   },
 
   async Chat({ server, openApp, locale, t, captureScreen }) {
@@ -126,14 +123,14 @@ export const chatScenes = {
     await captureScreen(page, 'chat-unmatch', t('chat.unmatch.message'));
     await pressButton(page, t('common.cancel'));
 
-    await page.context().setOffline(true);
+    await goOffline(page, t);
     await sendChatMessage(page, t, texts.thanks);
     await captureScreen(page, 'chat-offline', t('chat.message.status.pending'));
 
     // Without the match list, the app learns of the unmatch only through the refused message.
     await woman.http.delete(`/matches/${matchId}`);
     await failRequests(page, '**/matches');
-    await page.context().setOffline(false);
+    await goOnline(page);
     await captureScreen(page, 'chat-failed', t('chat.message.status.failed'));
 
     await page.unrouteAll();
@@ -156,7 +153,7 @@ export const chatScenes = {
     const { id: messageId } = await addMessage(server, man, matchId, 'OK');
     await setReaction(server.context, woman.userId, { messageId, emoji: '😊' });
     await setReaction(server.context, man.userId, { messageId, emoji: '👍' });
-    await addMessage(server, woman, matchId, `Macha’Alla${'a'.repeat(40)}h`);
+    await addMessage(server, woman, matchId, `Sal${'a'.repeat(45)}m`);
     await addMessage(server, woman, matchId, 'أسكن في Lille منذ 2021');
 
     const page = await openApp(man);
@@ -164,8 +161,12 @@ export const chatScenes = {
     await openChat(page, t, 'Maryam');
     await captureScreen(page, 'chat-history-error', t('chat.history.failed'));
 
-    await page.unrouteAll();
+    await goOffline(page, t);
     await pressButton(page, t('common.retry'));
+    await captureScreen(page, 'chat-history-offline', t('chat.history.offline'));
+
+    await page.unrouteAll();
+    await goOnline(page);
     await captureScreen(page, 'chat-history', t('chat.message.removed'));
 
     await page.getByText(t('chat.history.start', { date: '' })).scrollIntoViewIfNeeded();

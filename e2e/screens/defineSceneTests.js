@@ -1,5 +1,5 @@
 import { test } from '../support/fixtures.js';
-import { waitForText } from '../support/pageActions.js';
+import { goOffline, goOnline, waitForText } from '../support/pageActions.js';
 import { authScenes } from './auth.scenes.js';
 import { chatScenes } from './chat.scenes.js';
 import { discoveryScenes } from './discovery.scenes.js';
@@ -30,12 +30,8 @@ const SCENE_GROUPS = [
   verificationScenes,
 ];
 
-/**
- * Defines one test for each scene. A scene visits screens and calls
- * `captureScreen(page, screenName, expectedText)` on each, which waits for the optional
- * `expectedText` and then calls `handleScreen(page, screenName)`.
- */
-export function defineSceneTests(handleScreen) {
+function createCaptureFunctions(t, handleScreen) {
+  /** Waits for the optional `expectedText`, then passes the screen to `handleScreen`. */
   async function captureScreen(page, screenName, expectedText) {
     if (expectedText) {
       await waitForText(page, expectedText);
@@ -43,9 +39,23 @@ export function defineSceneTests(handleScreen) {
     await handleScreen(page, screenName);
   }
 
+  /** Captures the error and offline states after failRequests, then lets the screen load. */
+  async function captureLoadFailures(page, screenName) {
+    await captureScreen(page, `${screenName}-error`, t('common.loadFailed'));
+    await goOffline(page, t);
+    await captureScreen(page, `${screenName}-offline`, t('common.offlineTitle'));
+    await page.unrouteAll();
+    await goOnline(page);
+  }
+
+  return { captureScreen, captureLoadFailures };
+}
+
+/** Defines one test for each scene. `handleScreen(page, screenName)` runs on every capture. */
+export function defineSceneTests(handleScreen) {
   for (const [title, runScene] of SCENE_GROUPS.flatMap(Object.entries)) {
-    test(title, ({ server, openApp, appLocale, t }) =>
-      runScene({ server, openApp, locale: appLocale, t, captureScreen }),
+    test(title, ({ server, openApp, appLocale: locale, t }) =>
+      runScene({ server, openApp, locale, t, ...createCaptureFunctions(t, handleScreen) }),
     );
   }
 }

@@ -13,6 +13,7 @@ import {
   dragRight,
   failRequests,
   getButton,
+  goOffline,
   hideNotificationBanners,
   pressButton,
   waitForText,
@@ -62,7 +63,7 @@ export const discoveryScenes = {
     await captureScreen(page, 'discover-dragging');
 
     await page.mouse.up();
-    await page.getByText(t('matches.title')).waitFor();
+    await waitForText(page, t('matches.title'));
     await hideNotificationBanners(page);
     await captureScreen(page, 'match');
 
@@ -78,7 +79,8 @@ export const discoveryScenes = {
     await captureScreen(page, 'discover-empty', t('discovery.empty.title'));
   },
 
-  async 'Profile detail of a match'({ server, openApp, locale, t, captureScreen }) {
+  async 'Profile detail of a match'(scene) {
+    const { server, openApp, locale, t, captureScreen, captureLoadFailures } = scene;
     const man = await createMan(server);
     await createMatch(server, man, await createSalma(server, locale));
     const page = await openApp(man);
@@ -86,10 +88,7 @@ export const discoveryScenes = {
 
     await failRequests(page, '**/profiles/*');
     await pressButton(page, /^Salma/);
-    await captureScreen(page, 'profile-detail-error', t('common.loadFailed'));
-
-    await page.unrouteAll();
-    await pressButton(page, t('common.retry'));
+    await captureLoadFailures(page, 'profile-detail');
     await getButton(page, t('matches.sendMessage')).waitFor();
     await captureScreen(page, 'profile-detail-matched');
 
@@ -112,14 +111,15 @@ export const discoveryScenes = {
     await getButton(page, /^Salma, /).waitFor();
     await captureScreen(page, 'discover-filtered-pending');
 
-    await page.context().setOffline(true);
-    await captureScreen(page, 'discover-offline', t('common.offline'));
+    await goOffline(page, t);
+    await captureScreen(page, 'discover-cached');
 
     await pressButton(page, /^Salma, /);
-    await captureScreen(page, 'profile-detail-offline', t('discovery.breakdown.title'));
+    await captureScreen(page, 'profile-detail-cached', t('discovery.breakdown.title'));
   },
 
-  async 'Discover while loading and after an error'({ server, openApp, t, captureScreen }) {
+  async 'Discover while loading and after an error'(scene) {
+    const { server, openApp, t, captureScreen, captureLoadFailures } = scene;
     const page = await openApp(await createMan(server));
     await waitForText(page, t('discovery.empty.title'));
     const pendingRoutes = [];
@@ -129,12 +129,11 @@ export const discoveryScenes = {
 
     await failRequests(page, '**/discovery');
     await Promise.all(pendingRoutes.map(route => route.abort()));
-    await captureScreen(page, 'discover-error', t('common.loadFailed'));
+    await captureLoadFailures(page, 'discover');
   },
 
   async 'Discover without a valid selfie'({ server, openApp, t, captureScreen }) {
     const page = await openApp(await createMan(server, { profile: { verification: 'rejected' } }));
-    await getButton(page, t('discovery.selfie.start')).waitFor();
-    await captureScreen(page, 'discover-rejected-selfie');
+    await captureScreen(page, 'discover-rejected-selfie', t('discovery.selfie.start'));
   },
 };

@@ -13,7 +13,13 @@ import {
   sendConversation,
 } from '../../server/test/support/moderation.js';
 import { openModeration } from '../support/navigation.js';
-import { failRequests, pressButton, waitForText } from '../support/pageActions.js';
+import {
+  failRequests,
+  goOffline,
+  goOnline,
+  pressButton,
+  waitForText,
+} from '../support/pageActions.js';
 
 const TEXTS = {
   en: {
@@ -70,7 +76,8 @@ async function createReports(server, texts) {
 }
 
 export const moderationScenes = {
-  async Moderation({ server, openApp, locale, t, captureScreen }) {
+  async Moderation(scene) {
+    const { server, openApp, locale, t, captureScreen, captureLoadFailures } = scene;
     await createSubmissions(server, TEXTS[locale]);
     await createReports(server, TEXTS[locale]);
     const page = await openApp(await createModerator(server));
@@ -95,24 +102,19 @@ export const moderationScenes = {
 
     await failRequests(page, '**/moderation/reports');
     await selectQueue('reports');
-    await captureScreen(page, 'moderation-error', t('common.loadFailed'));
-    await page.unrouteAll();
-    await pressButton(page, t('common.retry'));
+    await captureLoadFailures(page, 'moderation');
     await captureItem('moderation-message-report', t('moderation.report.message'));
     await pressButton(page, t('moderation.actions.suspend'));
     await captureScreen(page, 'moderation-suspend-sheet', t('moderation.reasonSheet.suspend'));
     await pressButton(page, t('options.moderationReason.scam'));
     await captureItem('moderation-profile-report', t('safety.report.reasons.fake'));
-    await page.context().setOffline(true);
-    await captureScreen(page, 'moderation-offline', t('common.offline'));
+    await goOffline(page, t);
+    await captureScreen(page, 'moderation-cached');
+    await goOnline(page);
 
-    await pressButton(page, t('moderation.suspensions.title'));
-    await captureScreen(page, 'moderation-suspensions-offline', t('common.offlineTitle'));
     await failRequests(page, '**/moderation/suspensions');
-    await page.context().setOffline(false);
-    await captureScreen(page, 'moderation-suspensions-error', t('common.loadFailed'));
-    await page.unrouteAll();
-    await pressButton(page, t('common.retry'));
+    await pressButton(page, t('moderation.suspensions.title'));
+    await captureLoadFailures(page, 'moderation-suspensions');
     await captureScreen(page, 'moderation-suspensions', t('moderation.suspensions.intro'));
     await pressButton(page, `${t('moderation.suspensions.reinstate')} Karim`);
     await captureScreen(

@@ -8,10 +8,17 @@ import {
   fillIdentityStep,
   fillPhotosStep,
 } from '../support/completeOnboarding.js';
-import { failRequests, getButton, pressButton, runSimulation } from '../support/pageActions.js';
+import {
+  failRequests,
+  getButton,
+  goOffline,
+  pressButton,
+  runSimulation,
+} from '../support/pageActions.js';
 
 export const onboardingScenes = {
-  async Onboarding({ server, openApp, t, captureScreen }) {
+  async Onboarding(scene) {
+    const { server, openApp, t, captureScreen, captureLoadFailures } = scene;
     await insertTestCities(server);
     const page = await openApp(await signInMember(server));
     await captureScreen(page, 'onboarding-1-empty', t('onboarding.steps.identity.title'));
@@ -67,9 +74,7 @@ export const onboardingScenes = {
     await captureScreen(page, 'city-search');
     await failRequests(page, '**/cities?*');
     await page.getByRole('textbox').fill('xyz');
-    await captureScreen(page, 'city-search-error', t('common.loadFailed'));
-    await page.unrouteAll();
-    await pressButton(page.getByRole('dialog'), t('common.retry'));
+    await captureLoadFailures(page, 'city-search');
     await captureScreen(page, 'city-search-empty', t('profile.citySearch.emptyTitle'));
     await page.getByRole('textbox').fill('saint');
     await captureScreen(page, 'city-search-results', 'Saint-Galmier');
@@ -78,7 +83,7 @@ export const onboardingScenes = {
 
     await continueToStep(page, t, 'preferences');
     await captureScreen(page, 'onboarding-6-preferences');
-    await page.context().setOffline(true);
-    await captureScreen(page, 'onboarding-6-offline', t('common.offline'));
+    await goOffline(page, t);
+    await captureScreen(page, 'onboarding-6-offline');
   },
 };

@@ -2,7 +2,7 @@ import { createPortraitPhotos } from '../../dev/seed/createPortraitPhotos.js';
 import { createWoman } from '../../server/test/support/factories.js';
 import { addPhotos } from '../support/addPhotos.js';
 import { openEditPhotos } from '../support/navigation.js';
-import { pressButton } from '../support/pageActions.js';
+import { goOffline, goOnline, pressButton } from '../support/pageActions.js';
 
 export const photosScenes = {
   async 'Edit photos'({ server, openApp, t, captureScreen }) {
@@ -17,9 +17,8 @@ export const photosScenes = {
     await openEditPhotos(page, t);
     await captureScreen(page, 'photos');
 
-    await page.getByTestId('clear-photo').filter({ visible: true }).nth(1).click();
-    await page.getByRole('dialog').waitFor();
-    await captureScreen(page, 'photos-menu');
+    await pressButton(page, /^Photo 2/);
+    await captureScreen(page, 'photos-menu', t('photos.menu.makeMain'));
 
     await pressButton(page, t('photos.remove.action'));
     await captureScreen(page, 'photos-remove', t('photos.remove.title'));
@@ -41,12 +40,12 @@ export const photosScenes = {
     await addPhotos(page, t, [failingFile.subarray(0, -2000)]);
     await captureScreen(page, 'photos-refused', t('errors.image_corrupt'));
 
-    await page.getByRole('button', { name: t('photos.upload.cancel', { photoNumber: 2 }) }).click();
-    await page.context().setOffline(true);
+    await pressButton(page, t('photos.upload.cancel', { photoNumber: 2 }));
+    await goOffline(page, t);
     await addPhotos(page, t, [failingFile]);
     await captureScreen(page, 'photos-offline', t('errors.network_error'));
 
-    await page.context().setOffline(false);
+    await goOnline(page);
     // A route that is never continued keeps the upload in progress.
     await page.route('**/media', () => {});
     await addPhotos(page, t, [stalledFile]);

@@ -2,7 +2,15 @@ import { createPortraitPhotos } from '../../dev/seed/createPortraitPhotos.js';
 import { createQuotaUsage } from '../../server/test/support/discoveryRequests.js';
 import { createMan, createSwipe, createWoman } from '../../server/test/support/factories.js';
 import { openTab } from '../support/navigation.js';
-import { failRequests, pressButton, runSimulation } from '../support/pageActions.js';
+import {
+  failRequests,
+  goOffline,
+  goOnline,
+  pressButton,
+  pressControl,
+  runSimulation,
+  waitForText,
+} from '../support/pageActions.js';
 
 const SENDER_PROFILES = [
   { firstName: 'Inès', city: 'Villeurbanne', birthDate: '1999-02-11', practiceLevel: 3 },
@@ -13,13 +21,13 @@ const SENDER_PROFILES = [
 ];
 
 function pressBuyButton(page, t) {
-  return page.getByRole('button', { name: t('subscription.buy', { price: '' }) }).click();
+  return pressControl(page.getByRole('button', { name: t('subscription.buy', { price: '' }) }));
 }
 
 // The reload removes the welcome toast from the next screenshots.
 async function completePurchase(page, t) {
   await pressBuyButton(page, t);
-  await page.getByText(t('subscription.welcome')).waitFor();
+  await waitForText(page, t('subscription.welcome'));
   await page.reload();
 }
 
@@ -49,44 +57,39 @@ export const premiumScenes = {
     await getFilterRow('practiceLevels').waitFor();
     await captureScreen(page, 'filters-locked');
 
-    await getFilterRow('practiceLevels').click();
-    await page.getByRole('radio').first().click();
+    await pressControl(getFilterRow('practiceLevels'));
+    await pressControl(page.getByRole('radio').first());
     await captureScreen(page, 'paywall-filters');
 
     await completePurchase(page, t);
     await pressButton(page, t('discovery.filters'));
-    await page.getByText(t('preferences.softFilters')).waitFor();
-    await getFilterRow('practiceLevels').click();
-    await page.getByRole('checkbox').nth(3).click();
-    await page.getByRole('checkbox').nth(4).click();
+    await waitForText(page, t('preferences.softFilters'));
+    await pressControl(getFilterRow('practiceLevels'));
+    await pressControl(page.getByRole('checkbox').nth(3));
+    await pressControl(page.getByRole('checkbox').nth(4));
     await captureScreen(page, 'filters-practice-picker');
     await pressButton(page, t('common.done'));
 
-    await getFilterRow('languages').click();
-    await page.getByRole('checkbox', { name: t('options.languages.ar') }).click();
+    await pressControl(getFilterRow('languages'));
+    await pressControl(page.getByRole('checkbox', { name: t('options.languages.ar') }));
     await captureScreen(page, 'filters-language-picker');
     await pressButton(page, t('common.done'));
 
     await page.getByText(t('preferences.softFiltersDescription')).scrollIntoViewIfNeeded();
     await captureScreen(page, 'filters-premium');
 
-    await page.context().setOffline(true);
+    await goOffline(page, t);
     await captureScreen(page, 'filters-offline', t('preferences.offline'));
   },
 
-  async 'Liked you'({ server, openApp, t, captureScreen }) {
+  async 'Liked you'(scene) {
+    const { server, openApp, t, captureScreen, captureLoadFailures } = scene;
     const member = await createMan(server);
     const page = await openApp(member);
     await failRequests(page, '**/likes');
     await page.reload();
     await openTab(page, t, 'LikedYou');
-    await captureScreen(page, 'liked-you-error', t('common.loadFailed'));
-
-    await page.context().setOffline(true);
-    await captureScreen(page, 'liked-you-offline', t('common.offlineTitle'));
-
-    await page.unrouteAll();
-    await page.context().setOffline(false);
+    await captureLoadFailures(page, 'liked-you');
     await captureScreen(page, 'liked-you-empty', t('likes.empty.title'));
 
     await createIncomingLikes(server, member);
@@ -117,9 +120,9 @@ export const premiumScenes = {
     await page.getByRole('radio').first().waitFor();
     await captureScreen(page, 'paywall');
 
-    await page.context().setOffline(true);
-    await captureScreen(page, 'paywall-offline', t('common.offline'));
-    await page.context().setOffline(false);
+    await goOffline(page, t);
+    await captureScreen(page, 'paywall-offline');
+    await goOnline(page);
 
     await pressButton(page, t('subscription.restore'));
     await captureOutcome('nothingToRestore', 'paywall-nothing-to-restore');

@@ -1,6 +1,6 @@
 import { insertRow } from '../../dev/seed/insertRow.js';
 import { openTab } from '../support/navigation.js';
-import { failRequests, pressButton, waitForText } from '../support/pageActions.js';
+import { failRequests, goOffline, pressButton, waitForText } from '../support/pageActions.js';
 import { createSalma, SALMA_TEXTS } from './createSalma.js';
 
 const REJECTED_TEXTS = {
@@ -76,12 +76,13 @@ export const profileScenes = {
     await pauseRow.click();
     await captureScreen(page, 'my-profile-resume', t('profile.resume.title'));
     await pressButton(page, t('common.cancel'));
-    await page.context().setOffline(true);
+    await goOffline(page, t);
     await page.getByRole('heading', { name: 'Selma' }).scrollIntoViewIfNeeded();
-    await captureScreen(page, 'my-profile-paused-offline', t('common.offline'));
+    await captureScreen(page, 'my-profile-paused-offline');
   },
 
-  async 'My profile after a rejection'({ server, openApp, locale, t, captureScreen }) {
+  async 'My profile after a rejection'(scene) {
+    const { server, openApp, locale, t, captureScreen, captureLoadFailures } = scene;
     const member = await createSalma(server, locale, {
       profile: { moderation: 'rejected', verification: 'pending' },
       photos: [{}, { moderation: 'rejected', rejectReason: 'no_face' }],
@@ -104,12 +105,8 @@ export const profileScenes = {
     await pressButton(page, t('common.back'));
     await captureScreen(page, 'my-profile-pending', t('profile.visibility.selfiePending.message'));
 
-    await page.context().setOffline(true);
-    await pressButton(page, t('profile.menu.preview'));
-    await captureScreen(page, 'profile-preview-offline', t('common.offlineTitle'));
-
     await failRequests(page, '**/profiles/*');
-    await page.context().setOffline(false);
-    await captureScreen(page, 'profile-preview-error', t('common.loadFailed'));
+    await pressButton(page, t('profile.menu.preview'));
+    await captureLoadFailures(page, 'profile-preview');
   },
 };

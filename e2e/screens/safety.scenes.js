@@ -28,7 +28,8 @@ export const safetyScenes = {
     await captureScreen(page, 'block-sheet', t('safety.block.confirm'));
   },
 
-  async 'Empty safety lists'({ server, openApp, t, captureScreen }) {
+  async 'Empty safety lists'(scene) {
+    const { server, openApp, t, captureScreen, captureLoadFailures } = scene;
     const page = await openApp(await createWoman(server));
     await openSettings(page, t);
 
@@ -43,13 +44,7 @@ export const safetyScenes = {
     ]) {
       await failRequests(page, urlPattern);
       await pressButton(page, t(rowKey));
-      await captureScreen(page, `${screenName}-error`, t('common.loadFailed'));
-
-      await page.context().setOffline(true);
-      await captureScreen(page, `${screenName}-offline`, t('common.offlineTitle'));
-
-      await page.unrouteAll();
-      await page.context().setOffline(false);
+      await captureLoadFailures(page, screenName);
       await captureScreen(page, `${screenName}-empty`, t(emptyTitleKey));
       await pressButton(page, t('common.back'));
     }

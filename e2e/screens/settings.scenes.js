@@ -29,19 +29,13 @@ export const settingsScenes = {
     await captureScreen(page, 'delete-account-done', t('settings.deletion.done'));
   },
 
-  async 'Data export'({ server, openApp, t, captureScreen }) {
+  async 'Data export'(scene) {
+    const { server, openApp, t, captureScreen, captureLoadFailures } = scene;
     const page = await openApp(await createWoman(server));
     await openSettings(page, t);
-    await page.context().setOffline(true);
-    await pressButton(page, t('settings.export.title'));
-    await captureScreen(page, 'export-offline', t('common.offlineTitle'));
-
     await failRequests(page, '**/me/export');
-    await page.context().setOffline(false);
-    await captureScreen(page, 'export-error', t('common.loadFailed'));
-
-    await page.unrouteAll();
-    await pressButton(page, t('common.retry'));
+    await pressButton(page, t('settings.export.title'));
+    await captureLoadFailures(page, 'export');
     await captureScreen(page, 'export-none', t('settings.export.none.title'));
 
     await pressButton(page, t('settings.export.request'));

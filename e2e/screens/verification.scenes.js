@@ -8,6 +8,8 @@ import {
 } from '../support/completeSelfieFlow.js';
 import {
   failRequests,
+  goOffline,
+  goOnline,
   hideNotificationBanners,
   pressButton,
   runSimulation,
@@ -126,12 +128,12 @@ export const verificationScenes = {
     await pressButton(page, t('common.openSettings'));
     await captureState('common.loadFailed', 'challenge-failed');
 
-    await page.context().setOffline(true);
+    await goOffline(page, t);
     await captureState('common.offlineTitle', 'offline');
 
     await page.unrouteAll();
     await runSimulation(page, 'Fail the next protection request');
-    await page.context().setOffline(false);
+    await goOnline(page);
     await captureState('verification.prompts.unprotected.title', 'unprotected');
 
     await pressButton(page, t('common.retry'));

@@ -1,12 +1,12 @@
 import { expect } from '@playwright/test';
 import { createPortrait } from '../../dev/seed/createPortrait.js';
 import { addPhotos } from './addPhotos.js';
-import { pressButton } from './pageActions.js';
+import { pressButton, pressControl } from './pageActions.js';
 
 // Each function fills the open step, for a woman in Lyon. `t` translates in the page's language.
 
 function chooseOption(page, label, role = 'radio') {
-  return page.getByRole(role, { name: label, exact: true }).click();
+  return pressControl(page.getByRole(role, { name: label, exact: true }));
 }
 
 export async function chooseInPicker(page, t, optionLabel) {

@@ -3,8 +3,17 @@ export function getButton(page, name) {
   return page.getByRole('button', { name, exact: true });
 }
 
+/** Clicks `locator` after any DoubleTapGuard, during which Playwright would back off and scroll. */
+export async function pressControl(locator) {
+  await locator.waitFor();
+  await locator
+    .page()
+    .waitForFunction(() => !document.querySelector('[data-testid="double-tap-guard"]'));
+  await locator.click();
+}
+
 export function pressButton(page, name) {
-  return getButton(page, name).click();
+  return pressControl(getButton(page, name));
 }
 
 /** Waits until `text` is visible. Screens lower in the stack stay in the page, hidden. */
@@ -19,6 +28,16 @@ export async function dragRight(locator, distance) {
   const { x, y, width, height } = await locator.boundingBox();
   await mouse.down();
   await mouse.move(x + width / 2 + distance, y + height / 2, { steps: 10 });
+}
+
+/** Cuts the network and waits until the app has noticed. `t` translates into its language. */
+export async function goOffline(page, t) {
+  await page.context().setOffline(true);
+  await waitForText(page, t('common.offline'));
+}
+
+export function goOnline(page) {
+  return page.context().setOffline(false);
 }
 
 /** Fails every request that matches `urlPattern`, until `page.unrouteAll()`. */

@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { BrandCover } from '../../../components/BrandCover.jsx';
 import { Button } from '../../../components/Button.jsx';
 import { QueryContent } from '../../../components/QueryContent.jsx';
 import { Screen } from '../../../components/Screen.jsx';
+import { SPACING } from '../../../constants/theme.js';
 import { useIsOnline } from '../../../services/deviceStatus.js';
 import { useServices } from '../../../services/ServicesProvider.jsx';
 import { useAccountQuery } from '../api.js';
@@ -18,9 +20,13 @@ export function AccountLoadingScreen() {
     return <BrandCover />;
   }
   return (
-    <Screen>
+    <Screen style={styles.screen}>
       <QueryContent query={accountQuery} />
       <Button variant="text" label={t('auth.signOut.action')} onPress={session.signOut} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  screen: { paddingBottom: SPACING.sm },
+});
