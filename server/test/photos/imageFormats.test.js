@@ -137,7 +137,7 @@ describe('createRenditions', () => {
     await fc.assert(property, { seed: 1, numRuns: 40 });
   });
 
-  it("runs eight parallel images on at most two of libuv's four threads", async t => {
+  it('re-encodes eight parallel images one at a time', async t => {
     const { toBuffer } = sharp.prototype;
     let taskCount = 0;
     let maxTaskCount = 0;
@@ -151,6 +151,6 @@ describe('createRenditions', () => {
 
     await Promise.all(Array.from({ length: 8 }, () => createRenditions(UPRIGHT_JPEG)));
 
-    assert.ok([1, 2].includes(maxTaskCount), `Received maxTaskCount ${maxTaskCount}`);
+    assert.equal(maxTaskCount, 1);
   });
 });
