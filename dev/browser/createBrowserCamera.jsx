@@ -61,9 +61,9 @@ export function createBrowserCamera() {
     }, [isActive, onReadyChange]);
 
     useEffect(() => {
-      const listener = () => reportError();
-      errorListeners.add(listener);
-      return () => errorListeners.delete(listener);
+      const handleError = () => reportError();
+      errorListeners.add(handleError);
+      return () => errorListeners.delete(handleError);
     }, []);
 
     return (

@@ -1,7 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { COLORS, RADII, SPACING } from '../constants/theme.js';
-import { AppText } from './AppText.jsx';
 import { Button } from './Button.jsx';
+import { Explanation } from './Explanation.jsx';
 import { Icon } from './Icon.jsx';
 import { Lattice } from './Lattice.jsx';
 
@@ -13,12 +13,7 @@ export function EmptyState({ iconName, title, message, action, children }) {
         <Lattice color={COLORS.accentBright} opacity={0.16} />
         <Icon name={iconName} size={48} color={COLORS.accentBright} />
       </View>
-      <AppText role="heading" variant="smallTitle" isCentered>
-        {title}
-      </AppText>
-      <AppText color={COLORS.textSecondary} isCentered>
-        {message}
-      </AppText>
+      <Explanation title={title} titleVariant="smallTitle" message={message} />
       {action && <Button {...action} style={styles.action} />}
       {children}
     </ScrollView>

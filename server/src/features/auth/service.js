@@ -23,7 +23,7 @@ import {
 const SESSION_IDLE_TIMEOUT_DAYS = 90;
 
 /** Creates a session for `userId` and resolves to its `{accessToken, refreshToken}`. */
-export async function createSession(context, userId) {
+async function createSession(context, userId) {
   const refreshToken = createRefreshToken();
   const session = await insertSession(context.database, {
     userId,

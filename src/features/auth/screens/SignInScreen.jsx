@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText.jsx';
 import { BackButton } from '../../../components/BackButton.jsx';
 import { BrandMark } from '../../../components/BrandMark.jsx';
 import { Button } from '../../../components/Button.jsx';
+import { Explanation } from '../../../components/Explanation.jsx';
 import { Lattice } from '../../../components/Lattice.jsx';
 import { RowLayout } from '../../../components/lists/RowLayout.jsx';
 import { Notice } from '../../../components/Notice.jsx';
@@ -36,12 +36,11 @@ export function SignInScreen() {
         <BackButton />
         <View style={styles.introduction}>
           <BrandMark size={88} isInverted />
-          <AppText role="heading" variant="largeTitle" isCentered>
-            {t('auth.signIn.title')}
-          </AppText>
-          <AppText color={COLORS.textSecondary} isCentered>
-            {t('auth.signIn.subtitle')}
-          </AppText>
+          <Explanation
+            title={t('auth.signIn.title')}
+            titleVariant="largeTitle"
+            message={t('auth.signIn.subtitle')}
+          />
         </View>
         {hasSessionExpired && <Notice iconName="time" message={t('auth.signIn.sessionEnded')} />}
         <View>

@@ -41,7 +41,7 @@ export function PublicProfile({ profile, onSwipe, onScroll, children }) {
         )}
         <ProfileHeading profile={profile}>
           <AppText variant="secondary" color={COLORS.textSecondary}>
-            {details.join(' ·\u00A0')}
+            {details.join('\u00A0· ')}
           </AppText>
         </ProfileHeading>
         {profile.bio !== '' && <MemberText>{profile.bio}</MemberText>}

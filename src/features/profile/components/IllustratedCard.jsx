@@ -32,6 +32,7 @@ export function IllustratedCard({ iconName, title, caption, children }) {
 const styles = StyleSheet.create({
   card: {
     flexGrow: 1,
+    maxHeight: 320,
     alignItems: 'center',
     justifyContent: 'center',
     padding: SPACING.m,

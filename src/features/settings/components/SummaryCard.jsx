@@ -1,5 +1,5 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText.jsx';
+import { Explanation } from '../../../components/Explanation.jsx';
 import { Icon } from '../../../components/Icon.jsx';
 import { Lattice } from '../../../components/Lattice.jsx';
 import { TONES } from '../../../components/tones.js';
@@ -18,12 +18,7 @@ export function SummaryCard({ iconName, tone = 'accent', isBusy, title, message 
           <Icon name={iconName} size={30} color={color} />
         )}
       </View>
-      <AppText role="heading" variant="headline" isCentered>
-        {title}
-      </AppText>
-      <AppText color={COLORS.textSecondary} isCentered>
-        {message}
-      </AppText>
+      <Explanation title={title} titleVariant="headline" message={message} />
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText.jsx';
+import { Explanation } from '../../../components/Explanation.jsx';
 import { Gradient } from '../../../components/Gradient.jsx';
 import { Icon } from '../../../components/Icon.jsx';
 import { Lattice } from '../../../components/Lattice.jsx';
@@ -21,12 +21,7 @@ export function SelfieHeading({ iconName, tone, title, message }) {
           <Icon name={iconName} size={20} color={color} />
         </View>
       </View>
-      <AppText role="heading" variant="title" isCentered>
-        {title}
-      </AppText>
-      <AppText color={COLORS.textSecondary} isCentered>
-        {message}
-      </AppText>
+      <Explanation title={title} titleVariant="title" message={message} />
     </View>
   );
 }
