@@ -62,6 +62,6 @@ export async function createDatabaseIfMissing(databaseUrl) {
 export async function dropDatabase(databaseUrl) {
   await executeStatement(
     getDatabaseUrl('postgres'),
-    `DROP DATABASE IF EXISTS ${quoteDatabaseName(databaseUrl)} WITH (FORCE)`,
+    `DROP DATABASE IF EXISTS ${quoteDatabaseName(databaseUrl)}`,
   );
 }

@@ -25,7 +25,11 @@ function createRetryingExecutor(pool) {
     try {
       return await pool.query(statement, values);
     } catch (error) {
-      if (!isConnectionError(error) || pool.ending) {
+      // A job that was fetched during shutdown outlives the pool. It expires and is retried.
+      if (pool.ending) {
+        return null;
+      }
+      if (!isConnectionError(error)) {
         throw error;
       }
       await delay(RECONNECTION_DELAY_MS);
