@@ -3,8 +3,11 @@ import { Server } from 'socket.io';
 import { createPool } from '../database/createPool.js';
 
 const MAX_SOCKET_PAYLOAD_BYTES = 128 * 1024;
-// One connection listens. The other publishes, which keeps this process's events in order.
+// One connection listens. The other publishes, which keeps this process's batches in order, except
+// those over MAX_NOTIFY_PAYLOAD_BYTES: they pass through a table, and a later one can arrive first.
 const ADAPTER_CONNECTION_COUNT = 2;
+// PostgreSQL refuses exactly 8,000 bytes, which the adapter's default threshold would send.
+const MAX_NOTIFY_PAYLOAD_BYTES = 7999;
 const BATCH_EVENT = 'batch';
 
 // The adapter replaces a terminated LISTEN connection without releasing it, which would exhaust
@@ -28,6 +31,7 @@ export function createRealtime({ databaseUrl, logger }) {
     serveClient: false,
     maxHttpBufferSize: MAX_SOCKET_PAYLOAD_BYTES,
     adapter: createAdapter(pool, {
+      payloadThreshold: MAX_NOTIFY_PAYLOAD_BYTES,
       errorHandler: error => logger.error({ err: error }, 'Socket adapter error'),
     }),
   });
