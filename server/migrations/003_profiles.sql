@@ -60,7 +60,15 @@ CREATE TABLE preferences (
   origins text[] NOT NULL DEFAULT '{}',
   languages text[] NOT NULL DEFAULT '{}',
   educations text[] NOT NULL DEFAULT '{}',
-  use_soft_filters boolean NOT NULL DEFAULT false
+  use_soft_filters boolean NOT NULL DEFAULT false,
+  -- Stored, so that Discover does not count again for each candidate.
+  set_filter_count integer GENERATED ALWAYS AS (
+    (practice_levels <> '{}')::integer
+    + (family_statuses <> '{}')::integer
+    + (origins <> '{}')::integer
+    + (languages <> '{}')::integer
+    + (educations <> '{}')::integer
+  ) STORED
 );
 
 CREATE TABLE photos (

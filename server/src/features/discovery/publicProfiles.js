@@ -20,7 +20,6 @@ function roundUpDistance(distanceMeters) {
 
 function formatProfile({ distanceMeters, sixtiethsByPart, photoIds, ...fields }) {
   return {
-    ...fields,
     distanceKm: roundUpDistance(distanceMeters),
     scoreBreakdown: Object.entries(MAX_POINTS_BY_PART).map(([part, maxPoints]) => ({
       part,
@@ -28,6 +27,7 @@ function formatProfile({ distanceMeters, sixtiethsByPart, photoIds, ...fields })
       maxPoints,
     })),
     photos: photoIds.map(photoId => formatPhoto(photoId, { isClear: fields.matchId !== null })),
+    ...fields,
   };
 }
 

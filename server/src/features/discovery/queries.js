@@ -63,8 +63,8 @@ export function findProfiles(client, { viewerId, userIds, today }) {
         CROSS JOIN build_search_profile(viewer_profile, filters) viewer
         CROSS JOIN unnest($2::uuid[]) WITH ORDINALITY requested (user_id, sort_index)
         JOIN profiles profile ON profile.user_id = requested.user_id
-        JOIN preferences preference ON preference.user_id = profile.user_id
-        CROSS JOIN build_search_profile(profile, preference) member
+        -- The score does not depend on the member's own preferences.
+        CROSS JOIN build_search_profile(profile, NULL) member
         WHERE viewer_profile.user_id = $1
         ORDER BY requested.sort_index`,
     },

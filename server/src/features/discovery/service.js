@@ -13,12 +13,13 @@ const PAGE_SIZE = 20;
  */
 export async function getDiscoveryPage(context, user, cursor) {
   const { clock, config, database } = context;
-  await requireEligibleViewer(database, user);
   const after = cursor === undefined ? null : await decryptCursor(config, user.id, cursor);
   const today = formatLocalDate(clock.now(), user.timeZone);
   const [candidates, quota] = await Promise.all([
     findCandidates(database, { viewerId: user.id, today, after, limit: PAGE_SIZE + 1 }),
     getQuota(context, user),
+    // findCandidates scans nothing for an ineligible viewer, so it need not wait for this check.
+    requireEligibleViewer(database, user),
   ]);
 
   const userIds = candidates.slice(0, PAGE_SIZE).map(candidate => candidate.userId);

@@ -2,7 +2,10 @@ const OWN_PHOTO_COLUMNS = 'id, position, moderation, reject_reason, reject_note'
 
 export function findOwnPhotos(client, userId) {
   return client.queryRows(
-    `SELECT ${OWN_PHOTO_COLUMNS} FROM photos WHERE user_id = $1 ORDER BY position`,
+    {
+      name: 'findOwnPhotos',
+      text: `SELECT ${OWN_PHOTO_COLUMNS} FROM photos WHERE user_id = $1 ORDER BY position`,
+    },
     [userId],
   );
 }
@@ -16,9 +19,12 @@ export function findPhotoByClientId(client, { userId, clientId }) {
 
 export function findPhotoWithAccessLevel(client, { photoId, viewerId }) {
   return client.queryRow(
-    `SELECT storage_key, moderation, get_access_level($2, user_id) AS access_level
-     FROM photos
-     WHERE id = $1`,
+    {
+      name: 'findPhotoWithAccessLevel',
+      text: `SELECT storage_key, moderation, get_access_level($2, user_id) AS access_level
+             FROM photos
+             WHERE id = $1`,
+    },
     [photoId, viewerId],
   );
 }

@@ -1,10 +1,13 @@
 export function findLatestSelfie(client, userId) {
   return client.queryRow(
-    `SELECT id, status, reject_reason, reject_note, allows_face_matching
-     FROM selfies
-     WHERE user_id = $1
-     ORDER BY created_at DESC
-     LIMIT 1`,
+    {
+      name: 'findLatestSelfie',
+      text: `SELECT id, status, reject_reason, reject_note, allows_face_matching
+             FROM selfies
+             WHERE user_id = $1
+             ORDER BY created_at DESC
+             LIMIT 1`,
+    },
     [userId],
   );
 }
