@@ -1,3 +1,4 @@
+// tfjs requires `long` without declaring it, so the server's package.json does.
 import * as tf from '@tensorflow/tfjs';
 import '@tensorflow/tfjs-backend-wasm';
 
