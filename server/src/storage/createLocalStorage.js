@@ -40,7 +40,7 @@ export function createLocalStorage(rootDirectory) {
       const temporaryPath = `${filePath}.${randomUUID()}.tmp`;
       await fs.mkdir(path.dirname(filePath), { recursive: true, mode: 0o700 });
       try {
-        await fs.writeFile(temporaryPath, content, { mode: 0o600 });
+        await fs.writeFile(temporaryPath, content, { mode: 0o600, flush: true });
         await fs.rename(temporaryPath, filePath);
       } finally {
         await fs.rm(temporaryPath, { force: true });
