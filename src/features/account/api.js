@@ -25,6 +25,15 @@ export function useAccount(select) {
   return useAccountQuery(select).data;
 }
 
+export function reloadAccount(queryClient) {
+  return queryClient.invalidateQueries({ queryKey: QUERY_KEYS.account });
+}
+
+/** Replaces the cached account, if there is one, with `getNextAccount(account)`. */
+export function updateCachedAccount(queryClient, getNextAccount) {
+  queryClient.setQueryData(QUERY_KEYS.account, account => account && getNextAccount(account));
+}
+
 /** Returns a function that caches the account from the response of a route that changed it. */
 export function useAccountWriter() {
   const queryClient = useQueryClient();

@@ -1,11 +1,10 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { postMedia } from '../../services/http/postMedia.js';
-import { QUERY_KEYS } from '../../services/queryKeys.js';
 import { useServices } from '../../services/ServicesProvider.jsx';
-import { useAccountMutation } from '../account/api.js';
+import { updateCachedAccount, useAccountMutation } from '../account/api.js';
 
 function addPhotoIfMissing(account, photo) {
-  const isMissing = account?.photos.every(({ id }) => id !== photo.id);
+  const isMissing = account.photos.every(({ id }) => id !== photo.id);
   return isMissing ? { ...account, photos: [...account.photos, photo] } : account;
 }
 
@@ -30,7 +29,7 @@ export function useUploadPhoto({ onProgress, onSuccess, onError }) {
     },
     scope: { id: 'photo-upload' },
     onSuccess(photo, upload) {
-      queryClient.setQueryData(QUERY_KEYS.account, account => addPhotoIfMissing(account, photo));
+      updateCachedAccount(queryClient, account => addPhotoIfMissing(account, photo));
       onSuccess(upload);
     },
     onError: (error, upload) => onError(upload, error),

@@ -1,16 +1,11 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { postMedia, UPLOAD_TIMEOUT_MS } from '../../services/http/postMedia.js';
-import { QUERY_KEYS } from '../../services/queryKeys.js';
 import { useServices } from '../../services/ServicesProvider.jsx';
-import { useAccountMutation } from '../account/api.js';
+import { reloadAccount, updateCachedAccount, useAccountMutation } from '../account/api.js';
 
 // The server may already hold a selfie: one from another phone, or one whose response was lost.
 function isAccountOutdated(error) {
   return error.code === 'selfie_pending' || error.code === 'already_verified';
-}
-
-function reloadAccount(queryClient) {
-  return queryClient.invalidateQueries({ queryKey: QUERY_KEYS.account });
 }
 
 function getRenewalDelayMs({ state: { data: challenge } }) {
@@ -64,7 +59,7 @@ function createSelfieFields({ challengeId, allowFaceMatching, frontFrame, poseFr
 
 // A reload can overtake the upload's response, and may already hold the decision on this selfie.
 function addSelfieIfMissing(account, selfie) {
-  if (!account || account.selfie?.id === selfie.id) {
+  if (account.selfie?.id === selfie.id) {
     return account;
   }
   return { ...account, profile: { ...account.profile, verification: selfie.status }, selfie };
@@ -80,7 +75,7 @@ export function useUploadSelfie({ onProgress, onError }) {
     onMutate: () => onProgress(0),
     onSuccess({ id, status }, { allowFaceMatching: allowsFaceMatching }) {
       const selfie = { id, status, allowsFaceMatching, rejectReason: null, rejectNote: null };
-      queryClient.setQueryData(QUERY_KEYS.account, account => addSelfieIfMissing(account, selfie));
+      updateCachedAccount(queryClient, account => addSelfieIfMissing(account, selfie));
     },
     onError: error => (isAccountOutdated(error) ? reloadAccount(queryClient) : onError(error)),
   });

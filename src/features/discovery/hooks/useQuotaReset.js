@@ -1,7 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { QUERY_KEYS } from '../../../services/queryKeys.js';
-import { useAccount } from '../../account/api.js';
+import { reloadAccount, useAccount } from '../../account/api.js';
 
 const CHECK_INTERVAL_MS = 30_000;
 
@@ -16,7 +15,7 @@ export function useQuotaReset() {
   useEffect(() => {
     const timer = setInterval(() => {
       if (Date.now() >= Date.parse(resetsAt)) {
-        queryClient.invalidateQueries({ queryKey: QUERY_KEYS.account });
+        reloadAccount(queryClient);
       }
     }, CHECK_INTERVAL_MS);
     return () => clearInterval(timer);

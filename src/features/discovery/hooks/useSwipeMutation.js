@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useApiMutation } from '../../../services/http/useApiMutation.js';
 import { QUERY_KEYS } from '../../../services/queryKeys.js';
 import { useServices } from '../../../services/ServicesProvider.jsx';
+import { reloadAccount, updateCachedAccount } from '../../account/api.js';
 import { isLikeLoaded } from '../../likes/api.js';
 import { useMatchOpener } from '../../notifications/hooks/useMatchOpener.js';
 import { getProfileQueryKey, postSwipe } from '../api.js';
@@ -31,10 +32,10 @@ export function useSwipeMutation(onQuotaError) {
   const openMatch = useMatchOpener();
 
   function updateQuota(getNextQuota) {
-    queryClient.setQueryData(
-      QUERY_KEYS.account,
-      account => account && { ...account, quota: getNextQuota(account.quota) },
-    );
+    updateCachedAccount(queryClient, account => ({
+      ...account,
+      quota: getNextQuota(account.quota),
+    }));
   }
 
   return useApiMutation({
@@ -66,7 +67,7 @@ export function useSwipeMutation(onQuotaError) {
 
     onError(error, { profile, action }) {
       updateQuota(quota => addQuotaUsage(quota, action, -1));
-      queryClient.invalidateQueries({ queryKey: QUERY_KEYS.account });
+      reloadAccount(queryClient);
       // A profile that is no longer available would block the stack if it came back.
       if (error.code !== 'not_found') {
         removeSwipe(profile.userId);
