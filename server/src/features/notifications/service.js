@@ -65,10 +65,15 @@ export function notifyNewMessage(context, { recipient, matchId }) {
 
 export async function deliverUnseenNotifications({ clock, database }, socket) {
   const { userId } = socket.data;
-  const [recipient, notifications] = await Promise.all([
-    findRecipient(database, userId, clock.now()),
-    findUnseenNotifications(database, userId, MAX_NOTIFICATIONS_PER_CONNECTION),
-  ]);
+  const notifications = await findUnseenNotifications(
+    database,
+    userId,
+    MAX_NOTIFICATIONS_PER_CONNECTION,
+  );
+  if (notifications.length === 0) {
+    return;
+  }
+  const recipient = await findRecipient(database, userId, clock.now());
   for (const notification of notifications) {
     socket.emit(SOCKET_EVENTS.notificationNew, formatNotification(notification, recipient));
   }
