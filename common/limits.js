@@ -9,6 +9,7 @@ export const MAX_PROFESSION_LENGTH = 60;
 export const MAX_BIO_LENGTH = 500;
 export const MAX_MESSAGE_LENGTH = 1000;
 export const MAX_NOTE_LENGTH = 500;
+export const MAX_CLIENT_ID_LENGTH = 64;
 
 export const MAX_PRIORITY_COUNT = 3;
 export const MAX_LANGUAGE_COUNT = 10;

@@ -1,6 +1,6 @@
 import { object } from 'yup';
 import { REACTION_EMOJIS } from '../enums.js';
-import { MAX_MESSAGE_LENGTH } from '../limits.js';
+import { MAX_CLIENT_ID_LENGTH, MAX_MESSAGE_LENGTH } from '../limits.js';
 import {
   createEnumSchema,
   createIdSchema,
@@ -8,7 +8,6 @@ import {
   createTextSchema,
 } from './fields.js';
 
-const MAX_CLIENT_ID_LENGTH = 64;
 const MAX_DATABASE_INTEGER = 2 ** 31 - 1;
 
 export const MESSAGE_PAGE_SIZE = 50;

@@ -1,8 +1,6 @@
 import { object } from 'yup';
-import { MAX_PHOTO_COUNT } from '../limits.js';
+import { MAX_CLIENT_ID_LENGTH, MAX_PHOTO_COUNT } from '../limits.js';
 import { createEnumSchema, createIdSchema, createSetSchema, createTextSchema } from './fields.js';
-
-const MAX_CLIENT_ID_LENGTH = 64;
 
 export const uploadFieldsSchema = object({
   mediaType: createEnumSchema(['photo', 'selfie']).required('required'),

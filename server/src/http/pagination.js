@@ -1,6 +1,12 @@
 import { ApiError } from './ApiError.js';
 import { validateInput } from './validateInput.js';
 
+export function createCursorError() {
+  return new ApiError('validation_failed', 'cursor must be a nextCursor of this route', {
+    cursor: 'invalid',
+  });
+}
+
 /**
  * Returns the sort key that the query parameter `cursor` encodes, validated by `keySchema`, or null
  * for the first page.
@@ -12,9 +18,7 @@ export function decodeCursor(cursor, keySchema) {
   try {
     return validateInput(keySchema, JSON.parse(Buffer.from(cursor, 'base64url')));
   } catch {
-    throw new ApiError('validation_failed', 'cursor must be a nextCursor of this route', {
-      cursor: 'invalid',
-    });
+    throw createCursorError();
   }
 }
 

@@ -1,6 +1,6 @@
 import { hkdfSync } from 'node:crypto';
 import { CompactEncrypt, compactDecrypt, errors } from 'jose';
-import { ApiError } from '../../http/ApiError.js';
+import { createCursorError } from '../../http/pagination.js';
 
 // The sort key holds an exact distance. Encryption keeps a member from reading it, and from forging
 // cursors to find it by bisection. Padding keeps the cursor's length from revealing its magnitude.
@@ -30,9 +30,7 @@ export async function decryptCursor(config, viewerId, cursor) {
     return JSON.parse(Buffer.from(plaintext));
   } catch (error) {
     if (error instanceof errors.JOSEError) {
-      throw new ApiError('validation_failed', 'cursor must be a nextCursor of this route', {
-        cursor: 'invalid',
-      });
+      throw createCursorError();
     }
     throw error;
   }

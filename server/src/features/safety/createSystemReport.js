@@ -1,5 +1,5 @@
+import { findMessage } from '../chat/queries.js';
 import { insertReport } from './reportQueries.js';
-import { findMessage } from './snapshotQueries.js';
 import { createTextSnapshot, getSurroundingRange } from './snapshots.js';
 
 /** Queues the flagged message `messageId` for moderators. With no reporter, it hides nobody. */

@@ -4,10 +4,11 @@ import { subDays } from 'date-fns/subDays';
 import { runPairTransaction } from '../../database/memberTransactions.js';
 import { ApiError } from '../../http/ApiError.js';
 import { createPage } from '../../http/pagination.js';
+import { findMessage } from '../chat/queries.js';
 import { hideMember, requireKnownMember } from './hideMember.js';
 import { findPairMatch, findPastMatches } from './memberQueries.js';
 import { findOpenReport, insertReport, updateReportNote } from './reportQueries.js';
-import { findApprovedPhotos, findMessage } from './snapshotQueries.js';
+import { findApprovedPhotos } from './snapshotQueries.js';
 import {
   createPhotoSnapshot,
   createTextSnapshot,

@@ -14,13 +14,6 @@ export function findApprovedPhotos(client, userId) {
   );
 }
 
-export function findMessage(client, messageId) {
-  return client.queryRow(
-    'SELECT match_id, sender_id, sequence, labels FROM messages WHERE id = $1',
-    [messageId],
-  );
-}
-
 export function findSentMessages(client, { matchId, senderId, firstSequence, lastSequence }) {
   return client.queryRows(
     `SELECT id, sequence, body
