@@ -11,12 +11,19 @@ const UNTRANSPILED_PACKAGES = [
   'react-error-boundary',
 ];
 
-function createProject(platform) {
+const ALL_TESTS = ['<rootDir>/src/**/*.test.js?(x)'];
+// The device adapters, and any other test whose result depends on Platform.OS.
+const PLATFORM_DEPENDENT_TESTS = [
+  '<rootDir>/src/services/device/**/*.test.js?(x)',
+  '<rootDir>/src/**/*.platform.test.js?(x)',
+];
+
+function createProject(platform, testMatch) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src', '<rootDir>/test'],
-    testMatch: ['<rootDir>/src/**/*.test.js?(x)'],
+    testMatch,
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/mockNativeModules.js'],
     setupFilesAfterEnv: ['<rootDir>/test/setUpTests.js'],
     transformIgnorePatterns: [
@@ -32,6 +39,6 @@ process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 process.env.TZ = 'Europe/Paris';
 
 export default {
-  projects: [createProject('ios'), createProject('android')],
+  projects: [createProject('ios', ALL_TESTS), createProject('android', PLATFORM_DEPENDENT_TESTS)],
   testTimeout: 60_000,
 };
