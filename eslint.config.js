@@ -9,7 +9,49 @@ const APP_FILES = ['index.js', 'App.jsx', 'src/**/*.{js,jsx}'];
 const APP_TEST_FILES = ['src/**/*.test.{js,jsx}', 'test/**/*.{js,jsx}'];
 const TOOLING_DIRECTORIES = ['dev', 'test', 'e2e', 'benchmarks', 'scripts', 'server/test'];
 
+// A feature imports only the features that precede it. Every feature directory must be listed.
+const FEATURE_ORDER_BY_DIRECTORY = {
+  'src/features': [
+    'account',
+    'auth',
+    'notifications',
+    'safety',
+    'photos',
+    'preferences',
+    'verification',
+    'publicProfile',
+    'profile',
+    'discovery',
+    'likes',
+    'subscription',
+    'chat',
+    'matches',
+    'settings',
+    'onboarding',
+    'moderation',
+  ],
+};
+
+function createFeatureZones([directory, features]) {
+  return features.map((feature, index) => ({
+    target: `${directory}/${feature}`,
+    from: directory,
+    except: features.slice(0, index + 1),
+    message: `${feature} imports only the features that precede it in FEATURE_ORDER_BY_DIRECTORY.`,
+  }));
+}
+
+function createUnlistedFeatureConfig([directory, features]) {
+  const message = `Add this feature to FEATURE_ORDER_BY_DIRECTORY['${directory}'] in eslint.config.js.`;
+  return {
+    files: [`${directory}/*/**/*.{js,jsx}`],
+    ignores: features.map(feature => `${directory}/${feature}/**`),
+    rules: { 'no-restricted-syntax': ['error', { selector: 'Program', message }] },
+  };
+}
+
 const IMPORT_ZONES = [
+  ...Object.entries(FEATURE_ORDER_BY_DIRECTORY).flatMap(createFeatureZones),
   {
     target: ['index.js', 'App.jsx', 'src', 'server/src', 'common'],
     from: TOOLING_DIRECTORIES,
@@ -144,4 +186,5 @@ export default [
     files: ['src/components/MemberPhoto.jsx', 'src/services/photoCache.js'],
     rules: { 'no-restricted-imports': ['error', NATIVE_MODAL_RESTRICTION] },
   },
+  ...Object.entries(FEATURE_ORDER_BY_DIRECTORY).map(createUnlistedFeatureConfig),
 ];

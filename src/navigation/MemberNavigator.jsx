@@ -1,6 +1,5 @@
 import { useAccount } from '../features/account/api.js';
 import { ChatScreen } from '../features/chat/screens/ChatScreen.jsx';
-import { PhotoViewerScreen } from '../features/discovery/screens/PhotoViewerScreen.jsx';
 import { ProfileDetailScreen } from '../features/discovery/screens/ProfileDetailScreen.jsx';
 import { MatchScreen } from '../features/matches/screens/MatchScreen.jsx';
 import { ModerationScreen } from '../features/moderation/screens/ModerationScreen.jsx';
@@ -10,6 +9,7 @@ import { EditPhotosScreen } from '../features/photos/screens/EditPhotosScreen.js
 import { EditProfileScreen } from '../features/profile/screens/EditProfileScreen.jsx';
 import { EditProfileSectionScreen } from '../features/profile/screens/EditProfileSectionScreen.jsx';
 import { ProfilePreviewScreen } from '../features/profile/screens/ProfilePreviewScreen.jsx';
+import { PhotoViewerScreen } from '../features/publicProfile/screens/PhotoViewerScreen.jsx';
 import { BlockedMembersScreen } from '../features/safety/screens/BlockedMembersScreen.jsx';
 import { PastMatchesScreen } from '../features/safety/screens/PastMatchesScreen.jsx';
 import { ReportSentScreen } from '../features/safety/screens/ReportSentScreen.jsx';

@@ -6,9 +6,9 @@ import { AccountLoadingScreen } from '../features/account/screens/AccountLoading
 import { ChatProvider } from '../features/chat/ChatProvider.jsx';
 import { NotificationProvider } from '../features/notifications/NotificationProvider.jsx';
 import { OnboardingScreen } from '../features/onboarding/screens/OnboardingScreen.jsx';
-import { SuspendedScreen } from '../features/safety/screens/SuspendedScreen.jsx';
 import { DataExportScreen } from '../features/settings/screens/DataExportScreen.jsx';
 import { DeleteAccountScreen } from '../features/settings/screens/DeleteAccountScreen.jsx';
+import { SuspendedScreen } from '../features/settings/screens/SuspendedScreen.jsx';
 import { MemberNavigator } from './MemberNavigator.jsx';
 import { Stack, StackContainer } from './StackContainer.jsx';
 

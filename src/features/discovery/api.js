@@ -1,11 +1,5 @@
-import { useQuery } from '@tanstack/react-query';
 import { removeCachedRows, usePagedList } from '../../services/http/usePagedList.js';
 import { QUERY_KEYS } from '../../services/queryKeys.js';
-import { useServices } from '../../services/ServicesProvider.jsx';
-
-export function getProfileQueryKey(userId) {
-  return [...QUERY_KEYS.profiles, userId];
-}
 
 /** Removes the card of `userId` from the pages that Discover has loaded. */
 export async function removeCandidate(queryClient, userId) {
@@ -15,39 +9,6 @@ export async function removeCandidate(queryClient, userId) {
     await queryClient.cancelQueries({ queryKey });
   }
   removeCachedRows(queryClient, { queryKey, listKey: 'profiles' }, row => row.userId === userId);
-}
-
-async function fetchProfile(httpClient, queryClient, userId) {
-  try {
-    return (await httpClient.get(`/profiles/${userId}`)).data;
-  } catch (error) {
-    if (error.code === 'not_found') {
-      await removeCandidate(queryClient, userId);
-    }
-    throw error;
-  }
-}
-
-/**
- * The query of GET /profiles/:userId. A cached profile is shown while it is checked again. If the
- * server no longer shows it, `isUnavailable` is true and there is no `data`.
- */
-export function useProfile(userId) {
-  const { httpClient } = useServices();
-  const { data, error, isError, isFetching, refetch } = useQuery({
-    queryKey: getProfileQueryKey(userId),
-    queryFn: ({ client }) => fetchProfile(httpClient, client, userId),
-    refetchOnMount: 'always',
-  });
-  const isUnavailable = error?.code === 'not_found';
-  return {
-    data: isUnavailable ? undefined : data,
-    isUnavailable,
-    error,
-    isError,
-    isFetching,
-    refetch,
-  };
 }
 
 // A member whose score changes between two requests can be on both pages.
@@ -64,6 +25,14 @@ export function useDiscoveryQuery() {
     select: listUniqueProfiles,
     staleTime: Infinity,
   });
+}
+
+/** Returns whether a loaded page of Liked you holds the profile of `userId`. */
+export function isLikeLoaded(queryClient, userId) {
+  return queryClient
+    .getQueriesData({ queryKey: QUERY_KEYS.likes })
+    .flatMap(([, likes]) => (likes ? listUniqueProfiles(likes) : []))
+    .some(profile => profile.userId === userId);
 }
 
 export async function postSwipe(httpClient, { profile, action }) {

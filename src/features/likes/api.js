@@ -8,14 +8,6 @@ function mergePages({ pages }) {
   return { likeCount: pages[0].likeCount, profiles: pages.flatMap(page => page.profiles) };
 }
 
-/** Returns whether a loaded page of Liked you holds the profile of `userId`. */
-export function isLikeLoaded(queryClient, userId) {
-  return queryClient
-    .getQueriesData({ queryKey: QUERY_KEYS.likes })
-    .flatMap(([, likes]) => (likes ? mergePages(likes).profiles : []))
-    .some(profile => profile.userId === userId);
-}
-
 /** The paged query of GET /likes, as `{likeCount, profiles}`. A removed member leaves it at once. */
 export function useLikesQuery() {
   const queryClient = useQueryClient();

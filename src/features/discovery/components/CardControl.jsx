@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { COLORS, RADII } from '../../../constants/theme.js';
-import { useProfileOpener } from '../hooks/useProfileOpener.js';
+import { useProfileOpener } from '../../publicProfile/hooks/useProfileOpener.js';
 import { ProfileCard } from './ProfileCard.jsx';
 import { SWIPE_ACTIONS } from '@wiama/common/enums.js';
 

@@ -7,9 +7,9 @@ import { Gradient } from '../../../components/Gradient.jsx';
 import { MemberPhoto } from '../../../components/MemberPhoto.jsx';
 import { COLORS, GRADIENTS, RADII, SPACING } from '../../../constants/theme.js';
 import { useAccount } from '../../account/api.js';
-import { listHighlightKeys } from '../compatibility.js';
-import { BlurBadge } from './BlurBadge.jsx';
-import { ProfileHeading } from './ProfileHeading.jsx';
+import { listHighlightKeys } from '../../publicProfile/compatibility.js';
+import { BlurBadge } from '../../publicProfile/components/BlurBadge.jsx';
+import { ProfileHeading } from '../../publicProfile/components/ProfileHeading.jsx';
 
 // The shade starts this far above the text, so that it is dark enough at the first line.
 const SHADE_EXTENSION = 150;

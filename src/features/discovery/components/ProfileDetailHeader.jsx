@@ -8,7 +8,7 @@ import { Gradient } from '../../../components/Gradient.jsx';
 import { IconButton } from '../../../components/IconButton.jsx';
 import { COLORS, RADII, SIZES, SPACING } from '../../../constants/theme.js';
 import { useIsOnline } from '../../../services/deviceStatus.js';
-import { getPhotoHeight } from './ProfilePhotos.jsx';
+import { getPhotoHeight } from '../../publicProfile/components/ProfilePhotos.jsx';
 
 const HEADER_HEIGHT = SIZES.headerButton + 2 * SPACING.s;
 const FADE_DISTANCE = 48;

@@ -3,9 +3,9 @@ import { useApiMutation } from '../../../services/http/useApiMutation.js';
 import { QUERY_KEYS } from '../../../services/queryKeys.js';
 import { useServices } from '../../../services/ServicesProvider.jsx';
 import { reloadAccount, updateCachedAccount } from '../../account/api.js';
-import { isLikeLoaded } from '../../likes/api.js';
 import { useMatchOpener } from '../../notifications/hooks/useMatchOpener.js';
-import { getProfileQueryKey, postSwipe } from '../api.js';
+import { getProfileQueryKey } from '../../publicProfile/api.js';
+import { isLikeLoaded, postSwipe } from '../api.js';
 import { addQuotaUsage } from '../quota.js';
 import { useSwipeStore } from '../store/swipeStore.js';
 

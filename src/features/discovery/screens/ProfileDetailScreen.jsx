@@ -1,23 +1,30 @@
-import { useState } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { Button } from '../../../components/Button.jsx';
 import { Notice } from '../../../components/Notice.jsx';
 import { Screen } from '../../../components/Screen.jsx';
-import { COLORS, SPACING } from '../../../constants/theme.js';
+import { COLORS, RADII, SPACING } from '../../../constants/theme.js';
+import { useProfile } from '../../publicProfile/api.js';
+import { ProfileQueryContent } from '../../publicProfile/components/ProfileQueryContent.jsx';
+import {
+  PublicProfile,
+  PublicProfileSkeleton,
+} from '../../publicProfile/components/PublicProfile.jsx';
+import { useMemberScreenCloser } from '../../publicProfile/hooks/useMemberScreenCloser.js';
 import { BlockSheet } from '../../safety/components/BlockSheet.jsx';
 import { ReportSheet } from '../../safety/components/ReportSheet.jsx';
-import { useProfile } from '../api.js';
+import { removeCandidate } from '../api.js';
 import { ProfileDetailHeader } from '../components/ProfileDetailHeader.jsx';
-import { ProfileQueryContent } from '../components/ProfileQueryContent.jsx';
-import { PublicProfile, PublicProfileSkeleton } from '../components/PublicProfile.jsx';
-import { useMemberScreenCloser } from '../hooks/useMemberScreenCloser.js';
+import { LIKE_BUTTON_SIZE, SwipeButtons } from '../components/SwipeButtons.jsx';
 import { useSwipe } from '../hooks/useSwipe.js';
 
 export function ProfileDetailScreen({ navigation, route }) {
   const { userId } = route.params;
   const { t } = useTranslation();
+  const queryClient = useQueryClient();
   const query = useProfile(userId);
   const profile = query.data;
   const { swipeProfile } = useSwipe();
@@ -26,6 +33,12 @@ export function ProfileDetailScreen({ navigation, route }) {
   const closeSheet = () => setOpenSheetName(null);
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler(event => scrollOffset.set(event.contentOffset.y));
+
+  useEffect(() => {
+    if (query.isUnavailable) {
+      removeCandidate(queryClient, userId);
+    }
+  }, [query.isUnavailable, queryClient, userId]);
 
   function swipeAndClose(action) {
     if (swipeProfile(profile, action)) {
@@ -45,7 +58,12 @@ export function ProfileDetailScreen({ navigation, route }) {
         {({ viewerAction, matchId }) => (
           <PublicProfile
             profile={profile}
-            onSwipe={viewerAction === null && matchId === null ? swipeAndClose : undefined}
+            actions={
+              viewerAction === null &&
+              matchId === null && (
+                <SwipeButtons onSwipe={swipeAndClose} style={styles.swipeButtons} />
+              )
+            }
             onScroll={handleScroll}
           >
             {matchId === null && (
@@ -72,6 +90,7 @@ export function ProfileDetailScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
+  swipeButtons: { marginTop: -RADII.sheet - LIKE_BUTTON_SIZE / 2, marginBottom: SPACING.m },
   footer: {
     paddingHorizontal: SPACING.l,
     paddingVertical: SPACING.sm,

@@ -3,8 +3,8 @@ import { FlatList } from 'react-native';
 import { NextPageStatus } from '../../../components/lists/NextPageStatus.jsx';
 import { useIsOnline } from '../../../services/deviceStatus.js';
 import { loadNextPage } from '../../../services/http/usePagedList.js';
-import { useProfileOpener } from '../../discovery/hooks/useProfileOpener.js';
 import { useSwipe } from '../../discovery/hooks/useSwipe.js';
+import { useProfileOpener } from '../../publicProfile/hooks/useProfileOpener.js';
 import { LikeTile } from './LikeTile.jsx';
 import { tileStyles } from './tileStyles.js';
 

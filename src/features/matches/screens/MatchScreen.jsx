@@ -10,8 +10,8 @@ import { ScrollBody } from '../../../components/ScrollBody.jsx';
 import { COLORS, SPACING } from '../../../constants/theme.js';
 import { useServices } from '../../../services/ServicesProvider.jsx';
 import { useAccount } from '../../account/api.js';
-import { useProfile } from '../../discovery/api.js';
-import { useMemberScreenCloser } from '../../discovery/hooks/useMemberScreenCloser.js';
+import { useProfile } from '../../publicProfile/api.js';
+import { useMemberScreenCloser } from '../../publicProfile/hooks/useMemberScreenCloser.js';
 import { MatchPortraits } from '../components/MatchPortraits.jsx';
 
 /** Offline, or until the other member's profile loads, it is shown without their name and photo. */

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../../components/lists/ListGroup.jsx';
 import { ListRow } from '../../../components/lists/ListRow.jsx';
-import { SignOutRow } from '../../settings/components/SignOutRow.jsx';
+import { SignOutRow } from '../../auth/components/SignOutRow.jsx';
 import { PauseRow } from './PauseRow.jsx';
 
 export function ProfileMenu({ user, revisionStatus }) {

@@ -6,8 +6,11 @@ import { Screen } from '../../../components/Screen.jsx';
 import { ScreenHeader } from '../../../components/ScreenHeader.jsx';
 import { SPACING } from '../../../constants/theme.js';
 import { useAccount } from '../../account/api.js';
-import { useProfile } from '../../discovery/api.js';
-import { PublicProfile, PublicProfileSkeleton } from '../../discovery/components/PublicProfile.jsx';
+import { useProfile } from '../../publicProfile/api.js';
+import {
+  PublicProfile,
+  PublicProfileSkeleton,
+} from '../../publicProfile/components/PublicProfile.jsx';
 import { getToday } from '../birthDates.js';
 import { findHiddenReason } from '../findHiddenReason.js';
 import { calculateAge } from '@wiama/common/age.js';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ListGroup } from '../../../components/lists/ListGroup.jsx';
 import { ListRow } from '../../../components/lists/ListRow.jsx';
-import { SignOutRow } from './SignOutRow.jsx';
+import { SignOutRow } from '../../auth/components/SignOutRow.jsx';
 
 /** A group of `children`, then export, sign-out and deletion, which a suspended member also has. */
 export function AccountActions({ title, children }) {

@@ -6,9 +6,9 @@ import { ScrollBody } from '../../../components/ScrollBody.jsx';
 import { COLORS } from '../../../constants/theme.js';
 import { useOptions } from '../../../i18n/useOptions.js';
 import { useAccount } from '../../account/api.js';
-import { AccountActions } from '../../settings/components/AccountActions.jsx';
-import { SupportRow } from '../../settings/components/SupportRow.jsx';
-import { StatusHeading } from '../components/StatusHeading.jsx';
+import { StatusHeading } from '../../safety/components/StatusHeading.jsx';
+import { AccountActions } from '../components/AccountActions.jsx';
+import { SupportRow } from '../components/SupportRow.jsx';
 
 export function SuspendedScreen() {
   const { t } = useTranslation();

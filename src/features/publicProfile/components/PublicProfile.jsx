@@ -10,14 +10,13 @@ import { ProfileFields } from './ProfileFields.jsx';
 import { ProfileHeading } from './ProfileHeading.jsx';
 import { ProfilePhotos } from './ProfilePhotos.jsx';
 import { ScoreBreakdown } from './ScoreBreakdown.jsx';
-import { LIKE_BUTTON_SIZE, SwipeButtons } from './SwipeButtons.jsx';
 
 /**
  * A whole profile, as a scroll view that ends with `children`.
- * @param {(action: string) => void} [props.onSwipe] Adds the swipe buttons below the photos.
+ * @param {React.ReactNode} [props.actions] Rendered between the photos and the text.
  * @param {object} [props.onScroll] A handler from useAnimatedScrollHandler.
  */
-export function PublicProfile({ profile, onSwipe, onScroll, children }) {
+export function PublicProfile({ profile, actions, onScroll, children }) {
   const { t } = useTranslation();
   const details = [
     profile.profession,
@@ -29,7 +28,7 @@ export function PublicProfile({ profile, onSwipe, onScroll, children }) {
     <Animated.ScrollView onScroll={onScroll}>
       <ProfilePhotos profile={profile} />
       <View style={styles.roundedEdge} />
-      {onSwipe && <SwipeButtons onSwipe={onSwipe} style={styles.swipeButtons} />}
+      {actions}
       <View style={styles.body}>
         {profile.hasSuperLikedViewer && (
           <Badge
@@ -77,7 +76,6 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADII.sheet,
     backgroundColor: COLORS.white,
   },
-  swipeButtons: { marginTop: -RADII.sheet - LIKE_BUTTON_SIZE / 2, marginBottom: SPACING.m },
   body: { gap: SPACING.m, paddingHorizontal: SPACING.l, paddingBottom: SPACING.l },
   superLike: { alignSelf: 'flex-start', marginBottom: -SPACING.sm },
   skeletonPhoto: { height: 270, borderRadius: 0 },

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '../../../components/lists/ListRow.jsx';
-import { SignOutSheet } from '../../auth/components/SignOutSheet.jsx';
+import { SignOutSheet } from './SignOutSheet.jsx';
 
 export function SignOutRow() {
   const { t } = useTranslation();
