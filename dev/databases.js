@@ -16,7 +16,8 @@ export function getDatabaseUrl(databaseName) {
   return url.href;
 }
 
-async function executeStatement(databaseUrl, statement) {
+/** Resolves to the result of `callback(client)` on a new connection, which it then closes. */
+export async function runWithClient(databaseUrl, callback) {
   const client = new pg.Client({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
@@ -31,10 +32,14 @@ async function executeStatement(databaseUrl, statement) {
     );
   }
   try {
-    await client.query(statement);
+    return await callback(client);
   } finally {
     await client.end();
   }
+}
+
+function executeStatement(databaseUrl, statement) {
+  return runWithClient(databaseUrl, client => client.query(statement));
 }
 
 export async function checkDatabaseServer() {

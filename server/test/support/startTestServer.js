@@ -1,5 +1,4 @@
 import assert from 'node:assert/strict';
-import { randomBytes } from 'node:crypto';
 import fs from 'node:fs/promises';
 import os from 'node:os';
 import path from 'node:path';
@@ -7,8 +6,9 @@ import {
   createDevelopmentServer,
   readDevelopmentConfig,
 } from '../../../dev/createDevelopmentServer.js';
-import { dropDatabase, getDatabaseUrl } from '../../../dev/databases.js';
+import { dropDatabase } from '../../../dev/databases.js';
 import { createHttpClient } from './clients.js';
+import { createMigratedDatabase } from './createMigratedDatabase.js';
 
 /** A clock that keeps running, and that a test can move. */
 function createTestClock() {
@@ -38,7 +38,7 @@ function findStaleSearchProfiles(database) {
  * everything, and fails if any test left search_profiles different from its view.
  */
 export async function startTestServer({ config, services } = {}) {
-  const databaseUrl = getDatabaseUrl(`wiama_test_${randomBytes(6).toString('hex')}`);
+  const databaseUrl = await createMigratedDatabase();
   const mediaDirectory = await fs.mkdtemp(path.join(os.tmpdir(), 'wiama-media-'));
   const defaultConfig = readDevelopmentConfig({
     DATABASE_URL: databaseUrl,
