@@ -6,6 +6,7 @@ import { ProtectionOverlay } from './src/components/ProtectionOverlay.jsx';
 import { ToastHost } from './src/components/ToastHost.jsx';
 import { RootNavigator } from './src/navigation/RootNavigator.jsx';
 import { ServicesProvider } from './src/services/ServicesProvider.jsx';
+import { ThemeProvider } from './src/theme/ThemeProvider.jsx';
 
 /** The root component. `services` holds the settings and every device adapter. */
 export function App({ services }) {
@@ -14,11 +15,13 @@ export function App({ services }) {
       <GestureHandlerRootView>
         <SafeAreaProvider>
           <KeyboardProvider>
-            <AppErrorBoundary>
-              <RootNavigator />
-              <ToastHost />
-              <ProtectionOverlay />
-            </AppErrorBoundary>
+            <ThemeProvider>
+              <AppErrorBoundary>
+                <RootNavigator />
+                <ToastHost />
+                <ProtectionOverlay />
+              </AppErrorBoundary>
+            </ThemeProvider>
           </KeyboardProvider>
         </SafeAreaProvider>
       </GestureHandlerRootView>

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { App } from '../App.jsx';
+import { ThemeProvider } from '../src/theme/ThemeProvider.jsx';
 import { StandInMenu } from './StandInMenu.jsx';
 import { TestLoginPicker } from './TestLoginPicker.jsx';
 
@@ -8,9 +9,11 @@ export function DevelopmentApp({ services, children }) {
   return (
     <View style={styles.container}>
       <App services={services} />
-      {children}
-      <StandInMenu services={services} />
-      <TestLoginPicker accountProvider={services.accountProvider} />
+      <ThemeProvider>
+        {children}
+        <StandInMenu services={services} />
+        <TestLoginPicker accountProvider={services.accountProvider} />
+      </ThemeProvider>
     </View>
   );
 }

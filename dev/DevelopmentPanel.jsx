@@ -1,9 +1,11 @@
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../src/components/AppText.jsx';
-import { COLORS, RADII, SPACING } from '../src/constants/theme.js';
+import { RADII, SPACING } from '../src/constants/theme.js';
+import { useTheme } from '../src/theme/useTheme.js';
 
 /** A dialog above the whole app, for development tools. */
 export function DevelopmentPanel({ title, closeLabel, onClose, children }) {
+  const { styles } = useTheme(createStyles);
   return (
     <View role="dialog" aria-modal style={styles.backdrop}>
       <Pressable
@@ -22,18 +24,18 @@ export function DevelopmentPanel({ title, closeLabel, onClose, children }) {
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   backdrop: {
     ...StyleSheet.absoluteFill,
     justifyContent: 'center',
     padding: SPACING.m,
-    backgroundColor: COLORS.scrim,
+    backgroundColor: colors.backdrop,
   },
   panel: {
     flexGrow: 0,
     maxHeight: '85%',
     borderRadius: RADII.card,
-    backgroundColor: COLORS.groupedBackground,
+    backgroundColor: colors.groupedBackground,
   },
   content: { gap: SPACING.m, padding: SPACING.m },
 });

@@ -5,11 +5,13 @@ import { useStore } from 'zustand';
 import { AppText } from '../src/components/AppText.jsx';
 import { BrandMark } from '../src/components/BrandMark.jsx';
 import { Touchable } from '../src/components/Touchable.jsx';
-import { COLORS, RADII, SHADOWS, SPACING } from '../src/constants/theme.js';
+import { RADII, SHADOWS, SPACING } from '../src/constants/theme.js';
+import { useTheme } from '../src/theme/useTheme.js';
 
 const BANNER_DURATION_MS = 6000;
 
 function Banner({ notification, onPress }) {
+  const { styles } = useTheme(createStyles);
   const [expiredNotification, setExpiredNotification] = useState(null);
 
   useEffect(() => {
@@ -32,7 +34,7 @@ function Banner({ notification, onPress }) {
       </View>
       <View style={styles.texts}>
         <AppText variant="bodyBold">{notification.title}</AppText>
-        <AppText variant="secondary" color={COLORS.textSecondary}>
+        <AppText variant="secondary" color="textSecondary">
           {notification.body}
         </AppText>
       </View>
@@ -42,6 +44,7 @@ function Banner({ notification, onPress }) {
 
 /** Draws each notification that the fake `push` displays, for a few seconds, as a phone would. */
 export function FakeNotificationBanner({ push }) {
+  const { styles } = useTheme(createStyles);
   const notifications = useStore(push.store, state => state.notifications);
   return (
     <SafeAreaProvider style={styles.overlay}>
@@ -58,7 +61,7 @@ export function FakeNotificationBanner({ push }) {
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   overlay: { ...StyleSheet.absoluteFill, pointerEvents: 'box-none' },
   banners: { gap: SPACING.xs, padding: SPACING.s, pointerEvents: 'box-none' },
   banner: {
@@ -68,8 +71,8 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     padding: SPACING.sm,
     borderRadius: RADII.group,
-    backgroundColor: COLORS.white,
+    backgroundColor: colors.card,
   },
-  icon: { padding: 6, borderRadius: RADII.tile, backgroundColor: COLORS.accent },
+  icon: { padding: 6, borderRadius: RADII.tile, backgroundColor: colors.accentFill },
   texts: { flex: 1 },
 });

@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { Icon } from '../src/components/Icon.jsx';
 import { ListGroup } from '../src/components/lists/ListGroup.jsx';
 import { ListRow } from '../src/components/lists/ListRow.jsx';
 import { Touchable } from '../src/components/Touchable.jsx';
-import { COLORS, RADII } from '../src/constants/theme.js';
+import { RADII } from '../src/constants/theme.js';
+import { useTheme } from '../src/theme/useTheme.js';
 import { DevelopmentPanel } from './DevelopmentPanel.jsx';
 
 /**
@@ -12,6 +12,7 @@ import { DevelopmentPanel } from './DevelopmentPanel.jsx';
  * `controls: {title, actions: {[label]: Function}}`.
  */
 export function StandInMenu({ services }) {
+  const { styles } = useTheme(createStyles);
   const [isOpen, setIsOpen] = useState(false);
   const controlGroups = Object.values(services).flatMap(service => service.controls ?? []);
 
@@ -23,7 +24,7 @@ export function StandInMenu({ services }) {
         onPress={() => setIsOpen(true)}
         style={styles.handle}
       >
-        <Icon name="flask" size={11} color={COLORS.white} />
+        <Icon name="flask" size={11} color="onDark" />
       </Touchable>
     );
   }
@@ -48,17 +49,17 @@ export function StandInMenu({ services }) {
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   handle: {
     position: 'absolute',
     top: '45%',
-    right: 0,
+    end: 0,
     width: 15,
     height: 48,
     alignItems: 'center',
     justifyContent: 'center',
-    borderTopLeftRadius: RADII.tile,
-    borderBottomLeftRadius: RADII.tile,
-    backgroundColor: COLORS.scrim,
+    borderTopStartRadius: RADII.tile,
+    borderBottomStartRadius: RADII.tile,
+    backgroundColor: colors.scrim,
   },
 });

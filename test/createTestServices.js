@@ -32,6 +32,7 @@ export function createTestServices({ apiUrl, credentials, isOnline }) {
     GradientView: View,
     haptics: { playLightImpact: jest.fn() },
     keychain: createMemoryKeychain(credentials),
+    nativeAppearance: { setColorScheme: jest.fn() },
     network: createFakeNetwork(isOnline),
     permissions: {
       checkPermission: jest.fn(async () => 'granted'),

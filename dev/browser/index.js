@@ -37,6 +37,7 @@ const services = {
   imagePicker: createBrowserImagePicker(),
   keychain: browserKeychain,
   location: createBrowserLocation(),
+  nativeAppearance: { setColorScheme() {} },
   network: browserNetwork,
   permissions: createBrowserPermissions(),
   push: createFakePush(),

@@ -1,13 +1,13 @@
 import { ErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { COLORS } from '../constants/theme.js';
 import { useServices } from '../services/ServicesProvider.jsx';
+import { useTheme } from '../theme/useTheme.js';
 import { EmptyState } from './EmptyState.jsx';
 
 function CrashFallback({ resetErrorBoundary }) {
   const { t } = useTranslation();
+  const { styles } = useTheme(createStyles);
   return (
     <SafeAreaView style={styles.screen}>
       <EmptyState
@@ -32,6 +32,6 @@ export function AppErrorBoundary({ children }) {
   );
 }
 
-const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: COLORS.white },
+const createStyles = colors => ({
+  screen: { flex: 1, backgroundColor: colors.background },
 });

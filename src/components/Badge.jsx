@@ -1,14 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import { RADII, SPACING } from '../constants/theme.js';
+import { useTheme } from '../theme/useTheme.js';
 import { AppText } from './AppText.jsx';
 import { Icon } from './Icon.jsx';
 import { TONES } from './tones.js';
 
 /** A small pill of status text in one of TONES. */
 export function Badge({ label, iconName, tone = 'accent', style }) {
+  const { colors } = useTheme();
   const { backgroundColor, color } = TONES[tone];
   return (
-    <View style={[styles.badge, { backgroundColor }, style]}>
+    <View style={[styles.badge, { backgroundColor: colors[backgroundColor] }, style]}>
       {iconName && <Icon name={iconName} size={14} color={color} />}
       <AppText variant="captionBold" color={color} style={styles.label}>
         {label}

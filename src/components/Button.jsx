@@ -1,26 +1,24 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { COLORS, RADII, SIZES, SPACING } from '../constants/theme.js';
+import { RADII, SIZES, SPACING } from '../constants/theme.js';
+import { useTheme } from '../theme/useTheme.js';
 import { AppText } from './AppText.jsx';
 import { Gradient } from './Gradient.jsx';
 import { Icon } from './Icon.jsx';
 import { Touchable } from './Touchable.jsx';
 
 const VARIANTS = {
-  primary: { backgroundColor: COLORS.accent, color: COLORS.white },
-  gradient: { backgroundColor: COLORS.accent, color: COLORS.white },
-  secondary: { backgroundColor: COLORS.tint, color: COLORS.accent },
-  light: { backgroundColor: COLORS.white, color: COLORS.accent },
-  destructive: { backgroundColor: COLORS.destructive, color: COLORS.white },
-  text: { backgroundColor: COLORS.transparent, color: COLORS.accent, isCompact: true },
-  destructiveText: {
-    backgroundColor: COLORS.transparent,
-    color: COLORS.destructive,
-    isCompact: true,
-  },
+  primary: { backgroundColor: 'accentFill', color: 'onFill' },
+  gradient: { backgroundColor: 'accentFill', color: 'onFill' },
+  secondary: { backgroundColor: 'accentTint', color: 'accent' },
+  light: { backgroundColor: 'lightSurface', color: 'accentOnLight' },
+  destructive: { backgroundColor: 'destructiveFill', color: 'onFill' },
+  text: { backgroundColor: 'transparent', color: 'accent', isCompact: true },
+  destructiveText: { backgroundColor: 'transparent', color: 'destructive', isCompact: true },
 };
 
 export function Button(props) {
   const { label, variant = 'primary', iconName, isLoading, isDisabled, onPress, style } = props;
+  const { colors } = useTheme();
   const { backgroundColor, color, isCompact } = VARIANTS[variant];
   return (
     <Touchable
@@ -28,10 +26,15 @@ export function Button(props) {
       aria-busy={isLoading}
       isDisabled={isDisabled || isLoading}
       onPress={onPress}
-      style={[styles.button, isCompact && styles.compact, { backgroundColor }, style]}
+      style={[
+        styles.button,
+        isCompact && styles.compact,
+        { backgroundColor: colors[backgroundColor] },
+        style,
+      ]}
     >
       {variant === 'gradient' && <Gradient />}
-      {isLoading && <ActivityIndicator color={color} />}
+      {isLoading && <ActivityIndicator color={colors[color]} />}
       {iconName && !isLoading && <Icon name={iconName} size={20} color={color} />}
       <AppText variant="button" color={color} isCentered style={styles.label}>
         {label}

@@ -1,11 +1,13 @@
-import { StyleSheet, View } from 'react-native';
-import { COLORS, RADII, SPACING } from '../constants/theme.js';
+import { View } from 'react-native';
+import { RADII, SPACING } from '../constants/theme.js';
+import { useTheme } from '../theme/useTheme.js';
 import { AppText } from './AppText.jsx';
 
 const MAX_DISPLAYED_COUNT = 99;
 
 /** A round counter, absent at 0. The enclosing control's label must state the count. */
 export function CountBadge({ count, style }) {
+  const { styles } = useTheme(createStyles);
   if (count === 0) {
     return null;
   }
@@ -15,19 +17,19 @@ export function CountBadge({ count, style }) {
       aria-hidden
       style={[styles.badge, { width: SPACING.sm + SPACING.s * text.length }, style]}
     >
-      <AppText variant="captionBold" color={COLORS.white} maxFontSizeMultiplier={1}>
+      <AppText variant="captionBold" color="onFill" maxFontSizeMultiplier={1}>
         {text}
       </AppText>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   badge: {
     height: 20,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.pill,
-    backgroundColor: COLORS.accent,
+    backgroundColor: colors.accentFill,
   },
 });

@@ -1,5 +1,6 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { COLORS, RADII, SPACING } from '../constants/theme.js';
+import { ScrollView, View } from 'react-native';
+import { RADII, SPACING } from '../constants/theme.js';
+import { useTheme } from '../theme/useTheme.js';
 import { Button } from './Button.jsx';
 import { Explanation } from './Explanation.jsx';
 import { Icon } from './Icon.jsx';
@@ -7,11 +8,12 @@ import { Lattice } from './Lattice.jsx';
 
 /** A centred explanation that fills its parent. `action` holds the props of its Button. */
 export function EmptyState({ iconName, title, message, action, children }) {
+  const { styles } = useTheme(createStyles);
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
       <View style={styles.illustration}>
-        <Lattice color={COLORS.accentBright} opacity={0.16} />
-        <Icon name={iconName} size={48} color={COLORS.accentBright} />
+        <Lattice color="accentBright" opacity={0.16} />
+        <Icon name={iconName} size={48} color="accentBright" />
       </View>
       <Explanation title={title} titleVariant="smallTitle" message={message} />
       {action && <Button {...action} style={styles.action} />}
@@ -20,7 +22,7 @@ export function EmptyState({ iconName, title, message, action, children }) {
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.s, padding: SPACING.l },
   illustration: {
     width: 120,
@@ -30,7 +32,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     marginBottom: SPACING.m,
     borderRadius: RADII.pill,
-    backgroundColor: COLORS.tint,
+    backgroundColor: colors.accentTint,
     overflow: 'hidden',
   },
   action: { marginTop: SPACING.m },

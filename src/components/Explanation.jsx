@@ -1,4 +1,3 @@
-import { COLORS } from '../constants/theme.js';
 import { AppText } from './AppText.jsx';
 
 /** A centred heading in `titleVariant` above its message. The parent sets the gap between them. */
@@ -8,7 +7,7 @@ export function Explanation({ title, titleVariant, message }) {
       <AppText role="heading" variant={titleVariant} isCentered>
         {title}
       </AppText>
-      <AppText color={COLORS.textSecondary} isCentered>
+      <AppText color="textSecondary" isCentered>
         {message}
       </AppText>
     </>

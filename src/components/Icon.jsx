@@ -1,7 +1,10 @@
 import { Ionicons } from '@react-native-vector-icons/ionicons';
-import { COLORS } from '../constants/theme.js';
+import { useTheme } from '../theme/useTheme.js';
 
-/** A decorative Ionicon. The control or text beside it carries the meaning. */
-export function Icon({ name, size = 22, color = COLORS.accent, style }) {
-  return <Ionicons aria-hidden name={name} size={size} color={color} style={style} />;
+/** A decorative Ionicon in the palette token `color`. Adjacent text or its control carries the meaning. */
+export function Icon({ name, size = 22, color = 'accent', style }) {
+  const { colors } = useTheme();
+  return (
+    <Ionicons aria-hidden name={name} size={size} color={colors[color] ?? color} style={style} />
+  );
 }

@@ -1,23 +1,24 @@
-import { StyleSheet } from 'react-native';
-import { COLORS, RADII, SIZES } from '../constants/theme.js';
+import { RADII, SIZES } from '../constants/theme.js';
+import { useTheme } from '../theme/useTheme.js';
 import { Icon } from './Icon.jsx';
 import { Touchable } from './Touchable.jsx';
 
 /** The square header button. `children` are drawn over it, for a badge. */
 export function IconButton({ iconName, label, isOnDark, onPress, style, children }) {
+  const { styles } = useTheme(createStyles);
   return (
     <Touchable
       label={label}
       onPress={onPress}
       style={[styles.button, isOnDark && styles.onDark, style]}
     >
-      <Icon name={iconName} color={isOnDark ? COLORS.white : COLORS.accent} />
+      <Icon name={iconName} color={isOnDark ? 'onDark' : 'accent'} />
       {children}
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   button: {
     width: SIZES.headerButton,
     height: SIZES.headerButton,
@@ -25,8 +26,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADII.control,
     borderWidth: 1,
-    borderColor: COLORS.border,
-    backgroundColor: COLORS.white,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
   },
-  onDark: { borderColor: COLORS.lightOverlay, backgroundColor: COLORS.darkOverlay },
+  onDark: { borderColor: colors.lightOverlay, backgroundColor: colors.darkOverlay },
 });

@@ -1,7 +1,7 @@
 import { memo, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Defs, LinearGradient, Mask, Path, Pattern, Rect, Stop, Svg } from 'react-native-svg';
-import { COLORS } from '../constants/theme.js';
+import { useTheme } from '../theme/useTheme.js';
 
 const TILE_SIZE = 60;
 const TILE_PATH = [
@@ -12,8 +12,9 @@ const TILE_PATH = [
   'M30 8.8V0 M51.2 30H60 M30 51.2V60 M8.8 30H0',
 ].join(' ');
 
-/** The star lattice, filling its parent. `isFading` fades it out towards the bottom. */
-export const Lattice = memo(function Lattice({ color = COLORS.white, opacity = 0.28, isFading }) {
+/** The star lattice in the palette token `color`, filling its parent. `isFading` fades its bottom. */
+export const Lattice = memo(function Lattice({ color = 'onDark', opacity = 0.28, isFading }) {
+  const { colors } = useTheme();
   const id = useId().replace(/\W/g, '');
   return (
     <View aria-hidden style={styles.container}>
@@ -25,11 +26,16 @@ export const Lattice = memo(function Lattice({ color = COLORS.white, opacity = 0
             height={TILE_SIZE}
             patternUnits="userSpaceOnUse"
           >
-            <Path d={TILE_PATH} fill="none" stroke={color} strokeOpacity={opacity} />
+            <Path
+              d={TILE_PATH}
+              fill="none"
+              stroke={colors[color] ?? color}
+              strokeOpacity={opacity}
+            />
           </Pattern>
           <LinearGradient id={`${id}fade`} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={COLORS.white} />
-            <Stop offset="0.7" stopColor={COLORS.white} stopOpacity={0} />
+            <Stop offset="0" stopColor="white" />
+            <Stop offset="0.7" stopColor="white" stopOpacity={0} />
           </LinearGradient>
           <Mask id={`${id}mask`}>
             <Rect width="100%" height="100%" fill={`url(#${id}fade)`} />

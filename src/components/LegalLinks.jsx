@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { COLORS, SIZES, SPACING } from '../constants/theme.js';
+import { SIZES, SPACING } from '../constants/theme.js';
 import { AppText } from './AppText.jsx';
 import { Touchable } from './Touchable.jsx';
 
 /** Links to `documents`: any of 'terms', 'privacy' and 'guidelines'. */
-export function LegalLinks({ documents = ['terms', 'privacy'], color = COLORS.textSecondary }) {
+export function LegalLinks({ documents = ['terms', 'privacy'], color = 'textSecondary' }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (

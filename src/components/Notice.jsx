@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { RADII, SIZES, SPACING } from '../constants/theme.js';
+import { useTheme } from '../theme/useTheme.js';
 import { AppText } from './AppText.jsx';
 import { Icon } from './Icon.jsx';
 import { TONES } from './tones.js';
@@ -7,9 +8,13 @@ import { Touchable } from './Touchable.jsx';
 
 /** An inline banner in one of TONES. `action` is `{label, onPress}`. */
 export function Notice({ iconName, title, message, action, tone = 'warning', style }) {
+  const { colors } = useTheme();
   const { backgroundColor, color } = TONES[tone];
   return (
-    <View aria-live="polite" style={[styles.notice, { backgroundColor }, style]}>
+    <View
+      aria-live="polite"
+      style={[styles.notice, { backgroundColor: colors[backgroundColor] }, style]}
+    >
       <Icon name={iconName} size={20} color={color} />
       <View style={styles.content}>
         {title && (

@@ -1,14 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { COLORS, SPACING } from '../constants/theme.js';
+import { View } from 'react-native';
+import { SPACING } from '../constants/theme.js';
 import { useIsOnline } from '../services/deviceStatus.js';
+import { useTheme } from '../theme/useTheme.js';
 import { AppText } from './AppText.jsx';
 import { Icon } from './Icon.jsx';
 import { useAnnouncement } from './useAnnouncement.js';
 
 export function OfflineBanner({ topInset }) {
   const { t } = useTranslation();
+  const { styles } = useTheme(createStyles);
   const isOnline = useIsOnline();
   const isFocused = useIsFocused();
   useAnnouncement(isFocused && !isOnline && t('common.offline'));
@@ -17,21 +19,21 @@ export function OfflineBanner({ topInset }) {
   }
   return (
     <View role="alert" style={[styles.banner, { marginTop: topInset }]}>
-      <Icon name="cloud-offline-outline" size={16} color={COLORS.white} />
-      <AppText variant="secondaryBold" color={COLORS.white}>
+      <Icon name="cloud-offline-outline" size={16} color="onDark" />
+      <AppText variant="secondaryBold" color="onDark">
         {t('common.offline')}
       </AppText>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.s,
     padding: SPACING.xs + 2,
-    backgroundColor: COLORS.dark,
+    backgroundColor: colors.banner,
   },
 });

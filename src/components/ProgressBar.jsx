@@ -1,8 +1,10 @@
-import { StyleSheet, View } from 'react-native';
-import { COLORS, RADII } from '../constants/theme.js';
+import { View } from 'react-native';
+import { RADII } from '../constants/theme.js';
+import { useTheme } from '../theme/useTheme.js';
 
 /** A white bar for a dark or coloured background. `progress` is from 0 to 1. */
 export function ProgressBar({ label, progress, style }) {
+  const { styles } = useTheme(createStyles);
   const percentage = Math.round(progress * 100);
   return (
     <View
@@ -19,7 +21,7 @@ export function ProgressBar({ label, progress, style }) {
   );
 }
 
-const styles = StyleSheet.create({
-  track: { borderRadius: RADII.pill, backgroundColor: COLORS.lightOverlay },
-  bar: { height: 5, borderRadius: RADII.pill, backgroundColor: COLORS.white },
+const createStyles = colors => ({
+  track: { borderRadius: RADII.pill, backgroundColor: colors.lightOverlay },
+  bar: { height: 5, borderRadius: RADII.pill, backgroundColor: colors.onDark },
 });

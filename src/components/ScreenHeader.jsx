@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { COLORS, SIZES, SPACING } from '../constants/theme.js';
+import { SIZES, SPACING } from '../constants/theme.js';
 import { AppText } from './AppText.jsx';
 import { BackButton } from './BackButton.jsx';
 
@@ -17,7 +17,7 @@ export function ScreenHeader(props) {
           {title}
         </AppText>
         {subtitle && (
-          <AppText variant="secondary" color={COLORS.textSecondary}>
+          <AppText variant="secondary" color="textSecondary">
             {subtitle}
           </AppText>
         )}

@@ -1,18 +1,19 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
   useKeyboardState,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COLORS, SPACING } from '../constants/theme.js';
+import { SPACING } from '../constants/theme.js';
+import { useTheme } from '../theme/useTheme.js';
 
 /**
  * A screen's scrolling content. The focused field and the optional `footer` stay above the keyboard.
  * @param {number} [props.gutter] 24, or 16 beside cards.
  */
 export function ScrollBody({ ref, gutter = SPACING.l, footer, style, children }) {
+  const { styles } = useTheme(createStyles);
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
   const isKeyboardVisible = useKeyboardState(state => state.isVisible);
@@ -44,9 +45,9 @@ export function ScrollBody({ ref, gutter = SPACING.l, footer, style, children })
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   content: { flexGrow: 1, gap: SPACING.m, paddingTop: SPACING.s, paddingBottom: SPACING.m },
   footer: { gap: SPACING.s, paddingTop: SPACING.s, paddingBottom: SPACING.sm },
   // The keyboard lifts the footer over the content.
-  liftedFooter: { backgroundColor: COLORS.white },
+  liftedFooter: { backgroundColor: colors.background },
 });

@@ -1,26 +1,28 @@
 import { StyleSheet, View } from 'react-native';
-import { COLORS, RADII, SIZES, SPACING } from '../constants/theme.js';
+import { RADII, SIZES, SPACING } from '../constants/theme.js';
+import { useTheme } from '../theme/useTheme.js';
 import { AppText } from './AppText.jsx';
 import { Touchable } from './Touchable.jsx';
 
-const LIGHT_PALETTE = {
-  track: COLORS.white,
-  text: COLORS.textSecondary,
-  selectedSegment: COLORS.accent,
-  selectedText: COLORS.white,
+const DEFAULT_TOKENS = {
+  track: 'card',
+  text: 'textSecondary',
+  selectedSegment: 'accentFill',
+  selectedText: 'onFill',
 };
-const DARK_PALETTE = {
-  track: COLORS.scrim,
-  text: COLORS.white,
-  selectedSegment: COLORS.white,
-  selectedText: COLORS.accent,
+const ON_DARK_TOKENS = {
+  track: 'scrim',
+  text: 'onDark',
+  selectedSegment: 'lightSurface',
+  selectedText: 'accentOnLight',
 };
 
 /** A row of tabs. Each of `options` is `{value, label, accessibleLabel?}`. */
 export function SegmentedControl({ options, value, onChange, isOnDark, style }) {
-  const palette = isOnDark ? DARK_PALETTE : LIGHT_PALETTE;
+  const { colors } = useTheme();
+  const tokens = isOnDark ? ON_DARK_TOKENS : DEFAULT_TOKENS;
   return (
-    <View role="tablist" style={[styles.track, { backgroundColor: palette.track }, style]}>
+    <View role="tablist" style={[styles.track, { backgroundColor: colors[tokens.track] }, style]}>
       {options.map(option => {
         const isSelected = option.value === value;
         return (
@@ -30,11 +32,14 @@ export function SegmentedControl({ options, value, onChange, isOnDark, style }) 
             label={option.accessibleLabel ?? option.label}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && { backgroundColor: palette.selectedSegment }]}
+            style={[
+              styles.segment,
+              isSelected && { backgroundColor: colors[tokens.selectedSegment] },
+            ]}
           >
             <AppText
               variant="secondaryBold"
-              color={isSelected ? palette.selectedText : palette.text}
+              color={isSelected ? tokens.selectedText : tokens.text}
               isCentered
             >
               {option.label}

@@ -1,19 +1,21 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
   withRepeat,
   withTiming,
 } from 'react-native-reanimated';
-import { COLORS, RADII, SPACING } from '../constants/theme.js';
+import { RADII, SPACING } from '../constants/theme.js';
+import { useTheme } from '../theme/useTheme.js';
 
 const PULSE_DURATION_MS = 800;
 
 /** A pulsing container of SkeletonBlock shapes, announced once as loading. */
 export function Skeleton({ style, children }) {
   const { t } = useTranslation();
+  const { styles } = useTheme(createStyles);
   const opacity = useSharedValue(1);
   const animatedStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
@@ -34,11 +36,13 @@ export function Skeleton({ style, children }) {
 }
 
 export function SkeletonBlock({ style }) {
+  const { styles } = useTheme(createStyles);
   return <View style={[styles.block, style]} />;
 }
 
 /** The skeleton of a list whose rows have an avatar and two lines. */
 export function ListSkeleton({ rowCount = 5 }) {
+  const { styles } = useTheme(createStyles);
   return (
     <Skeleton style={styles.list}>
       {Array.from({ length: rowCount }, (_value, rowIndex) => (
@@ -54,9 +58,9 @@ export function ListSkeleton({ rowCount = 5 }) {
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   skeleton: { flex: 1, overflow: 'hidden' },
-  block: { borderRadius: RADII.tile, backgroundColor: COLORS.border },
+  block: { borderRadius: RADII.tile, backgroundColor: colors.border },
   list: { gap: SPACING.l, padding: SPACING.l },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.m },
   avatar: { width: 56, height: 56, borderRadius: RADII.pill },

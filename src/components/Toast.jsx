@@ -1,7 +1,7 @@
-import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COLORS, RADII, SHADOWS, SIZES, SPACING } from '../constants/theme.js';
+import { RADII, SHADOWS, SIZES, SPACING } from '../constants/theme.js';
+import { useTheme } from '../theme/useTheme.js';
 import { AppText } from './AppText.jsx';
 import { Icon } from './Icon.jsx';
 import { Touchable } from './Touchable.jsx';
@@ -12,6 +12,7 @@ const EDGE_OFFSET = 68;
 
 /** A floating message. Screens show one through `showToast`. */
 export function Toast({ iconName, message, action, isAtBottom }) {
+  const { styles } = useTheme(createStyles);
   const insets = useSafeAreaInsets();
   const position = isAtBottom
     ? { bottom: insets.bottom + EDGE_OFFSET }
@@ -21,13 +22,13 @@ export function Toast({ iconName, message, action, isAtBottom }) {
 
   return (
     <Animated.View entering={FadeIn} role="alert" style={[styles.toast, position]}>
-      <Icon name={iconName} color={COLORS.white} />
-      <AppText variant="secondary" color={COLORS.white} style={styles.message}>
+      <Icon name={iconName} color="onDark" />
+      <AppText variant="secondary" color="onDark" style={styles.message}>
         {message}
       </AppText>
       {action && (
         <Touchable label={action.label} onPress={action.onPress} style={styles.action}>
-          <AppText variant="bodyBold" color={COLORS.accentLight}>
+          <AppText variant="bodyBold" color="accentOnDark">
             {action.label}
           </AppText>
         </Touchable>
@@ -36,12 +37,12 @@ export function Toast({ iconName, message, action, isAtBottom }) {
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   toast: {
     ...SHADOWS.card,
     position: 'absolute',
-    left: SPACING.m,
-    right: SPACING.m,
+    start: SPACING.m,
+    end: SPACING.m,
     minHeight: SIZES.button,
     flexDirection: 'row',
     alignItems: 'center',
@@ -50,8 +51,8 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.s,
     borderRadius: RADII.control,
     borderWidth: 1,
-    borderColor: COLORS.lightOverlay,
-    backgroundColor: COLORS.dark,
+    borderColor: colors.lightOverlay,
+    backgroundColor: colors.banner,
     pointerEvents: 'box-none',
   },
   message: { flex: 1, pointerEvents: 'none' },

@@ -1,14 +1,14 @@
-import { COLORS } from '../constants/theme.js';
-
-/** The background and text colours of a Badge or a Notice. */
+/** The background and text tokens of a Badge or a Notice. */
 export const TONES = {
-  accent: { backgroundColor: COLORS.tint, color: COLORS.accent },
-  solid: { backgroundColor: COLORS.accent, color: COLORS.white },
-  neutral: { backgroundColor: COLORS.groupedBackground, color: COLORS.textSecondary },
-  success: { backgroundColor: COLORS.successTint, color: COLORS.success },
-  warning: { backgroundColor: COLORS.warningTint, color: COLORS.warning },
-  destructive: { backgroundColor: COLORS.destructiveTint, color: COLORS.destructive },
-  superLike: { backgroundColor: COLORS.superLike, color: COLORS.white },
-  darkOverlay: { backgroundColor: COLORS.darkOverlay, color: COLORS.white },
-  lightOverlay: { backgroundColor: COLORS.lightOverlay, color: COLORS.white },
+  accent: { backgroundColor: 'accentTint', color: 'accent' },
+  solid: { backgroundColor: 'accentFill', color: 'onFill' },
+  neutral: { backgroundColor: 'fillSubtle', color: 'textSecondary' },
+  success: { backgroundColor: 'successTint', color: 'success' },
+  warning: { backgroundColor: 'warningTint', color: 'warning' },
+  destructive: { backgroundColor: 'destructiveTint', color: 'destructive' },
+  superLike: { backgroundColor: 'superLikeFill', color: 'onFill' },
+  inverse: { backgroundColor: 'inverse', color: 'onInverse' },
+  light: { backgroundColor: 'lightSurface', color: 'onLight' },
+  darkOverlay: { backgroundColor: 'darkOverlay', color: 'onDark' },
+  lightOverlay: { backgroundColor: 'lightOverlay', color: 'onDark' },
 };

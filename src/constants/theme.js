@@ -36,11 +36,14 @@ export const COLORS = {
   whiteTransparent: 'rgba(255, 255, 255, 0)',
 };
 
+// Gradients and card tints are the same in both palettes. Other colours are in theme/palettes.js.
 export const GRADIENTS = {
   brand: ['#E03450', '#8A2387'],
   cardShade: ['rgba(27, 16, 32, 0)', 'rgba(27, 16, 32, 0.62)', 'rgba(27, 16, 32, 0.92)'],
   paywall: ['#FFE9EE', '#FFFFFF', '#F4EEFD'],
   fadeToWhite: [COLORS.whiteTransparent, COLORS.white],
+  premiumHero: ['#8A2387', '#1B1020'],
+  guardian: ['#105C62', '#1B1020'],
   placeholders: [
     ['#F5B7AC', '#C2598A'],
     ['#D5C1EF', '#8B55B8'],
@@ -48,6 +51,8 @@ export const GRADIENTS = {
     ['#FADBA9', '#D98363'],
   ],
 };
+
+export const CARD_TINTS = ['#70206C', '#9E2248', '#105C62', '#3A3084'];
 
 export const SPACING = { xs: 4, s: 8, sm: 12, m: 16, l: 24, xl: 32, xxl: 40 };
 
@@ -68,6 +73,7 @@ export const TEXT_STYLES = {
   title: { fontFamily: FONTS.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.5 },
   smallTitle: { fontFamily: FONTS.bold, fontSize: 24, lineHeight: 30, letterSpacing: -0.3 },
   tagline: { fontFamily: FONTS.regular, fontSize: 20, lineHeight: 27 },
+  quotation: { fontFamily: FONTS.bold, fontSize: 20, lineHeight: 27, letterSpacing: -0.2 },
   headline: { fontFamily: FONTS.bold, fontSize: 18, lineHeight: 24 },
   button: { fontFamily: FONTS.bold, fontSize: 17, lineHeight: 22 },
   bodyBold: { fontFamily: FONTS.bold, fontSize: 16, lineHeight: 22 },

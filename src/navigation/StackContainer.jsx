@@ -1,18 +1,25 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
 import { SheetHost } from '../components/sheets/SheetHost.jsx';
-import { COLORS } from '../constants/theme.js';
 import { LegalDocumentScreen } from '../features/settings/screens/LegalDocumentScreen.jsx';
+import { useTheme } from '../theme/useTheme.js';
 
 export const Stack = createNativeStackNavigator();
 
-const NAVIGATION_THEME = {
-  ...DefaultTheme,
-  colors: { ...DefaultTheme.colors, primary: COLORS.accent, background: COLORS.white },
-};
-
 // On iOS 26 the back gesture starts anywhere by default, so dragging a slider would pop its screen.
 const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
+function useNavigationTheme() {
+  const { colors, isDark } = useTheme();
+  return useMemo(() => {
+    const baseTheme = isDark ? DarkTheme : DefaultTheme;
+    return {
+      ...baseTheme,
+      colors: { ...baseTheme.colors, primary: colors.accent, background: colors.background },
+    };
+  }, [colors, isDark]);
+}
 
 function renderScreenLayout({ children }) {
   return <SheetHost>{children}</SheetHost>;
@@ -25,9 +32,10 @@ function renderScreenLayout({ children }) {
  * @param {React.ReactNode} [props.listeners] Components that navigate but belong to no screen.
  */
 export function StackContainer({ initialRouteNames, listeners, children }) {
+  const navigationTheme = useNavigationTheme();
   const initialState = { routes: initialRouteNames.map(name => ({ name })) };
   return (
-    <NavigationContainer theme={NAVIGATION_THEME} initialState={initialState}>
+    <NavigationContainer theme={navigationTheme} initialState={initialState}>
       <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={renderScreenLayout}>
         {children}
         <Stack.Screen name="LegalDocument" component={LegalDocumentScreen} />

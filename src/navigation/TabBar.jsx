@@ -4,9 +4,10 @@ import { AppText } from '../components/AppText.jsx';
 import { CountBadge } from '../components/CountBadge.jsx';
 import { Icon } from '../components/Icon.jsx';
 import { Touchable } from '../components/Touchable.jsx';
-import { COLORS, RADII, SHADOWS, SIZES, SPACING } from '../constants/theme.js';
+import { RADII, SIZES, SPACING } from '../constants/theme.js';
 import { useTotalUnreadCount } from '../features/chat/hooks/useTotalUnreadCount.js';
 import { useLikeCount } from '../features/likes/api.js';
+import { useTheme } from '../theme/useTheme.js';
 
 const ICON_NAMES = {
   Discover: 'albums',
@@ -17,8 +18,9 @@ const ICON_NAMES = {
 
 function TabButton({ routeName, isSelected, badgeCount, onPress }) {
   const { t } = useTranslation();
+  const { styles } = useTheme(createStyles);
   const title = t(`common.tabs.${routeName}`);
-  const color = isSelected ? COLORS.accent : COLORS.textSecondary;
+  const color = isSelected ? 'accent' : 'textSecondary';
   return (
     <Touchable
       role="tab"
@@ -40,6 +42,7 @@ function TabButton({ routeName, isSelected, badgeCount, onPress }) {
 }
 
 export function TabBar({ state, navigation, insets }) {
+  const { styles } = useTheme(createStyles);
   const badgeCounts = { LikedYou: useLikeCount(), Chats: useTotalUnreadCount() };
   return (
     <View role="tablist" style={[styles.tabBar, { paddingBottom: insets.bottom }]}>
@@ -56,8 +59,13 @@ export function TabBar({ state, navigation, insets }) {
   );
 }
 
-const styles = StyleSheet.create({
-  tabBar: { ...SHADOWS.tabBar, flexDirection: 'row', backgroundColor: COLORS.white },
+const createStyles = colors => ({
+  tabBar: {
+    flexDirection: 'row',
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+    backgroundColor: colors.background,
+  },
   tab: {
     flex: 1,
     minHeight: SIZES.button,
@@ -71,7 +79,13 @@ const styles = StyleSheet.create({
     width: 30,
     height: 3,
     borderRadius: RADII.pill,
-    backgroundColor: COLORS.accent,
+    backgroundColor: colors.accent,
   },
-  badge: { position: 'absolute', top: -5, left: 15, borderWidth: 1.5, borderColor: COLORS.white },
+  badge: {
+    position: 'absolute',
+    top: -5,
+    start: 15,
+    borderWidth: 1.5,
+    borderColor: colors.background,
+  },
 });

@@ -7,6 +7,7 @@ import { useEffect, useState } from 'react';
 import { FONTS } from '../constants/theme.js';
 import { restoreLocale } from '../i18n/i18n.js';
 import { useServices } from '../services/ServicesProvider.jsx';
+import { restoreAppearance } from '../theme/appearance.js';
 
 const FONT_FILES = {
   [FONTS.regular]: Figtree_400Regular,
@@ -15,18 +16,23 @@ const FONT_FILES = {
   [FONTS.extraBold]: Figtree_800ExtraBold,
 };
 
-/** Loads the fonts, the language and the stored sign-in. Returns true once all have settled. */
+/** Loads the fonts, the phone's settings and the sign-in. Returns true once all have settled. */
 export function useLaunch() {
-  const { crashReporter, session } = useServices();
+  const { crashReporter, nativeAppearance, session } = useServices();
   const [isLaunched, setIsLaunched] = useState(false);
 
   useEffect(() => {
-    const tasks = [loadFonts(FONT_FILES), restoreLocale(), session.restoreSession()];
+    const tasks = [
+      loadFonts(FONT_FILES),
+      restoreLocale(),
+      restoreAppearance(nativeAppearance),
+      session.restoreSession(),
+    ];
     // The app is usable without any one of them, so a failure is reported and launch continues.
     Promise.all(tasks.map(task => task.catch(crashReporter.recordError))).then(() => {
       setIsLaunched(true);
     });
-  }, [crashReporter, session]);
+  }, [crashReporter, nativeAppearance, session]);
 
   return isLaunched;
 }

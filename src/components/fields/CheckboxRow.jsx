@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { COLORS, SIZES, SPACING } from '../../constants/theme.js';
+import { SIZES, SPACING } from '../../constants/theme.js';
 import { AppText } from '../AppText.jsx';
 import { Icon } from '../Icon.jsx';
 import { Touchable } from '../Touchable.jsx';
@@ -17,7 +17,7 @@ export function CheckboxRow({ label, textVariant, value, isDisabled, onChange })
       <Icon
         name={value ? 'checkbox' : 'square-outline'}
         size={26}
-        color={value ? COLORS.accent : COLORS.borderStrong}
+        color={value ? 'accent' : 'borderStrong'}
       />
       <AppText variant={textVariant} style={styles.label}>
         {label}

@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { COLORS, RADII, SIZES, SPACING } from '../../constants/theme.js';
+import { View } from 'react-native';
+import { RADII, SIZES, SPACING } from '../../constants/theme.js';
+import { useTheme } from '../../theme/useTheme.js';
 import { AppText } from '../AppText.jsx';
 import { Touchable } from '../Touchable.jsx';
 import { Field } from './Field.jsx';
 import { toggleValue } from './toggleValue.js';
 
 function Chip({ label, isSelected, ...touchableProps }) {
+  const { styles } = useTheme(createStyles);
   return (
     <Touchable
       label={label}
@@ -14,7 +16,7 @@ function Chip({ label, isSelected, ...touchableProps }) {
       style={[styles.chip, isSelected && styles.selectedChip]}
       {...touchableProps}
     >
-      <AppText variant="secondaryBold" color={isSelected ? COLORS.white : COLORS.text}>
+      <AppText variant="secondaryBold" color={isSelected ? 'onFill' : 'text'}>
         {label}
       </AppText>
     </Touchable>
@@ -23,6 +25,7 @@ function Chip({ label, isSelected, ...touchableProps }) {
 
 /** Chips that choose one of `options`, each `{value, label}`. Other props are those of Field. */
 export function ChipField({ options, value, onChange, ...fieldProps }) {
+  const { styles } = useTheme(createStyles);
   return (
     <Field {...fieldProps}>
       <View role="radiogroup" aria-label={fieldProps.label} style={styles.chips}>
@@ -43,6 +46,7 @@ export function ChipField({ options, value, onChange, ...fieldProps }) {
 /** Chips that choose up to `maxCount` of `options`. `value` is an array. */
 export function MultiChipField({ options, value: values, maxCount, onChange, ...fieldProps }) {
   const { t } = useTranslation();
+  const { styles } = useTheme(createStyles);
   const counter = t('common.countOfTotal', { current: values.length, total: maxCount });
   return (
     <Field detail={counter} {...fieldProps}>
@@ -62,7 +66,7 @@ export function MultiChipField({ options, value: values, maxCount, onChange, ...
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.s },
   chip: {
     minHeight: SIZES.touchTarget,
@@ -71,8 +75,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.m,
     borderRadius: RADII.card,
     borderWidth: 1,
-    borderColor: COLORS.border,
-    backgroundColor: COLORS.white,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
   },
-  selectedChip: { borderColor: COLORS.accent, backgroundColor: COLORS.accent },
+  selectedChip: { borderColor: colors.accentFill, backgroundColor: colors.accentFill },
 });

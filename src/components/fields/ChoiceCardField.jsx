@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native';
-import { COLORS, RADII, SIZES, SPACING } from '../../constants/theme.js';
+import { View } from 'react-native';
+import { RADII, SIZES, SPACING } from '../../constants/theme.js';
+import { useTheme } from '../../theme/useTheme.js';
 import { AppText } from '../AppText.jsx';
 import { Icon } from '../Icon.jsx';
 import { Touchable } from '../Touchable.jsx';
@@ -7,6 +8,7 @@ import { Field } from './Field.jsx';
 
 /** Cards that choose one of `options`. Other props are those of Field. */
 export function ChoiceCardField({ options, value, isHorizontal, onChange, ...fieldProps }) {
+  const { styles } = useTheme(createStyles);
   return (
     <Field {...fieldProps}>
       <View
@@ -25,10 +27,10 @@ export function ChoiceCardField({ options, value, isHorizontal, onChange, ...fie
               onPress={() => onChange(option.value)}
               style={[styles.card, isHorizontal && styles.fill, isSelected && styles.selectedCard]}
             >
-              <AppText color={isSelected ? COLORS.white : COLORS.text} style={styles.fill}>
+              <AppText color={isSelected ? 'onFill' : 'text'} style={styles.fill}>
                 {option.label}
               </AppText>
-              {isSelected && <Icon name="checkmark" color={COLORS.white} />}
+              {isSelected && <Icon name="checkmark" color="onFill" />}
             </Touchable>
           );
         })}
@@ -37,7 +39,7 @@ export function ChoiceCardField({ options, value, isHorizontal, onChange, ...fie
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   cards: { gap: SPACING.s },
   card: {
     minHeight: SIZES.button - SPACING.xs,
@@ -47,9 +49,9 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.s,
     borderRadius: RADII.control,
     borderWidth: 1,
-    borderColor: COLORS.border,
+    borderColor: colors.border,
   },
-  selectedCard: { borderColor: COLORS.accent, backgroundColor: COLORS.accent },
+  selectedCard: { borderColor: colors.accentFill, backgroundColor: colors.accentFill },
   fill: { flex: 1 },
   row: { flexDirection: 'row' },
 });

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { COLORS, SPACING } from '../../constants/theme.js';
+import { SPACING } from '../../constants/theme.js';
 import { AppText } from '../AppText.jsx';
 import { useAnnouncement } from '../useAnnouncement.js';
 
@@ -21,7 +21,7 @@ export function Field({ label, detail, hint, errorCode, children }) {
             {label}
           </AppText>
           {detail !== undefined && (
-            <AppText variant="secondary" color={COLORS.textSecondary}>
+            <AppText variant="secondary" color="textSecondary">
               {detail}
             </AppText>
           )}
@@ -29,12 +29,12 @@ export function Field({ label, detail, hint, errorCode, children }) {
       )}
       {children}
       {errorCode && (
-        <AppText role="alert" variant="secondary" color={COLORS.destructive}>
+        <AppText role="alert" variant="secondary" color="destructive">
           {errorMessage}
         </AppText>
       )}
       {hint && !errorCode && (
-        <AppText variant="caption" color={COLORS.textSecondary}>
+        <AppText variant="caption" color="textSecondary">
           {hint}
         </AppText>
       )}

@@ -1,9 +1,11 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
-import { COLORS, RADII, SIZES, SPACING, TEXT_STYLES } from '../../constants/theme.js';
+import { TextInput } from 'react-native';
+import { RADII, SIZES, SPACING, TEXT_STYLES } from '../../constants/theme.js';
+import { useTheme } from '../../theme/useTheme.js';
 
 /** A bordered TextInput whose `label` is only its accessible name. */
 export function TextBox({ label, isInvalid, onBlur, style, ...inputProps }) {
+  const { colors, isDark, styles } = useTheme(createStyles);
   const [isFocused, setIsFocused] = useState(false);
 
   function handleBlur(event) {
@@ -14,8 +16,9 @@ export function TextBox({ label, isInvalid, onBlur, style, ...inputProps }) {
   return (
     <TextInput
       aria-label={label}
-      placeholderTextColor={COLORS.textSecondary}
-      cursorColor={COLORS.accent}
+      placeholderTextColor={colors.textSecondary}
+      cursorColor={colors.accent}
+      keyboardAppearance={isDark ? 'dark' : 'light'}
       maxFontSizeMultiplier={2}
       onFocus={() => setIsFocused(true)}
       onBlur={handleBlur}
@@ -31,20 +34,20 @@ export function TextBox({ label, isInvalid, onBlur, style, ...inputProps }) {
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   input: {
     minHeight: SIZES.button,
     paddingHorizontal: SPACING.m,
     paddingVertical: SPACING.sm,
     borderRadius: RADII.control,
     borderWidth: 1,
-    borderColor: COLORS.border,
-    backgroundColor: COLORS.white,
-    color: COLORS.text,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+    color: colors.text,
     fontFamily: TEXT_STYLES.body.fontFamily,
     fontSize: TEXT_STYLES.body.fontSize,
   },
   multiline: { minHeight: 120, textAlignVertical: 'top' },
-  focused: { borderColor: COLORS.accentBright },
-  invalid: { borderColor: COLORS.destructive },
+  focused: { borderColor: colors.accentBright },
+  invalid: { borderColor: colors.destructive },
 });

@@ -1,19 +1,16 @@
 import { Children, Fragment } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { COLORS, RADII, SPACING } from '../../constants/theme.js';
+import { View } from 'react-native';
+import { RADII, SPACING } from '../../constants/theme.js';
+import { useTheme } from '../../theme/useTheme.js';
 import { AppText } from '../AppText.jsx';
 
-/** A white card of rows with separators, for a screen with the grouped background. */
+/** A card of rows with separators, for a screen with the grouped background. */
 export function ListGroup({ title, footnote, children }) {
+  const { styles } = useTheme(createStyles);
   return (
     <View style={styles.section}>
       {title && (
-        <AppText
-          role="heading"
-          variant="secondaryBold"
-          color={COLORS.textSecondary}
-          style={styles.text}
-        >
+        <AppText role="heading" variant="secondaryBold" color="textSecondary" style={styles.text}>
           {title}
         </AppText>
       )}
@@ -26,7 +23,7 @@ export function ListGroup({ title, footnote, children }) {
         ))}
       </View>
       {footnote && (
-        <AppText variant="caption" color={COLORS.textSecondary} style={styles.text}>
+        <AppText variant="caption" color="textSecondary" style={styles.text}>
           {footnote}
         </AppText>
       )}
@@ -34,9 +31,9 @@ export function ListGroup({ title, footnote, children }) {
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   section: { gap: SPACING.s },
   text: { paddingHorizontal: SPACING.m },
-  card: { paddingHorizontal: SPACING.m, borderRadius: RADII.group, backgroundColor: COLORS.white },
-  separator: { height: 1, backgroundColor: COLORS.surface },
+  card: { paddingHorizontal: SPACING.m, borderRadius: RADII.group, backgroundColor: colors.card },
+  separator: { height: 1, backgroundColor: colors.separator },
 });

@@ -1,4 +1,3 @@
-import { COLORS } from '../../constants/theme.js';
 import { AppText } from '../AppText.jsx';
 import { Icon } from '../Icon.jsx';
 import { Touchable } from '../Touchable.jsx';
@@ -11,11 +10,11 @@ export function ListRow({ value, hasChevron = true, onPress, ...rowProps }) {
     <Touchable label={accessibleLabel} onPress={onPress}>
       <RowLayout {...rowProps}>
         {Boolean(value) && (
-          <AppText variant="secondary" color={COLORS.textSecondary}>
+          <AppText variant="secondary" color="textSecondary">
             {value}
           </AppText>
         )}
-        {hasChevron && <Icon name="chevron-forward" size={18} color={COLORS.borderStrong} />}
+        {hasChevron && <Icon name="chevron-forward" size={18} color="borderStrong" />}
       </RowLayout>
     </Touchable>
   );

@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native';
-import { COLORS, RADII, SIZES, SPACING } from '../../constants/theme.js';
+import { View } from 'react-native';
+import { RADII, SIZES, SPACING } from '../../constants/theme.js';
+import { useTheme } from '../../theme/useTheme.js';
 import { AppText } from '../AppText.jsx';
 import { Gradient } from '../Gradient.jsx';
 import { Icon } from '../Icon.jsx';
@@ -11,23 +12,24 @@ import { Touchable } from '../Touchable.jsx';
  * @param {{label: string, onPress: Function}} [props.action] A button at the end of the row.
  */
 export function MemberRow({ name, details, action, children }) {
+  const { styles } = useTheme(createStyles);
   return (
     <View style={styles.row}>
       <View style={styles.avatar}>
         <Gradient />
-        <Icon name="person" size={20} color={COLORS.white} />
+        <Icon name="person" size={20} color="onDark" />
       </View>
       <View style={styles.texts}>
         <AppText variant="bodyBold">{name}</AppText>
         {details.filter(Boolean).map((detail, lineIndex) => (
-          <AppText key={lineIndex} variant="caption" color={COLORS.textSecondary}>
+          <AppText key={lineIndex} variant="caption" color="textSecondary">
             {detail}
           </AppText>
         ))}
       </View>
       {action && (
         <Touchable label={`${action.label} ${name}`} onPress={action.onPress} style={styles.action}>
-          <AppText variant="secondaryBold" color={COLORS.accent}>
+          <AppText variant="secondaryBold" color="accent">
             {action.label}
           </AppText>
         </Touchable>
@@ -37,14 +39,14 @@ export function MemberRow({ name, details, action, children }) {
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
     padding: SPACING.sm,
     borderRadius: RADII.group,
-    backgroundColor: COLORS.white,
+    backgroundColor: colors.card,
   },
   avatar: {
     width: SIZES.touchTarget,
@@ -60,6 +62,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: SPACING.sm,
     borderRadius: RADII.tile,
-    backgroundColor: COLORS.tint,
+    backgroundColor: colors.accentTint,
   },
 });

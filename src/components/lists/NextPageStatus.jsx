@@ -1,17 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { COLORS, SPACING } from '../../constants/theme.js';
+import { SPACING } from '../../constants/theme.js';
 import { translateError } from '../../i18n/translateError.js';
+import { useTheme } from '../../theme/useTheme.js';
 import { Notice } from '../Notice.jsx';
 
 /** The footer of the list of a usePagedList `query`. */
 export function NextPageStatus({ query }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   if (query.isFetchingNextPage) {
     return (
       <ActivityIndicator
         aria-label={t('common.loading')}
-        color={COLORS.accent}
+        color={colors.accent}
         style={styles.status}
       />
     );

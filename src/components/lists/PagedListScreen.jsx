@@ -1,5 +1,5 @@
 import { FlatList, StyleSheet } from 'react-native';
-import { COLORS, SPACING } from '../../constants/theme.js';
+import { SPACING } from '../../constants/theme.js';
 import { loadNextPage } from '../../services/http/usePagedList.js';
 import { AppText } from '../AppText.jsx';
 import { EmptyState } from '../EmptyState.jsx';
@@ -28,7 +28,7 @@ export function PagedListScreen(props) {
         renderItem={({ item }) => renderRow(item)}
         onEndReached={() => loadNextPage(query)}
         ListHeaderComponent={
-          <AppText variant="secondary" color={COLORS.textSecondary} style={styles.introduction}>
+          <AppText variant="secondary" color="textSecondary" style={styles.introduction}>
             {introduction}
           </AppText>
         }
@@ -39,7 +39,7 @@ export function PagedListScreen(props) {
   }
 
   return (
-    <Screen backgroundColor={COLORS.groupedBackground}>
+    <Screen backgroundColor="groupedBackground">
       <ScreenHeader title={title} />
       <QueryContent query={query} skeleton={<ListSkeleton />}>
         {renderList}

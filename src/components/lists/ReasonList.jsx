@@ -1,5 +1,5 @@
 import { ActivityIndicator, View } from 'react-native';
-import { COLORS } from '../../constants/theme.js';
+import { useTheme } from '../../theme/useTheme.js';
 import { Touchable } from '../Touchable.jsx';
 import { RowLayout } from './RowLayout.jsx';
 
@@ -22,6 +22,7 @@ const ICON_NAMES_BY_REASON = {
  * @param {string} [props.pendingReason] The reason being submitted. It disables every row.
  */
 export function ReasonList({ options, pendingReason, onSelect }) {
+  const { colors } = useTheme();
   return (
     <View>
       {options.map(({ value, label }) => (
@@ -33,7 +34,7 @@ export function ReasonList({ options, pendingReason, onSelect }) {
           onPress={() => onSelect(value)}
         >
           <RowLayout iconName={ICON_NAMES_BY_REASON[value]} label={label}>
-            {value === pendingReason && <ActivityIndicator color={COLORS.accent} />}
+            {value === pendingReason && <ActivityIndicator color={colors.accent} />}
           </RowLayout>
         </Touchable>
       ))}

@@ -1,25 +1,27 @@
 import { StyleSheet, View } from 'react-native';
-import { COLORS, RADII, SIZES, SPACING } from '../../constants/theme.js';
+import { RADII, SIZES, SPACING } from '../../constants/theme.js';
+import { useTheme } from '../../theme/useTheme.js';
 import { AppText } from '../AppText.jsx';
 import { Icon } from '../Icon.jsx';
 import { TONES } from '../tones.js';
 
 /** The icon and texts of a list row. `children` sit at its end. */
 export function RowLayout({ iconName, label, labelVariant, description, isDestructive, children }) {
+  const { colors } = useTheme();
   const { backgroundColor, color } = isDestructive ? TONES.destructive : TONES.accent;
   return (
     <View style={styles.row}>
       {iconName && (
-        <View style={[styles.iconTile, { backgroundColor }]}>
+        <View style={[styles.iconTile, { backgroundColor: colors[backgroundColor] }]}>
           <Icon name={iconName} size={20} color={color} />
         </View>
       )}
       <View style={styles.texts}>
-        <AppText variant={labelVariant} color={isDestructive ? COLORS.destructive : COLORS.text}>
+        <AppText variant={labelVariant} color={isDestructive ? 'destructive' : 'text'}>
           {label}
         </AppText>
         {Boolean(description) && (
-          <AppText variant="secondary" color={COLORS.textSecondary}>
+          <AppText variant="secondary" color="textSecondary">
             {description}
           </AppText>
         )}

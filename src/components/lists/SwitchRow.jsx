@@ -1,12 +1,11 @@
 import { StyleSheet, Switch, View } from 'react-native';
-import { COLORS } from '../../constants/theme.js';
+import { useTheme } from '../../theme/useTheme.js';
 import { Touchable } from '../Touchable.jsx';
 import { RowLayout } from './RowLayout.jsx';
 
-const TRACK_COLORS = { false: COLORS.borderStrong, true: COLORS.accentBright };
-
 /** A row that toggles as a whole. Other props are those of RowLayout. */
 export function SwitchRow({ value, onChange, ...rowProps }) {
+  const { colors } = useTheme();
   return (
     <Touchable
       role="switch"
@@ -17,7 +16,12 @@ export function SwitchRow({ value, onChange, ...rowProps }) {
     >
       <RowLayout {...rowProps}>
         <View aria-hidden style={styles.indicator}>
-          <Switch value={value} trackColor={TRACK_COLORS} thumbColor={COLORS.white} />
+          <Switch
+            value={value}
+            trackColor={{ false: colors.borderStrong, true: colors.accentBright }}
+            ios_backgroundColor={colors.borderStrong}
+            thumbColor={colors.onFill}
+          />
         </View>
       </RowLayout>
     </Touchable>

@@ -6,7 +6,8 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { FadeIn, FadeOut, SlideInDown, SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { COLORS, RADII, SPACING } from '../../constants/theme.js';
+import { RADII, SPACING } from '../../constants/theme.js';
+import { useTheme } from '../../theme/useTheme.js';
 import { AppText } from '../AppText.jsx';
 import { DoubleTapGuard } from '../DoubleTapGuard.jsx';
 import { useBackButton } from '../useBackButton.js';
@@ -15,6 +16,7 @@ import { useDragToClose } from './useDragToClose.js';
 
 function SheetFrame({ title, headerAction, footer, hasOwnList, onClose, children }) {
   const { t } = useTranslation();
+  const { styles } = useTheme(createStyles);
   const insets = useSafeAreaInsets();
   const { dragGesture, dragStyle } = useDragToClose(onClose);
   const { isCovered } = useSheetRegistration();
@@ -97,17 +99,17 @@ export function BottomSheet(props) {
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
-  backdrop: { ...StyleSheet.absoluteFill, backgroundColor: COLORS.scrim },
+  backdrop: { ...StyleSheet.absoluteFill, backgroundColor: colors.backdrop },
   container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   sheet: {
     flexGrow: 1,
     flexShrink: 1,
-    borderTopLeftRadius: RADII.sheet,
-    borderTopRightRadius: RADII.sheet,
-    backgroundColor: COLORS.white,
+    borderTopStartRadius: RADII.sheet,
+    borderTopEndRadius: RADII.sheet,
+    backgroundColor: colors.card,
   },
   gutter: { paddingHorizontal: SPACING.l },
   handle: {
@@ -116,7 +118,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     marginVertical: SPACING.sm,
     borderRadius: RADII.pill,
-    backgroundColor: COLORS.border,
+    backgroundColor: colors.border,
   },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.s },
   body: { gap: SPACING.sm, paddingHorizontal: SPACING.l, paddingVertical: SPACING.s },

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { COLORS } from '../../constants/theme.js';
 import { AppText } from '../AppText.jsx';
 import { Button } from '../Button.jsx';
 import { BottomSheet } from './BottomSheet.jsx';
@@ -23,7 +22,7 @@ export function ConfirmSheet(props) {
         </>
       }
     >
-      <AppText color={COLORS.textSecondary}>{message}</AppText>
+      <AppText color="textSecondary">{message}</AppText>
     </BottomSheet>
   );
 }

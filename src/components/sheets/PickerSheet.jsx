@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
-import { COLORS } from '../../constants/theme.js';
 import { AppText } from '../AppText.jsx';
 import { Button } from '../Button.jsx';
 import { CheckboxRow } from '../fields/CheckboxRow.jsx';
@@ -43,7 +42,7 @@ function SearchableList({ options, selectedValues, renderOption }) {
         keyboardShouldPersistTaps="handled"
         initialNumToRender={14}
         ListEmptyComponent={
-          <AppText color={COLORS.textSecondary} isCentered>
+          <AppText color="textSecondary" isCentered>
             {t('common.noSearchResults')}
           </AppText>
         }
@@ -77,7 +76,7 @@ export function PickerSheet({ title, options, value: values, maxCount, onChange,
       onClose={onClose}
       headerAction={
         maxCount < options.length && (
-          <AppText variant="secondary" color={COLORS.textSecondary}>
+          <AppText variant="secondary" color="textSecondary">
             {t('common.countOfTotal', { current: values.length, total: maxCount })}
           </AppText>
         )

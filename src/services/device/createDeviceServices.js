@@ -1,3 +1,4 @@
+import { Appearance } from 'react-native';
 import LinearGradient from 'react-native-linear-gradient';
 import { camera } from './camera.jsx';
 import { crashReporter } from './crashReporter.js';
@@ -33,6 +34,7 @@ export function createDeviceServices(config) {
     imagePicker,
     keychain,
     location,
+    nativeAppearance: Appearance,
     network: createNetworkMonitor(config.apiUrl),
     permissions,
     push: createPushService(),

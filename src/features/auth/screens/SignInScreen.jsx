@@ -35,7 +35,7 @@ export function SignInScreen() {
       >
         <BackButton />
         <View style={styles.introduction}>
-          <BrandMark size={88} isInverted />
+          <BrandMark size={88} starColor="accentFill" ringColor="onFill" />
           <Explanation
             title={t('auth.signIn.title')}
             titleVariant="largeTitle"

@@ -7,6 +7,7 @@ import { Notice } from '../../../components/Notice.jsx';
 import { TONES } from '../../../components/tones.js';
 import { Touchable } from '../../../components/Touchable.jsx';
 import { RADII, SIZES, SPACING } from '../../../constants/theme.js';
+import { useTheme } from '../../../theme/useTheme.js';
 import { useAccount, useUpdateAccount } from '../../account/api.js';
 import { describeRejection } from '../describeRejection.js';
 import { findHiddenReason } from '../findHiddenReason.js';
@@ -26,6 +27,7 @@ const NOTICES = {
 
 function CompactNotice({ hiddenReason, style }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const navigation = useNavigation();
   const { tone, iconName, screenName = 'MyProfile' } = NOTICES[hiddenReason];
   const { backgroundColor, color } = TONES[tone];
@@ -34,7 +36,7 @@ function CompactNotice({ hiddenReason, style }) {
     <Touchable
       label={summary}
       onPress={() => navigation.navigate(screenName)}
-      style={[styles.compactNotice, { backgroundColor }, style]}
+      style={[styles.compactNotice, { backgroundColor: colors[backgroundColor] }, style]}
     >
       <Icon name={iconName} size={18} color={color} />
       <AppText variant="secondaryBold" color={color} style={styles.summary}>

@@ -1,19 +1,21 @@
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { Explanation } from '../../../components/Explanation.jsx';
 import { Icon } from '../../../components/Icon.jsx';
 import { Lattice } from '../../../components/Lattice.jsx';
 import { TONES } from '../../../components/tones.js';
-import { COLORS, RADII, SPACING } from '../../../constants/theme.js';
+import { RADII, SPACING } from '../../../constants/theme.js';
+import { useTheme } from '../../../theme/useTheme.js';
 
 /** The card that opens a settings page, with an icon in one of TONES, or a spinner if `isBusy`. */
 export function SummaryCard({ iconName, tone = 'accent', isBusy, title, message }) {
+  const { colors, styles } = useTheme(createStyles);
   const { backgroundColor, color } = TONES[tone];
   return (
     <View aria-live="polite" style={styles.card}>
       <Lattice color={color} opacity={0.12} isFading />
-      <View aria-hidden style={[styles.disc, { backgroundColor }]}>
+      <View aria-hidden style={[styles.disc, { backgroundColor: colors[backgroundColor] }]}>
         {isBusy ? (
-          <ActivityIndicator color={color} />
+          <ActivityIndicator color={colors[color]} />
         ) : (
           <Icon name={iconName} size={30} color={color} />
         )}
@@ -23,13 +25,13 @@ export function SummaryCard({ iconName, tone = 'accent', isBusy, title, message 
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   card: {
     alignItems: 'center',
     gap: SPACING.xs,
     padding: SPACING.l,
     borderRadius: RADII.group,
-    backgroundColor: COLORS.white,
+    backgroundColor: colors.card,
     overflow: 'hidden',
   },
   disc: {

@@ -12,7 +12,7 @@ export function PaywallIntroduction({ reason, isCompact }) {
   return (
     <>
       <View style={styles.titles}>
-        {!isCompact && <BrandMark size={76} isInverted style={styles.mark} />}
+        {!isCompact && <BrandMark size={76} starColor="accentFill" ringColor="onFill" style={styles.mark} />}
         <AppText role="heading" variant="title" isCentered>
           {t('subscription.title')}
         </AppText>

@@ -1,13 +1,15 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Explanation } from '../../../components/Explanation.jsx';
 import { Gradient } from '../../../components/Gradient.jsx';
 import { Icon } from '../../../components/Icon.jsx';
 import { Lattice } from '../../../components/Lattice.jsx';
 import { TONES } from '../../../components/tones.js';
-import { COLORS, RADII, SPACING } from '../../../constants/theme.js';
+import { RADII, SPACING } from '../../../constants/theme.js';
+import { useTheme } from '../../../theme/useTheme.js';
 
 /** A portrait emblem with a status icon in one of TONES, above a title and its explanation. */
 export function SelfieHeading({ iconName, tone, title, message }) {
+  const { colors, styles } = useTheme(createStyles);
   const { backgroundColor, color } = TONES[tone];
   return (
     <View style={styles.heading}>
@@ -15,9 +17,9 @@ export function SelfieHeading({ iconName, tone, title, message }) {
         <View style={styles.portrait}>
           <Gradient />
           <Lattice />
-          <Icon name="person" size={48} color={COLORS.white} />
+          <Icon name="person" size={48} color="onDark" />
         </View>
-        <View style={[styles.status, { backgroundColor }]}>
+        <View style={[styles.status, { backgroundColor: colors[backgroundColor] }]}>
           <Icon name={iconName} size={20} color={color} />
         </View>
       </View>
@@ -26,14 +28,14 @@ export function SelfieHeading({ iconName, tone, title, message }) {
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   heading: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: SPACING.s },
   emblem: {
     marginBottom: SPACING.xs,
     padding: SPACING.xs + 1,
     borderRadius: RADII.pill,
     borderWidth: 3,
-    borderColor: COLORS.tintStrong,
+    borderColor: colors.accentTintStrong,
   },
   portrait: {
     width: 96,
@@ -45,7 +47,7 @@ const styles = StyleSheet.create({
   },
   status: {
     position: 'absolute',
-    right: -SPACING.s,
+    end: -SPACING.s,
     bottom: -SPACING.xs,
     width: 44,
     height: 44,
@@ -53,6 +55,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADII.pill,
     borderWidth: 3,
-    borderColor: COLORS.white,
+    borderColor: colors.background,
   },
 });
