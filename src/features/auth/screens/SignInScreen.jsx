@@ -9,7 +9,7 @@ import { RowLayout } from '../../../components/lists/RowLayout.jsx';
 import { Notice } from '../../../components/Notice.jsx';
 import { Screen } from '../../../components/Screen.jsx';
 import { ScrollBody } from '../../../components/ScrollBody.jsx';
-import { COLORS, SPACING } from '../../../constants/theme.js';
+import { SPACING } from '../../../constants/theme.js';
 import { useIsOnline } from '../../../services/deviceStatus.js';
 import { useSession } from '../../../services/session/useSession.js';
 import { useSignIn } from '../hooks/useSignIn.js';
@@ -21,7 +21,7 @@ export function SignInScreen() {
   const isOnline = useIsOnline();
 
   return (
-    <Screen background={<Lattice color={COLORS.accentBright} opacity={0.14} isFading />}>
+    <Screen background={<Lattice color="accentBright" opacity={0.14} isFading />}>
       <ScrollBody
         footer={
           <Button

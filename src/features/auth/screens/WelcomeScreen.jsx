@@ -10,7 +10,7 @@ import { LegalLinks } from '../../../components/LegalLinks.jsx';
 import { LocaleToggle } from '../../../components/LocaleToggle.jsx';
 import { Screen } from '../../../components/Screen.jsx';
 import { ScrollBody } from '../../../components/ScrollBody.jsx';
-import { COLORS, SPACING } from '../../../constants/theme.js';
+import { SPACING } from '../../../constants/theme.js';
 
 const HIGHLIGHTS = [
   { iconName: 'shield-checkmark', textKey: 'auth.welcome.verified' },
@@ -35,18 +35,18 @@ export function WelcomeScreen({ navigation }) {
         <LocaleToggle isOnDark style={styles.localeToggle} />
         <View style={styles.brand}>
           <BrandMark size={108} />
-          <AppText role="heading" variant="brand" color={COLORS.white}>
+          <AppText role="heading" variant="brand" color="onDark">
             {t('common.appName')}
           </AppText>
-          <AppText variant="tagline" color={COLORS.white} isCentered>
+          <AppText variant="tagline" color="onDark" isCentered>
             {t('auth.welcome.tagline')}
           </AppText>
         </View>
         <View style={styles.highlights}>
           {HIGHLIGHTS.map(({ iconName, textKey }) => (
             <View key={textKey} style={styles.highlight}>
-              <Icon name={iconName} size={20} color={COLORS.white} />
-              <AppText color={COLORS.white} style={styles.highlightText}>
+              <Icon name={iconName} size={20} color="onDark" />
+              <AppText color="onDark" style={styles.highlightText}>
                 {t(textKey)}
               </AppText>
             </View>
@@ -58,7 +58,7 @@ export function WelcomeScreen({ navigation }) {
             label={t('auth.welcome.signIn')}
             onPress={() => navigation.navigate('SignIn')}
           />
-          <LegalLinks color={COLORS.white} />
+          <LegalLinks color="onDark" />
         </View>
       </ScrollBody>
     </Screen>

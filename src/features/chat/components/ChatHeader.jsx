@@ -4,12 +4,14 @@ import { AppText } from '../../../components/AppText.jsx';
 import { BackButton } from '../../../components/BackButton.jsx';
 import { IconButton } from '../../../components/IconButton.jsx';
 import { Touchable } from '../../../components/Touchable.jsx';
-import { COLORS, SIZES, SPACING } from '../../../constants/theme.js';
+import { SIZES, SPACING } from '../../../constants/theme.js';
+import { useTheme } from '../../../theme/useTheme.js';
 import { useIsTyping } from '../hooks/useIsTyping.js';
 import { MemberAvatar } from './MemberAvatar.jsx';
 
 function MemberButton({ chat, onPress }) {
   const { t } = useTranslation();
+  const { styles } = useTheme(createStyles);
   const isTyping = useIsTyping(chat.id);
   const label = t('chat.viewProfileLabel', { name: chat.member.firstName });
   return (
@@ -24,7 +26,7 @@ function MemberButton({ chat, onPress }) {
           {chat.member.firstName}
         </AppText>
         {isTyping && (
-          <AppText variant="secondary" color={COLORS.accent} numberOfLines={1}>
+          <AppText variant="secondary" color="accent" numberOfLines={1}>
             {t('chat.typing')}
           </AppText>
         )}
@@ -36,6 +38,7 @@ function MemberButton({ chat, onPress }) {
 /** Without a `chat`, which is loading or has ended, it holds only the back button. */
 export function ChatHeader({ chat, onOpenProfile, onOpenMenu }) {
   const { t } = useTranslation();
+  const { styles } = useTheme(createStyles);
   return (
     <View style={[styles.header, chat && styles.divider]}>
       <BackButton />
@@ -49,7 +52,7 @@ export function ChatHeader({ chat, onOpenProfile, onOpenMenu }) {
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -58,7 +61,7 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.s,
     paddingBottom: SPACING.sm,
   },
-  divider: { borderBottomWidth: StyleSheet.hairlineWidth, borderColor: COLORS.border },
+  divider: { borderBottomWidth: StyleSheet.hairlineWidth, borderColor: colors.border },
   member: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   texts: { flexShrink: 1 },
 });

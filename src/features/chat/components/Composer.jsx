@@ -1,11 +1,12 @@
 import { useImperativeHandle, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { TextBox } from '../../../components/fields/TextBox.jsx';
 import { Icon } from '../../../components/Icon.jsx';
 import { Touchable } from '../../../components/Touchable.jsx';
-import { COLORS, RADII, SIZES, SPACING, TEXT_STYLES } from '../../../constants/theme.js';
+import { RADII, SIZES, SPACING, TEXT_STYLES } from '../../../constants/theme.js';
+import { useTheme } from '../../../theme/useTheme.js';
 import { useComposer } from '../hooks/useComposer.js';
 import { MAX_MESSAGE_LENGTH } from '@wiama/common/limits.js';
 import { countCodePoints } from '@wiama/common/text.js';
@@ -14,11 +15,12 @@ const MIN_COUNTED_LENGTH = MAX_MESSAGE_LENGTH - 100;
 
 function LengthCounter({ length }) {
   const { t } = useTranslation();
+  const { styles } = useTheme(createStyles);
   const isTooLong = length > MAX_MESSAGE_LENGTH;
   return (
     <AppText
       variant="captionBold"
-      color={isTooLong ? COLORS.destructive : COLORS.textSecondary}
+      color={isTooLong ? 'destructive' : 'textSecondary'}
       style={styles.counter}
     >
       {t(isTooLong ? 'chat.composer.tooLong' : 'common.countOfTotal', {
@@ -32,6 +34,7 @@ function LengthCounter({ length }) {
 /** It holds its own text, so that a keystroke renders nothing else. `ref` offers `fillText`. */
 export function Composer({ ref, chat, onSend }) {
   const { t } = useTranslation();
+  const { styles } = useTheme(createStyles);
   const { text, canSend, changeText, sendText } = useComposer(chat);
   const inputRef = useRef(null);
   const length = countCodePoints(text);
@@ -70,16 +73,16 @@ export function Composer({ ref, chat, onSend }) {
           onPress={handleSend}
           style={[styles.sendButton, !canSend && styles.disabledSendButton]}
         >
-          <Icon name="send" size={20} color={canSend ? COLORS.white : COLORS.accentLight} />
+          <Icon name="send" size={20} color={canSend ? 'onFill' : 'accentDisabled'} />
         </Touchable>
       </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   composer: { gap: SPACING.xs, paddingHorizontal: SPACING.m, paddingVertical: SPACING.s },
-  counter: { marginLeft: SPACING.m },
+  counter: { marginStart: SPACING.m },
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.s },
   input: {
     flex: 1,
@@ -94,7 +97,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.pill,
-    backgroundColor: COLORS.accent,
+    backgroundColor: colors.accentFill,
   },
-  disabledSendButton: { opacity: 1, backgroundColor: COLORS.tint },
+  disabledSendButton: { opacity: 1, backgroundColor: colors.accentTint },
 });

@@ -5,7 +5,8 @@ import { AppText } from '../../../components/AppText.jsx';
 import { CountBadge } from '../../../components/CountBadge.jsx';
 import { MemberText } from '../../../components/MemberText.jsx';
 import { Touchable } from '../../../components/Touchable.jsx';
-import { COLORS, SPACING } from '../../../constants/theme.js';
+import { SPACING } from '../../../constants/theme.js';
+import { useTheme } from '../../../theme/useTheme.js';
 import { formatPreviewTime } from '../formatChatDates.js';
 import { useIsTyping } from '../hooks/useIsTyping.js';
 import { MemberAvatar } from './MemberAvatar.jsx';
@@ -19,13 +20,13 @@ const OWN_PREVIEW_KEYS = {
 function usePreview(chat, lastMessage) {
   const { t } = useTranslation();
   const isTyping = useIsTyping(chat.id);
-  const color = chat.unreadCount > 0 ? COLORS.text : COLORS.textSecondary;
+  const color = chat.unreadCount > 0 ? 'text' : 'textSecondary';
 
   if (isTyping) {
-    return { text: t('chat.typing'), color: COLORS.accent };
+    return { text: t('chat.typing'), color: 'accent' };
   }
   if (chat.draft.trim() && chat.unreadCount === 0) {
-    return { text: t('chat.list.draftPreview', { text: chat.draft }), color: COLORS.accent };
+    return { text: t('chat.list.draftPreview', { text: chat.draft }), color: 'accent' };
   }
   if (lastMessage.isRemoved) {
     return { text: t('chat.message.removed'), color };
@@ -33,7 +34,7 @@ function usePreview(chat, lastMessage) {
   if (lastMessage.isOwn) {
     return {
       text: t(OWN_PREVIEW_KEYS[lastMessage.status], { text: lastMessage.body }),
-      color: lastMessage.status === 'failed' ? COLORS.destructive : color,
+      color: lastMessage.status === 'failed' ? 'destructive' : color,
     };
   }
   return { text: lastMessage.body, color };
@@ -41,6 +42,7 @@ function usePreview(chat, lastMessage) {
 
 export const ConversationRow = memo(function ConversationRow(props) {
   const { chat, lastMessage, today, onOpenChat } = props;
+  const { styles } = useTheme(createStyles);
   const { member, unreadCount } = chat;
   const { t } = useTranslation();
   const preview = usePreview(chat, lastMessage);
@@ -59,7 +61,7 @@ export const ConversationRow = memo(function ConversationRow(props) {
           <AppText variant="bodyBold" numberOfLines={1} style={styles.text}>
             {member.firstName}
           </AppText>
-          <AppText variant="caption" color={COLORS.textSecondary}>
+          <AppText variant="caption" color="textSecondary">
             {time}
           </AppText>
         </View>
@@ -79,14 +81,14 @@ export const ConversationRow = memo(function ConversationRow(props) {
   );
 });
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.m, paddingHorizontal: SPACING.l },
   content: {
     flex: 1,
     gap: SPACING.xs,
     paddingVertical: SPACING.m,
     borderBottomWidth: StyleSheet.hairlineWidth,
-    borderColor: COLORS.border,
+    borderColor: colors.border,
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.s },
   text: { flex: 1, textAlign: 'left' },

@@ -2,13 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { Button } from '../../../components/Button.jsx';
-import { COLORS, SPACING } from '../../../constants/theme.js';
+import { SPACING } from '../../../constants/theme.js';
 import { formatDate } from '../../../i18n/i18n.js';
+import { useTheme } from '../../../theme/useTheme.js';
 
 function StatusText({ text, children }) {
   return (
     <View style={styles.status}>
-      <AppText variant="caption" color={COLORS.textSecondary} isCentered>
+      <AppText variant="caption" color="textSecondary" isCentered>
         {text}
       </AppText>
       {children}
@@ -19,6 +20,7 @@ function StatusText({ text, children }) {
 /** Sits above the oldest shown message: the start of the chat, or the next page's status. */
 export function HistoryStatus({ matchedAt, hasOlderMessages, query }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   if (!hasOlderMessages) {
     return <StatusText text={t('chat.history.start', { date: formatDate(matchedAt) })} />;
   }
@@ -35,7 +37,7 @@ export function HistoryStatus({ matchedAt, hasOlderMessages, query }) {
   return (
     <ActivityIndicator
       aria-label={t('common.loading')}
-      color={COLORS.accent}
+      color={colors.accent}
       style={styles.status}
     />
   );

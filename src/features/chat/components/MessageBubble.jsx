@@ -1,23 +1,25 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { MemberText } from '../../../components/MemberText.jsx';
-import { COLORS, RADII, SIZES, SPACING } from '../../../constants/theme.js';
+import { RADII, SIZES, SPACING } from '../../../constants/theme.js';
+import { useTheme } from '../../../theme/useTheme.js';
 
 /** Draws a message's text. Its parent must be inside ProtectedContent. */
 export function MessageBubble({ message, maxLineCount }) {
   const { t } = useTranslation();
+  const { styles } = useTheme(createStyles);
   const { body, isOwn, isRemoved } = message;
   return (
     <View
       style={[styles.bubble, isOwn ? styles.own : styles.received, isRemoved && styles.removed]}
     >
       {isRemoved ? (
-        <AppText variant="secondary" color={COLORS.textSecondary}>
+        <AppText variant="secondary" color="textSecondary">
           {t('chat.message.removed')}
         </AppText>
       ) : (
-        <MemberText color={isOwn ? COLORS.white : COLORS.text} numberOfLines={maxLineCount}>
+        <MemberText color={isOwn ? 'onFill' : 'text'} numberOfLines={maxLineCount}>
           {body}
         </MemberText>
       )}
@@ -25,7 +27,7 @@ export function MessageBubble({ message, maxLineCount }) {
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   bubble: {
     minWidth: SIZES.touchTarget,
     maxWidth: '100%',
@@ -35,7 +37,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.s + 2,
     borderRadius: RADII.group,
   },
-  own: { borderBottomRightRadius: SPACING.xs, backgroundColor: COLORS.accent },
-  received: { borderBottomLeftRadius: SPACING.xs, backgroundColor: COLORS.surface },
-  removed: { borderWidth: 1, borderColor: COLORS.border, backgroundColor: COLORS.white },
+  own: { borderBottomEndRadius: SPACING.xs, backgroundColor: colors.accentFill },
+  received: { borderBottomStartRadius: SPACING.xs, backgroundColor: colors.fill },
+  removed: { borderWidth: 1, borderColor: colors.border, backgroundColor: colors.background },
 });

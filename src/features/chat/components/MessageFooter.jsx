@@ -1,27 +1,26 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { Icon } from '../../../components/Icon.jsx';
-import { COLORS, RADII, SHADOWS, SPACING } from '../../../constants/theme.js';
+import { RADII, SHADOWS, SPACING } from '../../../constants/theme.js';
+import { useTheme } from '../../../theme/useTheme.js';
 
 const STATUS_ICONS = {
-  pending: { name: 'time-outline', color: COLORS.textSecondary },
-  failed: { name: 'alert-circle', color: COLORS.destructive },
-  sent: { name: 'checkmark', color: COLORS.textSecondary },
-  read: { name: 'checkmark-done', color: COLORS.accent },
+  pending: { name: 'time-outline', color: 'textSecondary' },
+  failed: { name: 'alert-circle', color: 'destructive' },
+  sent: { name: 'checkmark', color: 'textSecondary' },
+  read: { name: 'checkmark-done', color: 'accent' },
 };
 
 /** The line under a bubble: its time or queue status, its ticks and its reactions. */
 export function MessageFooter({ isOwn, status, time, emojis }) {
   const { t } = useTranslation();
+  const { styles } = useTheme(createStyles);
   const isUnsent = status === 'pending' || status === 'failed';
   return (
     <View style={[styles.footer, isOwn && styles.ownFooter]}>
       <View style={styles.status}>
-        <AppText
-          variant="caption"
-          color={status === 'failed' ? COLORS.destructive : COLORS.textSecondary}
-        >
+        <AppText variant="caption" color={status === 'failed' ? 'destructive' : 'textSecondary'}>
           {isUnsent ? t(`chat.message.status.${status}`) : time}
         </AppText>
         {isOwn && <Icon size={15} {...STATUS_ICONS[status]} />}
@@ -35,7 +34,7 @@ export function MessageFooter({ isOwn, status, time, emojis }) {
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   footer: {
     alignSelf: 'stretch',
     flexDirection: 'row',
@@ -51,6 +50,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.s,
     paddingVertical: 3,
     borderRadius: RADII.pill,
-    backgroundColor: COLORS.white,
+    backgroundColor: colors.card,
   },
 });

@@ -1,11 +1,12 @@
 import { isSameDay } from 'date-fns/isSameDay';
 import { useImperativeHandle, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { CountBadge } from '../../../components/CountBadge.jsx';
 import { Gradient } from '../../../components/Gradient.jsx';
 import { IconButton } from '../../../components/IconButton.jsx';
-import { COLORS, RADII, SHADOWS, SPACING } from '../../../constants/theme.js';
+import { RADII, SHADOWS, SPACING } from '../../../constants/theme.js';
+import { useTheme } from '../../../theme/useTheme.js';
 import { useReadReceipts } from '../hooks/useReadReceipts.js';
 import { useToday } from '../hooks/useToday.js';
 import { HistoryStatus } from './HistoryStatus.jsx';
@@ -14,10 +15,10 @@ import { MessageRow } from './MessageRow.jsx';
 // Within this offset the list follows new messages. Beyond it, it keeps its position.
 const FOLLOW_OFFSET = 120;
 const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: FOLLOW_OFFSET };
-const TOP_FADE_COLORS = [COLORS.white, COLORS.whiteTransparent];
 
 function LatestMessageButton({ unreadCount, onPress }) {
   const { t } = useTranslation();
+  const { styles } = useTheme(createStyles);
   const unreadLabel = unreadCount > 0 && t('chat.list.unreadCount', { count: unreadCount });
   return (
     <IconButton
@@ -33,6 +34,7 @@ function LatestMessageButton({ unreadCount, onPress }) {
 
 /** The list is inverted, so an older page is appended and moves nothing that is on screen. */
 export function MessageList({ ref, chat, messageWindow, onSelectMessage }) {
+  const { colors, styles } = useTheme(createStyles);
   const { messages, hasOlderMessages, historyQuery, showOlderMessages } = messageWindow;
   const today = useToday();
   const listRef = useRef(null);
@@ -82,7 +84,11 @@ export function MessageList({ ref, chat, messageWindow, onSelectMessage }) {
           />
         }
       />
-      <Gradient isVertical colors={TOP_FADE_COLORS} style={styles.topFade} />
+      <Gradient
+        isVertical
+        colors={[colors.background, colors.backgroundTransparent]}
+        style={styles.topFade}
+      />
       {!isAtLatest && (
         <LatestMessageButton unreadCount={chat.unreadCount} onPress={scrollToLatest} />
       )}
@@ -90,16 +96,21 @@ export function MessageList({ ref, chat, messageWindow, onSelectMessage }) {
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   container: { flex: 1 },
   content: { paddingHorizontal: SPACING.m },
   topFade: { height: SPACING.m },
   latestButton: {
     ...SHADOWS.control,
     position: 'absolute',
-    right: SPACING.m,
+    end: SPACING.m,
     bottom: SPACING.s,
     borderRadius: RADII.pill,
   },
-  badge: { position: 'absolute', top: -SPACING.s, borderWidth: 1.5, borderColor: COLORS.white },
+  badge: {
+    position: 'absolute',
+    top: -SPACING.s,
+    borderWidth: 1.5,
+    borderColor: colors.background,
+  },
 });

@@ -1,12 +1,13 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { AppText } from '../../../components/AppText.jsx';
 import { Icon } from '../../../components/Icon.jsx';
-import { COLORS, RADII, SPACING } from '../../../constants/theme.js';
+import { RADII, SPACING } from '../../../constants/theme.js';
 import { useAccountScope } from '../../../services/session/AccountScope.jsx';
+import { useTheme } from '../../../theme/useTheme.js';
 import { formatClockTime, formatDaySeparator } from '../formatChatDates.js';
 import { useLongPress } from '../hooks/useLongPress.js';
 import { getWarningLabel, listEmojis } from '../messageDisplay.js';
@@ -18,10 +19,11 @@ const MAX_BUBBLE_WIDTH = '82%';
 
 function MessageWarning({ screeningLabel }) {
   const { t } = useTranslation();
+  const { styles } = useTheme(createStyles);
   return (
     <View style={styles.warning}>
-      <Icon name="warning" size={16} color={COLORS.warning} />
-      <AppText variant="caption" color={COLORS.warning} style={styles.warningText}>
+      <Icon name="warning" size={16} color="warning" />
+      <AppText variant="caption" color="warning" style={styles.warningText}>
         {t(`chat.warnings.${screeningLabel}`)}
       </AppText>
     </View>
@@ -30,6 +32,7 @@ function MessageWarning({ screeningLabel }) {
 
 function SelectableMessage({ message, memberName, isRead, onSelect }) {
   const { t } = useTranslation();
+  const { styles } = useTheme(createStyles);
   const { userId } = useAccountScope();
   const { isOwn, isRemoved } = message;
   const isSelectable = message.status === 'sent' && !isRemoved;
@@ -78,6 +81,7 @@ function SelectableMessage({ message, memberName, isRead, onSelect }) {
 }
 
 export const MessageRow = memo(function MessageRow({ isFirstOfDay, today, ...messageProps }) {
+  const { styles } = useTheme(createStyles);
   const { message } = messageProps;
   const screeningLabel = getWarningLabel(message);
   return (
@@ -86,7 +90,7 @@ export const MessageRow = memo(function MessageRow({ isFirstOfDay, today, ...mes
         <AppText
           role="heading"
           variant="captionBold"
-          color={COLORS.textSecondary}
+          color="textSecondary"
           isCentered
           style={styles.daySeparator}
         >
@@ -100,7 +104,7 @@ export const MessageRow = memo(function MessageRow({ isFirstOfDay, today, ...mes
   );
 });
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   row: { paddingVertical: SPACING.xs },
   daySeparator: { marginVertical: SPACING.s },
   message: { maxWidth: MAX_BUBBLE_WIDTH, alignSelf: 'flex-start' },
@@ -118,7 +122,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
     paddingVertical: SPACING.s,
     borderRadius: RADII.tile,
-    backgroundColor: COLORS.warningTint,
+    backgroundColor: colors.warningTint,
   },
   warningText: { flex: 1 },
 });

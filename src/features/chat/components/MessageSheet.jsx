@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { MenuSheet } from '../../../components/sheets/MenuSheet.jsx';
 import { Touchable } from '../../../components/Touchable.jsx';
-import { COLORS, RADII, SHADOWS, SIZES, SPACING } from '../../../constants/theme.js';
+import { RADII, SHADOWS, SIZES, SPACING } from '../../../constants/theme.js';
 import { useScreenProtection } from '../../../services/protection/useScreenProtection.js';
 import { useServices } from '../../../services/ServicesProvider.jsx';
 import { useAccountScope } from '../../../services/session/AccountScope.jsx';
+import { useTheme } from '../../../theme/useTheme.js';
 import { useChatClient } from '../ChatProvider.jsx';
 import { useWriteErrorHandler } from '../hooks/useWriteErrorHandler.js';
 import { getOwnEmoji } from '../messageDisplay.js';
@@ -16,6 +17,7 @@ import { REACTION_EMOJIS } from '@wiama/common/enums.js';
 /** The long-press menu of a message. Choosing the current reaction again removes it. */
 export function MessageSheet({ message, onReport, onClose }) {
   const { t } = useTranslation();
+  const { styles } = useTheme(createStyles);
   const { haptics } = useServices();
   const { userId } = useAccountScope();
   const { setReaction } = useChatClient();
@@ -65,7 +67,7 @@ export function MessageSheet({ message, onReport, onClose }) {
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   ownQuote: { alignItems: 'flex-end' },
   receivedQuote: { alignItems: 'flex-start' },
   emojis: {
@@ -74,7 +76,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     padding: SPACING.s,
     borderRadius: RADII.pill,
-    backgroundColor: COLORS.white,
+    backgroundColor: colors.card,
   },
   emoji: {
     width: SIZES.touchTarget,
@@ -83,5 +85,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADII.pill,
   },
-  selectedEmoji: { borderWidth: 1, borderColor: COLORS.accent, backgroundColor: COLORS.tintStrong },
+  selectedEmoji: {
+    borderWidth: 1,
+    borderColor: colors.accent,
+    backgroundColor: colors.accentTintStrong,
+  },
 });

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { Icon } from '../../../components/Icon.jsx';
 import { Touchable } from '../../../components/Touchable.jsx';
-import { COLORS, RADII, SIZES, SPACING } from '../../../constants/theme.js';
+import { RADII, SIZES, SPACING } from '../../../constants/theme.js';
+import { useTheme } from '../../../theme/useTheme.js';
 import { RingedAvatar } from './RingedAvatar.jsx';
 
 const QUESTION_COUNT = 3;
@@ -13,6 +14,7 @@ const GENERAL_TOPICS = ['meaning', 'qualities', 'relatives'];
 /** Fills an empty chat with three questions about marriage. */
 export function OpeningQuestions({ chat, onSelectQuestion }) {
   const { t } = useTranslation();
+  const { styles } = useTheme(createStyles);
   const questions = [...chat.sharedPriorities, ...GENERAL_TOPICS]
     .slice(0, QUESTION_COUNT)
     .map(topic => t(`chat.openers.questions.${topic}`));
@@ -24,7 +26,7 @@ export function OpeningQuestions({ chat, onSelectQuestion }) {
         <AppText role="heading" variant="headline" isCentered>
           {t('chat.openers.title', { name: chat.member.firstName })}
         </AppText>
-        <AppText variant="secondary" color={COLORS.textSecondary} isCentered>
+        <AppText variant="secondary" color="textSecondary" isCentered>
           {t('chat.openers.message')}
         </AppText>
       </View>
@@ -45,7 +47,7 @@ export function OpeningQuestions({ chat, onSelectQuestion }) {
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   content: { flexGrow: 1, gap: SPACING.s, paddingHorizontal: SPACING.m, paddingBottom: SPACING.xs },
   introduction: {
     flexGrow: 1,
@@ -62,7 +64,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.m,
     paddingVertical: SPACING.s,
     borderRadius: RADII.group,
-    backgroundColor: COLORS.tint,
+    backgroundColor: colors.accentTint,
   },
   questionText: { flex: 1 },
 });

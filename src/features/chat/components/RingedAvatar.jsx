@@ -1,10 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Gradient } from '../../../components/Gradient.jsx';
-import { COLORS, RADII } from '../../../constants/theme.js';
+import { RADII } from '../../../constants/theme.js';
+import { useTheme } from '../../../theme/useTheme.js';
 import { MemberAvatar } from './MemberAvatar.jsx';
 
 /** The avatar of a new match, in a ring of the brand gradient. */
 export function RingedAvatar({ member, size }) {
+  const { styles } = useTheme(createStyles);
   return (
     <View style={styles.ring}>
       <Gradient />
@@ -15,7 +17,7 @@ export function RingedAvatar({ member, size }) {
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   ring: { padding: 3, borderRadius: RADII.pill, overflow: 'hidden' },
-  gap: { backgroundColor: COLORS.white },
+  gap: { backgroundColor: colors.background },
 });

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { COLORS, RADII } from '../../../constants/theme.js';
+import { RADII } from '../../../constants/theme.js';
+import { useTheme } from '../../../theme/useTheme.js';
 import { useProfileOpener } from '../../publicProfile/hooks/useProfileOpener.js';
 import { ProfileCard } from './ProfileCard.jsx';
 import { SWIPE_ACTIONS } from '@wiama/common/enums.js';
@@ -22,6 +23,7 @@ function describeProfile(t, profile) {
 /** A card as a button that opens Profile detail, with a screen-reader action for each swipe. */
 export function CardControl({ profile, isDisabled, onAction }) {
   const { t } = useTranslation();
+  const { styles } = useTheme(createStyles);
   const openProfile = useProfileOpener();
   // Every drag starts with a press, which the pressed state of Touchable would turn into a render.
   const isPressed = useSharedValue(false);
@@ -51,11 +53,11 @@ export function CardControl({ profile, isDisabled, onAction }) {
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   control: { flex: 1 },
   highlight: {
     ...StyleSheet.absoluteFill,
     borderRadius: RADII.card,
-    backgroundColor: COLORS.lightOverlay,
+    backgroundColor: colors.lightOverlay,
   },
 });

@@ -1,8 +1,9 @@
 import { useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
 import { Skeleton, SkeletonBlock } from '../../../components/Skeleton.jsx';
-import { COLORS, RADII, SPACING } from '../../../constants/theme.js';
+import { RADII, SPACING } from '../../../constants/theme.js';
+import { useTheme } from '../../../theme/useTheme.js';
 import { useSwipe } from '../hooks/useSwipe.js';
 import { SwipeableCard } from './SwipeableCard.jsx';
 import { SwipeButtons } from './SwipeButtons.jsx';
@@ -15,6 +16,7 @@ const ESTIMATED_CARD_WIDTH = 360;
 
 /** The first of `profiles` above the next ones, and the buttons that act on it. */
 export function CardStack({ profiles }) {
+  const { styles } = useTheme(createStyles);
   const { canSwipe, swipeProfile } = useSwipe();
   const [cardWidth, setCardWidth] = useState(ESTIMATED_CARD_WIDTH);
   const topCardRef = useRef(null);
@@ -57,6 +59,7 @@ export function CardStack({ profiles }) {
 }
 
 export function CardStackSkeleton() {
+  const { styles } = useTheme(createStyles);
   return (
     <>
       <Skeleton style={styles.stack}>
@@ -70,7 +73,7 @@ export function CardStackSkeleton() {
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   stack: { flex: 1, marginTop: SPACING.sm, marginHorizontal: SPACING.m },
   buttons: { marginVertical: SPACING.sm + 2 },
   skeletonCard: {
@@ -79,7 +82,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     padding: SPACING.l,
     borderRadius: RADII.card,
-    backgroundColor: COLORS.surface,
+    backgroundColor: colors.fill,
   },
   skeletonName: { width: '45%', height: 28 },
   skeletonDetails: { width: '70%', height: 16 },

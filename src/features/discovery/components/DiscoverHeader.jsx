@@ -1,17 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Badge } from '../../../components/Badge.jsx';
 import { CountBadge } from '../../../components/CountBadge.jsx';
 import { IconButton } from '../../../components/IconButton.jsx';
 import { ScreenHeader } from '../../../components/ScreenHeader.jsx';
 import { Touchable } from '../../../components/Touchable.jsx';
-import { COLORS, SIZES } from '../../../constants/theme.js';
+import { SIZES } from '../../../constants/theme.js';
+import { useTheme } from '../../../theme/useTheme.js';
 import { useAccount } from '../../account/api.js';
 import { countActiveFilters } from '../../preferences/countActiveFilters.js';
 
 function DiscoveryCounter({ remainingCount }) {
   const { t } = useTranslation();
+  const { styles } = useTheme(createStyles);
   const navigation = useNavigation();
   const isExhausted = remainingCount === 0;
   return (
@@ -32,6 +33,7 @@ function DiscoveryCounter({ remainingCount }) {
 
 export function DiscoverHeader({ hasCounter, onOpenFilters }) {
   const { t } = useTranslation();
+  const { styles } = useTheme(createStyles);
   const { profile, preferences, quota } = useAccount();
   const filterCount = countActiveFilters(preferences);
   const hasFilters = filterCount > 0;
@@ -59,8 +61,8 @@ export function DiscoverHeader({ hasCounter, onOpenFilters }) {
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   counter: { maxWidth: '34%', minHeight: SIZES.touchTarget, justifyContent: 'center' },
-  activeFilters: { borderColor: COLORS.accent, backgroundColor: COLORS.tint },
-  filterCount: { position: 'absolute', top: -7, right: -7 },
+  activeFilters: { borderColor: colors.accent, backgroundColor: colors.accentTint },
+  filterCount: { position: 'absolute', top: -7, end: -7 },
 });

@@ -5,7 +5,7 @@ import { AppText } from '../../../components/AppText.jsx';
 import { Badge } from '../../../components/Badge.jsx';
 import { Gradient } from '../../../components/Gradient.jsx';
 import { MemberPhoto } from '../../../components/MemberPhoto.jsx';
-import { COLORS, GRADIENTS, RADII, SPACING } from '../../../constants/theme.js';
+import { GRADIENTS, RADII, SPACING } from '../../../constants/theme.js';
 import { useAccount } from '../../account/api.js';
 import { listHighlightKeys } from '../../publicProfile/compatibility.js';
 import { BlurBadge } from '../../publicProfile/components/BlurBadge.jsx';
@@ -40,10 +40,10 @@ export const ProfileCard = memo(function ProfileCard({ profile }) {
           )}
           <ProfileHeading isOnCard profile={profile}>
             <View style={styles.details}>
-              <AppText color={COLORS.white} numberOfLines={1} style={styles.profession}>
+              <AppText color="onDark" numberOfLines={1} style={styles.profession}>
                 {profile.profession}
               </AppText>
-              <AppText color={COLORS.white} numberOfLines={1} style={styles.city}>
+              <AppText color="onDark" numberOfLines={1} style={styles.city}>
                 {DETAIL_SEPARATOR + profile.city}
               </AppText>
             </View>

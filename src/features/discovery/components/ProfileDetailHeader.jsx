@@ -6,14 +6,14 @@ import { AppText } from '../../../components/AppText.jsx';
 import { BackButton } from '../../../components/BackButton.jsx';
 import { Gradient } from '../../../components/Gradient.jsx';
 import { IconButton } from '../../../components/IconButton.jsx';
-import { COLORS, RADII, SIZES, SPACING } from '../../../constants/theme.js';
+import { RADII, SIZES, SPACING } from '../../../constants/theme.js';
 import { useIsOnline } from '../../../services/deviceStatus.js';
+import { useTheme } from '../../../theme/useTheme.js';
 import { getPhotoHeight } from '../../publicProfile/components/ProfilePhotos.jsx';
 
 const HEADER_HEIGHT = SIZES.headerButton + 2 * SPACING.s;
 const FADE_DISTANCE = 48;
 // Keeps the dark status bar legible over a dark photo.
-const STATUS_BAR_SHADE = [COLORS.white, COLORS.whiteTransparent];
 
 /**
  * The buttons that float over the photos. A white bar with the name fades in behind them as the
@@ -21,6 +21,7 @@ const STATUS_BAR_SHADE = [COLORS.white, COLORS.whiteTransparent];
  */
 export function ProfileDetailHeader({ profile, scrollOffset, onReport, onBlock }) {
   const { t } = useTranslation();
+  const { colors, styles } = useTheme(createStyles);
   const insets = useSafeAreaInsets();
   // The offline banner already takes the top inset.
   const topInset = useIsOnline() ? insets.top : 0;
@@ -34,7 +35,11 @@ export function ProfileDetailHeader({ profile, scrollOffset, onReport, onBlock }
 
   return (
     <View style={[styles.header, { paddingTop: topInset + SPACING.s }]}>
-      <Gradient isVertical colors={STATUS_BAR_SHADE} style={styles.shade} />
+      <Gradient
+        isVertical
+        colors={[colors.background, colors.backgroundTransparent]}
+        style={styles.shade}
+      />
       <Animated.View style={[styles.bar, fadeStyle]} />
       <BackButton />
       <Animated.View aria-hidden style={[styles.title, fadeStyle]}>
@@ -60,12 +65,12 @@ export function ProfileDetailHeader({ profile, scrollOffset, onReport, onBlock }
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   header: {
     position: 'absolute',
     top: 0,
-    left: 0,
-    right: 0,
+    start: 0,
+    end: 0,
     zIndex: 1,
     flexDirection: 'row',
     alignItems: 'center',
@@ -78,8 +83,8 @@ const styles = StyleSheet.create({
   bar: {
     ...StyleSheet.absoluteFill,
     borderBottomWidth: 1,
-    borderColor: COLORS.border,
-    backgroundColor: COLORS.white,
+    borderColor: colors.border,
+    backgroundColor: colors.background,
   },
-  title: { flex: 1, paddingLeft: SPACING.xs },
+  title: { flex: 1, paddingStart: SPACING.xs },
 });

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Gradient } from '../../../components/Gradient.jsx';
 import { Icon } from '../../../components/Icon.jsx';
 import { Touchable } from '../../../components/Touchable.jsx';
-import { COLORS, RADII, SHADOWS, SPACING } from '../../../constants/theme.js';
+import { RADII, SHADOWS, SPACING } from '../../../constants/theme.js';
 import { useIsOnline } from '../../../services/deviceStatus.js';
+import { useTheme } from '../../../theme/useTheme.js';
 import { SWIPE_ICONS } from '../swipeIcons.js';
 
 export const LIKE_BUTTON_SIZE = 80;
@@ -12,9 +13,10 @@ const SIDE_BUTTON_SIZE = 62;
 
 function SwipeButton({ action, isDisabled, onSwipe }) {
   const { t } = useTranslation();
+  const { styles } = useTheme(createStyles);
   const isLike = action === 'like';
   const { name, color } = SWIPE_ICONS[action];
-  const enabledColor = isLike ? COLORS.white : color;
+  const enabledColor = isLike ? 'onDark' : color;
   return (
     <Touchable
       label={t(`discovery.actions.${action}`)}
@@ -30,7 +32,7 @@ function SwipeButton({ action, isDisabled, onSwipe }) {
       <Icon
         name={name}
         size={isLike ? 38 : 28}
-        color={isDisabled ? COLORS.borderStrong : enabledColor}
+        color={isDisabled ? 'borderStrong' : enabledColor}
       />
     </Touchable>
   );
@@ -38,6 +40,7 @@ function SwipeButton({ action, isDisabled, onSwipe }) {
 
 /** Pass, Like and Super Like. They are also disabled while the phone is offline. */
 export function SwipeButtons({ isDisabled, onSwipe, style }) {
+  const { styles } = useTheme(createStyles);
   const isOnline = useIsOnline();
   return (
     <View style={[styles.row, style]}>
@@ -53,7 +56,7 @@ export function SwipeButtons({ isDisabled, onSwipe, style }) {
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   row: {
     flexDirection: 'row',
     alignSelf: 'center',
@@ -66,9 +69,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: RADII.pill,
   },
-  likeButton: { ...SHADOWS.accent, width: LIKE_BUTTON_SIZE, backgroundColor: COLORS.accent },
-  sideButton: { ...SHADOWS.control, width: SIDE_BUTTON_SIZE, backgroundColor: COLORS.white },
+  likeButton: { ...SHADOWS.accent, width: LIKE_BUTTON_SIZE, backgroundColor: colors.accentFill },
+  sideButton: { ...SHADOWS.control, width: SIDE_BUTTON_SIZE, backgroundColor: colors.card },
   // A translucent button would show the photo behind it.
-  disabled: { ...SHADOWS.control, opacity: 1, backgroundColor: COLORS.surface },
+  disabled: { ...SHADOWS.control, opacity: 1, backgroundColor: colors.fill },
   gradient: { borderRadius: RADII.pill },
 });

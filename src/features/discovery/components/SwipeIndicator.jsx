@@ -1,11 +1,12 @@
-import { StyleSheet } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle } from 'react-native-reanimated';
 import { Icon } from '../../../components/Icon.jsx';
-import { COLORS, RADII, SHADOWS } from '../../../constants/theme.js';
+import { RADII, SHADOWS } from '../../../constants/theme.js';
+import { useTheme } from '../../../theme/useTheme.js';
 import { SWIPE_ICONS } from '../swipeIcons.js';
 
 /** The white disc that fades in over a card as it moves towards `action`. */
 export function SwipeIndicator({ action, progressByAction }) {
+  const { styles } = useTheme(createStyles);
   const animatedStyle = useAnimatedStyle(() => {
     const progress = progressByAction.get()[action];
     return { opacity: progress, transform: [{ scale: interpolate(progress, [0, 1], [0.6, 1]) }] };
@@ -17,7 +18,7 @@ export function SwipeIndicator({ action, progressByAction }) {
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   disc: {
     ...SHADOWS.card,
     position: 'absolute',
@@ -28,7 +29,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.pill,
-    backgroundColor: COLORS.white,
+    backgroundColor: colors.card,
     pointerEvents: 'none',
   },
 });

@@ -1,12 +1,13 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { Button } from '../../../components/Button.jsx';
 import { Notice } from '../../../components/Notice.jsx';
 import { Screen } from '../../../components/Screen.jsx';
-import { COLORS, RADII, SPACING } from '../../../constants/theme.js';
+import { RADII, SPACING } from '../../../constants/theme.js';
+import { useTheme } from '../../../theme/useTheme.js';
 import { useProfile } from '../../publicProfile/api.js';
 import { ProfileQueryContent } from '../../publicProfile/components/ProfileQueryContent.jsx';
 import {
@@ -22,6 +23,7 @@ import { LIKE_BUTTON_SIZE, SwipeButtons } from '../components/SwipeButtons.jsx';
 import { useSwipe } from '../hooks/useSwipe.js';
 
 export function ProfileDetailScreen({ navigation, route }) {
+  const { styles } = useTheme(createStyles);
   const { userId } = route.params;
   const { t } = useTranslation();
   const queryClient = useQueryClient();
@@ -89,12 +91,12 @@ export function ProfileDetailScreen({ navigation, route }) {
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   swipeButtons: { marginTop: -RADII.sheet - LIKE_BUTTON_SIZE / 2, marginBottom: SPACING.m },
   footer: {
     paddingHorizontal: SPACING.l,
     paddingVertical: SPACING.sm,
     borderTopWidth: 1,
-    borderColor: COLORS.border,
+    borderColor: colors.border,
   },
 });

@@ -1,21 +1,23 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { Badge } from '../../../components/Badge.jsx';
 import { Gradient } from '../../../components/Gradient.jsx';
 import { Icon } from '../../../components/Icon.jsx';
 import { MemberPhoto } from '../../../components/MemberPhoto.jsx';
 import { Touchable } from '../../../components/Touchable.jsx';
-import { COLORS, GRADIENTS, RADII, SIZES, SPACING } from '../../../constants/theme.js';
+import { GRADIENTS, RADII, SIZES, SPACING } from '../../../constants/theme.js';
+import { useTheme } from '../../../theme/useTheme.js';
 import { tileStyles } from './tileStyles.js';
 
 const ACTIONS = [
-  { action: 'pass', iconName: 'close', color: COLORS.pass, backgroundColor: COLORS.surface },
-  { action: 'like', iconName: 'heart', color: COLORS.white, backgroundColor: COLORS.accent },
+  { action: 'pass', iconName: 'close', color: 'pass', backgroundColor: 'fill' },
+  { action: 'like', iconName: 'heart', color: 'onFill', backgroundColor: 'accentFill' },
 ];
 
 function ProfileSummary({ profile, onPress }) {
   const { t } = useTranslation();
+  const { styles } = useTheme(createStyles);
   const { firstName, age, city, score, photos, hasSuperLikedViewer } = profile;
   const nameAndAge = t('common.nameAndAge', { name: firstName, age });
   const label = t('likes.profileLabel', {
@@ -32,16 +34,16 @@ function ProfileSummary({ profile, onPress }) {
           <Badge tone="darkOverlay" label={t('discovery.percentage', { score })} />
           {hasSuperLikedViewer && (
             <View style={styles.star}>
-              <Icon name="star" size={16} color={COLORS.white} />
+              <Icon name="star" size={16} color="onFill" />
             </View>
           )}
         </View>
         <View style={styles.caption}>
           <Gradient colors={GRADIENTS.cardShade} isVertical />
-          <AppText variant="bodyBold" color={COLORS.white} numberOfLines={1} ellipsizeMode="middle">
+          <AppText variant="bodyBold" color="onDark" numberOfLines={1} ellipsizeMode="middle">
             {nameAndAge}
           </AppText>
-          <AppText variant="secondary" color={COLORS.textOnDark} numberOfLines={1}>
+          <AppText variant="secondary" color="onDarkSecondary" numberOfLines={1}>
             {city}
           </AppText>
         </View>
@@ -53,6 +55,7 @@ function ProfileSummary({ profile, onPress }) {
 /** A member who liked the viewer. Its buttons call `onSwipe('pass')` and `onSwipe('like')`. */
 export function LikeTile({ profile, isSwipeDisabled, onOpen, onSwipe }) {
   const { t } = useTranslation();
+  const { colors, styles } = useTheme(createStyles);
   return (
     <View style={tileStyles.cell}>
       <ProfileSummary profile={profile} onPress={onOpen} />
@@ -63,7 +66,7 @@ export function LikeTile({ profile, isSwipeDisabled, onOpen, onSwipe }) {
             label={t(`likes.actions.${action}`, { name: profile.firstName })}
             isDisabled={isSwipeDisabled}
             onPress={() => onSwipe(action)}
-            style={[styles.action, { backgroundColor }]}
+            style={[styles.action, { backgroundColor: colors[backgroundColor] }]}
           >
             <Icon name={iconName} color={color} />
           </Touchable>
@@ -73,7 +76,7 @@ export function LikeTile({ profile, isSwipeDisabled, onOpen, onSwipe }) {
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   photo: { justifyContent: 'space-between' },
   badges: {
     flexDirection: 'row',
@@ -81,8 +84,12 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     padding: SPACING.s + 2,
   },
-  star: { padding: SPACING.xs + 2, borderRadius: RADII.pill, backgroundColor: COLORS.superLike },
-  caption: { padding: SPACING.sm, paddingRight: SPACING.xs, paddingTop: SPACING.xxl },
+  star: {
+    padding: SPACING.xs + 2,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.superLikeFill,
+  },
+  caption: { padding: SPACING.sm, paddingEnd: SPACING.xs, paddingTop: SPACING.xxl },
   actions: { flexDirection: 'row', gap: SPACING.s, marginTop: SPACING.s, marginBottom: SPACING.s },
   action: {
     flex: 1,

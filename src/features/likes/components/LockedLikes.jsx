@@ -4,7 +4,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button.jsx';
 import { Gradient } from '../../../components/Gradient.jsx';
 import { Touchable } from '../../../components/Touchable.jsx';
-import { GRADIENTS, SPACING } from '../../../constants/theme.js';
+import { SPACING } from '../../../constants/theme.js';
+import { useTheme } from '../../../theme/useTheme.js';
 import { PlaceholderTile } from './PlaceholderTile.jsx';
 import { tileStyles } from './tileStyles.js';
 
@@ -13,6 +14,7 @@ const MAX_TILE_COUNT = 12;
 /** What a free member sees: a placeholder for each like, leading to the Paywall. */
 export function LockedLikes({ likeCount }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const navigation = useNavigation();
   const openPaywall = () => navigation.navigate('Paywall', { reason: 'likes' });
 
@@ -33,7 +35,7 @@ export function LockedLikes({ likeCount }) {
       </ScrollView>
       <View style={styles.footer}>
         <View style={styles.fade}>
-          <Gradient colors={GRADIENTS.fadeToWhite} isVertical />
+          <Gradient colors={[colors.backgroundTransparent, colors.background]} isVertical />
         </View>
         <Button variant="gradient" label={t('likes.unlock')} onPress={openPaywall} />
       </View>
@@ -47,8 +49,8 @@ const styles = StyleSheet.create({
   fade: {
     position: 'absolute',
     top: -SPACING.xxl,
-    left: 0,
-    right: 0,
+    start: 0,
+    end: 0,
     height: SPACING.xxl,
     pointerEvents: 'none',
   },

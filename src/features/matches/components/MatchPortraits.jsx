@@ -67,8 +67,8 @@ const styles = StyleSheet.create({
     height: '70%',
     borderRadius: RADII.card,
   },
-  own: { left: '4%', bottom: '3%' },
-  other: { right: '4%', top: '3%' },
+  own: { start: '4%', bottom: '3%' },
+  other: { end: '4%', top: '3%' },
   photo: { flex: 1, borderRadius: RADII.card },
-  mark: { position: 'absolute', top: '62%', left: '47%' },
+  mark: { position: 'absolute', top: '62%', start: '47%' },
 });

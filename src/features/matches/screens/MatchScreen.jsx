@@ -7,7 +7,7 @@ import { DoubleTapGuard } from '../../../components/DoubleTapGuard.jsx';
 import { Lattice } from '../../../components/Lattice.jsx';
 import { Screen } from '../../../components/Screen.jsx';
 import { ScrollBody } from '../../../components/ScrollBody.jsx';
-import { COLORS, SPACING } from '../../../constants/theme.js';
+import { SPACING } from '../../../constants/theme.js';
 import { useServices } from '../../../services/ServicesProvider.jsx';
 import { useAccount } from '../../account/api.js';
 import { useProfile } from '../../publicProfile/api.js';
@@ -47,16 +47,16 @@ export function MatchScreen({ navigation, route }) {
 
   return (
     <Screen
-      backgroundColor={COLORS.tint}
-      background={<Lattice isFading color={COLORS.accentBright} opacity={0.2} />}
+      backgroundColor="accentTint"
+      background={<Lattice isFading color="accentBright" opacity={0.2} />}
     >
       <ScrollBody footer={buttons}>
         <MatchPortraits ownPhoto={ownPhoto} otherPhoto={profile?.photos[0]} />
         <View style={styles.texts}>
-          <AppText role="heading" variant="largeTitle" color={COLORS.accent} isCentered>
+          <AppText role="heading" variant="largeTitle" color="accent" isCentered>
             {t('matches.title')}
           </AppText>
-          <AppText color={COLORS.textSecondary} isCentered>
+          <AppText color="textSecondary" isCentered>
             {profile
               ? t('matches.message', { name: profile.firstName })
               : t('matches.messageWithoutName')}

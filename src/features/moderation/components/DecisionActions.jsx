@@ -1,18 +1,20 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { Button } from '../../../components/Button.jsx';
 import { DoubleTapGuard } from '../../../components/DoubleTapGuard.jsx';
 import { BottomSheet } from '../../../components/sheets/BottomSheet.jsx';
-import { COLORS, SPACING } from '../../../constants/theme.js';
+import { SPACING } from '../../../constants/theme.js';
 import { useIsOnline } from '../../../services/deviceStatus.js';
+import { useTheme } from '../../../theme/useTheme.js';
 import { useDecideItem } from '../api.js';
 import { getDecisionOptions } from '../getDecisionOptions.js';
 import { ReasonForm } from './ReasonForm.jsx';
 
 export function DecisionActions({ queue, item, onSkip }) {
   const { t } = useTranslation();
+  const { styles } = useTheme(createStyles);
   const isOnline = useIsOnline();
   const decideItem = useDecideItem(queue, item);
   const [sheetDecision, setSheetDecision] = useState(null);
@@ -60,7 +62,7 @@ export function DecisionActions({ queue, item, onSkip }) {
           title={t(options[sheetDecision].labelKey)}
           onClose={() => setSheetDecision(null)}
         >
-          <AppText color={COLORS.textSecondary}>{t(options[sheetDecision].messageKey)}</AppText>
+          <AppText color="textSecondary">{t(options[sheetDecision].messageKey)}</AppText>
           <ReasonForm
             reasons={options[sheetDecision].reasons}
             pendingReason={decideItem.isPending ? decideItem.variables.reason : null}
@@ -73,14 +75,14 @@ export function DecisionActions({ queue, item, onSkip }) {
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   actions: {
     gap: SPACING.xs,
     paddingHorizontal: SPACING.m,
     paddingTop: SPACING.sm,
     paddingBottom: SPACING.xs,
     borderTopWidth: 1,
-    borderTopColor: COLORS.surface,
+    borderTopColor: colors.separator,
   },
   row: { flexDirection: 'row', gap: SPACING.s },
   mainButton: { flex: 1, paddingHorizontal: SPACING.s, paddingVertical: SPACING.xs },

@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
-import { COLORS, SPACING } from '../../../constants/theme.js';
+import { SPACING } from '../../../constants/theme.js';
 
 export function DetailRow({ label, value, color }) {
   return (
     <View accessible aria-label={`${label}, ${value}`} style={styles.row}>
-      <AppText variant="secondary" color={COLORS.textSecondary} style={styles.label}>
+      <AppText variant="secondary" color="textSecondary" style={styles.label}>
         {label}
       </AppText>
       <AppText variant="secondaryBold" color={color} style={styles.value}>

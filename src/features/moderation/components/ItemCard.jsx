@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { Notice } from '../../../components/Notice.jsx';
-import { COLORS, RADII, SPACING } from '../../../constants/theme.js';
+import { RADII, SPACING } from '../../../constants/theme.js';
+import { useTheme } from '../../../theme/useTheme.js';
 import { formatElapsedTime } from '../formatElapsedTime.js';
 import { DecisionActions } from './DecisionActions.jsx';
 import { MemberHistory } from './MemberHistory.jsx';
@@ -21,6 +22,7 @@ const INACTIVE_STATUSES = ['suspended', 'deleted'];
 
 function ItemHeader({ item }) {
   const { t } = useTranslation();
+  const { styles } = useTheme(createStyles);
   const { firstName, age, city } = item.member;
   const name = firstName ?? t('moderation.unnamedMember');
   const nameAndAge = age ? t('common.nameAndAge', { name, age }) : name;
@@ -29,7 +31,7 @@ function ItemHeader({ item }) {
       <AppText role="heading" variant="headline" style={styles.title}>
         {[nameAndAge, city].filter(Boolean).join(' · ')}
       </AppText>
-      <AppText variant="secondary" color={COLORS.textSecondary}>
+      <AppText variant="secondary" color="textSecondary">
         {formatElapsedTime(Date.now() - Date.parse(item.createdAt))}
       </AppText>
     </View>
@@ -39,6 +41,7 @@ function ItemHeader({ item }) {
 /** One queue item. Its details scroll, so that the decision buttons are always on screen. */
 export function ItemCard({ queue, item, onSkip }) {
   const { t } = useTranslation();
+  const { styles } = useTheme(createStyles);
   const Details = DETAILS_BY_QUEUE[queue];
   const { status } = item.member;
   return (
@@ -64,13 +67,13 @@ export function ItemCard({ queue, item, onSkip }) {
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   card: {
     flexShrink: 1,
     marginHorizontal: SPACING.m,
     marginVertical: SPACING.sm,
     borderRadius: RADII.group,
-    backgroundColor: COLORS.white,
+    backgroundColor: colors.card,
   },
   header: {
     flexDirection: 'row',

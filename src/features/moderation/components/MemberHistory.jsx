@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { COLORS } from '../../../constants/theme.js';
 import { DetailRow } from './DetailRow.jsx';
 
 export function MemberHistory({ item }) {
@@ -13,13 +12,13 @@ export function MemberHistory({ item }) {
       <DetailRow
         label={t(isMemberReport ? 'otherReports' : 'reports')}
         value={otherReportCount || t('none')}
-        color={otherReportCount > 0 ? COLORS.warning : COLORS.text}
+        color={otherReportCount > 0 ? 'warning' : 'text'}
       />
       {rejectionCount > 0 && (
-        <DetailRow label={t('rejections')} value={rejectionCount} color={COLORS.warning} />
+        <DetailRow label={t('rejections')} value={rejectionCount} color="warning" />
       )}
       {suspensionCount > 0 && (
-        <DetailRow label={t('suspensions')} value={suspensionCount} color={COLORS.destructive} />
+        <DetailRow label={t('suspensions')} value={suspensionCount} color="destructive" />
       )}
     </>
   );

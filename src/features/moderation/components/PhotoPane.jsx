@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Badge } from '../../../components/Badge.jsx';
 import { MemberPhoto } from '../../../components/MemberPhoto.jsx';
 import { Touchable } from '../../../components/Touchable.jsx';
-import { COLORS, RADII, SIZES, SPACING } from '../../../constants/theme.js';
+import { RADII, SIZES, SPACING } from '../../../constants/theme.js';
+import { useTheme } from '../../../theme/useTheme.js';
 
 /**
  * One of `photos`, uncropped so that no part escapes review, above thumbnails that select it.
@@ -13,6 +14,7 @@ import { COLORS, RADII, SIZES, SPACING } from '../../../constants/theme.js';
  */
 export function PhotoPane({ photos, labels, isWide }) {
   const { t } = useTranslation();
+  const { styles } = useTheme(createStyles);
   const [selectedIndex, setSelectedIndex] = useState(0);
   const getLabel = index =>
     labels?.[index] ?? t('moderation.photo.position', { current: index + 1, total: photos.length });
@@ -47,10 +49,11 @@ export function PhotoPane({ photos, labels, isWide }) {
 }
 
 export function PhotoPaneRow({ children }) {
+  const { styles } = useTheme(createStyles);
   return <View style={styles.row}>{children}</View>;
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   row: { flexDirection: 'row', gap: SPACING.s },
   pane: { flex: 1, gap: SPACING.xs },
   photo: {
@@ -59,7 +62,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     padding: SPACING.xs + 2,
     borderRadius: RADII.tile,
-    backgroundColor: COLORS.surface,
+    backgroundColor: colors.fill,
   },
   widePhoto: { aspectRatio: 1 },
   thumbnails: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 2 },
@@ -69,8 +72,8 @@ const styles = StyleSheet.create({
     padding: 2,
     borderRadius: RADII.tile,
     borderWidth: 2,
-    borderColor: COLORS.transparent,
+    borderColor: colors.transparent,
   },
-  selectedThumbnail: { borderColor: COLORS.accentBright },
+  selectedThumbnail: { borderColor: colors.accentBright },
   thumbnailPhoto: { flex: 1, borderRadius: RADII.tile - 4 },
 });

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { COLORS } from '../../../constants/theme.js';
 import { DetailRow } from './DetailRow.jsx';
 import { LabelBadges } from './LabelBadges.jsx';
 import { PhotoPane, PhotoPaneRow } from './PhotoPane.jsx';
@@ -31,14 +30,14 @@ export function SelfieDetails({ item }) {
       <DetailRow
         label={t('faceMatch')}
         value={t(getFaceMatchKey(item), { score: item.faceMatchScore })}
-        color={item.allowsFaceMatching ? COLORS.warning : COLORS.text}
+        color={item.allowsFaceMatching ? 'warning' : 'text'}
       />
       <DetailRow label={t('poseAsked')} value={t(`poses.${pose}`)} />
       {detectedPose && (
         <DetailRow
           label={t('poseDetected')}
           value={t(`poses.${detectedPose}`)}
-          color={detectedPose === pose ? COLORS.success : COLORS.destructive}
+          color={detectedPose === pose ? 'success' : 'destructive'}
         />
       )}
     </>

@@ -5,7 +5,7 @@ import { IconButton } from '../../../components/IconButton.jsx';
 import { Screen } from '../../../components/Screen.jsx';
 import { ScreenHeader } from '../../../components/ScreenHeader.jsx';
 import { SegmentedControl } from '../../../components/SegmentedControl.jsx';
-import { COLORS, SPACING } from '../../../constants/theme.js';
+import { SPACING } from '../../../constants/theme.js';
 import { useQueueCounts, useQueueReloader } from '../api.js';
 import { QueueView } from '../components/QueueView.jsx';
 import { MODERATION_QUEUES } from '@wiama/common/enums.js';
@@ -34,7 +34,7 @@ export function ModerationScreen({ navigation }) {
   }
 
   return (
-    <Screen backgroundColor={COLORS.groupedBackground}>
+    <Screen backgroundColor="groupedBackground">
       <ScreenHeader title={t('moderation.title')}>
         <IconButton
           iconName="person-remove-outline"

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '../../../components/Button.jsx';
 import { RowLayout } from '../../../components/lists/RowLayout.jsx';
-import { COLORS, RADII, SIZES, SPACING } from '../../../constants/theme.js';
+import { RADII, SIZES, SPACING } from '../../../constants/theme.js';
 import { useServices } from '../../../services/ServicesProvider.jsx';
+import { useTheme } from '../../../theme/useTheme.js';
 import { usePermissionQuery, useRequestPermission } from '../api.js';
 import { usePromptDismissal } from '../hooks/usePromptDismissal.js';
 
@@ -13,6 +14,7 @@ import { usePromptDismissal } from '../hooks/usePromptDismissal.js';
  */
 export function NotificationPrompt({ isDismissible = true, style }) {
   const { t } = useTranslation();
+  const { styles } = useTheme(createStyles);
   const { crashReporter, permissions } = useServices();
   const { data: hasPermission } = usePermissionQuery();
   const { mutate: requestPermission, data: wasGranted, isPending } = useRequestPermission();
@@ -55,15 +57,15 @@ export function NotificationPrompt({ isDismissible = true, style }) {
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   card: {
     paddingHorizontal: SPACING.m,
     paddingTop: SPACING.xs,
     paddingBottom: SPACING.sm,
     borderRadius: RADII.group,
     borderWidth: 1,
-    borderColor: COLORS.border,
-    backgroundColor: COLORS.white,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
   },
   actions: {
     flexDirection: 'row',

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText.jsx';
 import { IconButton } from '../../../components/IconButton.jsx';
 import { MenuSheet } from '../../../components/sheets/MenuSheet.jsx';
-import { COLORS } from '../../../constants/theme.js';
 import { changeLocale } from '../../../i18n/i18n.js';
 import { SignOutSheet } from '../../auth/components/SignOutSheet.jsx';
 
@@ -53,7 +52,7 @@ export function AccountMenu() {
       />
       {sheetName === 'menu' && (
         <MenuSheet title={t('onboarding.menu.title')} items={items} onClose={closeSheet}>
-          <AppText color={COLORS.textSecondary}>{t('onboarding.menu.note')}</AppText>
+          <AppText color="textSecondary">{t('onboarding.menu.note')}</AppText>
         </MenuSheet>
       )}
       {sheetName === 'signOut' && <SignOutSheet onClose={closeSheet} />}

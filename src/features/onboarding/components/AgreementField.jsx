@@ -1,10 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { CheckboxRow } from '../../../components/fields/CheckboxRow.jsx';
 import { Field } from '../../../components/fields/Field.jsx';
-import { COLORS, RADII, SPACING } from '../../../constants/theme.js';
+import { RADII, SPACING } from '../../../constants/theme.js';
+import { useTheme } from '../../../theme/useTheme.js';
 
 /** A statement that the member must tick. `children` follow it, for links or a note. */
 export function AgreementField({ label, value, errorCode, onChange, children }) {
+  const { styles } = useTheme(createStyles);
   return (
     <View style={styles.agreement}>
       <Field errorCode={errorCode}>
@@ -17,12 +19,12 @@ export function AgreementField({ label, value, errorCode, onChange, children }) 
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   agreement: { gap: SPACING.xs },
   card: {
     padding: SPACING.sm,
     borderRadius: RADII.control,
-    backgroundColor: COLORS.groupedBackground,
+    backgroundColor: colors.fillSubtle,
   },
-  invalidCard: { backgroundColor: COLORS.destructiveTint },
+  invalidCard: { backgroundColor: colors.destructiveTint },
 });

@@ -2,7 +2,6 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText.jsx';
 import { LegalLinks } from '../../../components/LegalLinks.jsx';
-import { COLORS } from '../../../constants/theme.js';
 import { useOnSuccess } from '../../../services/http/useOnSuccess.js';
 import { FormField, ProfileForm } from '../../profile/fields/ProfileForm.jsx';
 import { useProfileForm } from '../../profile/hooks/useProfileForm.js';
@@ -40,7 +39,7 @@ export function FormStep({ stepName, draftValues, onDraftChange, onSaved }) {
           component={AgreementField}
           label={t('onboarding.consent')}
         >
-          <AppText variant="caption" color={COLORS.textSecondary}>
+          <AppText variant="caption" color="textSecondary">
             {t('onboarding.consentNote')}
           </AppText>
         </FormField>

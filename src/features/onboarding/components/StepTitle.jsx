@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { useAnnouncement } from '../../../components/useAnnouncement.js';
-import { COLORS } from '../../../constants/theme.js';
 
 export function StepTitle({ stepName }) {
   const { t } = useTranslation();
@@ -16,7 +15,7 @@ export function StepTitle({ stepName }) {
       <AppText role="heading" variant="title">
         {title}
       </AppText>
-      <AppText color={COLORS.textSecondary}>{t(`onboarding.steps.${stepName}.subtitle`)}</AppText>
+      <AppText color="textSecondary">{t(`onboarding.steps.${stepName}.subtitle`)}</AppText>
     </View>
   );
 }

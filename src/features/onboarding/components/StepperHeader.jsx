@@ -1,13 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { BackButton } from '../../../components/BackButton.jsx';
-import { COLORS, RADII, SPACING } from '../../../constants/theme.js';
+import { RADII, SPACING } from '../../../constants/theme.js';
+import { useTheme } from '../../../theme/useTheme.js';
 import { STEP_NAMES } from '../stepRules.js';
 import { AccountMenu } from './AccountMenu.jsx';
 
 export function StepperHeader({ stepIndex, onBack }) {
   const { t } = useTranslation();
+  const { styles } = useTheme(createStyles);
   const position = { current: stepIndex + 1, total: STEP_NAMES.length };
   return (
     <View style={styles.header}>
@@ -24,7 +26,7 @@ export function StepperHeader({ stepIndex, onBack }) {
             style={[styles.segment, index <= stepIndex && styles.filledSegment]}
           />
         ))}
-        <AppText variant="secondary" color={COLORS.textSecondary} style={styles.counter}>
+        <AppText variant="secondary" color="textSecondary" style={styles.counter}>
           {t('common.countOfTotal', position)}
         </AppText>
       </View>
@@ -33,7 +35,7 @@ export function StepperHeader({ stepIndex, onBack }) {
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -42,7 +44,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.s,
   },
   progress: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  segment: { flex: 1, height: 6, borderRadius: RADII.pill, backgroundColor: COLORS.border },
-  filledSegment: { backgroundColor: COLORS.accentBright },
-  counter: { marginLeft: SPACING.xs },
+  segment: { flex: 1, height: 6, borderRadius: RADII.pill, backgroundColor: colors.border },
+  filledSegment: { backgroundColor: colors.accentBright },
+  counter: { marginStart: SPACING.xs },
 });

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Icon } from '../../../components/Icon.jsx';
 import { Touchable } from '../../../components/Touchable.jsx';
-import { COLORS } from '../../../constants/theme.js';
+import { useTheme } from '../../../theme/useTheme.js';
 import { TILE_STYLE } from './tileStyle.js';
 
 /** An empty slot. One that `isRepeated` follows another, so it is muted and not announced. */
 export function AddPhotoTile({ isRepeated, onPress, style }) {
   const { t } = useTranslation();
+  const { styles } = useTheme(createStyles);
   return (
     <Touchable
       label={t('photos.add')}
@@ -16,18 +16,18 @@ export function AddPhotoTile({ isRepeated, onPress, style }) {
       onPress={onPress}
       style={[styles.tile, isRepeated && styles.repeatedTile, style]}
     >
-      <Icon name="add" size={28} color={isRepeated ? COLORS.borderStrong : COLORS.accent} />
+      <Icon name="add" size={28} color={isRepeated ? 'borderStrong' : 'accent'} />
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   tile: {
     ...TILE_STYLE,
     borderWidth: 1,
     borderStyle: 'dashed',
-    borderColor: COLORS.accentBright,
-    backgroundColor: COLORS.tint,
+    borderColor: colors.accentBright,
+    backgroundColor: colors.accentTint,
   },
-  repeatedTile: { borderColor: COLORS.border, backgroundColor: COLORS.groupedBackground },
+  repeatedTile: { borderColor: colors.border, backgroundColor: colors.fillSubtle },
 });

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
-import { COLORS, SPACING } from '../../../constants/theme.js';
+import { SPACING } from '../../../constants/theme.js';
 import { usePhotoOrder } from '../hooks/usePhotoOrder.js';
 import { usePhotoUploads } from '../hooks/usePhotoUploads.js';
 import { PhotoGrid } from './PhotoGrid.jsx';
@@ -53,7 +53,7 @@ export function PhotoEditor({ onUploadStatusChange }) {
         onRemoveUpload={removeUpload}
       />
       {photos.length > 1 && (
-        <AppText variant="secondary" color={COLORS.textSecondary}>
+        <AppText variant="secondary" color="textSecondary">
           {t('photos.reorderHint')}
         </AppText>
       )}

@@ -3,7 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { MemberPhoto } from '../../../components/MemberPhoto.jsx';
 import { MenuSheet } from '../../../components/sheets/MenuSheet.jsx';
-import { COLORS, SPACING } from '../../../constants/theme.js';
+import { SPACING } from '../../../constants/theme.js';
 import { getPhotoStatus, movePhotoId } from '../photoRules.js';
 import { TILE_STYLE } from './tileStyle.js';
 
@@ -45,7 +45,7 @@ export function PhotoMenuSheet({ photo, photos, onReorder, onRemove, onClose }) 
     >
       <View style={styles.summary}>
         <MemberPhoto photo={photo} style={styles.thumbnail} />
-        <AppText color={COLORS.textSecondary} style={styles.description}>
+        <AppText color="textSecondary" style={styles.description}>
           {t(`photos.statusDescription.${status}`)}
         </AppText>
       </View>

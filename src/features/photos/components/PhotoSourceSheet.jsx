@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText.jsx';
 import { MenuSheet } from '../../../components/sheets/MenuSheet.jsx';
-import { COLORS } from '../../../constants/theme.js';
 import { usePhotoPicker } from '../hooks/usePhotoPicker.js';
 
 /** Offers the library and the camera, and passes at most `maxCount` files to `onPick`. */
@@ -29,7 +28,7 @@ export function PhotoSourceSheet({ maxCount, onPick, onClose }) {
 
   return (
     <MenuSheet title={t('photos.add')} items={items} onClose={onClose}>
-      <AppText color={COLORS.textSecondary}>{t('photos.source.privacy')}</AppText>
+      <AppText color="textSecondary">{t('photos.source.privacy')}</AppText>
     </MenuSheet>
   );
 }

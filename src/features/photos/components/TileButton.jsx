@@ -1,10 +1,12 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '../../../components/Icon.jsx';
 import { Touchable } from '../../../components/Touchable.jsx';
-import { COLORS, RADII, SHADOWS, SIZES } from '../../../constants/theme.js';
+import { RADII, SHADOWS, SIZES } from '../../../constants/theme.js';
+import { useTheme } from '../../../theme/useTheme.js';
 
 /** The round button in the top corner of a tile. */
 export function TileButton({ iconName, ...touchableProps }) {
+  const { styles } = useTheme(createStyles);
   return (
     <Touchable style={styles.touchTarget} {...touchableProps}>
       <View style={styles.disc}>
@@ -14,11 +16,11 @@ export function TileButton({ iconName, ...touchableProps }) {
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   touchTarget: {
     position: 'absolute',
     top: 0,
-    right: 0,
+    end: 0,
     width: SIZES.touchTarget,
     height: SIZES.touchTarget,
     alignItems: 'flex-end',
@@ -30,7 +32,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.pill,
-    backgroundColor: COLORS.white,
+    backgroundColor: colors.card,
     ...SHADOWS.control,
   },
 });

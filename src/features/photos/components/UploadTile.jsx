@@ -5,15 +5,17 @@ import { Icon } from '../../../components/Icon.jsx';
 import { MemberPhoto } from '../../../components/MemberPhoto.jsx';
 import { ProgressBar } from '../../../components/ProgressBar.jsx';
 import { Touchable } from '../../../components/Touchable.jsx';
-import { COLORS, SPACING } from '../../../constants/theme.js';
+import { SPACING } from '../../../constants/theme.js';
+import { useTheme } from '../../../theme/useTheme.js';
 import { TileButton } from './TileButton.jsx';
 import { TILE_STYLE } from './tileStyle.js';
 
 function ProgressOverlay({ progress, photoNumber }) {
   const { t } = useTranslation();
+  const { colors, styles } = useTheme(createStyles);
   return (
     <View style={styles.overlay}>
-      <ActivityIndicator aria-hidden color={COLORS.white} />
+      <ActivityIndicator aria-hidden color={colors.onDark} />
       <ProgressBar
         label={t('photos.upload.progress', { photoNumber })}
         progress={progress}
@@ -25,10 +27,11 @@ function ProgressOverlay({ progress, photoNumber }) {
 
 function FailureOverlay({ error, photoNumber, onRetry }) {
   const { t } = useTranslation();
+  const { styles } = useTheme(createStyles);
   if (!error.isTransient) {
     return (
       <View style={styles.overlay}>
-        <Icon name="alert-circle" size={28} color={COLORS.white} />
+        <Icon name="alert-circle" size={28} color="onDark" />
       </View>
     );
   }
@@ -38,8 +41,8 @@ function FailureOverlay({ error, photoNumber, onRetry }) {
       onPress={onRetry}
       style={styles.overlay}
     >
-      <Icon name="refresh" size={28} color={COLORS.white} />
-      <AppText variant="captionBold" color={COLORS.white}>
+      <Icon name="refresh" size={28} color="onDark" />
+      <AppText variant="captionBold" color="onDark">
         {t('common.retry')}
       </AppText>
     </Touchable>
@@ -66,12 +69,12 @@ export function UploadTile({ upload, photoNumber, onRetry, onRemove }) {
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   overlay: {
     ...StyleSheet.absoluteFill,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: COLORS.darkOverlay,
+    backgroundColor: colors.darkOverlay,
   },
-  progressBar: { position: 'absolute', right: SPACING.sm, bottom: SPACING.sm, left: SPACING.sm },
+  progressBar: { position: 'absolute', end: SPACING.sm, bottom: SPACING.sm, start: SPACING.sm },
 });

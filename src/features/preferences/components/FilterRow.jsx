@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { Icon } from '../../../components/Icon.jsx';
 import { Touchable } from '../../../components/Touchable.jsx';
-import { COLORS, RADII, SPACING } from '../../../constants/theme.js';
+import { RADII, SPACING } from '../../../constants/theme.js';
+import { useTheme } from '../../../theme/useTheme.js';
 
 export function LockedFilterRow({ label, onPress }) {
   const { t } = useTranslation();
+  const { styles } = useTheme(createStyles);
   return (
     <Touchable
       label={t('preferences.lockedFilter', { filter: label })}
@@ -14,7 +16,7 @@ export function LockedFilterRow({ label, onPress }) {
       style={[styles.row, styles.lockedRow]}
     >
       <AppText style={styles.texts}>{label}</AppText>
-      <Icon name="lock-closed" size={18} color={COLORS.warning} />
+      <Icon name="lock-closed" size={18} color="warning" />
     </Touchable>
   );
 }
@@ -22,6 +24,7 @@ export function LockedFilterRow({ label, onPress }) {
 /** An advanced filter, with the `selectedLabels` of its values under its name. */
 export function FilterRow({ label, selectedLabels, onPress }) {
   const { t } = useTranslation();
+  const { styles } = useTheme(createStyles);
   const isSet = selectedLabels.length > 0;
   const summary = isSet ? selectedLabels.join(', ') : t('preferences.anyValue');
   return (
@@ -33,22 +36,22 @@ export function FilterRow({ label, selectedLabels, onPress }) {
       <View style={styles.texts}>
         <AppText>{label}</AppText>
         {isSet && (
-          <AppText variant="secondaryBold" color={COLORS.accent} numberOfLines={2}>
+          <AppText variant="secondaryBold" color="accent" numberOfLines={2}>
             {summary}
           </AppText>
         )}
       </View>
       {!isSet && (
-        <AppText variant="secondary" color={COLORS.textSecondary}>
+        <AppText variant="secondary" color="textSecondary">
           {summary}
         </AppText>
       )}
-      <Icon name="chevron-forward" size={18} color={isSet ? COLORS.accent : COLORS.borderStrong} />
+      <Icon name="chevron-forward" size={18} color={isSet ? 'accent' : 'borderStrong'} />
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   row: {
     minHeight: 50,
     flexDirection: 'row',
@@ -58,9 +61,9 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.s,
     borderRadius: RADII.control,
     borderWidth: 1,
-    borderColor: COLORS.border,
+    borderColor: colors.border,
   },
-  lockedRow: { borderColor: COLORS.premiumBorder, backgroundColor: COLORS.premiumSurface },
-  setRow: { borderColor: COLORS.accentBright, backgroundColor: COLORS.tint },
+  lockedRow: { borderColor: colors.premiumBorder, backgroundColor: colors.premiumTint },
+  setRow: { borderColor: colors.accentBright, backgroundColor: colors.accentTint },
   texts: { flex: 1 },
 });

@@ -1,13 +1,15 @@
 import Slider from '@react-native-community/slider';
 import { StyleSheet, View } from 'react-native';
 import { Field } from '../../../components/fields/Field.jsx';
-import { COLORS, SIZES, SPACING } from '../../../constants/theme.js';
+import { SIZES, SPACING } from '../../../constants/theme.js';
+import { useTheme } from '../../../theme/useTheme.js';
 
 const INDEX_OFFSETS = { increment: 1, decrement: -1 };
 const ACCESSIBILITY_ACTIONS = Object.keys(INDEX_OFFSETS).map(name => ({ name }));
 
 /** A slider over the ascending `steps`. A `value` between two steps is drawn at the higher one. */
 export function SliderField({ label, steps, value, valueText, onChange }) {
+  const { colors } = useTheme();
   const stepIndex = steps.findIndex(step => step >= value);
 
   function selectStep(index) {
@@ -38,9 +40,9 @@ export function SliderField({ label, steps, value, valueText, onChange }) {
             value={stepIndex + 1}
             onValueChange={position => selectStep(Math.round(position) - 1)}
             tapToSeek
-            minimumTrackTintColor={COLORS.accentBright}
-            maximumTrackTintColor={COLORS.border}
-            thumbTintColor={COLORS.accentBright}
+            minimumTrackTintColor={colors.accentBright}
+            maximumTrackTintColor={colors.border}
+            thumbTintColor={colors.accentBright}
             style={styles.slider}
           />
         </View>

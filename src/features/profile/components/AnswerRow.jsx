@@ -1,15 +1,17 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { Badge } from '../../../components/Badge.jsx';
 import { MemberText } from '../../../components/MemberText.jsx';
-import { COLORS, SPACING } from '../../../constants/theme.js';
+import { SPACING } from '../../../constants/theme.js';
+import { useTheme } from '../../../theme/useTheme.js';
 
 /** A label and its answer, which wraps below it when long. `badge` holds the props of a Badge. */
 export function AnswerRow({ label, answer, badge }) {
+  const { styles } = useTheme(createStyles);
   return (
     <View accessible style={styles.row}>
       <View style={styles.label}>
-        <AppText variant="secondary" color={COLORS.textSecondary}>
+        <AppText variant="secondary" color="textSecondary">
           {label}
         </AppText>
         {badge && <Badge {...badge} style={styles.badge} />}
@@ -19,7 +21,7 @@ export function AnswerRow({ label, answer, badge }) {
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -29,7 +31,7 @@ const styles = StyleSheet.create({
     rowGap: SPACING.xs,
     paddingTop: SPACING.sm,
     borderTopWidth: 1,
-    borderTopColor: COLORS.surface,
+    borderTopColor: colors.separator,
   },
   label: { flexDirection: 'row', alignItems: 'center', gap: SPACING.s },
   badge: { paddingVertical: 2 },

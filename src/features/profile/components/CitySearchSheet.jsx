@@ -8,7 +8,7 @@ import { ListRow } from '../../../components/lists/ListRow.jsx';
 import { QueryContent } from '../../../components/QueryContent.jsx';
 import { BottomSheet } from '../../../components/sheets/BottomSheet.jsx';
 import { ListSkeleton } from '../../../components/Skeleton.jsx';
-import { COLORS, SPACING } from '../../../constants/theme.js';
+import { SPACING } from '../../../constants/theme.js';
 import { useOptions } from '../../../i18n/useOptions.js';
 import { useCitySearch } from '../api.js';
 import { MAX_CITY_QUERY_LENGTH, MIN_CITY_QUERY_LENGTH } from '@wiama/common/schemas/profile.js';
@@ -52,7 +52,7 @@ function CityResults({ query, onSelect }) {
         renderItem={({ item }) => <CityRow city={item} onSelect={onSelect} />}
         keyboardShouldPersistTaps="handled"
         ListFooterComponent={
-          <AppText variant="caption" color={COLORS.textSecondary} isCentered style={styles.credit}>
+          <AppText variant="caption" color="textSecondary" isCentered style={styles.credit}>
             {t('profile.citySearch.credit')}
           </AppText>
         }
@@ -87,7 +87,7 @@ function CitySearch({ onSelect }) {
       {query.length >= MIN_CITY_QUERY_LENGTH ? (
         <CityResults query={query} onSelect={onSelect} />
       ) : (
-        <AppText variant="secondary" color={COLORS.textSecondary}>
+        <AppText variant="secondary" color="textSecondary">
           {t('profile.citySearch.hint')}
         </AppText>
       )}

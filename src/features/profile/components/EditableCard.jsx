@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { Touchable } from '../../../components/Touchable.jsx';
-import { COLORS, RADII, SIZES, SPACING } from '../../../constants/theme.js';
+import { RADII, SIZES, SPACING } from '../../../constants/theme.js';
+import { useTheme } from '../../../theme/useTheme.js';
 
 /** A white card with a title and an Edit button. */
 export function EditableCard({ title, onEdit, children }) {
   const { t } = useTranslation();
+  const { styles } = useTheme(createStyles);
   return (
     <View style={styles.card}>
       <View style={styles.header}>
@@ -18,7 +20,7 @@ export function EditableCard({ title, onEdit, children }) {
           onPress={onEdit}
           style={styles.editButton}
         >
-          <AppText variant="secondaryBold" color={COLORS.accent}>
+          <AppText variant="secondaryBold" color="accent">
             {t('profile.edit.action')}
           </AppText>
         </Touchable>
@@ -28,9 +30,9 @@ export function EditableCard({ title, onEdit, children }) {
   );
 }
 
-const styles = StyleSheet.create({
-  card: { borderRadius: RADII.group, backgroundColor: COLORS.white },
-  header: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.m },
+const createStyles = colors => ({
+  card: { borderRadius: RADII.group, backgroundColor: colors.card },
+  header: { flexDirection: 'row', alignItems: 'center', paddingStart: SPACING.m },
   title: { flex: 1 },
   editButton: {
     minHeight: SIZES.headerButton,

@@ -1,19 +1,21 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { Gradient } from '../../../components/Gradient.jsx';
 import { Icon } from '../../../components/Icon.jsx';
 import { Lattice } from '../../../components/Lattice.jsx';
-import { COLORS, RADII, SPACING } from '../../../constants/theme.js';
+import { RADII, SPACING } from '../../../constants/theme.js';
+import { useTheme } from '../../../theme/useTheme.js';
 
 /** A card that takes the free height of a screen. `children` follow its caption. */
 export function IllustratedCard({ iconName, title, caption, children }) {
+  const { styles } = useTheme(createStyles);
   return (
     <View aria-live="polite" style={styles.card}>
-      <Lattice color={COLORS.accentBright} opacity={0.18} isFading />
+      <Lattice color="accentBright" opacity={0.18} isFading />
       <View style={styles.outerDisc}>
         <View style={styles.innerDisc}>
           <Gradient />
-          <Icon name={iconName} size={28} color={COLORS.white} />
+          <Icon name={iconName} size={28} color="onDark" />
         </View>
       </View>
       {title && (
@@ -21,7 +23,7 @@ export function IllustratedCard({ iconName, title, caption, children }) {
           {title}
         </AppText>
       )}
-      <AppText variant="secondary" color={COLORS.textSecondary} isCentered>
+      <AppText variant="secondary" color="textSecondary" isCentered>
         {caption}
       </AppText>
       {children}
@@ -29,7 +31,7 @@ export function IllustratedCard({ iconName, title, caption, children }) {
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   card: {
     flexGrow: 1,
     maxHeight: 320,
@@ -37,14 +39,14 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     padding: SPACING.m,
     borderRadius: RADII.card,
-    backgroundColor: COLORS.tint,
+    backgroundColor: colors.accentTint,
     overflow: 'hidden',
   },
   outerDisc: {
     marginBottom: SPACING.s,
     padding: SPACING.sm,
     borderRadius: RADII.pill,
-    backgroundColor: COLORS.tintStrong,
+    backgroundColor: colors.accentTintStrong,
   },
   innerDisc: {
     width: 60,

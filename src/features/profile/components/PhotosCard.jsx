@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { Notice } from '../../../components/Notice.jsx';
 import { Touchable } from '../../../components/Touchable.jsx';
-import { COLORS, SPACING } from '../../../constants/theme.js';
+import { SPACING } from '../../../constants/theme.js';
 import { AddPhotoTile } from '../../photos/components/AddPhotoTile.jsx';
 import { OwnPhotoTile } from '../../photos/components/OwnPhotoTile.jsx';
 import { getPhotoStatus } from '../../photos/photoRules.js';
@@ -51,7 +51,7 @@ export function PhotosCard({ photos }) {
         )}
       </View>
       {photos.map(renderRejection)}
-      <AppText variant="secondary" color={COLORS.textSecondary}>
+      <AppText variant="secondary" color="textSecondary">
         {t('profile.photosNote')}
       </AppText>
     </EditableCard>

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { Badge } from '../../../components/Badge.jsx';
 import { MemberPhoto } from '../../../components/MemberPhoto.jsx';
-import { COLORS, RADII, SPACING } from '../../../constants/theme.js';
+import { RADII, SPACING } from '../../../constants/theme.js';
+import { useTheme } from '../../../theme/useTheme.js';
 import { getToday } from '../birthDates.js';
 import { calculateAge } from '@wiama/common/age.js';
 
@@ -18,6 +19,7 @@ const VERIFICATION_BADGES = {
 /** The member's portrait, name, age and verification. The portrait overlaps the view above. */
 export function ProfileHeader({ profile, mainPhoto }) {
   const { t } = useTranslation();
+  const { styles } = useTheme(createStyles);
   const age = calculateAge(profile.birthDate, getToday());
   return (
     <View style={styles.header}>
@@ -35,8 +37,8 @@ export function ProfileHeader({ profile, mainPhoto }) {
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   header: { alignItems: 'center', gap: SPACING.xs, marginTop: -AVATAR_SIZE / 2 - SPACING.xs },
-  avatarBorder: { padding: SPACING.xs, borderRadius: RADII.pill, backgroundColor: COLORS.white },
+  avatarBorder: { padding: SPACING.xs, borderRadius: RADII.pill, backgroundColor: colors.card },
   avatar: { width: AVATAR_SIZE, height: AVATAR_SIZE, borderRadius: RADII.pill },
 });

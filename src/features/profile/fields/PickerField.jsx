@@ -1,15 +1,16 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { Field } from '../../../components/fields/Field.jsx';
 import { Icon } from '../../../components/Icon.jsx';
 import { PickerSheet } from '../../../components/sheets/PickerSheet.jsx';
 import { Touchable } from '../../../components/Touchable.jsx';
-import { COLORS, RADII, SIZES, SPACING } from '../../../constants/theme.js';
+import { RADII, SIZES, SPACING } from '../../../constants/theme.js';
+import { useTheme } from '../../../theme/useTheme.js';
 
 /** A box that lists the chosen `options` and opens a PickerSheet. Other props are those of Field. */
 export function PickerField(props) {
   const { options, value: values, maxCount, placeholder, onChange, ...fieldProps } = props;
+  const { styles } = useTheme(createStyles);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const labels = values.map(value => options.find(option => option.value === value).label);
   const summary = labels.join(', ') || placeholder;
@@ -21,10 +22,7 @@ export function PickerField(props) {
         onPress={() => setIsSheetOpen(true)}
         style={[styles.box, fieldProps.errorCode && styles.invalidBox]}
       >
-        <AppText
-          color={values.length > 0 ? COLORS.text : COLORS.textSecondary}
-          style={styles.summary}
-        >
+        <AppText color={values.length > 0 ? 'text' : 'textSecondary'} style={styles.summary}>
           {summary}
         </AppText>
         <Icon name="chevron-down" size={18} />
@@ -43,7 +41,7 @@ export function PickerField(props) {
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   box: {
     minHeight: SIZES.button,
     flexDirection: 'row',
@@ -52,8 +50,8 @@ const styles = StyleSheet.create({
     padding: SPACING.m,
     borderRadius: RADII.control,
     borderWidth: 1,
-    borderColor: COLORS.border,
+    borderColor: colors.border,
   },
-  invalidBox: { borderColor: COLORS.destructive },
+  invalidBox: { borderColor: colors.destructive },
   summary: { flex: 1 },
 });

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components/Screen.jsx';
 import { ScreenHeader } from '../../../components/ScreenHeader.jsx';
 import { ScrollBody } from '../../../components/ScrollBody.jsx';
-import { COLORS, SPACING } from '../../../constants/theme.js';
+import { SPACING } from '../../../constants/theme.js';
 import { useAccount } from '../../account/api.js';
 import { EditableCard } from '../components/EditableCard.jsx';
 import { PhotosCard } from '../components/PhotosCard.jsx';
@@ -17,7 +17,7 @@ export function EditProfileScreen({ navigation }) {
   const { profile, photos } = useAccount();
 
   return (
-    <Screen backgroundColor={COLORS.groupedBackground}>
+    <Screen backgroundColor="groupedBackground">
       <ScreenHeader title={t('profile.menu.edit')} />
       <ScrollBody gutter={SPACING.m}>
         {profile.revisionStatus && <RevisionNotice profile={profile} />}

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Gradient } from '../../../components/Gradient.jsx';
 import { IconButton } from '../../../components/IconButton.jsx';
 import { Lattice } from '../../../components/Lattice.jsx';
 import { Screen } from '../../../components/Screen.jsx';
-import { COLORS, RADII, SPACING } from '../../../constants/theme.js';
+import { RADII, SPACING } from '../../../constants/theme.js';
+import { useTheme } from '../../../theme/useTheme.js';
 import { useAccount } from '../../account/api.js';
 import { findMainPhoto } from '../../photos/photoRules.js';
 import { PhotosCard } from '../components/PhotosCard.jsx';
@@ -14,13 +15,14 @@ import { VisibilityNotice } from '../components/VisibilityNotice.jsx';
 
 export function MyProfileScreen({ navigation }) {
   const { t } = useTranslation();
+  const { styles } = useTheme(createStyles);
   const { user, profile, photos } = useAccount();
 
   return (
     <Screen
       isDark
       edges={['top']}
-      backgroundColor={COLORS.groupedBackground}
+      backgroundColor="groupedBackground"
       background={
         <View style={styles.cover}>
           <Gradient />
@@ -46,14 +48,14 @@ export function MyProfileScreen({ navigation }) {
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   // The cover stays behind the status bar while the body scrolls over it.
-  cover: { position: 'absolute', top: 0, left: 0, right: 0, height: 260 },
+  cover: { position: 'absolute', top: 0, start: 0, end: 0, height: 260 },
   content: { flexGrow: 1 },
   settingsButton: {
     alignSelf: 'flex-end',
     marginTop: SPACING.s,
-    marginRight: SPACING.m,
+    marginEnd: SPACING.m,
     marginBottom: SPACING.xl,
   },
   body: {
@@ -61,8 +63,8 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.m,
     paddingBottom: SPACING.m,
-    borderTopLeftRadius: RADII.card,
-    borderTopRightRadius: RADII.card,
-    backgroundColor: COLORS.groupedBackground,
+    borderTopStartRadius: RADII.card,
+    borderTopEndRadius: RADII.card,
+    backgroundColor: colors.groupedBackground,
   },
 });

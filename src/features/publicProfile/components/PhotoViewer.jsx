@@ -1,13 +1,14 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { BackButton } from '../../../components/BackButton.jsx';
 import { IconButton } from '../../../components/IconButton.jsx';
 import { MemberPhoto } from '../../../components/MemberPhoto.jsx';
 import { Touchable } from '../../../components/Touchable.jsx';
-import { COLORS, RADII, SIZES, SPACING } from '../../../constants/theme.js';
+import { RADII, SIZES, SPACING } from '../../../constants/theme.js';
 import { useAccountScope } from '../../../services/session/AccountScope.jsx';
+import { useTheme } from '../../../theme/useTheme.js';
 import { ReportSheet } from '../../safety/components/ReportSheet.jsx';
 import { PhotoPager } from './PhotoPager.jsx';
 import { ViewerPhoto } from './ViewerPhoto.jsx';
@@ -15,6 +16,7 @@ import { ViewerPhoto } from './ViewerPhoto.jsx';
 /** The photos of `profile`, which must have at least one, with thumbnails and a report button. */
 export function PhotoViewer({ profile, initialIndex }) {
   const { t } = useTranslation();
+  const { styles } = useTheme(createStyles);
   const isOwnProfile = useAccountScope().userId === profile.userId;
   const pagerRef = useRef(null);
   const [selectedIndex, setSelectedIndex] = useState(initialIndex);
@@ -29,10 +31,10 @@ export function PhotoViewer({ profile, initialIndex }) {
       <View style={styles.header}>
         <BackButton isClose isOnDark />
         <View style={styles.titles}>
-          <AppText role="heading" variant="headline" color={COLORS.white} numberOfLines={1}>
+          <AppText role="heading" variant="headline" color="onDark" numberOfLines={1}>
             {profile.firstName}
           </AppText>
-          <AppText variant="secondary" color={COLORS.textOnDark}>
+          <AppText variant="secondary" color="onDarkSecondary">
             {t('common.countOfTotal', getPosition(photoIndex))}
           </AppText>
         </View>
@@ -82,7 +84,7 @@ export function PhotoViewer({ profile, initialIndex }) {
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -96,8 +98,8 @@ const styles = StyleSheet.create({
     padding: 2,
     borderRadius: RADII.control,
     borderWidth: 2,
-    borderColor: COLORS.transparent,
+    borderColor: colors.transparent,
   },
-  selectedFrame: { borderColor: COLORS.white },
+  selectedFrame: { borderColor: colors.onDark },
   thumbnail: { width: SIZES.headerButton, height: 60, borderRadius: RADII.tile },
 });

@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { Icon } from '../../../components/Icon.jsx';
 import { RowLayout } from '../../../components/lists/RowLayout.jsx';
-import { COLORS, RADII, SPACING } from '../../../constants/theme.js';
+import { RADII, SPACING } from '../../../constants/theme.js';
 import { useOptions } from '../../../i18n/useOptions.js';
+import { useTheme } from '../../../theme/useTheme.js';
 import { useAccount } from '../../account/api.js';
 
 const BACKGROUND_ICON_NAMES = {
@@ -28,12 +29,13 @@ function Section({ title, style, children }) {
 /** `isShared` marks an answer that the viewer also gave. */
 function AnswerChip({ answer, isShared }) {
   const { t } = useTranslation();
+  const { styles } = useTheme(createStyles);
   return (
     <View style={[styles.chip, isShared && styles.sharedChip]}>
       {isShared && <Icon name="checkmark" size={16} />}
       <AppText
         variant="secondary"
-        color={isShared ? COLORS.accent : COLORS.text}
+        color={isShared ? 'accent' : 'text'}
         aria-label={isShared ? t('discovery.fields.sharedAnswer', { answer }) : undefined}
         style={styles.answer}
       >
@@ -46,6 +48,7 @@ function AnswerChip({ answer, isShared }) {
 /** Every answer of `profile` that its heading and bio do not show. */
 export function ProfileFields({ profile }) {
   const { t } = useTranslation();
+  const { styles } = useTheme(createStyles);
   const { getOptionLabel } = useOptions();
   const viewerProfile = useAccount(account => account.profile);
   const isOwnProfile = viewerProfile.userId === profile.userId;
@@ -98,7 +101,7 @@ export function ProfileFields({ profile }) {
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   chips: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -115,8 +118,8 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.s,
     borderRadius: RADII.pill,
     borderWidth: 1,
-    borderColor: COLORS.border,
+    borderColor: colors.border,
   },
-  sharedChip: { borderColor: COLORS.tintStrong, backgroundColor: COLORS.tint },
+  sharedChip: { borderColor: colors.accentTintStrong, backgroundColor: colors.accentTint },
   answer: { flexShrink: 1 },
 });

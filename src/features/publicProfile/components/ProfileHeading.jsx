@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { Icon } from '../../../components/Icon.jsx';
-import { COLORS, SPACING } from '../../../constants/theme.js';
+import { SPACING } from '../../../constants/theme.js';
 import { ScoreRing } from './ScoreRing.jsx';
 
 const MAX_SHORT_NAME_LENGTH = 9;
@@ -17,17 +17,14 @@ export function ProfileHeading({ profile, isOnCard, children }) {
           <AppText
             role={isOnCard ? undefined : 'heading'}
             variant={profile.firstName.length > MAX_SHORT_NAME_LENGTH ? 'smallTitle' : 'title'}
-            color={isOnCard ? COLORS.white : COLORS.text}
+            color={isOnCard ? 'onDark' : 'text'}
             style={styles.name}
           >
             {t('common.nameAndAge', { name: profile.firstName, age: profile.age })}
           </AppText>
           {profile.isVerified && (
             <View accessible role="img" aria-label={t('discovery.verified')}>
-              <Icon
-                name="shield-checkmark"
-                color={isOnCard ? COLORS.successOnDark : COLORS.success}
-              />
+              <Icon name="shield-checkmark" color={isOnCard ? 'successOnDark' : 'success'} />
             </View>
           )}
         </View>

@@ -62,7 +62,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   counter: {
     position: 'absolute',
-    right: SPACING.m,
+    end: SPACING.m,
     bottom: RADII.sheet + SPACING.l,
     pointerEvents: 'none',
   },

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { AppText } from '../../../components/AppText.jsx';
 import { Badge } from '../../../components/Badge.jsx';
 import { MemberText } from '../../../components/MemberText.jsx';
 import { Skeleton, SkeletonBlock } from '../../../components/Skeleton.jsx';
-import { COLORS, RADII, SPACING } from '../../../constants/theme.js';
+import { RADII, SPACING } from '../../../constants/theme.js';
+import { useTheme } from '../../../theme/useTheme.js';
 import { ProfileFields } from './ProfileFields.jsx';
 import { ProfileHeading } from './ProfileHeading.jsx';
 import { ProfilePhotos } from './ProfilePhotos.jsx';
@@ -18,6 +19,7 @@ import { ScoreBreakdown } from './ScoreBreakdown.jsx';
  */
 export function PublicProfile({ profile, actions, onScroll, children }) {
   const { t } = useTranslation();
+  const { styles } = useTheme(createStyles);
   const details = [
     profile.profession,
     profile.city,
@@ -39,7 +41,7 @@ export function PublicProfile({ profile, actions, onScroll, children }) {
           />
         )}
         <ProfileHeading profile={profile}>
-          <AppText variant="secondary" color={COLORS.textSecondary}>
+          <AppText variant="secondary" color="textSecondary">
             {details.join('\u00A0· ')}
           </AppText>
         </ProfileHeading>
@@ -55,6 +57,7 @@ export function PublicProfile({ profile, actions, onScroll, children }) {
 }
 
 export function PublicProfileSkeleton() {
+  const { styles } = useTheme(createStyles);
   return (
     <Skeleton>
       <SkeletonBlock style={styles.skeletonPhoto} />
@@ -68,13 +71,13 @@ export function PublicProfileSkeleton() {
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   roundedEdge: {
     height: RADII.sheet,
     marginTop: -RADII.sheet,
-    borderTopLeftRadius: RADII.sheet,
-    borderTopRightRadius: RADII.sheet,
-    backgroundColor: COLORS.white,
+    borderTopStartRadius: RADII.sheet,
+    borderTopEndRadius: RADII.sheet,
+    backgroundColor: colors.background,
   },
   body: { gap: SPACING.m, paddingHorizontal: SPACING.l, paddingBottom: SPACING.l },
   superLike: { alignSelf: 'flex-start', marginBottom: -SPACING.sm },

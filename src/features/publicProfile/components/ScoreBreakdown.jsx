@@ -1,13 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
-import { COLORS, RADII, SPACING } from '../../../constants/theme.js';
+import { RADII, SPACING } from '../../../constants/theme.js';
+import { useTheme } from '../../../theme/useTheme.js';
 import { roundBreakdown } from '../compatibility.js';
 
 const MIN_COMPATIBLE_SCORE = 60;
 
 function BreakdownRow({ part, points, maxPoints }) {
   const { t } = useTranslation();
+  const { styles } = useTheme(createStyles);
   const partName = t(`discovery.breakdown.parts.${part}`);
   return (
     <View
@@ -22,7 +24,7 @@ function BreakdownRow({ part, points, maxPoints }) {
       <View style={styles.track}>
         <View style={[styles.bar, { width: `${(100 * points) / maxPoints}%` }]} />
       </View>
-      <AppText variant="secondary" color={COLORS.textSecondary} style={styles.points}>
+      <AppText variant="secondary" color="textSecondary" style={styles.points}>
         {[points, maxPoints].join('/')}
       </AppText>
     </View>
@@ -31,6 +33,7 @@ function BreakdownRow({ part, points, maxPoints }) {
 
 export function ScoreBreakdown({ score, scoreBreakdown }) {
   const { t } = useTranslation();
+  const { styles } = useTheme(createStyles);
   const titleKey = score >= MIN_COMPATIBLE_SCORE ? 'title' : 'lowScoreTitle';
   return (
     <View style={styles.card}>
@@ -44,16 +47,16 @@ export function ScoreBreakdown({ score, scoreBreakdown }) {
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   card: {
     gap: SPACING.s,
     padding: SPACING.m,
     borderRadius: RADII.group,
-    backgroundColor: COLORS.groupedBackground,
+    backgroundColor: colors.fillSubtle,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.s },
   partName: { minWidth: 88 },
-  track: { flex: 1, height: 6, borderRadius: RADII.pill, backgroundColor: COLORS.border },
-  bar: { flex: 1, borderRadius: RADII.pill, backgroundColor: COLORS.accentBright },
+  track: { flex: 1, height: 6, borderRadius: RADII.pill, backgroundColor: colors.border },
+  bar: { flex: 1, borderRadius: RADII.pill, backgroundColor: colors.accentBright },
   points: { minWidth: 44, textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

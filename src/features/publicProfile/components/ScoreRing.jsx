@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Circle, Svg } from 'react-native-svg';
 import { AppText } from '../../../components/AppText.jsx';
-import { COLORS } from '../../../constants/theme.js';
+import { useTheme } from '../../../theme/useTheme.js';
 
 const STROKE_WIDTH = 4.5;
 const MIN_SIZE_FOR_LARGE_TEXT = 60;
@@ -10,6 +10,7 @@ const MIN_SIZE_FOR_LARGE_TEXT = 60;
 /** The compatibility `score`, from 0 to 100, as a ring around its percentage. */
 export function ScoreRing({ score, size = 66, isOnDark }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const center = size / 2;
   const radius = center - STROKE_WIDTH / 2;
   const circumference = 2 * Math.PI * radius;
@@ -29,10 +30,13 @@ export function ScoreRing({ score, size = 66, isOnDark }) {
       style={[styles.ring, { width: size, height: size }]}
     >
       <Svg width={size} height={size} style={StyleSheet.absoluteFill}>
-        <Circle {...circleProps} stroke={isOnDark ? COLORS.lightOverlay : COLORS.tintStrong} />
         <Circle
           {...circleProps}
-          stroke={isOnDark ? COLORS.white : COLORS.accentBright}
+          stroke={isOnDark ? colors.lightOverlay : colors.accentTintStrong}
+        />
+        <Circle
+          {...circleProps}
+          stroke={isOnDark ? colors.onDark : colors.accentBright}
           strokeLinecap="round"
           strokeDasharray={[(circumference * score) / 100, circumference]}
           transform={`rotate(-90 ${center} ${center})`}
@@ -40,7 +44,7 @@ export function ScoreRing({ score, size = 66, isOnDark }) {
       </Svg>
       <AppText
         variant={size >= MIN_SIZE_FOR_LARGE_TEXT ? 'bodyBold' : 'captionBold'}
-        color={isOnDark ? COLORS.white : COLORS.accent}
+        color={isOnDark ? 'onDark' : 'accent'}
         maxFontSizeMultiplier={1}
       >
         {t('discovery.percentage', { score })}

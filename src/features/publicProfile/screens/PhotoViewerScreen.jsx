@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/EmptyState.jsx';
 import { Screen } from '../../../components/Screen.jsx';
 import { ScreenHeader } from '../../../components/ScreenHeader.jsx';
-import { COLORS } from '../../../constants/theme.js';
 import { useProfile } from '../api.js';
 import { PhotoViewer } from '../components/PhotoViewer.jsx';
 import { ProfileQueryContent } from '../components/ProfileQueryContent.jsx';
@@ -17,7 +16,7 @@ export function PhotoViewerScreen({ route }) {
 
   if (query.data?.photos.length > 0) {
     return (
-      <Screen isDark backgroundColor={COLORS.dark}>
+      <Screen isDark backgroundColor="darkSurface">
         <PhotoViewer profile={query.data} initialIndex={photoIndex} />
       </Screen>
     );

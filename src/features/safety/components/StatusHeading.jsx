@@ -3,7 +3,7 @@ import { AppText } from '../../../components/AppText.jsx';
 import { Gradient } from '../../../components/Gradient.jsx';
 import { Icon } from '../../../components/Icon.jsx';
 import { Lattice } from '../../../components/Lattice.jsx';
-import { COLORS, RADII, SPACING } from '../../../constants/theme.js';
+import { RADII, SPACING } from '../../../constants/theme.js';
 
 /** The top of a screen that announces something. */
 export function StatusHeading({ iconName, title, message }) {
@@ -12,12 +12,12 @@ export function StatusHeading({ iconName, title, message }) {
       <View style={styles.iconTile}>
         <Gradient />
         <Lattice opacity={0.18} />
-        <Icon name={iconName} size={34} color={COLORS.white} />
+        <Icon name={iconName} size={34} color="onDark" />
       </View>
       <AppText role="heading" variant="title">
         {title}
       </AppText>
-      <AppText color={COLORS.textSecondary}>{message}</AppText>
+      <AppText color="textSecondary">{message}</AppText>
     </View>
   );
 }

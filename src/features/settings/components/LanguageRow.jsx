@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { RowLayout } from '../../../components/lists/RowLayout.jsx';
 import { LocaleToggle } from '../../../components/LocaleToggle.jsx';
-import { COLORS } from '../../../constants/theme.js';
+import { useTheme } from '../../../theme/useTheme.js';
 
 export function LanguageRow() {
   const { t } = useTranslation();
+  const { styles } = useTheme(createStyles);
   return (
     <RowLayout iconName="language-outline" label={t('settings.language')}>
       <LocaleToggle style={styles.toggle} />
@@ -13,6 +13,6 @@ export function LanguageRow() {
   );
 }
 
-const styles = StyleSheet.create({
-  toggle: { backgroundColor: COLORS.groupedBackground },
+const createStyles = colors => ({
+  toggle: { backgroundColor: colors.fillSubtle },
 });

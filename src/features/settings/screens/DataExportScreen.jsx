@@ -4,7 +4,7 @@ import { QueryContent } from '../../../components/QueryContent.jsx';
 import { Screen } from '../../../components/Screen.jsx';
 import { ScreenHeader } from '../../../components/ScreenHeader.jsx';
 import { Skeleton, SkeletonBlock } from '../../../components/Skeleton.jsx';
-import { COLORS, RADII, SPACING } from '../../../constants/theme.js';
+import { RADII, SPACING } from '../../../constants/theme.js';
 import { useExportQuery } from '../api.js';
 import { ExportDetails } from '../components/ExportDetails.jsx';
 
@@ -21,7 +21,7 @@ export function DataExportScreen() {
   const { t } = useTranslation();
   const exportQuery = useExportQuery();
   return (
-    <Screen backgroundColor={COLORS.groupedBackground}>
+    <Screen backgroundColor="groupedBackground">
       <ScreenHeader title={t('settings.export.title')} />
       <QueryContent query={exportQuery} skeleton={<ExportSkeleton />}>
         {dataExport => <ExportDetails dataExport={dataExport} />}

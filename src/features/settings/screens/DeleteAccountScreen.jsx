@@ -9,7 +9,7 @@ import { Notice } from '../../../components/Notice.jsx';
 import { Screen } from '../../../components/Screen.jsx';
 import { ScreenHeader } from '../../../components/ScreenHeader.jsx';
 import { ScrollBody } from '../../../components/ScrollBody.jsx';
-import { COLORS, SPACING } from '../../../constants/theme.js';
+import { SPACING } from '../../../constants/theme.js';
 import { useIsOnline } from '../../../services/deviceStatus.js';
 import { useAccount } from '../../account/api.js';
 import { useDeleteAccount } from '../api.js';
@@ -40,9 +40,7 @@ export function DeleteAccountScreen() {
           />
         }
       >
-        <AppText color={COLORS.textSecondary}>
-          {t(`settings.deletion.introduction.${status}`)}
-        </AppText>
+        <AppText color="textSecondary">{t(`settings.deletion.introduction.${status}`)}</AppText>
         <View>
           <RowLayout iconName="eye-off-outline" label={t('settings.deletion.hidden')} />
           <RowLayout iconName="trash-outline" label={t('settings.deletion.purged')} />

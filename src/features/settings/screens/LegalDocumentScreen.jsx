@@ -5,7 +5,7 @@ import { ListGroup } from '../../../components/lists/ListGroup.jsx';
 import { Screen } from '../../../components/Screen.jsx';
 import { ScreenHeader } from '../../../components/ScreenHeader.jsx';
 import { ScrollBody } from '../../../components/ScrollBody.jsx';
-import { COLORS, SPACING } from '../../../constants/theme.js';
+import { SPACING } from '../../../constants/theme.js';
 import { SummaryCard } from '../components/SummaryCard.jsx';
 import { SupportRow } from '../components/SupportRow.jsx';
 import { ICON_NAME_BY_DOCUMENT } from '../legalDocuments.js';
@@ -31,7 +31,7 @@ export function LegalDocumentScreen({ route }) {
   });
 
   return (
-    <Screen backgroundColor={COLORS.groupedBackground}>
+    <Screen backgroundColor="groupedBackground">
       <ScreenHeader title={title} />
       <ScrollBody gutter={SPACING.m}>
         <SummaryCard iconName={ICON_NAME_BY_DOCUMENT[document]} {...summary} />
@@ -41,7 +41,7 @@ export function LegalDocumentScreen({ route }) {
               <AppText role="heading" variant="bodyBold">
                 {heading}
               </AppText>
-              <AppText color={COLORS.textSecondary}>{text}</AppText>
+              <AppText color="textSecondary">{text}</AppText>
             </View>
           ))}
         </ListGroup>

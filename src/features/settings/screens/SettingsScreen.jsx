@@ -4,7 +4,7 @@ import { ListRow } from '../../../components/lists/ListRow.jsx';
 import { Screen } from '../../../components/Screen.jsx';
 import { ScreenHeader } from '../../../components/ScreenHeader.jsx';
 import { ScrollBody } from '../../../components/ScrollBody.jsx';
-import { COLORS, SPACING } from '../../../constants/theme.js';
+import { SPACING } from '../../../constants/theme.js';
 import { useAccount } from '../../account/api.js';
 import { NotificationPrompt } from '../../notifications/components/NotificationPrompt.jsx';
 import { PauseRow } from '../../profile/components/PauseRow.jsx';
@@ -19,7 +19,7 @@ export function SettingsScreen({ navigation }) {
   const isPaused = useAccount(account => account.user.isPaused);
 
   return (
-    <Screen backgroundColor={COLORS.groupedBackground}>
+    <Screen backgroundColor="groupedBackground">
       <ScreenHeader title={t('settings.title')} />
       <ScrollBody gutter={SPACING.m}>
         <ListGroup>

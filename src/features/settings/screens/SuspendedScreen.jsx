@@ -3,7 +3,6 @@ import { LegalLinks } from '../../../components/LegalLinks.jsx';
 import { Notice } from '../../../components/Notice.jsx';
 import { Screen } from '../../../components/Screen.jsx';
 import { ScrollBody } from '../../../components/ScrollBody.jsx';
-import { COLORS } from '../../../constants/theme.js';
 import { useOptions } from '../../../i18n/useOptions.js';
 import { useAccount } from '../../account/api.js';
 import { StatusHeading } from '../../safety/components/StatusHeading.jsx';
@@ -17,7 +16,7 @@ export function SuspendedScreen() {
   const reasonLines = [getOptionLabel('moderationReason', suspensionReason), suspensionNote];
 
   return (
-    <Screen backgroundColor={COLORS.groupedBackground}>
+    <Screen backgroundColor="groupedBackground">
       <ScrollBody>
         <StatusHeading
           iconName="lock-closed"

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { Icon } from '../../../components/Icon.jsx';
-import { COLORS, SPACING } from '../../../constants/theme.js';
+import { SPACING } from '../../../constants/theme.js';
 import { PREMIUM_DAILY_SUPER_LIKE_LIMIT } from '@wiama/common/limits.js';
 
 const BENEFITS = ['discoveries', 'likes', 'filters', 'superLikes'];
@@ -13,7 +13,7 @@ export function BenefitList({ highlightedBenefit, isCompact }) {
     <View style={isCompact ? styles.compactList : styles.list}>
       {BENEFITS.map(benefit => (
         <View key={benefit} style={styles.row}>
-          <Icon name="checkmark-circle" size={isCompact ? 22 : 26} color={COLORS.accentBright} />
+          <Icon name="checkmark-circle" size={isCompact ? 22 : 26} color="accentBright" />
           <AppText
             variant={benefit === highlightedBenefit ? 'bodyBold' : 'body'}
             style={styles.label}

@@ -1,14 +1,15 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { Badge } from '../../../components/Badge.jsx';
 import { Touchable } from '../../../components/Touchable.jsx';
-import { COLORS, RADII, SPACING } from '../../../constants/theme.js';
+import { RADII, SPACING } from '../../../constants/theme.js';
+import { useTheme } from '../../../theme/useTheme.js';
 import { formatPrice, getMonthlyPrice } from '../pricing.js';
 
 /** One package. The billed price is its largest text, as the stores' review rules require. */
 export function PackageCard({ storePackage, savingPercent, isSelected, onPress }) {
   const { t, i18n } = useTranslation();
+  const { styles } = useTheme(createStyles);
   const { monthCount, price, currencyCode } = storePackage;
   const duration = t('subscription.duration', { count: monthCount });
   const billedPrice = formatPrice(price, currencyCode, i18n.language);
@@ -31,14 +32,14 @@ export function PackageCard({ storePackage, savingPercent, isSelected, onPress }
       <AppText variant="title" numberOfLines={1} adjustsFontSizeToFit>
         {billedPrice}
       </AppText>
-      <AppText variant="secondary" color={COLORS.textSecondary} isCentered>
+      <AppText variant="secondary" color="textSecondary" isCentered>
         {monthlyDetail}
       </AppText>
     </Touchable>
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   card: {
     flexGrow: 1,
     flexBasis: '40%',
@@ -48,9 +49,9 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.m,
     borderRadius: RADII.card,
     borderWidth: 2,
-    borderColor: COLORS.border,
-    backgroundColor: COLORS.white,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
   },
-  selectedCard: { borderColor: COLORS.accent, backgroundColor: COLORS.tint },
+  selectedCard: { borderColor: colors.accent, backgroundColor: colors.accentTint },
   saving: { position: 'absolute', top: -13, paddingVertical: SPACING.xs },
 });

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { BrandMark } from '../../../components/BrandMark.jsx';
-import { COLORS, SPACING } from '../../../constants/theme.js';
+import { SPACING } from '../../../constants/theme.js';
 import { BenefitList } from './BenefitList.jsx';
 import { FREE_DAILY_DISCOVERY_LIMIT } from '@wiama/common/limits.js';
 
@@ -12,11 +12,13 @@ export function PaywallIntroduction({ reason, isCompact }) {
   return (
     <>
       <View style={styles.titles}>
-        {!isCompact && <BrandMark size={76} starColor="accentFill" ringColor="onFill" style={styles.mark} />}
+        {!isCompact && (
+          <BrandMark size={76} starColor="accentFill" ringColor="onFill" style={styles.mark} />
+        )}
         <AppText role="heading" variant="title" isCentered>
           {t('subscription.title')}
         </AppText>
-        <AppText variant={isCompact ? 'secondary' : 'body'} color={COLORS.textSecondary} isCentered>
+        <AppText variant={isCompact ? 'secondary' : 'body'} color="textSecondary" isCentered>
           {t(`subscription.headlines.${reason}`, { limit: FREE_DAILY_DISCOVERY_LIMIT })}
         </AppText>
       </View>

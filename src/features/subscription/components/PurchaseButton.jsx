@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText.jsx';
 import { Button } from '../../../components/Button.jsx';
-import { COLORS } from '../../../constants/theme.js';
 import { formatPrice } from '../pricing.js';
 
 /** The Buy button of `storePackage`, above its renewal terms. Other props are those of Button. */
@@ -11,7 +10,7 @@ export function PurchaseButton({ storePackage, ...buttonProps }) {
   return (
     <>
       <Button variant="gradient" label={t('subscription.buy', { price })} {...buttonProps} />
-      <AppText variant="caption" color={COLORS.textSecondary} isCentered>
+      <AppText variant="caption" color="textSecondary" isCentered>
         {t('subscription.renewalTerms', { count: storePackage.monthCount, price })}
       </AppText>
     </>

@@ -7,8 +7,9 @@ import { DoubleTapGuard } from '../../../components/DoubleTapGuard.jsx';
 import { Gradient } from '../../../components/Gradient.jsx';
 import { Lattice } from '../../../components/Lattice.jsx';
 import { Screen } from '../../../components/Screen.jsx';
-import { COLORS, GRADIENTS, SPACING } from '../../../constants/theme.js';
+import { SPACING } from '../../../constants/theme.js';
 import { useIsOnline } from '../../../services/deviceStatus.js';
+import { useTheme } from '../../../theme/useTheme.js';
 import { useAccount } from '../../account/api.js';
 import { ActiveSubscription } from '../components/ActiveSubscription.jsx';
 import { PaywallIntroduction } from '../components/PaywallIntroduction.jsx';
@@ -20,11 +21,12 @@ import { useCloseOnActivation } from '../hooks/useCloseOnActivation.js';
 const MIN_FULL_LAYOUT_HEIGHT = 690;
 
 function PaywallBackground() {
+  const { colors } = useTheme();
   return (
     <>
-      <Gradient colors={GRADIENTS.paywall} isVertical />
+      <Gradient colors={[colors.accentTint, colors.background, colors.superLikeTint]} isVertical />
       <View style={styles.lattice}>
-        <Lattice color={COLORS.accentBright} opacity={0.16} isFading />
+        <Lattice color="accentBright" opacity={0.16} isFading />
       </View>
     </>
   );
@@ -72,7 +74,7 @@ export function PaywallScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
-  lattice: { position: 'absolute', top: 0, left: 0, right: 0, height: 340 },
+  lattice: { position: 'absolute', top: 0, start: 0, end: 0, height: 340 },
   content: { flex: 1 },
   header: {
     flexDirection: 'row',
