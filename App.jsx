@@ -1,8 +1,8 @@
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppErrorBoundary } from './src/components/AppErrorBoundary.jsx';
 import { ProtectionOverlay } from './src/components/ProtectionOverlay.jsx';
+import { RootView } from './src/components/RootView.jsx';
 import { ToastHost } from './src/components/ToastHost.jsx';
 import { RootNavigator } from './src/navigation/RootNavigator.jsx';
 import { ServicesProvider } from './src/services/ServicesProvider.jsx';
@@ -12,19 +12,19 @@ import { ThemeProvider } from './src/theme/ThemeProvider.jsx';
 export function App({ services }) {
   return (
     <ServicesProvider services={services}>
-      <GestureHandlerRootView>
-        <SafeAreaProvider>
-          <KeyboardProvider>
-            <ThemeProvider>
+      <ThemeProvider>
+        <RootView>
+          <SafeAreaProvider>
+            <KeyboardProvider>
               <AppErrorBoundary>
                 <RootNavigator />
                 <ToastHost />
                 <ProtectionOverlay />
               </AppErrorBoundary>
-            </ThemeProvider>
-          </KeyboardProvider>
-        </SafeAreaProvider>
-      </GestureHandlerRootView>
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </RootView>
+      </ThemeProvider>
     </ServicesProvider>
   );
 }

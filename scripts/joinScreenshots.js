@@ -2,7 +2,7 @@
 import sharp from 'sharp';
 
 const SCREEN_NAMES = ['welcome', 'discover', 'profile-detail', 'match', 'chat'];
-const INPUT_DIRECTORY = 'build/screenshots/en-large';
+const INPUT_DIRECTORY = 'build/screenshots/en-large-light';
 const OUTPUT_PATH = 'docs/screenshots.png';
 const CORNER_RADIUS = 40;
 const GAP_WIDTH = 24;

@@ -44,3 +44,8 @@
 #root textarea {
   field-sizing: content;
 }
+
+/* The pinch gesture of the photo viewer would stop a touch from scrolling to the next photo. */
+#root div[style*='touch-action']:has(img[style*='object-fit: contain']) {
+  touch-action: pan-x !important;
+}

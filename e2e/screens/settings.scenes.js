@@ -8,6 +8,12 @@ export const settingsScenes = {
     const page = await openApp(await createWoman(server));
     await openSettings(page, t);
     await captureScreen(page, 'settings');
+    await pressButton(
+      page,
+      `${t('settings.appearance.title')}, ${t('settings.appearance.system')}`,
+    );
+    await captureScreen(page, 'settings-appearance', t('settings.appearance.systemHint'));
+    await page.getByRole('radio', { name: t('settings.appearance.system') }).click();
     await getButton(page, t('settings.deletion.title')).scrollIntoViewIfNeeded();
     await captureScreen(page, 'settings-end');
 

@@ -4,7 +4,7 @@ import notifee, {
   AuthorizationStatus,
   EventType,
 } from '@notifee/react-native';
-import { COLORS } from '../../constants/theme.js';
+import { PALETTES } from '../../theme/palettes.js';
 
 const GRANTED_STATUSES = [AuthorizationStatus.AUTHORIZED, AuthorizationStatus.PROVISIONAL];
 
@@ -25,7 +25,7 @@ async function displayNotification({ id, title, body, channel, data }) {
       // SECRET keeps the notification off a secured lock screen.
       visibility: AndroidVisibility.SECRET,
       smallIcon: 'ic_notification',
-      color: COLORS.accent,
+      color: PALETTES.light.accentFill,
       // Without a pressAction, a press does not open the app.
       pressAction: { id: 'default' },
     },

@@ -28,7 +28,7 @@ function ZoomablePhoto({ photo, label }) {
   }));
 
   return (
-    <GestureDetector gesture={pinchGesture} touchAction="pan-x">
+    <GestureDetector gesture={pinchGesture}>
       <View collapsable={false} style={styles.clearPage}>
         <Animated.View style={[styles.zoomedContent, zoomStyle]}>
           <MemberPhoto photo={photo} label={label} contentFit="contain" style={styles.fill} />

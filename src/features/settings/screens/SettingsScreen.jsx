@@ -9,6 +9,7 @@ import { useAccount } from '../../account/api.js';
 import { NotificationPrompt } from '../../notifications/components/NotificationPrompt.jsx';
 import { PauseRow } from '../../profile/components/PauseRow.jsx';
 import { AccountActions } from '../components/AccountActions.jsx';
+import { AppearanceRow } from '../components/AppearanceRow.jsx';
 import { LanguageRow } from '../components/LanguageRow.jsx';
 import { NotificationSwitchRow } from '../components/NotificationSwitchRow.jsx';
 import { SupportRow } from '../components/SupportRow.jsx';
@@ -24,6 +25,7 @@ export function SettingsScreen({ navigation }) {
       <ScrollBody gutter={SPACING.m}>
         <ListGroup>
           <LanguageRow />
+          <AppearanceRow />
         </ListGroup>
 
         <NotificationPrompt isDismissible={false} />

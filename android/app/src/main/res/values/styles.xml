@@ -1,5 +1,5 @@
 <resources xmlns:tools="http://schemas.android.com/tools">
-  <style name="AppTheme" parent="Theme.AppCompat.Light.NoActionBar">
+  <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
     <item name="colorPrimary">@color/accent</item>
     <item name="colorAccent">@color/accent</item>
     <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
@@ -8,6 +8,6 @@
     <item name="android:statusBarColor">@android:color/transparent</item>
     <item name="android:windowBackground">@drawable/launch_screen</item>
     <item name="android:windowSplashScreenAnimatedIcon" tools:targetApi="31">@drawable/splash_icon</item>
-    <item name="android:windowSplashScreenBackground" tools:targetApi="31">@color/accent</item>
+    <item name="android:windowSplashScreenBackground" tools:targetApi="31">@color/launch_background</item>
   </style>
 </resources>
