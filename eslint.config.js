@@ -1,3 +1,4 @@
+import babelParser from '@babel/eslint-parser';
 import js from '@eslint/js';
 import { createNodeResolver, importX } from 'eslint-plugin-import-x';
 import react from 'eslint-plugin-react';
@@ -115,6 +116,11 @@ export default [
       'react/jsx-no-undef': 'error',
       'react/jsx-uses-vars': 'error',
     },
+  },
+  {
+    // ESLint's own parser cannot read the models' decorators.
+    files: ['src/database/*.js'],
+    languageOptions: { parser: babelParser },
   },
   {
     ignores: [...APP_FILES, 'common/**'],

@@ -1,26 +1,24 @@
 import { Model } from '@nozbe/watermelondb';
-import { field } from '@nozbe/watermelondb/decorators/index.js';
-import { createJsonField, defineFields } from './defineFields.js';
+import { field, json } from '@nozbe/watermelondb/decorators/index.js';
+import { JSON_OPTIONS, sanitizeList, sanitizeObject } from './jsonFields.js';
 
 /** An active match. Its id is the match's id. */
 export class Chat extends Model {
   static table = 'chats';
-}
 
-defineFields(Chat, {
-  memberId: field('member_id'),
-  member: createJsonField('member'),
-  sharedPriorities: createJsonField('shared_priorities'),
-  createdAt: field('created_at'),
+  @field('member_id') memberId;
+  @json('member', sanitizeObject, JSON_OPTIONS) member;
+  @json('shared_priorities', sanitizeList, JSON_OPTIONS) sharedPriorities;
+  @field('created_at') createdAt;
   // Every change up to this version of the match has been applied.
-  version: field('version'),
+  @field('version') version;
   // Every message from this sequence onwards is cached.
-  oldestSequence: field('oldest_sequence'),
-  lastMessage: createJsonField('last_message'),
-  unreadCount: field('unread_count'),
+  @field('oldest_sequence') oldestSequence;
+  @json('last_message', sanitizeObject, JSON_OPTIONS) lastMessage;
+  @field('unread_count') unreadCount;
   // The other member has read every message up to this sequence.
-  memberReadSequence: field('member_read_sequence'),
+  @field('member_read_sequence') memberReadSequence;
   // The upToId of a message:read that the server has not acknowledged.
-  pendingReadId: field('pending_read_id'),
-  draft: field('draft'),
-});
+  @field('pending_read_id') pendingReadId;
+  @field('draft') draft;
+}

@@ -4,7 +4,8 @@ import { shallow } from 'zustand/shallow';
 function createSnapshots(records, previousSnapshots = []) {
   const previousById = new Map(previousSnapshots.map(snapshot => [snapshot.id, snapshot]));
   return records.map(record => {
-    const fieldNames = ['id', ...record.constructor.fieldNames];
+    // A model's decorated fields are the accessors of its prototype.
+    const fieldNames = ['id', ...Object.keys(Object.getPrototypeOf(record))];
     const snapshot = Object.fromEntries(fieldNames.map(name => [name, record[name]]));
     const previousSnapshot = previousById.get(record.id);
     return shallow(snapshot, previousSnapshot) ? previousSnapshot : snapshot;

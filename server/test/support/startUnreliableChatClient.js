@@ -1,10 +1,10 @@
 import { EventEmitter } from 'node:events';
-import { openDatabase } from '../../../src/database/openDatabase.js';
 import { createChatClient } from '../../../src/features/chat/client/createChatClient.js';
 import { createHttpClient } from '../../../src/services/http/createHttpClient.js';
 import { RequestError } from '../../../src/services/http/RequestError.js';
 import { createSocketClient } from '../../../src/services/socket/createSocketClient.js';
 import { createTestDatabaseFactory } from '../../../test/createTestDatabaseFactory.js';
+import { openDatabase } from '../../../test/openDatabaseInNode.js';
 
 const TIMINGS = { ackTimeoutMs: 10_000, retryDelayMs: 1, synchronizationIntervalMs: 500 };
 
