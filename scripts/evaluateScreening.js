@@ -2,7 +2,7 @@
 // model-written and model-labelled. Never tune the detector on them.
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import { screenText } from '../server/src/features/safety/screening/screenText.js';
+import { screenText } from '../server/src/features/screening/screenText.js';
 
 const SETS_DIRECTORY = path.join(import.meta.dirname, 'screeningMessages');
 

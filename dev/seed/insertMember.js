@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { runMemberTransaction } from '../../server/src/database/memberTransactions.js';
 import { hashSubject } from '../../server/src/features/auth/tokens.js';
 import { writeRenditions } from '../../server/src/images/imageFiles.js';
 import { insertRow } from './insertRow.js';
@@ -12,7 +11,7 @@ import { insertRow } from './insertRow.js';
 export function insertMember(context, { subject, user, profile, preferences, photos }) {
   const userId = randomUUID();
   const now = context.clock.now();
-  return runMemberTransaction(context.database, userId, async transaction => {
+  return context.database.runTransaction(async transaction => {
     await insertRow(transaction, 'users', {
       id: userId,
       authSubject: subject,

@@ -1,6 +1,7 @@
 import express from 'express';
 import helmet from 'helmet';
 import { createAccountRouter } from './features/account/routes.js';
+import { getAccount } from './features/account/service.js';
 import { createAuthentication, refuseSuspendedUser } from './features/auth/middleware.js';
 import { createAuthRouter } from './features/auth/routes.js';
 import { createChatRouter } from './features/chat/routes.js';
@@ -51,18 +52,18 @@ export function createHttpApp(context) {
   // Every route below is closed to a suspended member.
   app.use(refuseSuspendedUser);
   app.use(
-    createProfileRouter(context),
-    createPreferencesRouter(context),
+    createProfileRouter(context, { getAccount }),
+    createPreferencesRouter(context, { getAccount }),
     createCitiesRouter(context),
     createMediaRouter(context),
-    createPhotosRouter(context),
-    createVerificationRouter(context),
+    createPhotosRouter(context, { getAccount }),
+    createVerificationRouter(context, { getAccount }),
     createDiscoveryRouter(context),
     createLikesRouter(context),
     createMatchesRouter(context),
     createChatRouter(context),
     createNotificationsRouter(context),
-    createSubscriptionRouter(context),
+    createSubscriptionRouter(context, { getAccount }),
     createSafetyRouter(context),
     createModerationRouter(context),
   );

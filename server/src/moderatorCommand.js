@@ -1,6 +1,5 @@
 import { createLogger } from './createLogger.js';
 import { createDatabase } from './database/createDatabase.js';
-import { runMemberTransaction } from './database/memberTransactions.js';
 import { findUserByIdentifier, updateUserRole } from './features/moderation/queries.js';
 
 const USAGE = 'Usage: DATABASE_URL=<url> npm run moderator -- <grant|revoke> <user id or subject>';
@@ -14,9 +13,7 @@ async function assignRole(database, identifier, role) {
   if (!user) {
     throw new Error(`No account has the user id or sign-in subject ${identifier}`);
   }
-  await runMemberTransaction(database, user.id, transaction =>
-    updateUserRole(transaction, user.id, role),
-  );
+  await updateUserRole(database, user.id, role);
   process.stdout.write(`User ${user.id} has the role ${role}\n`);
 }
 

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, describe, it } from 'node:test';
 import { insertPopulation } from '../../../benchmarks/support/insertPopulation.js';
-import { runMemberTransaction } from '../../src/database/memberTransactions.js';
 import {
   createBlock,
   createMembers,
@@ -95,11 +94,9 @@ describe('GET /likes with Premium', () => {
     const sender = await createSender(viewer, 'like', { profile: { verification: 'pending' } });
     const likesBefore = await fetchLikes(viewer);
 
-    await runMemberTransaction(server.database, sender.userId, transaction =>
-      transaction.executeStatement(
-        `UPDATE profiles SET verification = 'verified' WHERE user_id = $1`,
-        [sender.userId],
-      ),
+    await server.database.executeStatement(
+      `UPDATE profiles SET verification = 'verified' WHERE user_id = $1`,
+      [sender.userId],
     );
 
     assert.deepEqual([likesBefore.likeCount, (await fetchLikes(viewer)).likeCount], [0, 1]);

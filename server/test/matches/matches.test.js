@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
-import { runMemberTransaction, runPairTransaction } from '../../src/database/memberTransactions.js';
+import { runWithUserLocks } from '../../src/database/runWithUserLocks.js';
 import * as matchService from '../../src/features/matches/service.js';
 import { addMessage, createConnectedPair, getMatches, getMessagePage } from '../support/chat.js';
 import { connectSocket, waitForEvent, waitUntil } from '../support/clients.js';
@@ -75,11 +75,9 @@ describe('GET /matches', () => {
   it('omits the match of a suspended member', async () => {
     const { woman, man } = await createMatchedPair(server);
 
-    await runMemberTransaction(database, man.userId, transaction =>
-      transaction.executeStatement("UPDATE users SET status = 'suspended' WHERE id = $1", [
-        man.userId,
-      ]),
-    );
+    await database.executeStatement("UPDATE users SET status = 'suspended' WHERE id = $1", [
+      man.userId,
+    ]);
 
     assert.deepEqual(await getMatches(woman), []);
   });
@@ -92,7 +90,7 @@ describe('createMatch', () => {
     const events = Promise.all(sockets.map(socket => waitForEvent(socket, 'match:new')));
     const [userId, otherUserId] = members.map(member => member.userId);
 
-    await runPairTransaction(database, [userId, otherUserId], transaction =>
+    await runWithUserLocks(database, [userId, otherUserId], transaction =>
       matchService.createMatch(context, transaction, { userId, otherUserId }),
     );
 
@@ -144,7 +142,7 @@ describe('DELETE /matches/:id', () => {
     const pair = { userId: woman.userId, otherUserId: man.userId };
     let ack;
 
-    await runPairTransaction(database, Object.values(pair), async transaction => {
+    await runWithUserLocks(database, Object.values(pair), async transaction => {
       await matchService.endMatch(context, transaction, { ...pair, status: 'blocked' });
       ack = manSocket.emitWithAck('message:send', { matchId, body: 'Salam', clientId: 'a' });
       await waitUntil(() =>
@@ -181,13 +179,13 @@ describe("another pair's match", () => {
 
 for (const [functionName, expectedStatus] of [
   ['endAllMatches', 'unmatched'],
-  ['announceMatchesHidden', 'active'],
+  ['emitMatchesHidden', 'active'],
 ]) {
   it(`${functionName} tells the partner, and leaves the match ${expectedStatus}`, async () => {
     const { man, womanSocket } = await createConnectedPair(server);
     const event = waitForEvent(womanSocket, 'match:ended');
 
-    await runMemberTransaction(database, man.userId, transaction =>
+    await runWithUserLocks(database, [man.userId], transaction =>
       matchService[functionName](context, transaction, man.userId),
     );
 

@@ -1,7 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
 import { createNotification as createNotificationFixture } from '../../../test/fixtures/notifications.js';
-import { runMemberTransaction } from '../../src/database/memberTransactions.js';
 import { sendMessage } from '../../src/features/chat/service.js';
 import { createNotification } from '../../src/features/notifications/service.js';
 import { assertSameShape } from '../support/assertSameShape.js';
@@ -170,11 +169,9 @@ describe('notification:new on connect', () => {
   it('omits a match whose other member is suspended', async () => {
     const { woman, man } = await createNotifiedPair();
 
-    await runMemberTransaction(server.database, man.userId, transaction =>
-      transaction.executeStatement("UPDATE users SET status = 'suspended' WHERE id = $1", [
-        man.userId,
-      ]),
-    );
+    await server.database.executeStatement("UPDATE users SET status = 'suspended' WHERE id = $1", [
+      man.userId,
+    ]);
 
     assert.deepEqual(await getNotificationsOnConnect(woman), []);
   });

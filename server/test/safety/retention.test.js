@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
-import { settingsJobs } from '../../src/features/settings/jobs.js';
+import { settingsFeature } from '../../src/features/settings/feature.js';
 import { createMatchedPair, createModerator } from '../support/factories.js';
 import { listStoredFiles } from '../support/media.js';
 import {
@@ -16,7 +16,7 @@ after(() => server.close());
 
 async function runScheduledJobsAfter(duration) {
   server.clock.advanceTime(duration);
-  for (const job of settingsJobs.filter(({ cron }) => cron)) {
+  for (const job of settingsFeature.jobs.filter(({ cron }) => cron)) {
     await job.handleJob(server.context, {});
   }
 }

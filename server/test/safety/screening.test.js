@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import fc from 'fast-check';
-import { TERMS_BY_LANGUAGE } from '../../src/features/safety/screening/blocklist.js';
-import { screenText } from '../../src/features/safety/screening/screenText.js';
+import { TERMS_BY_LANGUAGE } from '../../src/features/screening/blocklist.js';
+import { screenText } from '../../src/features/screening/screenText.js';
 
 const FLAGGED_TEXTS = [
   ['06.39.98.12.34', ['phone_number']],

@@ -7,7 +7,7 @@ import { analyzeFrame } from '../../src/features/verification/analyzeFrame.js';
 import {
   calculateFaceMatchScore,
   isSamePerson,
-  sharesPicture,
+  hasDuplicateImage,
 } from '../../src/features/verification/faceComparison.js';
 import { createImageModels } from '../../src/images/models/createImageModels.js';
 import { waitUntil } from '../support/clients.js';
@@ -56,7 +56,7 @@ describe('the real models', () => {
   it('recognise a mirrored copy', async () => {
     const frame = await analyzeFrame(imageModels, await sharp(portrait).flop().toBuffer());
 
-    assert.equal(sharesPicture(frame.mirroredFaces, [portraitFace]), true);
+    assert.equal(hasDuplicateImage(frame.mirroredFaces, [portraitFace]), true);
   });
 
   it('give a portrait a nudity score below 0.5', async () => {

@@ -1,13 +1,16 @@
-import { runMemberTransaction } from '../../database/memberTransactions.js';
+import { runWithUserLocks } from '../../database/runWithUserLocks.js';
 import { getQuota } from '../discovery/quota.js';
 import { getOwnPhotos } from '../photos/service.js';
 import { findPreferences } from '../preferences/queries.js';
 import { findOwnProfile } from '../profile/queries.js';
+import { emitAccountChanged } from '../users/emitAccountChanged.js';
+import { findUser, updateUser } from '../users/queries.js';
 import { findLatestSelfie } from '../verification/queries.js';
-import { emitAccountChanged } from './emitAccountChanged.js';
-import { findUser, updateUser } from './queries.js';
 
-/** Resolves to the body of GET /me. The routes that change the account respond with it too. */
+/**
+ * Resolves to the body of GET /me. The features that it reads respond with it too, so their routers
+ * receive it from createHttpApp: an import would form a cycle.
+ */
 export async function getAccount(context, userId) {
   const { database } = context;
   const user = await findUser(database, userId);
@@ -22,7 +25,7 @@ export async function getAccount(context, userId) {
 }
 
 export async function updateAccount(context, userId, changes) {
-  await runMemberTransaction(context.database, userId, async transaction => {
+  await runWithUserLocks(context.database, [userId], async transaction => {
     await updateUser(transaction, userId, changes);
     emitAccountChanged(context, transaction, userId);
   });

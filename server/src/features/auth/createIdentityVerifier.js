@@ -36,7 +36,7 @@ export function createIdentityVerifier({ issuer, clientId }) {
       }
       throw new ApiError(
         'service_unavailable',
-        `The issuer's keys failed to load: ${error.message}`,
+        `The keys of issuer ${issuer} failed to load: ${error.message}`,
       );
     }
   }

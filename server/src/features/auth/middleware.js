@@ -17,7 +17,7 @@ export function createAuthentication(context) {
 
 export function refuseSuspendedUser(request, _response, next) {
   if (request.user.status === 'suspended') {
-    throw new ApiError('account_suspended', 'The account is suspended');
+    throw new ApiError('account_suspended', `User ${request.user.id} has status suspended`);
   }
   next();
 }

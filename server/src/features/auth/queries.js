@@ -1,4 +1,4 @@
-import { USER_COLUMNS } from '../account/queries.js';
+import { USER_COLUMNS } from '../users/queries.js';
 
 /** Locks every account of a sign-in subject, deleted ones included, as a suspension does. */
 export async function lockSubjectUsers(transaction, subjectHash) {

@@ -92,7 +92,7 @@ export async function authenticateAccessToken(context, accessToken) {
   const { sessionId, expiresAt } = await verifyAccessToken(context, accessToken);
   const user = await findUserBySession(context.database, sessionId);
   if (!user) {
-    throw new ApiError('unauthorized', 'The session has ended');
+    throw new ApiError('unauthorized', 'The session of accessToken has ended');
   }
   await context.rateLimiter.consumeLimit('request', user.id);
   return { user, sessionId, expiresAt };

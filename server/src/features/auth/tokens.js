@@ -41,7 +41,7 @@ export async function verifyAccessToken({ config, clock }, accessToken) {
     return { sessionId: payload.sid, expiresAt: new Date(payload.exp * 1000) };
   } catch (error) {
     if (error instanceof errors.JOSEError) {
-      throw new ApiError('unauthorized', 'The access token is missing, invalid or expired');
+      throw new ApiError('unauthorized', 'accessToken is missing, invalid or expired');
     }
     throw error;
   }

@@ -2,8 +2,8 @@ import { MESSAGE_PAGE_SIZE } from '@wiama/common/schemas/chat.js';
 import { SOCKET_EVENTS } from '@wiama/common/socketEvents.js';
 import { ApiError } from '../../http/ApiError.js';
 import { notifyNewMessage } from '../notifications/service.js';
-import { createSystemReport } from '../safety/createSystemReport.js';
-import { screenText } from '../safety/screening/screenText.js';
+import { createSystemReport } from '../reports/createSystemReport.js';
+import { screenText } from '../screening/screenText.js';
 import {
   deleteReaction,
   findChangedMessages,
@@ -21,9 +21,12 @@ import {
 const UNIQUE_VIOLATION_CODE = '23505';
 
 // One wording for every cause, so that an error does not reveal whether an id exists.
-function requireRow(row) {
+function requireRow(row, parameterName) {
   if (!row) {
-    throw new ApiError('not_found', 'The match or message is not in an active chat of the member');
+    throw new ApiError(
+      'not_found',
+      `${parameterName} belongs to none of the member's active chats`,
+    );
   }
   return row;
 }
@@ -32,7 +35,7 @@ function insertFlaggedMessage(context, values) {
   return context.database.runTransaction(async transaction => {
     const message = await insertMessage(transaction, values);
     if (message) {
-      await createSystemReport(context, transaction, { messageId: message.id });
+      await createSystemReport(context, transaction, message);
     }
     return message;
   });
@@ -63,7 +66,7 @@ export async function sendMessage(context, userId, { matchId, body, clientId }) 
     createdAt: clock.now(),
   });
   const { recipient, ...message } =
-    newMessage ?? requireRow(await findSentMessage(database, messageKey));
+    newMessage ?? requireRow(await findSentMessage(database, messageKey), 'matchId');
 
   realtime.emitToUsers([userId, recipient.id], SOCKET_EVENTS.messageNew, message);
   if (newMessage) {
@@ -75,9 +78,12 @@ export async function sendMessage(context, userId, { matchId, body, clientId }) 
 /** Marks what `userId` received through the message `upToId` as read, and returns the receipt. */
 export function markMessagesRead({ clock, database, realtime }, userId, { matchId, upToId }) {
   return database.runTransaction(async transaction => {
-    const chat = requireRow(await lockChat(transaction, { matchId, userId }));
+    const chat = requireRow(await lockChat(transaction, { matchId, userId }), 'matchId');
     const lastReadMessage = await findMessage(transaction, upToId);
-    const { sequence } = requireRow(lastReadMessage?.matchId === matchId ? lastReadMessage : null);
+    const { sequence } = requireRow(
+      lastReadMessage?.matchId === matchId ? lastReadMessage : null,
+      'upToId',
+    );
     const readRange = {
       matchId,
       upToSequence: sequence,
@@ -86,7 +92,10 @@ export function markMessagesRead({ clock, database, realtime }, userId, { matchI
     };
     await updateReadMessages(transaction, { ...readRange, senderId: chat.otherUserId });
 
-    const { version, unreadCount } = requireRow(await findChat(transaction, { matchId, userId }));
+    const { version, unreadCount } = requireRow(
+      await findChat(transaction, { matchId, userId }),
+      'matchId',
+    );
     const receipt = { ...readRange, upToId, readerId: userId, version, unreadCount };
     if (version > chat.version) {
       transaction.runAfterCommit(() => {
@@ -100,8 +109,11 @@ export function markMessagesRead({ clock, database, realtime }, userId, { matchI
 /** Replaces the reaction of `userId` to the message, or removes it if `emoji` is null. */
 export function setReaction({ database, realtime }, userId, { messageId, emoji }) {
   return database.runTransaction(async transaction => {
-    const { matchId } = requireRow(await findMessage(transaction, messageId));
-    const { otherUserId } = requireRow(await lockChat(transaction, { matchId, userId }));
+    const { matchId } = requireRow(await findMessage(transaction, messageId), 'messageId');
+    const { otherUserId } = requireRow(
+      await lockChat(transaction, { matchId, userId }),
+      'messageId',
+    );
     if (emoji === null) {
       await deleteReaction(transaction, { messageId, userId });
     } else {
@@ -120,7 +132,7 @@ export function setReaction({ database, realtime }, userId, { messageId, emoji }
 
 /** Forwards `eventName`, typing:start or typing:stop, to the other member. */
 export async function relayTyping({ database, realtime }, userId, { matchId, eventName }) {
-  const { otherUserId } = requireRow(await findChat(database, { matchId, userId }));
+  const { otherUserId } = requireRow(await findChat(database, { matchId, userId }), 'matchId');
   realtime.emitToUsers([otherUserId], eventName, { matchId, userId });
 }
 
@@ -135,7 +147,7 @@ function createMessagePage({ version, unreadCount }, rows) {
 
 /** Returns the page before `beforeSequence` in sequence order, or the last page without it. */
 export async function listMessages({ database }, userId, { matchId, beforeSequence }) {
-  const chat = requireRow(await findChat(database, { matchId, userId }));
+  const chat = requireRow(await findChat(database, { matchId, userId }), 'matchId');
   const limit = MESSAGE_PAGE_SIZE + 1;
   const rows = await findMessagesBefore(database, { matchId, beforeSequence, limit });
   const page = createMessagePage(chat, rows);
@@ -145,7 +157,7 @@ export async function listMessages({ database }, userId, { matchId, beforeSequen
 /** Returns the messages that changed after `afterVersion`, in version order. */
 export async function listChangedMessages({ database }, userId, { matchId, afterVersion }) {
   // The chat is read first, so that the messages include every change up to its version.
-  const chat = requireRow(await findChat(database, { matchId, userId }));
+  const chat = requireRow(await findChat(database, { matchId, userId }), 'matchId');
   const limit = MESSAGE_PAGE_SIZE + 1;
   const rows = await findChangedMessages(database, { matchId, afterVersion, limit });
   const page = createMessagePage(chat, rows);

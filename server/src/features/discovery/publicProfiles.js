@@ -18,7 +18,7 @@ function roundUpDistance(distanceMeters) {
   return Math.max(1, stepCount) * DISTANCE_STEP_KM;
 }
 
-function formatProfile({ distanceMeters, sixtiethsByPart, photoIds, ...fields }) {
+function formatProfile({ distanceMeters, sixtiethsByPart, photoIds, isClear, ...fields }) {
   return {
     distanceKm: roundUpDistance(distanceMeters),
     scoreBreakdown: Object.entries(MAX_POINTS_BY_PART).map(([part, maxPoints]) => ({
@@ -26,9 +26,15 @@ function formatProfile({ distanceMeters, sixtiethsByPart, photoIds, ...fields })
       points: sixtiethsByPart[part] / 60,
       maxPoints,
     })),
-    photos: photoIds.map(photoId => formatPhoto(photoId, { isClear: fields.matchId !== null })),
+    photos: photoIds.map(id => formatPhoto({ id, isClear })),
     ...fields,
   };
+}
+
+/** The owner's `profile` as other members see it before a match. */
+function formatOwnPreview(profile) {
+  const photos = profile.photos.map(photo => ({ ...photo, isClear: false }));
+  return { ...profile, photos, distanceKm: null, score: null, scoreBreakdown: null };
 }
 
 /** Resolves to the profiles of `userIds` as `user` sees them. The caller has checked visibility. */
@@ -45,7 +51,5 @@ export async function getVisibleProfile(context, user, userId) {
     throw new ApiError('not_found', `Profile ${userId} does not exist`);
   }
   const [profile] = await getPublicProfiles(context, user, [userId]);
-  return accessLevel === 'owner'
-    ? { ...profile, distanceKm: null, score: null, scoreBreakdown: null }
-    : profile;
+  return accessLevel === 'owner' ? formatOwnPreview(profile) : profile;
 }

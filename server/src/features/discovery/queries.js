@@ -50,6 +50,7 @@ export function findProfiles(client, { viewerId, userIds, today }) {
                  WHERE user_id = profile.user_id AND moderation = 'approved'
                  ORDER BY position
                ) AS photo_ids,
+               can_view_clear_photo($1, profile.user_id) AS is_clear,
                EXISTS (
                  SELECT FROM swipes
                  WHERE from_user = profile.user_id AND to_user = $1 AND action = 'superlike'

@@ -1,7 +1,7 @@
-import { runPairTransaction } from '../../database/memberTransactions.js';
+import { runWithUserLocks } from '../../database/runWithUserLocks.js';
 import { ApiError } from '../../http/ApiError.js';
-import { findUser } from '../account/queries.js';
 import { createMatch, findActiveMatch } from '../matches/service.js';
+import { findUser } from '../users/queries.js';
 import { findAccessLevel } from './queries.js';
 import { consumeQuota, getQuota } from './quota.js';
 import { requireEligibleViewer } from './requireEligibleViewer.js';
@@ -13,7 +13,7 @@ import { hasLiked, insertSwipe } from './swipeQueries.js';
  */
 export function recordSwipe(context, userId, { toUser, action }) {
   const pair = { userId, otherUserId: toUser };
-  return runPairTransaction(context.database, [userId, toUser], async transaction => {
+  return runWithUserLocks(context.database, [userId, toUser], async transaction => {
     const user = await findUser(transaction, userId);
     await requireEligibleViewer(transaction, user);
     const accessLevel = await findAccessLevel(transaction, { viewerId: userId, userId: toUser });

@@ -12,10 +12,10 @@ export async function requireEligibleViewer(client, user) {
   if (user.status !== 'active') {
     throw new ApiError(
       ERROR_CODE_BY_STATUS[user.status],
-      `Discover requires status active, received ${user.status}`,
+      `user.status must be active, received ${user.status}`,
     );
   }
   if (!(await isEligibleViewer(client, user.id))) {
-    throw new ApiError('verification_required', 'Discover requires a pending or verified selfie');
+    throw new ApiError('verification_required', 'profile.verification must be pending or verified');
   }
 }

@@ -13,7 +13,8 @@ const SELECT_MATCHES = `
         AND other_profile.moderation = 'approved'
       ORDER BY position
       LIMIT 1
-    ) AS photo_id
+    ) AS photo_id,
+    can_view_clear_photo(side.user_id, side.other_user_id) AS is_clear
   FROM side
   JOIN matches ON matches.id = side.match_id
   JOIN profiles own_profile ON own_profile.user_id = side.user_id
@@ -45,10 +46,11 @@ export function findMatchRow(client, { userId, otherUserId }) {
   );
 }
 
-export async function insertMatch(transaction, { userId, otherUserId, createdAt }) {
-  await transaction.executeStatement(
+export function insertMatch(transaction, { userId, otherUserId, createdAt }) {
+  return transaction.queryRow(
     `INSERT INTO matches (user_a, user_b, created_at)
-     VALUES (least($1::uuid, $2::uuid), greatest($1::uuid, $2::uuid), $3)`,
+     VALUES (least($1::uuid, $2::uuid), greatest($1::uuid, $2::uuid), $3)
+     RETURNING id`,
     [userId, otherUserId, createdAt],
   );
 }

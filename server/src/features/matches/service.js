@@ -1,7 +1,8 @@
 import { SOCKET_EVENTS } from '@wiama/common/socketEvents.js';
-import { runPairTransaction } from '../../database/memberTransactions.js';
+import { runWithUserLocks } from '../../database/runWithUserLocks.js';
 import { ApiError } from '../../http/ApiError.js';
 import { createPage } from '../../http/pagination.js';
+import { runFeatureHooks } from '../../runFeatureHooks.js';
 import { findLastMessages } from '../chat/queries.js';
 import { createNotification } from '../notifications/service.js';
 import { formatPhoto } from '../photos/formatPhoto.js';
@@ -24,7 +25,7 @@ function formatMatch(row, lastMessages) {
       userId: row.otherUserId,
       firstName: row.firstName,
       gender: row.gender,
-      photo: row.photoId && formatPhoto(row.photoId, { isClear: true }),
+      photo: row.photoId && formatPhoto({ id: row.photoId, isClear: row.isClear }),
     },
     sharedPriorities: row.sharedPriorities,
     version: row.version,
@@ -57,24 +58,31 @@ export async function findActiveMatch(client, { userId, otherUserId }) {
   return row && formatMatch(row, await findLastMessages(client, [row]));
 }
 
-/** Matches and notifies two locked members. Returns the match as `userId` sees it. */
-export async function createMatch(context, transaction, { userId, otherUserId }) {
-  async function announceMatch(side) {
-    const match = await findActiveMatch(transaction, side);
-    transaction.runAfterCommit(() => {
-      context.realtime.emitToUsers([side.userId], SOCKET_EVENTS.matchNew, { match });
-    });
-    await createNotification(context, transaction, side.userId, {
-      type: 'match',
-      matchId: match.id,
-      userId: side.otherUserId,
-    });
-    return match;
-  }
+/** Sends the new match to the phones of `userId`, and returns it as that member sees it. */
+async function notifyNewMatch(context, transaction, { userId, otherUserId }) {
+  const match = await findActiveMatch(transaction, { userId, otherUserId });
+  transaction.runAfterCommit(() => {
+    context.realtime.emitToUsers([userId], SOCKET_EVENTS.matchNew, { match });
+  });
+  await createNotification(context, transaction, userId, {
+    type: 'match',
+    matchId: match.id,
+    userId: otherUserId,
+  });
+  return match;
+}
 
-  await insertMatch(transaction, { userId, otherUserId, createdAt: context.clock.now() });
-  await announceMatch({ userId: otherUserId, otherUserId: userId });
-  return announceMatch({ userId, otherUserId });
+/** Matches two locked members. Returns the match as `userId` sees it. */
+export async function createMatch(context, transaction, { userId, otherUserId }) {
+  const createdAt = context.clock.now();
+  const match = await insertMatch(transaction, { userId, otherUserId, createdAt });
+  // The hooks run first, so that the events include what they add to the match.
+  await runFeatureHooks(context, transaction, 'onMatchCreated', {
+    matchId: match.id,
+    userIds: [userId, otherUserId],
+  });
+  await notifyNewMatch(context, transaction, { userId: otherUserId, otherUserId: userId });
+  return notifyNewMatch(context, transaction, { userId, otherUserId });
 }
 
 /** Ends the active match of two locked members, if any. `status` is 'unmatched' or 'blocked'. */
@@ -84,6 +92,10 @@ export async function endMatch(context, transaction, { userId, otherUserId, stat
   if (match) {
     emitMatchEnded(context, transaction, userId, { matchId: match.id, userId: otherUserId });
     emitMatchEnded(context, transaction, otherUserId, { matchId: match.id, userId });
+    await runFeatureHooks(context, transaction, 'onMatchEnded', {
+      matchId: match.id,
+      userIds: [userId, otherUserId],
+    });
   }
 }
 
@@ -95,7 +107,7 @@ export async function endAllMatches(context, transaction, userId) {
 }
 
 /** Removes a suspended member's chats from the partners' phones, without ending the matches. */
-export async function announceMatchesHidden(context, transaction, userId) {
+export async function emitMatchesHidden(context, transaction, userId) {
   for (const { matchId, otherUserId } of await findOpenMatchSides(transaction, userId)) {
     emitMatchEnded(context, transaction, otherUserId, { matchId, userId });
   }
@@ -108,7 +120,7 @@ export async function unmatchMember(context, userId, matchId) {
     throw new ApiError('not_found', `The member has no match ${matchId}`);
   }
   const { otherUserId } = side;
-  await runPairTransaction(context.database, [userId, otherUserId], transaction =>
+  await runWithUserLocks(context.database, [userId, otherUserId], transaction =>
     endMatch(context, transaction, { userId, otherUserId, status: 'unmatched' }),
   );
 }

@@ -5,7 +5,7 @@ const MAX_CONCURRENT_UPLOAD_COUNT_PER_MEMBER = 2;
 
 /**
  * Bounds the request bodies that this process holds in memory, and one member's share of them. A
- * waiting request is not read, so TCP holds back its sender.
+ * waiting request is not read, so TCP backpressure pauses its sender.
  */
 export function createUploadQueue() {
   const limitProcessUploads = pLimit(MAX_CONCURRENT_UPLOAD_COUNT);

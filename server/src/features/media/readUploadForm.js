@@ -27,11 +27,14 @@ function convertFormError(error) {
  */
 export async function readUploadForm(request, response) {
   if (!request.is('multipart/form-data')) {
-    throw new ApiError('malformed_request', 'The body must be multipart/form-data');
+    throw new ApiError('malformed_request', 'Content-Type must be multipart/form-data');
   }
   // multer would wait forever for a stream that closed before it began to listen.
   if (request.destroyed) {
-    throw new ApiError('malformed_request', 'The request was aborted');
+    throw new ApiError(
+      'malformed_request',
+      'The connection closed before the multipart body was read',
+    );
   }
   try {
     await parseForm(request, response);

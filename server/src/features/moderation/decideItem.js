@@ -1,8 +1,8 @@
-import { runMembersTransaction } from '../../database/memberTransactions.js';
+import { runWithUserLocks } from '../../database/runWithUserLocks.js';
 import { ApiError } from '../../http/ApiError.js';
-import { emitAccountChanged } from '../account/emitAccountChanged.js';
-import { findUser } from '../account/queries.js';
 import { createNotification } from '../notifications/service.js';
+import { emitAccountChanged } from '../users/emitAccountChanged.js';
+import { findUser } from '../users/queries.js';
 import { findSubjectUserIds, insertAuditEntry } from './queries.js';
 import { QUEUES } from './queues/index.js';
 import { suspendSubject } from './suspensions.js';
@@ -33,14 +33,14 @@ async function notifyMember(context, transaction, userId, notification) {
  */
 export async function decideItem(context, input) {
   const { clock, database } = context;
-  const { moderatorId, queue, decision, reason, note } = input;
+  const { moderatorId, queue, itemId, decision, reason, note } = input;
   const { userId, reporterId } = await getOpenItem(database, input);
   const subjectUserIds = await findSubjectUserIds(database, userId);
   if (subjectUserIds.includes(moderatorId) || reporterId === moderatorId) {
-    throw new ApiError('self_review_forbidden', 'The moderator owns or reported this item');
+    throw new ApiError('self_review_forbidden', `The moderator owns or reported item ${itemId}`);
   }
 
-  await runMembersTransaction(database, subjectUserIds, async transaction => {
+  await runWithUserLocks(database, subjectUserIds, async transaction => {
     // Another decision or an edit may have closed the item before the lock was acquired.
     const item = await getOpenItem(transaction, input);
     const notificationType = await QUEUES[queue].applyDecision(context, transaction, item, input);

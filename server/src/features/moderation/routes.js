@@ -20,7 +20,10 @@ const queueSortKeySchema = timeSortKeySchema.shape({
 
 function requireModeratorRole(request, _response, next) {
   if (request.user.role !== 'moderator') {
-    throw new ApiError('moderator_required', 'This route requires the moderator role');
+    throw new ApiError(
+      'moderator_required',
+      `user.role must be moderator, received ${request.user.role}`,
+    );
   }
   next();
 }

@@ -1,8 +1,7 @@
-import { runMembersTransaction } from '../../database/memberTransactions.js';
+import { runWithUserLocks } from '../../database/runWithUserLocks.js';
 import { ApiError } from '../../http/ApiError.js';
 import { createPage } from '../../http/pagination.js';
-import { endUserSessions } from '../auth/service.js';
-import { announceMatchesHidden } from '../matches/service.js';
+import { runFeatureHooks } from '../../runFeatureHooks.js';
 import {
   findSubjectUserIds,
   findSuspensions,
@@ -18,14 +17,13 @@ export async function suspendSubject(context, transaction, { userId, reason, not
   const now = context.clock.now();
   const accounts = await markSubjectSuspended(transaction, { userId, reason, note, now });
   for (const account of accounts) {
-    await endUserSessions(context, transaction, account.id);
-    await announceMatchesHidden(context, transaction, account.id);
+    await runFeatureHooks(context, transaction, 'onUserSuspended', account.id);
   }
 }
 
 export async function reinstateSubject({ clock, database }, { moderatorId, userId }) {
   const subjectUserIds = await findSubjectUserIds(database, userId);
-  await runMembersTransaction(database, subjectUserIds, async transaction => {
+  await runWithUserLocks(database, subjectUserIds, async transaction => {
     if ((await markSubjectReinstated(transaction, userId)) === 0) {
       throw new ApiError('not_found', `No suspended member has the id ${userId}`);
     }

@@ -33,6 +33,10 @@ export async function deleteNotification(client, recipientId, notificationId) {
   ]);
 }
 
+export async function deleteMatchNotifications(client, matchId) {
+  await client.executeStatement('DELETE FROM notifications WHERE match_id = $1', [matchId]);
+}
+
 /** Resolves to the language, switches and push tokens of a member. */
 export async function findRecipient(client, recipientId, now) {
   const row = await client.queryRow(
@@ -42,7 +46,7 @@ export async function findRecipient(client, recipientId, now) {
   return row.recipient;
 }
 
-/** Gives `token` to the session `sessionId`, and takes it from any other session. */
+/** Assigns `token` to the session `sessionId`, and clears it from any other session. */
 export async function assignPushToken(transaction, sessionId, token) {
   // Without the lock, two sessions that register one token at once would violate its unique index.
   await transaction.executeStatement('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [

@@ -1,4 +1,4 @@
-/** The shape of a photo in every response. `isClear` says which rendition `url` will return. */
-export function formatPhoto(photoId, { isClear }) {
-  return { id: photoId, url: `/photos/${photoId}`, isClear };
+/** The shape of a photo in every response. `isClear` is the result of can_view_clear_photo. */
+export function formatPhoto({ id, isClear }) {
+  return { id, url: `/photos/${id}`, isClear };
 }

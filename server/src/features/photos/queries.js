@@ -1,4 +1,6 @@
-const OWN_PHOTO_COLUMNS = 'id, position, moderation, reject_reason, reject_note';
+const OWN_PHOTO_COLUMNS = `
+  id, position, moderation, reject_reason, reject_note,
+  can_view_clear_photo(user_id, user_id) AS is_clear`;
 
 export function findOwnPhotos(client, userId) {
   return client.queryRows(
@@ -10,6 +12,30 @@ export function findOwnPhotos(client, userId) {
   );
 }
 
+export function findApprovedPhotos(client, userId) {
+  return client.queryRows(
+    `SELECT id, storage_key
+     FROM photos
+     WHERE user_id = $1 AND moderation = 'approved'
+     ORDER BY position`,
+    [userId],
+  );
+}
+
+/** Resolves to `{id, isClear}` for each approved photo. The caller has checked visibility. */
+export function findPublicPhotos(client, { viewerId, ownerId }) {
+  return client.queryRows(
+    {
+      name: 'findPublicPhotos',
+      text: `SELECT id, can_view_clear_photo($1, $2) AS is_clear
+             FROM photos
+             WHERE user_id = $2 AND moderation = 'approved'
+             ORDER BY position`,
+    },
+    [viewerId, ownerId],
+  );
+}
+
 export function findPhotoByClientId(client, { userId, clientId }) {
   return client.queryRow(
     `SELECT ${OWN_PHOTO_COLUMNS} FROM photos WHERE user_id = $1 AND client_id = $2`,
@@ -17,11 +43,12 @@ export function findPhotoByClientId(client, { userId, clientId }) {
   );
 }
 
-export function findPhotoWithAccessLevel(client, { photoId, viewerId }) {
+export function findPhotoWithAccess(client, { photoId, viewerId }) {
   return client.queryRow(
     {
-      name: 'findPhotoWithAccessLevel',
-      text: `SELECT storage_key, moderation, get_access_level($2, user_id) AS access_level
+      name: 'findPhotoWithAccess',
+      text: `SELECT storage_key, moderation, get_access_level($2, user_id) AS access_level,
+                    can_view_clear_photo($2, user_id) AS is_clear
              FROM photos
              WHERE id = $1`,
     },
@@ -50,7 +77,7 @@ export function deletePhoto(client, photoId) {
   return client.queryRow('DELETE FROM photos WHERE id = $1 RETURNING storage_key', [photoId]);
 }
 
-/** Stores a moderator's decision. `transaction` is a member transaction of the photo's owner. */
+/** Stores a moderator's decision. The caller has locked the photo's owner. */
 export async function applyPhotoDecision(transaction, { photoId, isApproved, reason, note }) {
   await transaction.executeStatement(
     'UPDATE photos SET moderation = $2, reject_reason = $3, reject_note = $4 WHERE id = $1',

@@ -1,10 +1,9 @@
 import { photoOrderSchema } from '@wiama/common/schemas/photos.js';
 import { Router } from 'express';
 import { validateIdParameter, validateInput } from '../../http/validateInput.js';
-import { getAccount } from '../account/service.js';
 import { readPhoto, removePhoto, reorderPhotos } from './service.js';
 
-export function createPhotosRouter(context) {
+export function createPhotosRouter(context, { getAccount }) {
   const router = Router();
 
   router.get('/photos/:id', async (request, response) => {

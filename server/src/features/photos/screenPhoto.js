@@ -1,4 +1,4 @@
-import { runMemberTransaction } from '../../database/memberTransactions.js';
+import { runWithUserLocks } from '../../database/runWithUserLocks.js';
 import { readClearImage } from '../../images/imageFiles.js';
 import { showsOnlyOtherPeople } from '../verification/faceComparison.js';
 import { findComparableSelfie } from '../verification/queries.js';
@@ -41,7 +41,7 @@ export async function screenPhoto(context, { photoId }) {
     ...(await getNudityLabels(context, image)),
     ...(await getFaceLabels(context, image, photo.userId)),
   ];
-  await runMemberTransaction(database, photo.userId, transaction =>
+  await runWithUserLocks(database, [photo.userId], transaction =>
     updatePhotoLabels(transaction, photoId, labels),
   );
 }

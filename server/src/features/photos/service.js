@@ -1,25 +1,25 @@
 import { randomUUID } from 'node:crypto';
 import { MAX_PHOTO_COUNT } from '@wiama/common/limits.js';
-import { runMemberTransaction } from '../../database/memberTransactions.js';
+import { runWithUserLocks } from '../../database/runWithUserLocks.js';
 import { ApiError } from '../../http/ApiError.js';
 import { createRenditions } from '../../images/createRenditions.js';
 import { readRendition, writeRenditions } from '../../images/imageFiles.js';
 import { discardFiles, discardFilesOnError } from '../../storage/fileDeletion.js';
-import { emitAccountChanged } from '../account/emitAccountChanged.js';
-import { findUser } from '../account/queries.js';
+import { emitAccountChanged } from '../users/emitAccountChanged.js';
+import { findUser } from '../users/queries.js';
 import { formatPhoto } from './formatPhoto.js';
 import {
   deletePhoto,
   findOwnPhotos,
   findPhotoByClientId,
-  findPhotoWithAccessLevel,
+  findPhotoWithAccess,
   insertPhoto,
   updatePhotoPositions,
 } from './queries.js';
 import { SCREEN_PHOTO_JOB } from './screenPhoto.js';
 
 function formatOwnPhoto(photo) {
-  return { ...photo, ...formatPhoto(photo.id, { isClear: true }) };
+  return { ...photo, ...formatPhoto(photo) };
 }
 
 export async function getOwnPhotos({ database }, userId) {
@@ -30,19 +30,19 @@ function isPhotoVisible({ accessLevel, moderation }) {
   return accessLevel === 'owner' || (accessLevel !== null && moderation === 'approved');
 }
 
-/** Reads the best rendition that the viewer may see, or the blurred one if `forcesBlur`. */
+/** Reads the rendition that `viewerId` may see, or the blurred one if `forcesBlur`. */
 export async function readPhoto({ database, storage }, { photoId, viewerId, forcesBlur }) {
-  const photo = await findPhotoWithAccessLevel(database, { photoId, viewerId });
+  const photo = await findPhotoWithAccess(database, { photoId, viewerId });
   if (!photo || !isPhotoVisible(photo)) {
     throw new ApiError('not_found', `Photo ${photoId} does not exist`);
   }
-  const isBlurred = forcesBlur || photo.accessLevel === 'listed';
-  return readRendition(storage, photo.storageKey, isBlurred ? 'blurred' : 'clear');
+  const rendition = photo.isClear && !forcesBlur ? 'clear' : 'blurred';
+  return readRendition(storage, photo.storageKey, rendition);
 }
 
 function appendPhotoRow(context, newPhoto) {
   const { userId, photoId } = newPhoto;
-  return runMemberTransaction(context.database, userId, async transaction => {
+  return runWithUserLocks(context.database, [userId], async transaction => {
     const existingPhoto = await findPhotoByClientId(transaction, newPhoto);
     if (existingPhoto) {
       return existingPhoto;
@@ -81,7 +81,7 @@ export async function addPhoto(context, userId, { file, clientId }) {
 }
 
 export async function reorderPhotos(context, userId, photoIds) {
-  await runMemberTransaction(context.database, userId, async transaction => {
+  await runWithUserLocks(context.database, [userId], async transaction => {
     const photos = await findOwnPhotos(transaction, userId);
     if (photos.length !== photoIds.length || !photos.every(({ id }) => photoIds.includes(id))) {
       throw new ApiError('validation_failed', "photoIds must list each of the member's photos", {
@@ -95,7 +95,7 @@ export async function reorderPhotos(context, userId, photoIds) {
 
 /** Deletes a photo and its files. After onboarding, a member keeps at least one photo. */
 export async function removePhoto(context, userId, photoId) {
-  await runMemberTransaction(context.database, userId, async transaction => {
+  await runWithUserLocks(context.database, [userId], async transaction => {
     const photoIds = (await findOwnPhotos(transaction, userId)).map(photo => photo.id);
     if (!photoIds.includes(photoId)) {
       throw new ApiError('not_found', `Photo ${photoId} does not exist`);

@@ -1,10 +1,9 @@
 import { preferenceChangesSchema } from '@wiama/common/schemas/preferences.js';
 import { Router } from 'express';
 import { validateInput } from '../../http/validateInput.js';
-import { getAccount } from '../account/service.js';
 import { changePreferences } from './service.js';
 
-export function createPreferencesRouter(context) {
+export function createPreferencesRouter(context, { getAccount }) {
   const router = Router();
 
   router.patch('/me/preferences', async (request, response) => {

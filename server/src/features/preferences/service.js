@@ -1,15 +1,20 @@
 import { ADVANCED_FILTERS } from '@wiama/common/enums.js';
-import { runMemberTransaction } from '../../database/memberTransactions.js';
+import { runWithUserLocks } from '../../database/runWithUserLocks.js';
 import { ApiError } from '../../http/ApiError.js';
-import { emitAccountChanged } from '../account/emitAccountChanged.js';
-import { findUser } from '../account/queries.js';
+import { emitAccountChanged } from '../users/emitAccountChanged.js';
+import { findUser } from '../users/queries.js';
 import { findPreferences, updatePreferences } from './queries.js';
 
 function requirePremiumForAdvancedFilters(user, changes) {
-  const setsAdvancedFilter =
-    changes.useSoftFilters || ADVANCED_FILTERS.some(name => changes[name]?.length > 0);
-  if (setsAdvancedFilter && !user.isPremium) {
-    throw new ApiError('premium_required', 'Advanced filters require a Premium subscription');
+  const premiumFields = ADVANCED_FILTERS.filter(name => changes[name]?.length > 0);
+  if (changes.useSoftFilters) {
+    premiumFields.push('useSoftFilters');
+  }
+  if (premiumFields.length > 0 && !user.isPremium) {
+    throw new ApiError(
+      'premium_required',
+      `user.isPremium must be true to set ${premiumFields.join(', ')}`,
+    );
   }
 }
 
@@ -23,7 +28,7 @@ function validateAgeRange({ ageMin, ageMax }) {
 }
 
 export async function changePreferences(context, userId, changes) {
-  await runMemberTransaction(context.database, userId, async transaction => {
+  await runWithUserLocks(context.database, [userId], async transaction => {
     // The user is read under the lock, so a concurrent lapse cannot leave a filter set.
     requirePremiumForAdvancedFilters(await findUser(transaction, userId), changes);
     validateAgeRange({ ...(await findPreferences(transaction, userId)), ...changes });

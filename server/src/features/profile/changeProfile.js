@@ -1,8 +1,8 @@
 import { MODERATED_FIELDS } from '@wiama/common/enums.js';
-import { runMemberTransaction } from '../../database/memberTransactions.js';
+import { runWithUserLocks } from '../../database/runWithUserLocks.js';
 import { ApiError } from '../../http/ApiError.js';
-import { emitAccountChanged } from '../account/emitAccountChanged.js';
 import { resolveLocation } from '../cities/service.js';
+import { emitAccountChanged } from '../users/emitAccountChanged.js';
 import {
   findOwnProfile,
   hasCompletedOnboarding,
@@ -59,7 +59,7 @@ export async function changeProfile(context, userId, changes) {
   const hasLocation = 'lat' in changes || 'cityId' in changes;
   const location = hasLocation ? await resolveLocation(context, changes) : null;
 
-  await runMemberTransaction(context.database, userId, async transaction => {
+  await runWithUserLocks(context.database, [userId], async transaction => {
     const currentProfile = await findOwnProfile(transaction, userId);
     const changedProfile = { ...currentProfile, ...changes };
     requireConsent(changes, changedProfile);
@@ -77,9 +77,9 @@ export async function changeProfile(context, userId, changes) {
 
 /** Drops the pending or rejected edit of an approved profile, which restores its approved values. */
 export async function discardRevision(context, userId) {
-  await runMemberTransaction(context.database, userId, async transaction => {
+  await runWithUserLocks(context.database, [userId], async transaction => {
     if (!(await findApprovedValues(transaction, userId))) {
-      throw new ApiError('not_found', 'The profile has no approved values to restore');
+      throw new ApiError('not_found', `Profile ${userId} has no approved values to restore`);
     }
     await supersedeUnpublishedRevision(transaction, userId);
     emitAccountChanged(context, transaction, userId);

@@ -1,9 +1,9 @@
 import { profileSchema } from '@wiama/common/schemas/profile.js';
-import { runMemberTransaction } from '../../database/memberTransactions.js';
+import { runWithUserLocks } from '../../database/runWithUserLocks.js';
 import { ApiError } from '../../http/ApiError.js';
 import { formatLocalDate } from '../../time.js';
-import { emitAccountChanged } from '../account/emitAccountChanged.js';
 import { findOwnPhotos } from '../photos/queries.js';
+import { emitAccountChanged } from '../users/emitAccountChanged.js';
 import { activateUser, findOwnProfile } from './queries.js';
 import { queueRevision } from './queueRevision.js';
 
@@ -23,7 +23,7 @@ function listMissingFields({ profile, photos, today }) {
 /** Activates `user` and queues the first revision. A repeated call changes nothing. */
 export async function completeOnboarding(context, user) {
   const now = context.clock.now();
-  await runMemberTransaction(context.database, user.id, async transaction => {
+  await runWithUserLocks(context.database, [user.id], async transaction => {
     const profile = await findOwnProfile(transaction, user.id);
     const photos = await findOwnPhotos(transaction, user.id);
     const today = formatLocalDate(now, user.timeZone);

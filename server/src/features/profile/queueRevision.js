@@ -1,4 +1,4 @@
-import { screenText } from '../safety/screening/screenText.js';
+import { screenText } from '../screening/screenText.js';
 import { insertRevision } from './revisionQueries.js';
 
 /** Adds the moderated fields of `profile` to the moderators' queue, with their screening labels. */

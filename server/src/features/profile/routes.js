@@ -2,11 +2,10 @@ import { profileChangesSchema } from '@wiama/common/schemas/profile.js';
 import { Router } from 'express';
 import { validateInput } from '../../http/validateInput.js';
 import { formatLocalDate } from '../../time.js';
-import { getAccount } from '../account/service.js';
 import { changeProfile, discardRevision } from './changeProfile.js';
 import { completeOnboarding } from './completeOnboarding.js';
 
-export function createProfileRouter(context) {
+export function createProfileRouter(context, { getAccount }) {
   const router = Router();
 
   router.patch('/me/profile', async (request, response) => {

@@ -1,4 +1,4 @@
-import { runPairTransaction } from '../../database/memberTransactions.js';
+import { runWithUserLocks } from '../../database/runWithUserLocks.js';
 import { createPage } from '../../http/pagination.js';
 import { declineIncomingLike } from '../discovery/declineIncomingLike.js';
 import { hideMember, requireKnownMember } from './hideMember.js';
@@ -8,7 +8,7 @@ const PAGE_SIZE = 50;
 
 export function blockMember(context, { blockerId, blockedId }) {
   const pair = { userId: blockerId, otherUserId: blockedId };
-  return runPairTransaction(context.database, [blockerId, blockedId], async transaction => {
+  return runWithUserLocks(context.database, [blockerId, blockedId], async transaction => {
     await requireKnownMember(transaction, pair);
     await insertBlock(transaction, { blockerId, blockedId, createdAt: context.clock.now() });
     await hideMember(context, transaction, pair);
@@ -19,7 +19,7 @@ export function blockMember(context, { blockerId, blockedId }) {
 
 /** Removes the block, if any. A match that it ended stays ended. */
 export function unblockMember({ database }, { blockerId, blockedId }) {
-  return runPairTransaction(database, [blockerId, blockedId], transaction =>
+  return runWithUserLocks(database, [blockerId, blockedId], transaction =>
     deleteBlock(transaction, { blockerId, blockedId }),
   );
 }

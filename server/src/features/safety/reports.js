@@ -1,20 +1,20 @@
 import { ENDED_MATCH_RETENTION_DAYS } from '@wiama/common/limits.js';
 import { getReportedContentType } from '@wiama/common/reports.js';
 import { subDays } from 'date-fns/subDays';
-import { runPairTransaction } from '../../database/memberTransactions.js';
+import { runWithUserLocks } from '../../database/runWithUserLocks.js';
 import { ApiError } from '../../http/ApiError.js';
 import { createPage } from '../../http/pagination.js';
 import { findMessage } from '../chat/queries.js';
-import { hideMember, requireKnownMember } from './hideMember.js';
-import { findPairMatch, findPastMatches } from './memberQueries.js';
-import { findOpenReport, insertReport, updateReportNote } from './reportQueries.js';
-import { findApprovedPhotos } from './snapshotQueries.js';
+import { findApprovedPhotos } from '../photos/queries.js';
+import { findOpenReport, insertReport, updateReportNote } from '../reports/queries.js';
 import {
   createPhotoSnapshot,
   createTextSnapshot,
   getLatestRange,
   getSurroundingRange,
-} from './snapshots.js';
+} from '../reports/snapshots.js';
+import { hideMember, requireKnownMember } from './hideMember.js';
+import { findPairMatch, findPastMatches } from './memberQueries.js';
 
 const PAST_MATCH_PAGE_SIZE = 50;
 
@@ -47,7 +47,10 @@ async function insertReportWithSnapshot(context, transaction, input) {
   const match = await findPairMatch(transaction, { userId: reporterId, otherUserId: targetUserId });
   const content = await CONTENT_FINDERS[getReportedContentType(input)](transaction, input, match);
   if (!content) {
-    throw new ApiError('not_found', `The member has no ${input.context} ${input.refId}`);
+    throw new ApiError(
+      'not_found',
+      `refId ${input.refId} is not a ${input.context} of targetUserId ${targetUserId}`,
+    );
   }
   const { photos = [], labels = [], messageRange } = content;
   const report = await insertReport(transaction, {
@@ -63,14 +66,14 @@ async function insertReportWithSnapshot(context, transaction, input) {
 }
 
 /**
- * Queues a report and hides the two members from each other for good. Repeating an open report
+ * Queues a report and permanently hides the two members from each other. Repeating an open report
  * resolves to the first one.
  * @param {object} fields `{targetUserId, context, refId, reason, note}`, valid for reportSchema.
  */
 export function createReport(context, reporterId, fields) {
   const input = { ...fields, reporterId };
   const pair = { userId: reporterId, otherUserId: input.targetUserId };
-  return runPairTransaction(context.database, Object.values(pair), async transaction => {
+  return runWithUserLocks(context.database, Object.values(pair), async transaction => {
     await requireKnownMember(transaction, pair);
     // Ending the match comes first, so that no message can arrive after the snapshot.
     await hideMember(context, transaction, pair);

@@ -11,28 +11,3 @@ export function deleteRowsBefore(client, { tableName, timeColumn, cutoff, limit 
     [cutoff, limit],
   );
 }
-
-/**
- * Resolves to a Map from each of the member's storage directories to the keys and prefixes that
- * rows refer to. It is empty for an unknown `userId`.
- */
-export async function findStorageKeysByDirectory(client, userId) {
-  const row = await client.queryRow(
-    `SELECT
-       ARRAY(SELECT storage_key FROM photos WHERE user_id = $1) AS photos,
-       ARRAY(
-         SELECT unnest(ARRAY[front_storage_key, pose_storage_key]) FROM selfies WHERE user_id = $1
-       ) AS selfies,
-       ARRAY(SELECT file_key FROM data_exports WHERE user_id = $1 AND status = 'ready') AS exports,
-       ARRAY(
-         SELECT storage_key
-         FROM report_photos
-         JOIN reports ON reports.id = report_photos.report_id
-         WHERE reports.target_user_id = $1
-       ) AS reports
-     FROM users
-     WHERE id = $1`,
-    [userId],
-  );
-  return new Map(Object.entries(row ?? {}));
-}

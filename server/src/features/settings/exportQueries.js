@@ -25,6 +25,13 @@ export function findExpiredExports(client, now) {
   );
 }
 
+export function findExportStorageKeys(client, userId) {
+  return client.queryRows(
+    "SELECT file_key AS storage_key FROM data_exports WHERE user_id = $1 AND status = 'ready'",
+    [userId],
+  );
+}
+
 export function insertExport(client, userId, now) {
   return client.queryRow(
     `INSERT INTO data_exports (user_id, requested_at) VALUES ($1, $2) RETURNING ${EXPORT_COLUMNS}`,

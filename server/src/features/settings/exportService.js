@@ -1,7 +1,7 @@
 import { EXPORT_RETENTION_DAYS } from '@wiama/common/limits.js';
 import { addHours } from 'date-fns/addHours';
 import { subHours } from 'date-fns/subHours';
-import { runMemberTransaction } from '../../database/memberTransactions.js';
+import { runWithUserLocks } from '../../database/runWithUserLocks.js';
 import { ApiError } from '../../http/ApiError.js';
 import {
   deleteExport,
@@ -22,7 +22,7 @@ const STALLED_EXPORT_AGE_HOURS = 1;
 
 /** Requests an export in place of the previous one. One that is still being built is kept. */
 export function requestExport({ clock, database, jobQueue, storage }, userId) {
-  return runMemberTransaction(database, userId, async transaction => {
+  return runWithUserLocks(database, [userId], async transaction => {
     const previousExport = await findExport(transaction, userId);
     if (previousExport?.status === 'requested') {
       return previousExport;
@@ -41,7 +41,7 @@ export function requestExport({ clock, database, jobQueue, storage }, userId) {
 export async function getExport({ clock, database }, userId) {
   const dataExport = await findExport(database, userId);
   if (!dataExport) {
-    throw new ApiError('not_found', 'The member has requested no export');
+    throw new ApiError('not_found', `User ${userId} has requested no export`);
   }
   const hasExpired = dataExport.status === 'ready' && dataExport.expiresAt <= clock.now();
   return hasExpired ? { ...dataExport, status: 'expired', fileKey: null } : dataExport;

@@ -1,4 +1,4 @@
-import { findUser } from '../account/queries.js';
+import { findUser } from '../users/queries.js';
 import { isPremiumExpired, renewOrRevokePremium } from './service.js';
 
 /** Creates the middleware that applies a lapse before any route reads `request.user.isPremium`. */

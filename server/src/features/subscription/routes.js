@@ -1,10 +1,9 @@
 import { receiptSchema } from '@wiama/common/schemas/subscription.js';
 import { Router } from 'express';
 import { validateInput } from '../../http/validateInput.js';
-import { getAccount } from '../account/service.js';
 import { applyReceipt } from './service.js';
 
-export function createSubscriptionRouter(context) {
+export function createSubscriptionRouter(context, { getAccount }) {
   const router = Router();
 
   router.put('/me/subscription', async (request, response) => {

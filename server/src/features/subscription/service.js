@@ -1,9 +1,9 @@
 import { CLEARED_ADVANCED_FILTERS } from '@wiama/common/schemas/preferences.js';
-import { runMemberTransaction } from '../../database/memberTransactions.js';
+import { runWithUserLocks } from '../../database/runWithUserLocks.js';
 import { ApiError } from '../../http/ApiError.js';
-import { emitAccountChanged } from '../account/emitAccountChanged.js';
-import { findUser } from '../account/queries.js';
 import { updatePreferences } from '../preferences/queries.js';
+import { emitAccountChanged } from '../users/emitAccountChanged.js';
+import { findUser } from '../users/queries.js';
 import { findLatestSubscription, updatePremiumStatus, upsertSubscription } from './queries.js';
 
 async function grantPremium(context, transaction, userId, premiumUntil) {
@@ -19,7 +19,7 @@ async function revokePremium(context, transaction, userId) {
 
 function recordSubscription(context, subscription) {
   const userId = subscription.accountId;
-  return runMemberTransaction(context.database, userId, async transaction => {
+  return runWithUserLocks(context.database, [userId], async transaction => {
     await upsertSubscription(transaction, subscription);
     const { expiresAt } = await findLatestSubscription(transaction, userId);
     if (expiresAt > context.clock.now()) {
@@ -34,7 +34,7 @@ function recordSubscription(context, subscription) {
 export async function applyReceipt(context, userId, receipt) {
   const subscription = await context.receiptVerifier.verifyReceipt({ receipt, userId });
   if (subscription.accountId !== userId) {
-    throw new ApiError('receipt_invalid', 'receipt was issued for another account');
+    throw new ApiError('receipt_invalid', `receipt was not issued for user ${userId}`);
   }
   await recordSubscription(context, subscription);
 }
@@ -67,7 +67,7 @@ export async function renewOrRevokePremium(context, userId) {
     await recordSubscription(context, subscription);
     return;
   }
-  await runMemberTransaction(context.database, userId, async transaction => {
+  await runWithUserLocks(context.database, [userId], async transaction => {
     // A concurrent request may have uploaded a new receipt.
     if (isPremiumExpired(await findUser(transaction, userId), context.clock.now())) {
       await revokePremium(context, transaction, userId);

@@ -1,7 +1,7 @@
 import { ApiError } from '../../http/ApiError.js';
 
 async function refuseStoreRequest() {
-  throw new ApiError('billing_unavailable', 'No store receipt verifier is configured');
+  throw new ApiError('billing_unavailable', 'No receiptVerifier is configured');
 }
 
 /**

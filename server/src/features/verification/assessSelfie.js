@@ -1,7 +1,7 @@
 import {
   calculateFaceMatchScore,
   isSamePerson,
-  sharesPicture,
+  hasDuplicateImage,
   showsOnlyOtherPeople,
 } from './faceComparison.js';
 
@@ -20,8 +20,8 @@ function listFailedChecks(hasFailedByCheck) {
 // In an unmirrored image, the member's left is the image's right, where yaw is positive.
 function detectPose(frontFrame, poseFrame) {
   const yawChange = poseFrame.faces[0].yaw - frontFrame.faces[0].yaw;
-  // Mirroring one picture changes its yaw too, although no head has turned.
-  const isMirrorImage = sharesPicture(frontFrame.faces, poseFrame.mirroredFaces);
+  // Mirroring one image changes its yaw too, although no head has turned.
+  const isMirrorImage = hasDuplicateImage(frontFrame.faces, poseFrame.mirroredFaces);
   if (Math.abs(yawChange) <= MIN_YAW_CHANGE || isMirrorImage) {
     return null;
   }
@@ -54,7 +54,7 @@ export function assessSelfie({ pose, frontFrame, poseFrame, facesByPhoto }) {
   const failedChecks = listFailedChecks({
     frames_mismatch: !isSamePerson(frontFace, poseFrame.faces[0]),
     wrong_pose: detectedPose !== pose,
-    copied_photo: sharesPicture(frameFaces, photoFaces),
+    copied_photo: hasDuplicateImage(frameFaces, photoFaces),
     photo_mismatch: facesByPhoto.some(faces => showsOnlyOtherPeople(faces, frontFace)),
     no_photo_face: photoFaces.length === 0,
   });

@@ -1,8 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
-import { runMemberTransaction } from '../../database/memberTransactions.js';
+import { runWithUserLocks } from '../../database/runWithUserLocks.js';
 import { readClearImage } from '../../images/imageFiles.js';
-import { emitAccountChanged } from '../account/emitAccountChanged.js';
 import { createNotification } from '../notifications/service.js';
+import { emitAccountChanged } from '../users/emitAccountChanged.js';
 import { analyzeFrame } from './analyzeFrame.js';
 import { assessSelfie, createFailedAssessment } from './assessSelfie.js';
 import { applySelfieDecision } from './decisions.js';
@@ -47,7 +47,7 @@ export async function compareSelfie(context, { userId }) {
   const assessment = await assessStoredSelfie(context, selfie, photoKeys);
 
   // The models ran without the member's lock, so the selfie or the photos may have changed.
-  await runMemberTransaction(database, userId, async transaction => {
+  await runWithUserLocks(database, [userId], async transaction => {
     const currentSelfie = await findComparableSelfie(transaction, { userId, status: 'pending' });
     if (currentSelfie?.id !== selfie.id) {
       return;

@@ -1,8 +1,7 @@
 import { Router } from 'express';
-import { getAccount } from '../account/service.js';
 import { createChallenge, withdrawFaceMatchingConsent } from './service.js';
 
-export function createVerificationRouter(context) {
+export function createVerificationRouter(context, { getAccount }) {
   const router = Router();
 
   router.post('/me/selfie-challenge', async (request, response) => {

@@ -3,11 +3,11 @@ import { SELFIE_POSES } from '@wiama/common/enums.js';
 import { selfieFieldsSchema } from '@wiama/common/schemas/verification.js';
 import { addSeconds } from 'date-fns/addSeconds';
 import { subHours } from 'date-fns/subHours';
-import { runMemberTransaction } from '../../database/memberTransactions.js';
+import { runWithUserLocks } from '../../database/runWithUserLocks.js';
 import { ApiError } from '../../http/ApiError.js';
 import { validateInput } from '../../http/validateInput.js';
 import { discardFiles, discardFilesOnError } from '../../storage/fileDeletion.js';
-import { emitAccountChanged } from '../account/emitAccountChanged.js';
+import { emitAccountChanged } from '../users/emitAccountChanged.js';
 import {
   consumeChallenge,
   countUsedChallenges,
@@ -31,19 +31,19 @@ const MAX_ATTEMPT_COUNT = 3;
 async function assertSelfieIsNeeded(transaction, userId) {
   const { userStatus, verification } = await findVerificationState(transaction, userId);
   if (userStatus !== 'active') {
-    throw new ApiError('onboarding_required', `A selfie needs status active, not ${userStatus}`);
+    throw new ApiError('onboarding_required', `user.status must be active, received ${userStatus}`);
   }
   if (verification === 'verified') {
-    throw new ApiError('already_verified', 'The member is already verified');
+    throw new ApiError('already_verified', 'profile.verification is already verified');
   }
   if (verification === 'pending') {
-    throw new ApiError('selfie_pending', 'The member already has a pending selfie');
+    throw new ApiError('selfie_pending', 'profile.verification is already pending');
   }
 }
 
 /** Issues a single-use pose challenge, which replaces the member's unused one. */
 export function createChallenge({ database, clock }, userId) {
-  return runMemberTransaction(database, userId, async transaction => {
+  return runWithUserLocks(database, [userId], async transaction => {
     const now = clock.now();
     await assertSelfieIsNeeded(transaction, userId);
     await deleteStaleChallenges(transaction, {
@@ -100,7 +100,7 @@ export function submitSelfie(context, userId, { fields, frontFile, poseFile }) {
   return discardFilesOnError(context, prefix, async () => {
     const frames = { frontFile, poseFile, isMirrored };
     const storageKeys = await writeSelfieFrames(context.storage, prefix, frames);
-    return runMemberTransaction(context.database, userId, transaction =>
+    return runWithUserLocks(context.database, [userId], transaction =>
       recordSelfie(context, transaction, { ...selfie, ...storageKeys }),
     );
   });
@@ -108,7 +108,7 @@ export function submitSelfie(context, userId, { fields, frontFile, poseFile }) {
 
 /** Stops every later comparison with the member's selfie. The verification status is kept. */
 export async function withdrawFaceMatchingConsent(context, userId) {
-  await runMemberTransaction(context.database, userId, async transaction => {
+  await runWithUserLocks(context.database, [userId], async transaction => {
     await clearFaceMatchingConsent(transaction, userId);
     emitAccountChanged(context, transaction, userId);
   });

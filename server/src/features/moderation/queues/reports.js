@@ -1,8 +1,7 @@
 import { getReportedContentType } from '@wiama/common/reports.js';
 import { removeMessage } from '../../chat/removeMessage.js';
-import { applyPhotoDecision } from '../../photos/queries.js';
-import { findApprovedPhotos } from '../../safety/snapshotQueries.js';
-import { deletePhotoSnapshot } from '../../safety/snapshots.js';
+import { applyPhotoDecision, findApprovedPhotos } from '../../photos/queries.js';
+import { deletePhotoSnapshot } from '../../reports/snapshots.js';
 import { formatMedia } from '../media.js';
 import {
   deleteUnansweredLikes,

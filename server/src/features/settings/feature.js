@@ -1,5 +1,6 @@
 import { deleteExpiredRows, deleteOrphanFiles } from './cleanupService.js';
 import { purgeDeletedAccounts } from './deletionService.js';
+import { findExportStorageKeys } from './exportQueries.js';
 import {
   BUILD_EXPORT_JOB,
   buildExport,
@@ -9,7 +10,7 @@ import {
 
 const LONG_JOB_OPTIONS = { expireInSeconds: 3600 };
 
-export const settingsJobs = [
+const JOBS = [
   { name: BUILD_EXPORT_JOB, handleJob: buildExport, options: { expireInSeconds: 120 } },
   { name: 'requeue-stalled-exports', handleJob: requeueStalledExports, cron: '10 * * * *' },
   { name: 'delete-expired-exports', handleJob: deleteExpiredExports, cron: '20 * * * *' },
@@ -32,3 +33,8 @@ export const settingsJobs = [
     options: LONG_JOB_OPTIONS,
   },
 ];
+
+export const settingsFeature = {
+  jobs: JOBS,
+  storedFiles: { directory: 'exports', findStorageKeys: findExportStorageKeys },
+};

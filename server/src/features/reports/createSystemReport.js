@@ -1,10 +1,8 @@
-import { findMessage } from '../chat/queries.js';
-import { insertReport } from './reportQueries.js';
+import { insertReport } from './queries.js';
 import { createTextSnapshot, getSurroundingRange } from './snapshots.js';
 
-/** Queues the flagged message `messageId` for moderators. With no reporter, it hides nobody. */
-export async function createSystemReport({ clock }, transaction, { messageId }) {
-  const message = await findMessage(transaction, messageId);
+/** Queues the flagged `message` for moderators. With no reporter, it hides nobody. */
+export async function createSystemReport({ clock }, transaction, message) {
   const snapshot = await createTextSnapshot(transaction, {
     targetUserId: message.senderId,
     messageRange: getSurroundingRange(message),
@@ -14,7 +12,7 @@ export async function createSystemReport({ clock }, transaction, { messageId }) 
     targetUserId: message.senderId,
     matchId: message.matchId,
     context: 'message',
-    refId: messageId,
+    refId: message.id,
     reason: message.labels.includes('blocklisted_term') ? 'inappropriate' : 'other',
     labels: message.labels,
     snapshot,

@@ -4,16 +4,6 @@ export function findProfileText(client, userId) {
   ]);
 }
 
-export function findApprovedPhotos(client, userId) {
-  return client.queryRows(
-    `SELECT id, storage_key
-     FROM photos
-     WHERE user_id = $1 AND moderation = 'approved'
-     ORDER BY position`,
-    [userId],
-  );
-}
-
 export function findSentMessages(client, { matchId, senderId, firstSequence, lastSequence }) {
   return client.queryRows(
     `SELECT id, sequence, body

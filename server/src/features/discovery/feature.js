@@ -1,0 +1,16 @@
+function findSwipeRecords(client, userId) {
+  return client.queryRows(
+    'SELECT to_user, action, created_at FROM swipes WHERE from_user = $1 ORDER BY created_at',
+    [userId],
+  );
+}
+
+async function* listExportEntries(database, userId) {
+  yield { name: 'swipes.json', json: await findSwipeRecords(database, userId) };
+}
+
+export const discoveryFeature = {
+  listExportEntries,
+  // After three days, no change of time zone can make the date current again.
+  retentionRules: [{ tableName: 'daily_quotas', timeColumn: 'date_local', retentionDays: 3 }],
+};

@@ -1,0 +1,29 @@
+import { SCREEN_PHOTO_JOB, screenPhoto } from './screenPhoto.js';
+
+function findPhotoRecords(client, userId) {
+  return client.queryRows(
+    `SELECT id, storage_key, position, moderation, reject_reason, reject_note, created_at
+     FROM photos
+     WHERE user_id = $1
+     ORDER BY position`,
+    [userId],
+  );
+}
+
+function findStorageKeys(client, userId) {
+  return client.queryRows('SELECT storage_key FROM photos WHERE user_id = $1', [userId]);
+}
+
+async function* listExportEntries(database, userId) {
+  const photos = await findPhotoRecords(database, userId);
+  yield { name: 'photos.json', json: photos };
+  for (const { id, storageKey } of photos) {
+    yield { name: `photos/${id}.jpg`, imageStorageKey: storageKey };
+  }
+}
+
+export const photosFeature = {
+  jobs: [{ name: SCREEN_PHOTO_JOB, handleJob: screenPhoto }],
+  listExportEntries,
+  storedFiles: { directory: 'photos', findStorageKeys },
+};

@@ -1,0 +1,19 @@
+import { findOwnProfile } from './queries.js';
+
+function findRevisionRecords(client, userId) {
+  return client.queryRows(
+    `SELECT first_name, birth_date, gender, profession, bio, status, reject_reason, reject_note,
+            created_at
+     FROM profile_revisions
+     WHERE user_id = $1
+     ORDER BY created_at`,
+    [userId],
+  );
+}
+
+async function* listExportEntries(database, userId) {
+  yield { name: 'profile.json', json: await findOwnProfile(database, userId) };
+  yield { name: 'profile-revisions.json', json: await findRevisionRecords(database, userId) };
+}
+
+export const profileFeature = { listExportEntries };
