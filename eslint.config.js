@@ -31,6 +31,28 @@ const FEATURE_ORDER_BY_DIRECTORY = {
     'onboarding',
     'moderation',
   ],
+  'server/src/features': [
+    'users',
+    'screening',
+    'cities',
+    'reports',
+    'notifications',
+    'auth',
+    'preferences',
+    'subscription',
+    'verification',
+    'photos',
+    'media',
+    'profile',
+    'chat',
+    'matches',
+    'discovery',
+    'likes',
+    'safety',
+    'moderation',
+    'account',
+    'settings',
+  ],
 };
 
 function createFeatureZones([directory, features]) {
