@@ -12,6 +12,6 @@
     android:strokeWidth="3" />
   <path
     android:pathData="M28.5,50 a13,13 0 1 0 26,0 a13,13 0 1 0 -26,0 Z M45.5,50 a13,13 0 1 0 26,0 a13,13 0 1 0 -26,0 Z"
-    android:strokeColor="@color/accent"
+    android:strokeColor="@color/accent_on_light"
     android:strokeWidth="4.2" />
 </vector>
