@@ -38,7 +38,7 @@ export const COLORS = {
 
 // Gradients and card tints are the same in both palettes. Other colours are in theme/palettes.js.
 export const GRADIENTS = {
-  brand: ['#E03450', '#8A2387'],
+  brand: ['#DC324E', '#8A2387'],
   cardShade: ['rgba(27, 16, 32, 0)', 'rgba(27, 16, 32, 0.62)', 'rgba(27, 16, 32, 0.92)'],
   paywall: ['#FFE9EE', '#FFFFFF', '#F4EEFD'],
   fadeToWhite: [COLORS.whiteTransparent, COLORS.white],

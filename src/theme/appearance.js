@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 
-const STORAGE_KEY = 'appearance';
+const STORAGE_KEY = 'settings:appearance';
 
 export const APPEARANCES = ['system', 'light', 'dark'];
 

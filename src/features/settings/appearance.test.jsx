@@ -9,7 +9,7 @@ const DARK_BACKGROUND = { backgroundColor: '#150E19' };
 async function openSettings({ systemScheme = 'light', storedValue } = {}) {
   useColorScheme.mockReturnValue(systemScheme);
   if (storedValue) {
-    await AsyncStorage.setItem('appearance', storedValue);
+    await AsyncStorage.setItem('settings:appearance', storedValue);
   }
   const nativeAppearance = { setColorScheme: jest.fn() };
   await renderApp({ services: { nativeAppearance } });
@@ -62,7 +62,7 @@ describe('Appearance', () => {
 
     await selectAppearance('Dark');
 
-    expect(await AsyncStorage.getItem('appearance')).toBe('dark');
+    expect(await AsyncStorage.getItem('settings:appearance')).toBe('dark');
   });
 
   it.each([
