@@ -4,7 +4,8 @@ import { PALETTES } from '../src/theme/palettes.js';
 const COLOR_NAME = '/^color$|Color$/';
 const TOKEN_COMPONENT = 'JSXOpeningElement[name.name=/^(AppText|MemberText|Icon|Lattice|Screen)$/]';
 const THEMED_SHEET = "VariableDeclarator[id.name='createStyles']";
-const STYLE_SCOPE = ":matches(VariableDeclarator[id.name=/styles?$/i], JSXAttribute[name.name=/style$/i])";
+const STYLE_SCOPE =
+  ':matches(VariableDeclarator[id.name=/styles?$/i], JSXAttribute[name.name=/style$/i])';
 
 /** Returns the string literals that the expression `node` can evaluate to. */
 function listStringLiterals(node) {
@@ -31,20 +32,22 @@ const knownTokens = {
       listStringLiterals(expression).forEach(literal => checkToken(literal, literal.value));
     }
     return {
-      "MemberExpression[object.name='colors'][computed=false]": node => checkToken(node, node.property.name),
+      "MemberExpression[object.name='colors'][computed=false]": node =>
+        checkToken(node, node.property.name),
       [`JSXAttribute[name.name=${COLOR_NAME}]`]: node => checkLiterals(node.value),
       [`Property[key.name=${COLOR_NAME}]`]: node => checkLiterals(node.value),
       [`AssignmentPattern[left.name=${COLOR_NAME}]`]: node => checkLiterals(node.right),
-      [`${TOKEN_COMPONENT} > JSXAttribute[name.name=${COLOR_NAME}] Identifier[name='colors']`]: node =>
-        context.report({ node, message: "This prop takes a token's name, not its value." }),
+      [`${TOKEN_COMPONENT} > JSXAttribute[name.name=${COLOR_NAME}] Identifier[name='colors']`]:
+        node => context.report({ node, message: "This prop takes a token's name, not its value." }),
     };
   },
 };
 
 const logicalDirections = {
   create: context => ({
-    [`${STYLE_SCOPE} Property[key.name=/^(left|right)$|^(margin|padding|border).*(Left|Right)/]`]: node =>
-      context.report({ node, message: `Replace ${node.key.name} with its start or end form.` }),
+    [`${STYLE_SCOPE} Property[key.name=/^(left|right)$|^(margin|padding|border).*(Left|Right)/]`]:
+      node =>
+        context.report({ node, message: `Replace ${node.key.name} with its start or end form.` }),
   }),
 };
 
@@ -54,7 +57,8 @@ const noUnusedStyles = {
     const declaredKeys = [];
     const usedNames = new Set();
     return {
-      [`${THEMED_SHEET} > ArrowFunctionExpression > ObjectExpression > Property`]: node => declaredKeys.push(node.key),
+      [`${THEMED_SHEET} > ArrowFunctionExpression > ObjectExpression > Property`]: node =>
+        declaredKeys.push(node.key),
       "MemberExpression[object.name='styles']": node => usedNames.add(node.property.name),
       'Program:exit'() {
         for (const node of declaredKeys.filter(key => !usedNames.has(key.name))) {

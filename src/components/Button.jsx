@@ -10,6 +10,7 @@ const VARIANTS = {
   primary: { backgroundColor: 'accentFill', color: 'onFill' },
   gradient: { backgroundColor: 'accentFill', color: 'onFill' },
   secondary: { backgroundColor: 'accentTint', color: 'accent' },
+  card: { backgroundColor: 'card', color: 'accent' },
   light: { backgroundColor: 'lightSurface', color: 'accentOnLight' },
   destructive: { backgroundColor: 'destructiveFill', color: 'onFill' },
   text: { backgroundColor: 'transparent', color: 'accent', isCompact: true },

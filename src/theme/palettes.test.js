@@ -9,9 +9,23 @@ const MIN_ICON_CONTRAST = 3;
 
 const WHITE = '#FFFFFF';
 const SURFACES = ['background', 'groupedBackground', 'card', 'fill', 'fillSubtle'];
-const TINTS = ['accentTint', 'successTint', 'warningTint', 'destructiveTint', 'superLikeTint', 'premiumTint'];
+const TINTS = [
+  'accentTint',
+  'successTint',
+  'warningTint',
+  'destructiveTint',
+  'superLikeTint',
+  'premiumTint',
+];
 const FILLS = ['accentFill', 'accentFillDeep', 'successFill', 'destructiveFill', 'superLikeFill'];
-const ON_DARK_TOKENS = ['onDark', 'onDarkSecondary', 'accentOnDark', 'successOnDark', 'warningOnDark', 'premiumOnDark'];
+const ON_DARK_TOKENS = [
+  'onDark',
+  'onDarkSecondary',
+  'accentOnDark',
+  'successOnDark',
+  'warningOnDark',
+  'premiumOnDark',
+];
 
 function listPairs(foregrounds, backgrounds) {
   return foregrounds.flatMap(foreground => backgrounds.map(background => [foreground, background]));
@@ -19,7 +33,10 @@ function listPairs(foregrounds, backgrounds) {
 
 const TEXT_PAIRS = [
   ...listPairs(['text', 'textSecondary'], [...SURFACES, ...TINTS, 'accentTintStrong']),
-  ...listPairs(['accent', 'success', 'warning', 'destructive', 'superLike'], [...SURFACES, ...TINTS]),
+  ...listPairs(
+    ['accent', 'success', 'warning', 'destructive', 'superLike'],
+    [...SURFACES, ...TINTS],
+  ),
   ...listPairs(['onFill'], FILLS),
   ...listPairs(ON_DARK_TOKENS, ['darkSurface', 'banner']),
   ...listPairs(['onLight', 'accentOnLight', 'successOnLight'], ['lightSurface']),
@@ -82,13 +99,16 @@ describe.each(Object.entries(PALETTES))('contrast in the %s palette', (_paletteN
     expect(getContrast(colors[token], heroColor)).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
   });
 
-  it.each(listPairs(Object.keys(TONES), CARD_TINTS))('is 4.5 or more for the tone %s on a card in %s', (tone, cardTint) => {
-    const { color, backgroundColor } = TONES[tone];
+  it.each(listPairs(Object.keys(TONES), CARD_TINTS))(
+    'is 4.5 or more for the tone %s on a card in %s',
+    (tone, cardTint) => {
+      const { color, backgroundColor } = TONES[tone];
 
-    const contrast = getContrast(colors[color], colors[backgroundColor], cardTint);
+      const contrast = getContrast(colors[color], colors[backgroundColor], cardTint);
 
-    expect(contrast).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
-  });
+      expect(contrast).toBeGreaterThanOrEqual(MIN_TEXT_CONTRAST);
+    },
+  );
 
   it('is 4.5 or more for onDark on darkOverlay above a white photo', () => {
     const contrast = getContrast(colors.onDark, colors.darkOverlay, WHITE);

@@ -50,6 +50,7 @@ const createStyles = colors => ({
     borderRadius: RADII.control,
     borderWidth: 1,
     borderColor: colors.border,
+    backgroundColor: colors.card,
   },
   selectedCard: { borderColor: colors.accentFill, backgroundColor: colors.accentFill },
   fill: { flex: 1 },

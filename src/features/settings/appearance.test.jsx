@@ -84,6 +84,8 @@ describe('Appearance', () => {
 
     fireEvent.press(darkOption);
 
-    expect(await screen.findByText('Your choice couldn’t be saved on this phone.')).toBeOnTheScreen();
+    expect(
+      await screen.findByText('Your choice couldn’t be saved on this phone.'),
+    ).toBeOnTheScreen();
   });
 });

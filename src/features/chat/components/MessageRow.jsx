@@ -52,29 +52,29 @@ function SelectableMessage({ message, memberName, isRead, onSelect }) {
   // A screen reader's double tap stands for the long press: VoiceOver calls onAccessibilityTap,
   // and TalkBack the `activate` action.
   const screenReaderProps = isSelectable && {
-    role: 'button',
     accessibilityHint: t('chat.message.optionsHint'),
     accessibilityActions: [{ name: 'activate', label: t('chat.message.options') }],
     onAccessibilityAction: selectMessage,
     onAccessibilityTap: selectMessage,
   };
 
-  // The role is on an inner view: changing it replaces a DOM element, which detaches its gesture.
   return (
     <GestureDetector gesture={gesture}>
-      <Animated.View style={[styles.message, isOwn && styles.ownMessage, pressStyle]}>
-        <View
-          accessible
-          aria-label={labelParts.filter(Boolean).join(', ')}
-          {...screenReaderProps}
-          style={[
-            isOwn ? styles.ownContent : styles.receivedContent,
-            emojis.length > 0 && styles.withReactions,
-          ]}
-        >
-          <MessageBubble message={message} />
-          <MessageFooter isOwn={isOwn} status={status} time={time} emojis={emojis} />
-        </View>
+      <Animated.View
+        accessible
+        role="button"
+        aria-label={labelParts.filter(Boolean).join(', ')}
+        aria-disabled={!isSelectable}
+        {...screenReaderProps}
+        style={[
+          styles.message,
+          isOwn && styles.ownMessage,
+          emojis.length > 0 && styles.withReactions,
+          pressStyle,
+        ]}
+      >
+        <MessageBubble message={message} />
+        <MessageFooter isOwn={isOwn} status={status} time={time} emojis={emojis} />
       </Animated.View>
     </GestureDetector>
   );
@@ -107,10 +107,8 @@ export const MessageRow = memo(function MessageRow({ isFirstOfDay, today, ...mes
 const createStyles = colors => ({
   row: { paddingVertical: SPACING.xs },
   daySeparator: { marginVertical: SPACING.s },
-  message: { maxWidth: MAX_BUBBLE_WIDTH, alignSelf: 'flex-start' },
-  ownMessage: { alignSelf: 'flex-end' },
-  ownContent: { alignItems: 'flex-end' },
-  receivedContent: { alignItems: 'flex-start' },
+  message: { maxWidth: MAX_BUBBLE_WIDTH, alignSelf: 'flex-start', alignItems: 'flex-start' },
+  ownMessage: { alignSelf: 'flex-end', alignItems: 'flex-end' },
   // A short bubble widens, so that its reactions still overlap it.
   withReactions: { alignItems: 'stretch' },
   warning: {

@@ -41,7 +41,7 @@ export function MatchScreen({ navigation, route }) {
         label={t('matches.sendMessage')}
         onPress={() => navigation.replace('Chat', { matchId })}
       />
-      <Button variant="light" label={t('matches.keepSwiping')} onPress={closeScreen} />
+      <Button variant="card" label={t('matches.keepSwiping')} onPress={closeScreen} />
     </>
   );
 

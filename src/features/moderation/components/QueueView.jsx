@@ -31,7 +31,7 @@ export function QueueView({ queue, onReload }) {
         iconName="checkmark-done"
         title={t('moderation.emptyTitle')}
         message={t(`moderation.emptyMessage.${queue}`)}
-        action={{ label: t('moderation.refresh'), variant: 'light', onPress: onReload }}
+        action={{ label: t('moderation.refresh'), variant: 'card', onPress: onReload }}
       />
     );
   }

@@ -51,6 +51,7 @@ const createStyles = colors => ({
     borderRadius: RADII.control,
     borderWidth: 1,
     borderColor: colors.border,
+    backgroundColor: colors.card,
   },
   invalidBox: { borderColor: colors.destructive },
   summary: { flex: 1 },
