@@ -36,6 +36,8 @@ export const ERROR_STATUS_BY_CODE = {
 
   image_format_unsupported: 415,
 
+  app_update_required: 426,
+
   rate_limit_exceeded: 429,
   discovery_quota_exceeded: 429,
   super_like_quota_exceeded: 429,

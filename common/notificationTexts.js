@@ -37,11 +37,17 @@ const REASON_LABELS = {
   other: { en: 'Against the community guidelines', fr: 'Contraire à la charte' },
 };
 
+/** False for a `type` that only a newer server knows. */
+export function isKnownNotificationType(type) {
+  return Object.hasOwn(NOTIFICATION_TEXTS.en, type);
+}
+
 /**
  * Returns the `{title, body}` of a notification in `locale`. It takes no member data, so the text
  * can hold no name or message. The body of a rejection is its `reason`.
  */
 export function getNotificationText({ type, reason }, locale) {
   const { title, body } = NOTIFICATION_TEXTS[locale][type];
-  return { title, body: body ?? REASON_PREFIXES[locale] + REASON_LABELS[reason][locale] };
+  const reasonLabels = REASON_LABELS[reason] ?? REASON_LABELS.other;
+  return { title, body: body ?? REASON_PREFIXES[locale] + reasonLabels[locale] };
 }

@@ -26,6 +26,7 @@ export function readAppConfig() {
       'EXPO_PUBLIC_SUPPORT_EMAIL',
       process.env.EXPO_PUBLIC_SUPPORT_EMAIL,
     ),
+    appStoreId: process.env.EXPO_PUBLIC_APP_STORE_ID,
     oidc: {
       issuer: requireHttpsUrl('EXPO_PUBLIC_OIDC_ISSUER', process.env.EXPO_PUBLIC_OIDC_ISSUER),
       clientId: requireSetting(

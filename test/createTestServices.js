@@ -27,6 +27,7 @@ export function createTestServices({ apiUrl, credentials, isOnline }) {
     accountProvider: {
       requestIdentity: jest.fn(async () => ({ identityToken: 'identity-token', nonce: 'nonce' })),
     },
+    application: { version: '1.1.0', openStorePage: jest.fn(async () => {}) },
     crashReporter: { recordError: jest.fn() },
     createDatabaseAdapter: createTestDatabaseFactory(),
     GradientView: View,

@@ -8,6 +8,7 @@ import { createFakeAccountProvider } from '../fakeAccountProvider.js';
 import { FakeNotificationBanner } from '../FakeNotificationBanner.jsx';
 import { createFakePush } from '../fakePush.js';
 import { createFakeSubscriptions } from '../fakeSubscriptions.js';
+import { browserApplication } from './browserApplication.js';
 import { browserFileDownload } from './browserFileDownload.js';
 import { BrowserGradient } from './BrowserGradient.jsx';
 import { browserKeychain } from './browserKeychain.js';
@@ -20,6 +21,7 @@ import { createBrowserLocation } from './createBrowserLocation.js';
 import { createBrowserPermissions } from './createBrowserPermissions.js';
 import { createBrowserScreenCapture } from './createBrowserScreenCapture.js';
 import { mapEscapeToBackButton } from './mapEscapeToBackButton.js';
+import { reportMissingTranslations } from './reportMissingTranslations.js';
 
 const services = {
   config: {
@@ -28,6 +30,7 @@ const services = {
     apiUrl: sessionStorage.getItem('apiUrl') ?? DEVELOPMENT_APP_CONFIG.apiUrl,
   },
   accountProvider: createFakeAccountProvider(),
+  application: browserApplication,
   ...createBrowserCamera(),
   crashReporter: consoleCrashReporter,
   createDatabaseAdapter: createBrowserDatabaseAdapter,
@@ -47,6 +50,7 @@ const services = {
 
 cancelClickAfterDrag();
 mapEscapeToBackButton();
+reportMissingTranslations();
 
 registerRootComponent(() =>
   createElement(

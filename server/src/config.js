@@ -1,4 +1,5 @@
 import { boolean, number, object, string } from 'yup';
+import { APP_VERSION_PATTERN, FIRST_APP_VERSION } from './http/appVersion.js';
 
 const MIN_SECRET_LENGTH = 32;
 
@@ -23,6 +24,12 @@ const environmentSchema = object({
   S3_REGION: string().default('us-east-1'),
   S3_ACCESS_KEY_ID: s3SettingSchema,
   S3_SECRET_ACCESS_KEY: s3SettingSchema,
+  MIN_APP_VERSION: string()
+    .matches(
+      APP_VERSION_PATTERN,
+      ({ path, value }) => `${path} must be major.minor.patch, received "${value}"`,
+    )
+    .default(FIRST_APP_VERSION),
   RUN_JOB_WORKERS: boolean().default(true),
   LOG_LEVEL: string().oneOf(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
@@ -61,6 +68,7 @@ export function readConfig(environment) {
       accessKeyId: settings.S3_ACCESS_KEY_ID,
       secretAccessKey: settings.S3_SECRET_ACCESS_KEY,
     },
+    minAppVersion: settings.MIN_APP_VERSION,
     runsJobWorkers: settings.RUN_JOB_WORKERS,
     logLevel: settings.LOG_LEVEL,
     rateLimits: RATE_LIMITS,

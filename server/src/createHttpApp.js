@@ -21,6 +21,7 @@ import { createPremiumExpiry } from './features/subscription/middleware.js';
 import { createSubscriptionRouter } from './features/subscription/routes.js';
 import { createVerificationRouter } from './features/verification/routes.js';
 import { ApiError } from './http/ApiError.js';
+import { createAppVersionCheck } from './http/appVersion.js';
 import { createHealthRouter } from './http/createHealthRouter.js';
 import { createRequestLogger } from './http/createRequestLogger.js';
 import { handleError } from './http/handleError.js';
@@ -41,6 +42,7 @@ export function createHttpApp(context) {
   app.set('trust proxy', context.config.trustedProxyCount);
   app.set('etag', false);
   app.use(createRequestLogger(context.logger), helmet(), disableCaching);
+  app.use(createAppVersionCheck(context.config));
   app.use(express.json({ limit: MAX_JSON_BODY_BYTES }));
 
   app.use(createHealthRouter(context), createAuthRouter(context));

@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useIsOnline } from '../services/deviceStatus.js';
+import { createRequestHeaders } from '../services/http/createRequestHeaders.js';
 import { useServices } from '../services/ServicesProvider.jsx';
 
 const MAX_RETRY_DELAY_MS = 30_000;
@@ -37,11 +38,11 @@ export function usePhotoSource(url, rendition) {
   const source = useMemo(
     () => ({
       uri: config.apiUrl + path,
-      headers: { Authorization: `Bearer ${attempt.credentials?.accessToken}` },
+      headers: createRequestHeaders(session, attempt.credentials),
       // iOS ignores headers in its cache keys, so the key names the viewer and the rendition.
       cacheKey: `${attempt.credentials?.userId}:${path}`,
     }),
-    [attempt, config.apiUrl, path],
+    [attempt, config.apiUrl, path, session],
   );
 
   return { source, attemptKey: attempt.key, handleError, handleLoad };

@@ -15,6 +15,25 @@ const SHORT_DATE_OPTIONS = { day: 'numeric', month: 'short' };
 
 export const i18n = createInstance();
 
+/**
+ * Translates a `key` built from a value that only a newer server knows. The group's `other` entry
+ * replaces that value: `settings.export.archived.title` reads `settings.export.other.title`. A
+ * group without one gets a neutral label.
+ */
+function translateMissingKey(key) {
+  const segments = key.split('.');
+  const unknownIndex = segments.findIndex(
+    (_segment, index) => !i18n.exists(segments.slice(0, index + 1).join('.')),
+  );
+  segments[unknownIndex] = 'other';
+  const fallbackKey = segments.join('.');
+  if (i18n.exists(fallbackKey)) {
+    return i18n.t(fallbackKey);
+  }
+  i18n.emit('missingTranslation', key);
+  return i18n.t('common.unknownValue');
+}
+
 i18n.use(initReactI18next).init({
   resources: {
     en: { translation: { ...englishTranslations } },
@@ -22,6 +41,7 @@ i18n.use(initReactI18next).init({
   },
   lng: 'en',
   initAsync: false,
+  parseMissingKeyHandler: (key, defaultValue) => defaultValue ?? translateMissingKey(key),
   // React Native renders strings as text, so HTML escaping would corrupt names such as N'Déye.
   interpolation: { escapeValue: false },
 });

@@ -9,8 +9,21 @@ import { OnboardingScreen } from '../features/onboarding/screens/OnboardingScree
 import { DataExportScreen } from '../features/settings/screens/DataExportScreen.jsx';
 import { DeleteAccountScreen } from '../features/settings/screens/DeleteAccountScreen.jsx';
 import { SuspendedScreen } from '../features/settings/screens/SuspendedScreen.jsx';
+import { UpdateRequiredScreen } from '../features/settings/screens/UpdateRequiredScreen.jsx';
+import { useSession } from '../services/session/useSession.js';
 import { MemberNavigator } from './MemberNavigator.jsx';
 import { Stack, StackContainer } from './StackContainer.jsx';
+
+/** One screen instead of the tabs, plus export and deletion, which every member can reach. */
+function RestrictedStack({ name, component }) {
+  return (
+    <StackContainer initialRouteNames={[name]}>
+      <Stack.Screen name={name} component={component} />
+      <Stack.Screen name="DataExport" component={DataExportScreen} />
+      <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
+    </StackContainer>
+  );
+}
 
 function AccountStatusNavigator() {
   const status = useAccount(account => account.user.status);
@@ -18,41 +31,39 @@ function AccountStatusNavigator() {
   useDeviceSettingsSync();
 
   if (status === 'onboarding') {
-    return (
-      <StackContainer key={status} initialRouteNames={['Onboarding']}>
-        <Stack.Screen name="Onboarding" component={OnboardingScreen} />
-        <Stack.Screen name="DataExport" component={DataExportScreen} />
-        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-      </StackContainer>
-    );
+    return <RestrictedStack key={status} name="Onboarding" component={OnboardingScreen} />;
   }
   if (status === 'suspended') {
-    return (
-      <StackContainer key={status} initialRouteNames={['Suspended']}>
-        <Stack.Screen name="Suspended" component={SuspendedScreen} />
-        <Stack.Screen name="DataExport" component={DataExportScreen} />
-        <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
-      </StackContainer>
-    );
+    return <RestrictedStack key={status} name="Suspended" component={SuspendedScreen} />;
   }
   return <MemberNavigator />;
 }
 
-export function SignedInNavigator() {
+function AccountNavigator() {
+  const isUpdateRequired = useSession(state => state.isUpdateRequired);
   const { data: isAccountLoaded } = useAccountQuery(Boolean);
+
+  if (isUpdateRequired) {
+    return <RestrictedStack name="UpdateRequired" component={UpdateRequiredScreen} />;
+  }
+  if (!isAccountLoaded) {
+    return (
+      <StackContainer initialRouteNames={['AccountLoading']}>
+        <Stack.Screen name="AccountLoading" component={AccountLoadingScreen} />
+      </StackContainer>
+    );
+  }
+  return <AccountStatusNavigator />;
+}
+
+export function SignedInNavigator() {
   usePhotoPrivacy();
 
   // The providers wrap every status, because they clear their data at any sign-out.
   return (
     <ChatProvider>
       <NotificationProvider>
-        {isAccountLoaded ? (
-          <AccountStatusNavigator />
-        ) : (
-          <StackContainer initialRouteNames={['AccountLoading']}>
-            <Stack.Screen name="AccountLoading" component={AccountLoadingScreen} />
-          </StackContainer>
-        )}
+        <AccountNavigator />
       </NotificationProvider>
     </ChatProvider>
   );

@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 import { ApiError, convertToApiError } from '../http/ApiError.js';
+import { requireSupportedAppVersion } from '../http/appVersion.js';
 import { validateInput } from '../http/validateInput.js';
 
 async function processEvent(context, { userId, runInOrder }, handler, payload) {
@@ -27,6 +28,7 @@ export function acceptSockets(context, options) {
 
   realtime.socketServer.use(async (socket, next) => {
     try {
+      requireSupportedAppVersion(context.config, socket.handshake.auth.appVersion);
       const { user, sessionId, expiresAt } = await authenticateAccessToken(
         context,
         socket.handshake.auth.token,

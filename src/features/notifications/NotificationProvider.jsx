@@ -2,6 +2,7 @@ import { createContext, useContext, useEffect, useState } from 'react';
 import { useServices } from '../../services/ServicesProvider.jsx';
 import { useSocketEvent } from '../../services/socket/useSocketEvent.js';
 import { createNotificationStore } from './store/createNotificationStore.js';
+import { isKnownNotificationType } from '@wiama/common/notificationTexts.js';
 import { SOCKET_EVENTS } from '@wiama/common/socketEvents.js';
 
 const NotificationStoreContext = createContext(null);
@@ -14,7 +15,12 @@ export function NotificationProvider({ children }) {
   const { crashReporter, push, session } = useServices();
   const [store] = useState(createNotificationStore);
 
-  useSocketEvent(SOCKET_EVENTS.notificationNew, store.getState().addNotification);
+  useSocketEvent(SOCKET_EVENTS.notificationNew, notification => {
+    // An unknown type stays unseen, so the server delivers it again once the app is updated.
+    if (isKnownNotificationType(notification.type)) {
+      store.getState().addNotification(notification);
+    }
+  });
   useSocketEvent(SOCKET_EVENTS.matchEnded, ({ matchId }) => {
     push.clearNotification(matchId).catch(crashReporter.recordError);
   });

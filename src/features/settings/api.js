@@ -1,5 +1,6 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { createRequestHeaders } from '../../services/http/createRequestHeaders.js';
 import { useApiMutation } from '../../services/http/useApiMutation.js';
 import { useServices } from '../../services/ServicesProvider.jsx';
 import { showToast } from '../../services/toasts.js';
@@ -58,7 +59,7 @@ export function useDownloadExport() {
     }
     return fileDownload.saveFile({
       url: `${config.apiUrl}/me/export/file`,
-      headers: { Authorization: `Bearer ${session.getCredentials().accessToken}` },
+      headers: createRequestHeaders(session),
       fileName: 'wiama-export.zip',
       mimeType: 'application/zip',
     });

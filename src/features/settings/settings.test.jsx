@@ -111,7 +111,7 @@ describe('Export my data', () => {
     await screen.findByText('Your archive is in your Downloads folder.');
     expect(services.fileDownload.saveFile).toHaveBeenCalledWith({
       url: `${url}/me/export/file`,
-      headers: { Authorization: 'Bearer access-token-2' },
+      headers: { Authorization: 'Bearer access-token-2', 'X-App-Version': '1.1.0' },
       fileName: 'wiama-export.zip',
       mimeType: 'application/zip',
     });

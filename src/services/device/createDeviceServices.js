@@ -2,6 +2,7 @@ import { Appearance } from 'react-native';
 import LinearGradient from 'react-native-linear-gradient';
 import { camera } from './camera.jsx';
 import { crashReporter } from './crashReporter.js';
+import { createApplication } from './createApplication.js';
 import { createDatabaseAdapter } from './createDatabaseAdapter.js';
 import { createNetworkMonitor } from './createNetworkMonitor.js';
 import { createPushService } from './createPushService.js';
@@ -24,6 +25,7 @@ export function createDeviceServices(config) {
   deleteOrphanedFiles().catch(crashReporter.recordError);
   return {
     config,
+    application: createApplication(config),
     camera,
     crashReporter,
     createDatabaseAdapter,

@@ -1,3 +1,5 @@
+import { ERROR_STATUS_BY_CODE } from '@wiama/common/errorCodes.js';
+
 const TIMEOUT_CODES = ['ECONNABORTED', 'ETIMEDOUT'];
 const TRANSIENT_CODES = [
   'network_error',
@@ -5,7 +7,10 @@ const TRANSIENT_CODES = [
   'internal_error',
   'service_unavailable',
   'rate_limit_exceeded',
+  // A queued message must stay queued until the app is updated.
+  'app_update_required',
 ];
+const FALLBACK_CODE_BY_STATUS = { 426: 'app_update_required', 429: 'rate_limit_exceeded' };
 
 /** A failed call. `code` is one of the server's error codes, `network_error` or `timeout`. */
 export class RequestError extends Error {
@@ -19,11 +24,19 @@ export class RequestError extends Error {
   }
 }
 
+function convertErrorResponse({ status, data }, message) {
+  if (Object.hasOwn(ERROR_STATUS_BY_CODE, data?.error?.code)) {
+    return new RequestError(data.error);
+  }
+  // A HEAD response and a proxy's error page have no code, and a newer server has other codes.
+  const code =
+    status >= 500 ? 'service_unavailable' : (FALLBACK_CODE_BY_STATUS[status] ?? 'unknown');
+  return new RequestError({ code, message });
+}
+
 export function convertAxiosError({ code, message, response }) {
   if (response) {
-    // A HEAD response and a proxy's error page have no error object.
-    const fallbackCode = response.status >= 500 ? 'service_unavailable' : 'unknown';
-    return new RequestError(response.data?.error ?? { code: fallbackCode, message });
+    return convertErrorResponse(response, message);
   }
   return new RequestError({
     code: TIMEOUT_CODES.includes(code) ? 'timeout' : 'network_error',

@@ -1,5 +1,7 @@
 import axios from 'axios';
+import { createRequestHeaders } from './createRequestHeaders.js';
 import { convertAxiosError } from './RequestError.js';
+import { APP_VERSION_HEADER } from '@wiama/common/appVersion.js';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -8,8 +10,9 @@ function createAxiosInstance(apiUrl) {
 }
 
 /** Creates the client of the routes that take no access token. It rejects with a RequestError. */
-export function createAnonymousHttpClient(apiUrl) {
+export function createAnonymousHttpClient(apiUrl, appVersion) {
   const client = createAxiosInstance(apiUrl);
+  client.defaults.headers.common[APP_VERSION_HEADER] = appVersion;
   client.interceptors.response.use(null, error => Promise.reject(convertAxiosError(error)));
   return client;
 }
@@ -23,12 +26,15 @@ export function createHttpClient(apiUrl, session) {
 
   client.interceptors.request.use(request => {
     request.sentCredentials = session.getCredentials();
-    request.headers.Authorization = `Bearer ${request.sentCredentials?.accessToken}`;
+    request.headers.set(createRequestHeaders(session));
     return request;
   });
 
   client.interceptors.response.use(null, async error => {
     const { config: request, response } = error;
+    if (response?.status === 426) {
+      session.setUpdateRequired(true);
+    }
     if (response?.status !== 401 || request.isRetry) {
       throw convertAxiosError(error);
     }

@@ -19,7 +19,12 @@ async function createClientWithExpiredToken(responses) {
   });
   const keychain = createMemoryKeychain(CREDENTIALS);
   const crashReporter = { recordError: jest.fn() };
-  const session = createSession({ config: { apiUrl: server.url }, keychain, crashReporter });
+  const session = createSession({
+    application: { version: '1.1.0' },
+    config: { apiUrl: server.url },
+    keychain,
+    crashReporter,
+  });
   await session.restoreSession();
   return { ...server, keychain, session, httpClient: createHttpClient(server.url, session) };
 }

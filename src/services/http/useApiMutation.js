@@ -17,7 +17,9 @@ export function useApiMutation(options) {
   const mutation = useMutation({
     ...mutationOptions,
     onError(error, variables, ...otherArguments) {
-      if (showsErrors && !handledErrorCodes.includes(error.code)) {
+      // The update screen presents app_update_required.
+      const isHandled = [...handledErrorCodes, 'app_update_required'].includes(error.code);
+      if (showsErrors && !isHandled) {
         retryRef.current = error.isTransient ? () => mutation.mutate(variables) : null;
         showErrorToast(error, retryRef.current);
       }

@@ -7,9 +7,10 @@ import { useServices } from '../ServicesProvider.jsx';
 import { createSocketClient } from '../socket/createSocketClient.js';
 import { hideToast } from '../toasts.js';
 import { createAccountStorage } from './createAccountStorage.js';
+import { upgradeQueryCache } from './upgradeQueryCache.js';
 
 const STALE_TIME_MS = 30_000;
-// Increment it when the shape of a persisted response changes. The app then reloads that response.
+// Another value would discard the account that 1.0.0 stored. Extend upgradeQueryCache instead.
 const QUERY_CACHE_VERSION = '1';
 
 const AccountScopeContext = createContext(null);
@@ -40,6 +41,8 @@ function createScope(userId, { config, crashReporter, session }) {
   const { socket, maintainConnection } = createSocketClient(config.apiUrl, session);
   // `reconnect` follows an outage during which the phone still reported a network.
   socket.io.on('reconnect', () => reloadFailedQueries(queryClient));
+  // An accepted handshake shows that MIN_APP_VERSION was lowered again.
+  socket.on('connect', () => session.setUpdateRequired(false));
   return {
     userId,
     accountStorage,
@@ -47,7 +50,11 @@ function createScope(userId, { config, crashReporter, session }) {
     socket,
     maintainConnection,
     persistOptions: {
-      persister: createAsyncStoragePersister({ storage: accountStorage, key: 'queries' }),
+      persister: createAsyncStoragePersister({
+        storage: accountStorage,
+        key: 'queries',
+        deserialize: text => upgradeQueryCache(JSON.parse(text)),
+      }),
       buster: QUERY_CACHE_VERSION,
       maxAge: Infinity,
       dehydrateOptions: {

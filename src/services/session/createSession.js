@@ -5,10 +5,15 @@ import { reportUnexpectedError, RequestError } from '../http/RequestError.js';
 /**
  * Creates the owner of the credentials, `{userId, accessToken, refreshToken}`. They are null in
  * `store` while signed out; `hasExpired` is then true if the server ended the session.
+ * `isUpdateRequired` is true while the server refuses this version of the app.
  */
-export function createSession({ config, keychain, crashReporter }) {
-  const anonymousClient = createAnonymousHttpClient(config.apiUrl);
-  const store = createStore(() => ({ credentials: null, hasExpired: false }));
+export function createSession({ application, config, keychain, crashReporter }) {
+  const anonymousClient = createAnonymousHttpClient(config.apiUrl, application.version);
+  const store = createStore(() => ({
+    credentials: null,
+    hasExpired: false,
+    isUpdateRequired: false,
+  }));
   const signOutListeners = new Set();
   let pendingRefresh = null;
 
@@ -19,7 +24,7 @@ export function createSession({ config, keychain, crashReporter }) {
   async function clearSession({ hasExpired }) {
     // The listeners are copied first, because signing out unmounts the components that own them.
     const cleanups = [...signOutListeners, keychain.clearCredentials];
-    store.setState({ credentials: null, hasExpired });
+    store.setState({ credentials: null, hasExpired, isUpdateRequired: false });
     const results = await Promise.allSettled(cleanups.map(async runCleanup => runCleanup()));
     for (const { reason } of results.filter(result => result.status === 'rejected')) {
       crashReporter.recordError(reason);
@@ -48,7 +53,9 @@ export function createSession({ config, keychain, crashReporter }) {
 
   return {
     store,
+    appVersion: application.version,
     getCredentials,
+    setUpdateRequired: isUpdateRequired => store.setState({ isUpdateRequired }),
 
     async restoreSession() {
       store.setState({ credentials: await keychain.readCredentials() });

@@ -16,7 +16,7 @@ export function createSocketClient(apiUrl, session) {
     // A callback, so that each connection attempt sends the current token.
     auth(sendAuth) {
       sentCredentials = session.getCredentials();
-      sendAuth({ token: sentCredentials?.accessToken });
+      sendAuth({ token: sentCredentials?.accessToken, appVersion: session.appVersion });
     },
   });
 
@@ -40,6 +40,9 @@ export function createSocketClient(apiUrl, session) {
     const errorCode = error.data?.error.code;
     if (errorCode === 'unauthorized') {
       session.refreshCredentials(sentCredentials).then(updateConnection, scheduleReconnection);
+    } else if (errorCode === 'app_update_required') {
+      // The next return to the foreground or the network repeats the handshake.
+      session.setUpdateRequired(true);
     } else if (errorCode) {
       scheduleReconnection();
     }

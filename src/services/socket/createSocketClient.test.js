@@ -15,7 +15,11 @@ function waitForConnection(socket) {
 async function connectClient(refreshResponse = ROTATED_TOKENS) {
   const { url, api, sockets } = await startFakeServer({ 'POST /auth/refresh': refreshResponse });
   const keychain = createMemoryKeychain(CREDENTIALS);
-  const session = createSession({ config: { apiUrl: url }, keychain });
+  const session = createSession({
+    application: { version: '1.1.0' },
+    config: { apiUrl: url },
+    keychain,
+  });
   await session.restoreSession();
   const { socket, maintainConnection } = createSocketClient(url, session);
   const closeConnection = maintainConnection();

@@ -3,7 +3,7 @@ import { i18n } from '../../../i18n/i18n.js';
 import { useServices } from '../../../services/ServicesProvider.jsx';
 import { showToast } from '../../../services/toasts.js';
 import { useNotificationOpener } from './useNotificationOpener.js';
-import { getNotificationText } from '@wiama/common/notificationTexts.js';
+import { getNotificationText, isKnownNotificationType } from '@wiama/common/notificationTexts.js';
 
 const CHANNEL_ID_BY_TYPE = { match: 'matches', message: 'messages' };
 
@@ -27,8 +27,8 @@ function showNotificationToast(notification, onPress) {
 }
 
 /**
- * Returns a function that displays a notification, unless it is about the chat `openMatchId` or
- * was displayed before: the socket and a remote push can both deliver it.
+ * Returns a function that displays a notification of a known type, unless it is about the chat
+ * `openMatchId` or was displayed before: the socket and a remote push can both deliver it.
  */
 export function useNotificationDisplay(openMatchId) {
   const { crashReporter, push } = useServices();
@@ -39,7 +39,8 @@ export function useNotificationDisplay(openMatchId) {
     async notification => {
       const isRepeated = handledIds.current.has(notification.id);
       handledIds.current.add(notification.id);
-      if (isRepeated || (openMatchId && notification.matchId === openMatchId)) {
+      const isAboutOpenChat = openMatchId && notification.matchId === openMatchId;
+      if (isRepeated || isAboutOpenChat || !isKnownNotificationType(notification.type)) {
         return;
       }
       try {

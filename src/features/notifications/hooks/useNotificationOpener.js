@@ -23,7 +23,7 @@ export function useNotificationOpener() {
         navigation.navigate('Chat', { matchId }, { pop: true });
       } else if (type === 'message_removed') {
         navigation.navigate('LegalDocument', { document: 'guidelines' });
-      } else {
+      } else if (SCREEN_BY_TYPE[type]) {
         navigation.navigate(SCREEN_BY_TYPE[type], undefined, { pop: true });
       }
     },

@@ -1,0 +1,1 @@
+export const APP_VERSION_HEADER = 'X-App-Version';
