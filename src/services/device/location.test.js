@@ -1,43 +1,80 @@
-import Geolocation from '@react-native-community/geolocation';
+import { NativeModules } from 'react-native';
 import { location } from './location.js';
 
-jest.mock('@react-native-community/geolocation', () => ({
-  setRNConfiguration: jest.fn(),
-  getCurrentPosition: jest.fn(onSuccess =>
-    onSuccess({ coords: { latitude: 45.76, longitude: 4.83, accuracy: 2000 }, timestamp: 0 }),
-  ),
-}));
+// The library's JavaScript runs unchanged, above a fake of its native module.
+jest.mock('@react-native-community/geolocation', () => {
+  const { fakeNativeGeolocation } = require('../../../test/fakeNativeGeolocation.js');
+  require('react-native').NativeModules.RNCGeolocation = fakeNativeGeolocation;
+  return jest.requireActual('@react-native-community/geolocation');
+});
+
+const { RNCGeolocation } = NativeModules;
+const LYON = { lat: 45.76, lng: 4.83 };
+const PARIS = { lat: 48.85, lng: 2.35 };
+
+function createPosition({ lat, lng }, { ageMinutes = 0 } = {}) {
+  return {
+    coords: { latitude: lat, longitude: lng, accuracy: 2000 },
+    timestamp: Date.now() - ageMinutes * 60_000,
+  };
+}
+
+afterEach(() => jest.useRealTimers());
 
 describe('location.findPosition', () => {
-  it('resolves to the coordinates', async () => {
-    expect(await location.findPosition()).toEqual({ lat: 45.76, lng: 4.83 });
+  it('resolves to the coordinates with only the coarse location permission', async () => {
+    RNCGeolocation.resetState({ currentPosition: createPosition(LYON) });
+
+    expect(await location.findPosition()).toEqual(LYON);
   });
 
-  it('requests a coarse position with a 15 s timeout', async () => {
+  it('uses a cached position that is 9 minutes old', async () => {
+    RNCGeolocation.resetState({
+      cachedPosition: createPosition(PARIS, { ageMinutes: 9 }),
+      currentPosition: createPosition(LYON),
+    });
+
+    expect(await location.findPosition()).toEqual(PARIS);
+  });
+
+  it('ignores a cached position that is 11 minutes old', async () => {
+    RNCGeolocation.resetState({
+      cachedPosition: createPosition(PARIS, { ageMinutes: 11 }),
+      currentPosition: createPosition(LYON),
+    });
+
+    expect(await location.findPosition()).toEqual(LYON);
+  });
+
+  it('shows no prompt for the fine location permission', async () => {
+    RNCGeolocation.resetState({ currentPosition: createPosition(LYON) });
+
     await location.findPosition();
 
-    expect(Geolocation.getCurrentPosition.mock.lastCall[2]).toEqual({
-      enableHighAccuracy: false,
-      timeout: 15_000,
-      maximumAge: 600_000,
-    });
+    expect(RNCGeolocation.getPromptCount()).toBe(0);
   });
 
-  it("turns off the library's permission prompt and background updates", async () => {
+  it('disables the background updates that the library enables by default', async () => {
+    RNCGeolocation.resetState({ currentPosition: createPosition(LYON) });
+
     await location.findPosition();
 
-    expect(Geolocation.setRNConfiguration).toHaveBeenCalledWith({
-      skipPermissionRequests: true,
-      enableBackgroundLocationUpdates: false,
-    });
+    expect(RNCGeolocation.getConfiguration().enableBackgroundLocationUpdates).toBe(false);
   });
 
-  it.each([
-    { code: 2, message: 'No location provider available.' },
-    { code: 3, message: 'Location request timed out' },
-  ])('resolves to null for the error "$message"', async error => {
-    Geolocation.getCurrentPosition.mockImplementationOnce((_onSuccess, onError) => onError(error));
+  it('resolves to null when location services are off', async () => {
+    RNCGeolocation.resetState({ isLocationEnabled: false });
 
     expect(await location.findPosition()).toBeNull();
+  });
+
+  it('resolves to null after 15 s without a position', async () => {
+    jest.useFakeTimers();
+    RNCGeolocation.resetState({ currentPosition: null });
+
+    const position = location.findPosition();
+    jest.advanceTimersByTime(15_000);
+
+    expect(await position).toBeNull();
   });
 });
