@@ -13,7 +13,7 @@ import { startTestServer } from '../support/startTestServer.js';
 
 const server = await startTestServer();
 const { woman, man, manSocket, matchId } = await createConnectedPair(server);
-const { id: messageId } = await addMessage(server, woman, matchId);
+await addMessage(server, woman, matchId);
 after(() => server.close());
 
 describe('chat fixtures', () => {
@@ -36,13 +36,34 @@ describe('chat fixtures', () => {
     assertSameShape(createMessage(), ack);
   });
 
+  it('match a flagged message', async () => {
+    const payload = { matchId, body: '06 12 34 56 78', clientId: 'flagged' };
+
+    const ack = await manSocket.emitWithAck('message:send', payload);
+
+    assertSameShape(createMessage({ flagged: true, labels: ['phone_number'] }), ack);
+  });
+
+  it('match a read message', async () => {
+    const { id: messageId } = await addMessage(server, woman, matchId);
+    await manSocket.emitWithAck('message:read', { matchId, upToId: messageId });
+
+    const { messages } = await getMessagePage(woman, matchId);
+
+    assertSameShape(createMessage({ readAt: createReadReceipt().readAt }), messages.at(-1));
+  });
+
   it('match the ack of message:read', async () => {
+    const { id: messageId } = await addMessage(server, woman, matchId);
+
     const ack = await manSocket.emitWithAck('message:read', { matchId, upToId: messageId });
 
     assertSameShape(createReadReceipt(), ack);
   });
 
   it('match the ack of reaction:set', async () => {
+    const { id: messageId } = await addMessage(server, woman, matchId);
+
     const ack = await manSocket.emitWithAck('reaction:set', { messageId, emoji: '👍' });
 
     assertSameShape(createReaction(createMessage(), { userId: man.userId, emoji: '👍' }), ack);

@@ -1,12 +1,14 @@
 import { after, describe, it } from 'node:test';
+import { createMatch } from '../../../test/fixtures/chat.js';
 import {
   createDiscoveryPage,
   createProfile,
   createSwipeResponse,
 } from '../../../test/fixtures/discovery.js';
 import { assertSameShape } from '../support/assertSameShape.js';
+import { connectSocket, waitForEvent } from '../support/clients.js';
 import { postSwipe } from '../support/discoveryRequests.js';
-import { createMan, createWoman } from '../support/factories.js';
+import { createMan, createSwipe, createWoman } from '../support/factories.js';
 import { startTestServer } from '../support/startTestServer.js';
 
 const server = await startTestServer();
@@ -31,9 +33,28 @@ describe('discovery fixtures', () => {
     assertSameShape(createProfile(), response.data);
   });
 
-  it('match POST /swipes', async () => {
+  it('match POST /swipes without a match', async () => {
     const response = await postSwipe(await createMan(server), woman);
 
     assertSameShape(createSwipeResponse(), response.data);
+  });
+
+  it('match POST /swipes with a match', async () => {
+    const man = await createMan(server);
+    await createSwipe(server, woman, man);
+
+    const response = await postSwipe(man, woman);
+
+    assertSameShape(createSwipeResponse({ match: createMatch() }), response.data);
+  });
+
+  it('match the payload of match:new', async () => {
+    const man = await createMan(server);
+    await createSwipe(server, man, woman);
+    const payload = waitForEvent(await connectSocket(server, man), 'match:new');
+
+    await postSwipe(woman, man);
+
+    assertSameShape({ match: createMatch() }, await payload);
   });
 });

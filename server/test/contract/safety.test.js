@@ -17,10 +17,13 @@ const woman = await createWoman(server);
 const man = await createMan(server, { photos: [{}, { moderation: 'pending' }] });
 await sendConversation(server, await createMatch(server, woman, man), [[man, 'Salam']]);
 await man.http.patch('/me/profile', { bio: 'Nouvelle présentation' });
+await insertSelfie(server, man, { status: 'verified' });
 await insertSelfie(server, man, { faceMatchScore: 0.5, detectedPose: 'turn_left' });
 const reportResponse = await postReport(woman, man);
 await woman.http.post('/blocks', { blockedId: man.userId });
-await createMan(server, { user: { status: 'suspended', suspendedAt: server.clock.now() } });
+await createMan(server, {
+  user: { status: 'suspended', suspendedAt: server.clock.now(), suspensionReason: 'scam' },
+});
 
 async function assertPageShape(member, path, listKey, fixture) {
   const { data } = await member.http.get(path);

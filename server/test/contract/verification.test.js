@@ -5,6 +5,8 @@ import {
   SELFIE_UPLOAD_RESPONSE,
 } from '../../../test/fixtures/verification.js';
 import { assertSameShape } from '../support/assertSameShape.js';
+import { createModerator } from '../support/factories.js';
+import { postDecision } from '../support/moderation.js';
 import {
   createPendingSelfie,
   createUnverifiedMember,
@@ -40,5 +42,19 @@ describe('verification fixtures', () => {
     const response = await member.http.get('/me');
 
     assertSameShape(createSelfie(), response.data.selfie);
+  });
+
+  it('match a rejected selfie in GET /me', async () => {
+    const member = await createUnverifiedMember(server);
+    const { selfieId } = await createPendingSelfie(member);
+    const decision = { decision: 'reject', reason: 'no_face', note: 'Too dark' };
+    await postDecision(await createModerator(server), 'selfies', selfieId, decision);
+
+    const response = await member.http.get('/me');
+
+    assertSameShape(
+      createSelfie({ status: 'rejected', rejectReason: 'no_face', rejectNote: 'Too dark' }),
+      response.data.selfie,
+    );
   });
 });

@@ -1,9 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
-import { createNotification as createNotificationFixture } from '../../../test/fixtures/notifications.js';
 import { sendMessage } from '../../src/features/chat/service.js';
 import { createNotification } from '../../src/features/notifications/service.js';
-import { assertSameShape } from '../support/assertSameShape.js';
 import { addMessage } from '../support/chat.js';
 import { connectSocket, createSocket, waitForEvent, waitUntil } from '../support/clients.js';
 import { createMan, createMatchedPair, createWoman } from '../support/factories.js';
@@ -103,14 +101,6 @@ describe('notification:new on connect', () => {
       reason: null,
       isSilent: false,
     });
-  });
-
-  it("has the shape of the app's fixture", async () => {
-    const { woman } = await createNotifiedPair();
-
-    const [notification] = await getNotificationsOnConnect(woman);
-
-    assertSameShape(createNotificationFixture(), notification);
   });
 
   it('delivers a silent match when the match switch is off', async () => {
