@@ -3,9 +3,10 @@ import { after, describe, it } from 'node:test';
 import { runWithUserLocks } from '../../src/database/runWithUserLocks.js';
 import * as matchService from '../../src/features/matches/service.js';
 import { addMessage, createConnectedPair, getMatches, getMessagePage } from '../support/chat.js';
-import { connectSocket, waitForEvent, waitUntil } from '../support/clients.js';
+import { connectSocket, waitForEvent } from '../support/clients.js';
 import { createMan, createMatch, createMatchedPair, createWoman } from '../support/factories.js';
 import { startTestServer } from '../support/startTestServer.js';
+import { waitForBlockedStatement } from '../support/waitForBlockedStatement.js';
 
 const server = await startTestServer();
 const { context, database } = server;
@@ -145,12 +146,7 @@ describe('DELETE /matches/:id', () => {
     await runWithUserLocks(database, Object.values(pair), async transaction => {
       await matchService.endMatch(context, transaction, { ...pair, status: 'blocked' });
       ack = manSocket.emitWithAck('message:send', { matchId, body: 'Salam', clientId: 'a' });
-      await waitUntil(() =>
-        database.queryRow(
-          `SELECT pid FROM pg_stat_activity
-           WHERE datname = current_database() AND wait_event_type = 'Lock'`,
-        ),
-      );
+      await waitForBlockedStatement(database);
     });
 
     assert.equal((await ack).error.code, 'not_found');
@@ -181,7 +177,7 @@ for (const [functionName, expectedStatus] of [
   ['endAllMatches', 'unmatched'],
   ['emitMatchesHidden', 'active'],
 ]) {
-  it(`${functionName} tells the partner, and leaves the match ${expectedStatus}`, async () => {
+  it(`${functionName} emits match:ended to the partner, and leaves the match ${expectedStatus}`, async () => {
     const { man, womanSocket } = await createConnectedPair(server);
     const event = waitForEvent(womanSocket, 'match:ended');
 

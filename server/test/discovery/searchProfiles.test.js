@@ -1,0 +1,81 @@
+import assert from 'node:assert/strict';
+import { after, describe, it } from 'node:test';
+import { createWoman } from '../support/factories.js';
+import { startTestServer } from '../support/startTestServer.js';
+import { waitForBlockedStatement } from '../support/waitForBlockedStatement.js';
+
+const server = await startTestServer();
+const { database } = server;
+after(() => server.close());
+
+function findSearchProfile({ userId }) {
+  return database.queryRow('SELECT ctid, * FROM search_profiles WHERE user_id = $1', [userId]);
+}
+
+function rejectPhoto(client, photoId) {
+  return client.executeStatement("UPDATE photos SET moderation = 'rejected' WHERE id = $1", [
+    photoId,
+  ]);
+}
+
+describe('search_profiles', () => {
+  for (const statement of [
+    'UPDATE users SET is_paused = true WHERE id = $1',
+    "UPDATE profiles SET moderation = 'rejected' WHERE user_id = $1",
+    "UPDATE photos SET moderation = 'rejected' WHERE user_id = $1",
+    'DELETE FROM photos WHERE user_id = $1',
+  ]) {
+    it(`has no row after ${statement}`, async () => {
+      const woman = await createWoman(server);
+
+      await database.executeStatement(statement, [woman.userId]);
+
+      assert.equal(await findSearchProfile(woman), null);
+    });
+  }
+
+  it('has the new value after an update of preferences', async () => {
+    const woman = await createWoman(server);
+
+    await database.executeStatement('UPDATE preferences SET age_max = 41 WHERE user_id = $1', [
+      woman.userId,
+    ]);
+
+    assert.equal((await findSearchProfile(woman)).ageMax, 41);
+  });
+
+  it('is not rewritten after an update of a column that it does not copy', async () => {
+    const woman = await createWoman(server);
+    const { ctid: expectedTupleId } = await findSearchProfile(woman);
+
+    await database.executeStatement("UPDATE users SET locale = 'fr' WHERE id = $1", [woman.userId]);
+
+    assert.equal((await findSearchProfile(woman)).ctid, expectedTupleId);
+  });
+
+  it('has no row after concurrent transactions each reject one of two photos', async () => {
+    const woman = await createWoman(server, { photos: [{}, {}] });
+    let secondRejection;
+
+    await database.runTransaction(async transaction => {
+      await rejectPhoto(transaction, woman.photoIds[0]);
+      secondRejection = rejectPhoto(database, woman.photoIds[1]);
+      await waitForBlockedStatement(database);
+    });
+    await secondRejection;
+
+    assert.equal(await findSearchProfile(woman), null);
+  });
+
+  it('is refreshed by a trigger on each table that discoverable_profiles reads', async () => {
+    const tablesWithoutTrigger = await database.queryRows(
+      `SELECT table_name FROM information_schema.view_table_usage
+       WHERE view_name = 'discoverable_profiles' AND table_name <> 'search_profiles'
+       EXCEPT
+       SELECT event_object_table FROM information_schema.triggers
+       WHERE trigger_name = 'refresh_search_profile'`,
+    );
+
+    assert.deepEqual(tablesWithoutTrigger, []);
+  });
+});
