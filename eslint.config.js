@@ -5,6 +5,7 @@ import react from 'eslint-plugin-react';
 import reactHooks from 'eslint-plugin-react-hooks';
 import reactNative from 'eslint-plugin-react-native';
 import globals from 'globals';
+import { themePlugin } from './scripts/eslintThemePlugin.js';
 
 const APP_FILES = ['index.js', 'App.jsx', 'src/**/*.{js,jsx}'];
 const APP_TEST_FILES = ['src/**/*.test.{js,jsx}', 'test/**/*.{js,jsx}'];
@@ -172,6 +173,16 @@ export default [
       'react-hooks/rules-of-hooks': 'error',
       'react-native/no-color-literals': 'error',
       'react-native/no-unused-styles': 'error',
+    },
+  },
+  {
+    files: [...APP_FILES, 'dev/*.jsx'],
+    ignores: APP_TEST_FILES,
+    plugins: { theme: themePlugin },
+    rules: {
+      'theme/known-tokens': 'error',
+      'theme/logical-directions': 'error',
+      'theme/no-unused-styles': 'error',
     },
   },
   {

@@ -34,8 +34,8 @@ export const Lattice = memo(function Lattice({ color = 'onDark', opacity = 0.28,
             />
           </Pattern>
           <LinearGradient id={`${id}fade`} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor="white" />
-            <Stop offset="0.7" stopColor="white" stopOpacity={0} />
+            <Stop offset="0" stopColor={colors.lightSurface} />
+            <Stop offset="0.7" stopColor={colors.lightSurface} stopOpacity={0} />
           </LinearGradient>
           <Mask id={`${id}mask`}>
             <Rect width="100%" height="100%" fill={`url(#${id}fade)`} />
