@@ -12,6 +12,13 @@ function exceedsDepth(value, maxDepth) {
   return maxDepth === 0 || Object.values(value).some(child => exceedsDepth(child, maxDepth - 1));
 }
 
+function getJsonType(value) {
+  if (value === null) {
+    return 'null';
+  }
+  return Array.isArray(value) ? 'array' : typeof value;
+}
+
 function createValidationError(error) {
   const fields = {};
   for (const { path, message } of error.inner) {
@@ -26,8 +33,9 @@ function createValidationError(error) {
  * `schemaContext` is passed to the schema's tests.
  */
 export function validateInput(schema, input = {}, schemaContext) {
-  if (input === null || typeof input !== 'object' || Array.isArray(input)) {
-    throw new ApiError('validation_failed', 'The input must be a JSON object');
+  const inputType = getJsonType(input);
+  if (inputType !== 'object') {
+    throw new ApiError('validation_failed', `input must be a JSON object, received ${inputType}`);
   }
   if (exceedsDepth(input, MAX_NESTING_DEPTH)) {
     throw new ApiError(

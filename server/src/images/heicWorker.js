@@ -13,7 +13,7 @@ export default async function decodeHeicPixels({ content, maxPixelCount }) {
       return { width, height };
     }
     const { data: pixels } = await decode();
-    // A transfer spares the event loop a copy of up to 200 MB.
+    // A transfer avoids copying up to 200 MB on the event loop.
     return move({
       [transferableSymbol]: [pixels.buffer],
       [valueSymbol]: { width, height, pixels },

@@ -19,7 +19,7 @@ export async function readRendition(storage, storageKey, rendition) {
   const { fileName, contentType } = RENDITION_FILES[rendition];
   const stream = await storage.openFile(`${storageKey}${fileName}`);
   if (!stream) {
-    throw new ApiError('not_found', 'The image file does not exist');
+    throw new ApiError('not_found', `The image has no file for rendition ${rendition}`);
   }
   return { content: await readStream(stream), contentType };
 }

@@ -34,7 +34,7 @@ export function acceptSockets(context, options) {
         socket.handshake.auth.token,
       );
       if (user.status === 'suspended') {
-        throw new ApiError('account_suspended', 'The account is suspended');
+        throw new ApiError('account_suspended', `User ${user.id} has status suspended`);
       }
       socket.data = { userId: user.id, sessionId, expiresAt };
       next();
@@ -53,7 +53,7 @@ export function acceptSockets(context, options) {
     const expiryTimer = setTimeout(() => socket.disconnect(true), tokenLifetimeMs);
     socket.on('disconnect', () => clearTimeout(expiryTimer));
 
-    // A socket's events run one at a time, so that none overtakes an earlier one.
+    // A socket's events run one at a time, so that they complete in arrival order.
     const sender = { userId: socket.data.userId, runInOrder: pLimit(1) };
     socket.onAny(async (eventName, ...eventArguments) => {
       const sendAck = typeof eventArguments.at(-1) === 'function' ? eventArguments.pop() : null;

@@ -4,7 +4,7 @@ import sharp from 'sharp';
 const MAX_INPUT_SIZE = 800;
 // An idle thread exits, which frees the models' memory.
 const IDLE_TIMEOUT_MS = 10 * 60_000;
-// On Linux, the thread gives up its core to requests.
+// On Linux, the thread runs at a lower CPU priority than requests.
 const NICE_INCREMENT = 10;
 
 // sharp decodes on libuv's threads. It stays out of the worker, which `close` terminates abruptly.

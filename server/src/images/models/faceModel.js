@@ -20,7 +20,7 @@ await faceApi.nets.ssdMobilenetv1.loadFromDisk(MODEL_DIRECTORY);
 await faceApi.nets.faceLandmark68Net.loadFromDisk(MODEL_DIRECTORY);
 await faceApi.nets.faceRecognitionNet.loadFromDisk(MODEL_DIRECTORY);
 
-// A detection much smaller than the largest is a distant bystander, or a false one on an ear.
+// A detection much smaller than the largest is a distant bystander, or a false positive on an ear.
 function removeBackgroundFaces(faces) {
   const maxWidth = Math.max(...faces.map(({ detection }) => detection.box.width));
   return faces.filter(({ detection }) => detection.box.width >= maxWidth * MIN_RELATIVE_FACE_WIDTH);
@@ -46,7 +46,7 @@ async function detectLandmarksWithPadding(image, padding) {
   }
 }
 
-// The detector misses a face that fills the image, so it gets a second try with a border.
+// The detector misses a face that fills the image, so detection is retried with a border.
 async function detectLandmarks(image) {
   const landmarksByFace = await detectLandmarksWithPadding(image, 0);
   if (landmarksByFace.length > 0) {
