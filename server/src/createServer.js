@@ -45,7 +45,7 @@ export async function createServer(config, services) {
     jobQueue,
     features: FEATURES,
     imageModels: createImageModels(logger),
-    rateLimiter: createRateLimiter({ database, logger }, config.rateLimits),
+    rateLimiter: createRateLimiter(database, config.rateLimits),
   };
 
   const httpServer = http.createServer(
@@ -79,7 +79,6 @@ export async function createServer(config, services) {
     /** Finishes the requests and jobs in progress, then closes every connection. */
     async close() {
       clearInterval(sessionTimer);
-      context.rateLimiter.close();
       realtime.closeSockets();
       await Promise.all([
         closeHttpServer(httpServer),

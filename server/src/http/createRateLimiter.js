@@ -1,28 +1,19 @@
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
-import { startInterval } from '../startInterval.js';
 import { ApiError } from './ApiError.js';
-import { createBatchedLimiter } from './createBatchedLimiter.js';
 
 const WINDOW_SECONDS = 60;
-const SHARING_INTERVAL_MS = 1000;
 
 /**
  * Creates the limiter that all server processes share.
  * @param {Record<string, number>} limitsPerMinute The limit of each kind of action.
  */
-export function createRateLimiter({ database, logger }, limitsPerMinute) {
-  function getLimiterOptions(limitName) {
-    return { keyPrefix: limitName, points: limitsPerMinute[limitName], duration: WINDOW_SECONDS };
-  }
-
-  // Every request and socket event consumes one of these two, so they must not wait for a query.
-  const limiters = {
-    request: createBatchedLimiter(database, getLimiterOptions('request')),
-    socketEvent: createBatchedLimiter(database, getLimiterOptions('socketEvent')),
-  };
+export function createRateLimiter(database, limitsPerMinute) {
+  const limiters = {};
   for (const [limitName, limit] of Object.entries(limitsPerMinute)) {
-    limiters[limitName] ??= new RateLimiterPostgres({
-      ...getLimiterOptions(limitName),
+    limiters[limitName] = new RateLimiterPostgres({
+      keyPrefix: limitName,
+      points: limit,
+      duration: WINDOW_SECONDS,
       storeClient: database.pool,
       storeType: 'pool',
       tableName: 'rate_limits',
@@ -31,12 +22,6 @@ export function createRateLimiter({ database, logger }, limitsPerMinute) {
       inMemoryBlockOnConsumed: limit + 1,
     });
   }
-
-  async function shareCounts() {
-    await Promise.all([limiters.request.shareCounts(), limiters.socketEvent.shareCounts()]);
-  }
-
-  const sharingTimer = startInterval(shareCounts, { intervalMs: SHARING_INTERVAL_MS, logger });
 
   return {
     /** Counts one action for `key`, a user id or an address, or throws `rate_limit_exceeded`. */
@@ -53,7 +38,9 @@ export function createRateLimiter({ database, logger }, limitsPerMinute) {
         throw rejection;
       }
     },
-    shareCounts,
-    close: () => clearInterval(sharingTimer),
+    /** Deletes the stored count of `key` for every limit. */
+    async deleteCounts(key) {
+      await Promise.all(Object.values(limiters).map(limiter => limiter.delete(key)));
+    },
   };
 }

@@ -3,16 +3,25 @@ import { ApiError, convertToApiError } from '../http/ApiError.js';
 import { requireSupportedAppVersion } from '../http/appVersion.js';
 import { validateInput } from '../http/validateInput.js';
 
-async function processEvent(context, { userId, runInOrder }, handler, payload) {
+async function handleEvent(context, userId, handler, payload) {
+  await context.rateLimiter.consumeLimit('socketEvent', userId);
+  if (!handler) {
+    throw new ApiError('not_found', 'eventName has no handler');
+  }
+  return handler.handleEvent(context, userId, validateInput(handler.schema, payload));
+}
+
+/** Runs `runEvent` after the socket's earlier events in `eventQueue`, and resolves to its ack. */
+async function enqueueEvent({ config, logger }, eventQueue, runEvent) {
+  const maxPendingCount = config.rateLimits.socketEvent;
   try {
-    await context.rateLimiter.consumeLimit('socketEvent', userId);
-    if (!handler) {
-      throw new ApiError('not_found', 'No handler matches this event name');
+    // A pending event holds its payload in memory, and the rate limiter has not counted it yet.
+    if (eventQueue.pendingCount >= maxPendingCount) {
+      throw new ApiError('rate_limit_exceeded', `The socket has ${maxPendingCount} pending events`);
     }
-    const input = validateInput(handler.schema, payload);
-    return (await runInOrder(() => handler.handleEvent(context, userId, input))) ?? {};
+    return (await eventQueue(runEvent)) ?? {};
   } catch (error) {
-    return { error: convertToApiError(error, context.logger).toJSON() };
+    return { error: convertToApiError(error, logger).toJSON() };
   }
 }
 
@@ -53,12 +62,14 @@ export function acceptSockets(context, options) {
     const expiryTimer = setTimeout(() => socket.disconnect(true), tokenLifetimeMs);
     socket.on('disconnect', () => clearTimeout(expiryTimer));
 
-    // A socket's events run one at a time, so that they complete in arrival order.
-    const sender = { userId: socket.data.userId, runInOrder: pLimit(1) };
+    // A socket's events run one at a time, in the order of their arrival.
+    const eventQueue = pLimit(1);
     socket.onAny(async (eventName, ...eventArguments) => {
       const sendAck = typeof eventArguments.at(-1) === 'function' ? eventArguments.pop() : null;
       const handler = eventHandlers.find(candidate => candidate.eventName === eventName);
-      const ack = await processEvent(context, sender, handler, eventArguments[0]);
+      const ack = await enqueueEvent(context, eventQueue, () =>
+        handleEvent(context, socket.data.userId, handler, eventArguments[0]),
+      );
       sendAck?.(ack);
     });
 

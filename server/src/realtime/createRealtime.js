@@ -1,32 +1,16 @@
 import { createAdapter } from '@socket.io/postgres-adapter';
 import { Server } from 'socket.io';
-import { createPool } from '../database/createPool.js';
+import { createAdapterPool } from './createAdapterPool.js';
 
 const MAX_SOCKET_PAYLOAD_BYTES = 128 * 1024;
-// One connection listens. The other publishes, which keeps this process's batches in order, except
-// those over MAX_NOTIFY_PAYLOAD_BYTES: they pass through a table, and a later one can arrive first.
-const ADAPTER_CONNECTION_COUNT = 2;
+// A larger batch passes through a table, so a later one can arrive before it.
 // PostgreSQL refuses exactly 8,000 bytes, which the adapter's default threshold would send.
 const MAX_NOTIFY_PAYLOAD_BYTES = 7999;
 const BATCH_EVENT = 'batch';
 
-// The adapter replaces a terminated LISTEN connection without releasing it, which would exhaust
-// the pool.
-function releaseTerminatedClients(pool) {
-  const acquiredClients = new Set();
-  pool.on('acquire', client => acquiredClients.add(client));
-  pool.on('release', (_error, client) => acquiredClients.delete(client));
-  pool.on('connect', client => {
-    client.connection.on('end', () => {
-      setImmediate(() => acquiredClients.has(client) && client.release(true));
-    });
-  });
-}
-
 /** Creates the socket server. Its rooms span every process that uses the same database. */
 export function createRealtime({ databaseUrl, logger }) {
-  const pool = createPool({ databaseUrl, maxConnectionCount: ADAPTER_CONNECTION_COUNT, logger });
-  releaseTerminatedClients(pool);
+  const pool = createAdapterPool({ databaseUrl, logger });
   const socketServer = new Server({
     serveClient: false,
     maxHttpBufferSize: MAX_SOCKET_PAYLOAD_BYTES,
@@ -42,8 +26,8 @@ export function createRealtime({ databaseUrl, logger }) {
     socketServer.local.to(userIds.map(userId => `user:${userId}`)).emit(eventName, payload);
   }
 
-  // The events of one iteration of the event loop share one NOTIFY. The publishing connection
-  // completes at most one statement an iteration, so it would otherwise fall behind under load.
+  // The events of one iteration of the event loop share one NOTIFY. A plain broadcast sends one
+  // for each event, which lowers the saturation throughput in benchmark:chat.
   function publishEvents() {
     if (unpublishedEvents.length > 0) {
       socketServer.serverSideEmit(BATCH_EVENT, unpublishedEvents.splice(0));

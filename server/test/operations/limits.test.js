@@ -1,12 +1,12 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
 import { createDevelopmentServer } from '../../../dev/createDevelopmentServer.js';
-import { insertRow } from '../../../dev/seed/insertRow.js';
 import { connectSocket, createHttpClient, waitForEvent } from '../support/clients.js';
 import { createWoman } from '../support/factories.js';
 import { startTestServer } from '../support/startTestServer.js';
+import { lockTable } from './support/lockTable.js';
 
-const rateLimits = { authentication: 2, request: 2, upload: 2, socketEvent: 2 };
+const rateLimits = { authentication: 2, request: 2, upload: 1, socketEvent: 2 };
 const server = await startTestServer({ config: { rateLimits } });
 const secondServer = await createDevelopmentServer(server.context.config);
 const secondServerUrl = await secondServer.listen();
@@ -36,31 +36,27 @@ describe('rate limits', () => {
     const member = await createWoman(server);
     const secondClient = createHttpClient(secondServerUrl, member.getAccessToken);
     await member.http.get('/me');
-    await server.context.rateLimiter.shareCounts();
     await secondClient.get('/me');
-    await secondServer.context.rateLimiter.shareCounts();
 
     const response = await secondClient.get('/me');
 
     assert.equal(response.status, 429);
   });
 
-  it('counts the uploads of one member across servers without delay', async () => {
+  it('counts the uploads of one member across servers', async () => {
     const member = await createWoman(server);
-    await member.http.post('/media');
     await member.http.post('/media');
 
     const response = await createHttpClient(secondServerUrl, member.getAccessToken).post('/media');
 
-    assert.equal(response.data.error.message, 'The upload limit is 2 a minute');
+    assert.equal(response.data.error.message, 'The upload limit is 1 a minute');
   });
 
-  it('restarts the shared count when its window has ended', async () => {
-    const member = await createWoman(server);
-    const key = `request:${member.userId}`;
-    await insertRow(server.database, 'rate_limits', { key, points: 2, expire: Date.now() });
+  it('accepts requests again after a minute', async test => {
+    const member = await createMemberAtRequestLimit();
     await member.http.get('/me');
-    await server.context.rateLimiter.shareCounts();
+
+    test.mock.timers.enable({ apis: ['Date'], now: Date.now() + 61_000 });
 
     assert.equal((await member.http.get('/me')).status, 200);
   });
@@ -84,6 +80,20 @@ describe('rate limits', () => {
     const socket = await connectSocket(server, await createWoman(server));
     await socket.emitWithAck('typing:start', {});
     await socket.emitWithAck('typing:start', {});
+
+    const ack = await socket.emitWithAck('typing:start', {});
+
+    assert.equal(ack.error.code, 'rate_limit_exceeded');
+  });
+
+  it('refuses a socket event at once when the limit is already pending', async test => {
+    const socket = await connectSocket(server, await createWoman(server));
+    const lock = await lockTable(server, 'rate_limits');
+    test.after(() => lock.releaseLock());
+    socket.emit('typing:start', {});
+    await lock.waitForBlockedStatement();
+    socket.emit('typing:start', {});
+    socket.emit('typing:start', {});
 
     const ack = await socket.emitWithAck('typing:start', {});
 

@@ -26,8 +26,6 @@ async function createMemberWithExport() {
 
 async function deleteAndPurge(member, elapsedTime = { days: 21, hours: 1 }) {
   await member.http.delete('/me');
-  // The limiter's timer would otherwise write the member's request count after the purge.
-  await context.rateLimiter.shareCounts();
   clock.advanceTime(elapsedTime);
   await purgeDeletedAccounts(context);
 }

@@ -13,13 +13,12 @@ export function findDeletedUsers(client, deletedBefore) {
 }
 
 /**
- * Foreign keys cascade to the member's other rows. Rate limits and jobs have no such keys, so every
- * job about a member has `userId` in its data.
+ * Foreign keys cascade to the member's other rows. Jobs have no such keys, so every job about a
+ * member has `userId` in its data.
  */
 export async function deleteUserRows(client, userId) {
   await client.executeStatement(
-    `WITH deleted_limits AS (DELETE FROM rate_limits WHERE split_part(key, ':', 2) = $1),
-          deleted_jobs AS (DELETE FROM pgboss.job WHERE data ->> 'userId' = $1),
+    `WITH deleted_jobs AS (DELETE FROM pgboss.job WHERE data ->> 'userId' = $1),
           deleted_archived_jobs AS (DELETE FROM pgboss.archive WHERE data ->> 'userId' = $1)
      DELETE FROM users WHERE id = $1::uuid`,
     [userId],

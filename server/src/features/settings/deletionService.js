@@ -13,8 +13,9 @@ export async function deleteAccount(context, userId) {
 }
 
 // The user row is deleted last, so that the next run finds an account whose purge was interrupted.
-async function purgeAccount({ database, storage }, userId) {
+async function purgeAccount({ database, rateLimiter, storage }, userId) {
   await storage.deletePrefix(`${userId}/`);
+  await rateLimiter.deleteCounts(userId);
   await deleteUserRows(database, userId);
 }
 
