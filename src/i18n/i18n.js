@@ -20,7 +20,7 @@ export const i18n = createInstance();
  * replaces that value: `settings.export.archived.title` reads `settings.export.other.title`. A
  * group without one gets a neutral label.
  */
-function translateMissingKey(key) {
+function translateMissingKey(key, options) {
   const segments = key.split('.');
   const unknownIndex = segments.findIndex(
     (_segment, index) => !i18n.exists(segments.slice(0, index + 1).join('.')),
@@ -28,10 +28,10 @@ function translateMissingKey(key) {
   segments[unknownIndex] = 'other';
   const fallbackKey = segments.join('.');
   if (i18n.exists(fallbackKey)) {
-    return i18n.t(fallbackKey);
+    return i18n.t(fallbackKey, options);
   }
   i18n.emit('missingTranslation', key);
-  return i18n.t('common.unknownValue');
+  return i18n.t('common.unknownValue', options);
 }
 
 i18n.use(initReactI18next).init({
@@ -41,7 +41,8 @@ i18n.use(initReactI18next).init({
   },
   lng: 'en',
   initAsync: false,
-  parseMissingKeyHandler: (key, defaultValue) => defaultValue ?? translateMissingKey(key),
+  parseMissingKeyHandler: (key, defaultValue, options) =>
+    defaultValue ?? translateMissingKey(key, options),
   // React Native renders strings as text, so HTML escaping would corrupt names such as N'Déye.
   interpolation: { escapeValue: false },
 });

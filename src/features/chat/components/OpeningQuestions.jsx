@@ -6,6 +6,7 @@ import { Touchable } from '../../../components/Touchable.jsx';
 import { RADII, SIZES, SPACING } from '../../../constants/theme.js';
 import { useTheme } from '../../../theme/useTheme.js';
 import { RingedAvatar } from './RingedAvatar.jsx';
+import { PRIORITIES } from '@wiama/common/enums.js';
 
 const QUESTION_COUNT = 3;
 // They complete the list of a pair with fewer than three shared priorities.
@@ -15,7 +16,8 @@ const GENERAL_TOPICS = ['meaning', 'qualities', 'relatives'];
 export function OpeningQuestions({ chat, onSelectQuestion }) {
   const { t } = useTranslation();
   const { styles } = useTheme(createStyles);
-  const questions = [...chat.sharedPriorities, ...GENERAL_TOPICS]
+  const knownPriorities = chat.sharedPriorities.filter(priority => PRIORITIES.includes(priority));
+  const questions = [...knownPriorities, ...GENERAL_TOPICS]
     .slice(0, QUESTION_COUNT)
     .map(topic => t(`chat.openers.questions.${topic}`));
 
