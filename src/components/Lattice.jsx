@@ -12,7 +12,7 @@ const TILE_PATH = [
   'M30 8.8V0 M51.2 30H60 M30 51.2V60 M8.8 30H0',
 ].join(' ');
 
-/** The star lattice in the palette token `color`, filling its parent. `isFading` fades its bottom. */
+/** The star lattice in the token `color`, filling its parent. `isFading` fades its bottom. */
 export const Lattice = memo(function Lattice({ color = 'onDark', opacity = 0.28, isFading }) {
   const { colors } = useTheme();
   const id = useId().replace(/\W/g, '');
