@@ -1,5 +1,6 @@
 import { useAccount } from '../features/account/api.js';
 import { ChatScreen } from '../features/chat/screens/ChatScreen.jsx';
+import { useQuotaSync } from '../features/discovery/hooks/useQuotaSync.js';
 import { ProfileDetailScreen } from '../features/discovery/screens/ProfileDetailScreen.jsx';
 import { MatchScreen } from '../features/matches/screens/MatchScreen.jsx';
 import { ModerationScreen } from '../features/moderation/screens/ModerationScreen.jsx';
@@ -31,6 +32,7 @@ const getMatchId = ({ params }) => params.matchId;
 export function MemberNavigator() {
   const isModerator = useAccount(account => account.user.role === 'moderator');
   const needsSelfie = useAccount(account => account.profile.verification === 'none');
+  useQuotaSync();
   useSubscriptionSync();
 
   return (

@@ -1,23 +1,22 @@
-import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../../services/deviceStatus.js';
 import { useApiMutation } from '../../services/http/useApiMutation.js';
+import { useAutomaticMutation } from '../../services/http/useAutomaticMutation.js';
 import { announceMemberRemoval } from '../../services/memberRemoval.js';
 import { useServices } from '../../services/ServicesProvider.jsx';
 import { showToast } from '../../services/toasts.js';
 import { useChatClient } from './ChatProvider.jsx';
 
-/** Loads the page before the oldest cached message. The query holds only the request's status. */
-export function useHistoryPageQuery(chat, isEnabled) {
+/** While `isEnabled`, fetches and stores the page before the oldest cached message of `chat`. */
+export function useHistoryRequest(chat, isEnabled) {
   const { synchronizer } = useChatClient();
-  return useQuery({
-    queryKey: ['chatHistory', chat.id, chat.oldestSequence],
-    async queryFn() {
-      await synchronizer.loadHistoryPage(chat.id, chat.oldestSequence);
-      return null;
-    },
-    enabled: isEnabled,
-    gcTime: 0,
+  const isOnline = useIsOnline();
+  const { isError, mutate } = useAutomaticMutation({
+    mutationFn: beforeSequence => synchronizer.loadHistoryPage(chat.id, beforeSequence),
+    variables: chat.oldestSequence,
+    isEnabled,
   });
+  return { isOffline: isEnabled && !isOnline, isError, retryRequest: () => mutate(chat.oldestSequence) };
 }
 
 export function useUnmatch({ matchId, userId }) {

@@ -15,15 +15,23 @@ export function findQuotaErrorCode(quota, action) {
   return null;
 }
 
-/** Returns `quota` after `swipeCount` swipes of `action`. A count of -1 undoes one. */
-export function addQuotaUsage(quota, action, swipeCount) {
-  const superLikeCount = action === 'superlike' ? swipeCount : 0;
+/** Returns `quota` after one swipe for each of `actions`. */
+export function addQuotaUsage(quota, actions) {
+  const superLikeCount = actions.filter(action => action === 'superlike').length;
   return {
     ...quota,
-    discoveriesUsed: quota.discoveriesUsed + swipeCount,
+    discoveriesUsed: quota.discoveriesUsed + actions.length,
     discoveriesRemaining:
-      quota.discoveriesRemaining === null ? null : quota.discoveriesRemaining - swipeCount,
+      quota.discoveriesRemaining === null ? null : quota.discoveriesRemaining - actions.length,
     superLikesUsed: quota.superLikesUsed + superLikeCount,
     superLikesRemaining: quota.superLikesRemaining - superLikeCount,
   };
+}
+
+/** Responses to swipes can arrive out of order. Within a day, the later quota counts more swipes. */
+export function selectLatestQuota(storedQuota, receivedQuota) {
+  const isOutdated =
+    receivedQuota.resetsAt === storedQuota.resetsAt &&
+    receivedQuota.discoveriesUsed < storedQuota.discoveriesUsed;
+  return isOutdated ? storedQuota : receivedQuota;
 }

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useServices } from '../../services/ServicesProvider.jsx';
 import { useAccountWriter } from '../account/api.js';
 
-export const RECEIPT_SYNC_QUERY_KEY = ['subscription', 'receiptSync'];
+export const CHECKOUT_MUTATION_KEY = ['checkout'];
 
 /** The query of the store's packages. It is not cached, so the Paywall never shows an old price. */
 export function usePackagesQuery() {

@@ -1,6 +1,6 @@
 import { Q } from '@nozbe/watermelondb';
 import { updateRecord } from '../../../database/records.js';
-import { createRetryingTask } from './createRetryingTask.js';
+import { createRetryingTask } from '../../../services/createRetryingTask.js';
 import { writeRecord } from './localChanges.js';
 import { SOCKET_EVENTS } from '@wiama/common/socketEvents.js';
 

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { createRetryingTask } from './createRetryingTask.js';
+import { createRetryingTask } from '../../../services/createRetryingTask.js';
 
 /**
  * Keeps the cache equal to the server. `store` describes the synchronisation of the match list.

@@ -17,20 +17,20 @@ function StatusText({ text, children }) {
   );
 }
 
-/** Sits above the oldest shown message: the start of the chat, or the next page's status. */
-export function HistoryStatus({ matchedAt, hasOlderMessages, query }) {
+/** Rendered above the oldest shown message: the start of the chat, or the next page's status. */
+export function HistoryStatus({ matchedAt, hasOlderMessages, request }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   if (!hasOlderMessages) {
     return <StatusText text={t('chat.history.start', { date: formatDate(matchedAt) })} />;
   }
-  if (query.isPaused) {
+  if (request.isOffline) {
     return <StatusText text={t('chat.history.offline')} />;
   }
-  if (query.isError && !query.isFetching) {
+  if (request.isError) {
     return (
       <StatusText text={t('chat.history.failed')}>
-        <Button variant="text" label={t('common.retry')} onPress={() => query.refetch()} />
+        <Button variant="text" label={t('common.retry')} onPress={request.retryRequest} />
       </StatusText>
     );
   }

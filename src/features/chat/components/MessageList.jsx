@@ -35,7 +35,7 @@ function LatestMessageButton({ unreadCount, onPress }) {
 /** The list is inverted, so an older page is appended and moves nothing that is on screen. */
 export function MessageList({ ref, chat, messageWindow, onSelectMessage }) {
   const { colors, styles } = useTheme(createStyles);
-  const { messages, hasOlderMessages, historyQuery, showOlderMessages } = messageWindow;
+  const { messages, hasOlderMessages, historyRequest, showOlderMessages } = messageWindow;
   const today = useToday();
   const listRef = useRef(null);
   const [isAtLatest, setIsAtLatest] = useState(true);
@@ -80,7 +80,7 @@ export function MessageList({ ref, chat, messageWindow, onSelectMessage }) {
           <HistoryStatus
             matchedAt={chat.createdAt}
             hasOlderMessages={hasOlderMessages}
-            query={historyQuery}
+            request={historyRequest}
           />
         }
       />

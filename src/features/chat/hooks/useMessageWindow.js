@@ -1,7 +1,7 @@
 import { Q } from '@nozbe/watermelondb';
 import { useMemo, useState } from 'react';
 import { useRecords } from '../../../database/useRecords.js';
-import { useHistoryPageQuery } from '../api.js';
+import { useHistoryRequest } from '../api.js';
 import { useChatClient } from '../ChatProvider.jsx';
 import { compareMessages } from '../messageDisplay.js';
 import { MESSAGE_PAGE_SIZE } from '@wiama/common/schemas/chat.js';
@@ -20,7 +20,7 @@ export function useMessageWindow(chat) {
   const [requestedSequence, setRequestedSequence] = useState(getPageStart(lastSequence + 1));
   const firstSequence = Math.max(requestedSequence, chat.oldestSequence);
   const isPageMissing = requestedSequence < firstSequence;
-  const historyQuery = useHistoryPageQuery(chat, isPageMissing);
+  const historyRequest = useHistoryRequest(chat, isPageMissing);
 
   const query = useMemo(() => {
     const isInWindow = Q.or(Q.where('sequence', Q.gte(firstSequence)), Q.where('sequence', null));
@@ -35,5 +35,5 @@ export function useMessageWindow(chat) {
     }
   }
 
-  return { messages, hasOlderMessages: firstSequence > 1, historyQuery, showOlderMessages };
+  return { messages, hasOlderMessages: firstSequence > 1, historyRequest, showOlderMessages };
 }

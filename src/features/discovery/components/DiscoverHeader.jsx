@@ -9,6 +9,7 @@ import { SIZES } from '../../../constants/theme.js';
 import { useTheme } from '../../../theme/useTheme.js';
 import { useAccount } from '../../account/api.js';
 import { countActiveFilters } from '../../preferences/countActiveFilters.js';
+import { useQuota } from '../store/swipeStore.js';
 
 function DiscoveryCounter({ remainingCount }) {
   const { t } = useTranslation();
@@ -34,7 +35,8 @@ function DiscoveryCounter({ remainingCount }) {
 export function DiscoverHeader({ hasCounter, onOpenFilters }) {
   const { t } = useTranslation();
   const { styles } = useTheme(createStyles);
-  const { profile, preferences, quota } = useAccount();
+  const { profile, preferences } = useAccount();
+  const quota = useQuota();
   const filterCount = countActiveFilters(preferences);
   const hasFilters = filterCount > 0;
 

@@ -7,7 +7,7 @@ import { useServices } from '../../../services/ServicesProvider.jsx';
 import { showErrorToast } from '../../../services/toasts.js';
 import { useAccount } from '../../account/api.js';
 import { findQuotaErrorCode } from '../quota.js';
-import { useSwipeStore } from '../store/swipeStore.js';
+import { useQuota, useSwipeStore } from '../store/swipeStore.js';
 import { useSwipeMutation } from './useSwipeMutation.js';
 
 /**
@@ -22,7 +22,7 @@ export function useSwipe() {
   const { haptics } = useServices();
   const isOnline = useIsOnline();
   const isPremium = useAccount(account => account.user.isPremium);
-  const quota = useAccount(account => account.quota);
+  const quota = useQuota();
   const swipeStore = useSwipeStore();
   const swipedUserIds = useStore(swipeStore, state => state.swipedUserIds);
   const { mutate: sendSwipe } = useSwipeMutation(showRefusal);

@@ -1,8 +1,8 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useServices } from '../../../services/ServicesProvider.jsx';
 import { useAccountScope } from '../../../services/session/AccountScope.jsx';
-import { isUploadRetryable, RECEIPT_SYNC_QUERY_KEY, useReceiptUploader } from '../api.js';
+import { CHECKOUT_MUTATION_KEY, isUploadRetryable, useReceiptUploader } from '../api.js';
 
 /**
  * The `purchase` and `restore` mutations. `outcome` is the key in subscription.outcomes that
@@ -11,7 +11,6 @@ import { isUploadRetryable, RECEIPT_SYNC_QUERY_KEY, useReceiptUploader } from '.
 export function useCheckout() {
   const { subscriptions } = useServices();
   const { userId } = useAccountScope();
-  const queryClient = useQueryClient();
   const uploadReceipt = useReceiptUploader();
   const [outcome, setOutcome] = useState(null);
 
@@ -29,8 +28,7 @@ export function useCheckout() {
       if (!isUploadRetryable(error)) {
         return 'receiptRefused';
       }
-      // useSubscriptionSync repeats the upload until it succeeds.
-      queryClient.invalidateQueries({ queryKey: RECEIPT_SYNC_QUERY_KEY });
+      // After the checkout, useSubscriptionSync repeats the upload until it succeeds.
       return 'activationPending';
     }
   }
@@ -45,8 +43,9 @@ export function useCheckout() {
     return status === 'purchased' ? activateEntitlement(await subscriptions.entitlement()) : status;
   }
 
-  function createOutcomeCallbacks(failureOutcome) {
+  function createMutationOptions(failureOutcome) {
     return {
+      mutationKey: CHECKOUT_MUTATION_KEY,
       onMutate: () => setOutcome(null),
       onSuccess: nextOutcome => setOutcome(nextOutcome),
       onError: () => setOutcome(failureOutcome),
@@ -55,11 +54,11 @@ export function useCheckout() {
 
   const purchase = useMutation({
     mutationFn: purchasePackage,
-    ...createOutcomeCallbacks('purchaseFailed'),
+    ...createMutationOptions('purchaseFailed'),
   });
   const restore = useMutation({
     mutationFn: async () => activateEntitlement(await subscriptions.restore()),
-    ...createOutcomeCallbacks('restoreFailed'),
+    ...createMutationOptions('restoreFailed'),
   });
 
   return { purchase, restore, outcome, isBusy: purchase.isPending || restore.isPending };

@@ -1,28 +1,30 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
+import { useIsMutating, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { createRetryingTask } from '../../../services/createRetryingTask.js';
+import { useIsForeground, useIsOnline } from '../../../services/deviceStatus.js';
+import { reportUnexpectedError } from '../../../services/http/RequestError.js';
 import { QUERY_KEYS } from '../../../services/queryKeys.js';
 import { useServices } from '../../../services/ServicesProvider.jsx';
 import { useAccount } from '../../account/api.js';
-import { isUploadRetryable, RECEIPT_SYNC_QUERY_KEY, useReceiptUploader } from '../api.js';
+import { CHECKOUT_MUTATION_KEY, isUploadRetryable, useReceiptUploader } from '../api.js';
 import { needsReceiptUpload } from '../entitlement.js';
 
-// The store keeps each purchase with its account id, so a failed upload needs no queue of its own.
-// As a query, the comparison runs at launch, on foreground and on reconnection, with backoff.
-function useReceiptSync(user) {
-  const { subscriptions } = useServices();
-  const uploadReceipt = useReceiptUploader();
+const RETRY_DELAY_MS = 1000;
 
-  const { refetch: syncReceipt } = useQuery({
-    queryKey: [...RECEIPT_SYNC_QUERY_KEY, user.premiumUntil],
-    async queryFn() {
-      const entitlement = await subscriptions.entitlement();
-      if (needsReceiptUpload(entitlement, user)) {
-        await uploadReceipt(entitlement.receipt);
-      }
-      return null;
-    },
-    staleTime: 0,
-    retry: (_failureCount, error) => isUploadRetryable(error),
+// The store keeps each purchase with its account id, so a failed upload needs no queue of its own.
+function useReceiptSync(user) {
+  const { crashReporter, subscriptions } = useServices();
+  const uploadReceipt = useReceiptUploader();
+  const isOnline = useIsOnline();
+  const isForeground = useIsForeground();
+  const isCheckingOut = useIsMutating({ mutationKey: CHECKOUT_MUTATION_KEY }) > 0;
+  const isEnabled = isOnline && isForeground && !isCheckingOut;
+
+  const syncReceipt = useEffectEvent(async () => {
+    const entitlement = await subscriptions.entitlement();
+    if (needsReceiptUpload(entitlement, user)) {
+      await uploadReceipt(entitlement.receipt);
+    }
   });
 
   useEffect(() => {
@@ -30,10 +32,23 @@ function useReceiptSync(user) {
     return () => subscriptions.setAccountId(null);
   }, [subscriptions, user.id]);
 
-  useEffect(
-    () => subscriptions.onEntitlementChange(() => syncReceipt()),
-    [subscriptions, syncReceipt],
-  );
+  // user.premiumUntil repeats the comparison when the server's record changes.
+  useEffect(() => {
+    if (!isEnabled) {
+      return undefined;
+    }
+    const task = createRetryingTask(() => syncReceipt(), {
+      retryDelayMs: RETRY_DELAY_MS,
+      isRetryable: isUploadRetryable,
+      reportError: error => reportUnexpectedError(crashReporter, error),
+    });
+    const unsubscribe = subscriptions.onEntitlementChange(task.requestRun);
+    task.startTask();
+    return () => {
+      unsubscribe();
+      task.stopTask();
+    };
+  }, [crashReporter, isEnabled, subscriptions, user.premiumUntil]);
 }
 
 // A lapse clears the advanced filters, which changes the candidates.

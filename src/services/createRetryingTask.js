@@ -2,9 +2,9 @@ const MAX_BACKOFF_FACTOR = 16;
 
 /**
  * Runs `runTask` one call at a time. A request during a run causes one more run, and a failure is
- * retried after a delay that doubles from `retryDelayMs`.
+ * retried after a delay that doubles from `retryDelayMs`, if `isRetryable(error)`.
  */
-export function createRetryingTask(runTask, { retryDelayMs, reportError }) {
+export function createRetryingTask(runTask, { retryDelayMs, reportError, isRetryable = () => true }) {
   let isStarted = false;
   let isRunning = false;
   let isRequested = false;
@@ -19,6 +19,8 @@ export function createRetryingTask(runTask, { retryDelayMs, reportError }) {
     } catch (error) {
       if (isStarted) {
         reportError(error);
+      }
+      if (isStarted && isRetryable(error)) {
         retryTimer = setTimeout(requestRun, retryDelayMs * backoffFactor);
         backoffFactor = Math.min(backoffFactor * 2, MAX_BACKOFF_FACTOR);
       }
