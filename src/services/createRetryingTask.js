@@ -4,7 +4,10 @@ const MAX_BACKOFF_FACTOR = 16;
  * Runs `runTask` one call at a time. A request during a run causes one more run, and a failure is
  * retried after a delay that doubles from `retryDelayMs`, if `isRetryable(error)`.
  */
-export function createRetryingTask(runTask, { retryDelayMs, reportError, isRetryable = () => true }) {
+export function createRetryingTask(
+  runTask,
+  { retryDelayMs, reportError, isRetryable = () => true },
+) {
   let isStarted = false;
   let isRunning = false;
   let isRequested = false;

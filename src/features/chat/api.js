@@ -16,7 +16,11 @@ export function useHistoryRequest(chat, isEnabled) {
     variables: chat.oldestSequence,
     isEnabled,
   });
-  return { isOffline: isEnabled && !isOnline, isError, retryRequest: () => mutate(chat.oldestSequence) };
+  return {
+    isOffline: isEnabled && !isOnline,
+    isError,
+    retryRequest: () => mutate(chat.oldestSequence),
+  };
 }
 
 export function useUnmatch({ matchId, userId }) {

@@ -1,5 +1,8 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
 import { postMedia, UPLOAD_TIMEOUT_MS } from '../../services/http/postMedia.js';
+import { useAutomaticMutation } from '../../services/http/useAutomaticMutation.js';
+import { useDeduplicatedMutation } from '../../services/http/useDeduplicatedMutation.js';
 import { useServices } from '../../services/ServicesProvider.jsx';
 import { reloadAccount, updateCachedAccount, useAccountMutation } from '../account/api.js';
 
@@ -8,42 +11,28 @@ function isAccountOutdated(error) {
   return error.code === 'selfie_pending' || error.code === 'already_verified';
 }
 
-function getRenewalDelayMs({ state: { data: challenge } }) {
-  return challenge ? challenge.expiresInSeconds * 1000 - UPLOAD_TIMEOUT_MS : Infinity;
-}
-
-/** The query of a pose challenge. `options` go to useQuery. */
-export function useChallengeQuery(options) {
+/**
+ * Requests a pose challenge on mount, and another at each `mutate`. `challenge` is the latest one.
+ * After its `renewalTime`, too little time remains to upload an answer.
+ */
+export function useChallengeRequest() {
   const { httpClient } = useServices();
-  return useQuery({
-    queryKey: ['selfieChallenge'],
-    async queryFn({ client }) {
-      try {
-        return (await httpClient.post('/me/selfie-challenge')).data;
-      } catch (error) {
-        if (isAccountOutdated(error)) {
-          await reloadAccount(client);
-        }
-        throw error;
+  const queryClient = useQueryClient();
+  const [challenge, setChallenge] = useState(null);
+  const { error, isPending, mutate } = useAutomaticMutation({
+    mutationFn: async () => (await httpClient.post('/me/selfie-challenge')).data,
+    isEnabled: challenge === null,
+    onSuccess({ id, pose, expiresInSeconds }) {
+      const renewalTime = Date.now() + expiresInSeconds * 1000 - UPLOAD_TIMEOUT_MS;
+      setChallenge({ id, pose, renewalTime });
+    },
+    async onError(requestError) {
+      if (isAccountOutdated(requestError)) {
+        await reloadAccount(queryClient);
       }
     },
-    staleTime: Infinity,
-    gcTime: 0,
-    ...options,
   });
-}
-
-/**
- * While `isEnabled`, renews the challenge so that enough time always remains to upload an answer.
- * Returns a function that renews it at once.
- */
-export function useChallengeRenewal(isEnabled) {
-  const { refetch } = useChallengeQuery({
-    enabled: isEnabled,
-    staleTime: getRenewalDelayMs,
-    refetchInterval: getRenewalDelayMs,
-  });
-  return refetch;
+  return { challenge, error, isPending, mutate };
 }
 
 function createSelfieFields({ challengeId, allowFaceMatching, frontFrame, poseFrame }) {
@@ -57,7 +46,7 @@ function createSelfieFields({ challengeId, allowFaceMatching, frontFrame, poseFr
   };
 }
 
-// A reload can overtake the upload's response, and may already hold the decision on this selfie.
+// A reload can finish before the upload does, and may already hold the decision on this selfie.
 function addSelfieIfMissing(account, selfie) {
   if (account.selfie?.id === selfie.id) {
     return account;
@@ -69,7 +58,7 @@ function addSelfieIfMissing(account, selfie) {
 export function useUploadSelfie({ onProgress, onError }) {
   const { httpClient } = useServices();
   const queryClient = useQueryClient();
-  return useMutation({
+  return useDeduplicatedMutation({
     mutationFn: ({ signal, ...selfie }) =>
       postMedia(httpClient, createSelfieFields(selfie), { signal, onProgress }),
     onMutate: () => onProgress(0),

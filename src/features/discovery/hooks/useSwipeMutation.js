@@ -6,7 +6,6 @@ import { reloadAccount } from '../../account/api.js';
 import { useMatchOpener } from '../../notifications/hooks/useMatchOpener.js';
 import { getProfileQueryKey } from '../../publicProfile/api.js';
 import { isLikeLoaded, postSwipe } from '../api.js';
-import { addQuotaUsage } from '../quota.js';
 import { useSwipeStore } from '../store/swipeStore.js';
 
 const QUOTA_ERROR_CODES = ['discovery_quota_exceeded', 'super_like_quota_exceeded'];

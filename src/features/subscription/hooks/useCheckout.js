@@ -1,5 +1,5 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useDeduplicatedMutation } from '../../../services/http/useDeduplicatedMutation.js';
 import { useServices } from '../../../services/ServicesProvider.jsx';
 import { useAccountScope } from '../../../services/session/AccountScope.jsx';
 import { CHECKOUT_MUTATION_KEY, isUploadRetryable, useReceiptUploader } from '../api.js';
@@ -52,11 +52,11 @@ export function useCheckout() {
     };
   }
 
-  const purchase = useMutation({
+  const purchase = useDeduplicatedMutation({
     mutationFn: purchasePackage,
     ...createMutationOptions('purchaseFailed'),
   });
-  const restore = useMutation({
+  const restore = useDeduplicatedMutation({
     mutationFn: async () => activateEntitlement(await subscriptions.restore()),
     ...createMutationOptions('restoreFailed'),
   });

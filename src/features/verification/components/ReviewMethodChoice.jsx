@@ -1,19 +1,21 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { Button } from '../../../components/Button.jsx';
 import { Icon } from '../../../components/Icon.jsx';
 import { RowLayout } from '../../../components/lists/RowLayout.jsx';
 import { ScrollBody } from '../../../components/ScrollBody.jsx';
 import { Touchable } from '../../../components/Touchable.jsx';
-import { COLORS, RADII, SPACING } from '../../../constants/theme.js';
+import { RADII, SPACING } from '../../../constants/theme.js';
+import { useTheme } from '../../../theme/useTheme.js';
 import { SelfieLayout } from './SelfieLayout.jsx';
 
 const ICON_NAMES_BY_METHOD = { faceMatching: 'flash-outline', moderatorOnly: 'person-outline' };
 
 function ReviewMethodCard({ method, isSelected, onPress }) {
   const { t } = useTranslation();
+  const { styles } = useTheme(createStyles);
   const label = t(`verification.reviewMethod.${method}.label`);
   const description = t(`verification.reviewMethod.${method}.description`);
   return (
@@ -32,10 +34,10 @@ function ReviewMethodCard({ method, isSelected, onPress }) {
         <Icon
           name={isSelected ? 'radio-button-on' : 'radio-button-off'}
           size={24}
-          color={isSelected ? COLORS.accent : COLORS.borderStrong}
+          color={isSelected ? 'accent' : 'borderStrong'}
         />
       </RowLayout>
-      <AppText variant="secondary" color={COLORS.textSecondary}>
+      <AppText variant="secondary" color="textSecondary">
         {description}
       </AppText>
     </Touchable>
@@ -45,6 +47,7 @@ function ReviewMethodCard({ method, isSelected, onPress }) {
 /** Calls `onChoose` with 'faceMatching' or 'moderatorOnly'. Consent is never preselected. */
 export function ReviewMethodChoice({ onChoose }) {
   const { t } = useTranslation();
+  const { styles } = useTheme(createStyles);
   const [selectedMethod, setSelectedMethod] = useState(null);
   const title = t('verification.reviewMethod.title');
   return (
@@ -63,7 +66,7 @@ export function ReviewMethodChoice({ onChoose }) {
           <AppText role="heading" variant="title">
             {title}
           </AppText>
-          <AppText color={COLORS.textSecondary}>{t('verification.reviewMethod.message')}</AppText>
+          <AppText color="textSecondary">{t('verification.reviewMethod.message')}</AppText>
         </View>
         <View role="radiogroup" aria-label={title} style={styles.cards}>
           {Object.keys(ICON_NAMES_BY_METHOD).map(method => (
@@ -80,7 +83,7 @@ export function ReviewMethodChoice({ onChoose }) {
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   heading: { gap: SPACING.xs },
   cards: { gap: SPACING.sm },
   card: {
@@ -89,7 +92,7 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.m,
     borderRadius: RADII.group,
     borderWidth: 1,
-    borderColor: COLORS.border,
+    borderColor: colors.border,
   },
-  selectedCard: { borderColor: COLORS.accent, backgroundColor: COLORS.tint },
+  selectedCard: { borderColor: colors.accent, backgroundColor: colors.accentTint },
 });

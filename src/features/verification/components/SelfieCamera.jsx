@@ -1,89 +1,104 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button.jsx';
-import { Icon } from '../../../components/Icon.jsx';
-import { LeaveConfirmation } from '../../../components/sheets/LeaveConfirmation.jsx';
-import { COLORS } from '../../../constants/theme.js';
-import { useIsForeground } from '../../../services/deviceStatus.js';
-import { useScreenProtection } from '../../../services/protection/useScreenProtection.js';
+import { EmptyState } from '../../../components/EmptyState.jsx';
+import { QueryContent } from '../../../components/QueryContent.jsx';
+import { useIsOnline } from '../../../services/deviceStatus.js';
 import { useServices } from '../../../services/ServicesProvider.jsx';
-import { useSelfieCapture } from '../hooks/useSelfieCapture.js';
-import { CameraLayout } from './CameraLayout.jsx';
-import { CapturePrompt } from './CapturePrompt.jsx';
-import { ShutterButton } from './ShutterButton.jsx';
-import { UploadOverlay } from './UploadOverlay.jsx';
+import { useChallengeRequest } from '../api.js';
+import { useCameraAccess } from '../hooks/useCameraAccess.js';
+import { CameraSkeleton } from './CameraLayout.jsx';
+import { LiveCamera } from './LiveCamera.jsx';
+import { SelfieLayout } from './SelfieLayout.jsx';
 
-function getPromptName({ step, problem, uploadError }, pose) {
-  if (uploadError) {
-    return 'upload_failed';
-  }
-  return problem ?? pose ?? step;
+/** Shows the texts of `name`, a key of `verification.errors`. Other props go to EmptyState. */
+function SelfieErrorState({ name, ...emptyStateProps }) {
+  const { t } = useTranslation();
+  return (
+    <SelfieLayout>
+      <EmptyState
+        iconName="camera-outline"
+        title={t(`verification.errors.${name}.title`)}
+        message={t(`verification.errors.${name}.message`)}
+        {...emptyStateProps}
+      />
+    </SelfieLayout>
+  );
 }
 
-/** The live view and its shutter. Other props are those of useSelfieCapture. */
-export function SelfieCamera({ onCameraError, ...captureOptions }) {
+/** Gets a pose challenge from the server, and opens the camera to answer it. */
+function SelfieChallenge({ allowFaceMatching }) {
   const { t } = useTranslation();
-  const { CameraView } = useServices().camera;
-  const protection = useScreenProtection();
-  const isFocused = useIsFocused();
-  const isForeground = useIsForeground();
-  const [isCameraReady, setIsCameraReady] = useState(false);
-  const capture = useSelfieCapture(captureOptions);
-  const isCameraActive = isFocused && isForeground && capture.step !== 'upload';
+  const navigation = useNavigation();
+  const { crashReporter } = useServices();
+  const isOnline = useIsOnline();
+  const challengeRequest = useChallengeRequest();
+  const { challenge, error, mutate: requestChallenge } = challengeRequest;
+  const [hasCameraFailed, setHasCameraFailed] = useState(false);
 
-  const pose = capture.step === 'pose' ? captureOptions.challenge.pose : undefined;
-  const promptName = protection.hasFailed ? 'unprotected' : getPromptName(capture, pose);
-  const control = capture.uploadError ? (
-    <Button
-      label={t('verification.capture.resend')}
-      iconName="refresh"
-      variant="light"
-      onPress={capture.retryUpload}
-    />
-  ) : (
-    <ShutterButton
-      isLoading={capture.isCapturing}
-      isDisabled={!isCameraActive || !isCameraReady}
-      onPress={capture.captureFrame}
-    />
-  );
+  function handleCameraError(cameraError) {
+    crashReporter.recordError(cameraError);
+    setHasCameraFailed(true);
+  }
 
-  return (
-    <CameraLayout
-      detail={t('common.countOfTotal', { current: capture.step === 'front' ? 1 : 2, total: 2 })}
-      ringColor={capture.problem ? COLORS.warningOnDark : COLORS.accentBright}
-      prompt={<CapturePrompt name={promptName} pose={pose} />}
-      control={!protection.hasFailed && control}
-    >
-      <Icon
-        name={protection.hasFailed ? 'eye-off-outline' : 'camera-outline'}
-        size={64}
-        color={COLORS.textOnDark}
+  if (hasCameraFailed) {
+    const action = { label: t('common.retry'), onPress: () => setHasCameraFailed(false) };
+    return <SelfieErrorState name="cameraFailed" action={action} />;
+  }
+  if (error?.code === 'selfie_attempts_exceeded') {
+    const action = { label: t('common.done'), onPress: () => navigation.goBack() };
+    return (
+      <SelfieErrorState name="attemptsExceeded" iconName="hourglass-outline" action={action} />
+    );
+  }
+  if (challenge) {
+    return (
+      <LiveCamera
+        challengeRequest={challengeRequest}
+        allowFaceMatching={allowFaceMatching}
+        onCameraError={handleCameraError}
       />
-      {protection.isProtected && (
-        <CameraView
-          ref={capture.cameraRef}
-          isActive={isCameraActive}
-          onReadyChange={setIsCameraReady}
-          onError={onCameraError}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
-      {capture.step === 'upload' && (
-        <>
-          <UploadOverlay
-            progress={capture.uploadProgress}
-            hasFailed={Boolean(capture.uploadError)}
-          />
-          <LeaveConfirmation
-            title={t('verification.leave.title')}
-            message={t('verification.leave.message')}
-            confirmLabel={t('verification.leave.confirm')}
-          />
-        </>
-      )}
-    </CameraLayout>
+    );
+  }
+  if (isOnline && !error) {
+    return <CameraSkeleton />;
+  }
+  return (
+    <SelfieLayout>
+      <QueryContent query={{ isError: true, error, refetch: requestChallenge }} />
+    </SelfieLayout>
   );
+}
+
+/** The camera step. It obtains the permission, then a challenge, then the two frames. */
+export function SelfieCamera({ allowFaceMatching }) {
+  const { t } = useTranslation();
+  const { status, requestAccess, openSettings } = useCameraAccess();
+  const settingsAction = { label: t('common.openSettings'), onPress: openSettings };
+
+  switch (status) {
+    case 'pending':
+      return <CameraSkeleton />;
+    case 'granted':
+      return <SelfieChallenge allowFaceMatching={allowFaceMatching} />;
+    case 'denied':
+      return (
+        <SelfieErrorState
+          name="denied"
+          action={{ label: t('verification.errors.denied.action'), onPress: requestAccess }}
+        >
+          <Button {...settingsAction} variant="text" />
+        </SelfieErrorState>
+      );
+    case 'blocked':
+      return <SelfieErrorState name="blocked" action={settingsAction} />;
+    default:
+      return (
+        <SelfieErrorState
+          name="unavailable"
+          action={{ label: t('common.retry'), onPress: requestAccess }}
+        />
+      );
+  }
 }

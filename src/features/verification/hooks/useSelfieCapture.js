@@ -1,12 +1,101 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useIsForeground } from '../../../services/deviceStatus.js';
-import { useChallengeRenewal, useUploadSelfie } from '../api.js';
-import { useCheckedFrames } from './useCheckedFrames.js';
+import { useIsForeground, useIsOnline } from '../../../services/deviceStatus.js';
+import { useServices } from '../../../services/ServicesProvider.jsx';
+import { useUploadSelfie } from '../api.js';
+import { findFrameProblem } from '../findFrameProblem.js';
 
 const STEPS_BY_FRAME_COUNT = ['front', 'pose', 'upload'];
 
-/** Takes the two frames that answer `challenge`, and uploads them. */
-export function useSelfieCapture({ challenge, allowFaceMatching }) {
+/**
+ * Captures frames with `cameraRef`, and keeps those that pass the on-device check: first the front
+ * frame, then the pose frame. The file of a refused frame is deleted at once, and the others at
+ * `discardFrames` or on unmount.
+ */
+function useCheckedFrames(cameraRef) {
+  const { camera, crashReporter, faceDetector, haptics } = useServices();
+  const [frames, setFrames] = useState([]);
+  const [problem, setProblem] = useState(null);
+  const [isCapturing, setIsCapturing] = useState(false);
+  // Aborting it deletes the kept frames, and cancels the capture or the upload in progress.
+  const abortControllerRef = useRef(null);
+
+  useEffect(() => {
+    abortControllerRef.current = new AbortController();
+    return () => abortControllerRef.current.abort();
+  }, []);
+
+  const deleteFrame = frame => camera.deleteFrame(frame).catch(crashReporter.recordError);
+
+  async function captureFrameWithFaces() {
+    const frame = await cameraRef.current.captureFrame();
+    try {
+      return { ...frame, faces: await faceDetector.detectFaces(frame) };
+    } catch (error) {
+      deleteFrame(frame);
+      throw error;
+    }
+  }
+
+  /** Resolves to `{frontFrame, poseFrame, signal}` if this frame completes the pair, or to null. */
+  async function captureNextFrame() {
+    const { signal } = abortControllerRef.current;
+    const [frontFrame] = frames;
+    setIsCapturing(true);
+    setProblem(null);
+    try {
+      const frame = await captureFrameWithFaces();
+      const frameProblem = signal.aborted
+        ? 'interrupted'
+        : findFrameProblem(frame.faces, frontFrame?.faces[0]);
+      if (frameProblem) {
+        deleteFrame(frame);
+        setProblem(frameProblem);
+        return null;
+      }
+      signal.addEventListener('abort', () => deleteFrame(frame));
+      haptics.playLightImpact();
+      setFrames([...frames, frame]);
+      return frontFrame ? { frontFrame, poseFrame: frame, signal } : null;
+    } catch (error) {
+      // Stopping the camera rejects the capture in progress.
+      if (!signal.aborted) {
+        crashReporter.recordError(error);
+        setProblem('capture_failed');
+      }
+      return null;
+    } finally {
+      setIsCapturing(false);
+    }
+  }
+
+  /** Starts again from the front frame. `cause` becomes the `problem` that the member is told. */
+  function discardFrames(cause) {
+    abortControllerRef.current.abort();
+    abortControllerRef.current = new AbortController();
+    setFrames([]);
+    setProblem(cause);
+  }
+
+  return { frameCount: frames.length, problem, isCapturing, captureNextFrame, discardFrames };
+}
+
+function useChallengeRenewal({ challenge, mutate: requestChallenge }, isEnabled) {
+  const isForeground = useIsForeground();
+  const isOnline = useIsOnline();
+  const canRenew = isEnabled && isForeground && isOnline;
+
+  useEffect(() => {
+    if (!canRenew) {
+      return undefined;
+    }
+    const timer = setTimeout(() => requestChallenge(), challenge.renewalTime - Date.now());
+    return () => clearTimeout(timer);
+  }, [canRenew, challenge, requestChallenge]);
+}
+
+/** Takes the two frames that answer the challenge of `challengeRequest`, and uploads them. */
+export function useSelfieCapture({ challengeRequest, allowFaceMatching }) {
+  const { challenge } = challengeRequest;
   const cameraRef = useRef(null);
   const isForeground = useIsForeground();
   const [uploadProgress, setUploadProgress] = useState(0);
@@ -14,15 +103,15 @@ export function useSelfieCapture({ challenge, allowFaceMatching }) {
     useCheckedFrames(cameraRef);
   const step = STEPS_BY_FRAME_COUNT[frameCount];
   // A new challenge invalidates the previous one, which the captured frames answer.
-  const renewChallenge = useChallengeRenewal(step !== 'upload');
+  useChallengeRenewal(challengeRequest, step !== 'upload');
 
   const upload = useUploadSelfie({
     onProgress: setUploadProgress,
-    async onError(error) {
+    onError(error) {
       // After a transient error the frames are kept, so that the member can send them again.
       if (!error.isTransient) {
-        await renewChallenge();
-        discardFrames(error.code === 'challenge_expired' ? 'challenge_expired' : 'upload_refused');
+        const cause = error.code === 'challenge_expired' ? 'challenge_expired' : 'upload_refused';
+        challengeRequest.mutate(undefined, { onSettled: () => discardFrames(cause) });
       }
     },
   });
@@ -49,10 +138,11 @@ export function useSelfieCapture({ challenge, allowFaceMatching }) {
   return {
     cameraRef,
     step,
+    pose: step === 'pose' ? challenge.pose : undefined,
     problem,
     isCapturing,
     uploadProgress,
-    uploadError: step === 'upload' ? upload.error : null,
+    uploadError: step === 'upload' && !challengeRequest.isPending ? upload.error : null,
     captureFrame,
     retryUpload: () => upload.mutate(upload.variables),
   };

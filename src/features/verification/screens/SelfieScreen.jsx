@@ -1,11 +1,85 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button.jsx';
+import { RowLayout } from '../../../components/lists/RowLayout.jsx';
+import { Notice } from '../../../components/Notice.jsx';
+import { ScrollBody } from '../../../components/ScrollBody.jsx';
+import { useAnnouncement } from '../../../components/useAnnouncement.js';
+import { useOptions } from '../../../i18n/useOptions.js';
 import { useAccount } from '../../account/api.js';
-import { CameraAccess } from '../components/CameraAccess.jsx';
 import { ReviewMethodChoice } from '../components/ReviewMethodChoice.jsx';
-import { SelfieChallenge } from '../components/SelfieChallenge.jsx';
-import { SelfieIntroduction } from '../components/SelfieIntroduction.jsx';
-import { SelfieRejection } from '../components/SelfieRejection.jsx';
+import { SelfieCamera } from '../components/SelfieCamera.jsx';
+import { SelfieHeading, SelfieLayout } from '../components/SelfieLayout.jsx';
 import { SelfieStatus } from '../components/SelfieStatus.jsx';
+
+function SelfieIntroduction({ onContinue }) {
+  const { t } = useTranslation();
+  const gender = useAccount(account => account.profile.gender);
+  return (
+    <SelfieLayout>
+      <ScrollBody footer={<Button label={t('common.continue')} onPress={onContinue} />}>
+        <SelfieHeading
+          iconName="shield-checkmark"
+          tone="accent"
+          title={t('verification.title')}
+          message={t('verification.introduction.message')}
+        />
+        <View>
+          <RowLayout iconName="scan-outline" label={t('verification.introduction.frames')} />
+          <RowLayout
+            iconName="happy-outline"
+            label={t('verification.introduction.appearance', { context: gender })}
+          />
+          <RowLayout
+            iconName="lock-closed-outline"
+            label={t('verification.introduction.privacy')}
+          />
+        </View>
+      </ScrollBody>
+    </SelfieLayout>
+  );
+}
+
+function SelfieRejection({ onContinue }) {
+  const { t } = useTranslation();
+  const { getOptionLabel } = useOptions();
+  const selfie = useAccount(account => account.selfie);
+  const title = t('verification.rejected.title');
+  const reason = getOptionLabel('moderationReason', selfie?.rejectReason ?? 'other');
+  useAnnouncement(`${title}. ${reason}`);
+
+  return (
+    <SelfieLayout>
+      <ScrollBody
+        footer={
+          <Button
+            label={t('verification.rejected.retake')}
+            iconName="camera"
+            onPress={onContinue}
+          />
+        }
+      >
+        <SelfieHeading
+          iconName="alert-circle"
+          tone="destructive"
+          title={title}
+          message={t('verification.rejected.message')}
+        />
+        <Notice
+          iconName="alert-circle"
+          tone="destructive"
+          title={reason}
+          message={selfie?.rejectNote || t('verification.rejected.defaultNote')}
+        />
+        <View>
+          <RowLayout iconName="sunny-outline" label={t('verification.rejected.lightTip')} />
+          <RowLayout iconName="images-outline" label={t('verification.rejected.photosTip')} />
+        </View>
+      </ScrollBody>
+    </SelfieLayout>
+  );
+}
 
 function SelfieAttempt({ followsRejection }) {
   const [hasStarted, setHasStarted] = useState(false);
@@ -18,11 +92,7 @@ function SelfieAttempt({ followsRejection }) {
   if (!reviewMethod) {
     return <ReviewMethodChoice onChoose={setReviewMethod} />;
   }
-  return (
-    <CameraAccess>
-      <SelfieChallenge allowFaceMatching={reviewMethod === 'faceMatching'} />
-    </CameraAccess>
-  );
+  return <SelfieCamera allowFaceMatching={reviewMethod === 'faceMatching'} />;
 }
 
 /** Follows the account's verification status, which the socket keeps current. */
