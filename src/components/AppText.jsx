@@ -14,12 +14,7 @@ export function AppText({ variant = 'body', color = 'text', isCentered, style, .
   return (
     <Text
       maxFontSizeMultiplier={Math.max(maxFontScale, 1)}
-      style={[
-        textStyle,
-        { color: colors[color] ?? color },
-        isCentered && { textAlign: 'center' },
-        style,
-      ]}
+      style={[textStyle, { color: colors[color] }, isCentered && { textAlign: 'center' }, style]}
       {...props}
     />
   );

@@ -26,12 +26,7 @@ export const Lattice = memo(function Lattice({ color = 'onDark', opacity = 0.28,
             height={TILE_SIZE}
             patternUnits="userSpaceOnUse"
           >
-            <Path
-              d={TILE_PATH}
-              fill="none"
-              stroke={colors[color] ?? color}
-              strokeOpacity={opacity}
-            />
+            <Path d={TILE_PATH} fill="none" stroke={colors[color]} strokeOpacity={opacity} />
           </Pattern>
           <LinearGradient id={`${id}fade`} x1="0" y1="0" x2="0" y2="1">
             <Stop offset="0" stopColor={colors.lightSurface} />

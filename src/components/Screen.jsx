@@ -22,10 +22,7 @@ export function Screen(props) {
 
   return (
     <View
-      style={[
-        styles.fill,
-        { backgroundColor: colors[backgroundColor] ?? backgroundColor, paddingTop, paddingBottom },
-      ]}
+      style={[styles.fill, { backgroundColor: colors[backgroundColor], paddingTop, paddingBottom }]}
     >
       {isFocused && (
         <StatusBar barStyle={isDark || isDarkPalette ? 'light-content' : 'dark-content'} />

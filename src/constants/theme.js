@@ -1,47 +1,7 @@
-export const COLORS = {
-  accent: '#CC2840',
-  accentBright: '#E94057',
-  accentLight: '#FF8FA0',
-  tint: '#FFF0F3',
-  tintStrong: '#FFE1E7',
-
-  white: '#FFFFFF',
-  groupedBackground: '#F7F7F7',
-  surface: '#F2F2F4',
-  border: '#E8E8E8',
-  borderStrong: '#8E8E93',
-  dark: '#1B1020',
-  transparent: 'transparent',
-
-  text: '#111111',
-  textSecondary: '#666666',
-  textOnDark: '#D9D2DC',
-
-  pass: '#D9581E',
-  superLike: '#7C3AED',
-  destructive: '#B91C1C',
-  destructiveTint: '#FEECEC',
-  success: '#1B7649',
-  successTint: '#E3F5EA',
-  successOnDark: '#7BE0A4',
-  warning: '#92400E',
-  warningTint: '#FEF3C7',
-  warningOnDark: '#FDE68A',
-  premiumSurface: '#FFFBF0',
-  premiumBorder: '#FDE68A',
-
-  scrim: 'rgba(27, 16, 32, 0.5)',
-  darkOverlay: 'rgba(27, 16, 32, 0.66)',
-  lightOverlay: 'rgba(255, 255, 255, 0.2)',
-  whiteTransparent: 'rgba(255, 255, 255, 0)',
-};
-
 // Gradients and card tints are the same in both palettes. Other colours are in theme/palettes.js.
 export const GRADIENTS = {
   brand: ['#DC324E', '#8A2387'],
   cardShade: ['rgba(27, 16, 32, 0)', 'rgba(27, 16, 32, 0.62)', 'rgba(27, 16, 32, 0.92)'],
-  paywall: ['#FFE9EE', '#FFFFFF', '#F4EEFD'],
-  fadeToWhite: [COLORS.whiteTransparent, COLORS.white],
   premiumHero: ['#8A2387', '#1B1020'],
   guardian: ['#105C62', '#1B1020'],
   placeholders: [
@@ -88,5 +48,4 @@ export const SHADOWS = {
   control: { boxShadow: '0 4px 14px rgba(27, 16, 32, 0.12)' },
   card: { boxShadow: '0 8px 24px rgba(27, 16, 32, 0.18)' },
   accent: { boxShadow: '0 8px 20px rgba(233, 64, 87, 0.35)' },
-  tabBar: { boxShadow: '0 -2px 12px rgba(27, 16, 32, 0.06)' },
 };
