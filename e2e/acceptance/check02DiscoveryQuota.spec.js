@@ -6,30 +6,43 @@ import {
 } from '../../server/test/support/discoveryRequests.js';
 import { createMan, createWoman } from '../../server/test/support/factories.js';
 import { test } from '../support/fixtures.js';
-import { getButton } from '../support/pageActions.js';
+import { pressButton, waitForText } from '../support/pageActions.js';
 
-test('check 2: swipe 25 succeeds, swipe 26 opens the Paywall and a forced call is refused', async ({
-  server,
-  openApp,
-}) => {
-  const member = await createMan(server);
+async function createManWithUsage(server, discoveriesUsed) {
+  const man = await createMan(server);
+  await createQuotaUsage(server, man, { discoveriesUsed });
+  return man;
+}
+
+test('check 2: swipe 25 succeeds', async ({ server, openApp }) => {
   await createMembers(server, createWoman, 2);
-  await createQuotaUsage(server, member, { discoveriesUsed: 24 });
-  const page = await openApp(member);
-  const likeButton = getButton(page, 'Like');
-  await expect(page.getByText('1 left today')).toBeVisible();
+  const page = await openApp(await createManWithUsage(server, 24));
+  await waitForText(page, '1 left today');
+  const response = page.waitForResponse(`${server.url}/swipes`);
 
-  const firstResponse = page.waitForResponse(`${server.url}/swipes`);
-  await likeButton.click();
-  expect((await (await firstResponse).json()).quota.discoveriesUsed).toBe(25);
+  await pressButton(page, 'Like');
+
+  expect((await (await response).json()).quota.discoveriesUsed).toBe(25);
   await expect(page.getByText('0 left today')).toBeVisible();
+});
 
-  await likeButton.click();
+test('check 2: swipe 26 opens the Paywall', async ({ server, openApp }) => {
+  await createMembers(server, createWoman, 2);
+  const page = await openApp(await createManWithUsage(server, 24));
+  await Promise.all([page.waitForResponse(`${server.url}/swipes`), pressButton(page, 'Like')]);
+  await waitForText(page, '0 left today');
+
+  await pressButton(page, 'Like');
+
   await expect(page.getByRole('heading', { name: 'Wiama Premium' })).toBeVisible();
   await expect(page.getByText('You get 25 more at midnight.')).toBeVisible();
+});
 
-  const [remainingProfile] = (await member.http.get('/discovery')).data.profiles;
-  const forcedResponse = await postSwipe(member, remainingProfile);
-  expect(forcedResponse.status).toBe(429);
-  expect(forcedResponse.data.error.code).toBe('discovery_quota_exceeded');
+test('check 2: a direct request for swipe 26 returns 429', async ({ server }) => {
+  const man = await createManWithUsage(server, 25);
+
+  const response = await postSwipe(man, await createWoman(server));
+
+  expect(response.status).toBe(429);
+  expect(response.data.error.code).toBe('discovery_quota_exceeded');
 });

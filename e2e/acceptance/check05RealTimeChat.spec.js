@@ -5,7 +5,18 @@ import { test } from '../support/fixtures.js';
 import { openChat } from '../support/navigation.js';
 import { pressButton } from '../support/pageActions.js';
 
-test('check 5: typing, the message and its read tick arrive in real time', async ({
+const BODY = 'Assalamu alaikum';
+
+test('check 5: the reader sees the typing indicator', async ({ server, openApp, t }) => {
+  const pair = await createMatchedPair(server);
+  const [senderPage, readerPage] = await openChatOnBothPhones(openApp, t, pair);
+
+  await senderPage.getByRole('textbox').pressSequentially(BODY);
+
+  await expect(readerPage.getByRole('button', { name: 'Typing…' })).toBeVisible();
+});
+
+test('check 5: an open chat receives and reads a message in real time', async ({
   server,
   openApp,
   t,
@@ -13,17 +24,25 @@ test('check 5: typing, the message and its read tick arrive in real time', async
   const pair = await createMatchedPair(server);
   const [senderPage, readerPage] = await openChatOnBothPhones(openApp, t, pair);
 
-  await senderPage.getByRole('textbox').pressSequentially('Assalamu alaikum');
-  await expect(readerPage.getByRole('button', { name: 'Typing…' })).toBeVisible();
-  await pressButton(senderPage, 'Send');
-  await expect(locateMessage(readerPage, 'Assalamu alaikum')).toBeVisible({ timeout: 2000 });
-  await expect(locateMessage(senderPage, 'Assalamu alaikum')).toHaveAccessibleName(/Read$/);
+  await sendChatMessage(senderPage, t, BODY);
 
+  await expect(locateMessage(readerPage, BODY)).toBeVisible({ timeout: 2000 });
+  await expect(locateMessage(senderPage, BODY)).toHaveAccessibleName(/Read$/);
+});
+
+test('check 5: the read tick appears only once the chat is opened', async ({
+  server,
+  openApp,
+  t,
+}) => {
+  const pair = await createMatchedPair(server);
+  const [senderPage, readerPage] = await openChatOnBothPhones(openApp, t, pair);
   await pressButton(readerPage, 'Back');
-  await sendChatMessage(senderPage, t, 'How are you?');
+  await sendChatMessage(senderPage, t, BODY);
   await expect(readerPage.getByRole('tab', { name: 'Chats, 1 new' })).toBeVisible();
-  await expect(locateMessage(senderPage, 'How are you?')).toHaveAccessibleName(/Sent$/);
+  await expect(locateMessage(senderPage, BODY)).toHaveAccessibleName(/Sent$/);
 
   await openChat(readerPage, t, 'Yusuf');
-  await expect(locateMessage(senderPage, 'How are you?')).toHaveAccessibleName(/Read$/);
+
+  await expect(locateMessage(senderPage, BODY)).toHaveAccessibleName(/Read$/);
 });

@@ -25,11 +25,18 @@ async function signIn(page, server, member) {
   await pressButton(page, /^Yusuf/);
 }
 
-test('after an offline sign-out, the next member gets nothing of the first', async ({
-  server,
-  openApp,
-  t,
-}) => {
+async function openChatsAndProfileTabs(page) {
+  await page.getByRole('tab', { name: 'Chats' }).click();
+  await page.getByText('No matches yet').waitFor();
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await page.getByText(/^Yusuf, \d+/).waitFor();
+}
+
+/**
+ * The first member queues a message and signs out, both offline. A second member then signs in on
+ * the same phone, and the first receives another message.
+ */
+async function switchAccountOffline(server, openApp, t) {
   const firstMember = await createWoman(server, { profile: { firstName: 'Zahra' } });
   const partner = await createMan(server, { profile: { firstName: 'Idriss' } });
   // His age range keeps the first member out of his Discover.
@@ -48,24 +55,32 @@ test('after an offline sign-out, the next member gets nothing of the first', asy
   await goOnline(page);
   await signIn(page, server, secondMember);
   await addMessage(server, partner, matchId, 'Received text, later');
+  return { page, firstMember };
+}
 
-  await test.step('no tab or banner shows her profile, match or messages', async () => {
-    await page.getByRole('tab', { name: 'Chats' }).click();
-    await expect(page.getByText('No matches yet')).toBeVisible();
-    await page.getByRole('tab', { name: 'Profile' }).click();
-    await expect(page.getByText(/^Yusuf, \d+/)).toBeVisible();
+test.describe('after an offline sign-out and a sign-in to another account', () => {
+  test("no tab or banner shows the first member's data", async ({ server, openApp, t }) => {
+    const { page } = await switchAccountOffline(server, openApp, t);
+
+    await openChatsAndProfileTabs(page);
 
     expect(await page.locator('#root').innerHTML()).not.toMatch(FIRST_ACCOUNT_TEXT);
     expect(await page.getByTestId('notification-banner').count()).toBe(0);
   });
 
-  await test.step('her cached account is gone', async () => {
-    expect(await page.evaluate(() => JSON.stringify([localStorage, sessionStorage]))).not.toContain(
-      firstMember.userId,
-    );
+  test("the first member's cached account is deleted", async ({ server, openApp, t }) => {
+    const { page, firstMember } = await switchAccountOffline(server, openApp, t);
+
+    const storedText = await page.evaluate(() => JSON.stringify([localStorage, sessionStorage]));
+
+    expect(storedText).not.toContain(firstMember.userId);
   });
 
-  await test.step('her queued message is not sent', async () => {
+  test("the first member's queued message is not sent", async ({ server, openApp, t }) => {
+    const { page } = await switchAccountOffline(server, openApp, t);
+
+    await openChatsAndProfileTabs(page);
+
     expect(await server.database.queryRows('SELECT body FROM messages ORDER BY sequence')).toEqual([
       { body: 'Received text' },
       { body: 'Received text, later' },

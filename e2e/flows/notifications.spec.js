@@ -1,26 +1,35 @@
 import { expect } from '@playwright/test';
 import { addMessage } from '../../server/test/support/chat.js';
 import { postSwipe } from '../../server/test/support/discoveryRequests.js';
-import { createMan, createSwipe, createWoman } from '../../server/test/support/factories.js';
+import {
+  createMan,
+  createMatchedPair,
+  createSwipe,
+  createWoman,
+} from '../../server/test/support/factories.js';
 import { locateMessage } from '../support/chatActions.js';
 import { test } from '../support/fixtures.js';
 import { pressButton } from '../support/pageActions.js';
 
-test('an unseen match is shown once, and a message banner then opens its chat', async ({
-  server,
-  openApp,
-}) => {
+test('a match made while the app was closed is shown once', async ({ server, openApp }) => {
   const [woman, man] = [await createWoman(server), await createMan(server)];
   await createSwipe(server, woman, man);
-  const matchId = (await postSwipe(man, woman)).data.match.id;
+  await postSwipe(man, woman);
   const findUnseenRows = () =>
     server.database.queryRows('SELECT id FROM notifications WHERE user_id = $1', [woman.userId]);
-
   const page = await openApp(woman);
-  await pressButton(page, 'Keep swiping');
-  await expect.poll(findUnseenRows).toEqual([]);
 
+  await pressButton(page, 'Keep swiping');
+
+  await expect.poll(findUnseenRows).toEqual([]);
+});
+
+test('a message banner opens its chat', async ({ server, openApp }) => {
+  const { woman, man, matchId } = await createMatchedPair(server);
+  const page = await openApp(woman);
+  await expect.poll(() => server.context.realtime.listLocalSockets().length).toBe(1);
   await addMessage(server, man, matchId, 'Salam Salma');
+
   await pressButton(page, 'New message, Open the chat to read it.');
 
   await expect(page.getByRole('textbox', { name: 'Your message' })).toBeVisible();
