@@ -14,7 +14,10 @@ function parseReceipt(receipt, userId, now) {
   }
   const [, accountId, expiryMs] = receipt.match(PURCHASE_RECEIPT_PATTERN) ?? [];
   if (!accountId) {
-    throw new ApiError('receipt_invalid', 'receipt is not a development receipt');
+    throw new ApiError(
+      'receipt_invalid',
+      'receipt must be dev:premium, dev:lapsed or dev:subscription:<accountId>:<expiryMs>',
+    );
   }
   return { accountId, expiresAt: new Date(Number(expiryMs)) };
 }

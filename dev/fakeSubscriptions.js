@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { addMonths } from 'date-fns/addMonths';
 import { unavailableSubscriptions } from '../src/services/device/unavailableSubscriptions.js';
 
-// Like a real store account, the entitlement outlives a restart and a sign-out.
+// As in a real store account, the entitlement persists across restarts and sign-outs.
 const STORAGE_KEY = 'dev:storeSubscription';
 
 const PACKAGES = [

@@ -53,7 +53,7 @@ async function analyzeDirectory(imageModels, inputDirectory) {
     }
   }
   if (allSeries.length === 0) {
-    throw new Error(`${inputDirectory} has no subdirectory`);
+    throw new Error(`inputDirectory ${inputDirectory} has no subdirectory`);
   }
   return allSeries;
 }
@@ -93,15 +93,20 @@ function summarizeAttempts(attempts, kind) {
   const assessments = attempts
     .filter(attempt => attempt.kind === kind)
     .map(attempt => assessSelfie(attempt.selfie));
-  const referrals = assessments.filter(assessment => !assessment.isVerified);
+  const unverifiedAssessments = assessments.filter(assessment => !assessment.isVerified);
   const countsByReason = {};
-  for (const { failedChecks } of referrals) {
+  for (const { failedChecks } of unverifiedAssessments) {
     for (const reason of failedChecks.length > 0 ? failedChecks : ['low_score']) {
       countsByReason[reason] = (countsByReason[reason] ?? 0) + 1;
     }
   }
   const attemptCount = assessments.length;
-  return { kind, attemptCount, verifiedCount: attemptCount - referrals.length, countsByReason };
+  return {
+    kind,
+    attemptCount,
+    verifiedCount: attemptCount - unverifiedAssessments.length,
+    countsByReason,
+  };
 }
 
 function formatSummary({ kind, attemptCount, verifiedCount, countsByReason }) {
@@ -128,10 +133,15 @@ async function evaluateVerification(inputDirectory) {
   console.log([genuineSummary, ...fraudSummaries].map(formatSummary).join('\n'));
 
   if (genuineSummary.verifiedCount < MIN_GENUINE_RATE * genuineSummary.attemptCount) {
-    throw new Error(`Fewer than ${MIN_GENUINE_RATE * 100}% of genuine attempts were verified`);
+    throw new Error(
+      `verifiedCount must be at least ${MIN_GENUINE_RATE * 100}% of genuine attempts, ` +
+        `received ${genuineSummary.verifiedCount} of ${genuineSummary.attemptCount}`,
+    );
   }
-  if (fraudSummaries.some(summary => summary.verifiedCount > 0)) {
-    throw new Error('A fraudulent attempt was verified');
+  for (const { kind, verifiedCount } of fraudSummaries) {
+    if (verifiedCount > 0) {
+      throw new Error(`verifiedCount must be 0 for ${kind} attempts, received ${verifiedCount}`);
+    }
   }
 }
 

@@ -3,7 +3,7 @@ export const browserFileDownload = {
   async saveFile({ url, headers, fileName }) {
     const response = await fetch(url, { headers });
     if (!response.ok) {
-      throw new Error(`The download returned status ${response.status}`);
+      throw new Error(`GET ${url} returned status ${response.status}`);
     }
     const link = document.createElement('a');
     link.href = URL.createObjectURL(await response.blob());

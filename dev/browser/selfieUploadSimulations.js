@@ -23,6 +23,6 @@ export const SELFIE_UPLOAD_SIMULATIONS = {
     interceptNextSelfieUpload(request => request.dispatchEvent(new ProgressEvent('error'))),
   'Corrupt the next selfie upload': () =>
     replaceNextUploadPart('poseFile', new File(['not an image'], 'frame.jpg')),
-  // The server answers an unknown challenge as it answers an expired one.
+  // The server returns the same error for an unknown challenge and an expired one.
   'Expire the pose challenge': () => replaceNextUploadPart('challengeId', crypto.randomUUID()),
 };

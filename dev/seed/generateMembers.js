@@ -44,7 +44,7 @@ export function generateMembers(now) {
   const random = createRandom(RANDOM_SEED);
   const useCountByNameList = new Map();
 
-  // Names are taken in turn, so that they repeat as late as possible.
+  // Names are assigned round-robin, so that they repeat as late as possible.
   function pickFirstName(names) {
     const useCount = useCountByNameList.get(names) ?? 0;
     useCountByNameList.set(names, useCount + 1);

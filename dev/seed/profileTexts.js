@@ -33,7 +33,7 @@ const SOMALI = {
   male: splitWords('Abdi Guled Liban Yahya Warsame'),
 };
 
-/** The material of the seeded profiles in each language. A repeated background is more frequent. */
+/** The source values of the seeded profiles in each language. A repeated background is more frequent. */
 export const PROFILE_TEXTS = {
   fr: {
     backgrounds: [NORTH_AFRICAN, NORTH_AFRICAN, NORTH_AFRICAN, WEST_AFRICAN, TURKISH],

@@ -1,4 +1,4 @@
-/** Where the seeded members live. The test logins live in the first region. */
+/** The regions of the seeded members. The test logins are in the first one. */
 export const REGIONS = [
   {
     memberCount: 84,

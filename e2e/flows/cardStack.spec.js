@@ -8,12 +8,12 @@ test('a short drag neither swipes nor opens the card', async ({ server, openApp 
   await createWoman(server);
   const page = await openApp(await createMan(server));
   const card = getButton(page, /^Salma, /);
-  const restingBox = await card.boundingBox();
+  const initialBox = await card.boundingBox();
 
   await dragRight(card, 20);
   await page.mouse.up();
 
-  await expect.poll(() => card.boundingBox()).toEqual(restingBox);
+  await expect.poll(() => card.boundingBox()).toEqual(initialBox);
   await expect(page.getByText('25 left today')).toBeVisible();
 });
 

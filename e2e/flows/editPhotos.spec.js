@@ -5,7 +5,7 @@ import { test } from '../support/fixtures.js';
 import { openEditPhotos } from '../support/navigation.js';
 import { getButton } from '../support/pageActions.js';
 
-test('a damaged file does not hold back the photos picked after it', async ({
+test('a corrupt file does not prevent the upload of later photos', async ({
   server,
   openApp,
   t,

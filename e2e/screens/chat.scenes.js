@@ -127,7 +127,7 @@ export const chatScenes = {
     await sendChatMessage(page, t, texts.thanks);
     await captureScreen(page, 'chat-offline', t('chat.message.status.pending'));
 
-    // Without the match list, the app learns of the unmatch only through the refused message.
+    // Without the match list, the app detects the unmatch only through the refused message.
     await woman.http.delete(`/matches/${matchId}`);
     await failRequests(page, '**/matches');
     await goOnline(page);

@@ -10,7 +10,9 @@ export function findChromium() {
   const executablePath =
     process.env.CHROMIUM_PATH ?? candidatePaths.find(candidate => fs.existsSync(candidate));
   if (!executablePath) {
-    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+    throw new Error(
+      `PATH has none of ${EXECUTABLE_NAMES.join(', ')}. Install Chromium, or set CHROMIUM_PATH.`,
+    );
   }
   return executablePath;
 }

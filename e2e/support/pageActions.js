@@ -30,7 +30,7 @@ export async function dragRight(locator, distance) {
   await mouse.move(x + width / 2 + distance, y + height / 2, { steps: 10 });
 }
 
-/** Cuts the network and waits until the app has noticed. `t` translates into its language. */
+/** Disables the network and waits for the offline banner. `t` translates into its language. */
 export async function goOffline(page, t) {
   await page.context().setOffline(true);
   await waitForText(page, t('common.offline'));

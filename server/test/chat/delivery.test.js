@@ -28,11 +28,11 @@ const { getNextFloat, pickItem } = createRandom(SEED);
 const faultCounts = {};
 
 function injectFault(faultName) {
-  const occurs = getNextFloat() * 100 < FAULT_PERCENTAGES[faultName];
-  if (occurs) {
+  const isInjected = getNextFloat() * 100 < FAULT_PERCENTAGES[faultName];
+  if (isInjected) {
     faultCounts[faultName] = (faultCounts[faultName] ?? 0) + 1;
   }
-  return occurs;
+  return isInjected;
 }
 
 async function runRandomActions(phone, matchId) {
@@ -101,7 +101,7 @@ describe('1,000 messages from three phones through lost packets, disconnections 
     await server.close();
   });
 
-  it('meets every kind of fault', testContext => {
+  it('injects every kind of fault', testContext => {
     testContext.diagnostic(JSON.stringify(faultCounts));
     assert.deepEqual(Object.keys(faultCounts).sort(), Object.keys(FAULT_PERCENTAGES).sort());
   });
@@ -118,7 +118,7 @@ describe('1,000 messages from three phones through lost packets, disconnections 
     }
   });
 
-  it("leaves the server's messages, order and reactions on every phone", async () => {
+  it("converges on the server's messages, order and reactions on every phone", async () => {
     const getContent = ({ sequence, body, reactions }) => ({ sequence, body, reactions });
 
     for (const phone of phones) {
@@ -127,7 +127,7 @@ describe('1,000 messages from three phones through lost packets, disconnections 
     }
   });
 
-  it("leaves the server's unread count and read position on every phone", async () => {
+  it("converges on the server's unread count and read position on every phone", async () => {
     for (const phone of phones) {
       const [chat] = await phone.fetchRecords('chats');
       const [match] = await getMatches(phone.member);

@@ -19,7 +19,7 @@ async function createUnreadChat() {
 }
 
 describe('message:read', () => {
-  it('tells the sender how far the reader has read', async () => {
+  it('emits the read position to the sender', async () => {
     const { woman, womanSocket, manSocket, matchId, messageIds } = await createUnreadChat();
     const receipt = waitForEvent(manSocket, 'message:read');
 
@@ -99,7 +99,7 @@ describe('reaction:set', () => {
     return messages[0].reactions.map(reaction => reaction.emoji).sort();
   }
 
-  it('reaches the other member', async () => {
+  it('is emitted to the other member', async () => {
     const chat = await createUnreadChat();
     const reaction = waitForEvent(chat.manSocket, 'reaction:set');
 
@@ -144,7 +144,7 @@ describe('refused events', async () => {
   const chat = await createUnreadChat();
   const endedChat = await createUnreadChat();
   await endedChat.woman.http.delete(`/matches/${endedChat.matchId}`);
-  const strangerSocket = await connectSocket(server, await createMan(server));
+  const unmatchedSocket = await connectSocket(server, await createMan(server));
 
   // Unknown keys are ignored, so one payload is valid for every event.
   function createPayload({ matchId, messageIds: [messageId] }) {
@@ -159,8 +159,8 @@ describe('refused events', async () => {
     'typing:stop',
   ];
   for (const eventName of eventNames) {
-    it(`${eventName} from a stranger is not_found`, async () => {
-      const ack = await strangerSocket.emitWithAck(eventName, createPayload(chat));
+    it(`${eventName} from an unmatched member is not_found`, async () => {
+      const ack = await unmatchedSocket.emitWithAck(eventName, createPayload(chat));
 
       assert.equal(ack.error.code, 'not_found');
     });
@@ -190,7 +190,7 @@ describe('refused events', async () => {
     ['reaction:set', { emoji: undefined }, { emoji: 'required' }],
     ['typing:start', { matchId: null }, { matchId: 'required' }],
   ]) {
-    it(`${eventName} answers ${JSON.stringify(expectedFields)}`, async () => {
+    it(`${eventName} acks ${JSON.stringify(expectedFields)}`, async () => {
       const payload = { ...createPayload(chat), ...overrides };
 
       const ack = await chat.manSocket.emitWithAck(eventName, payload);

@@ -57,13 +57,13 @@ describe('GET /cities', () => {
     assert.equal(city.countryCode, 'CA');
   });
 
-  it('gives the state of a town in the United States', async () => {
+  it('returns the state of a town in the United States', async () => {
     const [city] = await searchCities('Dearborn');
 
     assert.equal(city.stateCode, 'MI');
   });
 
-  it('gives the town that others would see instead of a village', async () => {
+  it('returns the town that others would see instead of a village', async () => {
     const [city] = await searchCities('Saint-Galmier');
 
     assert.equal(city.shownTown, 'Saint-Étienne');

@@ -67,11 +67,14 @@ describe('GET /discovery', () => {
 
   it('sorts by score, then by distance', async () => {
     const viewer = await createMan(server);
-    const lowerScore = await createWoman(server, { profile: { diet: 'mostly_halal' } });
-    const farther = await createWoman(server, { profile: { lat: 45.79 } });
-    const nearer = await createWoman(server, { profile: { lat: 45.77 } });
+    const lowerScoreCandidate = await createWoman(server, { profile: { diet: 'mostly_halal' } });
+    const fartherCandidate = await createWoman(server, { profile: { lat: 45.79 } });
+    const nearerCandidate = await createWoman(server, { profile: { lat: 45.77 } });
 
-    assert.deepEqual(await fetchCandidateIds(viewer), listUserIds([nearer, farther, lowerScore]));
+    assert.deepEqual(
+      await fetchCandidateIds(viewer),
+      listUserIds([nearerCandidate, fartherCandidate, lowerScoreCandidate]),
+    );
   });
 
   it('serves a viewer whose selfie is pending', async () => {

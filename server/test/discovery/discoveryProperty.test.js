@@ -153,7 +153,7 @@ const SCENARIOS = {
 
 describe('GET /discovery', () => {
   for (const [description, { today, ...area }] of Object.entries(SCENARIOS)) {
-    it(`equals a brute-force reading of the specification ${description}`, async () => {
+    it(`equals the reference implementation ${description}`, async () => {
       server.clock.setTime(`${today}T12:00:00Z`);
       const candidateCounts = [];
 

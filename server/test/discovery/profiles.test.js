@@ -110,7 +110,7 @@ describe('compatibility score', () => {
 });
 
 describe('GET /profiles/:userId', () => {
-  it('gives an age, and neither a birth date nor coordinates', async () => {
+  it('returns an age, and neither a birth date nor coordinates', async () => {
     const profile = await fetchWomanProfile();
 
     assert.equal(profile.age, 29);
@@ -150,7 +150,7 @@ describe('GET /profiles/:userId', () => {
     assert.deepEqual([profile.matchId, profile.photos[0].isClear], [matchId, true]);
   });
 
-  it("states the viewer's own swipe", async () => {
+  it("returns the viewer's own swipe", async () => {
     const viewer = await createMan(server);
     const woman = await createWoman(server);
     await createSwipe(server, viewer, woman, 'pass');

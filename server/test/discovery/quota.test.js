@@ -38,14 +38,20 @@ describe('discovery quota', () => {
     });
   }
 
-  it('accepts the 25th swipe and refuses the 26th', async () => {
+  it('accepts the 25th swipe', async () => {
     const man = await createManWithUsage({ discoveriesUsed: 24 });
 
-    const accepted = await postSwipe(man, women[0]);
-    const refused = await postSwipe(man, women[1]);
+    const response = await postSwipe(man, women[0]);
 
-    assert.deepEqual([accepted.status, accepted.data.quota.discoveriesRemaining], [200, 0]);
-    assert.deepEqual([refused.status, refused.data.error.code], [429, 'discovery_quota_exceeded']);
+    assert.deepEqual([response.status, response.data.quota.discoveriesRemaining], [200, 0]);
+  });
+
+  it('returns 429 for the 26th swipe', async () => {
+    const man = await createManWithUsage({ discoveriesUsed: 25 });
+
+    const { status, data } = await postSwipe(man, women[0]);
+
+    assert.deepEqual([status, data.error.code], [429, 'discovery_quota_exceeded']);
   });
 
   it('does not store a refused swipe', async () => {
@@ -119,22 +125,37 @@ describe('quota reset', () => {
     ['after a 25-hour day', 'America/Toronto', '2027-11-07', '2027-11-08T05:00:00.000Z'],
     ['when the clocks skip midnight', 'Asia/Beirut', '2027-03-27', '2027-03-27T22:00:00.000Z'],
   ]) {
-    it(`happens at local midnight ${description}`, async () => {
-      const usage = { dateLocal, discoveriesUsed: 25, superLikesUsed: 1 };
-      const man = await createManWithUsage(usage, { timeZone });
+    const usage = { dateLocal, discoveriesUsed: 25, superLikesUsed: 1 };
 
+    it(`has a resetsAt of local midnight ${description}`, async () => {
+      const man = await createManWithUsage(usage, { timeZone });
       server.clock.setTime(new Date(midnight) - 60_000);
+
       const { quota } = await getAccount(man);
-      const beforeMidnight = await postSwipe(man, women[0], 'superlike');
-      server.clock.setTime(midnight);
-      const atMidnight = await postSwipe(man, women[0], 'superlike');
 
       assert.equal(quota.resetsAt, midnight);
-      assert.deepEqual([beforeMidnight.status, atMidnight.status], [429, 200]);
+    });
+
+    it(`does not happen a minute before local midnight ${description}`, async () => {
+      const man = await createManWithUsage(usage, { timeZone });
+      server.clock.setTime(new Date(midnight) - 60_000);
+
+      const response = await postSwipe(man, women[0], 'superlike');
+
+      assert.equal(response.status, 429);
+    });
+
+    it(`happens at local midnight ${description}`, async () => {
+      const man = await createManWithUsage(usage, { timeZone });
+      server.clock.setTime(midnight);
+
+      const response = await postSwipe(man, women[0], 'superlike');
+
+      assert.equal(response.status, 200);
     });
   }
 
-  it('is announced 23 hours ahead at the start of a 23-hour day', async () => {
+  it('has a resetsAt 23 hours ahead at the start of a 23-hour day', async () => {
     server.clock.setTime('2027-03-27T23:00:00Z');
     const man = await createMan(server);
 
@@ -163,7 +184,7 @@ describe('change of time zone', () => {
     assert.equal((await postSwipe(man, women[1])).status, 429);
   });
 
-  it('charges a swipe made in a zone that is a day ahead to that later date', async () => {
+  it('counts a swipe on the later date in a zone that is a day ahead', async () => {
     const man = await createMan(server, { user: { timeZone: 'Asia/Jakarta' } });
     await postSwipe(man, women[0]);
     await man.http.patch('/me', { timeZone: 'Europe/Paris' });
@@ -173,7 +194,7 @@ describe('change of time zone', () => {
     assert.equal((await getAccount(man)).quota.discoveriesRemaining, 24);
   });
 
-  it('allows 25 swipes for each date, however many zones are visited', async () => {
+  it('allows 25 swipes for each date, for any number of time zone changes', async () => {
     const man = await createMan(server);
     const timeZones = ['Europe/Paris', 'Pacific/Kiritimati', 'Pacific/Pago_Pago', 'Asia/Jakarta'];
     const candidates = [...women];

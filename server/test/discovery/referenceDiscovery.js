@@ -1,4 +1,4 @@
-// A brute-force reading of the specification, which shares no code with the server.
+// A reference implementation of the specification, which shares no code with the server.
 
 const EARTH_RADIUS_METERS = 6_371_000;
 const TIMELINES = ['under_1y', '1_to_2y', 'over_2y'];

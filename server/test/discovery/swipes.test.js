@@ -28,7 +28,7 @@ describe('POST /swipes', () => {
     ['pass', 'like', false],
     ['like', 'pass', false],
   ]) {
-    it(`${isMatch ? 'matches' : 'does not match'} a ${secondAction} that answers a ${firstAction}`, async () => {
+    it(`${isMatch ? 'matches' : 'does not match'} a ${secondAction} that follows a ${firstAction}`, async () => {
       const { man, woman } = await createPair();
       await postSwipe(woman, man, firstAction);
 

@@ -72,7 +72,7 @@ describe('GET /likes with Premium', () => {
     assert.deepEqual(await fetchLikes(viewer), NO_LIKES);
   });
 
-  it('omits a like that the viewer has answered', async () => {
+  it('omits the like of a member whom the viewer has swiped', async () => {
     await postSwipe(viewer, await createSender(viewer, 'like'), 'pass');
 
     assert.deepEqual(await fetchLikes(viewer), NO_LIKES);

@@ -44,7 +44,7 @@ describe('GET /matches', () => {
     assert.deepEqual(match.sharedPriorities, ['family']);
   });
 
-  it('holds the last message', async () => {
+  it('includes the last message', async () => {
     const { woman, man, matchId } = await createMatchedPair(server);
     await addMessage(server, woman, matchId, 'First');
     await addMessage(server, man, matchId, 'Second');
@@ -85,7 +85,7 @@ describe('GET /matches', () => {
 });
 
 describe('createMatch', () => {
-  it('sends each member the match from their own side', async () => {
+  it('sends each member the match with the other as its member', async () => {
     const members = [await createWoman(server), await createMan(server)];
     const sockets = await Promise.all(members.map(member => connectSocket(server, member)));
     const events = Promise.all(sockets.map(socket => waitForEvent(socket, 'match:new')));
@@ -121,7 +121,7 @@ describe('DELETE /matches/:id', () => {
     ]);
   });
 
-  it('closes the history', async () => {
+  it('makes the messages inaccessible', async () => {
     const { woman, man, matchId } = await createMatchedPair(server);
 
     await woman.http.delete(`/matches/${matchId}`);
@@ -156,18 +156,18 @@ describe('DELETE /matches/:id', () => {
 describe("another pair's match", () => {
   it('cannot be read', async () => {
     const { matchId } = await createMatchedPair(server);
-    const stranger = await createMan(server);
+    const unmatchedMember = await createMan(server);
 
-    const response = await stranger.http.get(`/matches/${matchId}/messages`);
+    const response = await unmatchedMember.http.get(`/matches/${matchId}/messages`);
 
     assert.equal(response.status, 404);
   });
 
   it('cannot be ended', async () => {
     const { matchId } = await createMatchedPair(server);
-    const stranger = await createMan(server);
+    const unmatchedMember = await createMan(server);
 
-    const response = await stranger.http.delete(`/matches/${matchId}`);
+    const response = await unmatchedMember.http.delete(`/matches/${matchId}`);
 
     assert.equal(response.status, 404);
   });

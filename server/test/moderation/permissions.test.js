@@ -15,7 +15,7 @@ after(() => server.close());
 
 const ROUTES = listRoutes(server.context).sort();
 
-/** Calls each of `routes`, and resolves to those that did not answer with `errorCode`. */
+/** Calls each of `routes`, and resolves to those that did not return `errorCode`. */
 async function findUnguardedRoutes(routes, createCaller, errorCode) {
   const unguardedRoutes = [];
   for (const route of routes) {
@@ -52,7 +52,7 @@ describe('every registered route', () => {
     assert.deepEqual(unguardedRoutes, []);
   });
 
-  it('is closed to a suspended moderator, except the account, its export and its deletion', async () => {
+  it('refuses a suspended moderator, except the account, its export and its deletion', async () => {
     const createCaller = () =>
       createWoman(server, { user: { role: 'moderator', status: 'suspended' }, photos: [] });
 

@@ -128,7 +128,7 @@ describe('GET /moderation/:queue', () => {
     );
   });
 
-  it("leaves out the moderator's own items", async () => {
+  it("omits the moderator's own items", async () => {
     const owner = await createWoman(server, {
       user: { role: 'moderator' },
       photos: [PENDING_PHOTO],
@@ -137,7 +137,7 @@ describe('GET /moderation/:queue', () => {
     assert.deepEqual(await getQueueItems(owner, 'photos', owner), []);
   });
 
-  it("leaves out a deleted member's photos", async () => {
+  it("omits a deleted member's photos", async () => {
     const member = await createWoman(server, { photos: [PENDING_PHOTO] });
     await member.http.delete('/me');
 

@@ -92,7 +92,7 @@ describe('a profile that is rejected after a report', () => {
     return { woman, man, matchId };
   }
 
-  it('returns 404 to a stranger', async () => {
+  it('returns 404 to an unmatched member', async () => {
     assert.equal((await getProfile(await createHiddenMember())).status, 404);
   });
 
@@ -126,7 +126,7 @@ describe('a profile that is rejected after a report', () => {
     assert.equal(response.data.match, null);
   });
 
-  it('can still be blocked by a stranger', async () => {
+  it('can still be blocked by an unmatched member', async () => {
     const member = await createHiddenMember();
 
     assert.equal((await viewer.http.post('/blocks', { blockedId: member.userId })).status, 201);

@@ -60,7 +60,7 @@ describe('suspension', () => {
   it("succeeds when the report's photo copies cannot be deleted", async t => {
     const report = await postReport(await createWoman(server), await createMan(server));
     t.mock.method(server.context.storage, 'deletePrefix', async () => {
-      throw new Error('Storage is unavailable');
+      throw new Error('Simulated storage failure');
     });
 
     const response = await postDecision(moderator, 'reports', report.data.id, SUSPENSION);
@@ -95,7 +95,7 @@ describe('suspension', () => {
     assert.equal((await moderator.http.get(`/profiles/${man.userId}`)).status, 404);
   });
 
-  it('gives the reason and the note after a new sign-in', async () => {
+  it('returns the reason and the note after a new sign-in', async () => {
     const { user } = await getAccountAfterSignIn(await createSuspendedMan());
 
     assert.deepEqual(
@@ -113,7 +113,7 @@ describe('suspension', () => {
     assert.deepEqual([photo.moderation, photo.rejectReason], ['rejected', 'other']);
   });
 
-  it('covers an account that the subject creates later', async () => {
+  it('applies to an account that the subject creates later', async () => {
     const man = await createMan(server);
     await man.http.delete('/me');
 
@@ -122,7 +122,7 @@ describe('suspension', () => {
     assert.equal((await getAccountAfterSignIn(man)).user.status, 'suspended');
   });
 
-  it('covers the account that replaced a deleted one', async () => {
+  it('applies to the account that replaced a deleted one', async () => {
     const man = await createMan(server);
     await man.http.delete('/me');
     const newAccount = await signInMember(server, man.subject);
@@ -133,7 +133,7 @@ describe('suspension', () => {
     assert.equal((await getAccountAfterSignIn(man)).user.status, 'suspended');
   });
 
-  it('covers an account that the subject creates before the suspension commits', async () => {
+  it('applies to an account that the subject creates before the suspension commits', async () => {
     const man = await createMan(server);
     await man.http.delete('/me');
     const lock = await lockTable(server, 'moderation_decisions');

@@ -96,7 +96,9 @@ describe('the push sender', () => {
 
   it('can reject without failing the swipe', async testContext => {
     const { woman } = await createRegisteredWoman();
-    testContext.mock.method(pushSender, 'sendPush', () => Promise.reject(new Error('Scripted')));
+    testContext.mock.method(pushSender, 'sendPush', () =>
+      Promise.reject(new Error('Simulated sendPush failure')),
+    );
 
     const matchId = await likeMutually(woman, await createMan(server));
 

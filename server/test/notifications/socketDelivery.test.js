@@ -35,7 +35,7 @@ async function createNotifiedPair(womanAttributes) {
 }
 
 describe('notification:new while connected', () => {
-  it('tells both members of a match about the other', async () => {
+  it('notifies both members of a new match', async () => {
     const [woman, man] = [await createWoman(server), await createMan(server)];
     const womanEvent = waitForEvent(await connectSocket(server, woman), 'notification:new');
     const manEvent = waitForEvent(await connectSocket(server, man), 'notification:new');
@@ -46,7 +46,7 @@ describe('notification:new while connected', () => {
     assert.equal((await manEvent).userId, woman.userId);
   });
 
-  it('announces a message without its text or sender', async () => {
+  it('notifies of a message without its text or sender', async () => {
     const { woman, man, matchId } = await createMatchedPair(server);
     const event = waitForEvent(await connectSocket(server, woman), 'notification:new');
 

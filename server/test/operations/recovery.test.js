@@ -23,7 +23,7 @@ async function interruptAction(tableName, startAction) {
 }
 
 describe('terminated database connections', () => {
-  it('answers an interrupted request with 503 service_unavailable', async () => {
+  it('returns 503 service_unavailable for an interrupted request', async () => {
     const { http } = await createWoman(server);
 
     const response = await interruptAction('users', () => http.patch('/me', { locale: 'fr' }));

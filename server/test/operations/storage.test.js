@@ -39,12 +39,12 @@ function defineContractTests(storage) {
     const prefix = createPrefix();
     async function* generateFailingContent() {
       yield CONTENT;
-      throw new Error('Source failed');
+      throw new Error('Simulated source stream failure');
     }
 
     const write = storage.writeFile(`${prefix}export.zip`, Readable.from(generateFailingContent()));
 
-    await assert.rejects(write, /Source failed/);
+    await assert.rejects(write, /Simulated source stream failure/);
     assert.deepEqual(await listKeys(prefix), []);
   });
 

@@ -50,7 +50,7 @@ describe('PUT /me/photos/order', () => {
 });
 
 describe('DELETE /me/photos/:id', () => {
-  it('moves the later photos up', async () => {
+  it('decrements the position of each later photo', async () => {
     const member = await createMemberWithPhotos(3);
     const [firstId, secondId, thirdId] = member.photoIds;
 

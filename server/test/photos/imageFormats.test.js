@@ -74,18 +74,18 @@ describe('accepted photos', () => {
     'upright.webp',
   ]) {
     it(`serves ${fileName} as an upright JPEG`, async () => {
-      const served = await uploadAndDownload(await readPhotoFixture(fileName));
+      const downloadedImage = await uploadAndDownload(await readPhotoFixture(fileName));
 
-      assert.deepEqual(await describeImage(served), UPRIGHT_IMAGE);
+      assert.deepEqual(await describeImage(downloadedImage), UPRIGHT_IMAGE);
     });
   }
 
   it('serves an AVIF file as an upright JPEG', async () => {
-    const served = await uploadAndDownload(
+    const downloadedImage = await uploadAndDownload(
       await sharp(UPRIGHT_JPEG).avif({ effort: 0 }).toBuffer(),
     );
 
-    assert.deepEqual(await describeImage(served), UPRIGHT_IMAGE);
+    assert.deepEqual(await describeImage(downloadedImage), UPRIGHT_IMAGE);
   });
 
   it('reduces a 200-megapixel JPEG to 1200x1600', async () => {
@@ -99,9 +99,11 @@ describe('accepted photos', () => {
 
   for (const rendition of ['clear', 'blurred']) {
     it(`leaves no metadata of gps.jpg in the ${rendition} rendition`, async () => {
-      const served = await uploadAndDownload(await readPhotoFixture('gps.jpg'), { rendition });
+      const downloadedImage = await uploadAndDownload(await readPhotoFixture('gps.jpg'), {
+        rendition,
+      });
 
-      const { exif, icc, iptc, xmp, comments } = await sharp(served).metadata();
+      const { exif, icc, iptc, xmp, comments } = await sharp(downloadedImage).metadata();
       assert.deepEqual([exif, icc, iptc, xmp, comments].filter(Boolean), []);
     });
   }

@@ -34,7 +34,7 @@ async function sendSocketMessage(body) {
 }
 
 describe('the debug log', () => {
-  it('holds no token or subject after a sign-in, a request and a refresh', async () => {
+  it('contains no token or subject after a sign-in, a request and a refresh', async () => {
     const { data: session } = await server.http.post('/auth/session', {
       identityToken: 'dev:private-subject',
     });
@@ -46,7 +46,7 @@ describe('the debug log', () => {
     assert.deepEqual(await findLoggedValues([...secrets, '/auth/refresh']), ['/auth/refresh']);
   });
 
-  it('holds no profile text or coordinates after a profile change', async () => {
+  it('contains no profile text or coordinates after a profile change', async () => {
     const member = await createWoman(server);
 
     const response = await member.http.patch('/me/profile', {
@@ -62,7 +62,7 @@ describe('the debug log', () => {
     );
   });
 
-  it('holds no city query', async () => {
+  it('contains no city query', async () => {
     const member = await createWoman(server);
 
     await member.http.get('/cities', { params: { query: 'Vaulx' } });
@@ -70,7 +70,7 @@ describe('the debug log', () => {
     assert.deepEqual(await findLoggedValues(['Vaulx', '/cities']), ['/cities']);
   });
 
-  it('holds no text of a malformed JSON body', async () => {
+  it('contains no text of a malformed JSON body', async () => {
     const member = await createWoman(server);
 
     const response = await member.http.patch('/me/profile', Buffer.from('{"bio": unquoted}'), {
@@ -81,14 +81,14 @@ describe('the debug log', () => {
     assert.deepEqual(await findLoggedValues(['unquoted']), []);
   });
 
-  it('holds no text of a flagged message', async () => {
+  it('contains no text of a flagged message', async () => {
     const ack = await sendSocketMessage('Write to wa.me/33639981234');
 
     assert.equal(ack.error, undefined);
     assert.deepEqual(await findLoggedValues(['wa.me']), []);
   });
 
-  it('holds no message text after a database error', async t => {
+  it('contains no message text after a database error', async t => {
     await refuseWritesTo(t, 'messages');
 
     const ack = await sendSocketMessage('private message');
@@ -97,7 +97,7 @@ describe('the debug log', () => {
     assert.deepEqual(await findLoggedValues(['private message']), []);
   });
 
-  it('holds no profile text or coordinates after a database error', async t => {
+  it('contains no profile text or coordinates after a database error', async t => {
     const member = await createWoman(server, { profile: { bio: 'stored bio', lat: 45.123456 } });
     await refuseWritesTo(t, 'profiles');
 

@@ -60,7 +60,7 @@ async function fetchRendition(viewer, path) {
 // The expected result for a pending, an approved and a rejected photo.
 const ACCESS_MATRIX = [
   ['an anonymous caller', () => ({ http: server.http }), [401, 401, 401]],
-  ['a stranger', () => createMan(server), [404, 'blurred', 404]],
+  ['an unmatched member', () => createMan(server), [404, 'blurred', 404]],
   ['a liker', createLiker, [404, 'blurred', 404]],
   ['a Premium member whom the owner liked', createLikedPremiumMember, [404, 'blurred', 404]],
   ['a match', createMatchedMember, [404, 'clear', 404]],
@@ -85,13 +85,13 @@ for (const [viewerDescription, createViewer, expectedResults] of ACCESS_MATRIX) 
 }
 
 describe('GET /photos/:id', () => {
-  it('returns the blurred rendition to a match who asks for it', async () => {
+  it('returns the blurred rendition to a match who requests it', async () => {
     const viewer = await createMatchedMember();
 
     assert.equal(await fetchRendition(viewer, `${approvedPhotoPath}?rendition=blurred`), 'blurred');
   });
 
-  it('returns the blurred rendition to a stranger who asks for the clear one', async () => {
+  it('returns the blurred rendition to an unmatched member who requests the clear one', async () => {
     const viewer = await createMan(server);
 
     assert.equal(await fetchRendition(viewer, `${approvedPhotoPath}?rendition=clear`), 'blurred');

@@ -154,7 +154,7 @@ describe('consent', () => {
     });
   }
 
-  it('covers the fields of the request that gives it', async () => {
+  it('applies to the other fields of the same request', async () => {
     const member = await signInMember(server);
 
     const response = await member.http.patch('/me/profile', {

@@ -121,7 +121,7 @@ describe('an edit of an approved profile', () => {
 });
 
 describe('a decision on an edit', () => {
-  it('gives the owner the reason and the note of a rejection', async () => {
+  it('returns the reason and the note of a rejection to the owner', async () => {
     const { member, revisionId } = await createEditedMember();
 
     await rejectRevision(revisionId);

@@ -66,7 +66,7 @@ for (const [actionName, hideMember] of Object.entries({ block: postBlock, report
       assert.equal((await man.http.get(`/photos/${woman.photoIds[0]}`)).status, 404);
     });
 
-    it('tells the other member only that the match ended', async () => {
+    it('emits only match:ended to the other member', async () => {
       const { woman, man, matchId } = await createMatchedPair(server);
       const socket = await connectSocket(server, man);
       const events = [];
@@ -166,7 +166,7 @@ describe('GET /blocks', () => {
     assert.deepEqual((await man.http.get('/blocks')).data.blocks, []);
   });
 
-  it('leaves out a deleted account', async () => {
+  it('omits a deleted account', async () => {
     const { woman, man } = await createMatchedPair(server);
     await postBlock(woman, man);
     await man.http.delete('/me');

@@ -82,9 +82,12 @@ describe('POST /reports', () => {
 
   it("returns 404 for a message of another member's chat", async () => {
     const { man, messageIds } = await createNumberedChat(1);
-    const stranger = await createWoman(server);
+    const unmatchedMember = await createWoman(server);
 
-    const response = await postReport(stranger, man, { context: 'message', refId: messageIds[0] });
+    const response = await postReport(unmatchedMember, man, {
+      context: 'message',
+      refId: messageIds[0],
+    });
 
     assert.equal(response.status, 404);
   });
@@ -203,7 +206,7 @@ describe('a flagged message', () => {
     assert.deepEqual(await getReportedBodies(man), ['Salam', '06 39 98 12 34', 'Merci']);
   });
 
-  it('hides nobody', async () => {
+  it('hides neither member', async () => {
     const { woman } = await createFlaggedChat();
 
     assert.equal((await woman.http.get('/matches')).data.matches.length, 1);

@@ -88,7 +88,7 @@ describe("the lifetime of a report's evidence", () => {
     assert.doesNotMatch(await readReportRow(reportId), /His message|Yusuf/);
   });
 
-  it('holds nothing of a purged reporter', async () => {
+  it('contains no data of a purged reporter', async () => {
     const { woman, reportId } = await createReportedChat();
     await woman.http.delete('/me');
 

@@ -92,13 +92,13 @@ describe('deleteOrphanFiles', () => {
     assert.ok(keys.includes(ORPHAN_KEY));
   });
 
-  it('keeps a file in a directory that it does not know', async () => {
+  it('keeps a file in an unknown directory', async () => {
     const keys = await listFilesAfter({ days: 2 }, await createWoman(server), 'voice/note.m4a');
 
     assert.ok(keys.includes('voice/note.m4a'));
   });
 
-  it('keeps the file of a user id that the database does not know', async () => {
+  it('keeps the file of a user id that has no row', async () => {
     assert.deepEqual(await listFilesAfter({ days: 2 }, { userId: randomUUID() }), [ORPHAN_KEY]);
   });
 

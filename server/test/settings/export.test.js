@@ -75,7 +75,7 @@ describe('export contents', () => {
     assert.equal(JSON.stringify(entries).includes(history.liker.userId), false);
   });
 
-  it('has no trace of a report about the member', async () => {
+  it('has no data of a report about the member', async () => {
     const member = await createWoman(server);
     const entriesBeforeReport = await exportMember(member);
     const report = { targetUserId: member.userId, context: 'profile', reason: 'fake' };

@@ -20,7 +20,7 @@ describe('PUT /me/subscription', () => {
     assert.deepEqual([isPremium, premiumUntil], [true, '2099-05-01T10:00:00.000Z']);
   });
 
-  it('lifts the discovery limit for the rest of the day', async () => {
+  it('removes the discovery limit for the rest of the day', async () => {
     const member = await createManWithUsage(server, { discoveriesUsed: 25 });
     await uploadReceipt(member, 'dev:premium');
 

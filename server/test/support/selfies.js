@@ -20,7 +20,7 @@ export function uploadSelfie(member, parts) {
   return member.http.post('/media', form);
 }
 
-/** Answers a new challenge, with consent to face matching, and resolves to `{selfieId, pose}`. */
+/** Uploads a selfie for a new challenge, with consent to face matching, and resolves to `{selfieId, pose}`. */
 export async function createPendingSelfie(member, parts) {
   const { id: challengeId, pose } = await requestChallenge(member);
   const response = await uploadSelfie(member, { challengeId, allowFaceMatching: true, ...parts });

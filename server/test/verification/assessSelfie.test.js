@@ -7,7 +7,7 @@ import { createFace } from './support/createFace.js';
 const FRONT_FACE = createFace(0);
 const LEFT_TURNED_FACE = createFace(-0.3, 0.25);
 const MEMBER_PHOTO_FACE = createFace(0.4);
-const STRANGER_FACE = createFace(0.8);
+const OTHER_PERSON_FACE = createFace(0.8);
 
 function createFrame(faces, mirroredFaces = []) {
   return { faces, mirroredFaces };
@@ -29,7 +29,7 @@ const FAILED_CHECK_CASES = [
   [
     'a frame has two faces',
     'multiple_faces',
-    { frontFrame: createFrame([FRONT_FACE, STRANGER_FACE]) },
+    { frontFrame: createFrame([FRONT_FACE, OTHER_PERSON_FACE]) },
   ],
   [
     'the frames show two people',
@@ -57,7 +57,7 @@ const FAILED_CHECK_CASES = [
   [
     'one photo shows only someone else',
     'photo_mismatch',
-    { facesByPhoto: [[MEMBER_PHOTO_FACE], [STRANGER_FACE]] },
+    { facesByPhoto: [[MEMBER_PHOTO_FACE], [OTHER_PERSON_FACE]] },
   ],
   ['no photo shows a face', 'no_photo_face', { facesByPhoto: [[]] }],
 ];
@@ -95,7 +95,7 @@ describe('assessSelfie', () => {
   });
 
   it('verifies against a group photo that includes the member', () => {
-    const assessment = assessAttempt({ facesByPhoto: [[STRANGER_FACE, MEMBER_PHOTO_FACE]] });
+    const assessment = assessAttempt({ facesByPhoto: [[OTHER_PERSON_FACE, MEMBER_PHOTO_FACE]] });
 
     assert.equal(assessment.isVerified, true);
   });

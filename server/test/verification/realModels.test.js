@@ -32,15 +32,15 @@ function cropPortrait(left, top) {
 
 const portrait = await cropPortrait(930, 130);
 const [portraitFace] = await imageModels.detectFaces(portrait);
-const [leftTurnedStrangerFace] = await imageModels.detectFaces(await cropPortrait(1290, 160));
+const [leftTurnedOtherFace] = await imageModels.detectFaces(await cropPortrait(1290, 160));
 
 describe('the real models', () => {
   it('count no face in an image of two colours', async () => {
     assert.equal(await imageModels.countFaces(FIXTURE_RENDITIONS.clear), 0);
   });
 
-  it('tell two people apart', () => {
-    assert.equal(isSamePerson(portraitFace, leftTurnedStrangerFace), false);
+  it('distinguish two people', () => {
+    assert.equal(isSamePerson(portraitFace, leftTurnedOtherFace), false);
   });
 
   it('match a face with its tilted version', async () => {
@@ -50,7 +50,7 @@ describe('the real models', () => {
   });
 
   it('measure a positive yaw for a head turned to its own left', () => {
-    assert.equal(Math.sign(leftTurnedStrangerFace.yaw), 1);
+    assert.equal(Math.sign(leftTurnedOtherFace.yaw), 1);
   });
 
   it('recognise a mirrored copy', async () => {

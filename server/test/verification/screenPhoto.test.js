@@ -10,7 +10,7 @@ const server = await startTestServer();
 after(() => server.close());
 
 const MEMBER_FACE = createFace(0.4);
-const STRANGER_FACE = createFace(0.8);
+const OTHER_PERSON_FACE = createFace(0.8);
 
 /** Creates a member with a verified selfie and one pending photo. */
 async function createMember({ allowFaceMatching = true } = {}) {
@@ -38,13 +38,13 @@ async function runJob({ photoIds: [photoId] }, imageModels) {
 
 const LABEL_CASES = [
   ['a photo of the member', {}, []],
-  ['a group photo with the member', { photoFaces: [STRANGER_FACE, MEMBER_FACE] }, []],
+  ['a group photo with the member', { photoFaces: [OTHER_PERSON_FACE, MEMBER_FACE] }, []],
   ['a nudity score of 0.5', { nudityScore: 0.5 }, []],
   ['a nudity score of 0.51', { nudityScore: 0.51 }, ['nudity']],
   ['a photo without a face', { photoFaces: [] }, ['no_face']],
-  ['a photo of someone else', { photoFaces: [STRANGER_FACE] }, ['face_mismatch']],
+  ['a photo of someone else', { photoFaces: [OTHER_PERSON_FACE] }, ['face_mismatch']],
   ['nudity without a face', { nudityScore: 0.9, photoFaces: [] }, ['nudity', 'no_face']],
-  ['a selfie without a detectable face', { photoFaces: [STRANGER_FACE], selfieFaces: [] }, []],
+  ['a selfie without a detectable face', { photoFaces: [OTHER_PERSON_FACE], selfieFaces: [] }, []],
 ];
 
 describe('the screen-photo job', () => {
@@ -89,7 +89,7 @@ describe('DELETE /me/face-matching-consent', () => {
 
     await member.http.delete('/me/face-matching-consent');
 
-    const photo = await runJob(member, createFakeImageModels({ photoFaces: [STRANGER_FACE] }));
+    const photo = await runJob(member, createFakeImageModels({ photoFaces: [OTHER_PERSON_FACE] }));
     assert.deepEqual(photo.labels, []);
   });
 

@@ -42,7 +42,7 @@ async function createRejectedMember(rejectionCount = 1) {
 }
 
 describe('POST /me/selfie-challenge', () => {
-  it('asks for a turn of the head within five minutes', async () => {
+  it('returns a head turn pose that expires in five minutes', async () => {
     const { pose, expiresInSeconds } = await requestChallenge(await createUnverifiedMember(server));
 
     assert.match(pose, /^turn_(left|right)$/);
@@ -80,7 +80,7 @@ describe('POST /me/selfie-challenge', () => {
     assert.equal((await member.http.post('/me/selfie-challenge')).status, 201);
   });
 
-  it('does not count unanswered challenges as attempts', async () => {
+  it('does not count unused challenges as attempts', async () => {
     const member = await createUnverifiedMember(server);
     await Promise.all([1, 2, 3].map(() => requestChallenge(member)));
 
@@ -101,7 +101,7 @@ describe('POST /media with a selfie', () => {
     );
   });
 
-  it('opens Discover to the member', async () => {
+  it('gives the member access to Discover', async () => {
     const member = await createUnverifiedMember(server);
 
     await createPendingSelfie(member);

@@ -75,7 +75,7 @@ function corruptForm(form) {
 
 /**
  * Returns an arbitrary of `{params, query, headers, content}`: the valid input with one malformed
- * part. The other parts stay valid, so that the request gets past the checks on them.
+ * part. The other parts stay valid, so that the request passes their validation.
  */
 export function corruptRequest({ params, query, body, form, isPaged }) {
   const validContent = Buffer.from(JSON.stringify(body ?? {}));
