@@ -104,6 +104,15 @@ describe('Profile detail', () => {
 
     expect(screen.queryByText(/Salma/)).toBeNull();
   });
+
+  it('removes the card of a profile that the server no longer shows', async () => {
+    await openProfileDetail({ responses: { 'GET /profiles/salma': createErrorBody('not_found') } });
+    await screen.findByText('Profile unavailable');
+
+    await pressControl('Back');
+
+    expect(await screen.findByText('No more profiles')).toBeOnTheScreen();
+  });
 });
 
 describe('the photo viewer', () => {

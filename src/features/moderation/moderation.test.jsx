@@ -7,6 +7,7 @@ import {
   QUEUE_COUNTS,
   SUSPENSION,
 } from '../../../test/fixtures/moderation.js';
+import { pressTwice } from '../../../test/pressTwice.js';
 import { pressControl, renderApp } from '../../../test/renderApp.jsx';
 import { formatElapsedTime } from './formatElapsedTime.js';
 
@@ -20,12 +21,10 @@ const NEXT_PHOTO = createQueueItem('photos', {
 });
 
 const findNextItem = () => screen.findByRole('heading', { name: 'Inès, 29 · Lille' });
-const countDoubleTapGuards = () => screen.queryAllByTestId('double-tap-guard').length;
 const getDecisions = app => app.api.getRequests(DECISION_ROUTE).map(request => request.body);
 
-async function openModeration(responses, onCommit) {
+async function openModeration(responses) {
   const app = await renderApp({
-    onCommit,
     account: createAccount({ user: { role: 'moderator' } }),
     responses: {
       'GET /moderation/counts': QUEUE_COUNTS,
@@ -65,21 +64,13 @@ describe('Moderation queue', () => {
     expect(getDecisions(app)).toEqual([{ decision: 'approve' }]);
   });
 
-  it('guards the next item against a double tap on Approve', async () => {
-    const onCommit = jest.fn();
-    await openModeration({}, onCommit);
-    await waitFor(() => expect(countDoubleTapGuards()).toBe(0));
-    let firstGuardCount;
-    onCommit.mockImplementation(() => {
-      if (screen.queryByText('Inès, 29 · Lille')) {
-        firstGuardCount ??= countDoubleTapGuards();
-      }
-    });
+  it('sends one decision for a double tap on Approve', async () => {
+    const app = await openModeration();
 
-    await pressControl('Approve');
+    await pressTwice('Approve');
 
     await findNextItem();
-    expect(firstGuardCount).toBe(1);
+    expect(getDecisions(app)).toEqual([{ decision: 'approve' }]);
   });
 
   it('rejects in two taps', async () => {
@@ -117,7 +108,7 @@ describe('Moderation queue', () => {
     expect(await findNextItem()).toBeOnTheScreen();
   });
 
-  it('moves on, and says why, when the item was already decided', async () => {
+  it('shows the next item and a toast after a 409', async () => {
     await openModeration({ [DECISION_ROUTE]: createErrorBody('already_decided') });
 
     await pressControl('Approve');
@@ -182,7 +173,7 @@ describe('Queue item', () => {
     expect(screen.getByRole('button', { name: 'Remove message' })).toBeOnTheScreen();
   });
 
-  it("leaves the report itself out of the member's history", async () => {
+  it("excludes the current report from the member's history", async () => {
     await openItem('reports', { member: { reportCount: 3 } });
 
     expect(await screen.findByLabelText('Other reports, 2')).toBeOnTheScreen();

@@ -152,19 +152,6 @@ describe('the photos step', () => {
   });
 });
 
-describe('a new step', () => {
-  it('is guarded against a double tap on Continue', async () => {
-    await AsyncStorage.setItem(DRAFT_KEY, '{"stepName":"location"}');
-    await renderApp({ account: createAccount({ user: ONBOARDING_USER }) });
-    const continueButton = await screen.findByRole('button', { name: 'Continue' });
-    await waitFor(() => expect(screen.queryAllByTestId('double-tap-guard').length).toBe(0));
-
-    fireEvent.press(continueButton);
-
-    expect(screen.getByTestId('double-tap-guard')).toBeOnTheScreen();
-  });
-});
-
 describe('the preferences step', () => {
   it('suggests the ages 18 to 26 to a member aged 20', async () => {
     const app = await openPreferencesStep(createAccount());

@@ -4,6 +4,7 @@ import { createErrorBody } from '../../../test/createFakeApi.js';
 import { createAccount, USER_ID } from '../../../test/fixtures/account.js';
 import { createLikesPage } from '../../../test/fixtures/likes.js';
 import { createPremiumAccount } from '../../../test/fixtures/subscription.js';
+import { pressTwice } from '../../../test/pressTwice.js';
 import { pressControl, renderApp } from '../../../test/renderApp.jsx';
 import { unavailableSubscriptions } from '../../services/device/unavailableSubscriptions.js';
 
@@ -52,6 +53,16 @@ describe('Buy', () => {
     const { receipt } = await app.services.subscriptions.entitlement();
     expect(app.api.getRequests(UPLOAD_ROUTE)[0].body).toEqual({ receipt });
     expect(await screen.findByRole('tab', { name: /^Liked you/ })).toBeSelected();
+  });
+
+  it('starts one purchase for a double tap', async () => {
+    const app = await openPaywall();
+    const purchase = jest.spyOn(app.services.subscriptions, 'purchase');
+
+    await pressTwice(BUY_LABEL);
+
+    await screen.findByText(WELCOME_TEXT);
+    expect(purchase).toHaveBeenCalledTimes(1);
   });
 
   it('shows the price and renewal terms of the chosen package', async () => {

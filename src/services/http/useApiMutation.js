@@ -1,6 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
 import { removeToastAction, showErrorToast } from '../toasts.js';
+import { useDeduplicatedMutation } from './useDeduplicatedMutation.js';
 
 /**
  * useMutation whose error shows a toast, with Retry if it is transient.
@@ -14,7 +14,7 @@ export function useApiMutation(options) {
   // Leaving the form or the confirmation abandons the change, so Retry must not send it.
   useEffect(() => () => removeToastAction(retryRef.current), []);
 
-  const mutation = useMutation({
+  const mutation = useDeduplicatedMutation({
     ...mutationOptions,
     onError(error, variables, ...otherArguments) {
       // The update screen presents app_update_required.

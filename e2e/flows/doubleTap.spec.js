@@ -1,0 +1,59 @@
+import { expect } from '@playwright/test';
+import { createModerator, createWoman } from '../../server/test/support/factories.js';
+import { test } from '../support/fixtures.js';
+import { openModeration } from '../support/navigation.js';
+import { getButton, pressButton } from '../support/pageActions.js';
+
+// Runs in the page, so that the speed of the machine cannot delay the second tap.
+function tapAgainOnRemoval(button) {
+  const { x, y, width, height } = button.getBoundingClientRect();
+  const observer = new MutationObserver(() => {
+    if (!button.isConnected) {
+      observer.disconnect();
+      document.elementFromPoint(x + width / 2, y + height / 2).click();
+    }
+  });
+  observer.observe(document.body, { childList: true, subtree: true });
+}
+
+/** Taps the button `name`, and taps the same point again as soon as that button is replaced. */
+async function doubleTapButton(page, name) {
+  const button = await getButton(page, name).elementHandle();
+  await button.evaluate(tapAgainOnRemoval);
+  await pressButton(page, name);
+  await button.waitForElementState('hidden');
+  await page.getByTestId('double-tap-guard').waitFor({ state: 'detached' });
+}
+
+function recordPostRequests(page, pathSuffix) {
+  const requests = [];
+  page.on('request', request => {
+    if (request.method() === 'POST' && request.url().endsWith(pathSuffix)) {
+      requests.push(request.url());
+    }
+  });
+  return requests;
+}
+
+test('a double tap on Approve does not approve the next item', async ({ server, openApp, t }) => {
+  await createWoman(server, { photos: [{ moderation: 'pending' }] });
+  await createWoman(server, { photos: [{ moderation: 'pending' }] });
+  const page = await openApp(await createModerator(server));
+  await openModeration(page, t);
+  const decisionRequests = recordPostRequests(page, '/decision');
+
+  await doubleTapButton(page, 'Approve');
+
+  expect(decisionRequests).toHaveLength(1);
+});
+
+test('a double tap on Continue does not submit the next step', async ({ server, openApp, t }) => {
+  const page = await openApp(await createWoman(server, { user: { status: 'onboarding' } }));
+  await pressButton(page, t('common.back'));
+  const completionRequests = recordPostRequests(page, '/me/onboarding');
+
+  await doubleTapButton(page, 'Continue');
+
+  await expect(getButton(page, t('onboarding.finish'))).toBeEnabled();
+  expect(completionRequests).toEqual([]);
+});
