@@ -10,7 +10,11 @@ export function createFakeSocketServer(httpServer) {
   socketServer.use((socket, next) => {
     const errorBody = getHandshakeError(socket.handshake.auth.token);
     next(
-      errorBody ? Object.assign(new Error('Handshake refused'), { data: errorBody }) : undefined,
+      errorBody
+        ? Object.assign(new Error(`Scripted handshake error ${errorBody.error.code}`), {
+            data: errorBody,
+          })
+        : undefined,
     );
   });
 

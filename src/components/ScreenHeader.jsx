@@ -4,7 +4,7 @@ import { AppText } from './AppText.jsx';
 import { BackButton } from './BackButton.jsx';
 
 /**
- * A screen's title row, with a back button unless `isRoot`. `children` sit at its end.
+ * A screen's title row, with a back button unless `isRoot`. `children` render at its end.
  * @param {number} [props.gutter] The horizontal padding, equal to that of the content below.
  */
 export function ScreenHeader(props) {

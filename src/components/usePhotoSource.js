@@ -25,7 +25,7 @@ export function usePhotoSource(url, rendition) {
       return undefined;
     }
     // Image requests bypass the HTTP client and report no status. Repeating one through the client
-    // refreshes an expired token, and tells a transient failure from a photo that is gone.
+    // refreshes an expired token, and distinguishes a transient failure from a deleted photo.
     const timer = setTimeout(() => {
       httpClient.head(path).then(
         () => setAttempt(({ key }) => ({ key: key + 1, credentials: session.getCredentials() })),

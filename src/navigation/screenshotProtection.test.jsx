@@ -112,7 +112,7 @@ describe('screenshot protection', () => {
     expect(await screen.findByText('A private message')).toBeOnTheScreen();
   });
 
-  it('holds one native block from Match through Chat to Profile detail', async () => {
+  it('keeps capture blocked from Match through Chat to Profile detail', async () => {
     const app = await renderPrivateApp();
 
     await openMatchedProfile(app);

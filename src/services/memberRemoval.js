@@ -8,7 +8,7 @@ const listeners = new Set();
  * Tells every feature to drop what it shows of `userId`, without waiting for the socket. Call it
  * after an unmatch, block or report, and when a synchronisation finds that a match has ended.
  */
-export function announceMemberRemoval(userId) {
+export function emitMemberRemoval(userId) {
   listeners.forEach(listener => listener(userId));
 }
 

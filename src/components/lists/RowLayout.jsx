@@ -5,7 +5,7 @@ import { AppText } from '../AppText.jsx';
 import { Icon } from '../Icon.jsx';
 import { TONES } from '../tones.js';
 
-/** The icon and texts of a list row. `children` sit at its end. */
+/** The icon and texts of a list row. `children` render at its end. */
 export function RowLayout({ iconName, label, labelVariant, description, isDestructive, children }) {
   const { colors } = useTheme();
   const { backgroundColor, color } = isDestructive ? TONES.destructive : TONES.accent;

@@ -1,6 +1,6 @@
 import { createContext, useContext, useEffect, useState } from 'react';
 import { openDatabase } from '../../database/openDatabase.js';
-import { announceMemberRemoval, useMemberRemovalListener } from '../../services/memberRemoval.js';
+import { emitMemberRemoval, useMemberRemovalListener } from '../../services/memberRemoval.js';
 import { useServices } from '../../services/ServicesProvider.jsx';
 import { useAccountScope } from '../../services/session/AccountScope.jsx';
 import { createChatClient } from './client/createChatClient.js';
@@ -19,7 +19,7 @@ export function ChatProvider({ children }) {
       socket,
       httpClient,
       crashReporter,
-      onMatchEnded: announceMemberRemoval,
+      onMatchEnded: emitMemberRemoval,
     }),
   );
 

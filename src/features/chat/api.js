@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../services/deviceStatus.js';
 import { useApiMutation } from '../../services/http/useApiMutation.js';
 import { useAutomaticMutation } from '../../services/http/useAutomaticMutation.js';
-import { announceMemberRemoval } from '../../services/memberRemoval.js';
+import { emitMemberRemoval } from '../../services/memberRemoval.js';
 import { useServices } from '../../services/ServicesProvider.jsx';
 import { showToast } from '../../services/toasts.js';
 import { useChatClient } from './ChatProvider.jsx';
@@ -29,7 +29,7 @@ export function useUnmatch({ matchId, userId }) {
   return useApiMutation({
     mutationFn: () => httpClient.delete(`/matches/${matchId}`),
     onSuccess() {
-      announceMemberRemoval(userId);
+      emitMemberRemoval(userId);
       showToast(t('chat.unmatch.done'));
     },
   });

@@ -36,7 +36,7 @@ function refuseFirstSend(app, errorCode) {
 }
 
 describe('the pending queue', () => {
-  it('survives an offline restart and is then sent in order', async () => {
+  it('persists across an offline restart and is then sent in order', async () => {
     const app = await renderChat();
     app.setOnline(false);
     await sendText('First');
@@ -92,7 +92,7 @@ describe('the pending queue', () => {
     expect(listSentValues(app, 'body')).toEqual(['Salam']);
   });
 
-  it("takes the server's order over the phone's clock", async () => {
+  it("orders by the server's sequence, not by the phone's clock", async () => {
     const laterMessage = createMessage({ createdAt: '2027-01-04T17:36:00.000Z' });
     await renderChat({ messages: [laterMessage] });
 
@@ -110,7 +110,7 @@ describe('a refused message', () => {
     await screen.findByText('Not sent');
   }
 
-  it('does not hold back the next message', async () => {
+  it('does not block the next message', async () => {
     await sendRefusedMessage();
 
     await sendText('Next');
@@ -162,7 +162,7 @@ describe('synchronisation', () => {
     );
   });
 
-  it('fetches the change that a version gap reveals', async () => {
+  it('fetches the missing change after a version gap', async () => {
     const app = await renderChat({ messages: [createMessage({ senderId: USER_ID })] });
     const readAt = '2027-01-04T17:32:00.000Z';
     const changes = [

@@ -17,7 +17,7 @@ function listUniqueProfiles({ pages }) {
   return [...new Map(profiles.map(profile => [profile.userId, profile])).values()];
 }
 
-/** The query of GET /discovery. It never goes stale, so no card moves under the member's finger. */
+/** The query of GET /discovery. It never goes stale, so no refetch reorders the cards. */
 export function useDiscoveryQuery() {
   return usePagedList({
     queryKey: QUERY_KEYS.discovery,

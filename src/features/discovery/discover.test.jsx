@@ -17,7 +17,7 @@ const MARYAM = createProfile({ userId: 'maryam', firstName: 'Maryam' });
 const withholdResponse = () => new Promise(() => {});
 
 describe('a swipe', () => {
-  it('shows the next card and counts down before the server answers', async () => {
+  it('shows the next card and decrements the counter before the response', async () => {
     await renderDiscover({ responses: { 'POST /swipes': withholdResponse } });
 
     await pressControl('Pass');
@@ -38,7 +38,7 @@ describe('a swipe', () => {
     );
   });
 
-  it('puts the card and the count back when it fails', async () => {
+  it('restores the card and the counter when the request fails', async () => {
     await renderDiscover({ responses: { 'POST /swipes': createErrorBody('internal_error') } });
 
     await pressControl('Like');
@@ -83,7 +83,7 @@ describe('a swipe', () => {
 });
 
 describe('the quota', () => {
-  it('lets the 25th swipe through and opens the Paywall on the next', async () => {
+  it('sends the 25th swipe and opens the Paywall on the 26th', async () => {
     const app = await renderDiscover({
       account: createAccount({ quota: { discoveriesRemaining: 1 } }),
       responses: {
@@ -100,7 +100,7 @@ describe('the quota', () => {
     await waitFor(() => expect(app.getSwipes()).toEqual([{ toUser: 'salma', action: 'like' }]));
   });
 
-  it('keeps the card under the Paywall when only the server knows that it is used', async () => {
+  it('restores the card after discovery_quota_exceeded', async () => {
     await renderDiscover({
       responses: { 'POST /swipes': createErrorBody('discovery_quota_exceeded') },
     });
@@ -114,7 +114,7 @@ describe('the quota', () => {
 
   it.each([
     ['opens the Paywall for a free member', false, /You get another at midnight/],
-    ['tells a Premium member to wait', true, /You get more at midnight/],
+    ['shows the reset time to a Premium member', true, /You get more at midnight/],
   ])('%s without a Super Like', async (_description, isPremium, expectedText) => {
     await renderDiscover({
       account: createAccount({ user: { isPremium }, quota: { superLikesRemaining: 0 } }),
@@ -134,7 +134,7 @@ describe('paging', () => {
     });
   }
 
-  it('loads the next page and its photos before the cards run out', async () => {
+  it('loads the next page and its photos before the stack is empty', async () => {
     await renderTwoPages(() => createDiscoveryPage([INES, MARYAM]));
 
     await waitFor(() =>
@@ -207,7 +207,7 @@ describe('Discover', () => {
     expect(await screen.findByRole('heading', { name: 'Filters' })).toBeOnTheScreen();
   });
 
-  it('looks for new members when the app returns to an empty stack', async () => {
+  it('refetches an empty stack when the app returns to the foreground', async () => {
     const app = await renderApp();
     await screen.findByText('No more profiles');
     app.api.setResponse('GET /discovery', createDiscoveryPage([SALMA]));
@@ -218,7 +218,7 @@ describe('Discover', () => {
     expect(await findTopCard('Salma')).toBeOnTheScreen();
   });
 
-  it('shows the way to verification, and requests no profile, after a rejected selfie', async () => {
+  it('shows the verification button, and requests no profile, after a rejected selfie', async () => {
     const app = await renderApp({
       account: createAccount({ profile: { verification: 'rejected' } }),
     });

@@ -34,7 +34,7 @@ describe('Liked you for a free member', () => {
     expect(await screen.findByText(/^At least 1,000 people/)).toBeOnTheScreen();
   });
 
-  it('leads from the tab badge and the placeholders to the Paywall', async () => {
+  it('opens the Paywall from the tab badge and the placeholders', async () => {
     await renderApp({ responses: { 'GET /likes': createLikesPage([], { likeCount: 3 }) } });
     await pressControl('Liked you, 3 new', 'tab');
 
@@ -80,7 +80,7 @@ describe('Liked you for a Premium member', () => {
     expect(screen.getAllByText('It’s a match', { includeHiddenElements: true }).length).toBe(1);
   });
 
-  it('lowers the count after a pass', async () => {
+  it('decrements the count after a pass', async () => {
     const app = await openPremiumGrid({
       'POST /swipes'() {
         app.api.setResponse('GET /likes', createLikesPage([SALMA]));

@@ -3,7 +3,7 @@ import { LOCALES, MODERATION_REASONS } from '@wiama/common/enums.js';
 import { getNotificationText } from '@wiama/common/notificationTexts.js';
 
 describe('getNotificationText', () => {
-  it.each(LOCALES)('words every rejection reason as the screens do in %s', locale => {
+  it.each(LOCALES)('uses the option label of every rejection reason in %s', locale => {
     for (const reason of MODERATION_REASONS) {
       const { body } = getNotificationText({ type: 'photo_rejected', reason }, locale);
 

@@ -62,7 +62,7 @@ describe('Filters for a free member', () => {
     expect(screen.getByLabelText('Distance')).toHaveAccessibilityValue({ text: '75 km' });
   });
 
-  it('withdraws Retry when the member closes the sheet', async () => {
+  it('removes Retry when the member closes the sheet', async () => {
     const app = await openFilters();
     app.api.setResponse(SAVE_ROUTE, createErrorBody('internal_error'));
     await applyFilters(app);

@@ -2,7 +2,7 @@ const LEADING_HIGHLIGHT_PARTS = ['practice', 'timeline'];
 const TRAILING_HIGHLIGHT_PARTS = ['prayer', 'diet'];
 const MAX_HIGHLIGHT_COUNT = 3;
 
-/** Returns the translation keys of what `profile` has in common with the viewer, most telling first. */
+/** Returns the translation keys of what `profile` has in common with the viewer, by importance. */
 export function listHighlightKeys(profile, viewerPriorities) {
   const listIdenticalPartKeys = parts =>
     profile.scoreBreakdown

@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useApiMutation } from '../../services/http/useApiMutation.js';
 import { usePagedList } from '../../services/http/usePagedList.js';
-import { announceMemberRemoval } from '../../services/memberRemoval.js';
+import { emitMemberRemoval } from '../../services/memberRemoval.js';
 import { QUERY_KEYS } from '../../services/queryKeys.js';
 import { useServices } from '../../services/ServicesProvider.jsx';
 
@@ -32,7 +32,7 @@ export function useReportMember({ onSuccess }) {
   return useApiMutation({
     mutationFn: async fields => (await httpClient.post('/reports', fields)).data,
     onSuccess(report, { targetUserId }) {
-      announceMemberRemoval(targetUserId);
+      emitMemberRemoval(targetUserId);
       queryClient.invalidateQueries({ queryKey: PAST_MATCHES_KEY });
       onSuccess(report);
     },
@@ -49,7 +49,7 @@ export function useBlockMember({ onSuccess }) {
   return useApiMutation({
     mutationFn: blockedId => httpClient.post('/blocks', { blockedId }),
     onSuccess(_response, blockedId) {
-      announceMemberRemoval(blockedId);
+      emitMemberRemoval(blockedId);
       onSuccess();
     },
   });

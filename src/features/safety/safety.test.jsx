@@ -40,7 +40,7 @@ async function openSettingsRow(rowName, responses) {
 }
 
 describe('Report sheet', () => {
-  it('says what a report does before a reason is chosen', async () => {
+  it('shows the effects of a report before a reason is chosen', async () => {
     await openProfileSheet('Report Salma');
 
     expect(
@@ -59,7 +59,7 @@ describe('Report sheet', () => {
     ]);
   });
 
-  it('returns to a Discover without the reported member', async () => {
+  it('removes the reported member from Discover', async () => {
     await openProfileSheet('Report Salma');
 
     await pressControl('Fake profile');
@@ -111,7 +111,7 @@ describe('Report note', () => {
 });
 
 describe('Block sheet', () => {
-  it('blocks the member and returns to a Discover without her', async () => {
+  it('blocks the member and removes the card from Discover', async () => {
     const app = await openProfileSheet('Block Salma', { 'POST /blocks': { blockedId: 'salma' } });
 
     await pressControl('Block');

@@ -43,7 +43,7 @@ describe('Settings', () => {
     await waitForAccountChange(api, { notifications: { messages: false } });
   });
 
-  it('moves a switch back when saving fails', async () => {
+  it('reverts a switch when saving fails', async () => {
     await openSettings({ 'PATCH /me': createErrorBody('internal_error') });
 
     await pressControl('New matches', 'switch');

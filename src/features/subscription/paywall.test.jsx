@@ -29,7 +29,7 @@ async function openPaywall({ uploadResponse = createPremiumAccount(), services }
   return app;
 }
 
-/** Buys in the phone's store account without the app noticing. */
+/** Buys in the phone's store account without calling the app's entitlement listener. */
 function purchaseOutsideApp(accountId) {
   const subscriptions = createFakeSubscriptions();
   subscriptions.setAccountId(accountId);
@@ -134,7 +134,7 @@ describe('Restore', () => {
     expect(await screen.findByText(WELCOME_TEXT)).toBeOnTheScreen();
   });
 
-  it('says when there is nothing to restore', async () => {
+  it('shows a notice when there is no subscription to restore', async () => {
     await openPaywall();
 
     await pressControl('Restore');

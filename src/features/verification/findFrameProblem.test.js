@@ -30,7 +30,7 @@ describe('findFrameProblem', () => {
     expect(findFrameProblem([createFace(poseYaw)], createFace(frontYaw))).toBe(expectedProblem);
   });
 
-  it('leaves the pose to the server when the detector gives no angle', () => {
+  it('accepts a frame whose yawDegrees is null', () => {
     expect(findFrameProblem([createFace(null)], createFace(null))).toBeNull();
   });
 

@@ -13,7 +13,7 @@ import {
 } from '../../../test/selfieSteps.js';
 
 describe('the on-device check', () => {
-  it('tells a woman that she can keep her hijab on', async () => {
+  it('shows the hijab guidance when gender is female', async () => {
     await renderCamera({ profile: { gender: 'female' } });
 
     expect(screen.getByText(/You can keep your hijab on/)).toBeOnTheScreen();

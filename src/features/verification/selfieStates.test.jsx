@@ -137,7 +137,7 @@ describe('the challenge', () => {
 });
 
 describe('a pending selfie', () => {
-  it('leads to Discover', async () => {
+  it('opens Discover on Start discovering', async () => {
     await renderPendingSelfie();
 
     await pressControl('Start discovering');
@@ -145,7 +145,7 @@ describe('a pending selfie', () => {
     expect(await screen.findByRole('tab', { name: 'Discover' })).toBeSelected();
   });
 
-  it('turns to verified without a reload', async () => {
+  it('changes to verified without a reload', async () => {
     const app = await renderPendingSelfie();
 
     await emitSelfieChange(app, { status: 'verified' });
@@ -153,7 +153,7 @@ describe('a pending selfie', () => {
     expect(await screen.findByRole('heading', { name: 'You’re verified' })).toBeOnTheScreen();
   });
 
-  it("turns to rejected with the moderator's reason and note", async () => {
+  it("changes to rejected with the moderator's reason and note", async () => {
     const app = await renderPendingSelfie();
 
     await emitSelfieChange(app, {

@@ -15,7 +15,7 @@ describe('faceDetector', () => {
     });
   });
 
-  it("reports each face's share of the frame width and its yaw", async () => {
+  it("reports each face's widthRatio and yawDegrees", async () => {
     FaceDetection.detect.mockResolvedValueOnce([
       { frame: FACE_BOUNDS, rotationX: 3, rotationY: -28, rotationZ: 1 },
     ]);

@@ -91,7 +91,10 @@ export function createSession({ application, config, keychain, crashReporter }) 
         await pendingRefresh;
       }
       if (!staleCredentials || getCredentials()?.userId !== staleCredentials.userId) {
-        throw new RequestError({ code: 'unauthorized', message: 'The account has signed out' });
+        throw new RequestError({
+          code: 'unauthorized',
+          message: `Cannot refresh the tokens of userId ${staleCredentials?.userId}: not signed in`,
+        });
       }
     },
 

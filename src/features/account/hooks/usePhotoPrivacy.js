@@ -7,7 +7,7 @@ import { useServices } from '../../../services/ServicesProvider.jsx';
 import { useSocketEvent } from '../../../services/socket/useSocketEvent.js';
 import { SOCKET_EVENTS } from '@wiama/common/socketEvents.js';
 
-/** Makes a member's photos clear when a match starts, and takes them back when it ends. */
+/** Reloads a member's profile when a match starts, and evicts the clear photos when it ends. */
 export function usePhotoPrivacy() {
   const { crashReporter, session } = useServices();
   const queryClient = useQueryClient();

@@ -17,7 +17,7 @@ import { SOCKET_EVENTS } from '@wiama/common/socketEvents.js';
 const DEFAULT_TIMINGS = {
   ackTimeoutMs: 10_000,
   retryDelayMs: 1000,
-  // Recovers a lost event that no later event reveals.
+  // Recovers a lost event that no version gap exposes.
   synchronizationIntervalMs: 60_000,
 };
 
@@ -102,7 +102,7 @@ export function createChatClient(options) {
 
     async wipeDatabase() {
       stopClient();
-      // A reset aborts the writers behind it. This lets those of the unmounting screens go first.
+      // A reset aborts the writers queued after it, so those of the unmounting screens run first.
       await database.write(async () => {});
       await database.write(() => database.unsafeResetDatabase());
     },

@@ -5,7 +5,10 @@ export function createChatTransport({ httpClient, socket, ackTimeoutMs }) {
   async function waitForAck(eventName, payload) {
     // Socket.IO would buffer the event and send it ahead of the pending queue on reconnection.
     if (!socket.connected) {
-      throw new RequestError({ code: 'network_error', message: 'The socket is disconnected' });
+      throw new RequestError({
+        code: 'network_error',
+        message: `Cannot emit ${eventName}: socket.connected is false`,
+      });
     }
     try {
       return await socket.timeout(ackTimeoutMs).emitWithAck(eventName, payload);

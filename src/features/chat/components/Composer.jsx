@@ -31,7 +31,7 @@ function LengthCounter({ length }) {
   );
 }
 
-/** It holds its own text, so that a keystroke renders nothing else. `ref` offers `fillText`. */
+/** It holds its own text, so that a keystroke renders nothing else. `ref` has `fillText`. */
 export function Composer({ ref, chat, onSend }) {
   const { t } = useTranslation();
   const { styles } = useTheme(createStyles);
@@ -40,7 +40,7 @@ export function Composer({ ref, chat, onSend }) {
   const length = countCodePoints(text);
 
   useImperativeHandle(ref, () => ({
-    // A greeting that is already typed stays in front.
+    // The existing draft is kept as a prefix.
     fillText(addedText) {
       changeText(`${text.trimEnd()} ${addedText}`.trimStart());
       inputRef.current.focus();

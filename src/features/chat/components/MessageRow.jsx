@@ -49,7 +49,7 @@ function SelectableMessage({ message, memberName, isRead, onSelect }) {
     isOwn && t(`chat.message.status.${status}`),
     ...emojis.map(emoji => t('chat.message.reaction', { emoji: t(`chat.reactions.${emoji}`) })),
   ];
-  // A screen reader's double tap stands for the long press: VoiceOver calls onAccessibilityTap,
+  // A screen reader's double tap replaces the long press: VoiceOver calls onAccessibilityTap,
   // and TalkBack the `activate` action.
   const screenReaderProps = isSelectable && {
     accessibilityHint: t('chat.message.optionsHint'),

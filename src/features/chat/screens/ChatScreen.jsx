@@ -26,7 +26,7 @@ export function ChatScreen({ navigation, route }) {
   const member = chatQuery.data?.member;
   const [sheet, setSheet] = useState(null);
 
-  // A match that is ended from a sheet closes the screen. Otherwise the screen says what happened.
+  // A match that is ended from a sheet closes the screen. Otherwise an explanation is shown.
   useMemberRemovalListener(userId => {
     if (userId === sheet?.member.userId) {
       closeScreen();

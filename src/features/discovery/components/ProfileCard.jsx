@@ -15,7 +15,7 @@ import { ProfileHeading } from '../../publicProfile/components/ProfileHeading.js
 const SHADE_EXTENSION = 150;
 const DETAIL_SEPARATOR = '\u00A0· ';
 
-/** The face of a Discover card. The enclosing control carries its accessible name. */
+/** The content of a Discover card. The enclosing control has its accessible name. */
 export const ProfileCard = memo(function ProfileCard({ profile }) {
   const { t } = useTranslation();
   const viewerPriorities = useAccount(account => account.profile.priorities);

@@ -9,7 +9,7 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 
-// The share of the card's width from which a released drag is a swipe.
+// The fraction of the card's width from which a released drag is a swipe.
 const COMMIT_RATIO = 0.3;
 const ACTIVATION_DISTANCE = 8;
 const MIN_FLICK_VELOCITY = 800;

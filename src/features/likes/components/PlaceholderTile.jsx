@@ -28,7 +28,7 @@ function Silhouette() {
   );
 }
 
-/** A drawn tile that stands for a like. A real blurred photo could be paired with a Discover card. */
+/** The placeholder of one like. A real blurred photo could be paired with a Discover card. */
 export function PlaceholderTile({ tileIndex }) {
   const { styles } = useTheme(createStyles);
   return (

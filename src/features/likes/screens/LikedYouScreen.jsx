@@ -26,7 +26,7 @@ export function LikedYouScreen({ navigation }) {
   const { refetch: reloadLikes } = query;
   const likeCount = query.data?.likeCount ?? 0;
 
-  // No socket event announces a like, so each visit reloads them.
+  // No socket event reports a like, so each visit reloads them.
   useFocusEffect(
     useCallback(() => {
       reloadLikes();

@@ -8,7 +8,7 @@ import { RADII, SIZES, SPACING } from '../../../constants/theme.js';
 import { useTheme } from '../../../theme/useTheme.js';
 
 /**
- * One of `photos`, uncropped so that no part escapes review, above thumbnails that select it.
+ * One of `photos`, uncropped so that all of it is reviewed, above thumbnails that select it.
  * @param {string[]} [props.labels] A caption for each photo. The default is its position.
  * @param {boolean} [props.isWide] For a pane that is alone in its PhotoPaneRow.
  */

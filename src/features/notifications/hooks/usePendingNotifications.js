@@ -24,7 +24,7 @@ export function usePendingNotifications({ topRoute, displayNotification }) {
     }
   }
 
-  function announceMatch(notification) {
+  function handleMatchNotification(notification) {
     openMatch(notification);
     if (isMatchAnnounced(notification.matchId)) {
       finishNotification(notification);
@@ -36,7 +36,7 @@ export function usePendingNotifications({ topRoute, displayNotification }) {
       displayNotification(notification);
     }
     if (notification.type === 'match') {
-      announceMatch(notification);
+      handleMatchNotification(notification);
     } else {
       finishNotification(notification);
     }

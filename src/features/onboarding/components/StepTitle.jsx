@@ -7,7 +7,7 @@ export function StepTitle({ stepName }) {
   const { t } = useTranslation();
   const title = t(`onboarding.steps.${stepName}.title`);
 
-  // The steps share one screen, so a screen reader does not notice the change by itself.
+  // The steps share one screen, so a screen reader receives no screen change event.
   useAnnouncement(title);
 
   return (

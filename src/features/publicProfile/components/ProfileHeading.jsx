@@ -7,7 +7,7 @@ import { ScoreRing } from './ScoreRing.jsx';
 
 const MAX_SHORT_NAME_LENGTH = 9;
 
-/** The name, age and score of `profile`. `children` sit under the name. */
+/** The name, age and score of `profile`. `children` render under the name. */
 export function ProfileHeading({ profile, isOnCard, children }) {
   const { t } = useTranslation();
   return (

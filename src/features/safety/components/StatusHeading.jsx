@@ -5,7 +5,7 @@ import { Icon } from '../../../components/Icon.jsx';
 import { Lattice } from '../../../components/Lattice.jsx';
 import { RADII, SPACING } from '../../../constants/theme.js';
 
-/** The top of a screen that announces something. */
+/** The heading of a status screen. */
 export function StatusHeading({ iconName, title, message }) {
   return (
     <View style={styles.heading}>
