@@ -1,11 +1,18 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+// In order of preference. The headless shell builds no browser window, so a page costs less.
+const EXECUTABLE_NAMES = [
+  'chromium-headless-shell',
+  'chrome-headless-shell',
+  'chromium',
+  'chromium-browser',
+  'google-chrome',
+];
 
 export function findChromium() {
-  const candidatePaths = process.env.PATH.split(path.delimiter).flatMap(directory =>
-    EXECUTABLE_NAMES.map(name => path.join(directory, name)),
+  const candidatePaths = EXECUTABLE_NAMES.flatMap(name =>
+    process.env.PATH.split(path.delimiter).map(directory => path.join(directory, name)),
   );
   const executablePath =
     process.env.CHROMIUM_PATH ?? candidatePaths.find(candidate => fs.existsSync(candidate));
