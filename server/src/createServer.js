@@ -6,7 +6,7 @@ import { disconnectEndedSessions } from './features/auth/disconnectEndedSessions
 import { authenticateAccessToken } from './features/auth/service.js';
 import { chatEventHandlers } from './features/chat/events.js';
 import { deliverUnseenNotifications } from './features/notifications/service.js';
-import { FEATURES } from './features.js';
+import { FEATURES, JOBS } from './features.js';
 import { closeHttpServer } from './http/closeHttpServer.js';
 import { createRateLimiter } from './http/createRateLimiter.js';
 import { createImageModels } from './images/models/createImageModels.js';
@@ -15,7 +15,6 @@ import { acceptSockets } from './realtime/acceptSockets.js';
 import { createRealtime } from './realtime/createRealtime.js';
 import { startInterval } from './startInterval.js';
 
-const JOBS = FEATURES.flatMap(feature => feature.jobs ?? []);
 // Longer than the usual 60 s of a proxy, so that it never reuses a connection that is closing.
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const SESSION_CHECK_INTERVAL_MS = 30_000;

@@ -48,3 +48,5 @@ export const FEATURES = [
   usersFeature,
   verificationFeature,
 ];
+
+export const JOBS = FEATURES.flatMap(feature => feature.jobs ?? []);

@@ -7,7 +7,7 @@ const STOP_TIMEOUT_MS = 20_000;
 const RECONNECTION_DELAY_MS = 500;
 // A job whose process died is retried by the first maintenance after its expireInSeconds.
 const MAINTENANCE_INTERVAL_SECONDS = 10;
-const DEFAULT_QUEUE_OPTIONS = {
+export const DEFAULT_QUEUE_OPTIONS = {
   retryLimit: 5,
   retryDelay: 5,
   retryBackoff: true,

@@ -8,7 +8,10 @@ import {
   runWithClient,
 } from '../../../dev/databases.js';
 import { createLogger } from '../../src/createLogger.js';
+import { createDatabase } from '../../src/database/createDatabase.js';
 import { migrateDatabase } from '../../src/database/migrateDatabase.js';
+import { JOBS } from '../../src/features.js';
+import { createJobQueue, DEFAULT_QUEUE_OPTIONS } from '../../src/jobs/createJobQueue.js';
 
 const MIGRATIONS_DIRECTORY = path.join(import.meta.dirname, '../../migrations');
 const TEMPLATE_PREFIX = 'wiama_template_';
@@ -16,8 +19,8 @@ const UNFINISHED_TEMPLATE_NAME = `${TEMPLATE_PREFIX}unfinished`;
 // Checkouts with different migrations can share one PostgreSQL server.
 const MAX_TEMPLATE_COUNT = 8;
 
-async function hashMigrations() {
-  const hash = createHash('sha256');
+async function hashSchema() {
+  const hash = createHash('sha256').update(JSON.stringify([JOBS, DEFAULT_QUEUE_OPTIONS]));
   for (const fileName of (await fs.readdir(MIGRATIONS_DIRECTORY)).sort()) {
     hash.update(fileName).update(await fs.readFile(path.join(MIGRATIONS_DIRECTORY, fileName)));
   }
@@ -33,22 +36,31 @@ async function listTemplateNames(client) {
   return rows.map(row => row.datname);
 }
 
+async function createJobTables(databaseUrl, logger) {
+  const database = createDatabase({ databaseUrl, maxConnectionCount: 1, logger });
+  const jobQueue = await createJobQueue({ database, logger, jobs: JOBS });
+  await jobQueue.stopWorkers();
+  await database.pool.end();
+}
+
 // The rename comes last, so that a failed or interrupted migration leaves no `templateName`.
 async function createTemplate(client, templateName) {
   const unfinishedUrl = getDatabaseUrl(UNFINISHED_TEMPLATE_NAME);
   await dropDatabase(unfinishedUrl);
   await createDatabaseIfMissing(unfinishedUrl);
-  await migrateDatabase(unfinishedUrl, createLogger('error'));
+  const logger = createLogger('error');
+  await migrateDatabase(unfinishedUrl, logger);
+  await createJobTables(unfinishedUrl, logger);
   await client.query(`ALTER DATABASE ${UNFINISHED_TEMPLATE_NAME} RENAME TO ${templateName}`);
 }
 
 /**
  * Resolves to the URL of a new database with every migration applied. It is a copy of a template,
- * so the migrations run again only after one of them changes.
+ * which is built again only after a migration or a job's queue changes.
  */
 export async function createMigratedDatabase() {
   const databaseName = `wiama_test_${randomBytes(6).toString('hex')}`;
-  const templateName = `${TEMPLATE_PREFIX}${await hashMigrations()}`;
+  const templateName = `${TEMPLATE_PREFIX}${await hashSchema()}`;
 
   await runWithClient(getDatabaseUrl('postgres'), async client => {
     // Serialises concurrent test processes. Closing the connection releases the lock.

@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import { ZipArchive } from 'archiver';
 
 async function appendEntries(archive, entries) {
   for await (const { name, content } of entries) {
@@ -14,6 +13,8 @@ async function appendEntries(archive, entries) {
  * fails, so does the stream, and no file is stored.
  */
 export async function writeZipFile(storage, fileKey, entries) {
+  // archiver is slow to load, and most processes never build an export.
+  const { ZipArchive } = await import('archiver');
   const archive = new ZipArchive();
   appendEntries(archive, entries).catch(error => archive.destroy(error));
   // Until storage starts to read, the stream has no other 'error' listener. Storage then rethrows.
