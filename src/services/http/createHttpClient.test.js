@@ -117,7 +117,9 @@ describe('session', () => {
       return ROTATED_TOKENS;
     });
 
-    await expect(session.refreshCredentials(CREDENTIALS)).rejects.toThrow('signed out');
+    await expect(session.refreshCredentials(CREDENTIALS)).rejects.toMatchObject({
+      code: 'unauthorized',
+    });
 
     expect(await keychain.readCredentials()).toBeNull();
   });
