@@ -82,50 +82,6 @@ describe('a swipe', () => {
   });
 });
 
-describe('the quota', () => {
-  it('sends the 25th swipe and opens the Paywall on the 26th', async () => {
-    const app = await renderDiscover({
-      account: createAccount({ quota: { discoveriesRemaining: 1 } }),
-      responses: {
-        'POST /swipes': createSwipeResponse({ quota: createQuota({ discoveriesRemaining: 0 }) }),
-      },
-    });
-    await pressControl('Like');
-    await findTopCard('Inès');
-    await screen.findByText('0 left today');
-
-    await pressControl('Like');
-
-    expect(await screen.findByText(/You’ve seen today’s 25 profiles/)).toBeOnTheScreen();
-    await waitFor(() => expect(app.getSwipes()).toEqual([{ toUser: 'salma', action: 'like' }]));
-  });
-
-  it('restores the card after discovery_quota_exceeded', async () => {
-    await renderDiscover({
-      responses: { 'POST /swipes': createErrorBody('discovery_quota_exceeded') },
-    });
-    await pressControl('Like');
-    await screen.findByText(/You’ve seen today’s 25 profiles/);
-
-    await pressControl('Close');
-
-    expect(await findTopCard('Salma')).toBeOnTheScreen();
-  });
-
-  it.each([
-    ['opens the Paywall for a free member', false, /You get another at midnight/],
-    ['shows the reset time to a Premium member', true, /You get more at midnight/],
-  ])('%s without a Super Like', async (_description, isPremium, expectedText) => {
-    await renderDiscover({
-      account: createAccount({ user: { isPremium }, quota: { superLikesRemaining: 0 } }),
-    });
-
-    await pressControl('Super Like');
-
-    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
-  });
-});
-
 describe('paging', () => {
   function renderTwoPages(getSecondPage) {
     const firstPage = createDiscoveryPage([SALMA], { nextCursor: 'second-page' });

@@ -28,7 +28,7 @@ export function addQuotaUsage(quota, actions) {
   };
 }
 
-/** Responses to swipes can arrive out of order. Within a day, the later quota counts more swipes. */
+/** Responses can arrive out of order. Within a day, the later quota counts more swipes. */
 export function selectLatestQuota(storedQuota, receivedQuota) {
   const isOutdated =
     receivedQuota.resetsAt === storedQuota.resetsAt &&

@@ -13,7 +13,7 @@ export function useQuotaSync() {
   const { resetsAt } = quota;
 
   useEffect(() => {
-    swipeStore.getState().setQuota(quota);
+    swipeStore.getState().confirmQuota(quota);
   }, [quota, swipeStore]);
 
   // The check repeats, because the phone's clock can reach midnight before the server's.

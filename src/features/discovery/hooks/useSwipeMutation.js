@@ -2,10 +2,11 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useApiMutation } from '../../../services/http/useApiMutation.js';
 import { QUERY_KEYS } from '../../../services/queryKeys.js';
 import { useServices } from '../../../services/ServicesProvider.jsx';
-import { reloadAccount } from '../../account/api.js';
+import { reloadAccount, updateCachedAccount } from '../../account/api.js';
 import { useMatchOpener } from '../../notifications/hooks/useMatchOpener.js';
 import { getProfileQueryKey } from '../../publicProfile/api.js';
 import { isLikeLoaded, postSwipe } from '../api.js';
+import { selectLatestQuota } from '../quota.js';
 import { useSwipeStore } from '../store/swipeStore.js';
 
 const QUOTA_ERROR_CODES = ['discovery_quota_exceeded', 'super_like_quota_exceeded'];
@@ -32,6 +33,11 @@ export function useSwipeMutation(onQuotaError) {
     onSuccess({ match, quota, photos }, swipe) {
       const { userId } = swipe.profile;
       settleQuota(swipe, quota);
+      // The cached account is persisted, and initialises the counter at the next launch.
+      updateCachedAccount(queryClient, account => ({
+        ...account,
+        quota: selectLatestQuota(account.quota, quota),
+      }));
       queryClient.setQueryData(getProfileQueryKey(userId), {
         ...swipe.profile,
         viewerAction: swipe.action,
@@ -51,7 +57,7 @@ export function useSwipeMutation(onQuotaError) {
     onError(error, swipe) {
       settleQuota(swipe);
       reloadAccount(queryClient);
-      // A profile that is no longer available would block the stack if it came back.
+      // A profile that is no longer available would block the stack if it were restored.
       if (error.code !== 'not_found') {
         removeSwipe(swipe.profile.userId);
       }

@@ -14,7 +14,9 @@ function createSwipeStore(initialQuota) {
     // Lists filter by it, so a page that was computed before a swipe cannot restore that profile.
     swipedUserIds: new Set(),
 
-    setQuota: confirmedQuota => set({ confirmedQuota }),
+    confirmQuota(quota) {
+      set(({ confirmedQuota }) => ({ confirmedQuota: selectLatestQuota(confirmedQuota, quota) }));
+    },
     reserveQuota(swipe) {
       set(({ pendingSwipes }) => ({ pendingSwipes: [...pendingSwipes, swipe] }));
     },
