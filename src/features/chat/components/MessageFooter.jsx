@@ -48,8 +48,10 @@ const createStyles = colors => ({
     marginTop: -SPACING.s,
     marginHorizontal: SPACING.s,
     paddingHorizontal: SPACING.s,
-    paddingVertical: 3,
+    paddingVertical: 2,
     borderRadius: RADII.pill,
+    borderWidth: 1,
+    borderColor: colors.separator,
     backgroundColor: colors.card,
   },
 });

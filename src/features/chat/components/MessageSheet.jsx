@@ -76,6 +76,8 @@ const createStyles = colors => ({
     justifyContent: 'space-between',
     padding: SPACING.s,
     borderRadius: RADII.pill,
+    borderWidth: 1,
+    borderColor: colors.separator,
     backgroundColor: colors.card,
   },
   emoji: {

@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, RefreshControl } from 'react-native';
 import { NextPageStatus } from '../../../components/lists/NextPageStatus.jsx';
 import { useIsOnline } from '../../../services/deviceStatus.js';
 import { loadNextPage } from '../../../services/http/usePagedList.js';
+import { useTheme } from '../../../theme/useTheme.js';
 import { useSwipe } from '../../discovery/hooks/useSwipe.js';
 import { useProfileOpener } from '../../publicProfile/hooks/useProfileOpener.js';
 import { LikeTile } from './LikeTile.jsx';
@@ -10,6 +11,7 @@ import { tileStyles } from './tileStyles.js';
 
 /** What a Premium member sees: the profiles of the useLikesQuery result `query`. */
 export function LikeGrid({ query }) {
+  const { colors } = useTheme();
   const isOnline = useIsOnline();
   const { swipeProfile, swipedUserIds } = useSwipe();
   const openProfile = useProfileOpener();
@@ -37,8 +39,15 @@ export function LikeGrid({ query }) {
           onSwipe={action => swipeProfile(profile, action)}
         />
       )}
-      refreshing={isRefreshing && isOnline}
-      onRefresh={refreshLikes}
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing && isOnline}
+          onRefresh={refreshLikes}
+          tintColor={colors.accent}
+          colors={[colors.accent]}
+          progressBackgroundColor={colors.card}
+        />
+      }
       onEndReached={() => loadNextPage(query)}
       ListFooterComponent={<NextPageStatus query={query} />}
       contentContainerStyle={tileStyles.grid}
