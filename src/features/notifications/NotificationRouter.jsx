@@ -18,7 +18,7 @@ export function NotificationRouter() {
 
   useEffect(() => {
     if (openMatchId) {
-      store.getState().markMatchAnnounced(openMatchId);
+      store.getState().markMatchShown(openMatchId);
       push.clearNotification(openMatchId).catch(crashReporter.recordError);
     }
   }, [crashReporter, openMatchId, push, store]);

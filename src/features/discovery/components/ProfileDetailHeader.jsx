@@ -13,10 +13,9 @@ import { getPhotoHeight } from '../../publicProfile/components/ProfilePhotos.jsx
 
 const HEADER_HEIGHT = SIZES.headerButton + 2 * SPACING.s;
 const FADE_DISTANCE = 48;
-// Keeps the dark status bar legible over a dark photo.
 
 /**
- * The buttons that float over the photos. A white bar with the name fades in behind them as the
+ * The buttons that float over the photos. An opaque bar with the name fades in behind them as the
  * photos scroll away. Until `profile` has loaded, there is only the back button.
  */
 export function ProfileDetailHeader({ profile, scrollOffset, onReport, onBlock }) {
@@ -79,6 +78,7 @@ const createStyles = colors => ({
     paddingBottom: SPACING.s,
     pointerEvents: 'box-none',
   },
+  // Keeps the status bar legible over any photo.
   shade: { opacity: 0.6 },
   bar: {
     ...StyleSheet.absoluteFill,

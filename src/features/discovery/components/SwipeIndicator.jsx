@@ -4,7 +4,7 @@ import { RADII, SHADOWS } from '../../../constants/theme.js';
 import { useTheme } from '../../../theme/useTheme.js';
 import { SWIPE_ICONS } from '../swipeIcons.js';
 
-/** The white disc that fades in over a card as it moves towards `action`. */
+/** The disc that fades in over a card as it moves towards `action`. */
 export function SwipeIndicator({ action, progressByAction }) {
   const { styles } = useTheme(createStyles);
   const animatedStyle = useAnimatedStyle(() => {

@@ -15,7 +15,7 @@ const MAX_DATA_AGE_MS = 30 * 60 * 1000;
 
 /**
  * Returns a query result whose `data` lists the profiles that remain to be swiped on. It loads the
- * next page well before they run out, and `data` is undefined if they run out first.
+ * next page in advance, and `data` is undefined if the list empties before that page arrives.
  */
 export function useCandidates() {
   const queryClient = useQueryClient();

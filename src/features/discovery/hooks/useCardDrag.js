@@ -39,7 +39,7 @@ function findReleaseAction({ translationX, velocityX }, cardWidth) {
  * card leave as a released drag does.
  * @param {string[]} options.allowedActions For any other action the card stays in the stack.
  * @param {(action: string) => boolean} options.onSwipe Called when the card has left, or at once
- *   for an action that is not allowed. If it returns false, the card comes back.
+ *   for an action that is not allowed. If it returns false, the card is re-centred.
  */
 export function useCardDrag({ testId, cardWidth, isEnabled, allowedActions, onSwipe }) {
   const offset = useSharedValue({ x: 0, y: 0 });

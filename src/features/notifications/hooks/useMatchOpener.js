@@ -8,16 +8,16 @@ import { useNotificationStore } from '../NotificationProvider.jsx';
  */
 export function useMatchOpener() {
   const rootNavigation = useContext(NavigationContainerRefContext);
-  const { isMatchAnnounced, markMatchAnnounced } = useNotificationStore().getState();
+  const { isMatchShown, markMatchShown } = useNotificationStore().getState();
 
   return ({ matchId, userId }) => {
     const topRouteName = rootNavigation.getRootState()?.routes.at(-1).name;
-    if (topRouteName === 'Tabs' && !isMatchAnnounced(matchId)) {
-      markMatchAnnounced(matchId);
+    if (topRouteName === 'Tabs' && !isMatchShown(matchId)) {
+      markMatchShown(matchId);
       rootNavigation.navigate('Match', { matchId, userId });
     } else if (topRouteName === 'Match') {
       // Match screens are not stacked. Further matches are found in Chats.
-      markMatchAnnounced(matchId);
+      markMatchShown(matchId);
     }
   };
 }

@@ -12,7 +12,7 @@ import { useMatchOpener } from './useMatchOpener.js';
 export function usePendingNotifications({ topRoute, displayNotification }) {
   const store = useNotificationStore();
   const pendingNotifications = useStore(store, state => state.pendingNotifications);
-  const { isMatchAnnounced, removeNotification } = store.getState();
+  const { isMatchShown, removeNotification } = store.getState();
   const openMatch = useMatchOpener();
   const { mutate: markNotificationSeen } = useMarkNotificationSeen();
 
@@ -26,7 +26,7 @@ export function usePendingNotifications({ topRoute, displayNotification }) {
 
   function handleMatchNotification(notification) {
     openMatch(notification);
-    if (isMatchAnnounced(notification.matchId)) {
+    if (isMatchShown(notification.matchId)) {
       finishNotification(notification);
     }
   }

@@ -6,7 +6,7 @@ export function createNotificationStore() {
     /** What the socket has delivered and NotificationRouter has not finished with. */
     pendingNotifications: [],
     /** The matches whose Match screen must not open, because the member already knows of them. */
-    announcedMatchIds: [],
+    shownMatchIds: [],
 
     addNotification(notification) {
       const { pendingNotifications } = get();
@@ -20,11 +20,11 @@ export function createNotificationStore() {
       set({ pendingNotifications: pendingNotifications.filter(({ id }) => id !== notificationId) });
     },
 
-    isMatchAnnounced: matchId => get().announcedMatchIds.includes(matchId),
+    isMatchShown: matchId => get().shownMatchIds.includes(matchId),
 
-    markMatchAnnounced(matchId) {
-      if (!get().isMatchAnnounced(matchId)) {
-        set({ announcedMatchIds: [...get().announcedMatchIds, matchId] });
+    markMatchShown(matchId) {
+      if (!get().isMatchShown(matchId)) {
+        set({ shownMatchIds: [...get().shownMatchIds, matchId] });
       }
     },
   }));

@@ -5,7 +5,7 @@ import { Touchable } from '../../../components/Touchable.jsx';
 import { RADII, SIZES, SPACING } from '../../../constants/theme.js';
 import { useTheme } from '../../../theme/useTheme.js';
 
-/** A white card with a title and an Edit button. */
+/** A card with a title and an Edit button. */
 export function EditableCard({ title, onEdit, children }) {
   const { t } = useTranslation();
   const { styles } = useTheme(createStyles);
