@@ -10,6 +10,16 @@ const UNTRANSPILED_PACKAGES = [
   'nanoid',
   'react-error-boundary',
 ];
+// Like the app's source, these need babel-preset-expo, which inlines EXPO_OS and compiles worklets.
+const BABEL_PACKAGES = ['expo', '@expo', 'react-native-sortables'];
+const SWC_PACKAGE_PATTERN = `/node_modules/(?!${BABEL_PACKAGES.join('|')})`;
+const FLOW_PARSER = {
+  syntax: 'flow',
+  jsx: true,
+  components: true,
+  enums: true,
+  patternMatching: true,
+};
 
 const ALL_TESTS = ['<rootDir>/src/**/*.test.js?(x)'];
 // The device adapters, and any other test whose result depends on Platform.OS.
@@ -17,6 +27,18 @@ const PLATFORM_DEPENDENT_TESTS = [
   '<rootDir>/src/services/device/**/*.test.js?(x)',
   '<rootDir>/src/**/*.platform.test.js?(x)',
 ];
+
+function createSwcTransformer(parser) {
+  const transform = { react: { runtime: 'automatic' }, useDefineForClassFields: false };
+  return [
+    '@swc/jest',
+    {
+      jsc: { parser, target: 'es2022', transform },
+      // A module loads on first use, so a test file skips the unused part of each library.
+      module: { lazy: { patterns: ['.'] }, strictMode: false },
+    },
+  ];
+}
 
 function createProject(platform, testMatch) {
   return {
@@ -26,6 +48,11 @@ function createProject(platform, testMatch) {
     testMatch,
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/mockNativeModules.js'],
     setupFilesAfterEnv: ['<rootDir>/test/setUpTests.js'],
+    // The preset's Babel transformer compiles the files that these patterns do not match.
+    transform: {
+      [`${SWC_PACKAGE_PATTERN}.+[.]js$`]: createSwcTransformer(FLOW_PARSER),
+      [`${SWC_PACKAGE_PATTERN}.+[.]tsx?$`]: createSwcTransformer({ syntax: 'typescript' }),
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
       '/node_modules/react-native-reanimated/plugin/',

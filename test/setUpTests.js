@@ -6,6 +6,9 @@ import { fakeAppState } from './fakeAppState.js';
 
 configure({ asyncUtilTimeout: 15_000 });
 
+// React captures a stack trace for every element. Jest raises this limit from 10 frames to 100.
+Error.stackTraceLimit = 10;
+
 // A query's garbage collection timer would keep the test process alive for five minutes.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),

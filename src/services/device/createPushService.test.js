@@ -1,4 +1,4 @@
-import { AppRegistry, DeviceEventEmitter, NativeModules, Platform } from 'react-native';
+import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 
 // Notifee's own JavaScript runs here, with its validators. Only its native module is a mock.
 const nativeModule = {
@@ -16,10 +16,12 @@ const nativeModule = {
 };
 NativeModules.NotifeeApiModule = nativeModule;
 
-const headlessTaskProviders = new Map();
-jest
-  .spyOn(AppRegistry, 'registerHeadlessTask')
-  .mockImplementation((taskName, getTask) => headlessTaskProviders.set(taskName, getTask));
+const mockHeadlessTaskProviders = new Map();
+jest.mock('react-native/Libraries/ReactNative/AppRegistry', () => ({
+  AppRegistry: {
+    registerHeadlessTask: (taskName, getTask) => mockHeadlessTaskProviders.set(taskName, getTask),
+  },
+}));
 
 // Notifee reads its native module and registers its headless task when it is loaded.
 const { createPushService } = require('./createPushService.js');
@@ -38,7 +40,7 @@ const NOTIFICATION = {
 
 async function emitBackgroundEvent(event) {
   if (Platform.OS === 'android') {
-    await headlessTaskProviders.get(EVENT_NAME)()(event);
+    await mockHeadlessTaskProviders.get(EVENT_NAME)()(event);
   } else {
     DeviceEventEmitter.emit(`${EVENT_NAME}-background`, event);
   }
