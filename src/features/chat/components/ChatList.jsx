@@ -5,8 +5,8 @@ import { FlatList, StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { Notice } from '../../../components/Notice.jsx';
 import { SPACING } from '../../../constants/theme.js';
+import { useToday } from '../../../services/useToday.js';
 import { NotificationPrompt } from '../../notifications/components/NotificationPrompt.jsx';
-import { useToday } from '../hooks/useToday.js';
 import { ConversationRow } from './ConversationRow.jsx';
 import { NewMatchList } from './NewMatchList.jsx';
 

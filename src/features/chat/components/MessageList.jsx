@@ -6,9 +6,9 @@ import { CountBadge } from '../../../components/CountBadge.jsx';
 import { Gradient } from '../../../components/Gradient.jsx';
 import { IconButton } from '../../../components/IconButton.jsx';
 import { RADII, SHADOWS, SPACING } from '../../../constants/theme.js';
+import { useToday } from '../../../services/useToday.js';
 import { useTheme } from '../../../theme/useTheme.js';
 import { useReadReceipts } from '../hooks/useReadReceipts.js';
-import { useToday } from '../hooks/useToday.js';
 import { HistoryStatus } from './HistoryStatus.jsx';
 import { MessageRow } from './MessageRow.jsx';
 
