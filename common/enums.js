@@ -19,6 +19,36 @@ export const PRIORITIES = [
   'simple_living',
 ];
 
+export const TRADITIONS = ['sunni', 'shia', 'just_muslim', 'other'];
+export const HEAD_COVERINGS = ['hijab', 'niqab', 'none'];
+export const SMOKING_FREQUENCIES = ['never', 'sometimes', 'regularly'];
+export const CHILDREN_STATUSES = ['none', 'living_with_me', 'living_elsewhere'];
+
+/** The profile fields that are null until the member answers. */
+export const FACT_FIELDS = [
+  'tradition',
+  'isConvert',
+  'headCovering',
+  'smoking',
+  'childrenStatus',
+  'heightCm',
+];
+
+export const PROMPT_IDS = [
+  'friday_at_home',
+  'when_we_disagree',
+  'daily_faith',
+  'good_marriage',
+  'showing_care',
+  'family_lesson',
+  'friends_say',
+  'working_on',
+  'in_ten_years',
+  'ramadan_together',
+  'small_joy',
+  'admired_quality',
+];
+
 export const ADVANCED_FILTERS = [
   'practiceLevels',
   'familyStatuses',
@@ -49,4 +79,11 @@ export const MODERATION_REASONS = [
 ];
 
 /** Profile fields whose edits reach other members only after a moderator's approval. */
-export const MODERATED_FIELDS = ['firstName', 'profession', 'bio', 'birthDate', 'gender'];
+export const MODERATED_FIELDS = [
+  'firstName',
+  'profession',
+  'bio',
+  'birthDate',
+  'gender',
+  'prompts',
+];

@@ -27,6 +27,7 @@ export const ERROR_STATUS_BY_CODE = {
   selfie_pending: 409,
   photo_limit_reached: 409,
   last_photo_required: 409,
+  photo_required: 409,
 
   export_expired: 410,
 

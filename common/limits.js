@@ -2,16 +2,20 @@ export const MIN_AGE = 18;
 export const MAX_AGE = 99;
 export const MIN_DISTANCE_KM = 5;
 export const MAX_DISTANCE_KM = 500;
+export const MIN_HEIGHT_CM = 100;
+export const MAX_HEIGHT_CM = 250;
 
 // Text lengths are in Unicode code points.
 export const MAX_FIRST_NAME_LENGTH = 40;
 export const MAX_PROFESSION_LENGTH = 60;
 export const MAX_BIO_LENGTH = 500;
+export const MAX_PROMPT_ANSWER_LENGTH = 160;
 export const MAX_MESSAGE_LENGTH = 1000;
 export const MAX_NOTE_LENGTH = 500;
 export const MAX_CLIENT_ID_LENGTH = 64;
 
 export const MAX_PRIORITY_COUNT = 3;
+export const MAX_PROMPT_COUNT = 3;
 export const MAX_LANGUAGE_COUNT = 10;
 export const MAX_ORIGIN_COUNT = 5;
 export const MAX_PHOTO_COUNT = 6;

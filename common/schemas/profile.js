@@ -30,6 +30,7 @@ import {
   createSetSchema,
   createTextSchema,
 } from './fields.js';
+import { FACT_SCHEMAS, marriagePlansSchema, promptsSchema } from './optionalAnswers.js';
 
 export const MIN_CITY_QUERY_LENGTH = 2;
 export const MAX_CITY_QUERY_LENGTH = 100;
@@ -112,6 +113,9 @@ export const profileSchema = object({
   origins: createSetSchema(createEnumSchema(COUNTRY_CODES), MAX_ORIGIN_COUNT),
   familyStatus: createEnumSchema(FAMILY_STATUSES).required('required'),
   bio: createTextSchema(MAX_BIO_LENGTH),
+  prompts: promptsSchema,
+  marriagePlans: marriagePlansSchema,
+  ...FACT_SCHEMAS,
   hasAcceptedTerms: createAgreementSchema(),
   hasSensitiveDataConsent: createAgreementSchema(),
 });

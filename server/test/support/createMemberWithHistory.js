@@ -69,11 +69,16 @@ export async function createMemberWithHistory(server) {
   };
   const texts = {
     ...profileTexts,
+    promptAnswer: `Mint tea ${suffix}`,
     message: `J'espère & <b>${suffix}</b>`,
     reportNote: `Note ${suffix}`,
   };
   const member = await createWoman(server, {
-    profile: { ...profileTexts, birthDate: '1998-03-01' },
+    profile: {
+      ...profileTexts,
+      birthDate: '1998-03-01',
+      prompts: [{ promptId: 'small_joy', answer: texts.promptAnswer }],
+    },
   });
   const [partner, liker, reporter, blockedMember] = await Promise.all(
     Array.from({ length: 4 }, () => createMan(server)),

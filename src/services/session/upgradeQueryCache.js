@@ -5,7 +5,19 @@ import { QUERY_KEYS } from '../queryKeys.js';
  * Each field that GET /me has gained since 1.0.0, with the value that the server's migration gives
  * an existing member: `{user: {isExample: false}}`. The fields under `photos` apply to each photo.
  */
-const ADDED_ACCOUNT_FIELDS = {};
+const ADDED_ACCOUNT_FIELDS = {
+  profile: {
+    prompts: [],
+    marriagePlans: {},
+    tradition: null,
+    isConvert: null,
+    headCovering: null,
+    smoking: null,
+    childrenStatus: null,
+    heightCm: null,
+    rejectedFields: [],
+  },
+};
 
 /** Returns `storedValue` with the fields of `defaults` that it lacks, at any depth. */
 export function addMissingFields(storedValue, defaults) {

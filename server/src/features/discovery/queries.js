@@ -33,6 +33,10 @@ export function findProfiles(client, { viewerId, userIds, today }) {
                profile.profession, profile.bio, profile.education, profile.languages,
                profile.origins, profile.family_status, profile.practice_level, profile.prayer,
                profile.diet, profile.marriage_timeline, profile.priorities,
+               profile.prompts, profile.marriage_plans, profile.tradition, profile.is_convert,
+               profile.smoking, profile.children_status, profile.height_cm,
+               -- It can be saved while a change of gender awaits review.
+               CASE WHEN profile.gender = 'female' THEN profile.head_covering END AS head_covering,
                profile.verification = 'verified' AS is_verified,
                compute_age(profile.birth_date, $3) AS age,
                compute_distance_meters(viewer, member) AS distance_meters,

@@ -33,6 +33,14 @@ export async function deleteNotification(client, recipientId, notificationId) {
   ]);
 }
 
+/** Deletes the member's unseen rejections of `type`, except those with one of `keptReasons`. */
+export async function deleteRejectionNotifications(client, { userId, type, keptReasons = [] }) {
+  await client.executeStatement(
+    'DELETE FROM notifications WHERE user_id = $1 AND type = $2 AND reason <> ALL ($3)',
+    [userId, type, keptReasons],
+  );
+}
+
 export async function deleteMatchNotifications(client, matchId) {
   await client.executeStatement('DELETE FROM notifications WHERE match_id = $1', [matchId]);
 }

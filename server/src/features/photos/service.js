@@ -5,6 +5,7 @@ import { ApiError } from '../../http/ApiError.js';
 import { createRenditions } from '../../images/createRenditions.js';
 import { readRendition, writeRenditions } from '../../images/imageFiles.js';
 import { discardFiles, discardFilesOnError } from '../../storage/fileDeletion.js';
+import { deleteRejectionNotifications } from '../notifications/queries.js';
 import { emitAccountChanged } from '../users/emitAccountChanged.js';
 import { findUser } from '../users/queries.js';
 import { formatPhoto } from './formatPhoto.js';
@@ -93,6 +94,13 @@ export async function reorderPhotos(context, userId, photoIds) {
   });
 }
 
+/** Deletes each unseen rejection whose reason applies to none of the member's photos. */
+async function deleteOutdatedRejections(transaction, userId) {
+  const photos = await findOwnPhotos(transaction, userId);
+  const keptReasons = photos.map(photo => photo.rejectReason).filter(Boolean);
+  await deleteRejectionNotifications(transaction, { userId, type: 'photo_rejected', keptReasons });
+}
+
 /** Deletes a photo and its files. After onboarding, a member keeps at least one photo. */
 export async function removePhoto(context, userId, photoId) {
   await runWithUserLocks(context.database, [userId], async transaction => {
@@ -107,6 +115,7 @@ export async function removePhoto(context, userId, photoId) {
     }
     const { storageKey } = await deletePhoto(transaction, photoId);
     await updatePhotoPositions(transaction, remainingPhotoIds);
+    await deleteOutdatedRejections(transaction, userId);
     emitAccountChanged(context, transaction, userId);
     transaction.runAfterCommit(() => discardFiles(context, storageKey));
   });

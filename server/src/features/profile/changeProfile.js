@@ -1,54 +1,46 @@
-import { MODERATED_FIELDS } from '@wiama/common/enums.js';
+import { isDeepStrictEqual } from 'node:util';
+import { FACT_FIELDS, MODERATED_FIELDS } from '@wiama/common/enums.js';
 import { runWithUserLocks } from '../../database/runWithUserLocks.js';
-import { ApiError } from '../../http/ApiError.js';
 import { resolveLocation } from '../cities/service.js';
 import { emitAccountChanged } from '../users/emitAccountChanged.js';
+import { requireConsent, requireConsistentFacts } from './profileRules.js';
 import {
   findOwnProfile,
   hasCompletedOnboarding,
   recordAgreements,
+  updateFacts,
   updateProfile,
 } from './queries.js';
-import { queueRevision } from './queueRevision.js';
-import {
-  findApprovedValues,
-  markProfilePending,
-  supersedeUnpublishedRevision,
-} from './revisionQueries.js';
+import { findBaseValues } from './revisionQueries.js';
+import { replaceRevision, withdrawRevision } from './revisions.js';
 
-/** The fields that reveal religion or origins. */
-const SENSITIVE_FIELDS = ['practiceLevel', 'prayer', 'diet', 'priorities', 'origins'];
-
-function requireConsent(changes, { hasSensitiveDataConsent }) {
-  const sensitiveFields = SENSITIVE_FIELDS.filter(field => field in changes);
-  if (sensitiveFields.length > 0 && !hasSensitiveDataConsent) {
-    throw new ApiError(
-      'consent_required',
-      `hasSensitiveDataConsent must be true to save ${sensitiveFields.join(', ')}`,
-      { hasSensitiveDataConsent: 'must_accept' },
-    );
-  }
+function haveSameValues(firstProfile, secondProfile, fields) {
+  return fields.every(field => isDeepStrictEqual(firstProfile[field], secondProfile[field]));
 }
 
-function haveSameModeratedValues(firstProfile, secondProfile) {
-  return MODERATED_FIELDS.every(field => firstProfile[field] === secondProfile[field]);
+function omitFields(changes, fields) {
+  return Object.fromEntries(Object.entries(changes).filter(([field]) => !fields.includes(field)));
 }
 
-function omitModeratedFields(changes) {
-  const entries = Object.entries(changes).filter(([field]) => !MODERATED_FIELDS.includes(field));
-  return Object.fromEntries(entries);
-}
+/** Stores the part of `changes` that needs a review in a revision, and resolves to the rest. */
+async function holdReviewedChanges(context, transaction, currentProfile, changes) {
+  const { userId, moderation } = currentProfile;
+  const changedProfile = { ...currentProfile, ...changes };
+  const baseValues = await findBaseValues(transaction, userId);
+  // Published alone, the seekingGender would combine with the old gender.
+  const heldFields =
+    changedProfile.gender === baseValues.gender
+      ? MODERATED_FIELDS
+      : [...MODERATED_FIELDS, 'seekingGender'];
 
-async function replaceRevision(context, transaction, changedProfile) {
-  const { userId } = changedProfile;
-  await supersedeUnpublishedRevision(transaction, userId);
-  const approvedValues = await findApprovedValues(transaction, userId);
-  if (!approvedValues) {
-    await markProfilePending(transaction, userId);
+  if (!haveSameValues(changedProfile, currentProfile, heldFields)) {
+    if (moderation === 'approved' && haveSameValues(changedProfile, baseValues, MODERATED_FIELDS)) {
+      await withdrawRevision(transaction, userId);
+    } else {
+      await replaceRevision(context, transaction, currentProfile, changedProfile);
+    }
   }
-  if (!approvedValues || !haveSameModeratedValues(changedProfile, approvedValues)) {
-    await queueRevision(context, transaction, changedProfile);
-  }
+  return omitFields(changes, heldFields);
 }
 
 /**
@@ -63,25 +55,16 @@ export async function changeProfile(context, userId, changes) {
     const currentProfile = await findOwnProfile(transaction, userId);
     const changedProfile = { ...currentProfile, ...changes };
     requireConsent(changes, changedProfile);
+    requireConsistentFacts(changes, changedProfile);
     await recordAgreements(transaction, userId, { ...changes, now: context.clock.now() });
 
-    const isOnboarded = await hasCompletedOnboarding(transaction, userId);
-    const directChanges = isOnboarded ? omitModeratedFields(changes) : changes;
+    const directChanges = (await hasCompletedOnboarding(transaction, userId))
+      ? await holdReviewedChanges(context, transaction, currentProfile, changes)
+      : changes;
     await updateProfile(transaction, userId, { ...directChanges, ...location });
-    if (isOnboarded && !haveSameModeratedValues(changedProfile, currentProfile)) {
-      await replaceRevision(context, transaction, changedProfile);
+    if (FACT_FIELDS.some(field => field in changes)) {
+      await updateFacts(transaction, changedProfile);
     }
-    emitAccountChanged(context, transaction, userId);
-  });
-}
-
-/** Drops the pending or rejected edit of an approved profile, which restores its approved values. */
-export async function discardRevision(context, userId) {
-  await runWithUserLocks(context.database, [userId], async transaction => {
-    if (!(await findApprovedValues(transaction, userId))) {
-      throw new ApiError('not_found', `Profile ${userId} has no approved values to restore`);
-    }
-    await supersedeUnpublishedRevision(transaction, userId);
     emitAccountChanged(context, transaction, userId);
   });
 }

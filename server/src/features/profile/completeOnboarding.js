@@ -5,7 +5,7 @@ import { formatLocalDate } from '../../time.js';
 import { findOwnPhotos } from '../photos/queries.js';
 import { emitAccountChanged } from '../users/emitAccountChanged.js';
 import { activateUser, findOwnProfile } from './queries.js';
-import { queueRevision } from './queueRevision.js';
+import { queueRevision } from './revisions.js';
 
 function listMissingFields({ profile, photos, today }) {
   const missingFields = Object.entries(profileSchema.fields)

@@ -2,8 +2,8 @@ import { findOwnProfile } from './queries.js';
 
 function findRevisionRecords(client, userId) {
   return client.queryRows(
-    `SELECT first_name, birth_date, gender, profession, bio, status, reject_reason, reject_note,
-            created_at
+    `SELECT first_name, birth_date, gender, seeking_gender, profession, bio, prompts, status,
+            reject_reason, reject_note, rejected_fields, created_at
      FROM profile_revisions
      WHERE user_id = $1
      ORDER BY created_at`,

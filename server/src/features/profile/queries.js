@@ -9,18 +9,17 @@ export function findOwnProfile(client, userId) {
                     coalesce(revision.gender, profile.gender) AS gender,
                     coalesce(revision.profession, profile.profession) AS profession,
                     coalesce(revision.bio, profile.bio) AS bio,
-                    profile.seeking_gender, profile.education, profile.languages, profile.origins,
+                    coalesce(revision.prompts, profile.prompts) AS prompts,
+                    coalesce(revision.seeking_gender, profile.seeking_gender) AS seeking_gender,
+                    profile.marriage_plans, profile.tradition, profile.is_convert,
+                    profile.head_covering, profile.smoking, profile.children_status,
+                    profile.height_cm, profile.education, profile.languages, profile.origins,
                     profile.family_status, profile.practice_level, profile.prayer, profile.diet,
                     profile.marriage_timeline, profile.priorities, profile.lat, profile.lng, profile.city,
                     profile.verification, profile.moderation,
                     revision.status AS revision_status, revision.reject_reason, revision.reject_note,
-                    array_remove(ARRAY[
-                      CASE WHEN revision.first_name <> profile.first_name THEN 'firstName' END,
-                      CASE WHEN revision.birth_date <> profile.birth_date THEN 'birthDate' END,
-                      CASE WHEN revision.gender <> profile.gender THEN 'gender' END,
-                      CASE WHEN revision.profession <> profile.profession THEN 'profession' END,
-                      CASE WHEN revision.bio <> profile.bio THEN 'bio' END
-                    ], NULL) AS unpublished_fields,
+                    coalesce(revision.rejected_fields, '{}') AS rejected_fields,
+                    list_unpublished_fields(revision, profile) AS unpublished_fields,
                     users.terms_accepted_at IS NOT NULL AS has_accepted_terms,
                     users.sensitive_data_consented_at IS NOT NULL AS has_sensitive_data_consent
              FROM profiles profile
@@ -55,7 +54,9 @@ export async function updateProfile(client, userId, changes) {
          lat = coalesce($17, lat),
          lng = coalesce($18, lng),
          city = coalesce($19, city),
-         country_code = coalesce($20, country_code)
+         country_code = coalesce($20, country_code),
+         prompts = coalesce($21, prompts),
+         marriage_plans = coalesce($22, marriage_plans)
      WHERE user_id = $1`,
     [
       userId,
@@ -78,7 +79,21 @@ export async function updateProfile(client, userId, changes) {
       changes.lng,
       changes.city,
       changes.countryCode,
+      changes.prompts,
+      changes.marriagePlans,
     ],
+  );
+}
+
+/** Replaces every fact with that of `profile`. Unlike in updateProfile, null clears a column. */
+export async function updateFacts(client, profile) {
+  const { userId, tradition, isConvert, headCovering, smoking, childrenStatus, heightCm } = profile;
+  await client.executeStatement(
+    `UPDATE profiles
+     SET tradition = $2, is_convert = $3, head_covering = $4, smoking = $5, children_status = $6,
+         height_cm = $7
+     WHERE user_id = $1`,
+    [userId, tradition, isConvert, headCovering, smoking, childrenStatus, heightCm],
   );
 }
 

@@ -1,7 +1,8 @@
 export function findProfileText(client, userId) {
-  return client.queryRow('SELECT first_name, profession, bio FROM profiles WHERE user_id = $1', [
-    userId,
-  ]);
+  return client.queryRow(
+    'SELECT first_name, profession, bio, prompts FROM profiles WHERE user_id = $1',
+    [userId],
+  );
 }
 
 export function findSentMessages(client, { matchId, senderId, firstSequence, lastSequence }) {

@@ -14,7 +14,9 @@ export function findLatestSelfie(client, userId) {
 
 export function findVerificationState(client, userId) {
   return client.queryRow(
-    `SELECT users.status AS user_status, profile.verification
+    `SELECT users.status AS user_status, profile.verification,
+            EXISTS (SELECT FROM photos WHERE user_id = $1 AND moderation <> 'rejected')
+              AS has_comparable_photo
      FROM users
      JOIN profiles profile ON profile.user_id = users.id
      WHERE users.id = $1`,

@@ -7,6 +7,7 @@ import { runWithUserLocks } from '../../database/runWithUserLocks.js';
 import { ApiError } from '../../http/ApiError.js';
 import { validateInput } from '../../http/validateInput.js';
 import { discardFiles, discardFilesOnError } from '../../storage/fileDeletion.js';
+import { deleteRejectionNotifications } from '../notifications/queries.js';
 import { emitAccountChanged } from '../users/emitAccountChanged.js';
 import {
   consumeChallenge,
@@ -29,7 +30,10 @@ const ATTEMPT_WINDOW_HOURS = 24;
 const MAX_ATTEMPT_COUNT = 3;
 
 async function assertSelfieIsNeeded(transaction, userId) {
-  const { userStatus, verification } = await findVerificationState(transaction, userId);
+  const { userStatus, verification, hasComparablePhoto } = await findVerificationState(
+    transaction,
+    userId,
+  );
   if (userStatus !== 'active') {
     throw new ApiError('onboarding_required', `user.status must be active, received ${userStatus}`);
   }
@@ -38,6 +42,9 @@ async function assertSelfieIsNeeded(transaction, userId) {
   }
   if (verification === 'pending') {
     throw new ApiError('selfie_pending', 'profile.verification is already pending');
+  }
+  if (!hasComparablePhoto) {
+    throw new ApiError('photo_required', 'A selfie needs a pending or approved photo to compare');
   }
 }
 
@@ -70,6 +77,7 @@ async function removeRejectedSelfies(context, transaction, userId) {
   for (const { id: selfieId } of await deleteRejectedSelfies(transaction, userId)) {
     transaction.runAfterCommit(() => discardFiles(context, getSelfiePrefix(userId, selfieId)));
   }
+  await deleteRejectionNotifications(transaction, { userId, type: 'selfie_rejected' });
 }
 
 async function recordSelfie(context, transaction, { challengeId, ...selfie }) {

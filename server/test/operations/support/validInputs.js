@@ -1,4 +1,5 @@
 import { DEFAULT_PREFERENCES } from '@wiama/common/schemas/preferences.js';
+import { OPTIONAL_ANSWERS } from '../../../../test/fixtures/profile.js';
 import { addMessage } from '../../support/chat.js';
 import {
   createMan,
@@ -68,9 +69,11 @@ export function listRouteInputs({ member, partner, matchId, messageId }) {
     'GET /me/export/file': [{}],
     'PATCH /me/profile': [
       { body: PROFILE_CHANGES },
+      { body: OPTIONAL_ANSWERS },
       { body: { lat: 45.75, lng: 4.85 } },
       { body: { cityId: LYON_CITY_ID } },
     ],
+    'POST /me/profile/revision': [{}],
     'DELETE /me/profile/revision': [{}],
     'POST /me/onboarding': [{}],
     'PATCH /me/preferences': [{ body: DEFAULT_PREFERENCES }],

@@ -56,8 +56,9 @@ export async function unpublishProfile(client, { userId, reason, note, now }) {
   await client.executeStatement(
     `WITH rejected_revision AS (
        INSERT INTO profile_revisions (user_id, first_name, birth_date, gender, profession, bio,
-                                      status, reject_reason, reject_note, created_at)
-       SELECT user_id, first_name, birth_date, gender, profession, bio, 'rejected', $2, $3, $4
+                                      prompts, status, reject_reason, reject_note, created_at)
+       SELECT user_id, first_name, birth_date, gender, profession, bio, prompts,
+              'rejected', $2, $3, $4
        FROM profiles
        WHERE user_id = $1
        ON CONFLICT (user_id) WHERE status IN ('pending', 'rejected')
