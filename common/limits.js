@@ -31,5 +31,6 @@ export const PURGE_DELAY_DAYS = 21;
 
 // A moderation queue is counted up to this many items.
 export const MAX_QUEUE_COUNT = 1000;
+export const MAX_SKIPPED_MEMBER_COUNT = 200;
 // GET /likes stops counting here, so that its cost is bounded.
 export const MAX_LIKE_COUNT = 1000;

@@ -17,6 +17,7 @@ export const accountChangesSchema = object({
   locale: createEnumSchema(LOCALES),
   timeZone: createTextSchema(MAX_TIME_ZONE_LENGTH).test('timeZone', 'invalid', isTimeZone),
   isPaused: createBooleanSchema(),
+  requiresFemaleModerator: createBooleanSchema(),
   notifications: object({ matches: createBooleanSchema(), messages: createBooleanSchema() })
     .typeError('invalid')
     .nonNullable('required'),

@@ -1,7 +1,12 @@
 import { object } from 'yup';
 import { MODERATION_DECISIONS, MODERATION_REASONS } from '../enums.js';
-import { MAX_NOTE_LENGTH } from '../limits.js';
-import { createEnumSchema, createTextSchema } from './fields.js';
+import { MAX_NOTE_LENGTH, MAX_SKIPPED_MEMBER_COUNT } from '../limits.js';
+import { createEnumSchema, createIdSchema, createSetSchema, createTextSchema } from './fields.js';
+
+export const claimSchema = object({
+  skippedUserIds: createSetSchema(createIdSchema(), MAX_SKIPPED_MEMBER_COUNT).default([]),
+  currentUserId: createIdSchema(),
+});
 
 export const decisionSchema = object({
   decision: createEnumSchema(MODERATION_DECISIONS).required('required'),

@@ -2,6 +2,7 @@ import { authFeature } from './features/auth/feature.js';
 import { chatFeature } from './features/chat/feature.js';
 import { discoveryFeature } from './features/discovery/feature.js';
 import { matchesFeature } from './features/matches/feature.js';
+import { moderationFeature } from './features/moderation/feature.js';
 import { notificationsFeature } from './features/notifications/feature.js';
 import { photosFeature } from './features/photos/feature.js';
 import { preferencesFeature } from './features/preferences/feature.js';
@@ -37,6 +38,7 @@ export const FEATURES = [
   chatFeature,
   discoveryFeature,
   matchesFeature,
+  moderationFeature,
   notificationsFeature,
   photosFeature,
   preferencesFeature,

@@ -42,6 +42,7 @@ describe('export contents', () => {
       'matches.json',
       'messages/<id>.json',
       'messages/<id>.json',
+      'moderation-decisions.json',
       'photos.json',
       'photos/<id>.jpg',
       'preferences.json',

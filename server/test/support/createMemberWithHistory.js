@@ -45,6 +45,7 @@ async function addOtherRows({ clock, database }, userId, otherUserId, texts) {
       'moderation_decisions',
       { moderatorId: userId, userId: otherUserId, decision: 'approve', createdAt: now },
     ],
+    ['moderation_leases', { moderatorId: userId, userId, expiresAt: now }],
     ['notifications', { id: randomUUID(), userId, type: 'profile_approved', createdAt: now }],
     ['profile_revisions', { userId, ...revision, createdAt: now }],
     ['selfie_challenges', { userId, pose: 'turn_left', expiresAt: now, usedAt: now }],

@@ -59,3 +59,7 @@ export async function getQueueItems(moderator, queue, member) {
   const items = await getAllPages(moderator, `/moderation/${queue}`, 'items');
   return items.filter(item => item.userId === member.userId);
 }
+
+export async function claimItems(moderator, queue, fields) {
+  return (await moderator.http.post(`/moderation/${queue}/claim`, fields)).data.items;
+}

@@ -6,6 +6,7 @@ import { QUERY_KEYS } from '../queryKeys.js';
  * an existing member: `{user: {isExample: false}}`. The fields under `photos` apply to each photo.
  */
 const ADDED_ACCOUNT_FIELDS = {
+  user: { requiresFemaleModerator: false },
   profile: {
     prompts: [],
     marriagePlans: {},

@@ -1,4 +1,5 @@
 import { runWithUserLocks } from '../../database/runWithUserLocks.js';
+import { ApiError } from '../../http/ApiError.js';
 import { getQuota } from '../discovery/quota.js';
 import { getOwnPhotos } from '../photos/service.js';
 import { findPreferences } from '../preferences/queries.js';
@@ -24,8 +25,22 @@ export async function getAccount(context, userId) {
   return { user, profile, preferences, photos, selfie, quota };
 }
 
+async function requireFemaleMember(transaction, userId) {
+  const { gender } = await findOwnProfile(transaction, userId);
+  if (gender !== 'female') {
+    throw new ApiError(
+      'validation_failed',
+      `profile.gender must be female to set requiresFemaleModerator, received ${gender}`,
+      { requiresFemaleModerator: 'invalid' },
+    );
+  }
+}
+
 export async function updateAccount(context, userId, changes) {
   await runWithUserLocks(context.database, [userId], async transaction => {
+    if (changes.requiresFemaleModerator) {
+      await requireFemaleMember(transaction, userId);
+    }
     await updateUser(transaction, userId, changes);
     emitAccountChanged(context, transaction, userId);
   });

@@ -1,13 +1,16 @@
+import { getReportedContentType } from '@wiama/common/reports.js';
 import { runWithUserLocks } from '../../database/runWithUserLocks.js';
 import { ApiError } from '../../http/ApiError.js';
 import { createNotification } from '../notifications/service.js';
 import { emitAccountChanged } from '../users/emitAccountChanged.js';
 import { findUser } from '../users/queries.js';
 import { findSubjectUserIds, insertAuditEntry } from './queries.js';
+import { findReviewableItem } from './queueQueries.js';
 import { QUEUES } from './queues/index.js';
 import { suspendSubject } from './suspensions.js';
 
 const NOTIFIED_STATUSES = ['onboarding', 'active'];
+const CONTENT_TYPES_BY_QUEUE = { photos: 'photo', profiles: 'profile', selfies: 'selfie' };
 
 async function getOpenItem(client, { queue, itemId }) {
   const item = await QUEUES[queue].findItem(client, itemId);
@@ -18,6 +21,13 @@ async function getOpenItem(client, { queue, itemId }) {
     throw new ApiError('already_decided', `Item ${itemId} is decided or superseded`);
   }
   return item;
+}
+
+function getContentType({ queue, decision }, item) {
+  if (decision === 'suspend') {
+    return 'account';
+  }
+  return queue === 'reports' ? getReportedContentType(item) : CONTENT_TYPES_BY_QUEUE[queue];
 }
 
 async function notifyMember(context, transaction, userId, notification) {
@@ -34,15 +44,18 @@ async function notifyMember(context, transaction, userId, notification) {
 export async function decideItem(context, input) {
   const { clock, database } = context;
   const { moderatorId, queue, itemId, decision, reason, note } = input;
-  const { userId, reporterId } = await getOpenItem(database, input);
+  const { userId } = await getOpenItem(database, input);
   const subjectUserIds = await findSubjectUserIds(database, userId);
-  if (subjectUserIds.includes(moderatorId) || reporterId === moderatorId) {
-    throw new ApiError('self_review_forbidden', `The moderator owns or reported item ${itemId}`);
-  }
 
   await runWithUserLocks(database, subjectUserIds, async transaction => {
     // Another decision or an edit may have closed the item before the lock was acquired.
     const item = await getOpenItem(transaction, input);
+    if (!(await findReviewableItem(transaction, input))) {
+      throw new ApiError(
+        'self_review_forbidden',
+        `Moderator ${moderatorId} may not take ${itemId}`,
+      );
+    }
     const notificationType = await QUEUES[queue].applyDecision(context, transaction, item, input);
     if (decision === 'suspend') {
       await suspendSubject(context, transaction, { userId, reason, note });
@@ -50,6 +63,11 @@ export async function decideItem(context, input) {
       await notifyMember(context, transaction, userId, { type: notificationType, reason });
     }
     emitAccountChanged(context, transaction, userId);
-    await insertAuditEntry(transaction, { ...input, userId, createdAt: clock.now() });
+    await insertAuditEntry(transaction, {
+      ...input,
+      userId,
+      contentType: getContentType(input, item),
+      createdAt: clock.now(),
+    });
   });
 }

@@ -14,13 +14,38 @@ export function findMediaFile(client, { mediaId, isPoseFrame }) {
   );
 }
 
+/** True if the member has an item in this moderator's queues, and allows them their images. */
+export async function canViewImages(client, { moderatorId, userId }) {
+  const row = await client.queryRow(
+    `SELECT
+     FROM users member
+     CROSS JOIN get_eligible_moderators(member.subject_hash, member.requires_female_moderator)
+     WHERE member.id = $2
+       AND moderator_id = $1
+       AND EXISTS (SELECT FROM open_items WHERE user_id = $2 AND is_queued)`,
+    [moderatorId, userId],
+  );
+  return row !== null;
+}
+
 export async function insertAuditEntry(client, entry) {
-  const { moderatorId, userId, decision, queue, itemId, reason, note, createdAt } = entry;
   await client.executeStatement(
     `INSERT INTO moderation_decisions
-       (moderator_id, user_id, decision, queue, item_id, reason, note, created_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8)`,
-    [moderatorId, userId, decision, queue, itemId, reason, note, createdAt],
+       (moderator_id, user_id, decision, queue, item_id, content_type, reason, note,
+        rejected_fields, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)`,
+    [
+      entry.moderatorId,
+      entry.userId,
+      entry.decision,
+      entry.queue,
+      entry.itemId,
+      entry.contentType ?? 'account',
+      entry.reason,
+      entry.note,
+      entry.rejectedFields ?? [],
+      entry.createdAt,
+    ],
   );
 }
 

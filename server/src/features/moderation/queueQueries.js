@@ -1,68 +1,92 @@
+import { MODERATION_QUEUES } from '@wiama/common/enums.js';
 import { MAX_QUEUE_COUNT } from '@wiama/common/limits.js';
 
-const VIEWS_BY_QUEUE = {
-  photos: 'photo_queue',
-  profiles: 'profile_queue',
-  selfies: 'selfie_queue',
-  reports: 'report_queue',
-};
+/** The queues of what a member submits, in the order in which one member's items are reviewed. */
+export const SUBMISSION_QUEUES = ['profiles', 'selfies', 'photos'];
 
-// The moderator $1 reviews neither their own accounts nor their own reports. Otherwise, reporting a
-// member would be a way to see that member's clear photos.
-const IS_REVIEWABLE = `
-  item.subject_hash <> (SELECT subject_hash FROM users WHERE id = $1)
-  AND item.reporter_id IS DISTINCT FROM $1`;
-
-export function findQueueEntries(client, { queue, moderatorId, sortKey, limit }) {
+export function findQueueEntries(client, search) {
+  const { queue, moderatorId, excludedUserIds = [], sortKey, limit } = search;
   return client.queryRows(
-    `SELECT item.id, item.user_id, item.priority, item.created_at
-     FROM ${VIEWS_BY_QUEUE[queue]} item
-     WHERE ${IS_REVIEWABLE}
-       AND ($2::integer IS NULL OR (item.priority, item.created_at, item.id) > ($2, $3, $4))
-     ORDER BY item.priority, item.created_at, item.id
-     LIMIT $5`,
-    [moderatorId, sortKey?.priority, sortKey?.time, sortKey?.id, limit],
+    `SELECT queue, id, user_id, priority, created_at
+     FROM reviewable_items
+     WHERE moderator_id = $1 AND queue = $2 AND is_queued
+       AND user_id <> ALL ($3)
+       AND ($4::integer IS NULL OR (priority, created_at, id) > ($4, $5, $6))
+     ORDER BY priority, created_at, id
+     LIMIT $7`,
+    [moderatorId, queue, excludedUserIds, sortKey?.priority, sortKey?.time, sortKey?.id, limit],
+  );
+}
+
+export function findSubmissionEntries(client, { moderatorId, userId }) {
+  return client.queryRows(
+    `SELECT queue, id, user_id, created_at
+     FROM reviewable_items
+     WHERE moderator_id = $1 AND user_id = $2 AND queue = ANY ($3) AND is_queued
+     ORDER BY array_position($3, queue), priority, created_at, id`,
+    [moderatorId, userId, SUBMISSION_QUEUES],
   );
 }
 
 /** Counts each queue up to MAX_QUEUE_COUNT, so that the cost does not grow with the backlog. */
 export function countQueueItems(client, moderatorId) {
   // ORDER BY makes the planner read the queue's index instead of the whole table.
-  const countColumns = Object.entries(VIEWS_BY_QUEUE).map(
-    ([queue, view]) => `(
+  const countColumns = MODERATION_QUEUES.map(
+    queue => `(
       SELECT count(*)
       FROM (
-        SELECT FROM ${view} item WHERE ${IS_REVIEWABLE} ORDER BY item.priority LIMIT $2
+        SELECT FROM reviewable_items
+        WHERE moderator_id = $1 AND queue = '${queue}' AND is_queued
+        ORDER BY priority
+        LIMIT $2
       ) counted_items
     ) AS ${queue}`,
   );
   return client.queryRow(`SELECT ${countColumns.join(', ')}`, [moderatorId, MAX_QUEUE_COUNT]);
 }
 
-/** Resolves to any open item about `userId` that the moderator may review, or to null. */
-export function findReviewableItem(client, { moderatorId, userId }) {
-  const allItems = Object.values(VIEWS_BY_QUEUE)
-    .map(view => `TABLE ${view}`)
-    .join(' UNION ALL ');
+/** Resolves to the open item `itemId` if the moderator may take it, or to null. */
+export function findReviewableItem(client, { moderatorId, queue, itemId }) {
   return client.queryRow(
-    `SELECT item.id FROM (${allItems}) item WHERE item.user_id = $2 AND ${IS_REVIEWABLE} LIMIT 1`,
-    [moderatorId, userId],
+    'SELECT id, user_id FROM reviewable_items WHERE moderator_id = $1 AND queue = $2 AND id = $3',
+    [moderatorId, queue, itemId],
   );
 }
 
-export function findMemberSummaries(client, { userIds, now }) {
+/** For each member, the SUBMISSION_QUEUES in which they have the approval that Discover needs. */
+export function findApprovals(client, userIds) {
   return client.queryRows(
-    `SELECT users.id, users.status, profile.first_name, profile.city,
-            extract(year FROM age($2, profile.birth_date))::integer AS age,
-            (SELECT count(*) FROM reports WHERE target_user_id = users.id AND source = 'member')
-              AS report_count,
-            (SELECT count(*) FROM moderation_decisions
-             WHERE user_id = users.id AND decision = 'reject') AS rejection_count,
-            (SELECT count(*) FROM moderation_decisions
-             WHERE user_id = users.id AND decision = 'suspend') AS suspension_count
+    `SELECT users.id, users.is_paused,
+            array_remove(ARRAY[
+              CASE WHEN profile.moderation = 'approved' THEN 'profiles' END,
+              CASE WHEN profile.verification = 'verified' THEN 'selfies' END,
+              (SELECT 'photos' FROM photos
+               WHERE user_id = users.id AND moderation = 'approved'
+               LIMIT 1)
+            ], NULL) AS approved_queues
      FROM users
      JOIN profiles profile ON profile.user_id = users.id
      WHERE users.id = ANY ($1)`,
-    [userIds, now],
+    [userIds],
+  );
+}
+
+/**
+ * Resolves to `{queue, itemCount, oldestCreatedAt, unassignableCount}` for each queue. An
+ * unassignable item is one that no moderator may take. The query reads every queued item.
+ */
+export function findQueueStatistics(client) {
+  return client.queryRows(
+    `SELECT queues.name AS queue,
+            count(item.id) AS item_count,
+            min(item.created_at) AS oldest_created_at,
+            count(item.id) FILTER (WHERE NOT EXISTS (
+              SELECT FROM get_eligible_moderators(item.subject_hash, item.needs_female_moderator)
+            )) AS unassignable_count
+     FROM unnest($1::text[]) WITH ORDINALITY queues (name, position)
+     LEFT JOIN open_items item ON item.queue = queues.name AND item.is_queued
+     GROUP BY queues.name, queues.position
+     ORDER BY queues.position`,
+    [MODERATION_QUEUES],
   );
 }

@@ -1,14 +1,17 @@
 import { MODERATION_QUEUES } from '@wiama/common/enums.js';
 import { createIntegerSchema } from '@wiama/common/schemas/fields.js';
-import { decisionSchema } from '@wiama/common/schemas/moderation.js';
+import { claimSchema, decisionSchema } from '@wiama/common/schemas/moderation.js';
 import { Router } from 'express';
 import { ApiError } from '../../http/ApiError.js';
 import { decodeCursor } from '../../http/pagination.js';
 import { timeSortKeySchema } from '../../http/timeSortKeySchema.js';
 import { validateIdParameter, validateInput } from '../../http/validateInput.js';
+import { claimItems } from './claimItems.js';
 import { decideItem } from './decideItem.js';
+import { releaseLeases } from './leaseQueries.js';
 import { listQueueItems } from './listQueueItems.js';
 import { readMedia } from './media.js';
+import { listOwnDecisions } from './ownDecisions.js';
 import { countQueueItems } from './queueQueries.js';
 import { listSuspensions, reinstateSubject } from './suspensions.js';
 
@@ -49,6 +52,12 @@ function createMediaHandler(context, { isPoseFrame }) {
 
 export function createModerationRouter(context) {
   const router = Router();
+
+  router.get('/me/moderation-decisions', async (request, response) => {
+    const sortKey = decodeCursor(request.query.cursor, timeSortKeySchema);
+    response.json(await listOwnDecisions(context, request.user.id, sortKey));
+  });
+
   router.use('/moderation', requireModeratorRole);
 
   router.get('/moderation/media/:id', createMediaHandler(context, { isPoseFrame: false }));
@@ -73,6 +82,19 @@ export function createModerationRouter(context) {
     const queue = validateQueueParameter(request);
     const sortKey = decodeCursor(request.query.cursor, queueSortKeySchema);
     response.json(await listQueueItems(context, { queue, moderatorId: request.user.id, sortKey }));
+  });
+
+  router.post('/moderation/:queue/claim', async (request, response) => {
+    const queue = validateQueueParameter(request);
+    const fields = validateInput(claimSchema, request.body);
+    const items = await claimItems(context, { ...fields, queue, moderatorId: request.user.id });
+    response.json({ items });
+  });
+
+  router.delete('/moderation/lease', async (request, response) => {
+    const { clock, database } = context;
+    await releaseLeases(database, { moderatorId: request.user.id, now: clock.now() });
+    response.status(204).end();
   });
 
   router.post('/moderation/:queue/:id/decision', async (request, response) => {

@@ -2,7 +2,7 @@
 export const USER_COLUMNS = `
   users.id, users.role, users.status, users.locale, users.time_zone, users.is_paused,
   users.is_premium, users.premium_until, users.suspension_reason, users.suspension_note,
-  users.created_at,
+  users.requires_female_moderator, users.created_at,
   json_build_object('matches', users.notifies_matches, 'messages', users.notifies_messages)
     AS notifications`;
 
@@ -16,15 +16,24 @@ export function findUser(client, userId) {
   );
 }
 
-export async function updateUser(client, userId, { locale, timeZone, isPaused, notifications }) {
+export async function updateUser(client, userId, changes) {
   await client.executeStatement(
     `UPDATE users
      SET locale = coalesce($2, locale),
          time_zone = coalesce($3, time_zone),
          is_paused = coalesce($4, is_paused),
          notifies_matches = coalesce($5, notifies_matches),
-         notifies_messages = coalesce($6, notifies_messages)
+         notifies_messages = coalesce($6, notifies_messages),
+         requires_female_moderator = coalesce($7, requires_female_moderator)
      WHERE id = $1`,
-    [userId, locale, timeZone, isPaused, notifications.matches, notifications.messages],
+    [
+      userId,
+      changes.locale,
+      changes.timeZone,
+      changes.isPaused,
+      changes.notifications.matches,
+      changes.notifications.messages,
+      changes.requiresFemaleModerator,
+    ],
   );
 }

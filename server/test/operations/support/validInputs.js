@@ -62,6 +62,7 @@ export function listRouteInputs({ member, partner, matchId, messageId }) {
       {
         body: { locale: 'fr', timeZone: 'UTC', isPaused: false, notifications: { matches: true } },
       },
+      { body: { requiresFemaleModerator: true } },
     ],
     'DELETE /me': [{}],
     'POST /me/export': [{}],
@@ -106,12 +107,20 @@ export function listRouteInputs({ member, partner, matchId, messageId }) {
     'GET /blocks': [{ isPaged: true }],
     'POST /blocks': [{ body: { blockedId: partner.userId } }],
     'DELETE /blocks/:userId': [partnerParams],
+    'GET /me/moderation-decisions': [{ isPaged: true }],
     'GET /moderation/media/:id': [image],
     'GET /moderation/media/:id/pose': [image],
     'GET /moderation/counts': [{}],
     'GET /moderation/suspensions': [{ isPaged: true }],
     'DELETE /moderation/suspensions/:userId': [partnerParams],
     'GET /moderation/:queue': [{ params: { queue: 'photos' }, isPaged: true }],
+    'POST /moderation/:queue/claim': [
+      {
+        params: { queue: 'photos' },
+        body: { skippedUserIds: [member.userId], currentUserId: partner.userId },
+      },
+    ],
+    'DELETE /moderation/lease': [{}],
     'POST /moderation/:queue/:id/decision': [
       {
         params: { queue: 'photos', id: pendingPhotoId },

@@ -1,0 +1,18 @@
+import { findOwnDecisions } from './ownDecisions.js';
+
+const CONFLICT_RETENTION_DAYS = 730;
+
+async function* listExportEntries(database, userId) {
+  yield { name: 'moderation-decisions.json', json: await findOwnDecisions(database, { userId }) };
+}
+
+export const moderationFeature = {
+  listExportEntries,
+  retentionRules: [
+    {
+      tableName: 'retained_conflicts',
+      timeColumn: 'created_at',
+      retentionDays: CONFLICT_RETENTION_DAYS,
+    },
+  ],
+};
