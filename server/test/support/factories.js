@@ -57,8 +57,7 @@ export async function signInMember({ context, url }, subject = randomUUID()) {
 }
 
 async function createVerifiedMember(server, genderProfile, attributes = {}) {
-  const { user, profile, preferences, photos = [{}] } = attributes;
-  const subject = randomUUID();
+  const { subject = randomUUID(), user, profile, preferences, photos = [{}] } = attributes;
   const { photoIds } = await insertMember(server.context, {
     subject,
     user: { timeZone: 'Europe/Paris', ...user },
@@ -71,7 +70,7 @@ async function createVerifiedMember(server, genderProfile, attributes = {}) {
 
 /**
  * Creates a signed-in, discoverable woman in Lyon with one approved photo. `attributes` overrides
- * columns: `{user, profile, preferences, photos: [{moderation}]}`.
+ * columns: `{user, profile, preferences, photos: [{moderation}]}`, and the sign-in `subject`.
  */
 export function createWoman(server, attributes) {
   return createVerifiedMember(server, WOMAN_PROFILE, attributes);
