@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
+import { accountChangesSchema } from '@wiama/common/schemas/account.js';
+import fc from 'fast-check';
 import { connectSocket, getAccount, waitForEvent } from '../support/clients.js';
 import { createWoman, signInMember } from '../support/factories.js';
 import { startTestServer } from '../support/startTestServer.js';
@@ -15,6 +17,14 @@ describe('PATCH /me', () => {
 
     const { user } = await getAccount(member);
     assert.deepEqual([user.locale, user.timeZone], ['fr', 'America/Toronto']);
+  });
+
+  it('stores a time zone in its standard letter case', async () => {
+    const member = await createWoman(server);
+
+    const response = await member.http.patch('/me', { timeZone: 'aFRICA/algiers' });
+
+    assert.equal(response.data.user.timeZone, 'Africa/Algiers');
   });
 
   it('keeps the notification switch that the request omits', async () => {
@@ -55,5 +65,35 @@ describe('PATCH /me', () => {
     await member.http.patch('/me', { isPaused: true });
 
     assert.deepEqual(await accountChanged, {});
+  });
+});
+
+describe('timeZone', () => {
+  // Intl knows the last five under other names, which phones and the cities table do not use.
+  const timeZones = [
+    'UTC',
+    'Africa/Dar_es_Salaam',
+    'America/Port-au-Prince',
+    'Etc/GMT+5',
+    'GMT',
+    'Europe/Kyiv',
+    'Asia/Kolkata',
+    'Asia/Ho_Chi_Minh',
+    'America/Argentina/Buenos_Aires',
+  ];
+
+  it('has one spelling in any letter case', () => {
+    const spellings = fc
+      .constantFrom(...timeZones)
+      .chain(timeZone => fc.tuple(fc.constant(timeZone), fc.mixedCase(fc.constant(timeZone))));
+    const property = fc.property(spellings, ([expectedTimeZone, timeZone]) => {
+      assert.equal(accountChangesSchema.validateSync({ timeZone }).timeZone, expectedTimeZone);
+    });
+
+    fc.assert(property, { seed: 1 });
+  });
+
+  it('cannot be an offset, which newer Node versions accept in many spellings', () => {
+    assert.equal(accountChangesSchema.isValidSync({ timeZone: '+01:00' }), false);
   });
 });
