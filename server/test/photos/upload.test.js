@@ -137,6 +137,24 @@ describe('POST /media with a photo', () => {
 
     assert.equal(response.data.position, 0);
   });
+
+  it('closes stalled uploads, which lets a waiting one start', { timeout: 15_000 }, async test => {
+    test.mock.timers.enable({ apis: ['setInterval'] });
+    const member = await signInMember(server);
+    const errorCodes = [];
+    for (const request of await Promise.all([member, member].map(startUnfinishedUpload))) {
+      request.on('error', error => errorCodes.push(error.code));
+      test.after(() => request.destroy());
+    }
+    await waitForUploadCount(member, 2);
+    const response = uploadPhoto(member, JPEG);
+    await waitForUploadCount(member, 3);
+
+    test.mock.timers.tick(10_000);
+
+    assert.equal((await response).status, 201);
+    assert.deepEqual(errorCodes, ['ECONNRESET', 'ECONNRESET']);
+  });
 });
 
 const MALFORMED_BODIES = {

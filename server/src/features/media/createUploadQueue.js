@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import { createMemberQueues } from '../../createMemberQueues.js';
 
 const MAX_CONCURRENT_UPLOAD_COUNT = 32;
 const MAX_CONCURRENT_UPLOAD_COUNT_PER_MEMBER = 2;
@@ -9,25 +10,11 @@ const MAX_CONCURRENT_UPLOAD_COUNT_PER_MEMBER = 2;
  */
 export function createUploadQueue() {
   const limitProcessUploads = pLimit(MAX_CONCURRENT_UPLOAD_COUNT);
-  const memberQueuesByUserId = new Map();
+  const memberQueues = createMemberQueues(MAX_CONCURRENT_UPLOAD_COUNT_PER_MEMBER);
 
   return {
     /** Resolves to the result of `handleUpload()`, which starts once both limits allow it. */
-    async runUpload(userId, handleUpload) {
-      const memberQueue = memberQueuesByUserId.get(userId) ?? {
-        limitUploads: pLimit(MAX_CONCURRENT_UPLOAD_COUNT_PER_MEMBER),
-        uploadCount: 0,
-      };
-      memberQueuesByUserId.set(userId, memberQueue);
-      memberQueue.uploadCount += 1;
-      try {
-        return await memberQueue.limitUploads(() => limitProcessUploads(handleUpload));
-      } finally {
-        memberQueue.uploadCount -= 1;
-        if (memberQueue.uploadCount === 0) {
-          memberQueuesByUserId.delete(userId);
-        }
-      }
-    },
+    runUpload: (userId, handleUpload) =>
+      memberQueues.runTask(userId, () => limitProcessUploads(handleUpload)),
   };
 }

@@ -11,6 +11,10 @@ const FORM_LIMITS = {
   fieldNestingDepth: 0,
 };
 
+const PROGRESS_INTERVAL_MS = 10_000;
+// About 8 kbit/s, which is less than a 2G network sends.
+const MIN_BYTES_PER_INTERVAL = 10_000;
+
 // An original can hold a GPS position, so it stays in memory and never reaches a disk.
 const parseForm = promisify(multer({ storage: multer.memoryStorage(), limits: FORM_LIMITS }).any());
 
@@ -19,6 +23,22 @@ function convertFormError(error) {
     return new ApiError('file_too_large', `A file must have at most ${MAX_UPLOAD_BYTES} bytes`);
   }
   return new ApiError('malformed_request', `The multipart body is invalid: ${error.message}`);
+}
+
+/**
+ * Closes `request` if its sender stops, or sends a few bytes just to keep its slot in the upload
+ * queue. Returns the timer.
+ */
+function startProgressCheck(request) {
+  const { socket } = request;
+  let previousByteCount = socket.bytesRead;
+  return setInterval(() => {
+    if (socket.bytesRead - previousByteCount < MIN_BYTES_PER_INTERVAL) {
+      request.log.info('Upload stalled');
+      request.destroy();
+    }
+    previousByteCount = socket.bytesRead;
+  }, PROGRESS_INTERVAL_MS);
 }
 
 /**
@@ -36,10 +56,13 @@ export async function readUploadForm(request, response) {
       'The connection closed before the multipart body was read',
     );
   }
+  const progressTimer = startProgressCheck(request);
   try {
     await parseForm(request, response);
   } catch (error) {
     throw convertFormError(error);
+  } finally {
+    clearInterval(progressTimer);
   }
 
   function getFile(fieldName) {
