@@ -16,6 +16,8 @@ const LOOPBACK_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
 export function readDevelopmentConfig(environment) {
   return readConfig({
     DATABASE_URL: getDatabaseUrl(),
+    // The city import, the seed and the benchmarks' inserts use the pool of requests.
+    DATABASE_TIMEOUT_SECONDS: 3600,
     TOKEN_SECRET: 'development-only-access-token-secret',
     SUBJECT_HASH_SECRET: 'development-only-subject-hash-secret',
     OIDC_ISSUER: 'unused',

@@ -11,6 +11,7 @@ const s3SettingSchema = string().when('S3_BUCKET', {
 const environmentSchema = object({
   DATABASE_URL: string().required(),
   DATABASE_POOL_SIZE: number().integer().min(2).default(10),
+  DATABASE_TIMEOUT_SECONDS: number().integer().min(1).max(3600).default(5),
   TOKEN_SECRET: string().required().min(MIN_SECRET_LENGTH),
   SUBJECT_HASH_SECRET: string().required().min(MIN_SECRET_LENGTH),
   OIDC_ISSUER: string().required(),
@@ -34,10 +35,12 @@ const environmentSchema = object({
   LOG_LEVEL: string().oneOf(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
-// Actions a minute. `authentication` is counted for each address, the others for each member.
+// Actions a minute. `invalidAuthentication` is counted for each address, the others for each member.
 const RATE_LIMITS = {
-  authentication: 1200,
+  invalidAuthentication: 1200,
+  authentication: 120,
   request: 3000,
+  discovery: 120,
   upload: 30,
   report: 20,
   socketEvent: 1200,
@@ -54,6 +57,7 @@ export function readConfig(environment) {
   return {
     databaseUrl: settings.DATABASE_URL,
     databasePoolSize: settings.DATABASE_POOL_SIZE,
+    databaseTimeoutMs: settings.DATABASE_TIMEOUT_SECONDS * 1000,
     tokenSecret: settings.TOKEN_SECRET,
     subjectHashSecret: settings.SUBJECT_HASH_SECRET,
     oidc: { issuer: settings.OIDC_ISSUER, clientId: settings.OIDC_CLIENT_ID },

@@ -2,7 +2,11 @@ import express from 'express';
 import helmet from 'helmet';
 import { createAccountRouter } from './features/account/routes.js';
 import { getAccount } from './features/account/service.js';
-import { createAuthentication, refuseSuspendedUser } from './features/auth/middleware.js';
+import {
+  createAuthentication,
+  createTokenRateLimit,
+  refuseSuspendedUser,
+} from './features/auth/middleware.js';
 import { createAuthRouter } from './features/auth/routes.js';
 import { createChatRouter } from './features/chat/routes.js';
 import { createCitiesRouter } from './features/cities/routes.js';
@@ -48,6 +52,7 @@ export function createHttpApp(context) {
   app.use(createHealthRouter(context), createAuthRouter(context));
 
   // Every route below requires an access token.
+  app.use('/discovery', createTokenRateLimit(context, 'discovery'));
   app.use(createAuthentication(context), createPremiumExpiry(context));
   app.use(createAccountRouter(context), createSettingsRouter(context));
 

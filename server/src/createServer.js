@@ -18,6 +18,7 @@ import { startInterval } from './startInterval.js';
 // Longer than the usual 60 s of a proxy, so that it never reuses a connection that is closing.
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const SESSION_CHECK_INTERVAL_MS = 30_000;
+const JOB_CONNECTION_COUNT = 4;
 
 async function handleConnection(context, socket) {
   await disconnectEndedSessions(context, [socket]);
@@ -31,11 +32,22 @@ async function handleConnection(context, socket) {
  * @param {object} services clock, logger, storage, identityVerifier, receiptVerifier and pushSender.
  */
 export async function createServer(config, services) {
-  const { databaseUrl, databasePoolSize } = config;
+  const { databaseUrl, databasePoolSize, databaseTimeoutMs: timeoutMs } = config;
   const { logger } = services;
-  const database = createDatabase({ databaseUrl, maxConnectionCount: databasePoolSize, logger });
-  const realtime = createRealtime({ databaseUrl, logger });
-  const jobQueue = await createJobQueue({ database, logger, jobs: JOBS });
+  const database = createDatabase({
+    databaseUrl,
+    maxConnectionCount: databasePoolSize,
+    timeoutMs,
+    logger,
+  });
+  const realtime = createRealtime({ databaseUrl, timeoutMs, logger });
+  // A statement of a job, such as a purge, can outlast the timeout of requests.
+  const jobDatabase = createDatabase({
+    databaseUrl,
+    maxConnectionCount: JOB_CONNECTION_COUNT,
+    logger,
+  });
+  const jobQueue = await createJobQueue({ database: jobDatabase, logger, jobs: JOBS });
   const context = {
     ...services,
     config,
@@ -86,7 +98,7 @@ export async function createServer(config, services) {
         context.imageModels.close(),
       ]);
       await realtime.close();
-      await database.pool.end();
+      await Promise.all([database.pool.end(), jobDatabase.pool.end()]);
     },
   };
 }

@@ -1,4 +1,7 @@
 import { createPool } from './createPool.js';
+import { isConnectionError } from './isConnectionError.js';
+
+const DEFAULT_TIMEOUT_MS = 10 * 60_000;
 
 function convertToCamelCase(columnName) {
   return columnName.replace(/_([a-z])/g, (_match, letter) => letter.toUpperCase());
@@ -30,17 +33,28 @@ function createQueryMethods(connection) {
   };
 }
 
+// release(error) destroys a connection, which also rolls back its transaction.
+async function rollBackAndRelease(connection, error) {
+  if (isConnectionError(error)) {
+    connection.release(error);
+  } else {
+    await connection.query('ROLLBACK').then(() => connection.release(), connection.release);
+  }
+}
+
 /**
  * Creates the database handle. It and its transactions have the same query methods, so a query
  * function takes either as its `client`. A statement is SQL text, or `{name, text}` to have it
  * planned once for each connection. Name only those whose best plan is the same for all values.
+ * The default `timeoutMs` is for work that no request waits for.
  */
-export function createDatabase(poolOptions) {
-  const pool = createPool(poolOptions);
+export function createDatabase({ timeoutMs = DEFAULT_TIMEOUT_MS, logger, ...poolOptions }) {
+  const pool = createPool({ ...poolOptions, timeoutMs, logger });
 
   /**
    * Runs `callback(transaction)` at READ COMMITTED and resolves to its result. An effect passed to
-   * `transaction.runAfterCommit`, such as a socket event, runs only if the transaction commits.
+   * `transaction.runAfterCommit`, such as a socket event, runs only if the transaction commits. Its
+   * failure is logged, because the change is stored whatever becomes of the effect.
    */
   async function runTransaction(callback) {
     const connection = await pool.connect();
@@ -56,12 +70,15 @@ export function createDatabase(poolOptions) {
       await connection.query('COMMIT');
       connection.release();
     } catch (error) {
-      // release(error) destroys a connection that could not roll back.
-      await connection.query('ROLLBACK').then(() => connection.release(), connection.release);
+      await rollBackAndRelease(connection, error);
       throw error;
     }
     for (const runEffect of effects) {
-      await runEffect();
+      try {
+        await runEffect();
+      } catch (error) {
+        logger.error({ err: error }, 'Effect after commit failed');
+      }
     }
     return result;
   }

@@ -20,6 +20,14 @@ export class ApiError extends Error {
   }
 }
 
+/** A `rate_limit_exceeded` error whose HTTP response has `retryAfterSeconds` in Retry-After. */
+export class RateLimitError extends ApiError {
+  constructor(message, retryAfterSeconds) {
+    super('rate_limit_exceeded', message);
+    this.retryAfterSeconds = retryAfterSeconds;
+  }
+}
+
 /** Returns `error` if it is an ApiError. Otherwise logs it and returns one without its details. */
 export function convertToApiError(error, logger) {
   if (error instanceof ApiError) {
@@ -27,7 +35,7 @@ export function convertToApiError(error, logger) {
   }
   if (isConnectionError(error)) {
     logger.warn({ err: error }, 'Connection error');
-    return new ApiError('service_unavailable', 'The database or the storage is unreachable');
+    return new ApiError('service_unavailable', 'The database or the storage is unavailable');
   }
   logger.error({ err: error }, 'Unexpected error');
   return new ApiError('internal_error', 'The server failed to process the request');

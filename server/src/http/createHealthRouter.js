@@ -1,4 +1,5 @@
 import { Router } from 'express';
+import { assertWritable } from '../database/assertWritable.js';
 import { ApiError } from './ApiError.js';
 
 export function createHealthRouter({ database }) {
@@ -6,10 +7,10 @@ export function createHealthRouter({ database }) {
 
   router.get('/health', async (request, response) => {
     try {
-      await database.executeStatement('SELECT 1');
+      await assertWritable(database.pool);
     } catch (error) {
       request.log.error({ err: error }, 'Health check failed');
-      throw new ApiError('service_unavailable', 'The database is unreachable');
+      throw new ApiError('service_unavailable', 'The database is unreachable or read-only');
     }
     response.json({ status: 'ok' });
   });

@@ -1,5 +1,5 @@
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
-import { ApiError } from './ApiError.js';
+import { RateLimitError } from './ApiError.js';
 
 const WINDOW_SECONDS = 60;
 
@@ -30,9 +30,9 @@ export function createRateLimiter(database, limitsPerMinute) {
         await limiters[limitName].consume(key);
       } catch (rejection) {
         if (rejection instanceof RateLimiterRes) {
-          throw new ApiError(
-            'rate_limit_exceeded',
+          throw new RateLimitError(
             `The ${limitName} limit is ${limitsPerMinute[limitName]} a minute`,
+            Math.ceil(rejection.msBeforeNext / 1000),
           );
         }
         throw rejection;

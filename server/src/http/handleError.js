@@ -1,4 +1,4 @@
-import { ApiError, convertToApiError } from './ApiError.js';
+import { ApiError, convertToApiError, RateLimitError } from './ApiError.js';
 
 // Express and its body parser report a bad request as an error with a 4xx `status`. Their
 // messages can quote the body, so they are replaced.
@@ -17,6 +17,9 @@ export function handleError(error, request, response, _next) {
   if (response.headersSent) {
     response.destroy();
     return;
+  }
+  if (apiError instanceof RateLimitError) {
+    response.set('Retry-After', apiError.retryAfterSeconds);
   }
   response.status(apiError.status).type('json').json({ error: apiError });
 }

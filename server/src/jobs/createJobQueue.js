@@ -18,42 +18,64 @@ function createExecutor(connection) {
   return { executeSql: (statement, values) => connection.query(statement, values) };
 }
 
-// pg-boss does not await the statements that complete or fail a job, so their rejection would end
-// the process.
-function createRetryingExecutor(pool) {
-  async function executeSql(statement, values) {
+async function queryWithRetries(pool, statement, values) {
+  // A job that was fetched during shutdown outlives the pool. It expires and is retried.
+  while (!pool.ending) {
     try {
       return await pool.query(statement, values);
     } catch (error) {
-      // A job that was fetched during shutdown outlives the pool. It expires and is retried.
-      if (pool.ending) {
-        return null;
-      }
       if (!isConnectionError(error)) {
         throw error;
       }
       await delay(RECONNECTION_DELAY_MS);
-      return executeSql(statement, values);
+    }
+  }
+  return null;
+}
+
+/** Resolves to a started pg-boss that has a queue for each of `jobs`. */
+async function startBoss({ database, logger, jobs }) {
+  const logError = error => logger.error({ err: error }, 'Job queue error');
+  let isStarted = false;
+
+  // pg-boss does not await the statements that complete or fail a job, so their rejection would end
+  // the process. The job expires and is retried instead.
+  async function executeSql(statement, values) {
+    try {
+      return await queryWithRetries(database.pool, statement, values);
+    } catch (error) {
+      if (!isStarted) {
+        throw error;
+      }
+      logError(error);
+      return null;
     }
   }
 
-  return { executeSql };
+  const boss = new PgBoss({
+    db: { executeSql },
+    maintenanceIntervalSeconds: MAINTENANCE_INTERVAL_SECONDS,
+  });
+  boss.on('error', logError);
+  await database.runTransaction(async transaction => {
+    // Processes that create queues at the same time deadlock.
+    await transaction.executeStatement("SELECT pg_advisory_xact_lock(hashtext('job queues'))");
+    await boss.start();
+    for (const { name, options } of jobs) {
+      await boss.createQueue(name, { ...DEFAULT_QUEUE_OPTIONS, ...options });
+    }
+  });
+  isStarted = true;
+  return boss;
 }
 
 /**
  * Creates a queue for each of `jobs`. A job is `{name, handleJob(context, data), cron?, options?}`,
- * where `options` are pg-boss queue options. A handler can run twice, so it must be idempotent.
+ * where `options` are pg-boss queue options. A handler can run twice, so it must be idempotent. Its
+ * context has this `database`, which needs at least two connections.
  */
 export async function createJobQueue({ database, logger, jobs }) {
-  const boss = new PgBoss({
-    db: createRetryingExecutor(database.pool),
-    maintenanceIntervalSeconds: MAINTENANCE_INTERVAL_SECONDS,
-  });
-  boss.on('error', error => logger.error({ err: error }, 'Job queue error'));
-  await boss.start();
-  for (const { name, options } of jobs) {
-    await boss.createQueue(name, { ...DEFAULT_QUEUE_OPTIONS, ...options });
-  }
+  const boss = await startBoss({ database, logger, jobs });
 
   async function startWorker(context, { name, handleJob }) {
     const workerId = await boss.work(
@@ -61,7 +83,7 @@ export async function createJobQueue({ database, logger, jobs }) {
       { pollingIntervalSeconds: POLLING_INTERVAL_SECONDS },
       async ([{ id, data }]) => {
         try {
-          await handleJob(context, data);
+          await handleJob({ ...context, database }, data);
         } catch (error) {
           const level = error.name === 'AbortError' ? 'info' : 'error';
           logger[level]({ err: error, jobName: name, jobId: id }, 'Job failed');

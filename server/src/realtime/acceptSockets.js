@@ -3,6 +3,9 @@ import { ApiError, convertToApiError } from '../http/ApiError.js';
 import { requireSupportedAppVersion } from '../http/appVersion.js';
 import { validateInput } from '../http/validateInput.js';
 
+// Twice the sessions of a member, because a phone that changes network leaves a socket to time out.
+const MAX_SOCKET_COUNT_PER_MEMBER = 20;
+
 async function handleEvent(context, userId, handler, payload) {
   await context.rateLimiter.consumeLimit('socketEvent', userId);
   if (!handler) {
@@ -44,6 +47,12 @@ export function acceptSockets(context, options) {
       );
       if (user.status === 'suspended') {
         throw new ApiError('account_suspended', `User ${user.id} has status suspended`);
+      }
+      if (realtime.countLocalSockets(user.id) >= MAX_SOCKET_COUNT_PER_MEMBER) {
+        throw new ApiError(
+          'rate_limit_exceeded',
+          `User ${user.id} already has ${MAX_SOCKET_COUNT_PER_MEMBER} sockets`,
+        );
       }
       socket.data = { userId: user.id, sessionId, expiresAt };
       next();

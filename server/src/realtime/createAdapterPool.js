@@ -1,23 +1,39 @@
 import { createPool } from '../database/createPool.js';
 
-// One connection listens. The other publishes, which keeps this process's notifications in order.
-const CONNECTION_COUNT = 2;
+/**
+ * Creates the pool of Socket.IO's PostgreSQL adapter, which listens through `connect` and publishes
+ * through `query`. Each has one connection, which keeps this process's notifications in order.
+ */
+export function createAdapterPool(poolOptions) {
+  const listenerPool = createPool({ ...poolOptions, maxConnectionCount: 1 });
+  const publisherPool = createPool({ ...poolOptions, maxConnectionCount: 1 });
+  const pendingQueries = new Set();
+  let listener = null;
+  listenerPool.on('release', () => (listener = null));
 
-/** Creates the pool of Socket.IO's PostgreSQL adapter. */
-export function createAdapterPool({ databaseUrl, logger }) {
-  const pool = createPool({ databaseUrl, maxConnectionCount: CONNECTION_COUNT, logger });
-
-  // The adapter replaces a terminated LISTEN client without releasing it, which would exhaust the
-  // pool.
-  const acquiredClients = new Set();
-  pool.on('acquire', client => acquiredClients.add(client));
-  pool.on('release', (_error, client) => acquiredClients.delete(client));
-  pool.on('connect', client => {
-    client.on('end', () => {
-      if (acquiredClients.has(client)) {
-        client.release(true);
+  return {
+    async connect() {
+      const client = await listenerPool.connect();
+      listener = client;
+      // The adapter replaces a terminated client without releasing it.
+      client.once('end', () => {
+        if (client === listener) {
+          client.release(true);
+        }
+      });
+      return client;
+    },
+    query(statement, values) {
+      const query = publisherPool.query(statement, values);
+      pendingQueries.add(query);
+      return query.finally(() => pendingQueries.delete(query));
+    },
+    /** Publishes the pending notifications, which pg would drop, then closes both connections. */
+    async end() {
+      while (pendingQueries.size > 0) {
+        await Promise.allSettled(pendingQueries);
       }
-    });
-  });
-  return pool;
+      await Promise.all([listenerPool.end(), publisherPool.end()]);
+    },
+  };
 }

@@ -6,13 +6,16 @@ const MAX_SOCKET_PAYLOAD_BYTES = 128 * 1024;
 // A larger batch passes through a table, so a later one can arrive before it.
 // PostgreSQL refuses exactly 8,000 bytes, which the adapter's default threshold would send.
 const MAX_NOTIFY_PAYLOAD_BYTES = 7999;
+// Closes a connection whose handshake was refused, or never sent.
+const HANDSHAKE_TIMEOUT_MS = 15_000;
 const BATCH_EVENT = 'batch';
 
 /** Creates the socket server. Its rooms span every process that uses the same database. */
-export function createRealtime({ databaseUrl, logger }) {
-  const pool = createAdapterPool({ databaseUrl, logger });
+export function createRealtime({ databaseUrl, timeoutMs, logger }) {
+  const pool = createAdapterPool({ databaseUrl, timeoutMs, logger });
   const socketServer = new Server({
     serveClient: false,
+    connectTimeout: HANDSHAKE_TIMEOUT_MS,
     maxHttpBufferSize: MAX_SOCKET_PAYLOAD_BYTES,
     adapter: createAdapter(pool, {
       payloadThreshold: MAX_NOTIFY_PAYLOAD_BYTES,
@@ -44,6 +47,8 @@ export function createRealtime({ databaseUrl, logger }) {
   return {
     socketServer,
     listLocalSockets: () => [...socketServer.of('/').sockets.values()],
+    countLocalSockets: userId =>
+      socketServer.of('/').adapter.rooms.get(`user:${userId}`)?.size ?? 0,
     joinRooms(socket, { userId, sessionId }) {
       socket.join([`user:${userId}`, `session:${sessionId}`]);
     },

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
 import { UnsecuredJWT } from 'jose';
 import { OAuth2Issuer, OAuth2Server } from 'oauth2-mock-server';
+import { createLogger } from '../../src/createLogger.js';
 import { createIdentityVerifier } from '../../src/features/auth/createIdentityVerifier.js';
 import { startTestServer } from '../support/startTestServer.js';
 
@@ -14,11 +15,14 @@ await provider.issuer.keys.generate('RS256');
 await provider.start(0, '127.0.0.1');
 provider.issuer.url = `http://127.0.0.1:${provider.address().port}`;
 
-const identityVerifier = createIdentityVerifier({
-  issuer: provider.issuer.url,
-  clientId: CLIENT_ID,
-});
-const server = await startTestServer({ services: { identityVerifier } });
+function createVerifier(settings) {
+  const logEntries = [];
+  const logger = createLogger('warn', { write: line => logEntries.push(JSON.parse(line)) });
+  const defaultSettings = { issuer: provider.issuer.url, clientId: CLIENT_ID };
+  return { ...createIdentityVerifier({ ...defaultSettings, ...settings }, logger), logEntries };
+}
+
+const server = await startTestServer({ services: { identityVerifier: createVerifier() } });
 after(() => Promise.all([server.close(), provider.stop()]));
 
 function signToken(claimOverrides, issuer = provider.issuer) {
@@ -53,11 +57,51 @@ describe('OpenID Connect identity verifier', () => {
   });
 
   it('throws service_unavailable when the issuer serves no keys', async () => {
-    const verifier = createIdentityVerifier({ issuer: server.url, clientId: CLIENT_ID });
+    const verifier = createVerifier({ issuer: server.url });
 
     const verification = verifier.verifyIdentityToken({ identityToken: await signToken() });
 
     await assert.rejects(verification, { code: 'service_unavailable' });
+  });
+
+  for (const [description, settingSuffix, providerSuffix] of [
+    ['the setting', '/', ''],
+    ["the provider's own name", '', '/'],
+  ]) {
+    it(`accepts a token when only ${description} ends with a slash`, async test => {
+      const { url } = provider.issuer;
+      test.after(() => (provider.issuer.url = url));
+      provider.issuer.url = `${url}${providerSuffix}`;
+      const verifier = createVerifier({ issuer: `${url}${settingSuffix}` });
+      const identityToken = await signToken();
+
+      const subject = await verifier.verifyIdentityToken({ identityToken, nonce: NONCE });
+
+      assert.equal(subject, 'subject-1');
+    });
+  }
+
+  it('logs an error with its cause when the issuer is down', async () => {
+    const stoppedProvider = new OAuth2Server();
+    await stoppedProvider.start(0, '127.0.0.1');
+    const verifier = createVerifier({
+      issuer: `http://127.0.0.1:${stoppedProvider.address().port}`,
+    });
+    await stoppedProvider.stop();
+
+    await assert.rejects(verifier.verifyIdentityToken({ identityToken: await signToken() }));
+
+    const [{ level, err }] = verifier.logEntries;
+    assert.deepEqual([level, err.cause.code], [50, 'ECONNREFUSED']);
+  });
+
+  it('logs the refused claim, and not the subject, when clientId is wrong', async () => {
+    const verifier = createVerifier({ clientId: 'mistyped-id' });
+
+    await assert.rejects(verifier.verifyIdentityToken({ identityToken: await signToken() }));
+
+    assert.match(verifier.logEntries[0].reason, /unexpected "aud" claim/);
+    assert.doesNotMatch(JSON.stringify(verifier.logEntries), /subject-1/);
   });
 
   const invalidTokenFactories = {

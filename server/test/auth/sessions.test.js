@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, describe, it } from 'node:test';
-import { connectSocket, waitForEvent } from '../support/clients.js';
+import { connectSocket, waitForEvent, waitUntil } from '../support/clients.js';
 import { signInMember } from '../support/factories.js';
 import { startTestServer } from '../support/startTestServer.js';
 
@@ -153,5 +153,67 @@ describe('DELETE /auth/session', () => {
     await deleteSession(firstPhone);
 
     assert.equal((await secondPhone.http.get('/me')).status, 200);
+  });
+});
+
+describe('the sessions of one member', () => {
+  async function signInPhones(subject, phoneCount) {
+    const phones = [];
+    for (let index = 0; index < phoneCount; index += 1) {
+      phones.push(await signInMember(server, subject));
+      server.clock.advanceTime({ minutes: 1 });
+    }
+    return phones;
+  }
+
+  it('stay at 10 after 15 parallel sign-ins', async () => {
+    const { subject, userId } = await signInMember(server);
+
+    await Promise.all(Array.from({ length: 15 }, () => postSession(subject)));
+
+    const statement = 'SELECT FROM sessions WHERE user_id = $1';
+    assert.equal(await server.database.executeStatement(statement, [userId]), 10);
+  });
+
+  it('lose the least recently refreshed one at the 11th sign-in', async () => {
+    const [firstPhone, secondPhone] = await signInPhones(randomUUID(), 10);
+    await postRefresh(firstPhone.refreshToken);
+
+    await postSession(firstPhone.subject);
+
+    assert.equal((await firstPhone.http.get('/me')).status, 200);
+    assert.equal((await secondPhone.http.get('/me')).status, 401);
+  });
+
+  it('lose the socket of the session that the 11th sign-in ends', async () => {
+    const [firstPhone] = await signInPhones(randomUUID(), 10);
+    const disconnection = waitForEvent(await connectSocket(server, firstPhone), 'disconnect');
+
+    await postSession(firstPhone.subject);
+
+    assert.equal(await disconnection, 'io server disconnect');
+  });
+});
+
+describe('the sockets of one member', () => {
+  async function connectSockets(member, socketCount) {
+    const attempts = Array.from({ length: socketCount }, () => connectSocket(server, member));
+    return (await Promise.allSettled(attempts)).flatMap(({ value }) => value ?? []);
+  }
+
+  it('stay at 20 after 25 parallel connections', async () => {
+    const sockets = await connectSockets(await signInMember(server), 25);
+
+    assert.equal(sockets.length, 20);
+  });
+
+  it('include a new one after one of 20 closes', async () => {
+    const member = await signInMember(server);
+    const [firstSocket] = await connectSockets(member, 20);
+
+    firstSocket.disconnect();
+
+    const socket = await waitUntil(async () => (await connectSockets(member, 1))[0]);
+    assert.equal(socket.connected, true);
   });
 });

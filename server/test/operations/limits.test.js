@@ -2,11 +2,18 @@ import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
 import { createDevelopmentServer } from '../../../dev/createDevelopmentServer.js';
 import { connectSocket, createHttpClient, waitForEvent } from '../support/clients.js';
-import { createWoman } from '../support/factories.js';
+import { createWoman, signInMember } from '../support/factories.js';
 import { startTestServer } from '../support/startTestServer.js';
 import { lockTable } from './support/lockTable.js';
 
-const rateLimits = { authentication: 2, request: 2, upload: 1, socketEvent: 2 };
+const rateLimits = {
+  invalidAuthentication: 2,
+  authentication: 2,
+  request: 2,
+  discovery: 1,
+  upload: 1,
+  socketEvent: 2,
+};
 const server = await startTestServer({ config: { rateLimits } });
 const secondServer = await createDevelopmentServer(server.context.config);
 const secondServerUrl = await secondServer.listen();
@@ -22,6 +29,14 @@ async function createMemberAtRequestLimit() {
   return member;
 }
 
+function postRefresh(refreshToken) {
+  return server.http.post('/auth/refresh', { refreshToken });
+}
+
+async function exceedAddressLimit() {
+  await Promise.all([postRefresh(), postRefresh(), postRefresh()]);
+}
+
 describe('rate limits', () => {
   it('returns 429 rate_limit_exceeded past the request limit', async () => {
     const member = await createMemberAtRequestLimit();
@@ -30,6 +45,35 @@ describe('rate limits', () => {
 
     assert.equal(response.status, 429);
     assert.equal(response.data.error.code, 'rate_limit_exceeded');
+  });
+
+  it('gives the seconds until the limit resets in Retry-After', async () => {
+    const member = await createMemberAtRequestLimit();
+
+    const response = await member.http.get('/me');
+
+    assert.match(response.headers['retry-after'], /^([1-5]\d|60)$/);
+  });
+
+  it('counts the Discover requests of one member across servers', async () => {
+    const member = await createWoman(server);
+    const secondClient = createHttpClient(secondServerUrl, member.getAccessToken);
+    await member.http.get('/discovery');
+
+    const response = await secondClient.post('/discovery/count', {});
+
+    assert.equal(response.data.error.message, 'The discovery limit is 1 a minute');
+  });
+
+  it('refuses a member past the Discover limit without a statement', async test => {
+    const member = await createWoman(server);
+    await member.http.get('/discovery');
+    await member.http.get('/discovery');
+    const query = test.mock.method(server.database.pool, 'query');
+
+    const response = await member.http.get('/discovery');
+
+    assert.deepEqual([response.status, query.mock.callCount()], [429, 0]);
   });
 
   it('counts the requests of one member across servers', async () => {
@@ -68,12 +112,36 @@ describe('rate limits', () => {
     assert.equal((await otherMember.http.get('/me')).status, 200);
   });
 
-  it('returns 429 past the authentication limit of one address', async () => {
+  it("returns 429 past the limit on one address's invalid attempts", async () => {
     const postSession = () => server.http.post('/auth/session', { identityToken: 'invalid' });
     await postSession();
     await postSession();
 
     assert.equal((await postSession()).status, 429);
+  });
+
+  for (const [action, sendRequest, expectedStatus] of [
+    ['refresh', ({ refreshToken }) => postRefresh(refreshToken), 200],
+    [
+      'sign-in',
+      ({ subject }) => server.http.post('/auth/session', { identityToken: `dev:${subject}` }),
+      200,
+    ],
+    ['sign-out', ({ http }) => http.delete('/auth/session'), 204],
+  ]) {
+    it(`accepts a valid ${action} from an address that is past its limit`, async () => {
+      const member = await signInMember(server);
+      await exceedAddressLimit();
+
+      assert.equal((await sendRequest(member)).status, expectedStatus);
+    });
+  }
+
+  it('returns 429 past the authentication limit of one member', async () => {
+    const { refreshToken } = await signInMember(server);
+    await postRefresh(refreshToken);
+
+    assert.equal((await postRefresh(refreshToken)).status, 429);
   });
 
   it('acks rate_limit_exceeded past the socket event limit', async () => {

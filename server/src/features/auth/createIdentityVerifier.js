@@ -6,25 +6,39 @@ const CLOCK_TOLERANCE_SECONDS = 30;
 // The codes with which jose reports a failure to load the issuer's keys.
 const ISSUER_ERROR_CODES = ['ERR_JOSE_GENERIC', 'ERR_JWKS_INVALID', 'ERR_JWKS_TIMEOUT'];
 
-async function discoverKeySet(issuer) {
-  const discoveryUrl = `${issuer.replace(/\/$/, '')}/.well-known/openid-configuration`;
+/**
+ * Resolves to the `{issuer, keySet}` of the provider at `issuerUrl`. `issuer` is spelt as in its
+ * tokens, where some providers, such as Auth0, end it with a slash.
+ */
+export async function discoverProvider(issuerUrl) {
+  const baseUrl = issuerUrl.replace(/\/$/, '');
+  const discoveryUrl = `${baseUrl}/.well-known/openid-configuration`;
   const response = await fetch(discoveryUrl, { signal: AbortSignal.timeout(DISCOVERY_TIMEOUT_MS) });
   if (!response.ok) {
     throw new Error(`${discoveryUrl} returned status ${response.status}`);
   }
-  const metadata = await response.json();
-  return createRemoteJWKSet(new URL(metadata.jwks_uri));
+  const { issuer, jwks_uri: keySetUrl } = await response.json();
+  if (![baseUrl, `${baseUrl}/`].includes(issuer)) {
+    throw new Error(`${discoveryUrl} names the issuer ${issuer}, but OIDC_ISSUER is ${issuerUrl}`);
+  }
+  return { issuer, keySet: createRemoteJWKSet(new URL(keySetUrl)) };
 }
 
 /** Creates the verifier of the OpenID Connect identity tokens that `issuer` signs for `clientId`. */
-export function createIdentityVerifier({ issuer, clientId }) {
-  let keySet;
+export function createIdentityVerifier({ issuer, clientId }, logger) {
+  let provider;
+
+  // A wrong setting refuses every token, so the operator needs the reason.
+  function refuseToken(reason) {
+    logger.warn({ reason }, 'Identity token refused');
+    throw new ApiError('identity_token_invalid', `identityToken is invalid: ${reason}`);
+  }
 
   async function verifyClaims(identityToken) {
     try {
-      keySet ??= await discoverKeySet(issuer);
-      const { payload } = await jwtVerify(identityToken, keySet, {
-        issuer,
+      provider ??= await discoverProvider(issuer);
+      const { payload } = await jwtVerify(identityToken, provider.keySet, {
+        issuer: provider.issuer,
         audience: clientId,
         requiredClaims: ['sub', 'exp'],
         clockTolerance: CLOCK_TOLERANCE_SECONDS,
@@ -32,12 +46,10 @@ export function createIdentityVerifier({ issuer, clientId }) {
       return payload;
     } catch (error) {
       if (error instanceof errors.JOSEError && !ISSUER_ERROR_CODES.includes(error.code)) {
-        throw new ApiError('identity_token_invalid', `identityToken is invalid: ${error.message}`);
+        refuseToken(error.message);
       }
-      throw new ApiError(
-        'service_unavailable',
-        `The keys of issuer ${issuer} failed to load: ${error.message}`,
-      );
+      logger.error({ err: error, issuer }, 'Issuer keys failed to load');
+      throw new ApiError('service_unavailable', `The keys of issuer ${issuer} failed to load`);
     }
   }
 
@@ -46,7 +58,7 @@ export function createIdentityVerifier({ issuer, clientId }) {
     async verifyIdentityToken({ identityToken, nonce }) {
       const claims = await verifyClaims(identityToken);
       if (claims.nonce !== nonce) {
-        throw new ApiError('identity_token_invalid', 'nonce differs from the nonce claim');
+        refuseToken('nonce differs from the nonce claim');
       }
       return claims.sub;
     },

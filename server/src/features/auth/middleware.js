@@ -1,8 +1,21 @@
 import { ApiError } from '../../http/ApiError.js';
 import { authenticateAccessToken } from './service.js';
+import { verifyAccessToken } from './tokens.js';
 
 export function readAccessToken(request) {
   return request.get('Authorization')?.match(/^Bearer (.+)$/i)?.[1];
+}
+
+/**
+ * Creates the middleware that counts a request against the member's limit `limitName`. It reads no
+ * session, so before createAuthentication it refuses a flood without using the database.
+ */
+export function createTokenRateLimit(context, limitName) {
+  return async (request, _response, next) => {
+    const { userId } = await verifyAccessToken(context, readAccessToken(request));
+    await context.rateLimiter.consumeLimit(limitName, userId);
+    next();
+  };
 }
 
 /** Creates the middleware that sets `request.user` and `request.sessionId`. */

@@ -70,6 +70,22 @@ export function insertSession(client, { userId, familyHash, tokenHash, expiresAt
   );
 }
 
+/** Keeps `sessionId` and the `keptCount` other most recently refreshed sessions of `userId`. */
+export function deleteOldestSessions(client, { userId, sessionId }, keptCount) {
+  return client.queryRows(
+    `DELETE FROM sessions
+     WHERE id IN (
+       SELECT id FROM sessions WHERE user_id = $1 AND id <> $2 ORDER BY expires_at DESC OFFSET $3
+     )
+     RETURNING id`,
+    [userId, sessionId, keptCount],
+  );
+}
+
+export function findSession(client, familyHash) {
+  return client.queryRow('SELECT user_id FROM sessions WHERE token_family_hash = $1', [familyHash]);
+}
+
 /** The previous token stays valid until its successor is used, in case the response was lost. */
 export function rotateSessionToken(client, rotation) {
   const { familyHash, tokenHash, nextTokenHash, now, expiresAt } = rotation;

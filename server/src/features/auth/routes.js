@@ -6,17 +6,10 @@ import { endSession, endSessionByAccessToken, refreshSession, signIn } from './s
 
 // Behind a proxy, request.ip is the unvalidated text of X-Forwarded-For.
 const MAX_ADDRESS_LENGTH = 45;
+const INVALID_ATTEMPT_STATUSES = [400, 401];
 
 export function createAuthRouter(context) {
   const router = Router();
-
-  router.use('/auth', async (request, _response, next) => {
-    await context.rateLimiter.consumeLimit(
-      'authentication',
-      request.ip?.slice(0, MAX_ADDRESS_LENGTH),
-    );
-    next();
-  });
 
   router.post('/auth/session', async (request, response) => {
     response.json(await signIn(context, validateInput(signInSchema, request.body)));
@@ -36,6 +29,16 @@ export function createAuthRouter(context) {
       await endSessionByAccessToken(context, readAccessToken(request));
     }
     response.status(204).end();
+  });
+
+  // A mobile carrier puts many members behind one address, so only its invalid attempts are counted
+  // and refused. A valid attempt counts against its member.
+  router.use('/auth', async (error, request, _response, next) => {
+    if (INVALID_ATTEMPT_STATUSES.includes(error.status)) {
+      const address = request.ip?.slice(0, MAX_ADDRESS_LENGTH);
+      await context.rateLimiter.consumeLimit('invalidAuthentication', address);
+    }
+    next(error);
   });
 
   return router;

@@ -1,9 +1,12 @@
 import { addDays } from 'date-fns/addDays';
+import { runWithUserLocks } from '../../database/runWithUserLocks.js';
 import { ApiError } from '../../http/ApiError.js';
 import {
+  deleteOldestSessions,
   deleteSession,
   deleteSessionById,
   deleteUserSessions,
+  findSession,
   findUserBySession,
   findUserBySubject,
   insertSession,
@@ -21,16 +24,27 @@ import {
 } from './tokens.js';
 
 const SESSION_IDLE_TIMEOUT_DAYS = 90;
+const MAX_SESSION_COUNT = 10;
 
-/** Creates a session for `userId` and resolves to its `{accessToken, refreshToken}`. */
+/**
+ * Creates a session for `userId` and resolves to its `{accessToken, refreshToken}`. Past
+ * MAX_SESSION_COUNT, it replaces the least recently refreshed one.
+ */
 async function createSession(context, userId) {
+  const { clock, database, rateLimiter, realtime } = context;
+  await rateLimiter.consumeLimit('authentication', userId);
   const refreshToken = createRefreshToken();
-  const session = await insertSession(context.database, {
-    userId,
-    ...hashRefreshToken(refreshToken),
-    expiresAt: addDays(context.clock.now(), SESSION_IDLE_TIMEOUT_DAYS),
+  return runWithUserLocks(database, [userId], async transaction => {
+    const session = await insertSession(transaction, {
+      userId,
+      ...hashRefreshToken(refreshToken),
+      expiresAt: addDays(clock.now(), SESSION_IDLE_TIMEOUT_DAYS),
+    });
+    for (const { id } of await deleteOldestSessions(transaction, session, MAX_SESSION_COUNT - 1)) {
+      transaction.runAfterCommit(() => realtime.disconnectSession(id));
+    }
+    return { accessToken: await signAccessToken(context, session), refreshToken };
   });
-  return { accessToken: await signAccessToken(context, session), refreshToken };
 }
 
 export async function signIn(context, credentials) {
@@ -62,10 +76,17 @@ export async function endSessionByAccessToken(context, accessToken) {
 }
 
 export async function refreshSession(context, refreshToken) {
+  const hashes = hashRefreshToken(refreshToken);
+  const storedSession = await findSession(context.database, hashes.familyHash);
+  if (!storedSession) {
+    throw new ApiError('refresh_token_invalid', 'refreshToken belongs to no session');
+  }
+  await context.rateLimiter.consumeLimit('authentication', storedSession.userId);
+
   const now = context.clock.now();
   const nextRefreshToken = deriveNextRefreshToken(context.config, refreshToken);
   const session = await rotateSessionToken(context.database, {
-    ...hashRefreshToken(refreshToken),
+    ...hashes,
     nextTokenHash: hashRefreshToken(nextRefreshToken).tokenHash,
     now,
     expiresAt: addDays(now, SESSION_IDLE_TIMEOUT_DAYS),
@@ -73,7 +94,7 @@ export async function refreshSession(context, refreshToken) {
   if (!session) {
     // The reuse of an old token means that two parties hold this session.
     await endSession(context, refreshToken);
-    throw new ApiError('refresh_token_invalid', 'refreshToken is unknown, superseded or expired');
+    throw new ApiError('refresh_token_invalid', 'refreshToken is superseded or expired');
   }
   return { accessToken: await signAccessToken(context, session), refreshToken: nextRefreshToken };
 }

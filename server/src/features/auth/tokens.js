@@ -31,14 +31,14 @@ export async function signAccessToken({ config, clock }, { userId, sessionId }) 
     .sign(await getTokenKey(config));
 }
 
-/** Resolves to `{sessionId, expiresAt}`, or throws `unauthorized`. */
+/** Resolves to `{userId, sessionId, expiresAt}`, or throws `unauthorized`. */
 export async function verifyAccessToken({ config, clock }, accessToken) {
   try {
     const { payload } = await jwtVerify(accessToken, await getTokenKey(config), {
       algorithms: ['HS256'],
       currentDate: clock.now(),
     });
-    return { sessionId: payload.sid, expiresAt: new Date(payload.exp * 1000) };
+    return { userId: payload.sub, sessionId: payload.sid, expiresAt: new Date(payload.exp * 1000) };
   } catch (error) {
     if (error instanceof errors.JOSEError) {
       throw new ApiError('unauthorized', 'accessToken is missing, invalid or expired');
