@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import { after, it } from 'node:test';
 import PgBoss from 'pg-boss';
 import { waitUntil } from '../support/clients.js';
-import { downloadExportEntries } from '../support/dataExports.js';
+import { createReadyExport, downloadExportEntries } from '../support/dataExports.js';
 import { createWoman } from '../support/factories.js';
 import { insertTestCities } from '../support/insertTestCities.js';
 import { listStoredFiles } from '../support/media.js';
@@ -59,4 +59,29 @@ it('completes an export whose worker process was killed', async () => {
 
   await waitUntil(async () => (await member.http.get('/me/export')).data.status === 'ready');
   assert.equal((await downloadExportEntries(member))['profile.json'].firstName, 'Salma');
+});
+
+it('completes an export without a missing photo, and names it', async () => {
+  const member = await createWoman(server, { photos: [{}, {}] });
+  const [missingPhotoId, storedPhotoId] = member.photoIds;
+  await context.storage.deletePrefix(`${member.userId}/photos/${missingPhotoId}/`);
+
+  await createReadyExport(server, member);
+
+  const entries = await downloadExportEntries(member);
+  assert.deepEqual(entries['missing-files.json'], [`photos/${missingPhotoId}.jpg`]);
+  assert.ok(entries[`photos/${storedPhotoId}.jpg`]);
+});
+
+it('accepts a new export, and logs the failure to delete the previous file', async test => {
+  const member = await createWoman(server);
+  await createReadyExport(server, member);
+  const storageError = new Error('Simulated storage failure');
+  test.mock.method(context.storage, 'deleteFile', () => Promise.reject(storageError));
+  const logError = test.mock.method(context.logger, 'error', () => {});
+
+  const response = await member.http.post('/me/export');
+
+  assert.equal(response.status, 201);
+  assert.equal(logError.mock.calls[0].arguments[0].err, storageError);
 });
