@@ -1,6 +1,7 @@
 import { object } from 'yup';
 import { MODERATION_DECISIONS, MODERATION_REASONS } from '../enums.js';
 import { MAX_NOTE_LENGTH, MAX_SKIPPED_MEMBER_COUNT } from '../limits.js';
+import { REJECTABLE_FIELDS } from '../reviewedAnswers.js';
 import { createEnumSchema, createIdSchema, createSetSchema, createTextSchema } from './fields.js';
 
 export const claimSchema = object({
@@ -17,4 +18,8 @@ export const decisionSchema = object({
   note: createTextSchema(MAX_NOTE_LENGTH)
     .nullable()
     .transform(note => (note === '' ? null : note)),
+  rejectedFields: createSetSchema(
+    createEnumSchema(REJECTABLE_FIELDS),
+    REJECTABLE_FIELDS.length,
+  ).when('decision', { is: 'approve', then: schema => schema.strip() }),
 });

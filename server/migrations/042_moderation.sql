@@ -19,15 +19,25 @@ WHERE decision IN ('approve', 'reject');
 -- Each profile that a moderator hid after a report, with that decision, until a correction is
 -- approved. Nothing else takes a profile's approval away.
 CREATE VIEW hidden_profiles AS
-SELECT DISTINCT ON (entry.user_id)
-       entry.user_id, entry.reason, entry.note, entry.rejected_fields, entry.created_at AS hidden_at
-FROM moderation_decisions entry
-JOIN profiles profile USING (user_id)
-WHERE entry.queue = 'reports'
-  AND entry.decision = 'reject'
-  AND entry.content_type = 'profile'
-  AND profile.moderation <> 'approved'
-ORDER BY entry.user_id, entry.created_at DESC;
+SELECT profile.user_id, latest_decision.*
+FROM profiles profile
+CROSS JOIN LATERAL (
+  SELECT reason, note, rejected_fields, created_at AS hidden_at
+  FROM moderation_decisions
+  WHERE user_id = profile.user_id
+    AND decision = 'reject' AND queue = 'reports' AND content_type = 'profile'
+  ORDER BY created_at DESC
+  LIMIT 1
+) latest_decision
+WHERE profile.moderation <> 'approved';
+
+CREATE FUNCTION get_verified_selfie_id(member_user_id uuid) RETURNS uuid
+LANGUAGE sql STABLE AS $$
+  SELECT id FROM selfies
+  WHERE user_id = member_user_id AND status = 'verified'
+  ORDER BY created_at DESC
+  LIMIT 1
+$$;
 
 -- The member whose items a moderator has claimed.
 CREATE TABLE moderation_leases (

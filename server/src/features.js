@@ -29,6 +29,7 @@ import { verificationFeature } from './features/verification/feature.js';
  * Hooks run in the transaction that makes the change, after it, with the members locked. None may
  * depend on the order of this list.
  *
+ * - `onPhotosChanged`: `(context, transaction, userId)`. The member has added or removed a photo.
  * - `onMatchCreated`, `onMatchEnded`: `(context, transaction, {matchId, userIds})`. An unmatch, a
  *   block, a report and a deletion each end a match. A suspension does not.
  * - `onUserSuspended`, `onUserDeleted`: `(context, transaction, userId)`.

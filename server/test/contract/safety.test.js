@@ -1,11 +1,24 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
 import { MODERATION_QUEUES } from '@wiama/common/enums.js';
-import { createQueueItem, QUEUE_COUNTS, SUSPENSION } from '../../../test/fixtures/moderation.js';
+import {
+  createQueueItem,
+  HIDDEN_PROFILE,
+  OWN_DECISION,
+  QUEUE_COUNTS,
+  SUSPENSION,
+} from '../../../test/fixtures/moderation.js';
 import { createBlock, createPastMatch, REPORT } from '../../../test/fixtures/safety.js';
 import { assertSameShape } from '../support/assertSameShape.js';
 import { createMan, createMatch, createModerator, createWoman } from '../support/factories.js';
-import { insertSelfie, postReport, sendConversation } from '../support/moderation.js';
+import {
+  claimItems,
+  getQueueItems,
+  insertSelfie,
+  postDecision,
+  postReport,
+  sendConversation,
+} from '../support/moderation.js';
 import { startTestServer } from '../support/startTestServer.js';
 
 const server = await startTestServer();
@@ -46,10 +59,39 @@ describe('moderation fixtures', () => {
       assertPageShape(moderator, `/moderation/${queue}`, 'items', createQueueItem(queue)));
   }
 
+  it('match POST /moderation/:queue/claim', async () => {
+    assertSameShape([createQueueItem('photos')], await claimItems(moderator, 'photos'));
+  });
+
   it('match GET /moderation/counts', async () => {
     assertSameShape(QUEUE_COUNTS, (await moderator.http.get('/moderation/counts')).data);
   });
 
   it('match GET /moderation/suspensions', () =>
     assertPageShape(moderator, '/moderation/suspensions', 'suspensions', SUSPENSION));
+});
+
+describe('hidden profile fixtures', () => {
+  async function createHiddenMember() {
+    const member = await createMan(server);
+    await insertSelfie(server, member, { status: 'verified' });
+    const report = await postReport(await createWoman(server), member);
+    await postDecision(moderator, 'reports', report.data.id, OWN_DECISION);
+    return member;
+  }
+
+  it('match GET /me/moderation-decisions', async () => {
+    const member = await createHiddenMember();
+
+    await assertPageShape(member, '/me/moderation-decisions', 'decisions', OWN_DECISION);
+  });
+
+  it('match the item of a correction', async () => {
+    const member = await createHiddenMember();
+    await member.http.patch('/me/profile', { bio: 'Corrigée' });
+
+    const [{ hiddenProfile }] = await getQueueItems(moderator, 'profiles', member);
+
+    assertSameShape(HIDDEN_PROFILE, hiddenProfile);
+  });
 });

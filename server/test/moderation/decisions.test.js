@@ -140,6 +140,27 @@ describe('a decision on a profile', () => {
     assert.equal((await getProfile(member)).data.bio, 'Approved');
   });
 
+  it('tells the member which fields the moderator named', async () => {
+    const { member } = await createPendingRevision();
+    await member.http.patch('/me/profile', { profession: 'Pédiatre' });
+    const [{ id }] = await getQueueItems(moderator, 'profiles', member);
+
+    await postDecision(moderator, 'profiles', id, { ...REJECTION, rejectedFields: ['bio'] });
+
+    assert.deepEqual((await getAccount(member)).profile.rejectedFields, ['bio']);
+  });
+
+  it('returns 400 for an unknown field', async () => {
+    const { itemId } = await createPendingRevision();
+
+    const { data } = await postDecision(moderator, 'profiles', itemId, {
+      ...REJECTION,
+      rejectedFields: ['city'],
+    });
+
+    assert.deepEqual(data.error.fields, { 'rejectedFields[0]': 'invalid' });
+  });
+
   it('does not publish text that was edited while the moderator read it', async () => {
     const { member, itemId } = await createPendingRevision();
     await editBio(member, 'Never reviewed');

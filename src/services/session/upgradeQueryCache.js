@@ -17,6 +17,7 @@ const ADDED_ACCOUNT_FIELDS = {
     childrenStatus: null,
     heightCm: null,
     rejectedFields: [],
+    isHiddenByModerator: false,
   },
 };
 

@@ -39,7 +39,7 @@ async function notifyMember(context, transaction, userId, notification) {
 
 /**
  * Applies and logs a moderator's decision. `suspend` also rejects the item.
- * @param {object} input `{moderatorId, queue, itemId, decision, reason, note}`.
+ * @param {object} input `{moderatorId, queue, itemId, decision, reason, note, rejectedFields}`.
  */
 export async function decideItem(context, input) {
   const { clock, database } = context;
@@ -63,10 +63,12 @@ export async function decideItem(context, input) {
       await notifyMember(context, transaction, userId, { type: notificationType, reason });
     }
     emitAccountChanged(context, transaction, userId);
+    const contentType = getContentType(input, item);
     await insertAuditEntry(transaction, {
       ...input,
       userId,
-      contentType: getContentType(input, item),
+      contentType,
+      rejectedFields: contentType === 'profile' ? input.rejectedFields : [],
       createdAt: clock.now(),
     });
   });

@@ -4,6 +4,7 @@ import { runWithUserLocks } from '../../database/runWithUserLocks.js';
 import { ApiError } from '../../http/ApiError.js';
 import { createRenditions } from '../../images/createRenditions.js';
 import { readRendition, writeRenditions } from '../../images/imageFiles.js';
+import { runFeatureHooks } from '../../runFeatureHooks.js';
 import { discardFiles, discardFilesOnError } from '../../storage/fileDeletion.js';
 import { deleteRejectionNotifications } from '../notifications/queries.js';
 import { emitAccountChanged } from '../users/emitAccountChanged.js';
@@ -54,11 +55,13 @@ function appendPhotoRow(context, newPhoto) {
     }
     await context.jobQueue.enqueueJob(transaction, SCREEN_PHOTO_JOB, { userId, photoId });
     emitAccountChanged(context, transaction, userId);
-    return insertPhoto(transaction, {
+    const photo = await insertPhoto(transaction, {
       ...newPhoto,
       position: photoCount,
       now: context.clock.now(),
     });
+    await runFeatureHooks(context, transaction, 'onPhotosChanged', userId);
+    return photo;
   });
 }
 
@@ -116,6 +119,7 @@ export async function removePhoto(context, userId, photoId) {
     const { storageKey } = await deletePhoto(transaction, photoId);
     await updatePhotoPositions(transaction, remainingPhotoIds);
     await deleteOutdatedRejections(transaction, userId);
+    await runFeatureHooks(context, transaction, 'onPhotosChanged', userId);
     emitAccountChanged(context, transaction, userId);
     transaction.runAfterCommit(() => discardFiles(context, storageKey));
   });

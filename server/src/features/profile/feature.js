@@ -1,4 +1,5 @@
 import { findOwnProfile } from './queries.js';
+import { queueHiddenProfile } from './revisions.js';
 
 function findRevisionRecords(client, userId) {
   return client.queryRows(
@@ -16,4 +17,4 @@ async function* listExportEntries(database, userId) {
   yield { name: 'profile-revisions.json', json: await findRevisionRecords(database, userId) };
 }
 
-export const profileFeature = { listExportEntries };
+export const profileFeature = { listExportEntries, onPhotosChanged: queueHiddenProfile };

@@ -17,6 +17,8 @@ export function findOwnProfile(client, userId) {
                     profile.family_status, profile.practice_level, profile.prayer, profile.diet,
                     profile.marriage_timeline, profile.priorities, profile.lat, profile.lng, profile.city,
                     profile.verification, profile.moderation,
+                    EXISTS (SELECT FROM hidden_profiles WHERE user_id = $1)
+                      AS is_hidden_by_moderator,
                     revision.status AS revision_status, revision.reject_reason, revision.reject_note,
                     coalesce(revision.rejected_fields, '{}') AS rejected_fields,
                     list_unpublished_fields(revision, profile) AS unpublished_fields,

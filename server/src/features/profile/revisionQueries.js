@@ -79,6 +79,12 @@ export async function rejectUnapprovedProfile(client, revisionId) {
   );
 }
 
+export async function markProfileRejected(client, userId) {
+  await client.executeStatement(`UPDATE profiles SET moderation = 'rejected' WHERE user_id = $1`, [
+    userId,
+  ]);
+}
+
 export async function markUnapprovedProfilePending(client, userId) {
   await client.executeStatement(
     `UPDATE profiles SET moderation = 'pending' WHERE user_id = $1 AND moderation = 'rejected'`,

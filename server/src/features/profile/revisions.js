@@ -9,6 +9,7 @@ import {
   findBaseValues,
   findRevision,
   insertRevision,
+  markProfileRejected,
   markUnapprovedProfilePending,
   publishRevision,
   rejectUnapprovedProfile,
@@ -38,29 +39,54 @@ export async function queueRevision({ clock }, transaction, profile) {
   await markUnapprovedProfilePending(transaction, profile.userId);
 }
 
-/** Queues `changedProfile`. If it still has a rejected answer, it is stored as rejected instead. */
+async function storeRejectedRevision({ clock }, transaction, profile, rejection) {
+  await supersedeUnpublishedRevision(transaction, profile.userId);
+  const revision = await insertRevision(transaction, {
+    ...profile,
+    labels: [],
+    createdAt: clock.now(),
+  });
+  await updateRevisionStatus(transaction, revision.id, { ...rejection, status: 'rejected' });
+}
+
+/**
+ * Queues `changedProfile`. If it still has a rejected answer, it is stored as rejected instead,
+ * unless the profile is hidden: that review shows the moderator what was to be corrected.
+ */
 export async function replaceRevision(context, transaction, currentProfile, changedProfile) {
   const currentAnswers = getReviewedAnswers(currentProfile);
   const changedAnswers = getReviewedAnswers(changedProfile);
   const rejectedFields = currentProfile.rejectedFields.filter(
     field => changedAnswers[field] === currentAnswers[field],
   );
-  if (rejectedFields.length === 0) {
+  if (rejectedFields.length === 0 || currentProfile.isHiddenByModerator) {
     await queueRevision(context, transaction, changedProfile);
     return;
   }
-  await supersedeUnpublishedRevision(transaction, currentProfile.userId);
-  const revision = await insertRevision(transaction, {
-    ...changedProfile,
-    labels: [],
-    createdAt: context.clock.now(),
-  });
-  await updateRevisionStatus(transaction, revision.id, {
-    status: 'rejected',
+  await storeRejectedRevision(context, transaction, changedProfile, {
     reason: currentProfile.rejectReason,
     note: currentProfile.rejectNote,
     rejectedFields,
   });
+}
+
+/**
+ * Hides a profile until a correction is approved. An edit that was already pending is no
+ * correction, so its text moves to the rejected revision.
+ * @param {object} rejection `{reason, note, rejectedFields}`.
+ */
+export async function unpublishProfile(context, transaction, userId, rejection) {
+  const profile = await findOwnProfile(transaction, userId);
+  await storeRejectedRevision(context, transaction, profile, rejection);
+  await markProfileRejected(transaction, userId);
+}
+
+/** Queues a hidden profile again. It does nothing for any other. */
+export async function queueHiddenProfile(context, transaction, userId) {
+  const profile = await findOwnProfile(transaction, userId);
+  if (profile.isHiddenByModerator) {
+    await queueRevision(context, transaction, profile);
+  }
 }
 
 /** Drops the pending or rejected edit of an approved profile, which restores its approved values. */
@@ -86,12 +112,14 @@ export async function resubmitRevision(context, userId) {
   });
 }
 
-/** Resolves to the `namedFields` that the revision has, or else to its edits of an approved profile. */
+/** Resolves to the `namedFields` that were reviewed, or else to the edits of an approved profile. */
 async function resolveRejectedFields(transaction, revisionId, namedFields) {
   const revision = await findRevision(transaction, revisionId);
   const baseValues = await findBaseValues(transaction, revision.userId);
   const answers = getReviewedAnswers(revision);
-  const rejectedFields = namedFields.filter(field => field in answers);
+  const { isHiddenByModerator } = await findOwnProfile(transaction, revision.userId);
+  const reviewedFields = [...Object.keys(answers), ...(isHiddenByModerator ? ['photos'] : [])];
+  const rejectedFields = namedFields.filter(field => reviewedFields.includes(field));
   if (rejectedFields.length > 0 || baseValues.moderation !== 'approved') {
     return rejectedFields;
   }

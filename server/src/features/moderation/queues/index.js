@@ -6,9 +6,9 @@ import { selfieQueue } from './selfies.js';
 /**
  * What differs between the queues. Each has:
  * - `findItem(client, itemId)`: `{id, userId, isOpen}`, or null.
- * - `loadDetails(client, itemIds)`: for each id, what a moderator needs to decide.
- * - `applyDecision(context, transaction, item, {decision, reason, note})`: closes the item, and
- *   resolves to the type of the member's notification, or to null for none.
+ * - `loadDetails(client, itemIds, moderatorId)`: for each id, what the moderator needs to decide.
+ * - `applyDecision(context, transaction, item, input)`: closes the item with decideItem's `input`,
+ *   and resolves to the type of the member's notification, or to null for none.
  */
 export const QUEUES = {
   photos: photoQueue,

@@ -4,8 +4,9 @@ import { findPhotoDetails, findPhotoItem } from './queries.js';
 
 async function loadDetails(client, itemIds) {
   const rows = await findPhotoDetails(client, itemIds);
-  return rows.map(({ id, labels, verifiedSelfieId }) => ({
+  return rows.map(({ id, position, labels, verifiedSelfieId }) => ({
     id,
+    position,
     labels,
     photo: formatMedia(id),
     verifiedSelfie: verifiedSelfieId && formatMedia(verifiedSelfieId),

@@ -7,13 +7,9 @@ export function findPhotoItem(client, photoId) {
 
 export function findPhotoDetails(client, photoIds) {
   return client.queryRows(
-    `SELECT photos.id, photos.labels,
-            (SELECT id FROM selfies
-             WHERE user_id = photos.user_id AND status = 'verified'
-             ORDER BY created_at DESC
-             LIMIT 1) AS verified_selfie_id
+    `SELECT id, position, labels, get_verified_selfie_id(user_id) AS verified_selfie_id
      FROM photos
-     WHERE photos.id = ANY ($1)`,
+     WHERE id = ANY ($1)`,
     [photoIds],
   );
 }
@@ -30,8 +26,10 @@ function selectModeratedValues(tableAlias) {
     'firstName', ${tableAlias}.first_name,
     'birthDate', ${tableAlias}.birth_date,
     'gender', ${tableAlias}.gender,
+    'seekingGender', coalesce(${tableAlias}.seeking_gender, profile.seeking_gender),
     'profession', ${tableAlias}.profession,
-    'bio', ${tableAlias}.bio
+    'bio', ${tableAlias}.bio,
+    'prompts', ${tableAlias}.prompts
   )`;
 }
 
@@ -39,12 +37,43 @@ export function findRevisionDetails(client, revisionIds) {
   return client.queryRows(
     `SELECT revision.id, revision.labels,
             ${selectModeratedValues('revision')} AS submitted,
-            CASE WHEN profile.moderation = 'approved' THEN ${selectModeratedValues('profile')} END
-              AS approved
+            CASE
+              WHEN profile.moderation = 'approved'
+                OR EXISTS (SELECT FROM hidden_profiles WHERE user_id = profile.user_id)
+              THEN ${selectModeratedValues('profile')}
+            END AS approved
      FROM profile_revisions revision
      JOIN profiles profile USING (user_id)
      WHERE revision.id = ANY ($1)`,
     [revisionIds],
+  );
+}
+
+/** Resolves to a row for each of the revisions that corrects a hidden profile. */
+export function findHiddenProfiles(client, revisionIds) {
+  return client.queryRows(
+    `SELECT revision.id AS revision_id, hidden.reason, hidden.note, hidden.rejected_fields,
+            hidden.hidden_at, get_verified_selfie_id(revision.user_id) AS verified_selfie_id,
+            ARRAY(
+              SELECT json_build_object('id', id, 'isNew', created_at > hidden.hidden_at)
+              FROM photos
+              WHERE user_id = revision.user_id AND moderation <> 'rejected'
+              ORDER BY position
+            ) AS photos
+     FROM profile_revisions revision
+     JOIN hidden_profiles hidden USING (user_id)
+     WHERE revision.id = ANY ($1)`,
+    [revisionIds],
+  );
+}
+
+export async function deleteUnansweredLikes(client, recipientId) {
+  await client.executeStatement(
+    `DELETE FROM swipes
+     WHERE to_user = $1
+       AND action <> 'pass'
+       AND from_user NOT IN (SELECT to_user FROM swipes WHERE from_user = $1)`,
+    [recipientId],
   );
 }
 

@@ -47,38 +47,3 @@ export async function markReportDismissed(client, reportId) {
     [reportId],
   );
 }
-
-/**
- * Hides a profile until its next revision is approved. The reason is stored on a rejected revision,
- * unless an edit is already pending: the moderator has not seen that one, so it stays queued.
- */
-export async function unpublishProfile(client, { userId, reason, note, now }) {
-  await client.executeStatement(
-    `WITH rejected_revision AS (
-       INSERT INTO profile_revisions (user_id, first_name, birth_date, gender, profession, bio,
-                                      prompts, status, reject_reason, reject_note, created_at)
-       SELECT user_id, first_name, birth_date, gender, profession, bio, prompts,
-              'rejected', $2, $3, $4
-       FROM profiles
-       WHERE user_id = $1
-       ON CONFLICT (user_id) WHERE status IN ('pending', 'rejected')
-       DO UPDATE SET reject_reason = $2, reject_note = $3
-         WHERE profile_revisions.status = 'rejected'
-       RETURNING status
-     )
-     UPDATE profiles
-     SET moderation = coalesce((SELECT status FROM rejected_revision), 'pending')
-     WHERE user_id = $1`,
-    [userId, reason, note, now],
-  );
-}
-
-export async function deleteUnansweredLikes(client, recipientId) {
-  await client.executeStatement(
-    `DELETE FROM swipes
-     WHERE to_user = $1
-       AND action <> 'pass'
-       AND from_user NOT IN (SELECT to_user FROM swipes WHERE from_user = $1)`,
-    [recipientId],
-  );
-}

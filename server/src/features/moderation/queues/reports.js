@@ -3,15 +3,14 @@ import { removeMessage } from '../../chat/removeMessage.js';
 import { applyPhotoDecision, findApprovedPhotos } from '../../photos/queries.js';
 import { deletePhotoSnapshot } from '../../reports/snapshots.js';
 import { formatMedia } from '../media.js';
+import { removeReportedProfile } from './removeReportedProfile.js';
 import {
-  deleteUnansweredLikes,
   findDisplayedMessage,
   findReportDetails,
   findReportItem,
   findStoredMessages,
   markReportActioned,
   markReportDismissed,
-  unpublishProfile,
 } from './reportQueries.js';
 
 /** The snapshot has the target's messages. The rest are read from the chat while it is stored. */
@@ -64,17 +63,6 @@ async function removeReportedMessage(context, transaction, { refId }) {
   }
   await removeMessage(context, transaction, refId);
   return 'message_removed';
-}
-
-async function removeReportedProfile(context, transaction, { userId }, { decision, reason, note }) {
-  // A suspension hides the profile by itself, and a reinstatement must show it again.
-  if (decision === 'suspend') {
-    return null;
-  }
-  await unpublishProfile(transaction, { userId, reason, note, now: context.clock.now() });
-  // Otherwise the hidden member could match with their senders, and see their clear photos.
-  await deleteUnansweredLikes(transaction, userId);
-  return 'profile_rejected';
 }
 
 const CONTENT_REMOVERS = {
