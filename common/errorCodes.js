@@ -23,6 +23,7 @@ export const ERROR_STATUS_BY_CODE = {
   not_found: 404,
 
   already_decided: 409,
+  already_matched: 409,
   already_verified: 409,
   selfie_pending: 409,
   photo_limit_reached: 409,

@@ -25,6 +25,13 @@ export const FREE_DAILY_DISCOVERY_LIMIT = 25;
 export const FREE_DAILY_SUPER_LIKE_LIMIT = 1;
 export const PREMIUM_DAILY_SUPER_LIKE_LIMIT = 5;
 
+// A member who has not opened the app for this long is not shown to others.
+export const IDLE_TIMEOUT_DAYS = 60;
+// POST /discovery/count stops counting here.
+export const MAX_CANDIDATE_COUNT = 100;
+// The most ids that POST /discovery/status takes.
+export const MAX_CANDIDATE_STATUS_COUNT = 100;
+
 export const EXPORT_RETENTION_DAYS = 7;
 export const ENDED_MATCH_RETENTION_DAYS = 30;
 export const PURGE_DELAY_DAYS = 21;

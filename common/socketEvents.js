@@ -6,6 +6,8 @@ export const SOCKET_EVENTS = {
   reactionSet: 'reaction:set',
   typingStart: 'typing:start',
   typingStop: 'typing:stop',
+  swipeChanged: 'swipe:changed',
+  likesChanged: 'likes:changed',
   matchNew: 'match:new',
   matchEnded: 'match:ended',
   memberHidden: 'member:hidden',

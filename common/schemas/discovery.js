@@ -1,8 +1,20 @@
 import { object } from 'yup';
 import { SWIPE_ACTIONS } from '../enums.js';
-import { createEnumSchema, createIdSchema } from './fields.js';
+import { MAX_CANDIDATE_STATUS_COUNT } from '../limits.js';
+import { createEnumSchema, createIdSchema, createSetSchema } from './fields.js';
 
-export const swipeSchema = object({
-  toUser: createIdSchema().required('required'),
+export const swipeChangeSchema = object({
   action: createEnumSchema(SWIPE_ACTIONS).required('required'),
+});
+
+export const swipeSchema = swipeChangeSchema.shape({
+  toUser: createIdSchema().required('required'),
+});
+
+export const swipeHistorySchema = object({
+  action: createEnumSchema(['like', 'pass']).required('required'),
+});
+
+export const candidateStatusSchema = object({
+  userIds: createSetSchema(createIdSchema(), MAX_CANDIDATE_STATUS_COUNT).required('required'),
 });

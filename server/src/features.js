@@ -30,6 +30,9 @@ import { verificationFeature } from './features/verification/feature.js';
  * depend on the order of this list.
  *
  * - `onPhotosChanged`: `(context, transaction, userId)`. The member has added or removed a photo.
+ * - `onLikeReceived`: `(context, transaction, recipientId)`. It runs at most once for each sender,
+ *   when their like enters the recipient's Liked you.
+ * - `onVisibilityChanged`: `(context, transaction, userId)`. The member may be shown again.
  * - `onMatchCreated`, `onMatchEnded`: `(context, transaction, {matchId, userIds})`. An unmatch, a
  *   block, a report and a deletion each end a match. A suspension does not.
  * - `onUserSuspended`, `onUserDeleted`: `(context, transaction, userId)`.

@@ -3,11 +3,13 @@ import { createMatch } from '../../../test/fixtures/chat.js';
 import {
   createDiscoveryPage,
   createProfile,
+  createStatusResponse,
+  createSwipeHistoryPage,
   createSwipeResponse,
 } from '../../../test/fixtures/discovery.js';
 import { assertSameShape } from '../support/assertSameShape.js';
 import { connectSocket, waitForEvent } from '../support/clients.js';
-import { postSwipe } from '../support/discoveryRequests.js';
+import { postSwipe, putSwipe } from '../support/discoveryRequests.js';
 import { createMan, createSwipe, createWoman } from '../support/factories.js';
 import { startTestServer } from '../support/startTestServer.js';
 
@@ -46,6 +48,35 @@ describe('discovery fixtures', () => {
     const response = await postSwipe(man, woman);
 
     assertSameShape(createSwipeResponse({ match: createMatch() }), response.data);
+  });
+
+  it('match PUT /swipes/:userId', async () => {
+    const man = await createMan(server);
+    await createSwipe(server, man, woman, 'pass');
+
+    const response = await putSwipe(man, woman, 'like');
+
+    assertSameShape(createSwipeResponse(), response.data);
+  });
+
+  it('match GET /swipes', async () => {
+    const man = await createMan(server);
+    await createSwipe(server, man, woman);
+
+    const response = await man.http.get('/swipes?action=like');
+
+    assertSameShape(
+      createSwipeHistoryPage([createProfile({ viewerAction: 'like' })]),
+      response.data,
+    );
+  });
+
+  it('match POST /discovery/status', async () => {
+    const man = await createMan(server);
+
+    const response = await man.http.post('/discovery/status', { userIds: [woman.userId] });
+
+    assertSameShape(createStatusResponse([createProfile()]), response.data);
   });
 
   it('match the payload of match:new', async () => {

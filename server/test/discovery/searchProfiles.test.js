@@ -70,7 +70,8 @@ describe('search_profiles', () => {
   it('is refreshed by a trigger on each table that discoverable_profiles reads', async () => {
     const tablesWithoutTrigger = await database.queryRows(
       `SELECT table_name FROM information_schema.view_table_usage
-       WHERE view_name = 'discoverable_profiles' AND table_name <> 'search_profiles'
+       WHERE view_name IN ('discoverable_profiles', 'approved_members')
+         AND table_name NOT IN ('search_profiles', 'approved_members')
        EXCEPT
        SELECT event_object_table FROM information_schema.triggers
        WHERE trigger_name = 'refresh_search_profile'`,

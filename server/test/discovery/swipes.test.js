@@ -5,6 +5,7 @@ import { connectSocket, waitForEvent } from '../support/clients.js';
 import {
   createBlock,
   createMembers,
+  createPair,
   createQuotaUsage,
   listUserIds,
   postSwipe,
@@ -16,10 +17,6 @@ const server = await startTestServer();
 server.clock.setTime('2027-03-10T12:00:00Z');
 after(() => server.close());
 
-async function createPair() {
-  return { man: await createMan(server), woman: await createWoman(server) };
-}
-
 describe('POST /swipes', () => {
   for (const [firstAction, secondAction, isMatch] of [
     ['like', 'like', true],
@@ -29,7 +26,7 @@ describe('POST /swipes', () => {
     ['like', 'pass', false],
   ]) {
     it(`${isMatch ? 'matches' : 'does not match'} a ${secondAction} that follows a ${firstAction}`, async () => {
-      const { man, woman } = await createPair();
+      const { man, woman } = await createPair(server);
       await postSwipe(woman, man, firstAction);
 
       const response = await postSwipe(man, woman, secondAction);
@@ -39,7 +36,7 @@ describe('POST /swipes', () => {
   }
 
   it('sends the new match to the member who liked first', async () => {
-    const { man, woman } = await createPair();
+    const { man, woman } = await createPair(server);
     await createSwipe(server, woman, man);
     const matchEvent = waitForEvent(await connectSocket(server, woman), 'match:new');
 
@@ -49,7 +46,7 @@ describe('POST /swipes', () => {
   });
 
   it('returns the first result for a repeated swipe', async () => {
-    const { man, woman } = await createPair();
+    const { man, woman } = await createPair(server);
     await createSwipe(server, woman, man);
     const firstResponse = await postSwipe(man, woman);
 
@@ -59,13 +56,33 @@ describe('POST /swipes', () => {
   });
 
   it('keeps a pass that is repeated as a like', async () => {
-    const { man, woman } = await createPair();
+    const { man, woman } = await createPair(server);
     await createSwipe(server, woman, man);
     await postSwipe(man, woman, 'pass');
 
-    const response = await postSwipe(man, woman, 'like');
+    const { data } = await postSwipe(man, woman, 'like');
 
-    assert.equal(response.data.match, null);
+    assert.deepEqual([data.action, data.match], ['pass', null]);
+  });
+
+  it('returns the stored like, and no photo, for a pass on a member who has since paused', async () => {
+    const { man, woman } = await createPair(server);
+    await postSwipe(man, woman, 'like');
+    await woman.http.patch('/me', { isPaused: true });
+
+    const { data } = await postSwipe(man, woman, 'pass');
+
+    assert.deepEqual([data.action, data.photos], ['like', []]);
+  });
+
+  it("sends the swipe and the quota to the member's own phones", async () => {
+    const { man, woman } = await createPair(server);
+    const swipeEvent = waitForEvent(await connectSocket(server, man), 'swipe:changed');
+
+    await postSwipe(man, woman, 'pass');
+
+    const { userId, action, quota } = await swipeEvent;
+    assert.deepEqual([userId, action, quota.discoveriesRemaining], [woman.userId, 'pass', 24]);
   });
 
   it('does not restore a match that has ended', async () => {
@@ -78,7 +95,7 @@ describe('POST /swipes', () => {
   });
 
   it('returns 404 for a member who liked and then blocked the viewer', async () => {
-    const { man, woman } = await createPair();
+    const { man, woman } = await createPair(server);
     await createSwipe(server, woman, man);
     await createBlock(server, woman, man);
 

@@ -1,9 +1,18 @@
 import { insertRow } from '../../../dev/seed/insertRow.js';
 import { formatLocalDate } from '../../src/time.js';
 import { getAllPages } from './clients.js';
+import { createMan, createWoman } from './factories.js';
 
 export function postSwipe(fromMember, toMember, action = 'like') {
   return fromMember.http.post('/swipes', { toUser: toMember.userId, action });
+}
+
+export function putSwipe(fromMember, toMember, action) {
+  return fromMember.http.put(`/swipes/${toMember.userId}`, { action });
+}
+
+export async function createPair(server) {
+  return { man: await createMan(server), woman: await createWoman(server) };
 }
 
 export function listUserIds(members) {

@@ -5,7 +5,7 @@ import { after, describe, it } from 'node:test';
 import { isDeepStrictEqual } from 'node:util';
 import { createSocket, waitUntil } from '../support/clients.js';
 import { downloadExportEntries } from '../support/dataExports.js';
-import { fetchAllProfiles } from '../support/discoveryRequests.js';
+import { fetchAllProfiles, putSwipe } from '../support/discoveryRequests.js';
 import {
   readAllTables,
   RELEASE_DIRECTORY,
@@ -95,6 +95,10 @@ describe('a session from 1.0.0', () => {
 
   it('lists the unanswered like', async () => {
     assert.deepEqual(await listFirstNames(salma, '/likes'), ['Idris']);
+  });
+
+  it('cannot change a like that made a match', async () => {
+    assert.equal((await putSwipe(salma, members.yusuf, 'pass')).status, 409);
   });
 
   it('receives an unseen notification on its socket', async () => {

@@ -1,6 +1,7 @@
 import { runWithUserLocks } from '../../database/runWithUserLocks.js';
 import { ApiError } from '../../http/ApiError.js';
-import { getQuota } from '../discovery/quota.js';
+import { runFeatureHooks } from '../../runFeatureHooks.js';
+import { getQuota, recordQuotaDate } from '../discovery/quota.js';
 import { getOwnPhotos } from '../photos/service.js';
 import { findPreferences } from '../preferences/queries.js';
 import { findOwnProfile } from '../profile/queries.js';
@@ -41,7 +42,11 @@ export async function updateAccount(context, userId, changes) {
     if (changes.requiresFemaleModerator) {
       await requireFemaleMember(transaction, userId);
     }
+    if (changes.timeZone) {
+      await recordQuotaDate(context, transaction, await findUser(transaction, userId));
+    }
     await updateUser(transaction, userId, changes);
+    await runFeatureHooks(context, transaction, 'onVisibilityChanged', userId);
     emitAccountChanged(context, transaction, userId);
   });
 }

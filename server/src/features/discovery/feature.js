@@ -1,3 +1,6 @@
+import { hideIdleMembers } from './activity.js';
+import { enqueueLikeRelease, RELEASE_HELD_LIKES_JOB, releaseHeldLikes } from './heldLikes.js';
+
 function findSwipeRecords(client, userId) {
   return client.queryRows(
     'SELECT to_user, action, created_at FROM swipes WHERE from_user = $1 ORDER BY created_at',
@@ -10,7 +13,12 @@ async function* listExportEntries(database, userId) {
 }
 
 export const discoveryFeature = {
+  jobs: [
+    { name: RELEASE_HELD_LIKES_JOB, handleJob: releaseHeldLikes, cron: '5 * * * *' },
+    { name: 'hide-idle-members', handleJob: hideIdleMembers, cron: '15 * * * *' },
+  ],
   listExportEntries,
   // After three days, no change of time zone can make the date current again.
   retentionRules: [{ tableName: 'daily_quotas', timeColumn: 'date_local', retentionDays: 3 }],
+  onVisibilityChanged: enqueueLikeRelease,
 };

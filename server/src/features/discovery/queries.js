@@ -1,9 +1,17 @@
+import { ADVANCED_FILTERS } from '@wiama/common/enums.js';
+
 export async function isEligibleViewer(client, userId) {
   const row = await client.queryRow(
     { name: 'isEligibleViewer', text: 'SELECT FROM eligible_viewers WHERE user_id = $1' },
     [userId],
   );
   return row !== null;
+}
+
+export async function isApprovedMember(client, userId) {
+  return (
+    (await client.queryRow('SELECT FROM approved_members WHERE user_id = $1', [userId])) !== null
+  );
 }
 
 /** Resolves to the first `limit` candidates that sort after the candidate `after`, if one is given. */
@@ -14,6 +22,41 @@ export function findCandidates(client, { viewerId, today, limit, after }) {
   );
 }
 
+/** Counts, up to `limit`, the candidates that the viewer would have with `preferences`. */
+export async function countCandidates(client, { viewerId, preferences, today, limit }) {
+  const filters = {
+    age_min: preferences.ageMin,
+    age_max: preferences.ageMax,
+    max_distance_km: preferences.maxDistanceKm,
+    practice_levels: preferences.practiceLevels,
+    family_statuses: preferences.familyStatuses,
+    origins: preferences.origins,
+    languages: preferences.languages,
+    educations: preferences.educations,
+    use_soft_filters: preferences.useSoftFilters,
+    set_filter_count: ADVANCED_FILTERS.filter(name => preferences[name].length > 0).length,
+  };
+  const row = await client.queryRow(
+    { name: 'countCandidates', text: 'SELECT count_candidates($1, $2, $3, $4) AS count' },
+    [viewerId, filters, today, limit],
+  );
+  return row.count;
+}
+
+/** Resolves to `{userId, hasSuperLikedViewer}` for those of `userIds` that are listed and unswiped. */
+export function findCandidateStatuses(client, { viewerId, userIds }) {
+  return client.queryRows(
+    `SELECT user_id,
+            EXISTS (
+              SELECT FROM swipes WHERE from_user = user_id AND to_user = $1 AND action = 'superlike'
+            ) AS has_super_liked_viewer
+     FROM get_listed_profiles($1)
+     WHERE user_id = ANY ($2)
+       AND user_id NOT IN (SELECT to_user FROM swipes WHERE from_user = $1 AND to_user = ANY ($2))`,
+    [viewerId, userIds],
+  );
+}
+
 /** Resolves to 'owner', 'match', 'listed' or null. */
 export async function findAccessLevel(client, { viewerId, userId }) {
   const row = await client.queryRow('SELECT get_access_level($1, $2) AS access_level', [
@@ -21,6 +64,11 @@ export async function findAccessLevel(client, { viewerId, userId }) {
     userId,
   ]);
   return row.accessLevel;
+}
+
+/** Resolves to whether `userId` is listed to `viewerId`, or is their match. */
+export async function isVisibleMember(client, { viewerId, userId }) {
+  return ['listed', 'match'].includes(await findAccessLevel(client, { viewerId, userId }));
 }
 
 /** Resolves to one row for each of `userIds`, in that order. It checks no visibility rule. */

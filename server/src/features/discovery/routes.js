@@ -1,9 +1,18 @@
-import { swipeSchema } from '@wiama/common/schemas/discovery.js';
+import {
+  candidateStatusSchema,
+  swipeChangeSchema,
+  swipeHistorySchema,
+  swipeSchema,
+} from '@wiama/common/schemas/discovery.js';
+import { preferenceChangesSchema } from '@wiama/common/schemas/preferences.js';
 import { Router } from 'express';
+import { decodeCursor } from '../../http/pagination.js';
+import { timeSortKeySchema } from '../../http/timeSortKeySchema.js';
 import { validateIdParameter, validateInput } from '../../http/validateInput.js';
 import { getVisibleProfile } from './publicProfiles.js';
-import { recordSwipe } from './recordSwipe.js';
-import { getDiscoveryPage } from './service.js';
+import { findCandidateStatuses } from './queries.js';
+import { getCandidateCount, getDiscoveryPage, getSwipeHistoryPage } from './service.js';
+import { changeSwipe, recordSwipe } from './swipes.js';
 
 export function createDiscoveryRouter(context) {
   const router = Router();
@@ -12,14 +21,38 @@ export function createDiscoveryRouter(context) {
     response.json(await getDiscoveryPage(context, request.user, request.query.cursor));
   });
 
+  router.post('/discovery/count', async (request, response) => {
+    const changes = validateInput(preferenceChangesSchema, request.body);
+    response.json({ candidateCount: await getCandidateCount(context, request.user, changes) });
+  });
+
+  router.post('/discovery/status', async (request, response) => {
+    const { userIds } = validateInput(candidateStatusSchema, request.body);
+    const viewerId = request.user.id;
+    const candidates = await findCandidateStatuses(context.database, { viewerId, userIds });
+    response.json({ candidates });
+  });
+
   router.get('/profiles/:userId', async (request, response) => {
     const userId = validateIdParameter(request, 'userId');
     response.json(await getVisibleProfile(context, request.user, userId));
   });
 
+  router.get('/swipes', async (request, response) => {
+    const { action } = validateInput(swipeHistorySchema, request.query);
+    const after = decodeCursor(request.query.cursor, timeSortKeySchema);
+    response.json(await getSwipeHistoryPage(context, request.user, { action, after }));
+  });
+
   router.post('/swipes', async (request, response) => {
     const swipe = validateInput(swipeSchema, request.body);
-    response.json(await recordSwipe(context, request.user.id, swipe));
+    response.json(await recordSwipe(context, { ...swipe, fromUser: request.user.id }));
+  });
+
+  router.put('/swipes/:userId', async (request, response) => {
+    const toUser = validateIdParameter(request, 'userId');
+    const { action } = validateInput(swipeChangeSchema, request.body);
+    response.json(await changeSwipe(context, { fromUser: request.user.id, toUser, action }));
   });
 
   return router;

@@ -1,9 +1,14 @@
+import { MAX_CANDIDATE_COUNT } from '@wiama/common/limits.js';
 import { formatLocalDate } from '../../time.js';
+import { mergePreferenceChanges } from '../preferences/service.js';
+import { recordActivity } from './activity.js';
 import { decryptCursor, encryptCursor } from './cursor.js';
+import { getProfilePage } from './getProfilePage.js';
 import { getPublicProfiles } from './publicProfiles.js';
-import { findCandidates } from './queries.js';
+import { countCandidates, findCandidates } from './queries.js';
 import { getQuota } from './quota.js';
 import { requireEligibleViewer } from './requireEligibleViewer.js';
+import { findOwnSwipes } from './swipeQueries.js';
 
 const PAGE_SIZE = 20;
 
@@ -20,6 +25,7 @@ export async function getDiscoveryPage(context, user, cursor) {
     getQuota(context, user),
     // findCandidates scans nothing for an ineligible viewer, so it need not wait for this check.
     requireEligibleViewer(database, user),
+    recordActivity(context, user.id),
   ]);
 
   const userIds = candidates.slice(0, PAGE_SIZE).map(candidate => candidate.userId);
@@ -29,4 +35,23 @@ export async function getDiscoveryPage(context, user, cursor) {
     hasNextPage ? encryptCursor(config, user.id, candidates[PAGE_SIZE - 1]) : null,
   ]);
   return { profiles, quota, nextCursor };
+}
+
+/** Resolves to the number of candidates that `user` would have after the preference `changes`. */
+export async function getCandidateCount({ clock, database }, user, changes) {
+  await requireEligibleViewer(database, user);
+  return countCandidates(database, {
+    viewerId: user.id,
+    preferences: await mergePreferenceChanges(database, user, changes),
+    today: formatLocalDate(clock.now(), user.timeZone),
+    limit: MAX_CANDIDATE_COUNT,
+  });
+}
+
+/** Resolves to the body of GET /swipes. The `action` 'like' includes Super Likes. */
+export function getSwipeHistoryPage(context, user, { action, after }) {
+  const isPass = action === 'pass';
+  return getProfilePage(context, user, limit =>
+    findOwnSwipes(context.database, { viewerId: user.id, isPass, after, limit }),
+  );
 }

@@ -1,6 +1,7 @@
 import { getReportedContentType } from '@wiama/common/reports.js';
 import { runWithUserLocks } from '../../database/runWithUserLocks.js';
 import { ApiError } from '../../http/ApiError.js';
+import { runFeatureHooks } from '../../runFeatureHooks.js';
 import { createNotification } from '../notifications/service.js';
 import { emitAccountChanged } from '../users/emitAccountChanged.js';
 import { findUser } from '../users/queries.js';
@@ -62,6 +63,7 @@ export async function decideItem(context, input) {
     } else if (notificationType) {
       await notifyMember(context, transaction, userId, { type: notificationType, reason });
     }
+    await runFeatureHooks(context, transaction, 'onVisibilityChanged', userId);
     emitAccountChanged(context, transaction, userId);
     const contentType = getContentType(input, item);
     await insertAuditEntry(transaction, {

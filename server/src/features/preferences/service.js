@@ -27,12 +27,20 @@ function validateAgeRange({ ageMin, ageMax }) {
   }
 }
 
+/** Resolves to the preferences of `user` with `changes`, or throws if the member may not set them. */
+export async function mergePreferenceChanges(client, user, changes) {
+  requirePremiumForAdvancedFilters(user, changes);
+  const preferences = { ...(await findPreferences(client, user.id)), ...changes };
+  validateAgeRange(preferences);
+  return preferences;
+}
+
 export async function changePreferences(context, userId, changes) {
   await runWithUserLocks(context.database, [userId], async transaction => {
     // The user is read under the lock, so a concurrent lapse cannot leave a filter set.
-    requirePremiumForAdvancedFilters(await findUser(transaction, userId), changes);
-    validateAgeRange({ ...(await findPreferences(transaction, userId)), ...changes });
-    await updatePreferences(transaction, userId, changes);
+    const user = await findUser(transaction, userId);
+    const preferences = await mergePreferenceChanges(transaction, user, changes);
+    await updatePreferences(transaction, userId, preferences);
     emitAccountChanged(context, transaction, userId);
   });
 }

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { runWithUserLocks } from '../../database/runWithUserLocks.js';
 import { readClearImage } from '../../images/imageFiles.js';
+import { runFeatureHooks } from '../../runFeatureHooks.js';
 import { createNotification } from '../notifications/service.js';
 import { emitAccountChanged } from '../users/emitAccountChanged.js';
 import { analyzeFrame } from './analyzeFrame.js';
@@ -60,6 +61,7 @@ export async function compareSelfie(context, { userId }) {
     if (assessment.isVerified) {
       await applySelfieDecision(transaction, { selfieId: selfie.id, isApproved: true });
       await createNotification(context, transaction, userId, { type: 'selfie_verified' });
+      await runFeatureHooks(context, transaction, 'onVisibilityChanged', userId);
       emitAccountChanged(context, transaction, userId);
     }
   });
