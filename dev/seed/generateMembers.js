@@ -1,5 +1,6 @@
 import { subDays } from 'date-fns/subDays';
 import { formatLocalDate } from '../../server/src/time.js';
+import { createAnswerGenerator } from './createAnswerGenerator.js';
 import { createRandom } from './createRandom.js';
 import { PROFILE_TEXTS } from './profileTexts.js';
 import { REGIONS } from './regions.js';
@@ -7,6 +8,8 @@ import { DIETS, EDUCATIONS, MARRIAGE_TIMELINES, PRAYERS, PRIORITIES } from '@wia
 
 const RANDOM_SEED = 7;
 const FAMILY_STATUS_SAMPLE = [...Array(8).fill('never_married'), 'divorced', 'with_children'];
+// A woman and a man have only a bio, and two others not even that, so every card layout occurs.
+const SPARSE_ANSWERS_BY_MEMBER_INDEX = { 30: {}, 31: {}, 40: { bio: '' }, 41: { bio: '' } };
 
 export function getBirthDate(age, now) {
   return formatLocalDate(subDays(now, Math.round(age * 365.25)), 'UTC');
@@ -42,6 +45,7 @@ function generateProfile({ random, region, gender, pickFirstName, now }) {
 /** Returns the same `{subject, user, profile, photoCount}` descriptions on every call. */
 export function generateMembers(now) {
   const random = createRandom(RANDOM_SEED);
+  const generateAnswers = createAnswerGenerator();
   const useCountByNameList = new Map();
 
   // Names are assigned round-robin, so that they repeat as late as possible.
@@ -54,10 +58,13 @@ export function generateMembers(now) {
   return REGIONS.flatMap((region, regionIndex) =>
     Array.from({ length: region.memberCount }, (_value, memberIndex) => {
       const gender = memberIndex % 2 === 0 ? 'female' : 'male';
+      const profile = generateProfile({ random, region, gender, pickFirstName, now });
+      const answers =
+        SPARSE_ANSWERS_BY_MEMBER_INDEX[memberIndex] ?? generateAnswers(profile, region.locale);
       return {
         subject: `seed-${regionIndex}-${memberIndex}`,
         user: { locale: region.locale, timeZone: region.timeZone },
-        profile: generateProfile({ random, region, gender, pickFirstName, now }),
+        profile: { ...profile, ...answers },
         photoCount: memberIndex < 12 && regionIndex === 0 ? 3 : 1,
       };
     }),

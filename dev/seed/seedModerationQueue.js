@@ -16,14 +16,14 @@ const SELFIE_RESULTS = [
 export const APPLICANT_COUNT = SELFIE_RESULTS.length;
 
 async function seedApplicant(context, member, selfieResult, createdAt) {
-  const { firstName, birthDate, gender, profession, bio } = member.profile;
+  const { firstName, birthDate, gender, profession, bio, prompts } = member.profile;
   const [photo, frontFrame, poseFrame] = await createPortraitPhotos(member.subject, gender, 3);
   const { userId } = await insertMember(context, {
     ...member,
     profile: { ...member.profile, verification: 'pending', moderation: 'pending' },
     photos: [{ ...photo, moderation: 'pending', createdAt }],
   });
-  const revision = { userId, firstName, birthDate, gender, profession, bio, createdAt };
+  const revision = { userId, firstName, birthDate, gender, profession, bio, prompts, createdAt };
   await insertRow(context.database, 'profile_revisions', revision);
 
   const id = randomUUID();

@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
+import { profileSchema } from '@wiama/common/schemas/profile.js';
+import { generateMembers } from '../../../dev/seed/generateMembers.js';
 import { seedDatabase } from '../../../dev/seed/seedDatabase.js';
 import { fetchAllProfiles } from '../support/discoveryRequests.js';
 import { signInMember } from '../support/factories.js';
@@ -38,6 +40,26 @@ describe('development seed', () => {
       assert.equal((await http.get('/matches')).data.matches.length, 5);
     });
   }
+
+  for (const subject of ['yusuf', 'salma', 'premium', 'moderator']) {
+    it(`repeats no quotation on the first 25 cards of dev:${subject}`, async () => {
+      const profiles = await fetchAllProfiles(await signInMember(server, subject), '/discovery');
+
+      const quotations = profiles.slice(0, 25).map(({ prompts, bio }) => prompts[0]?.answer ?? bio);
+
+      assert.equal(new Set(quotations).size, 25);
+    });
+  }
+
+  it('generates only prompts and plans that the API accepts', () => {
+    const schema = profileSchema.pick(['prompts', 'marriagePlans']);
+
+    const invalidMembers = generateMembers(server.clock.now()).filter(
+      ({ profile }) => !schema.isValidSync(profile),
+    );
+
+    assert.deepEqual(invalidMembers, []);
+  });
 
   it('adds no member on a second run', async () => {
     await seedDatabase(server.context);
