@@ -3,17 +3,22 @@ import englishCountryNames from 'i18n-iso-countries/langs/en.json';
 import frenchCountryNames from 'i18n-iso-countries/langs/fr.json';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { OPTION_ICON_NAMES } from '../constants/optionIcons.js';
 import { COUNTRY_CODES } from '@wiama/common/countryCodes.js';
 import {
+  CHILDREN_STATUSES,
   DIETS,
   EDUCATIONS,
   FAMILY_STATUSES,
   GENDERS,
+  HEAD_COVERINGS,
   MARRIAGE_TIMELINES,
   MODERATION_REASONS,
   PRACTICE_LEVELS,
   PRAYERS,
   PRIORITIES,
+  SMOKING_FREQUENCIES,
+  TRADITIONS,
 } from '@wiama/common/enums.js';
 import { LANGUAGE_CODES } from '@wiama/common/languageCodes.js';
 
@@ -29,6 +34,11 @@ const VALUES_BY_FIELD = {
   priorities: PRIORITIES,
   education: EDUCATIONS,
   familyStatus: FAMILY_STATUSES,
+  tradition: TRADITIONS,
+  isConvert: [false, true],
+  headCovering: HEAD_COVERINGS,
+  smoking: SMOKING_FREQUENCIES,
+  childrenStatus: CHILDREN_STATUSES,
   languages: LANGUAGE_CODES,
   origins: COUNTRY_CODES,
   moderationReason: MODERATION_REASONS,
@@ -55,6 +65,8 @@ export function useOptions() {
       const options = VALUES_BY_FIELD[field].map(value => ({
         value,
         label: getOptionLabel(field, value, gender),
+        iconName: OPTION_ICON_NAMES[field]?.[value],
+        description: field === 'practiceLevel' ? t(`options.practiceDescription.${value}`) : null,
       }));
       if (ALPHABETICAL_FIELDS.includes(field)) {
         const collator = new Intl.Collator(locale);

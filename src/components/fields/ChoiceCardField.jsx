@@ -6,7 +6,10 @@ import { Icon } from '../Icon.jsx';
 import { Touchable } from '../Touchable.jsx';
 import { Field } from './Field.jsx';
 
-/** Cards that choose one of `options`. Other props are those of Field. */
+/**
+ * Cards that choose one of `options`, each `{value, label, description?}`. Other props are those of
+ * Field.
+ */
 export function ChoiceCardField({ options, value, isHorizontal, onChange, ...fieldProps }) {
   const { styles } = useTheme(createStyles);
   return (
@@ -18,19 +21,31 @@ export function ChoiceCardField({ options, value, isHorizontal, onChange, ...fie
       >
         {options.map(option => {
           const isSelected = option.value === value;
+          const [color, descriptionColor] = isSelected
+            ? ['onFill', 'onFill']
+            : ['text', 'textSecondary'];
           return (
             <Touchable
               key={option.value}
               role="radio"
               label={option.label}
+              accessibilityHint={option.description}
               aria-checked={isSelected}
               onPress={() => onChange(option.value)}
               style={[styles.card, isHorizontal && styles.fill, isSelected && styles.selectedCard]}
             >
-              <AppText color={isSelected ? 'onFill' : 'text'} style={styles.fill}>
-                {option.label}
-              </AppText>
-              {isSelected && <Icon name="checkmark" color="onFill" />}
+              <View style={styles.fill}>
+                <AppText variant={option.description ? 'bodyBold' : 'body'} color={color}>
+                  {option.label}
+                </AppText>
+                {option.description && (
+                  <AppText variant="secondary" color={descriptionColor}>
+                    {option.description}
+                  </AppText>
+                )}
+              </View>
+              {/* It always takes its space, so that selecting a card does not rewrap its text. */}
+              <Icon name="checkmark" color={isSelected ? 'onFill' : 'transparent'} />
             </Touchable>
           );
         })}

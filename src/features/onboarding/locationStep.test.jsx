@@ -59,6 +59,18 @@ describe('the location step', () => {
     expect(await waitForSavedLocation(app)).toEqual({ cityId: 2980052 });
   });
 
+  it('keeps the saved city in view after a timeout', async () => {
+    const app = await openLocationStep();
+    await pressControl('Use my location');
+    await screen.findByText('Lyon');
+    app.services.location.findPosition.mockResolvedValueOnce(null);
+
+    await pressControl('Use my location');
+
+    await screen.findByText('Location not found');
+    expect(screen.getByText('Lyon')).toBeOnTheScreen();
+  });
+
   it('ignores a position that arrives after a city is chosen', async () => {
     const app = await openLocationStep();
     let resolvePosition;

@@ -1,9 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { registerCleanup } from '../../../test/cleanups.js';
 import { createErrorBody } from '../../../test/createFakeApi.js';
 import { createAccount, USER_ID } from '../../../test/fixtures/account.js';
 import { createNewAccount } from '../../../test/fixtures/profile.js';
 import { pressControl, renderApp } from '../../../test/renderApp.jsx';
+import { emitAccountChange } from '../../../test/renderMyProfile.js';
 
 const DRAFT_KEY = `account:${USER_ID}:onboardingDraft`;
 const ONBOARDING_USER = { status: 'onboarding' };
@@ -75,6 +77,21 @@ describe('the identity step', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent(expectedMessage);
   });
 
+  it('accepts an 18th birthday that starts while the step is open', async () => {
+    const app = await openIdentityStep();
+    const nextYear = new Date().getFullYear() + 1;
+    await submitIdentity(`1/1/${nextYear - 18}`);
+    await screen.findByText('You must be 18 or over to join Wiama.');
+    jest.useFakeTimers({ now: new Date(nextYear, 0, 1, 12), advanceTimers: true });
+    registerCleanup(jest.useRealTimers);
+    app.setAppState('active');
+
+    await pressControl('Continue');
+
+    const { birthDate } = await waitForRequestBody(app, 'PATCH /me/profile');
+    expect(birthDate).toBe(`${nextYear - 18}-01-01`);
+  });
+
   it("shows the server's error beside its field", async () => {
     await openIdentityStep(createErrorBody('validation_failed', { birthDate: 'under_age' }));
 
@@ -93,6 +110,49 @@ describe('the faith step', () => {
 
     expect(await screen.findByRole('alert')).toHaveTextContent('Tick this box to continue.');
     expect(app.api.getRequests('PATCH /me/profile')).toEqual([]);
+  });
+});
+
+describe('the background step', () => {
+  const account = createAccount({ user: ONBOARDING_USER, profile: { profession: null, bio: '' } });
+
+  async function fillBackgroundStep() {
+    const app = await renderApp({ account, responses: { 'PATCH /me/profile': account } });
+    await enterText('Profession', 'Nurse');
+    await screen.findByDisplayValue('Nurse');
+    return app;
+  }
+
+  it('continues without an answer to the offered prompt', async () => {
+    const app = await fillBackgroundStep();
+
+    await pressControl('Continue');
+
+    expect(await waitForRequestBody(app, 'PATCH /me/profile')).toEqual({ profession: 'Nurse' });
+  });
+
+  it('sends a prompt answer typed before a restart', async () => {
+    const app = await fillBackgroundStep();
+    await enterText('A Friday in our home would be…', 'A long lunch');
+    await screen.findByDisplayValue('A long lunch');
+    await app.restartApp();
+
+    await pressControl('Continue');
+
+    const { prompts } = await waitForRequestBody(app, 'PATCH /me/profile');
+    expect(prompts).toEqual([{ promptId: 'friday_at_home', answer: 'A long lunch' }]);
+  });
+
+  it('replaces a restored draft with the bio that another phone saves', async () => {
+    const app = await fillBackgroundStep();
+    await enterText('About me', 'Draft');
+    await screen.findByDisplayValue('Draft');
+    await app.restartApp();
+    await screen.findByDisplayValue('Draft');
+
+    await emitAccountChange(app, createAccount({ user: ONBOARDING_USER }));
+
+    expect(await screen.findByDisplayValue('Happiest outdoors.')).toBeOnTheScreen();
   });
 });
 
@@ -160,6 +220,19 @@ describe('the preferences step', () => {
 
     const body = await waitForRequestBody(app, 'PATCH /me/preferences');
     expect(body).toEqual({ ageMin: 18, ageMax: 26, maxDistanceKm: 50 });
+  });
+
+  it('suggests ages for a birth date corrected after the distance was moved', async () => {
+    const app = await openPreferencesStep();
+    fireEvent(await screen.findByLabelText('Distance'), 'accessibilityAction', {
+      nativeEvent: { actionName: 'increment' },
+    });
+    await screen.findByText('Within 75 km of Lyon');
+    const birthDate = `${new Date().getFullYear() - 40}-01-01`;
+
+    await emitAccountChange(app, createAccount({ user: ONBOARDING_USER, profile: { birthDate } }));
+
+    expect(await screen.findByText('Aged 34 to 46')).toBeOnTheScreen();
   });
 
   it('removes the draft from the phone when onboarding completes', async () => {

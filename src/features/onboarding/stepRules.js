@@ -4,7 +4,7 @@ import { PROFILE_SECTIONS } from '../profile/profileSections.js';
 export const FIELD_NAMES_BY_STEP = {
   identity: [...PROFILE_SECTIONS.identity.fieldNames, 'hasAcceptedTerms'],
   faith: [...PROFILE_SECTIONS.faith.fieldNames, 'hasSensitiveDataConsent'],
-  background: PROFILE_SECTIONS.background.fieldNames,
+  background: [...PROFILE_SECTIONS.background.fieldNames, 'prompts'],
   photos: ['photos'],
   location: ['location'],
   preferences: [],

@@ -8,6 +8,10 @@ export function getPhotoStatus(photo, photos) {
   return photo === findMainPhoto(photos) ? 'main' : photo.moderation;
 }
 
+export function areAllPhotosRejected(photos) {
+  return photos.every(photo => photo.moderation === 'rejected');
+}
+
 export function isOnlyApprovedPhoto(photos, photoId) {
   const approvedPhotos = photos.filter(photo => photo.moderation === 'approved');
   return approvedPhotos.length === 1 && approvedPhotos[0].id === photoId;

@@ -20,6 +20,10 @@ export function useDiscardRevision() {
   return useAccountMutation(httpClient => httpClient.delete('/me/profile/revision'));
 }
 
+export function useResubmitRevision() {
+  return useAccountMutation(httpClient => httpClient.post('/me/profile/revision'));
+}
+
 /** Searches cities. The previous results stay on screen while the next ones load. */
 export function useCitySearch(query) {
   const { httpClient } = useServices();

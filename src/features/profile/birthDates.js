@@ -1,5 +1,5 @@
-import { lightFormat } from 'date-fns/lightFormat';
 import { formatDate } from '../../i18n/i18n.js';
+import { convertToAsciiDigits } from './convertToAsciiDigits.js';
 
 /** The boxes of the birth date field, in the order of entry. */
 export const DATE_PARTS = [
@@ -8,21 +8,11 @@ export const DATE_PARTS = [
   { name: 'year', digitCount: 4 },
 ];
 
-// The zero of the Arabic-Indic, Persian, Devanagari and Bengali keypads.
-const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6];
 const WHOLE_DATE_PATTERNS = [
   /^(?<day>\d\d?)\D+(?<month>\d\d?)\D+(?<year>\d{2,4})$/,
   /^(?<year>\d{4})\D+(?<month>\d\d?)\D+(?<day>\d\d?)$/,
   /^(?<day>\d\d)(?<month>\d\d)(?<year>\d{4})$/,
 ];
-
-function convertToAsciiDigits(text) {
-  return text.replace(/\p{Nd}/gu, digit => {
-    const codePoint = digit.codePointAt(0);
-    const zero = ZERO_CODE_POINTS.find(start => codePoint >= start && codePoint <= start + 9);
-    return zero ? String(codePoint - zero) : digit;
-  });
-}
 
 function joinDate({ year, month, day }) {
   return year || month || day ? `${year}-${month}-${day}` : '';
@@ -51,11 +41,6 @@ export function applyDateInput(date, part, text) {
     date: joinDate({ ...splitDate(date), [part.name]: digits }),
     isPartComplete: digits.length === part.digitCount || /\d\D$/.test(asciiText),
   };
-}
-
-/** Returns the phone's calendar date as YYYY-MM-DD. */
-export function getToday() {
-  return lightFormat(new Date(), 'yyyy-MM-dd');
 }
 
 export function formatBirthDate(birthDate) {

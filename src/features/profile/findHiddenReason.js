@@ -1,8 +1,14 @@
+import { areAllPhotosRejected } from '../photos/photoRules.js';
+
 /**
  * Returns why other members cannot find the owner of `account`, or null if they can. Reasons that
  * the member can act on come before those that only need a moderator.
  */
 export function findHiddenReason({ user, profile, photos }) {
+  // A selfie is compared with the photos, so they come first.
+  if (areAllPhotosRejected(photos)) {
+    return 'photosRejected';
+  }
   if (profile.verification === 'none') {
     return 'selfieMissing';
   }
@@ -11,9 +17,6 @@ export function findHiddenReason({ user, profile, photos }) {
   }
   if (profile.moderation === 'rejected') {
     return 'profileRejected';
-  }
-  if (photos.every(photo => photo.moderation === 'rejected')) {
-    return 'photosRejected';
   }
   if (user.isPaused) {
     return 'paused';

@@ -26,6 +26,15 @@ describe('findHiddenReason', () => {
     expect(findHiddenReason(account)).toBe('photosRejected');
   });
 
+  it('returns photosRejected before selfieMissing', () => {
+    const account = createAccount({
+      profile: { verification: 'none' },
+      photos: createPhotos('rejected'),
+    });
+
+    expect(findHiddenReason(account)).toBe('photosRejected');
+  });
+
   it('returns null when one of several photos is approved', () => {
     expect(
       findHiddenReason(createAccount({ photos: createPhotos('rejected', 'approved') })),

@@ -1,31 +1,35 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { createErrorBody } from '../../../test/createFakeApi.js';
 import { createAccount, createOwnPhoto, USER_ID } from '../../../test/fixtures/account.js';
 import { createProfile } from '../../../test/fixtures/discovery.js';
-import { pressControl, renderApp } from '../../../test/renderApp.jsx';
+import { pressControl } from '../../../test/renderApp.jsx';
+import {
+  emitAccountChange,
+  openMyProfile,
+  openSectionEditor,
+  SAVE_ROUTE,
+  saveSection,
+} from '../../../test/renderMyProfile.js';
 
 const REJECTED_EDIT = {
   bio: 'Call me',
   revisionStatus: 'rejected',
   unpublishedFields: ['bio'],
+  rejectedFields: ['bio'],
   rejectReason: 'contact_details',
   rejectNote: 'No phone number.',
 };
 
-async function openMyProfile(accountOverrides, responses) {
-  const app = await renderApp({ account: createAccount(accountOverrides), responses });
-  await pressControl('Profile', 'tab');
-  await screen.findByRole('heading', { name: 'Photos' });
-  return app;
-}
-
 async function editBio(bio, saveResponse) {
-  const app = await openMyProfile({}, { 'PATCH /me/profile': saveResponse });
-  await pressControl('Edit profile');
-  await pressControl('Edit: Background');
+  const app = await openSectionEditor('Background');
+  app.api.setResponse(SAVE_ROUTE, saveResponse);
   fireEvent.changeText(await screen.findByLabelText('About me'), bio);
   await screen.findByDisplayValue(bio);
   return app;
+}
+
+function pressOwnGender(name) {
+  fireEvent.press(within(screen.getByLabelText('I am')).getByRole('radio', { name }));
 }
 
 describe('My profile', () => {
@@ -88,13 +92,34 @@ describe('See how others see me', () => {
     ['pending', 'Edited bio'],
   ])('shows an edited profile that is %s with "%s"', async (moderation, expectedBio) => {
     await openMyProfile(
-      { profile: { moderation, bio: 'Edited bio', revisionStatus: 'pending' } },
+      {
+        profile: {
+          moderation,
+          bio: 'Edited bio',
+          revisionStatus: 'pending',
+          unpublishedFields: ['bio'],
+        },
+      },
       { [`GET /profiles/${USER_ID}`]: createProfile({ userId: USER_ID, bio: 'Stored bio' }) },
     );
 
     await pressControl('See how others see me');
 
     expect(await screen.findByText(expectedBio)).toBeOnTheScreen();
+  });
+
+  it('keeps the corrected text when it is approved', async () => {
+    const app = await openMyProfile(
+      { profile: { moderation: 'pending', bio: 'Corrected bio', revisionStatus: 'pending' } },
+      { [`GET /profiles/${USER_ID}`]: createProfile({ userId: USER_ID, bio: 'Rejected bio' }) },
+    );
+    await pressControl('See how others see me');
+    await screen.findByText('Corrected bio');
+
+    await emitAccountChange(app, createAccount({ profile: { bio: 'Corrected bio' } }));
+
+    await screen.findByText(/^This is your profile before a match/);
+    expect(screen.getByText('Corrected bio')).toBeOnTheScreen();
   });
 });
 
@@ -155,6 +180,66 @@ describe('Edit profile', () => {
     expect(await screen.findByText(/Contact details\. .*“No phone number\.”/)).toBeOnTheScreen();
   });
 
+  it('marks only the rejected field as not approved', async () => {
+    await openMyProfile({
+      profile: { ...REJECTED_EDIT, unpublishedFields: ['profession', 'bio'] },
+    });
+
+    await pressControl('Edit profile, Not approved');
+
+    await screen.findByText('Not sent yet');
+    expect(screen.getAllByText('Not approved')).toHaveLength(1);
+  });
+
+  it('resubmits unchanged text after a confirmation', async () => {
+    const pendingAccount = createAccount({ profile: { revisionStatus: 'pending' } });
+    await openMyProfile(
+      { profile: REJECTED_EDIT },
+      { 'POST /me/profile/revision': pendingAccount },
+    );
+    await pressControl('Edit profile, Not approved');
+    await pressControl('Send again as it is');
+
+    await pressControl('Send for review');
+
+    expect(await screen.findByText('Your changes are in review')).toBeOnTheScreen();
+  });
+
+  it('keeps seekingGender when the selected gender is pressed', async () => {
+    const app = await openSectionEditor('Basics', { seekingGender: 'male' });
+
+    pressOwnGender('A man');
+
+    expect(await saveSection(app)).toEqual({});
+  });
+
+  it('sends an unchanged seekingGender with a changed gender', async () => {
+    const app = await openSectionEditor('Basics', { seekingGender: 'male' });
+
+    pressOwnGender('A woman');
+
+    expect(await saveSection(app)).toEqual({ gender: 'female', seekingGender: 'male' });
+  });
+
+  it('sends only the typed bio after another phone saves the section', async () => {
+    const app = await editBio('New bio', createAccount());
+
+    await emitAccountChange(app, createAccount({ profile: { profession: 'Nurse', bio: 'Other' } }));
+
+    await screen.findByDisplayValue('Nurse');
+    expect(await saveSection(app)).toEqual({ bio: 'New bio' });
+  });
+
+  it('sends a reverted bio after a save whose result is unknown', async () => {
+    const app = await editBio('New bio', createErrorBody('internal_error'));
+    await pressControl('Save');
+    await screen.findByRole('button', { name: 'Retry' });
+
+    fireEvent.changeText(screen.getByLabelText('About me'), 'Happiest outdoors.');
+
+    expect(await saveSection(app)).toEqual({ bio: 'Happiest outdoors.' });
+  });
+
   it('restores the approved text after a confirmation', async () => {
     await openMyProfile(
       { profile: REJECTED_EDIT },
@@ -166,5 +251,23 @@ describe('Edit profile', () => {
     await pressControl('Restore');
 
     expect(await screen.findByText('Happiest outdoors.')).toBeOnTheScreen();
+  });
+});
+
+describe('an unverified member whose every photo is rejected', () => {
+  const overrides = {
+    profile: { verification: 'none' },
+    photos: [createOwnPhoto({ moderation: 'rejected', rejectReason: 'no_face' })],
+  };
+
+  it.each([
+    ['Selfie verification', 'button'],
+    ['Discover', 'tab'],
+  ])('is asked for a photo by %s', async (name, role) => {
+    await openMyProfile(overrides);
+
+    await pressControl(name, role);
+
+    expect(await screen.findByText('First, a new photo')).toBeOnTheScreen();
   });
 });

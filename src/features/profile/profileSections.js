@@ -1,12 +1,31 @@
+import { countMarriagePlans, countPrompts } from './answerCounts.js';
 import { BackgroundFields } from './fields/BackgroundFields.jsx';
+import { FactFields } from './fields/FactFields.jsx';
 import { FaithFields } from './fields/FaithFields.jsx';
 import { IdentityFields } from './fields/IdentityFields.jsx';
+import { MarriagePlanFields } from './fields/MarriagePlanFields.jsx';
+import { PromptFields } from './fields/PromptFields.jsx';
+import { FACT_FIELDS } from '@wiama/common/enums.js';
 
-/** The groups of fields that both onboarding and Edit profile show. */
+/**
+ * The groups of fields, in the order of Edit profile. `hasCards` selects the grouped background,
+ * and `countAnswers(values)` gives the header's counter.
+ */
 export const PROFILE_SECTIONS = {
   identity: {
     Fields: IdentityFields,
     fieldNames: ['firstName', 'birthDate', 'gender', 'seekingGender'],
+  },
+  prompts: {
+    Fields: PromptFields,
+    fieldNames: ['prompts'],
+    countAnswers: countPrompts,
+  },
+  marriagePlans: {
+    Fields: MarriagePlanFields,
+    fieldNames: ['marriagePlans'],
+    hasCards: true,
+    countAnswers: countMarriagePlans,
   },
   faith: {
     Fields: FaithFields,
@@ -15,5 +34,9 @@ export const PROFILE_SECTIONS = {
   background: {
     Fields: BackgroundFields,
     fieldNames: ['profession', 'education', 'languages', 'origins', 'familyStatus', 'bio'],
+  },
+  facts: {
+    Fields: FactFields,
+    fieldNames: FACT_FIELDS,
   },
 };

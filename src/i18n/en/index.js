@@ -5,6 +5,7 @@ export { default as discovery } from './discovery.json';
 export { default as errors } from './errors.json';
 export { default as legal } from './legal.json';
 export { default as likes } from './likes.json';
+export { default as marriagePlans } from './marriagePlans.json';
 export { default as matches } from './matches.json';
 export { default as moderation } from './moderation.json';
 export { default as notifications } from './notifications.json';

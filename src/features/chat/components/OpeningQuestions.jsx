@@ -5,21 +5,33 @@ import { Icon } from '../../../components/Icon.jsx';
 import { Touchable } from '../../../components/Touchable.jsx';
 import { RADII, SIZES, SPACING } from '../../../constants/theme.js';
 import { useTheme } from '../../../theme/useTheme.js';
+import { useAccount } from '../../account/api.js';
+import { useProfile } from '../../publicProfile/api.js';
 import { RingedAvatar } from './RingedAvatar.jsx';
 import { PRIORITIES } from '@wiama/common/enums.js';
+import { compareMarriagePlans } from '@wiama/common/marriagePlans.js';
 
 const QUESTION_COUNT = 3;
 // They complete the list of a pair with fewer than three shared priorities.
 const GENERAL_TOPICS = ['meaning', 'qualities', 'relatives'];
 
+/** Returns the translation keys of the questions. The first is a marriage plan to discuss, if any. */
+function useQuestionKeys({ member, sharedPriorities }) {
+  const ownPlans = useAccount(account => account.profile.marriagePlans);
+  const memberPlans = useProfile(member.userId).data?.marriagePlans ?? {};
+  const { questionsToDiscuss } = compareMarriagePlans(ownPlans, memberPlans);
+  const knownPriorities = sharedPriorities.filter(priority => PRIORITIES.includes(priority));
+  return [
+    ...questionsToDiscuss.slice(0, 1).map(question => `marriagePlans.${question}.opener`),
+    ...[...knownPriorities, ...GENERAL_TOPICS].map(topic => `chat.openers.questions.${topic}`),
+  ].slice(0, QUESTION_COUNT);
+}
+
 /** Fills an empty chat with three questions about marriage. */
 export function OpeningQuestions({ chat, onSelectQuestion }) {
   const { t } = useTranslation();
   const { styles } = useTheme(createStyles);
-  const knownPriorities = chat.sharedPriorities.filter(priority => PRIORITIES.includes(priority));
-  const questions = [...knownPriorities, ...GENERAL_TOPICS]
-    .slice(0, QUESTION_COUNT)
-    .map(topic => t(`chat.openers.questions.${topic}`));
+  const questions = useQuestionKeys(chat).map(key => t(key));
 
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>

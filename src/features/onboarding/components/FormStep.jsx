@@ -1,22 +1,32 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText.jsx';
 import { LegalLinks } from '../../../components/LegalLinks.jsx';
 import { useOnSuccess } from '../../../services/http/useOnSuccess.js';
+import { useAccount } from '../../account/api.js';
 import { FormField, ProfileForm } from '../../profile/fields/ProfileForm.jsx';
+import { PromptListField } from '../../profile/fields/PromptListField.jsx';
 import { useProfileForm } from '../../profile/hooks/useProfileForm.js';
 import { PROFILE_SECTIONS } from '../../profile/profileSections.js';
+import { createFormDraft, getUnsavedValues } from '../formDraft.js';
 import { FIELD_NAMES_BY_STEP } from '../stepRules.js';
 import { AgreementField } from './AgreementField.jsx';
 import { StepTitle } from './StepTitle.jsx';
 
-/** The step of one of PROFILE_SECTIONS, followed by the agreement that its answers need. */
+/** The step of one of PROFILE_SECTIONS, followed by an agreement or by one prompt. */
 export function FormStep({ stepName, draftValues, onDraftChange, onSaved }) {
   const { t } = useTranslation();
   const { Fields } = PROFILE_SECTIONS[stepName];
-  const profileForm = useProfileForm(FIELD_NAMES_BY_STEP[stepName], draftValues);
+  const profile = useAccount(account => account.profile);
+  const [initialDraft] = useState(draftValues);
+  const profileForm = useProfileForm(
+    FIELD_NAMES_BY_STEP[stepName],
+    getUnsavedValues(initialDraft, profile),
+  );
   const { subscribe } = profileForm.form;
-  const handleFormChange = useEffectEvent(({ values }) => onDraftChange(values));
+  const handleFormChange = useEffectEvent(({ values }) =>
+    onDraftChange(createFormDraft(values, profile)),
+  );
 
   useEffect(
     () => subscribe({ formState: { values: true }, callback: state => handleFormChange(state) }),
@@ -43,6 +53,16 @@ export function FormStep({ stepName, draftValues, onDraftChange, onSaved }) {
             {t('onboarding.consentNote')}
           </AppText>
         </FormField>
+      )}
+      {stepName === 'background' && (
+        <FormField
+          name="prompts"
+          component={PromptListField}
+          label={t('profile.sections.prompts')}
+          detail={t('profile.optional')}
+          hint={t('onboarding.promptHint')}
+          maxCount={1}
+        />
       )}
     </ProfileForm>
   );

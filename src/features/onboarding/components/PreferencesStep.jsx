@@ -6,8 +6,8 @@ import { useOnSuccess } from '../../../services/http/useOnSuccess.js';
 import { useAccount } from '../../account/api.js';
 import { useUpdatePreferences } from '../../preferences/api.js';
 import { RangeFields } from '../../preferences/components/RangeFields.jsx';
-import { getToday } from '../../profile/birthDates.js';
 import { IllustratedCard } from '../../profile/components/IllustratedCard.jsx';
+import { useTodayDate } from '../../profile/hooks/useTodayDate.js';
 import { useCompleteOnboarding } from '../api.js';
 import { findStepOfFields } from '../stepRules.js';
 import { StepLayout } from './StepLayout.jsx';
@@ -16,8 +16,8 @@ import { MAX_AGE, MIN_AGE } from '@wiama/common/limits.js';
 
 const SUGGESTED_AGE_DIFFERENCE = 6;
 
-function suggestRanges({ profile, preferences }) {
-  const age = calculateAge(profile.birthDate, getToday());
+function suggestRanges({ profile, preferences }, today) {
+  const age = calculateAge(profile.birthDate, today);
   return {
     ageMin: Math.max(age - SUGGESTED_AGE_DIFFERENCE, MIN_AGE),
     ageMax: Math.min(age + SUGGESTED_AGE_DIFFERENCE, MAX_AGE),
@@ -30,7 +30,10 @@ export function PreferencesStep({ draftValues, onDraftChange, onMissingStep }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const account = useAccount();
-  const [ranges, setRanges] = useState(() => draftValues ?? suggestRanges(account));
+  const today = useTodayDate();
+  // Only what the member has moved is kept, so the suggested ages follow a corrected birth date.
+  const [chosenRanges, setChosenRanges] = useState(draftValues);
+  const ranges = { ...suggestRanges(account, today), ...chosenRanges };
   const updatePreferences = useUpdatePreferences();
   const completeOnboarding = useCompleteOnboarding({
     onError(error) {
@@ -41,9 +44,13 @@ export function PreferencesStep({ draftValues, onDraftChange, onMissingStep }) {
   });
   useOnSuccess(updatePreferences.isSuccess, completeOnboarding.mutate);
 
-  function handleChange(changedRanges) {
-    setRanges(changedRanges);
-    onDraftChange(changedRanges);
+  function handleChange({ ageMin, ageMax, maxDistanceKm }) {
+    const hasChangedAges = ageMin !== ranges.ageMin || ageMax !== ranges.ageMax;
+    const nextRanges = hasChangedAges
+      ? { ageMin, ageMax, maxDistanceKm }
+      : { ...chosenRanges, maxDistanceKm };
+    setChosenRanges(nextRanges);
+    onDraftChange(nextRanges);
   }
 
   return (

@@ -1,12 +1,13 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
-import { Badge } from '../../../components/Badge.jsx';
 import { MemberText } from '../../../components/MemberText.jsx';
 import { SPACING } from '../../../constants/theme.js';
 import { useTheme } from '../../../theme/useTheme.js';
 
-/** A label and its answer, which wraps below it when long. `badge` holds the props of a Badge. */
-export function AnswerRow({ label, answer, badge }) {
+/** A label and its answer, which wraps below it when long. `children` follow the label. */
+export function AnswerRow({ label, answer, children }) {
+  const { t } = useTranslation();
   const { styles } = useTheme(createStyles);
   return (
     <View accessible style={styles.row}>
@@ -14,9 +15,9 @@ export function AnswerRow({ label, answer, badge }) {
         <AppText variant="secondary" color="textSecondary">
           {label}
         </AppText>
-        {badge && <Badge {...badge} style={styles.badge} />}
+        {children}
       </View>
-      <MemberText style={styles.answer}>{answer}</MemberText>
+      <MemberText style={styles.answer}>{answer || t('profile.edit.noAnswer')}</MemberText>
     </View>
   );
 }
@@ -33,7 +34,6 @@ const createStyles = colors => ({
     borderTopWidth: 1,
     borderTopColor: colors.separator,
   },
-  label: { flexDirection: 'row', alignItems: 'center', gap: SPACING.s },
-  badge: { paddingVertical: 2 },
+  label: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.s },
   answer: { flexShrink: 1 },
 });

@@ -11,10 +11,42 @@ import { useLocationEditor } from '../hooks/useLocationEditor.js';
 import { CitySearchSheet } from './CitySearchSheet.jsx';
 import { IllustratedCard } from './IllustratedCard.jsx';
 
+/** The saved `city`, which stays in view beside the `failure` of a later position request. */
+function LocationStatus({ city, failure }) {
+  const { t } = useTranslation();
+  const { permissions } = useServices();
+  const cityCard = (
+    <IllustratedCard
+      iconName="location"
+      title={city}
+      caption={t(city ? 'profile.location.shownTown' : 'profile.location.noTown')}
+    />
+  );
+  if (!failure) {
+    return cityCard;
+  }
+
+  const title = t(`profile.location.failures.${failure}.title`);
+  const message = t(`profile.location.failures.${failure}.message`);
+  const action = failure === 'blocked' && {
+    label: t('common.openSettings'),
+    onPress: permissions.openSettings,
+  };
+  return city ? (
+    <>
+      {cityCard}
+      <Notice iconName="compass" title={title} message={message} action={action} />
+    </>
+  ) : (
+    <IllustratedCard iconName="compass" title={title} caption={message}>
+      {action && <Button variant="text" {...action} />}
+    </IllustratedCard>
+  );
+}
+
 /** Shows the member's town, and saves a new location as soon as it is found or chosen. */
 export function LocationEditor() {
   const { t } = useTranslation();
-  const { permissions } = useServices();
   const isOnline = useIsOnline();
   const city = useAccount(account => account.profile.city);
   const { failure, isBusy, saveCurrentPosition, saveCity } = useLocationEditor();
@@ -27,27 +59,7 @@ export function LocationEditor() {
 
   return (
     <>
-      {failure ? (
-        <IllustratedCard
-          iconName="compass"
-          title={t(`profile.location.failures.${failure}.title`)}
-          caption={t(`profile.location.failures.${failure}.message`)}
-        >
-          {failure === 'blocked' && (
-            <Button
-              variant="text"
-              label={t('common.openSettings')}
-              onPress={permissions.openSettings}
-            />
-          )}
-        </IllustratedCard>
-      ) : (
-        <IllustratedCard
-          iconName="location"
-          title={city}
-          caption={t(city ? 'profile.location.shownTown' : 'profile.location.noTown')}
-        />
-      )}
+      <LocationStatus city={city} failure={failure} />
       <View style={styles.actions}>
         <Button
           variant={city || failure ? 'secondary' : 'primary'}
@@ -58,7 +70,7 @@ export function LocationEditor() {
           onPress={saveCurrentPosition}
         />
         <Button
-          variant={failure ? 'primary' : 'secondary'}
+          variant={failure && !city ? 'primary' : 'secondary'}
           iconName="search"
           label={t('profile.location.chooseCity')}
           isDisabled={!isOnline}

@@ -5,7 +5,7 @@ import { Badge } from '../../../components/Badge.jsx';
 import { MemberPhoto } from '../../../components/MemberPhoto.jsx';
 import { RADII, SPACING } from '../../../constants/theme.js';
 import { useTheme } from '../../../theme/useTheme.js';
-import { getToday } from '../birthDates.js';
+import { useTodayDate } from '../hooks/useTodayDate.js';
 import { calculateAge } from '@wiama/common/age.js';
 
 const AVATAR_SIZE = 96;
@@ -20,7 +20,7 @@ const VERIFICATION_BADGES = {
 export function ProfileHeader({ profile, mainPhoto }) {
   const { t } = useTranslation();
   const { styles } = useTheme(createStyles);
-  const age = calculateAge(profile.birthDate, getToday());
+  const age = calculateAge(profile.birthDate, useTodayDate());
   return (
     <View style={styles.header}>
       <View style={styles.avatarBorder}>

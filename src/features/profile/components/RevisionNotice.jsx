@@ -1,22 +1,42 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components/Button.jsx';
 import { Notice } from '../../../components/Notice.jsx';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet.jsx';
-import { useDiscardRevision } from '../api.js';
+import { useOnSuccess } from '../../../services/http/useOnSuccess.js';
+import { useDiscardRevision, useResubmitRevision } from '../api.js';
 import { describeRejection } from '../describeRejection.js';
+
+/** Confirms `action`, which is 'restore' or 'resubmit'. */
+function RevisionSheet({ action, onClose }) {
+  const { t } = useTranslation();
+  const mutationsByAction = { restore: useDiscardRevision(), resubmit: useResubmitRevision() };
+  const mutation = mutationsByAction[action];
+  useOnSuccess(mutation.isSuccess, onClose);
+  return (
+    <ConfirmSheet
+      title={t(`profile.revision.${action}.title`)}
+      message={t(`profile.revision.${action}.message`)}
+      confirmLabel={t(`profile.revision.${action}.confirm`)}
+      isDestructive={action === 'restore'}
+      isLoading={mutation.isPending}
+      onConfirm={mutation.mutate}
+      onClose={onClose}
+    />
+  );
+}
 
 /** Explains the pending or rejected revision of `profile`, and offers the approved text if any. */
 export function RevisionNotice({ profile }) {
   const { t } = useTranslation();
-  const discardRevision = useDiscardRevision();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [sheetAction, setSheetAction] = useState(null);
   const isRejected = profile.revisionStatus === 'rejected';
   const hasApprovedValues = profile.moderation === 'approved';
   const keyPrefix = `profile.revision.${hasApprovedValues ? 'edit' : 'first'}.${profile.revisionStatus}`;
   const message = t(`${keyPrefix}.message`);
   const restoreAction = {
     label: t('profile.revision.restore.action'),
-    onPress: () => setIsConfirming(true),
+    onPress: () => setSheetAction('restore'),
   };
 
   return (
@@ -28,17 +48,15 @@ export function RevisionNotice({ profile }) {
         message={isRejected ? describeRejection(profile, message) : message}
         action={hasApprovedValues ? restoreAction : undefined}
       />
-      {isConfirming && (
-        <ConfirmSheet
-          title={t('profile.revision.restore.title')}
-          message={t('profile.revision.restore.message')}
-          confirmLabel={t('profile.revision.restore.confirm')}
-          isDestructive
-          isLoading={discardRevision.isPending}
-          onConfirm={discardRevision.mutate}
-          onClose={() => setIsConfirming(false)}
+      {isRejected && (
+        <Button
+          variant="card"
+          iconName="refresh"
+          label={t('profile.revision.resubmit.action')}
+          onPress={() => setSheetAction('resubmit')}
         />
       )}
+      {sheetAction && <RevisionSheet action={sheetAction} onClose={() => setSheetAction(null)} />}
     </>
   );
 }

@@ -4,7 +4,8 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { Field } from '../../../components/fields/Field.jsx';
 import { TextBox } from '../../../components/fields/TextBox.jsx';
 import { SPACING } from '../../../constants/theme.js';
-import { applyDateInput, DATE_PARTS, formatBirthDate, getToday, splitDate } from '../birthDates.js';
+import { applyDateInput, DATE_PARTS, formatBirthDate, splitDate } from '../birthDates.js';
+import { useTodayDate } from '../hooks/useTodayDate.js';
 import { calculateAge } from '@wiama/common/age.js';
 import { profileSchema } from '@wiama/common/schemas/profile.js';
 
@@ -12,7 +13,7 @@ import { profileSchema } from '@wiama/common/schemas/profile.js';
 export function BirthDateField({ value, errorCode, onChange }) {
   const { t } = useTranslation();
   const inputRefs = useRef([]);
-  const today = getToday();
+  const today = useTodayDate();
   const hint = profileSchema.fields.birthDate.isValidSync(value, { context: { today } })
     ? describeBirthDate(profileSchema.fields.birthDate.cast(value))
     : t('profile.hints.birthDate');

@@ -6,7 +6,7 @@ import { MAX_PRIORITY_COUNT } from '@wiama/common/limits.js';
 export function FaithFields() {
   return (
     <>
-      <OptionField name="practiceLevel" component={ChipField} />
+      <OptionField name="practiceLevel" component={ChoiceCardField} />
       <OptionField name="prayer" component={ChipField} />
       <OptionField name="diet" component={ChipField} />
       <OptionField name="marriageTimeline" component={ChoiceCardField} />

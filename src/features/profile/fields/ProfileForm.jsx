@@ -5,11 +5,12 @@ import { Button } from '../../../components/Button.jsx';
 import { ScrollBody } from '../../../components/ScrollBody.jsx';
 import { SPACING } from '../../../constants/theme.js';
 import { useIsOnline } from '../../../services/deviceStatus.js';
+import { useRejectionCode } from '../hooks/useRejectionCode.js';
 
 const ScrollToFieldContext = createContext(null);
 
 /** The scrolling body and submit button of `profileForm`, the result of useProfileForm. */
-export function ProfileForm({ profileForm, submitLabel, children }) {
+export function ProfileForm({ profileForm, submitLabel, gutter, children }) {
   const { form, isSaving, submitForm } = profileForm;
   const isOnline = useIsOnline();
   const scrollViewRef = useRef(null);
@@ -23,6 +24,7 @@ export function ProfileForm({ profileForm, submitLabel, children }) {
     <FormProvider {...form}>
       <ScrollBody
         ref={scrollViewRef}
+        gutter={gutter}
         footer={
           <Button
             label={submitLabel}
@@ -43,13 +45,16 @@ export function ProfileForm({ profileForm, submitLabel, children }) {
 /** Binds `component` to the field `name` of the enclosing ProfileForm. Other props pass through. */
 export function FormField({ name, component: Input, onValueChange, ...inputProps }) {
   const { field, fieldState } = useController({ name });
+  const rejectionCode = useRejectionCode(name, field.value);
   const scrollToField = useContext(ScrollToFieldContext);
   const viewRef = useRef(null);
   // react-hook-form calls `focus` on the first invalid field of a submitted form.
   useImperativeHandle(field.ref, () => ({ focus: () => scrollToField(viewRef.current) }));
 
   function handleChange(value) {
-    onValueChange?.(value);
+    if (value !== field.value) {
+      onValueChange?.(value);
+    }
     field.onChange(value);
   }
 
@@ -57,7 +62,7 @@ export function FormField({ name, component: Input, onValueChange, ...inputProps
     <View ref={viewRef} collapsable={false}>
       <Input
         value={field.value ?? ''}
-        errorCode={fieldState.error?.message}
+        errorCode={fieldState.error?.message ?? rejectionCode}
         onChange={handleChange}
         {...inputProps}
       />

@@ -1,36 +1,72 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import isEqual from 'fast-deep-equal';
+import { useEffect, useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { useAccount } from '../../account/api.js';
 import { useUpdateProfile } from '../api.js';
-import { getToday } from '../birthDates.js';
+import { useTodayDate } from './useTodayDate.js';
 import { profileSchema } from '@wiama/common/schemas/profile.js';
 
 /**
- * A form that validates `fieldNames` with the server's schema and saves them to the profile.
- * @param {object} [draftValues] Unsaved values that replace those of the profile at first.
+ * Applies each change of `defaultValues` to the fields that the member has not edited.
+ * react-hook-form's keepDirtyValues would instead merge two arrays by index.
+ */
+function useDefaultValueSync({ getValues, resetField }, defaultValues) {
+  const previousValuesRef = useRef(defaultValues);
+  useEffect(() => {
+    for (const [name, defaultValue] of Object.entries(defaultValues)) {
+      const previousValue = previousValuesRef.current[name];
+      if (!isEqual(defaultValue, previousValue) && isEqual(getValues(name), previousValue)) {
+        resetField(name, { defaultValue });
+      }
+    }
+    previousValuesRef.current = defaultValues;
+  });
+}
+
+/** Returns the `values` that differ from `profile`, or that `sentChanges` may have changed. */
+function pickChanges(values, profile, sentChanges = {}) {
+  const changes = Object.fromEntries(
+    Object.entries(values).filter(
+      ([name, value]) => !isEqual(value, profile[name]) || name in sentChanges,
+    ),
+  );
+  // Without it, the server would restore the seekingGender along with an approved gender.
+  return 'gender' in changes ? { ...changes, seekingGender: values.seekingGender } : changes;
+}
+
+/**
+ * A form that validates `fieldNames` with the server's schema. It saves only the changed ones, so
+ * that it keeps what another phone has saved since it opened.
+ * @param {object} [draftValues] Unsaved values that replace those of the profile.
  */
 export function useProfileForm(fieldNames, draftValues) {
   const profile = useAccount(account => account.profile);
   const updateProfile = useUpdateProfile();
+  const today = useTodayDate();
   const initialValues = { ...profile, ...draftValues };
+  const defaultValues = Object.fromEntries(fieldNames.map(name => [name, initialValues[name]]));
   const form = useForm({
-    defaultValues: Object.fromEntries(fieldNames.map(name => [name, initialValues[name]])),
+    defaultValues,
     resolver: yupResolver(profileSchema.pick(fieldNames)),
-    context: { today: getToday() },
+    context: { today },
   });
+  useDefaultValueSync(form, defaultValues);
 
   function showServerErrors({ fields = {} }) {
-    for (const name of fieldNames.filter(fieldName => fieldName in fields)) {
-      form.setError(name, { message: fields[name] }, { shouldFocus: true });
+    for (const [path, message] of Object.entries(fields)) {
+      const [name] = path.split(/[.[]/);
+      if (fieldNames.includes(name)) {
+        form.setError(name, { message }, { shouldFocus: true });
+      }
     }
   }
 
-  return {
-    form,
-    isSaving: updateProfile.isPending,
-    isSaved: updateProfile.isSuccess,
-    submitForm: form.handleSubmit(values =>
-      updateProfile.mutate(values, { onError: showServerErrors }),
-    ),
-  };
+  const submitForm = form.handleSubmit(values =>
+    updateProfile.mutate(pickChanges(values, profile, updateProfile.variables), {
+      onError: showServerErrors,
+    }),
+  );
+
+  return { form, isSaving: updateProfile.isPending, isSaved: updateProfile.isSuccess, submitForm };
 }

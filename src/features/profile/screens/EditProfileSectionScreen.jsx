@@ -10,16 +10,15 @@ import { SectionEditor } from '../components/SectionEditor.jsx';
 export function EditProfileSectionScreen({ route }) {
   const { t } = useTranslation();
   const { section } = route.params;
+  if (section !== 'location') {
+    return <SectionEditor section={section} />;
+  }
   return (
     <Screen>
-      <ScreenHeader title={t(`profile.sections.${section}`)} gutter={SPACING.l} />
-      {section === 'location' ? (
-        <ScrollBody>
-          <LocationEditor />
-        </ScrollBody>
-      ) : (
-        <SectionEditor section={section} />
-      )}
+      <ScreenHeader title={t('profile.sections.location')} gutter={SPACING.l} />
+      <ScrollBody>
+        <LocationEditor />
+      </ScrollBody>
     </Screen>
   );
 }

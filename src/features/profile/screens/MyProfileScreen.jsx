@@ -8,6 +8,7 @@ import { RADII, SPACING } from '../../../constants/theme.js';
 import { useTheme } from '../../../theme/useTheme.js';
 import { useAccount } from '../../account/api.js';
 import { findMainPhoto } from '../../photos/photoRules.js';
+import { CompletionCard } from '../components/CompletionCard.jsx';
 import { PhotosCard } from '../components/PhotosCard.jsx';
 import { ProfileHeader } from '../components/ProfileHeader.jsx';
 import { ProfileMenu } from '../components/ProfileMenu.jsx';
@@ -40,6 +41,7 @@ export function MyProfileScreen({ navigation }) {
         <View style={styles.body}>
           <ProfileHeader profile={profile} mainPhoto={findMainPhoto(photos) ?? photos[0]} />
           <VisibilityNotice />
+          <CompletionCard profile={profile} />
           <PhotosCard photos={photos} />
           <ProfileMenu user={user} revisionStatus={profile.revisionStatus} />
         </View>

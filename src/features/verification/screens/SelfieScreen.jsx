@@ -8,6 +8,7 @@ import { ScrollBody } from '../../../components/ScrollBody.jsx';
 import { useAnnouncement } from '../../../components/useAnnouncement.js';
 import { useOptions } from '../../../i18n/useOptions.js';
 import { useAccount } from '../../account/api.js';
+import { areAllPhotosRejected } from '../../photos/photoRules.js';
 import { ReviewMethodChoice } from '../components/ReviewMethodChoice.jsx';
 import { SelfieCamera } from '../components/SelfieCamera.jsx';
 import { SelfieHeading, SelfieLayout } from '../components/SelfieLayout.jsx';
@@ -81,6 +82,30 @@ function SelfieRejection({ onContinue }) {
   );
 }
 
+function PhotoRequest({ onContinue }) {
+  const { t } = useTranslation();
+  return (
+    <SelfieLayout>
+      <ScrollBody
+        footer={
+          <Button
+            label={t('verification.photoRequired.action')}
+            iconName="images"
+            onPress={onContinue}
+          />
+        }
+      >
+        <SelfieHeading
+          iconName="images"
+          tone="warning"
+          title={t('verification.photoRequired.title')}
+          message={t('verification.photoRequired.message')}
+        />
+      </ScrollBody>
+    </SelfieLayout>
+  );
+}
+
 function SelfieAttempt({ followsRejection }) {
   const [hasStarted, setHasStarted] = useState(false);
   const [reviewMethod, setReviewMethod] = useState(null);
@@ -96,12 +121,16 @@ function SelfieAttempt({ followsRejection }) {
 }
 
 /** Follows the account's verification status, which the socket keeps current. */
-export function SelfieScreen() {
+export function SelfieScreen({ navigation }) {
   const status = useAccount(account => account.profile.verification);
   const selfieId = useAccount(account => account.selfie?.id);
+  const needsPhoto = useAccount(account => areAllPhotosRejected(account.photos));
 
   if (status === 'pending' || status === 'verified') {
     return <SelfieStatus status={status} />;
+  }
+  if (needsPhoto) {
+    return <PhotoRequest onContinue={() => navigation.navigate('EditPhotos')} />;
   }
   return <SelfieAttempt key={selfieId} followsRejection={status === 'rejected'} />;
 }
