@@ -12,6 +12,7 @@ export const ERROR_STATUS_BY_CODE = {
   unauthorized: 401,
   identity_token_invalid: 401,
   refresh_token_invalid: 401,
+  account_deleted: 401,
 
   account_suspended: 403,
   moderator_required: 403,

@@ -6,6 +6,9 @@ export function createErrorBody(code, fields) {
   return { error: { code, message: `Scripted ${code}`, fields } };
 }
 
+/** The script of a request that stays pending. */
+export const withholdResponse = () => new Promise(() => {});
+
 /** Creates the in-memory Express stand-in. It returns scripted responses and holds no rules. */
 export function createFakeApi() {
   const responses = new Map();

@@ -11,3 +11,7 @@ export const signInSchema = object({
 export const refreshTokenSchema = object({
   refreshToken: createTextSchema(MAX_TOKEN_LENGTH).required('required'),
 });
+
+export const refreshSchema = refreshTokenSchema.shape({
+  accessToken: createTextSchema(MAX_TOKEN_LENGTH),
+});

@@ -32,7 +32,7 @@ export const settingsScenes = {
 
     await page.getByRole('textbox').fill(t('settings.deletion.phrase'));
     await pressButton(page, t('settings.deletion.submit'));
-    await captureScreen(page, 'delete-account-done', t('settings.deletion.done'));
+    await captureScreen(page, 'delete-account-done', t('errors.account_deleted'));
   },
 
   async 'Data export'(scene) {

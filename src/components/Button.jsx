@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { RADII, SIZES, SPACING } from '../constants/theme.js';
+import { useIsScreenLocked } from '../services/screenLock.jsx';
 import { useTheme } from '../theme/useTheme.js';
 import { AppText } from './AppText.jsx';
 import { Gradient } from './Gradient.jsx';
@@ -20,12 +21,13 @@ const VARIANTS = {
 export function Button(props) {
   const { label, variant = 'primary', iconName, isLoading, isDisabled, onPress, style } = props;
   const { colors } = useTheme();
+  const isScreenLocked = useIsScreenLocked();
   const { backgroundColor, color, isCompact } = VARIANTS[variant];
   return (
     <Touchable
       label={label}
       aria-busy={isLoading}
-      isDisabled={isDisabled || isLoading}
+      isDisabled={isDisabled || isLoading || isScreenLocked}
       onPress={onPress}
       style={[
         styles.button,

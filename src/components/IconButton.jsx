@@ -1,4 +1,5 @@
 import { RADII, SIZES } from '../constants/theme.js';
+import { useIsScreenLocked } from '../services/screenLock.jsx';
 import { useTheme } from '../theme/useTheme.js';
 import { Icon } from './Icon.jsx';
 import { Touchable } from './Touchable.jsx';
@@ -6,9 +7,11 @@ import { Touchable } from './Touchable.jsx';
 /** The square header button. `children` are drawn over it, for a badge. */
 export function IconButton({ iconName, label, isOnDark, onPress, style, children }) {
   const { styles } = useTheme(createStyles);
+  const isScreenLocked = useIsScreenLocked();
   return (
     <Touchable
       label={label}
+      isDisabled={isScreenLocked}
       onPress={onPress}
       style={[styles.button, isOnDark && styles.onDark, style]}
     >

@@ -1,4 +1,5 @@
-import Animated, { FadeIn } from 'react-native-reanimated';
+import { useEffect } from 'react';
+import Animated, { useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII, SHADOWS, SIZES, SPACING } from '../constants/theme.js';
 import { useTheme } from '../theme/useTheme.js';
@@ -17,11 +18,15 @@ export function Toast({ iconName, message, action, isAtBottom }) {
   const position = isAtBottom
     ? { bottom: insets.bottom + EDGE_OFFSET }
     : { top: insets.top + EDGE_OFFSET };
+  const opacity = useSharedValue(0);
 
   useAnnouncement(message);
+  useEffect(() => {
+    opacity.set(withTiming(1));
+  }, [opacity]);
 
   return (
-    <Animated.View entering={FadeIn} role="alert" style={[styles.toast, position]}>
+    <Animated.View role="alert" style={[styles.toast, position, { opacity }]}>
       <Icon name={iconName} color="onDark" />
       <AppText variant="secondary" color="onDark" style={styles.message}>
         {message}

@@ -1,9 +1,9 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
-import { SheetHost } from '../components/sheets/SheetHost.jsx';
 import { LegalDocumentScreen } from '../features/settings/screens/LegalDocumentScreen.jsx';
 import { useTheme } from '../theme/useTheme.js';
+import { ScreenLayout } from './ScreenLayout.jsx';
 
 export const Stack = createNativeStackNavigator();
 
@@ -22,7 +22,7 @@ function useNavigationTheme() {
 }
 
 function renderScreenLayout({ children }) {
-  return <SheetHost>{children}</SheetHost>;
+  return <ScreenLayout>{children}</ScreenLayout>;
 }
 
 /**

@@ -1,17 +1,14 @@
 import { createContext, useContext, useEffect, useState } from 'react';
 import { trackDeviceStatus } from './deviceStatus.js';
-import { createHttpClient } from './http/createHttpClient.js';
 import { createScreenProtection } from './protection/createScreenProtection.js';
 import { createSession } from './session/createSession.js';
 
-const ServicesContext = createContext(null);
+export const ServicesContext = createContext(null);
 
 function addAppServices(services) {
-  const session = createSession(services);
   return {
     ...services,
-    session,
-    httpClient: createHttpClient(services.config.apiUrl, session),
+    session: createSession(services),
     screenProtection: createScreenProtection(services),
   };
 }
@@ -22,7 +19,10 @@ export function ServicesProvider({ services, children }) {
   return <ServicesContext value={allServices}>{children}</ServicesContext>;
 }
 
-/** Returns the services passed to App, plus `session`, `httpClient` and `screenProtection`. */
+/**
+ * Returns the services passed to App, plus `session` and `screenProtection`. AccountScope adds the
+ * `httpClient` of its account.
+ */
 export function useServices() {
   return useContext(ServicesContext);
 }

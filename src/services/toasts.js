@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 import { i18n } from '../i18n/i18n.js';
 import { translateError } from '../i18n/translateError.js';
+import { SignedOutError } from './http/RequestError.js';
 
 export const useToastStore = create(() => ({ toast: null }));
 
@@ -14,20 +15,40 @@ export function showToast(message, { iconName = 'checkmark-circle', action } = {
 
 /** Shows the translation of `error.code`, with a Retry button if `onRetry` is given. */
 export function showErrorToast(error, onRetry) {
-  showToast(translateError(error), {
-    iconName: 'alert-circle',
-    action: onRetry && { label: i18n.t('common.retry'), onPress: onRetry },
-  });
-}
-
-/** Removes the current toast's button if it calls `onPress`. */
-export function removeToastAction(onPress) {
-  const { toast } = useToastStore.getState();
-  if (toast?.action && toast.action.onPress === onPress) {
-    useToastStore.setState({ toast: { ...toast, action: null } });
+  if (!(error instanceof SignedOutError)) {
+    showToast(translateError(error), {
+      iconName: 'alert-circle',
+      action: onRetry && { label: i18n.t('common.retry'), onPress: onRetry, isRetry: true },
+    });
   }
 }
 
 export function hideToast() {
   useToastStore.setState({ toast: null });
+}
+
+function getToastAction() {
+  return useToastStore.getState().toast?.action;
+}
+
+/** Hides the current toast if its button calls `onPress`. */
+export function hideToastWithAction(onPress) {
+  if (onPress && getToastAction()?.onPress === onPress) {
+    hideToast();
+  }
+}
+
+/** Removes the current toast's button if it calls `onPress`. */
+export function removeToastAction(onPress) {
+  if (onPress && getToastAction()?.onPress === onPress) {
+    useToastStore.setState(({ toast }) => ({ toast: { ...toast, action: null } }));
+  }
+}
+
+/** Removes the current toast's button if it is the Retry of any request. */
+export function removeRetryAction() {
+  const action = getToastAction();
+  if (action?.isRetry) {
+    removeToastAction(action.onPress);
+  }
 }

@@ -34,6 +34,42 @@ describe('DELETE /me', () => {
     assert.equal((await server.http.post('/auth/refresh', { refreshToken })).status, 401);
   });
 
+  it('answers a refresh with account_deleted, also after the access token expired', async () => {
+    const { http, refreshToken, getAccessToken } = await createWoman(server);
+    const accessToken = await getAccessToken();
+    await http.delete('/me');
+    server.clock.advanceTime({ days: 1 });
+
+    const response = await server.http.post('/auth/refresh', { refreshToken, accessToken });
+
+    assert.equal(response.data.error.code, 'account_deleted');
+  });
+
+  for (const [description, changeToken] of [
+    ['no access token', () => undefined],
+    ['an access token with a wrong signature', token => token.replace(/[^.]+$/, 'AAAA')],
+  ]) {
+    it(`does not reveal the deletion to a refresh with ${description}`, async () => {
+      const { http, refreshToken, getAccessToken } = await createWoman(server);
+      const accessToken = changeToken(await getAccessToken());
+      await http.delete('/me');
+
+      const response = await server.http.post('/auth/refresh', { refreshToken, accessToken });
+
+      assert.equal(response.data.error.code, 'refresh_token_invalid');
+    });
+  }
+
+  it('is not reported for an account that has only signed out', async () => {
+    const { refreshToken, getAccessToken } = await createWoman(server);
+    const accessToken = await getAccessToken();
+    await server.http.delete('/auth/session', { data: { refreshToken } });
+
+    const response = await server.http.post('/auth/refresh', { refreshToken, accessToken });
+
+    assert.equal(response.data.error.code, 'refresh_token_invalid');
+  });
+
   it("closes the member's socket", async () => {
     const member = await createWoman(server);
     const disconnection = waitForEvent(await connectSocket(server, member), 'disconnect');

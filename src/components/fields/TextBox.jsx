@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { TextInput } from 'react-native';
 import { RADII, SIZES, SPACING, TEXT_STYLES } from '../../constants/theme.js';
+import { useIsScreenLocked } from '../../services/screenLock.jsx';
 import { useTheme } from '../../theme/useTheme.js';
 
 /** A bordered TextInput whose `label` is only its accessible name. */
 export function TextBox({ label, isInvalid, onBlur, style, ...inputProps }) {
   const { colors, isDark, styles } = useTheme(createStyles);
+  const isScreenLocked = useIsScreenLocked();
   const [isFocused, setIsFocused] = useState(false);
 
   function handleBlur(event) {
@@ -16,6 +18,7 @@ export function TextBox({ label, isInvalid, onBlur, style, ...inputProps }) {
   return (
     <TextInput
       aria-label={label}
+      editable={!isScreenLocked}
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.accent}
       keyboardAppearance={isDark ? 'dark' : 'light'}

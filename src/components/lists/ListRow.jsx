@@ -4,10 +4,10 @@ import { Touchable } from '../Touchable.jsx';
 import { RowLayout } from './RowLayout.jsx';
 
 /** A pressable row with an optional `value` at its end. Other props are those of RowLayout. */
-export function ListRow({ value, hasChevron = true, onPress, ...rowProps }) {
+export function ListRow({ value, hasChevron = true, isDisabled, onPress, ...rowProps }) {
   const accessibleLabel = [rowProps.label, rowProps.description, value].filter(Boolean).join(', ');
   return (
-    <Touchable label={accessibleLabel} onPress={onPress}>
+    <Touchable label={accessibleLabel} isDisabled={isDisabled} onPress={onPress}>
       <RowLayout {...rowProps}>
         {Boolean(value) && (
           <AppText variant="secondary" color="textSecondary">

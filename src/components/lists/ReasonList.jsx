@@ -1,4 +1,5 @@
 import { ActivityIndicator, View } from 'react-native';
+import { useScreenLock } from '../../services/screenLock.jsx';
 import { useTheme } from '../../theme/useTheme.js';
 import { Touchable } from '../Touchable.jsx';
 import { RowLayout } from './RowLayout.jsx';
@@ -19,10 +20,11 @@ const ICON_NAMES_BY_REASON = {
 /**
  * Report or moderation reasons, each submitted by one tap.
  * @param {{value: string, label: string}[]} props.options
- * @param {string} [props.pendingReason] The reason being submitted. It disables every row.
+ * @param {string} [props.pendingReason] The reason being submitted. It locks the screen.
  */
 export function ReasonList({ options, pendingReason, onSelect }) {
   const { colors } = useTheme();
+  useScreenLock(Boolean(pendingReason));
   return (
     <View>
       {options.map(({ value, label }) => (

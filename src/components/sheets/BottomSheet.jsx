@@ -4,36 +4,43 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import Animated, { FadeIn, FadeOut, SlideInDown, SlideOutDown } from 'react-native-reanimated';
+import Animated, { FadeOut, SlideOutDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII, SPACING } from '../../constants/theme.js';
+import { useIsScreenLocked } from '../../services/screenLock.jsx';
 import { useTheme } from '../../theme/useTheme.js';
 import { AppText } from '../AppText.jsx';
 import { DoubleTapGuard } from '../DoubleTapGuard.jsx';
 import { useBackButton } from '../useBackButton.js';
 import { useSheetRegistration } from './SheetHost.jsx';
-import { useDragToClose } from './useDragToClose.js';
+import { useRetryRemoval } from './useRetryRemoval.js';
+import { useSheetMotion } from './useSheetMotion.js';
 
 function SheetFrame({ title, headerAction, footer, hasOwnList, onClose, children }) {
   const { t } = useTranslation();
   const { styles } = useTheme(createStyles);
   const insets = useSafeAreaInsets();
-  const { dragGesture, dragStyle } = useDragToClose(onClose);
+  const isScreenLocked = useIsScreenLocked();
+  const motion = useSheetMotion({ isDraggable: !isScreenLocked, onClose });
   const { isCovered } = useSheetRegistration();
-  useBackButton(onClose);
+  const dismissSheet = () => !isScreenLocked && onClose();
+  useBackButton(dismissSheet);
+  useRetryRemoval(isScreenLocked);
 
   return (
     <View
       role="dialog"
       aria-modal={!isCovered}
       aria-hidden={isCovered}
-      onAccessibilityEscape={onClose}
+      onAccessibilityEscape={dismissSheet}
       style={StyleSheet.absoluteFill}
     >
-      <Animated.View entering={FadeIn} exiting={FadeOut} style={styles.backdrop}>
+      <Animated.View exiting={FadeOut} style={StyleSheet.absoluteFill}>
+        <Animated.View style={[styles.backdrop, motion.backdropStyle]} />
         <Pressable
           role="button"
           aria-label={t('common.close')}
+          disabled={isScreenLocked}
           onPress={onClose}
           style={styles.fill}
         />
@@ -42,15 +49,11 @@ function SheetFrame({ title, headerAction, footer, hasOwnList, onClose, children
         behavior="padding"
         style={[styles.container, { paddingTop: insets.top + SPACING.xl }]}
       >
-        <Animated.View
-          entering={SlideInDown}
-          exiting={SlideOutDown}
-          style={hasOwnList ? styles.fill : styles.shrink}
-        >
+        <Animated.View exiting={SlideOutDown} style={hasOwnList ? styles.fill : styles.shrink}>
           <Animated.View
-            style={[styles.sheet, { paddingBottom: insets.bottom + SPACING.sm }, dragStyle]}
+            style={[styles.sheet, { paddingBottom: insets.bottom + SPACING.sm }, motion.sheetStyle]}
           >
-            <GestureDetector gesture={dragGesture}>
+            <GestureDetector gesture={motion.dragGesture}>
               <View collapsable={false} style={styles.gutter}>
                 <View style={styles.handle} />
                 <View style={styles.titleRow}>
@@ -84,7 +87,7 @@ function SheetFrame({ title, headerAction, footer, hasOwnList, onClose, children
 /**
  * A bottom sheet, open while it is mounted. Its content is drawn by the screen's SheetHost, one
  * render later and outside the caller's context providers. Keep the state of a text input in a
- * component inside the sheet, or the cursor jumps.
+ * component inside the sheet, or the cursor jumps. It cannot be dismissed during useScreenLock.
  * @param {boolean} [props.hasOwnList] Makes the sheet full height and leaves scrolling to a child.
  */
 export function BottomSheet(props) {

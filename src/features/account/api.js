@@ -1,5 +1,4 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useCallback } from 'react';
 import { useApiMutation } from '../../services/http/useApiMutation.js';
 import { QUERY_KEYS } from '../../services/queryKeys.js';
 import { useServices } from '../../services/ServicesProvider.jsx';
@@ -34,32 +33,28 @@ export function updateCachedAccount(queryClient, getNextAccount) {
   queryClient.setQueryData(QUERY_KEYS.account, account => account && getNextAccount(account));
 }
 
-/** Returns a function that caches the account from the response of a route that changed it. */
-export function useAccountWriter() {
-  const queryClient = useQueryClient();
-  return useCallback(
-    account => queryClient.setQueryData(QUERY_KEYS.account, account),
-    [queryClient],
-  );
-}
-
 /**
  * The mutation of a route that responds with the account, which it caches. These mutations run one
  * at a time, so an earlier response cannot replace a later one. `options` go to useApiMutation.
  * @param {Function} sendRequest Called with `(httpClient, variables)`. Resolves to the response.
  */
-export function useAccountMutation(sendRequest, { onSuccess, ...options } = {}) {
+export function useAccountMutation(sendRequest, options) {
   const { httpClient } = useServices();
-  const writeAccount = useAccountWriter();
-  return useApiMutation({
-    ...options,
-    mutationFn: async variables => (await sendRequest(httpClient, variables)).data,
-    scope: { id: 'account' },
-    onSuccess(account, variables) {
-      writeAccount(account);
-      return onSuccess?.(account, variables);
-    },
-  });
+  const queryClient = useQueryClient();
+
+  async function sendAndCacheAccount(variables) {
+    const previousAccount = queryClient.getQueryData(QUERY_KEYS.account);
+    const { data: account } = await sendRequest(httpClient, variables);
+    // A change that was cached during the request can be newer than the response.
+    const hasConcurrentChange = queryClient.getQueryData(QUERY_KEYS.account) !== previousAccount;
+    queryClient.setQueryData(QUERY_KEYS.account, account);
+    if (hasConcurrentChange) {
+      reloadAccount(queryClient);
+    }
+    return account;
+  }
+
+  return useApiMutation({ ...options, mutationFn: sendAndCacheAccount, scope: { id: 'account' } });
 }
 
 /** The mutation of PATCH /me. */

@@ -4,6 +4,7 @@ import { createRequestHeaders } from '../../services/http/createRequestHeaders.j
 import { useApiMutation } from '../../services/http/useApiMutation.js';
 import { useServices } from '../../services/ServicesProvider.jsx';
 import { showToast } from '../../services/toasts.js';
+import { reloadAccount } from '../account/api.js';
 
 const EXPORT_QUERY_KEY = ['dataExport'];
 const EXPORT_POLLING_INTERVAL_MS = 2000;
@@ -77,13 +78,14 @@ export function useDownloadExport() {
 }
 
 export function useDeleteAccount() {
-  const { t } = useTranslation();
   const { httpClient, session } = useServices();
+  const queryClient = useQueryClient();
   return useApiMutation({
     mutationFn: () => httpClient.delete('/me'),
-    async onSuccess() {
-      await session.signOut();
-      showToast(t('settings.deletion.done'));
+    onSuccess: session.clearDeletedAccount,
+    onError() {
+      // If only the response was lost, the session learns of the deletion from this request.
+      reloadAccount(queryClient);
     },
   });
 }

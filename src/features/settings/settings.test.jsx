@@ -152,6 +152,20 @@ describe('Delete account', () => {
     expect(await services.keychain.readCredentials()).toBeNull();
   });
 
+  it('confirms a deletion whose response was lost, and leaves no Retry', async () => {
+    const { api } = await typePhrase('delete my account');
+    api.setResponse('DELETE /me', () => {
+      api.setResponse('GET /me', createErrorBody('unauthorized'));
+      api.setResponse('POST /auth/refresh', createErrorBody('account_deleted'));
+      return createErrorBody('service_unavailable');
+    });
+
+    await pressControl('Delete permanently');
+
+    await screen.findByText('Your account has been deleted.');
+    expect(screen.queryAllByText('Retry').length).toBe(0);
+  });
+
   it('stays signed in when the deletion fails', async () => {
     const { services } = await typePhrase('delete my account', createErrorBody('internal_error'));
 

@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { useServices } from '../../services/ServicesProvider.jsx';
-import { useAccountWriter } from '../account/api.js';
+import { useAccountMutation } from '../account/api.js';
 
 export const CHECKOUT_MUTATION_KEY = ['checkout'];
 
@@ -16,13 +16,8 @@ export function usePackagesQuery() {
 
 /** Returns `uploadReceipt(receipt)`, which caches and resolves to the updated account. */
 export function useReceiptUploader() {
-  const { httpClient } = useServices();
-  const writeAccount = useAccountWriter();
-  return async receipt => {
-    const { data: account } = await httpClient.put('/me/subscription', { receipt });
-    writeAccount(account);
-    return account;
-  };
+  const sendReceipt = (httpClient, receipt) => httpClient.put('/me/subscription', { receipt });
+  return useAccountMutation(sendReceipt, { showsErrors: false }).mutateAsync;
 }
 
 export function isUploadRetryable(error) {

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { registerCleanup } from '../../../test/cleanups.js';
-import { createErrorBody } from '../../../test/createFakeApi.js';
+import { createErrorBody, withholdResponse } from '../../../test/createFakeApi.js';
 import { createChallenge, SELFIE_UPLOAD_RESPONSE } from '../../../test/fixtures/verification.js';
 import { pressControl } from '../../../test/renderApp.jsx';
 import {
@@ -113,6 +113,14 @@ describe('the upload', () => {
     await pressControl('Close');
 
     expect(await screen.findByRole('heading', { name: 'Leave now?' })).toBeOnTheScreen();
+  });
+
+  it('cannot be closed while the frames are being sent', async () => {
+    const app = await renderCamera({ responses: { 'POST /media': withholdResponse } });
+
+    await captureBothFrames(app);
+
+    expect(await screen.findByRole('button', { name: 'Close', disabled: true })).toBeDisabled();
   });
 
   it('shows the pending status when the server already holds the selfie', async () => {

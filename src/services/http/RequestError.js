@@ -24,6 +24,14 @@ export class RequestError extends Error {
   }
 }
 
+/** The failure of a call whose account has signed out. No toast shows it. */
+export class SignedOutError extends RequestError {
+  constructor() {
+    super({ code: 'unauthorized', message: 'The account that made this call has signed out' });
+    this.name = 'SignedOutError';
+  }
+}
+
 function convertErrorResponse({ status, data }, message) {
   if (Object.hasOwn(ERROR_STATUS_BY_CODE, data?.error?.code)) {
     return new RequestError(data.error);

@@ -1,6 +1,6 @@
 import axios from 'axios';
 import { createRequestHeaders } from './createRequestHeaders.js';
-import { convertAxiosError } from './RequestError.js';
+import { convertAxiosError, SignedOutError } from './RequestError.js';
 import { APP_VERSION_HEADER } from '@wiama/common/appVersion.js';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
@@ -18,19 +18,31 @@ export function createAnonymousHttpClient(apiUrl, appVersion) {
 }
 
 /**
- * Creates the client that sends the access token of `session`. After a 401 it refreshes the tokens
- * and repeats the request once. It rejects with a RequestError.
+ * Creates the client of the account that is signed in to `session`. After a 401 it refreshes the
+ * tokens and repeats the request once. At sign-out it aborts its requests and refuses later ones,
+ * so none is sent with the next member's token. It rejects with a RequestError.
  */
 export function createHttpClient(apiUrl, session) {
   const client = createAxiosInstance(apiUrl);
+  const signOutSignal = session.getSignOutSignal();
+
+  function throwIfSignedOut() {
+    if (signOutSignal.aborted) {
+      throw new SignedOutError();
+    }
+  }
 
   client.interceptors.request.use(request => {
+    throwIfSignedOut();
+    // An upload has its own signal, which its screen aborts on unmount.
+    request.signal ??= signOutSignal;
     request.sentCredentials = session.getCredentials();
     request.headers.set(createRequestHeaders(session));
     return request;
   });
 
   client.interceptors.response.use(null, async error => {
+    throwIfSignedOut();
     const { config: request, response } = error;
     if (response?.status === 426) {
       session.setUpdateRequired(true);
@@ -38,7 +50,7 @@ export function createHttpClient(apiUrl, session) {
     if (response?.status !== 401 || request.isRetry) {
       throw convertAxiosError(error);
     }
-    await session.refreshCredentials(request.sentCredentials);
+    await session.refreshCredentials(request.sentCredentials).finally(throwIfSignedOut);
     return client.request({ ...request, isRetry: true });
   });
 

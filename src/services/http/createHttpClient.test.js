@@ -1,4 +1,4 @@
-import { createErrorBody } from '../../../test/createFakeApi.js';
+import { createErrorBody, withholdResponse } from '../../../test/createFakeApi.js';
 import { createMemoryKeychain } from '../../../test/createMemoryKeychain.js';
 import { CREDENTIALS, ROTATED_TOKENS } from '../../../test/fixtures/account.js';
 import { startFakeServer } from '../../../test/startFakeServer.js';
@@ -82,9 +82,32 @@ describe('HTTP client', () => {
     expect(api.getRequests('GET /me')).toHaveLength(1);
   });
 
+  it('sends no request after another member has signed in', async () => {
+    const { api, httpClient, session } = await createClientWithExpiredToken({
+      'POST /auth/session': { ...ROTATED_TOKENS, user: { id: 'second-member' } },
+      'DELETE /me': {},
+    });
+    await session.signOut();
+    await session.signIn({ identityToken: 'second-identity' });
+
+    await expect(httpClient.delete('/me')).rejects.toMatchObject({ name: 'SignedOutError' });
+
+    expect(api.getRequests('DELETE /me')).toEqual([]);
+  });
+
+  it('aborts a pending request at sign-out', async () => {
+    const { api, httpClient, session } = await createClientWithExpiredToken();
+    api.setResponse('GET /me', async () => {
+      await session.signOut();
+      return { isAccepted: true };
+    });
+
+    await expect(httpClient.get('/me')).rejects.toMatchObject({ name: 'SignedOutError' });
+  });
+
   it('rejects with the code timeout when no response arrives in time', async () => {
     const { httpClient } = await createClientWithExpiredToken({
-      'GET /me': () => new Promise(() => {}),
+      'GET /me': withholdResponse,
     });
 
     const request = httpClient.get('/me', { timeout: 50 });

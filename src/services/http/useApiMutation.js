@@ -1,30 +1,51 @@
 import { useEffect, useRef } from 'react';
-import { removeToastAction, showErrorToast } from '../toasts.js';
+import { hideToastWithAction, removeToastAction, showErrorToast } from '../toasts.js';
 import { useDeduplicatedMutation } from './useDeduplicatedMutation.js';
 
 /**
- * useMutation whose error shows a toast, with Retry if it is transient.
+ * useMutation whose error shows a toast. A transient error of the latest call has Retry, until the
+ * next call or the unmount. Retry repeats the call, or submits the form of useFormSubmission.
  * @param {string[]} [options.handledErrorCodes] Codes that the caller presents itself.
  * @param {boolean} [options.showsErrors] False for a request that the member did not start.
  */
 export function useApiMutation(options) {
-  const { handledErrorCodes = [], showsErrors = true, onError, ...mutationOptions } = options;
-  const retryRef = useRef(null);
+  const { handledErrorCodes = [], showsErrors = true, ...mutationOptions } = options;
+  const isMountedRef = useRef(true);
+  const latestCallRef = useRef(null);
+  const submitFormRef = useRef(null);
 
-  // Leaving the form or the confirmation abandons the change, so Retry must not send it.
-  useEffect(() => () => removeToastAction(retryRef.current), []);
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+      removeToastAction(latestCallRef.current?.retryCall);
+    };
+  }, []);
+
+  function showError(error, variables) {
+    const latestCall = latestCallRef.current;
+    const canRetry =
+      error.isTransient && isMountedRef.current && latestCall.variables === variables;
+    showErrorToast(error, canRetry ? latestCall.retryCall : null);
+  }
 
   const mutation = useDeduplicatedMutation({
     ...mutationOptions,
+    onMutate(variables, ...otherArguments) {
+      const retryCall = () =>
+        submitFormRef.current ? submitFormRef.current() : mutation.mutate(variables);
+      hideToastWithAction(latestCallRef.current?.retryCall);
+      latestCallRef.current = { variables, retryCall };
+      return options.onMutate?.(variables, ...otherArguments);
+    },
     onError(error, variables, ...otherArguments) {
       // The update screen presents app_update_required.
       const isHandled = [...handledErrorCodes, 'app_update_required'].includes(error.code);
       if (showsErrors && !isHandled) {
-        retryRef.current = error.isTransient ? () => mutation.mutate(variables) : null;
-        showErrorToast(error, retryRef.current);
+        showError(error, variables);
       }
-      return onError?.(error, variables, ...otherArguments);
+      return options.onError?.(error, variables, ...otherArguments);
     },
   });
-  return mutation;
+  return { ...mutation, submitFormRef };
 }

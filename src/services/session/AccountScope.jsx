@@ -2,8 +2,9 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { createContext, useContext, useEffect, useState } from 'react';
+import { createHttpClient } from '../http/createHttpClient.js';
 import { reportUnexpectedError } from '../http/RequestError.js';
-import { useServices } from '../ServicesProvider.jsx';
+import { ServicesContext, useServices } from '../ServicesProvider.jsx';
 import { createSocketClient } from '../socket/createSocketClient.js';
 import { hideToast } from '../toasts.js';
 import { createAccountStorage } from './createAccountStorage.js';
@@ -35,7 +36,8 @@ function reloadFailedQueries(queryClient) {
   });
 }
 
-function createScope(userId, { config, crashReporter, session }) {
+function createScope(userId, services) {
+  const { config, crashReporter, session } = services;
   const accountStorage = createAccountStorage(userId);
   const queryClient = createQueryClient(crashReporter);
   const { socket, maintainConnection } = createSocketClient(config.apiUrl, session);
@@ -45,6 +47,7 @@ function createScope(userId, { config, crashReporter, session }) {
   socket.on('connect', () => session.setUpdateRequired(false));
   return {
     userId,
+    services: { ...services, httpClient: createHttpClient(config.apiUrl, session) },
     accountStorage,
     queryClient,
     socket,
@@ -65,7 +68,7 @@ function createScope(userId, { config, crashReporter, session }) {
   };
 }
 
-/** Owns the query cache, storage and socket of `userId`, which end at sign-out. */
+/** Owns the HTTP client, query cache, storage and socket of `userId`, which end at sign-out. */
 export function AccountScope({ userId, children }) {
   const services = useServices();
   const [scope] = useState(() => createScope(userId, services));
@@ -82,7 +85,9 @@ export function AccountScope({ userId, children }) {
 
   return (
     <PersistQueryClientProvider client={scope.queryClient} persistOptions={scope.persistOptions}>
-      <AccountScopeContext value={scope}>{children}</AccountScopeContext>
+      <ServicesContext value={scope.services}>
+        <AccountScopeContext value={scope}>{children}</AccountScopeContext>
+      </ServicesContext>
     </PersistQueryClientProvider>
   );
 }

@@ -1,6 +1,8 @@
 import { createStore } from 'zustand/vanilla';
+import { i18n } from '../../i18n/i18n.js';
 import { createAnonymousHttpClient } from '../http/createHttpClient.js';
-import { reportUnexpectedError, RequestError } from '../http/RequestError.js';
+import { reportUnexpectedError, SignedOutError } from '../http/RequestError.js';
+import { showToast } from '../toasts.js';
 
 /**
  * Creates the owner of the credentials, `{userId, accessToken, refreshToken}`. They are null in
@@ -15,6 +17,7 @@ export function createSession({ application, config, keychain, crashReporter }) 
     isUpdateRequired: false,
   }));
   const signOutListeners = new Set();
+  let signOutController = new AbortController();
   let pendingRefresh = null;
 
   function getCredentials() {
@@ -24,6 +27,9 @@ export function createSession({ application, config, keychain, crashReporter }) 
   async function clearSession({ hasExpired }) {
     // The listeners are copied first, because signing out unmounts the components that own them.
     const cleanups = [...signOutListeners, keychain.clearCredentials];
+    signOutController.abort();
+    signOutController = new AbortController();
+    pendingRefresh = null;
     store.setState({ credentials: null, hasExpired, isUpdateRequired: false });
     const results = await Promise.allSettled(cleanups.map(async runCleanup => runCleanup()));
     for (const { reason } of results.filter(result => result.status === 'rejected')) {
@@ -31,19 +37,35 @@ export function createSession({ application, config, keychain, crashReporter }) 
     }
   }
 
+  async function clearDeletedAccount() {
+    await clearSession({ hasExpired: false });
+    showToast(i18n.t('errors.account_deleted'));
+  }
+
+  // Only the server's refusal ends the session. After a network error the token still works.
+  async function handleRefreshError({ code }) {
+    if (code === 'account_deleted') {
+      await clearDeletedAccount();
+    } else if (code === 'refresh_token_invalid') {
+      await clearSession({ hasExpired: true });
+    }
+  }
+
   async function rotateTokens(credentials) {
     try {
-      const { refreshToken } = credentials;
-      const { data: tokens } = await anonymousClient.post('/auth/refresh', { refreshToken });
+      const { accessToken, refreshToken } = credentials;
+      const { data: tokens } = await anonymousClient.post('/auth/refresh', {
+        accessToken,
+        refreshToken,
+      });
       // The member can sign out while the request is in flight.
       if (getCredentials() === credentials) {
         store.setState({ credentials: { ...credentials, ...tokens } });
         await keychain.writeCredentials(getCredentials());
       }
     } catch (error) {
-      // Only the server's refusal ends the session. After a network error the token still works.
-      if (error.code === 'refresh_token_invalid' && getCredentials() === credentials) {
-        await clearSession({ hasExpired: true });
+      if (getCredentials() === credentials) {
+        await handleRefreshError(error);
       }
       throw error;
     } finally {
@@ -54,7 +76,10 @@ export function createSession({ application, config, keychain, crashReporter }) 
   return {
     store,
     appVersion: application.version,
+    clearDeletedAccount,
     getCredentials,
+    /** Returns a signal that aborts at the next sign-out. */
+    getSignOutSignal: () => signOutController.signal,
     setUpdateRequired: isUpdateRequired => store.setState({ isUpdateRequired }),
 
     async restoreSession() {
@@ -91,10 +116,7 @@ export function createSession({ application, config, keychain, crashReporter }) 
         await pendingRefresh;
       }
       if (!staleCredentials || getCredentials()?.userId !== staleCredentials.userId) {
-        throw new RequestError({
-          code: 'unauthorized',
-          message: `Cannot refresh the tokens of userId ${staleCredentials?.userId}: not signed in`,
-        });
+        throw new SignedOutError();
       }
     },
 

@@ -1,4 +1,4 @@
-import { refreshTokenSchema, signInSchema } from '@wiama/common/schemas/auth.js';
+import { refreshSchema, refreshTokenSchema, signInSchema } from '@wiama/common/schemas/auth.js';
 import { Router } from 'express';
 import { validateInput } from '../../http/validateInput.js';
 import { readAccessToken } from './middleware.js';
@@ -16,8 +16,7 @@ export function createAuthRouter(context) {
   });
 
   router.post('/auth/refresh', async (request, response) => {
-    const { refreshToken } = validateInput(refreshTokenSchema, request.body);
-    response.json(await refreshSession(context, refreshToken));
+    response.json(await refreshSession(context, validateInput(refreshSchema, request.body)));
   });
 
   // Either token identifies the session. The refresh token works after the other has expired.

@@ -1,6 +1,7 @@
 import { addDays } from 'date-fns/addDays';
 import { runWithUserLocks } from '../../database/runWithUserLocks.js';
 import { ApiError } from '../../http/ApiError.js';
+import { findUser } from '../users/queries.js';
 import {
   deleteOldestSessions,
   deleteSession,
@@ -17,6 +18,7 @@ import {
 import {
   createRefreshToken,
   deriveNextRefreshToken,
+  findTokenUserId,
   hashRefreshToken,
   hashSubject,
   signAccessToken,
@@ -75,10 +77,23 @@ export async function endSessionByAccessToken(context, accessToken) {
   context.realtime.disconnectSession(sessionId);
 }
 
-export async function refreshSession(context, refreshToken) {
+// A deletion leaves no session, so only a token that the server signed proves whose account it was.
+async function refuseDeletedAccount(context, accessToken) {
+  const userId = await findTokenUserId(context, accessToken);
+  if (!userId) {
+    return;
+  }
+  const user = await findUser(context.database, userId);
+  if (!user || user.status === 'deleted') {
+    throw new ApiError('account_deleted', 'The account of accessToken has been deleted');
+  }
+}
+
+export async function refreshSession(context, { refreshToken, accessToken }) {
   const hashes = hashRefreshToken(refreshToken);
   const storedSession = await findSession(context.database, hashes.familyHash);
   if (!storedSession) {
+    await refuseDeletedAccount(context, accessToken);
     throw new ApiError('refresh_token_invalid', 'refreshToken belongs to no session');
   }
   await context.rateLimiter.consumeLimit('authentication', storedSession.userId);

@@ -1,5 +1,5 @@
 import { createHash, createHmac, randomBytes, subtle } from 'node:crypto';
-import { errors, jwtVerify, SignJWT } from 'jose';
+import { compactVerify, decodeJwt, errors, jwtVerify, SignJWT } from 'jose';
 import { ApiError } from '../../http/ApiError.js';
 
 const ACCESS_TOKEN_LIFETIME_MS = 15 * 60 * 1000;
@@ -42,6 +42,19 @@ export async function verifyAccessToken({ config, clock }, accessToken) {
   } catch (error) {
     if (error instanceof errors.JOSEError) {
       throw new ApiError('unauthorized', 'accessToken is missing, invalid or expired');
+    }
+    throw error;
+  }
+}
+
+/** Resolves to the user id in `accessToken`, even if it has expired, or to null if it is invalid. */
+export async function findTokenUserId({ config }, accessToken) {
+  try {
+    await compactVerify(accessToken, await getTokenKey(config), { algorithms: ['HS256'] });
+    return decodeJwt(accessToken).sub;
+  } catch (error) {
+    if (error instanceof errors.JOSEError) {
+      return null;
     }
     throw error;
   }

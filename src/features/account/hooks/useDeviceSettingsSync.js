@@ -2,22 +2,52 @@ import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getTimeZone } from 'react-native-localize';
 import { useIsForeground, useIsOnline } from '../../../services/deviceStatus.js';
+import { useStoredValue } from '../../../services/session/useStoredValue.js';
 import { useAccount, useUpdateAccount } from '../api.js';
 
 /**
- * Sends this phone's language and time zone to the server. A failed attempt is repeated at the next
- * return to the foreground or the network.
+ * Returns the language that this phone has to send, if any: after a change of language, or for a
+ * new account. A phone that merely differs from the account leaves the member's choice alone.
+ */
+function useUnsentLocale() {
+  const locale = useTranslation().i18n.language;
+  const needsFirstLocale = useAccount(
+    ({ user, profile }) => !profile.hasAcceptedTerms && user.locale !== locale,
+  );
+  const [setting, storeSetting] = useStoredValue('locale');
+
+  useEffect(() => {
+    if (setting === null) {
+      storeSetting({ locale, isUnsent: needsFirstLocale });
+    } else if (setting && setting.locale !== locale) {
+      storeSetting({ locale, isUnsent: true });
+    }
+  }, [locale, needsFirstLocale, setting, storeSetting]);
+
+  function markLocaleSent(sentLocale) {
+    storeSetting(latest => ({ ...latest, isUnsent: latest.locale !== sentLocale }));
+  }
+
+  return { unsentLocale: setting?.isUnsent ? setting.locale : undefined, markLocaleSent };
+}
+
+/**
+ * Sends this phone's time zone and its changes of language to the server. A failed attempt is
+ * repeated at the next return to the foreground or the network.
  */
 export function useDeviceSettingsSync() {
-  const locale = useTranslation().i18n.language;
   const user = useAccount(account => account.user);
   const isOnline = useIsOnline();
   const isForeground = useIsForeground();
-  const { mutate: sendSettings } = useUpdateAccount({ showsErrors: false });
+  const { unsentLocale, markLocaleSent } = useUnsentLocale();
+  const { mutate: sendSettings } = useUpdateAccount({
+    showsErrors: false,
+    onSuccess: (_account, { locale }) => locale && markLocaleSent(locale),
+  });
 
-  // The stored values are not dependencies, or two phones would overwrite each other forever.
+  // user.timeZone is not a dependency, or two phones would overwrite each other forever.
   const sendChangedSettings = useEffectEvent(settings => {
-    const hasChanged = settings.locale !== user.locale || settings.timeZone !== user.timeZone;
+    const hasChanged = settings.locale || settings.timeZone !== user.timeZone;
     if (hasChanged && user.status !== 'suspended') {
       sendSettings(settings);
     }
@@ -25,7 +55,7 @@ export function useDeviceSettingsSync() {
 
   useEffect(() => {
     if (isOnline && isForeground) {
-      sendChangedSettings({ locale, timeZone: getTimeZone() });
+      sendChangedSettings({ locale: unsentLocale, timeZone: getTimeZone() });
     }
-  }, [isForeground, isOnline, locale]);
+  }, [isForeground, isOnline, unsentLocale]);
 }

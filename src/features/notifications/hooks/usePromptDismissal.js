@@ -1,22 +1,10 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useAccountScope } from '../../../services/session/AccountScope.jsx';
-
-const STORAGE_KEY = 'isNotificationPromptDismissed';
-const QUERY_KEY = [STORAGE_KEY];
+import { useStoredValue } from '../../../services/session/useStoredValue.js';
 
 /** Remembers that the member closed the prompt. `isDismissed` is undefined until it is read. */
 export function usePromptDismissal() {
-  const { accountStorage } = useAccountScope();
-  const queryClient = useQueryClient();
-  const { data: isDismissed } = useQuery({
-    queryKey: QUERY_KEY,
-    queryFn: async () => (await accountStorage.getItem(STORAGE_KEY)) === 'true',
-    networkMode: 'always',
-    staleTime: Infinity,
-  });
-  const { mutate: dismissPrompt } = useMutation({
-    mutationFn: () => accountStorage.setItem(STORAGE_KEY, 'true'),
-    onMutate: () => queryClient.setQueryData(QUERY_KEY, true),
-  });
-  return { isDismissed, dismissPrompt };
+  const [storedValue, storeValue] = useStoredValue('isNotificationPromptDismissed');
+  return {
+    isDismissed: storedValue === null ? false : storedValue,
+    dismissPrompt: () => storeValue(true),
+  };
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice } from '../../../components/Notice.jsx';
 import { useIsOnline } from '../../../services/deviceStatus.js';
+import { useFormSubmission } from '../../../services/http/useFormSubmission.js';
 import { useOnSuccess } from '../../../services/http/useOnSuccess.js';
 import { useAccount } from '../../account/api.js';
 import { useUpdatePreferences } from '../../preferences/api.js';
@@ -42,6 +43,9 @@ export function PreferencesStep({ draftValues, onDraftChange, onMissingStep }) {
       }
     },
   });
+  const submitStep = () => updatePreferences.mutate(ranges);
+  useFormSubmission(updatePreferences, submitStep);
+  useFormSubmission(completeOnboarding, submitStep);
   useOnSuccess(updatePreferences.isSuccess, completeOnboarding.mutate);
 
   function handleChange({ ageMin, ageMax, maxDistanceKm }) {
@@ -59,7 +63,7 @@ export function PreferencesStep({ draftValues, onDraftChange, onMissingStep }) {
       label={t('onboarding.finish')}
       isLoading={updatePreferences.isPending || completeOnboarding.isPending}
       isDisabled={!isOnline}
-      onPress={() => updatePreferences.mutate(ranges)}
+      onPress={submitStep}
     >
       <IllustratedCard
         iconName="heart"

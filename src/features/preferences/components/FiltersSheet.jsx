@@ -6,6 +6,7 @@ import { Notice } from '../../../components/Notice.jsx';
 import { BottomSheet } from '../../../components/sheets/BottomSheet.jsx';
 import { PickerSheet } from '../../../components/sheets/PickerSheet.jsx';
 import { useIsOnline } from '../../../services/deviceStatus.js';
+import { useFormSubmission } from '../../../services/http/useFormSubmission.js';
 import { useOnSuccess } from '../../../services/http/useOnSuccess.js';
 import { useAccount } from '../../account/api.js';
 import { useUpdatePreferences } from '../api.js';
@@ -25,12 +26,14 @@ export function FiltersSheet({ onClose }) {
   const isOnline = useIsOnline();
   const { user, preferences: savedPreferences } = useAccount();
   const { getFilterOptions } = useFilterOptions();
-  const { mutate: updatePreferences, isPending, isSuccess } = useUpdatePreferences();
+  const updatePreferences = useUpdatePreferences();
   const [draft, setDraft] = useState(savedPreferences);
   const [openFilterName, setOpenFilterName] = useState(null);
   // Premium can lapse while the sheet is open.
   const preferences = user.isPremium ? draft : { ...draft, ...CLEARED_ADVANCED_FILTERS };
-  useOnSuccess(isSuccess, onClose);
+  const applyFilters = () => updatePreferences.mutate(preferences);
+  useFormSubmission(updatePreferences, applyFilters);
+  useOnSuccess(updatePreferences.isSuccess, onClose);
 
   function openFilter(filterName) {
     if (user.isPremium) {
@@ -59,9 +62,9 @@ export function FiltersSheet({ onClose }) {
             )}
             <Button
               label={t('preferences.apply')}
-              isLoading={isPending}
+              isLoading={updatePreferences.isPending}
               isDisabled={!isOnline}
-              onPress={() => updatePreferences(preferences)}
+              onPress={applyFilters}
             />
           </>
         }

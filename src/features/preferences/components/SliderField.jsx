@@ -2,6 +2,7 @@ import Slider from '@react-native-community/slider';
 import { StyleSheet, View } from 'react-native';
 import { Field } from '../../../components/fields/Field.jsx';
 import { SIZES, SPACING } from '../../../constants/theme.js';
+import { useIsScreenLocked } from '../../../services/screenLock.jsx';
 import { useTheme } from '../../../theme/useTheme.js';
 
 const INDEX_OFFSETS = { increment: 1, decrement: -1 };
@@ -10,10 +11,11 @@ const ACCESSIBILITY_ACTIONS = Object.keys(INDEX_OFFSETS).map(name => ({ name }))
 /** A slider over the ascending `steps`. A `value` between two steps is drawn at the higher one. */
 export function SliderField({ label, steps, value, valueText, onChange }) {
   const { colors } = useTheme();
+  const isScreenLocked = useIsScreenLocked();
   const stepIndex = steps.findIndex(step => step >= value);
 
   function selectStep(index) {
-    if (index !== stepIndex && steps[index] !== undefined) {
+    if (!isScreenLocked && index !== stepIndex && steps[index] !== undefined) {
       onChange(steps[index]);
     }
   }
@@ -39,6 +41,7 @@ export function SliderField({ label, steps, value, valueText, onChange }) {
             step={1}
             value={stepIndex + 1}
             onValueChange={position => selectStep(Math.round(position) - 1)}
+            disabled={isScreenLocked}
             tapToSeek
             minimumTrackTintColor={colors.accentBright}
             maximumTrackTintColor={colors.border}

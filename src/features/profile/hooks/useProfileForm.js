@@ -2,6 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import isEqual from 'fast-deep-equal';
 import { useEffect, useRef } from 'react';
 import { useForm } from 'react-hook-form';
+import { useFormSubmission } from '../../../services/http/useFormSubmission.js';
 import { useAccount } from '../../account/api.js';
 import { useUpdateProfile } from '../api.js';
 import { useTodayDate } from './useTodayDate.js';
@@ -67,6 +68,7 @@ export function useProfileForm(fieldNames, draftValues) {
       onError: showServerErrors,
     }),
   );
+  useFormSubmission(updateProfile, submitForm);
 
   return { form, isSaving: updateProfile.isPending, isSaved: updateProfile.isSuccess, submitForm };
 }

@@ -9,6 +9,7 @@ import { Screen } from '../../../components/Screen.jsx';
 import { ScrollBody } from '../../../components/ScrollBody.jsx';
 import { LeaveConfirmation } from '../../../components/sheets/LeaveConfirmation.jsx';
 import { SPACING } from '../../../constants/theme.js';
+import { useFormSubmission } from '../../../services/http/useFormSubmission.js';
 import { useOnSuccess } from '../../../services/http/useOnSuccess.js';
 import { showToast } from '../../../services/toasts.js';
 import { useScreenCloser } from '../../../services/useScreenCloser.js';
@@ -27,6 +28,7 @@ export function ReportSentScreen({ route }) {
   const hasNote = field.value.trim() !== '';
   const submitNote = form.handleSubmit(fields => addNote.mutate(fields));
 
+  useFormSubmission(addNote, submitNote);
   useOnSuccess(addNote.isSuccess, () => {
     showToast(t('safety.reportSent.noteSent'));
     closeScreen();

@@ -8,6 +8,7 @@ import { useAnnouncement } from '../../../components/useAnnouncement.js';
 import { SPACING } from '../../../constants/theme.js';
 import { formatDate } from '../../../i18n/i18n.js';
 import { useIsOnline } from '../../../services/deviceStatus.js';
+import { useScreenLock } from '../../../services/screenLock.jsx';
 import { useDownloadExport, useRequestExport } from '../api.js';
 import { SummaryCard } from './SummaryCard.jsx';
 import { EXPORT_RETENTION_DAYS } from '@wiama/common/limits.js';
@@ -25,6 +26,8 @@ function ExportActions({ status }) {
   const isOnline = useIsOnline();
   const { mutate: requestExport, isPending: isRequesting } = useRequestExport();
   const { mutate: downloadExport, isPending: isDownloading } = useDownloadExport();
+  // A download that finished after a sign-out would offer the archive to the next member.
+  useScreenLock(isDownloading);
   return (
     <>
       {status === 'ready' && (

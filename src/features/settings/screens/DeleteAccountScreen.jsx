@@ -11,6 +11,7 @@ import { ScreenHeader } from '../../../components/ScreenHeader.jsx';
 import { ScrollBody } from '../../../components/ScrollBody.jsx';
 import { SPACING } from '../../../constants/theme.js';
 import { useIsOnline } from '../../../services/deviceStatus.js';
+import { useFormSubmission } from '../../../services/http/useFormSubmission.js';
 import { useAccount } from '../../account/api.js';
 import { useDeleteAccount } from '../api.js';
 import { isSamePhrase } from '../isSamePhrase.js';
@@ -19,12 +20,14 @@ export function DeleteAccountScreen() {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const status = useAccount(account => account.user.status);
-  const { mutate: deleteAccount, isPending } = useDeleteAccount();
+  const deleteAccount = useDeleteAccount();
   const [typedPhrase, setTypedPhrase] = useState('');
   const [isTouched, setIsTouched] = useState(false);
 
   const phrase = t('settings.deletion.phrase');
   const isConfirmed = isSamePhrase(typedPhrase, phrase);
+  const submitDeletion = () => isConfirmed && deleteAccount.mutate();
+  useFormSubmission(deleteAccount, submitDeletion);
 
   return (
     <Screen>
@@ -34,9 +37,9 @@ export function DeleteAccountScreen() {
           <Button
             variant="destructive"
             label={t('settings.deletion.submit')}
-            isLoading={isPending}
+            isLoading={deleteAccount.isPending}
             isDisabled={!isConfirmed || !isOnline}
-            onPress={() => deleteAccount()}
+            onPress={submitDeletion}
           />
         }
       >

@@ -13,6 +13,7 @@ import { useAnnouncement } from '../../../components/useAnnouncement.js';
 import { SPACING } from '../../../constants/theme.js';
 import { useIsForeground } from '../../../services/deviceStatus.js';
 import { useScreenProtection } from '../../../services/protection/useScreenProtection.js';
+import { useScreenLock } from '../../../services/screenLock.jsx';
 import { useServices } from '../../../services/ServicesProvider.jsx';
 import { useAccount } from '../../account/api.js';
 import { useSelfieCapture } from '../hooks/useSelfieCapture.js';
@@ -90,6 +91,7 @@ export function LiveCamera({ onCameraError, ...captureOptions }) {
   const [isCameraReady, setIsCameraReady] = useState(false);
   const capture = useSelfieCapture(captureOptions);
   const isCameraActive = isFocused && isForeground && capture.step !== 'upload';
+  useScreenLock(capture.isUploading);
 
   const promptName = protection.hasFailed ? 'unprotected' : getPromptName(capture);
   const control = capture.uploadError ? (

@@ -141,6 +141,7 @@ export function useSelfieCapture({ challengeRequest, allowFaceMatching }) {
     pose: step === 'pose' ? challenge.pose : undefined,
     problem,
     isCapturing,
+    isUploading: upload.isPending,
     uploadProgress,
     uploadError: step === 'upload' && !challengeRequest.isPending ? upload.error : null,
     captureFrame,
