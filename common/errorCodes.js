@@ -45,6 +45,7 @@ export const ERROR_STATUS_BY_CODE = {
   discovery_quota_exceeded: 429,
   super_like_quota_exceeded: 429,
   selfie_attempts_exceeded: 429,
+  unblock_limit_exceeded: 429,
 
   internal_error: 500,
 

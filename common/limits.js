@@ -24,6 +24,7 @@ export const MAX_UPLOAD_BYTES = 25 * 1024 * 1024;
 export const FREE_DAILY_DISCOVERY_LIMIT = 25;
 export const FREE_DAILY_SUPER_LIKE_LIMIT = 1;
 export const PREMIUM_DAILY_SUPER_LIKE_LIMIT = 5;
+export const DAILY_UNBLOCK_LIMIT = 5;
 
 // A member who has not opened the app for this long is not shown to others.
 export const IDLE_TIMEOUT_DAYS = 60;
@@ -35,6 +36,7 @@ export const MAX_CANDIDATE_STATUS_COUNT = 100;
 export const EXPORT_RETENTION_DAYS = 7;
 export const ENDED_MATCH_RETENTION_DAYS = 30;
 export const PURGE_DELAY_DAYS = 21;
+export const UPHELD_REPORT_RETENTION_DAYS = 730;
 
 // A moderation queue is counted up to this many items.
 export const MAX_QUEUE_COUNT = 1000;

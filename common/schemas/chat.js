@@ -32,8 +32,10 @@ export const reactionSchema = object({
   emoji: createEnumSchema(REACTION_EMOJIS).nullable().defined('required'),
 });
 
+export const sequenceSchema = createIntegerSchema(1, MAX_DATABASE_INTEGER);
+
 export const messagePageSchema = object({
-  beforeSequence: createIntegerSchema(1, MAX_DATABASE_INTEGER),
+  beforeSequence: sequenceSchema,
   afterVersion: createIntegerSchema(0, MAX_DATABASE_INTEGER).test(
     'exclusive',
     'invalid',

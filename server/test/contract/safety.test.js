@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
 import { MODERATION_QUEUES } from '@wiama/common/enums.js';
 import {
+  createEvidenceMessage,
   createQueueItem,
   HIDDEN_PROFILE,
   OWN_DECISION,
@@ -61,6 +62,11 @@ describe('moderation fixtures', () => {
 
   it('match POST /moderation/:queue/claim', async () => {
     assertSameShape([createQueueItem('photos')], await claimItems(moderator, 'photos'));
+  });
+
+  it('match GET /moderation/reports/:id/messages', () => {
+    const path = `/moderation/reports/${reportResponse.data.id}/messages`;
+    return assertPageShape(moderator, path, 'messages', createEvidenceMessage(1));
   });
 
   it('match GET /moderation/counts', async () => {

@@ -10,28 +10,17 @@ import {
   signInMember,
 } from '../support/factories.js';
 import { postDecision, postReport } from '../support/moderation.js';
+import { reinstateMember, suspendMember, SUSPENSION } from '../support/safety.js';
 import { startTestServer } from '../support/startTestServer.js';
-
-const SUSPENSION = { decision: 'suspend', reason: 'scam', note: 'Demandes d’argent' };
 
 const server = await startTestServer();
 const moderator = await createModerator(server);
 after(() => server.close());
 
-async function suspendMember(member) {
-  const report = await postReport(await createWoman(server), member);
-  const response = await postDecision(moderator, 'reports', report.data.id, SUSPENSION);
-  assert.equal(response.status, 200);
-}
-
 async function createSuspendedMan() {
   const man = await createMan(server);
-  await suspendMember(man);
+  await suspendMember(server, moderator, man);
   return man;
-}
-
-function reinstateMember({ userId }) {
-  return moderator.http.delete(`/moderation/suspensions/${userId}`);
 }
 
 async function getAccountAfterSignIn({ subject }) {
@@ -52,13 +41,15 @@ describe('suspension', () => {
     const man = await createMan(server);
     const disconnection = waitForEvent(await connectSocket(server, man), 'disconnect');
 
-    await suspendMember(man);
+    await suspendMember(server, moderator, man);
 
     assert.equal(await disconnection, 'io server disconnect');
   });
 
-  it("succeeds when the report's photo copies cannot be deleted", async t => {
-    const report = await postReport(await createWoman(server), await createMan(server));
+  it('succeeds when the files that the report kept cannot be deleted', async t => {
+    const man = await createMan(server, { photos: [{}, {}] });
+    const report = await postReport(await createWoman(server), man);
+    await man.http.delete(`/me/photos/${man.photoIds[0]}`);
     t.mock.method(server.context.storage, 'deletePrefix', async () => {
       throw new Error('Simulated storage failure');
     });
@@ -72,7 +63,7 @@ describe('suspension', () => {
     const { woman, man, matchId } = await createMatchedPair(server);
     const matchEnded = waitForEvent(await connectSocket(server, woman), 'match:ended');
 
-    await suspendMember(man);
+    await suspendMember(server, moderator, man);
 
     assert.deepEqual(await matchEnded, { matchId, userId: man.userId });
   });
@@ -80,7 +71,7 @@ describe('suspension', () => {
   it("lists the member among a match's past matches", async () => {
     const { woman, man } = await createMatchedPair(server);
 
-    await suspendMember(man);
+    await suspendMember(server, moderator, man);
 
     const { pastMatches } = (await woman.http.get('/me/past-matches')).data;
     assert.deepEqual(
@@ -117,7 +108,7 @@ describe('suspension', () => {
     const man = await createMan(server);
     await man.http.delete('/me');
 
-    await suspendMember(man);
+    await suspendMember(server, moderator, man);
 
     assert.equal((await getAccountAfterSignIn(man)).user.status, 'suspended');
   });
@@ -127,7 +118,7 @@ describe('suspension', () => {
     await man.http.delete('/me');
     const newAccount = await signInMember(server, man.subject);
 
-    await suspendMember(man);
+    await suspendMember(server, moderator, man);
 
     assert.equal((await newAccount.http.get('/me')).status, 401);
     assert.equal((await getAccountAfterSignIn(man)).user.status, 'suspended');
@@ -137,7 +128,7 @@ describe('suspension', () => {
     const man = await createMan(server);
     await man.http.delete('/me');
     const lock = await lockTable(server, 'moderation_decisions');
-    const suspension = suspendMember(man);
+    const suspension = suspendMember(server, moderator, man);
     await lock.waitForBlockedStatement('moderation_decisions');
 
     const signIn = signInMember(server, man.subject);
@@ -155,22 +146,33 @@ describe('suspension', () => {
     const [{ userId, firstName, reason }] = suspensions;
     assert.deepEqual([userId, firstName, reason], [man.userId, 'Yusuf', 'scam']);
   });
+
+  it('lists a member who deletes the account and returns once, with the same details', async () => {
+    const man = await createSuspendedMan();
+    const listSuspensions = () => getAllPages(moderator, '/moderation/suspensions', 'suspensions');
+    const [ownRow, ...otherRows] = await listSuspensions();
+    await (await signInMember(server, man.subject)).http.delete('/me');
+
+    const { userId } = await signInMember(server, man.subject);
+
+    assert.deepEqual(await listSuspensions(), [{ ...ownRow, userId }, ...otherRows]);
+  });
 });
 
 describe('reinstatement', () => {
   it('shows the profile again', async () => {
     const man = await createSuspendedMan();
 
-    await reinstateMember(man);
+    await reinstateMember(moderator, man);
 
     assert.equal((await moderator.http.get(`/profiles/${man.userId}`)).status, 200);
   });
 
   it('restores the matches', async () => {
     const { woman, man, matchId } = await createMatchedPair(server);
-    await suspendMember(man);
+    await suspendMember(server, moderator, man);
 
-    await reinstateMember(man);
+    await reinstateMember(moderator, man);
 
     const { matches } = (await woman.http.get('/matches')).data;
     assert.deepEqual(
@@ -182,10 +184,10 @@ describe('reinstatement', () => {
   it("of a deleted account lets the subject's new account start onboarding", async () => {
     const man = await createMan(server);
     await man.http.delete('/me');
-    await suspendMember(man);
+    await suspendMember(server, moderator, man);
     await signInMember(server, man.subject);
 
-    await reinstateMember(man);
+    await reinstateMember(moderator, man);
 
     assert.equal((await getAccountAfterSignIn(man)).user.status, 'onboarding');
   });
@@ -193,7 +195,7 @@ describe('reinstatement', () => {
   it('follows the suspension in the audit log', async () => {
     const man = await createSuspendedMan();
 
-    await reinstateMember(man);
+    await reinstateMember(moderator, man);
 
     const entries = await server.database.queryRows(
       'SELECT decision FROM moderation_decisions WHERE user_id = $1 ORDER BY created_at',
@@ -203,6 +205,6 @@ describe('reinstatement', () => {
   });
 
   it('returns 404 for a member who is not suspended', async () => {
-    assert.equal((await reinstateMember(await createMan(server))).status, 404);
+    assert.equal((await reinstateMember(moderator, await createMan(server))).status, 404);
   });
 });

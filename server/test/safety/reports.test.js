@@ -1,12 +1,8 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, describe, it } from 'node:test';
-import {
-  createMan,
-  createMatchedPair,
-  createModerator,
-  createWoman,
-  FIXTURE_RENDITIONS,
-} from '../support/factories.js';
+import { getMatches } from '../support/chat.js';
+import { createMan, createMatch, createModerator, createWoman } from '../support/factories.js';
 import {
   getQueueItems,
   postDecision,
@@ -19,196 +15,222 @@ const server = await startTestServer();
 const moderator = await createModerator(server);
 after(() => server.close());
 
-async function getReportItem(target) {
-  return (await getQueueItems(moderator, 'reports', target))[0];
-}
+const getReportItems = target => getQueueItems(moderator, 'reports', target);
 
-async function getReportedBodies(target) {
-  return (await getReportItem(target)).snapshot.messages.map(message => message.body);
-}
-
-/** The man sends the odd numbers from 1 to `messageCount`, and the woman the even ones. */
-async function createNumberedChat(messageCount) {
-  const { woman, man, matchId } = await createMatchedPair(server);
-  const messages = Array.from({ length: messageCount }, (_value, index) => [
-    index % 2 === 0 ? man : woman,
-    String(index + 1),
+/** The man has two photos, and sent the first and the third message. */
+async function createChat() {
+  const woman = await createWoman(server);
+  const man = await createMan(server, { photos: [{}, {}] });
+  const messageIds = await sendConversation(server, await createMatch(server, woman, man), [
+    [man, 'Salam'],
+    [woman, 'Wa alaykoum salam'],
+    [man, 'Ça va ?'],
   ]);
-  return { woman, man, matchId, messageIds: await sendConversation(server, matchId, messages) };
+  return { woman, man, messageIds };
 }
 
 describe('POST /reports', () => {
   it('queues an open report', async () => {
-    const { woman, man } = await createMatchedPair(server);
+    const { woman, man } = await createChat();
 
     const response = await postReport(woman, man, { note: 'Photos volées' });
 
-    const { id, status, reason, note } = await getReportItem(man);
-    assert.deepEqual(
-      [id, status, reason, note],
-      [response.data.id, 'open', 'fake', 'Photos volées'],
-    );
+    const [{ id, status, note }] = await getReportItems(man);
+    assert.deepEqual([id, status, note], [response.data.id, 'open', 'Photos volées']);
   });
 
   it('does not name the reporter to the moderator', async () => {
-    const { woman, man } = await createNumberedChat(2);
+    const { woman, man } = await createChat();
 
     await postReport(woman, man);
 
-    assert.doesNotMatch(
-      JSON.stringify(await getReportItem(man)),
-      new RegExp(`${woman.userId}|Salma`),
-    );
+    const content = JSON.stringify(await getReportItems(man));
+    assert.doesNotMatch(content, new RegExp(`${woman.userId}|Salma`));
   });
 
   it('queues one report when the request is repeated', async () => {
-    const { woman, man } = await createMatchedPair(server);
+    const { woman, man } = await createChat();
 
     await Promise.all([postReport(woman, man), postReport(woman, man)]);
 
-    assert.equal((await getQueueItems(moderator, 'reports', man)).length, 1);
+    assert.equal((await getReportItems(man)).length, 1);
+  });
+
+  it("adds a second message to the reporter's open report", async () => {
+    const { woman, man, messageIds } = await createChat();
+    await postReport(woman, man, { context: 'message', refId: messageIds[0] });
+
+    await postReport(woman, man, { context: 'message', refId: messageIds[2] });
+
+    const counts = (await getReportItems(man)).map(item => item.reportedMessageCount);
+    assert.deepEqual(counts, [2]);
   });
 
   for (const context of ['photo', 'message']) {
-    it(`queues a ${context} report without refId with the photos and the chat`, async () => {
-      const { woman, man } = await createNumberedChat(2);
+    it(`queues one profile report for ${context}s that no longer exist`, async () => {
+      const { woman, man } = await createChat();
 
-      await postReport(woman, man, { context });
+      await postReport(woman, man, { context, refId: randomUUID() });
+      await postReport(woman, man, { context, refId: randomUUID() });
 
-      const { photos, messages } = (await getReportItem(man)).snapshot;
-      assert.deepEqual([photos.length, messages.length], [1, 2]);
+      const snapshots = (await getReportItems(man)).map(item => item.snapshot);
+      const sizes = snapshots.map(({ photos, messages }) => [photos.length, messages.length]);
+      assert.deepEqual(sizes, [[2, 3]]);
     });
   }
 
-  it("returns 404 for a message of another member's chat", async () => {
-    const { man, messageIds } = await createNumberedChat(1);
-    const unmatchedMember = await createWoman(server);
+  const failStorageCall = () => Promise.reject(new Error('Simulated storage failure'));
+  for (const [fault, causeFault] of Object.entries({
+    'the photo was just deleted': man => man.http.delete(`/me/photos/${man.photoIds[0]}`),
+    "the photo's files are missing": man => server.context.storage.deletePrefix(`${man.userId}/`),
+    'storage is full': (_man, t) =>
+      t.mock.method(server.context.storage, 'writeFile', failStorageCall),
+  })) {
+    it(`stores the report and ends the match when ${fault}`, async t => {
+      const { woman, man } = await createChat();
+      await causeFault(man, t);
 
-    const response = await postReport(unmatchedMember, man, {
-      context: 'message',
-      refId: messageIds[0],
+      const { status } = await postReport(woman, man, { context: 'photo', refId: man.photoIds[0] });
+
+      const itemCount = (await getReportItems(man)).length;
+      assert.deepEqual([status, itemCount, await getMatches(man)], [201, 1, []]);
     });
+  }
 
-    assert.equal(response.status, 404);
+  it('accepts a photo that a moderator has just rejected', async () => {
+    const man = await createMan(server, { photos: [{}, { moderation: 'rejected' }] });
+    const fields = { context: 'photo', refId: man.photoIds[1] };
+
+    assert.equal((await postReport(await createWoman(server), man, fields)).status, 201);
+  });
+
+  it('returns 404 for a photo that is still pending', async () => {
+    const man = await createMan(server, { photos: [{}, { moderation: 'pending' }] });
+    const fields = { context: 'photo', refId: man.photoIds[1] };
+
+    assert.equal((await postReport(await createWoman(server), man, fields)).status, 404);
+  });
+
+  it("returns 404 for a message of another member's chat", async () => {
+    const { man, messageIds } = await createChat();
+    const fields = { context: 'message', refId: messageIds[0] };
+
+    assert.equal((await postReport(await createWoman(server), man, fields)).status, 404);
   });
 
   it("returns 404 for the reporter's own message", async () => {
-    const { woman, man, messageIds } = await createNumberedChat(2);
+    const { woman, man, messageIds } = await createChat();
 
     const response = await postReport(woman, man, { context: 'message', refId: messageIds[1] });
 
     assert.equal(response.status, 404);
   });
 
-  it('returns 404 for a photo that is still pending', async () => {
-    const woman = await createWoman(server);
-    const man = await createMan(server, { photos: [{}, { moderation: 'pending' }] });
-
-    const response = await postReport(woman, man, { context: 'photo', refId: man.photoIds[1] });
-
-    assert.equal(response.status, 404);
-  });
-
   it('keeps the match when the report is refused', async () => {
-    const { woman, man } = await createMatchedPair(server);
+    const { woman, man } = await createChat();
 
     await postReport(woman, man, { context: 'photo', refId: woman.photoIds[0] });
 
-    assert.equal((await woman.http.get('/matches')).data.matches.length, 1);
+    assert.equal((await getMatches(woman)).length, 1);
   });
 });
 
 describe('PATCH /reports/:id', () => {
-  it('adds the note', async () => {
-    const { woman, man } = await createMatchedPair(server);
+  async function createOpenReport() {
+    const { woman, man } = await createChat();
     const { id } = (await postReport(woman, man)).data;
+    return {
+      woman,
+      man,
+      id,
+      addNote: (note = 'Il insiste.') => woman.http.patch(`/reports/${id}`, { note }),
+      decideReport: fields => postDecision(moderator, 'reports', id, fields),
+    };
+  }
 
-    await woman.http.patch(`/reports/${id}`, { note: ' Il insiste. ' });
+  async function listQueuedNotes(target) {
+    return (await getReportItems(target)).map(item => item.note);
+  }
 
-    assert.equal((await getReportItem(man)).note, 'Il insiste.');
+  it('adds the note', async () => {
+    const { man, addNote } = await createOpenReport();
+
+    await addNote(' Il insiste. ');
+
+    assert.deepEqual(await listQueuedNotes(man), ['Il insiste.']);
   });
 
   it('returns 404 to anyone but the reporter', async () => {
-    const { woman, man } = await createMatchedPair(server);
-    const { id } = (await postReport(woman, man)).data;
+    const { man, id } = await createOpenReport();
 
     assert.equal((await man.http.patch(`/reports/${id}`, { note: 'Faux' })).status, 404);
   });
-});
 
-describe("a report's snapshot", () => {
-  it('shows five messages on each side of the reported one', async () => {
-    const { woman, man, messageIds } = await createNumberedChat(13);
+  it('has the same effect as a repeated POST with a note', async () => {
+    const { woman, man } = await createOpenReport();
 
-    await postReport(woman, man, { context: 'message', refId: messageIds[6] });
+    await postReport(woman, man, { note: 'Il insiste.' });
 
-    assert.equal((await getReportedBodies(man)).join(' '), '2 3 4 5 6 7 8 9 10 11 12');
+    assert.deepEqual(await listQueuedNotes(man), ['Il insiste.']);
   });
 
-  it('shows the last 20 messages of a past match', async () => {
-    const { woman, man, matchId } = await createNumberedChat(22);
-    await man.http.delete(`/matches/${matchId}`);
+  it('is covered by the decision of a moderator who received the note', async () => {
+    const { man, addNote, decideReport } = await createOpenReport();
+    await addNote();
+    await getReportItems(man);
 
-    await postReport(woman, man);
+    await decideReport();
 
-    const bodies = await getReportedBodies(man);
-    assert.deepEqual([bodies.length, bodies[0], bodies.at(-1)], [20, '3', '22']);
+    assert.deepEqual(await listQueuedNotes(man), []);
   });
 
-  it('keeps the bio after an approved edit', async () => {
-    const woman = await createWoman(server);
-    const man = await createMan(server, { profile: { bio: 'Texte signalé' } });
-    await postReport(woman, man);
+  it('keeps the report open when only another moderator received the note', async () => {
+    const { man, addNote, decideReport } = await createOpenReport();
+    await getReportItems(man);
+    await addNote();
+    await getQueueItems(await createModerator(server), 'reports', man);
 
-    await man.http.patch('/me/profile', { bio: 'Texte corrigé' });
-    const [revision] = await getQueueItems(moderator, 'profiles', man);
-    await postDecision(moderator, 'profiles', revision.id);
+    await decideReport();
 
-    assert.equal((await getReportItem(man)).snapshot.profile.bio, 'Texte signalé');
+    assert.deepEqual(await listQueuedNotes(man), ['Il insiste.']);
   });
 
-  it('keeps the photo after its owner deletes it', async () => {
-    const woman = await createWoman(server);
-    const man = await createMan(server, { photos: [{}, {}] });
-    await postReport(woman, man, { context: 'photo', refId: man.photoIds[1] });
+  it('does not let a repeated decision close the report', async () => {
+    const { man, addNote, decideReport } = await createOpenReport();
+    await getReportItems(man);
+    await addNote();
+    await decideReport();
 
-    const deletion = await man.http.delete(`/me/photos/${man.photoIds[1]}`);
-
-    const [photo] = (await getReportItem(man)).snapshot.photos;
-    const response = await moderator.http.get(photo.url, { responseType: 'arraybuffer' });
-    assert.equal(deletion.data.photos.length, 1);
-    assert.deepEqual(response.data, FIXTURE_RENDITIONS.clear);
+    assert.equal((await decideReport()).data.error.code, 'already_decided');
   });
-});
 
-describe('a flagged message', () => {
-  async function createFlaggedChat() {
-    const { woman, man, matchId } = await createMatchedPair(server);
-    await sendConversation(server, matchId, [
-      [woman, 'Salam'],
-      [man, '06 39 98 12 34'],
-      [woman, 'Merci'],
-    ]);
-    return { woman, man };
+  for (const [decision, expectedOutcome] of [
+    ['approve', 'dismissed'],
+    ['reject', 'upheld'],
+  ]) {
+    it(`reopens a report that was ${expectedOutcome}, with its evidence`, async () => {
+      const { man, addNote, decideReport } = await createOpenReport();
+      await decideReport({ decision, reason: 'harassment' });
+
+      await addNote();
+
+      const [{ earlierOutcome, snapshot }] = await getReportItems(man);
+      const { profile, photos, messages } = snapshot;
+      assert.deepEqual(
+        [earlierOutcome, profile.firstName, photos.length, messages.length],
+        [expectedOutcome, 'Yusuf', 2, 3],
+      );
+    });
   }
 
-  it('is queued as a system report with its labels', async () => {
-    const { man } = await createFlaggedChat();
+  it('reopens nothing when a decided note is sent again', async () => {
+    const { man, addNote, decideReport } = await createOpenReport();
+    await addNote();
+    await getReportItems(man);
+    await decideReport();
 
-    const { source, context, labels } = await getReportItem(man);
+    const response = await addNote();
 
-    assert.deepEqual([source, context, labels], ['system', 'message', ['phone_number']]);
-  });
-
-  it('is shown with the messages before and after it', async () => {
-    const { man } = await createFlaggedChat();
-
-    assert.deepEqual(await getReportedBodies(man), ['Salam', '06 39 98 12 34', 'Merci']);
-  });
-
-  it('hides neither member', async () => {
-    const { woman } = await createFlaggedChat();
-
-    assert.equal((await woman.http.get('/matches')).data.matches.length, 1);
+    assert.deepEqual([response.status, await listQueuedNotes(man)], [200, []]);
   });
 });

@@ -1,7 +1,13 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
-import { settingsFeature } from '../../src/features/settings/feature.js';
-import { createMatchedPair, createModerator } from '../support/factories.js';
+import { findColumnsContaining, listAllColumns } from '../support/databaseCatalogue.js';
+import {
+  createMan,
+  createMatch,
+  createMatchedPair,
+  createModerator,
+  createWoman,
+} from '../support/factories.js';
 import { listStoredFiles } from '../support/media.js';
 import {
   getQueueItems,
@@ -9,38 +15,37 @@ import {
   postReport,
   sendConversation,
 } from '../support/moderation.js';
+import { runScheduledJobsAfter } from '../support/safety.js';
 import { startTestServer } from '../support/startTestServer.js';
 
 const server = await startTestServer();
 after(() => server.close());
 
-async function runScheduledJobsAfter(duration) {
-  server.clock.advanceTime(duration);
-  for (const job of settingsFeature.jobs.filter(({ cron }) => cron)) {
-    await job.handleJob(server.context, {});
-  }
+async function countPhotoFiles(member, photoId) {
+  return (await listStoredFiles(server, member)).filter(key => key.includes(photoId)).length;
 }
 
-async function countReportFiles(member) {
-  return (await listStoredFiles(server, member)).filter(key => key.startsWith('reports/')).length;
+async function isStored(text) {
+  const columns = await listAllColumns(server.database);
+  return (await findColumnsContaining(server.database, columns, [text])).length > 0;
 }
 
-async function readReportRow(reportId) {
-  const { content } = await server.database.queryRow(
-    'SELECT reports::text AS content FROM reports WHERE id = $1',
-    [reportId],
-  );
-  return content;
-}
-
+/** Each text ends with `matchId`, so that a test can search the database for it. */
 async function createReportedChat() {
-  const { woman, man, matchId } = await createMatchedPair(server);
+  const woman = await createWoman(server);
+  const man = await createMan(server, { photos: [{}, {}] });
+  const matchId = await createMatch(server, woman, man);
   await sendConversation(server, matchId, [
     [woman, 'Her message'],
     [man, 'His message'],
   ]);
-  const { data } = await postReport(woman, man, { note: 'Her note' });
-  return { woman, man, reportId: data.id };
+  // The suffix is added after screening, which could take its digits for a phone number.
+  await server.database.executeStatement(
+    "UPDATE messages SET body = body || ' ' || match_id WHERE match_id = $1",
+    [matchId],
+  );
+  const { data } = await postReport(woman, man, { note: `Her note ${matchId}` });
+  return { woman, man, matchId, reportId: data.id };
 }
 
 async function getReportItems(target) {
@@ -53,57 +58,69 @@ async function getPastMatches(member) {
 
 describe("the lifetime of a report's evidence", () => {
   it("keeps only the target's messages once the ended chat is deleted", async () => {
-    const { man } = await createReportedChat();
+    const { man, matchId } = await createReportedChat();
 
-    await runScheduledJobsAfter({ days: 31 });
+    await runScheduledJobsAfter(server, { days: 31 });
 
     const [{ snapshot }] = await getReportItems(man);
     assert.deepEqual(
       snapshot.messages.map(message => message.body),
-      ['His message'],
+      [`His message ${matchId}`],
     );
   });
 
-  it('keeps the photo copies through the clean-up of unused files', async () => {
+  it('keeps a deleted photo through the clean-up of unused files', async () => {
     const { man } = await createReportedChat();
+    await man.http.delete(`/me/photos/${man.photoIds[0]}`);
 
-    await runScheduledJobsAfter({ days: 2 });
+    await runScheduledJobsAfter(server, { days: 2 });
 
-    assert.equal(await countReportFiles(man), 2);
+    assert.notEqual(await countPhotoFiles(man, man.photoIds[0]), 0);
   });
 
-  it('deletes the photo copies with the decision', async () => {
+  it('deletes the files of a deleted photo, and of no other, with the decision', async () => {
     const { man, reportId } = await createReportedChat();
+    await man.http.delete(`/me/photos/${man.photoIds[0]}`);
 
     await postDecision(await createModerator(server), 'reports', reportId);
 
-    assert.equal(await countReportFiles(man), 0);
+    assert.equal(await countPhotoFiles(man, man.photoIds[0]), 0);
+    assert.notEqual(await countPhotoFiles(man, man.photoIds[1]), 0);
   });
 
-  it('deletes the copied text when the report is dismissed', async () => {
-    const { reportId } = await createReportedChat();
+  it('copies no message for a dismissed report', async () => {
+    const { matchId, reportId } = await createReportedChat();
+    await postDecision(await createModerator(server), 'reports', reportId);
+
+    await runScheduledJobsAfter(server, { days: 31 });
+
+    assert.equal(await isStored(`His message ${matchId}`), false);
+  });
+
+  it('deletes the copied messages when the report is dismissed', async () => {
+    const { matchId, reportId } = await createReportedChat();
+    await runScheduledJobsAfter(server, { days: 31 });
 
     await postDecision(await createModerator(server), 'reports', reportId);
 
-    assert.doesNotMatch(await readReportRow(reportId), /His message|Yusuf/);
+    assert.equal(await isStored(`His message ${matchId}`), false);
   });
 
-  it('contains no data of a purged reporter', async () => {
-    const { woman, reportId } = await createReportedChat();
+  it("keeps the target's message and no text of a purged reporter", async () => {
+    const { woman, matchId } = await createReportedChat();
     await woman.http.delete('/me');
 
-    await runScheduledJobsAfter({ days: 22 });
+    await runScheduledJobsAfter(server, { days: 22 });
 
-    const content = await readReportRow(reportId);
-    assert.match(content, /His message/);
-    assert.doesNotMatch(content, new RegExp(`Her |Salma|${woman.userId}`));
+    const texts = ['His message', 'Her message', 'Her note'].map(text => `${text} ${matchId}`);
+    assert.deepEqual(await Promise.all(texts.map(isStored)), [true, false, false]);
   });
 
   it("stays queued between the target's deletion and purge", async () => {
     const { man } = await createReportedChat();
     await man.http.delete('/me');
 
-    await runScheduledJobsAfter({ days: 20 });
+    await runScheduledJobsAfter(server, { days: 20 });
 
     const [{ member }] = await getReportItems(man);
     assert.equal(member.status, 'deleted');
@@ -113,13 +130,13 @@ describe("the lifetime of a report's evidence", () => {
     const { man, reportId } = await createReportedChat();
     await man.http.delete('/me');
 
-    await runScheduledJobsAfter({ days: 22 });
+    await runScheduledJobsAfter(server, { days: 22 });
 
     assert.equal(
       await server.database.queryRow('SELECT FROM reports WHERE id = $1', [reportId]),
       null,
     );
-    assert.equal(await countReportFiles(man), 0);
+    assert.deepEqual(await listStoredFiles(server, man), []);
   });
 });
 

@@ -55,6 +55,7 @@ describe('export contents', () => {
       'selfies/<id>-pose.jpg',
       'subscriptions.json',
       'swipes.json',
+      'upheld-reports.json',
     ]);
   });
 

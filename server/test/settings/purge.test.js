@@ -32,7 +32,8 @@ async function deleteAndPurge(member, elapsedTime = { days: 21, hours: 1 }) {
 
 async function findRemainingColumns({ userId, subject }, texts = {}) {
   const values = [userId, subject, hashSubject(context.config, subject), ...Object.values(texts)];
-  return findColumnsContaining(database, await listAllColumns(database), values);
+  const columns = await findColumnsContaining(database, await listAllColumns(database), values);
+  return columns.map(({ tableName, columnName }) => `${tableName}.${columnName}`).sort();
 }
 
 async function hasUserRow({ userId }) {
@@ -58,14 +59,17 @@ describe('purgeDeletedAccounts', () => {
     assert.deepEqual(filledColumns, userColumns);
   });
 
-  it("leaves the member's id, subject and text in no column of any table", async () => {
+  it("leaves of the member's id, subject and text only the subject hash in blocks", async () => {
     const { member, texts } = await createMemberWithExport();
     const columnsBeforePurge = await findRemainingColumns(member, texts);
 
     await deleteAndPurge(member);
 
-    assert.ok(columnsBeforePurge.some(column => column.columnName === 'snapshot'));
-    assert.deepEqual(await findRemainingColumns(member, texts), []);
+    assert.ok(columnsBeforePurge.includes('reports.snapshot'));
+    assert.deepEqual(await findRemainingColumns(member, texts), [
+      'blocks.blocked_subject_hash',
+      'blocks.blocker_subject_hash',
+    ]);
   });
 
   it("deletes the jobs of the member's photos and exports", async () => {
@@ -79,13 +83,13 @@ describe('purgeDeletedAccounts', () => {
     assert.deepEqual(await findRemainingColumns(member, ids), []);
   });
 
-  it('deletes photos, selfies, report copies and exports from storage', async () => {
+  it('deletes photos, selfies and exports from storage', async () => {
     const { member } = await createMemberWithExport();
     const directories = (await listStoredFiles(server, member)).map(key => key.split('/')[0]);
 
     await deleteAndPurge(member);
 
-    assert.deepEqual([...new Set(directories)], ['exports', 'photos', 'reports', 'selfies']);
+    assert.deepEqual([...new Set(directories)], ['exports', 'photos', 'selfies']);
     assert.deepEqual(await listStoredFiles(server, member), []);
   });
 
@@ -97,9 +101,7 @@ describe('purgeDeletedAccounts', () => {
 
     await deleteAndPurge(member);
 
-    assert.deepEqual(await findRemainingColumns(member), [
-      { tableName: 'suspended_subjects', columnName: 'subject_hash' },
-    ]);
+    assert.deepEqual(await findRemainingColumns(member), ['suspended_subjects.subject_hash']);
   });
 
   it("keeps the member's report about another member open", async () => {

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { insertRow } from '../../../dev/seed/insertRow.js';
 import { setReaction } from '../../src/features/chat/service.js';
+import { createBlock } from './discoveryRequests.js';
 import { createMan, createMatch, createSwipe, createWoman } from './factories.js';
 import { insertSelfie, postReport, sendConversation } from './moderation.js';
 
@@ -25,11 +26,13 @@ async function addChat(server, member, partner, texts) {
   return matchId;
 }
 
-// The two members chat first, so that each report has messages to take a snapshot of.
+// The two members chat first, so that each report has messages as evidence.
 async function addMutualReports(server, member, reporter, texts) {
   await addChat(server, member, reporter, texts);
-  await postReport(member, reporter, { note: texts.reportNote });
+  const report = await postReport(member, reporter, { note: texts.reportNote });
   await postReport(reporter, member);
+  const view = { reportId: report.data.id, moderatorId: member.userId, revision: 1 };
+  await insertRow(server.database, 'report_views', view);
 }
 
 async function addOtherRows({ clock, database }, userId, otherUserId, texts) {
@@ -37,8 +40,6 @@ async function addOtherRows({ clock, database }, userId, otherUserId, texts) {
   const { firstName, profession, bio } = texts;
   const revision = { firstName, profession, bio, birthDate: '1998-03-01', gender: 'female' };
   const rows = [
-    ['blocks', { blockerId: userId, blockedId: otherUserId, createdAt: now }],
-    ['blocks', { blockerId: otherUserId, blockedId: userId, createdAt: now }],
     ['daily_quotas', { userId, dateLocal: now }],
     ['moderation_decisions', { userId, decision: 'approve', createdAt: now }],
     [
@@ -50,6 +51,7 @@ async function addOtherRows({ clock, database }, userId, otherUserId, texts) {
     ['profile_revisions', { userId, ...revision, createdAt: now }],
     ['selfie_challenges', { userId, pose: 'turn_left', expiresAt: now, usedAt: now }],
     ['subscriptions', { id: randomUUID(), userId, expiresAt: now }],
+    ['unblocks', { userId, createdAt: now }],
   ];
   for (const [tableName, row] of rows) {
     await insertRow(database, tableName, row);
@@ -89,6 +91,8 @@ export async function createMemberWithHistory(server) {
   const matchId = await addChat(server, member, partner, texts);
   await createSwipe(server, liker, member);
   await addMutualReports(server, member, reporter, texts);
+  await createBlock(server, member, blockedMember);
+  await createBlock(server, blockedMember, member);
   await addOtherRows(server, member.userId, blockedMember.userId, texts);
   return { member, partner, liker, reporter, matchId, texts };
 }

@@ -1,4 +1,5 @@
 import { insertRow } from '../../../dev/seed/insertRow.js';
+import { insertBlock } from '../../src/features/safety/blockQueries.js';
 import { formatLocalDate } from '../../src/time.js';
 import { getAllPages } from './clients.js';
 import { createMan, createWoman } from './factories.js';
@@ -42,9 +43,10 @@ export function createQuotaUsage(server, member, usage) {
 }
 
 export function createBlock(server, blocker, blockedMember) {
-  return insertRow(server.database, 'blocks', {
+  return insertBlock(server.database, {
     blockerId: blocker.userId,
     blockedId: blockedMember.userId,
+    cause: 'block',
     createdAt: server.clock.now(),
   });
 }

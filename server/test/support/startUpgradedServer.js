@@ -38,11 +38,14 @@ export async function readAllTables(connection) {
   return rowsByTable;
 }
 
-async function restoreDatabase(databaseUrl) {
+async function restoreDatabase(databaseUrl, statements) {
   await createDatabaseIfMissing(databaseUrl);
   return runWithClient(databaseUrl, async client => {
     for (const fileName of ['schema.sql', 'rows.sql', 'constraints.sql']) {
       await client.query(await readReleaseFile(fileName));
+    }
+    for (const statement of statements) {
+      await client.query(statement);
     }
     // pg-boss follows PostgreSQL's clock, which a test cannot set to recordedAt.
     await client.query(
@@ -55,12 +58,13 @@ async function restoreDatabase(databaseUrl) {
 /**
  * Starts the current server on the database and media directory that 1.0.0 wrote, with its clock at
  * the time of the recording. `releasedRowsByTable` holds the rows before any migration.
+ * The SQL `statements` run on the released schema first.
  */
-export async function startUpgradedServer() {
+export async function startUpgradedServer({ statements = [] } = {}) {
   const databaseUrl = getDatabaseUrl(`wiama_test_${randomBytes(6).toString('hex')}`);
   const mediaDirectory = await fs.mkdtemp(path.join(os.tmpdir(), 'wiama-media-'));
   await fs.cp(path.join(RELEASE_DIRECTORY, 'media'), mediaDirectory, { recursive: true });
-  const releasedRowsByTable = await restoreDatabase(databaseUrl);
+  const releasedRowsByTable = await restoreDatabase(databaseUrl, statements);
   const server = await startTestServer({ config: { databaseUrl, mediaDirectory } });
   server.clock.setTime(RELEASE_MANIFEST.recordedAt);
 

@@ -15,7 +15,7 @@ export async function lockSubjectUsers(transaction, subjectHash) {
 export async function insertUserIfMissing(client, { authSubject, subjectHash, now }) {
   await client.executeStatement(
     `WITH suspension AS (
-       SELECT $3::timestamptz AS suspended_at,
+       SELECT coalesce(users.suspended_at, $3) AS suspended_at,
               coalesce(users.suspension_reason, 'other') AS reason,
               users.suspension_note AS note
        FROM suspended_subjects

@@ -1,5 +1,6 @@
 import { MESSAGE_PAGE_SIZE } from '@wiama/common/schemas/chat.js';
 import { SOCKET_EVENTS } from '@wiama/common/socketEvents.js';
+import { runWithUserLocks } from '../../database/runWithUserLocks.js';
 import { ApiError } from '../../http/ApiError.js';
 import { notifyNewMessage } from '../notifications/service.js';
 import { createSystemReport } from '../reports/createSystemReport.js';
@@ -32,7 +33,7 @@ function requireRow(row, parameterName) {
 }
 
 function insertFlaggedMessage(context, values) {
-  return context.database.runTransaction(async transaction => {
+  return runWithUserLocks(context.database, [values.senderId], async transaction => {
     const message = await insertMessage(transaction, values);
     if (message) {
       await createSystemReport(context, transaction, message);

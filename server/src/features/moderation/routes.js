@@ -1,7 +1,9 @@
 import { MODERATION_QUEUES } from '@wiama/common/enums.js';
+import { sequenceSchema } from '@wiama/common/schemas/chat.js';
 import { createIntegerSchema } from '@wiama/common/schemas/fields.js';
 import { claimSchema, decisionSchema } from '@wiama/common/schemas/moderation.js';
 import { Router } from 'express';
+import { object } from 'yup';
 import { ApiError } from '../../http/ApiError.js';
 import { decodeCursor } from '../../http/pagination.js';
 import { timeSortKeySchema } from '../../http/timeSortKeySchema.js';
@@ -13,6 +15,7 @@ import { listQueueItems } from './listQueueItems.js';
 import { readMedia } from './media.js';
 import { listOwnDecisions } from './ownDecisions.js';
 import { countQueueItems } from './queueQueries.js';
+import { listReportMessages } from './reportChat.js';
 import { listSuspensions, reinstateSubject } from './suspensions.js';
 
 const LOWEST_PRIORITY = 4;
@@ -20,6 +23,8 @@ const LOWEST_PRIORITY = 4;
 const queueSortKeySchema = timeSortKeySchema.shape({
   priority: createIntegerSchema(1, LOWEST_PRIORITY).required(),
 });
+
+const messageSortKeySchema = object({ sequence: sequenceSchema.required() });
 
 function requireModeratorRole(request, _response, next) {
   if (request.user.role !== 'moderator') {
@@ -76,6 +81,13 @@ export function createModerationRouter(context) {
     const userId = validateIdParameter(request, 'userId');
     await reinstateSubject(context, { moderatorId: request.user.id, userId });
     response.status(204).end();
+  });
+
+  router.get('/moderation/reports/:id/messages', async (request, response) => {
+    const reportId = validateIdParameter(request, 'id');
+    const sortKey = decodeCursor(request.query.cursor, messageSortKeySchema);
+    const moderatorId = request.user.id;
+    response.json(await listReportMessages(context, { reportId, moderatorId, sortKey }));
   });
 
   router.get('/moderation/:queue', async (request, response) => {

@@ -2,13 +2,13 @@ import { runWithUserLocks } from '../../database/runWithUserLocks.js';
 import { ApiError } from '../../http/ApiError.js';
 import { createPage } from '../../http/pagination.js';
 import { runFeatureHooks } from '../../runFeatureHooks.js';
+import { findSubjectUserIds } from '../users/queries.js';
+import { insertAuditEntry } from './queries.js';
 import {
-  findSubjectUserIds,
   findSuspensions,
-  insertAuditEntry,
   markSubjectReinstated,
   markSubjectSuspended,
-} from './queries.js';
+} from './suspensionQueries.js';
 
 const PAGE_SIZE = 50;
 

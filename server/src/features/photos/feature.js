@@ -1,3 +1,4 @@
+import { findPhotoStorageKeys } from '../reports/evidenceQueries.js';
 import { SCREEN_PHOTO_JOB, screenPhoto } from './screenPhoto.js';
 
 function findPhotoRecords(client, userId) {
@@ -8,10 +9,6 @@ function findPhotoRecords(client, userId) {
      ORDER BY position`,
     [userId],
   );
-}
-
-function findStorageKeys(client, userId) {
-  return client.queryRows('SELECT storage_key FROM photos WHERE user_id = $1', [userId]);
 }
 
 async function* listExportEntries(database, userId) {
@@ -25,5 +22,5 @@ async function* listExportEntries(database, userId) {
 export const photosFeature = {
   jobs: [{ name: SCREEN_PHOTO_JOB, handleJob: screenPhoto }],
   listExportEntries,
-  storedFiles: { directory: 'photos', findStorageKeys },
+  storedFiles: { directory: 'photos', findStorageKeys: findPhotoStorageKeys },
 };

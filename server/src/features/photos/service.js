@@ -7,6 +7,7 @@ import { readRendition, writeRenditions } from '../../images/imageFiles.js';
 import { runFeatureHooks } from '../../runFeatureHooks.js';
 import { discardFiles, discardFilesOnError } from '../../storage/fileDeletion.js';
 import { deleteRejectionNotifications } from '../notifications/queries.js';
+import { discardUnreferencedPhotos } from '../reports/evidence.js';
 import { emitAccountChanged } from '../users/emitAccountChanged.js';
 import { findUser } from '../users/queries.js';
 import { formatPhoto } from './formatPhoto.js';
@@ -104,7 +105,10 @@ async function deleteOutdatedRejections(transaction, userId) {
   await deleteRejectionNotifications(transaction, { userId, type: 'photo_rejected', keptReasons });
 }
 
-/** Deletes a photo and its files. After onboarding, a member keeps at least one photo. */
+/**
+ * Deletes a photo, and its files unless an open report shows them. After onboarding, a member keeps
+ * at least one photo.
+ */
 export async function removePhoto(context, userId, photoId) {
   await runWithUserLocks(context.database, [userId], async transaction => {
     const photoIds = (await findOwnPhotos(transaction, userId)).map(photo => photo.id);
@@ -116,11 +120,11 @@ export async function removePhoto(context, userId, photoId) {
     if (remainingPhotoIds.length === 0 && user.status !== 'onboarding') {
       throw new ApiError('last_photo_required', `Photo ${photoId} is the member's only photo`);
     }
-    const { storageKey } = await deletePhoto(transaction, photoId);
+    const deletedPhoto = await deletePhoto(transaction, photoId);
     await updatePhotoPositions(transaction, remainingPhotoIds);
     await deleteOutdatedRejections(transaction, userId);
     await runFeatureHooks(context, transaction, 'onPhotosChanged', userId);
     emitAccountChanged(context, transaction, userId);
-    transaction.runAfterCommit(() => discardFiles(context, storageKey));
+    await discardUnreferencedPhotos(context, transaction, userId, [deletedPhoto]);
   });
 }

@@ -1,21 +1,36 @@
-import { insertReport } from './queries.js';
-import { createTextSnapshot, getSurroundingRange } from './snapshots.js';
+import { findUser } from '../users/queries.js';
+import { createSnapshot } from './evidence.js';
+import { insertReportedMessages } from './evidenceQueries.js';
+import {
+  findOpenSystemReport,
+  insertSystemReport,
+  updateReportReason,
+} from './systemReportQueries.js';
 
-/** Queues the flagged `message` for moderators. With no reporter, it hides nobody. */
-export async function createSystemReport({ clock }, transaction, message) {
-  const snapshot = await createTextSnapshot(transaction, {
-    targetUserId: message.senderId,
-    messageRange: getSurroundingRange(message),
-  });
-  await insertReport(transaction, {
-    source: 'system',
-    targetUserId: message.senderId,
-    matchId: message.matchId,
-    context: 'message',
-    refId: message.id,
-    reason: message.labels.includes('blocklisted_term') ? 'inappropriate' : 'other',
-    labels: message.labels,
-    snapshot,
-    createdAt: clock.now(),
-  });
+/**
+ * Adds the flagged `messages` to the open system report of `sender`, `{matchId, targetUserId}`, or
+ * to a new one. The caller has locked that member.
+ */
+export async function queueFlaggedMessages({ clock }, transaction, sender, messages) {
+  const report =
+    (await findOpenSystemReport(transaction, sender)) ??
+    (await insertSystemReport(transaction, {
+      ...sender,
+      refId: messages[0].id,
+      snapshot: await createSnapshot(transaction, sender.targetUserId),
+      createdAt: clock.now(),
+    }));
+  await insertReportedMessages(transaction, report.id, messages);
+  if (messages.some(message => message.labels.includes('blocklisted_term'))) {
+    await updateReportReason(transaction, report.id, 'inappropriate');
+  }
+}
+
+/** Queues the flagged `message`, whose sender the caller has locked. It hides nobody. */
+export async function createSystemReport(context, transaction, message) {
+  const { matchId, senderId: targetUserId } = message;
+  // A suspension also settles a message that was waiting for its lock.
+  if ((await findUser(transaction, targetUserId)).status !== 'suspended') {
+    await queueFlaggedMessages(context, transaction, { matchId, targetUserId }, [message]);
+  }
 }

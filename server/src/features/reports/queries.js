@@ -1,13 +1,12 @@
 const REPORT_COLUMNS = 'id, target_user_id, context, ref_id, reason, note, status, created_at';
 
-export function insertReport(client, report) {
+export function insertMemberReport(client, report) {
   return client.queryRow(
-    `INSERT INTO reports (source, reporter_id, target_user_id, match_id, context, ref_id, reason,
-                          note, labels, snapshot, created_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, nullif($8, ''), $9, $10, $11)
+    `INSERT INTO reports (reporter_id, target_user_id, match_id, context, ref_id, reason, note,
+                          snapshot, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6, nullif($7, ''), $8, $9)
      RETURNING ${REPORT_COLUMNS}`,
     [
-      report.source,
       report.reporterId,
       report.targetUserId,
       report.matchId,
@@ -15,13 +14,13 @@ export function insertReport(client, report) {
       report.refId,
       report.reason,
       report.note,
-      report.labels,
       report.snapshot,
       report.createdAt,
     ],
   );
 }
 
+/** Resolves to the open report that this one repeats. One report holds all reported messages. */
 export function findOpenReport(client, { reporterId, targetUserId, context, refId }) {
   return client.queryRow(
     `SELECT ${REPORT_COLUMNS}
@@ -29,15 +28,59 @@ export function findOpenReport(client, { reporterId, targetUserId, context, refI
      WHERE reporter_id = $1
        AND target_user_id = $2
        AND context = $3
-       AND ref_id IS NOT DISTINCT FROM $4
+       AND ($4::uuid IS NULL OR ref_id = $4 OR (context = 'message' AND ref_id IS NOT NULL))
        AND status = 'open'`,
     [reporterId, targetUserId, context, refId],
   );
 }
 
-export function updateReportNote(client, { reportId, reporterId, note }) {
+export function findOwnReport(client, { reportId, reporterId }) {
   return client.queryRow(
-    'UPDATE reports SET note = $3 WHERE id = $1 AND reporter_id = $2 RETURNING id, note',
-    [reportId, reporterId, note],
+    `SELECT ${REPORT_COLUMNS} FROM reports WHERE id = $1 AND reporter_id = $2`,
+    [reportId, reporterId],
+  );
+}
+
+export async function updateReportNote(client, reportId, note) {
+  await client.executeStatement(
+    'UPDATE reports SET note = $2, revision = revision + 1 WHERE id = $1',
+    [reportId, note],
+  );
+}
+
+/** `snapshot` replaces the one that a dismissal emptied. */
+export async function markReportReopened(client, reportId, snapshot) {
+  await client.executeStatement(
+    `UPDATE reports SET status = 'open', snapshot = coalesce(nullif(snapshot, '{}'), $2)
+     WHERE id = $1`,
+    [reportId, snapshot],
+  );
+}
+
+export async function insertUpheldReport(client, reportId, upheldAt) {
+  await client.executeStatement(
+    `INSERT INTO upheld_reports (subject_hash, report_id, upheld_at)
+     SELECT users.subject_hash, reports.id, $2
+     FROM reports
+     JOIN users ON users.id = reports.target_user_id
+     WHERE reports.id = $1
+     ON CONFLICT DO NOTHING`,
+    [reportId, upheldAt],
+  );
+}
+
+/** A member's report stays open if it has changed since `revision`. Once upheld, it stays so. */
+export function markReportDecided(client, reportId, revision) {
+  return client.queryRow(
+    `UPDATE reports
+     SET decided_revision = $2,
+         status = CASE
+           WHEN source = 'member' AND revision > $2 THEN 'open'
+           WHEN EXISTS (SELECT FROM upheld_reports WHERE report_id = $1) THEN 'actioned'
+           ELSE 'dismissed'
+         END
+     WHERE id = $1
+     RETURNING status, match_id, target_user_id`,
+    [reportId, revision],
   );
 }

@@ -1,53 +1,38 @@
 /** Resolves to the match of two members, active or ended, or to null. */
 export function findPairMatch(client, { userId, otherUserId }) {
   return client.queryRow(
-    `SELECT id, last_sequence
+    `SELECT id
      FROM matches
      WHERE user_a = least($1::uuid, $2::uuid) AND user_b = greatest($1::uuid, $2::uuid)`,
     [userId, otherUserId],
   );
 }
 
-/** Only a decision on a report can take a profile's approval away. */
-export async function wasProfileEverApproved(client, userId) {
-  const profile = await client.queryRow(
-    `SELECT FROM profiles
-     WHERE user_id = $1
-       AND (moderation = 'approved' OR EXISTS (SELECT FROM reports WHERE target_user_id = $1))`,
-    [userId],
+/**
+ * True for a match, or if `userId` has ever had Discover and `otherUserId` has ever been in it.
+ * Current visibility is not required, so that pausing, unmatching or blocking first avoids no block
+ * and no report. A rejected selfie was once pending, and only a report can hide an approved profile.
+ */
+export async function couldHaveSeenMember(client, { userId, otherUserId }) {
+  const row = await client.queryRow(
+    `SELECT
+     FROM profiles viewer, profiles member
+     WHERE viewer.user_id = $1 AND member.user_id = $2 AND viewer.user_id <> member.user_id
+       AND (
+         EXISTS (SELECT FROM match_sides WHERE user_id = $1 AND other_user_id = $2)
+         OR (
+           viewer.verification <> 'none'
+           AND ((member.verification = 'verified' AND member.moderation = 'approved')
+                OR EXISTS (SELECT FROM reports WHERE target_user_id = $2))
+         )
+       )`,
+    [userId, otherUserId],
   );
-  return profile !== null;
+  return row !== null;
 }
 
-export async function insertBlock(client, { blockerId, blockedId, createdAt }) {
-  await client.executeStatement(
-    `INSERT INTO blocks (blocker_id, blocked_id, created_at)
-     VALUES ($1, $2, $3)
-     ON CONFLICT DO NOTHING`,
-    [blockerId, blockedId, createdAt],
-  );
-}
-
-export async function deleteBlock(client, { blockerId, blockedId }) {
-  await client.executeStatement('DELETE FROM blocks WHERE blocker_id = $1 AND blocked_id = $2', [
-    blockerId,
-    blockedId,
-  ]);
-}
-
-export function findBlocks(client, { blockerId, sortKey, limit }) {
-  return client.queryRows(
-    `SELECT block.blocked_id, profile.first_name, block.created_at
-     FROM blocks block
-     JOIN users ON users.id = block.blocked_id
-     JOIN profiles profile ON profile.user_id = block.blocked_id
-     WHERE block.blocker_id = $1
-       AND users.status <> 'deleted'
-       AND ($2::timestamptz IS NULL OR (block.created_at, block.blocked_id) < ($2, $3))
-     ORDER BY block.created_at DESC, block.blocked_id DESC
-     LIMIT $4`,
-    [blockerId, sortKey?.time, sortKey?.id, limit],
-  );
+export function findPhotoState(client, photoId) {
+  return client.queryRow('SELECT user_id, moderation FROM photos WHERE id = $1', [photoId]);
 }
 
 /**

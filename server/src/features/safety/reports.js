@@ -5,65 +5,49 @@ import { runWithUserLocks } from '../../database/runWithUserLocks.js';
 import { ApiError } from '../../http/ApiError.js';
 import { createPage } from '../../http/pagination.js';
 import { findMessage } from '../chat/queries.js';
-import { findApprovedPhotos } from '../photos/queries.js';
-import { findOpenReport, insertReport, updateReportNote } from '../reports/queries.js';
-import {
-  createPhotoSnapshot,
-  createTextSnapshot,
-  getLatestRange,
-  getSurroundingRange,
-} from '../reports/snapshots.js';
-import { hideMember, requireKnownMember } from './hideMember.js';
-import { findPairMatch, findPastMatches } from './memberQueries.js';
+import { queueMemberReport, setReportNote } from '../reports/memberReports.js';
+import { findOwnReport } from '../reports/queries.js';
+import { hideMember, runWithPairLocks } from './hideMember.js';
+import { findPairMatch, findPastMatches, findPhotoState } from './memberQueries.js';
 
 const PAST_MATCH_PAGE_SIZE = 50;
+// A photo or message can be deleted while it is being reported. The report then covers the profile.
+const PROFILE_CONTENT = { refId: null };
 
-async function findProfileContent(client, { targetUserId }, match) {
-  const photos = await findApprovedPhotos(client, targetUserId);
-  return { photos, messageRange: match && getLatestRange(match) };
+function createContentError({ refId, context, targetUserId }) {
+  return new ApiError(
+    'not_found',
+    `refId ${refId} is not a ${context} of targetUserId ${targetUserId}`,
+  );
 }
 
-async function findPhotoContent(client, { targetUserId, refId }) {
-  const photo = (await findApprovedPhotos(client, targetUserId)).find(({ id }) => id === refId);
-  return photo ? { photos: [photo] } : null;
-}
-
-async function findMessageContent(client, { targetUserId, refId }, match) {
-  const message = await findMessage(client, refId);
-  if (!message || message.matchId !== match?.id || message.senderId !== targetUserId) {
-    return null;
+async function getPhotoContent(client, input) {
+  const photo = await findPhotoState(client, input.refId);
+  if (!photo) {
+    return PROFILE_CONTENT;
   }
-  return { labels: message.labels, messageRange: getSurroundingRange(message) };
+  if (photo.userId !== input.targetUserId || photo.moderation === 'pending') {
+    throw createContentError(input);
+  }
+  return { refId: input.refId };
 }
 
-const CONTENT_FINDERS = {
-  profile: findProfileContent,
-  photo: findPhotoContent,
-  message: findMessageContent,
+async function getMessageContent(client, input) {
+  const message = await findMessage(client, input.refId);
+  if (!message) {
+    return PROFILE_CONTENT;
+  }
+  if (message.matchId !== input.matchId || message.senderId !== input.targetUserId) {
+    throw createContentError(input);
+  }
+  return { refId: input.refId, message };
+}
+
+const CONTENT_GETTERS = {
+  profile: () => PROFILE_CONTENT,
+  photo: getPhotoContent,
+  message: getMessageContent,
 };
-
-async function insertReportWithSnapshot(context, transaction, input) {
-  const { reporterId, targetUserId } = input;
-  const match = await findPairMatch(transaction, { userId: reporterId, otherUserId: targetUserId });
-  const content = await CONTENT_FINDERS[getReportedContentType(input)](transaction, input, match);
-  if (!content) {
-    throw new ApiError(
-      'not_found',
-      `refId ${input.refId} is not a ${input.context} of targetUserId ${targetUserId}`,
-    );
-  }
-  const { photos = [], labels = [], messageRange } = content;
-  const report = await insertReport(transaction, {
-    ...input,
-    source: 'member',
-    matchId: messageRange?.matchId,
-    labels,
-    snapshot: await createTextSnapshot(transaction, { targetUserId, messageRange }),
-    createdAt: context.clock.now(),
-  });
-  await createPhotoSnapshot(context, transaction, { reportId: report.id, targetUserId, photos });
-  return report;
-}
 
 /**
  * Queues a report and permanently hides the two members from each other. Repeating an open report
@@ -71,23 +55,31 @@ async function insertReportWithSnapshot(context, transaction, input) {
  * @param {object} fields `{targetUserId, context, refId, reason, note}`, valid for reportSchema.
  */
 export function createReport(context, reporterId, fields) {
-  const input = { ...fields, reporterId };
-  const pair = { userId: reporterId, otherUserId: input.targetUserId };
-  return runWithUserLocks(context.database, Object.values(pair), async transaction => {
-    await requireKnownMember(transaction, pair);
-    // Ending the match comes first, so that no message can arrive after the snapshot.
-    await hideMember(context, transaction, pair);
-    const openReport = await findOpenReport(transaction, input);
-    return openReport ?? insertReportWithSnapshot(context, transaction, input);
+  const pair = { userId: reporterId, otherUserId: fields.targetUserId };
+  return runWithPairLocks(context.database, pair, async transaction => {
+    await hideMember(context, transaction, pair, 'report');
+    const match = await findPairMatch(transaction, pair);
+    const input = { ...fields, reporterId, matchId: match?.id };
+    const content = await CONTENT_GETTERS[getReportedContentType(input)](transaction, input);
+    return queueMemberReport(context, transaction, { ...input, ...content });
   });
 }
 
-export async function addReportNote({ database }, { reportId, reporterId, note }) {
-  const report = await updateReportNote(database, { reportId, reporterId, note });
+async function getOwnReport(client, { reportId, reporterId }) {
+  const report = await findOwnReport(client, { reportId, reporterId });
   if (!report) {
     throw new ApiError('not_found', `The member has no report ${reportId}`);
   }
   return report;
+}
+
+export async function addReportNote({ database }, { note, ...reportKey }) {
+  const { id, targetUserId } = await getOwnReport(database, reportKey);
+  await runWithUserLocks(database, [targetUserId], async transaction => {
+    // A decision may have closed the report before the lock was acquired.
+    await setReportNote(transaction, await getOwnReport(transaction, reportKey), note);
+  });
+  return { id, note };
 }
 
 /** Lists the ended matches whose chat is still kept. No field says how a match ended. */

@@ -18,6 +18,7 @@ export function createSafetyRouter(context) {
   router.patch('/reports/:id', async (request, response) => {
     const reportId = validateIdParameter(request, 'id');
     const { note } = validateInput(reportNoteSchema, request.body);
+    await context.rateLimiter.consumeLimit('report', request.user.id);
     response.json(await addReportNote(context, { reportId, reporterId: request.user.id, note }));
   });
 

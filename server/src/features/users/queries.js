@@ -37,3 +37,12 @@ export async function updateUser(client, userId, changes) {
     ],
   );
 }
+
+/** Resolves to the ids of every account of `userId`'s sign-in subject, deleted ones included. */
+export async function findSubjectUserIds(client, userId) {
+  const rows = await client.queryRows(
+    'SELECT id FROM users WHERE subject_hash = (SELECT subject_hash FROM users WHERE id = $1)',
+    [userId],
+  );
+  return rows.map(row => row.id);
+}

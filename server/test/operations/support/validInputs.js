@@ -117,6 +117,7 @@ export function listRouteInputs({ member, partner, matchId, messageId }) {
     'GET /moderation/counts': [{}],
     'GET /moderation/suspensions': [{ isPaged: true }],
     'DELETE /moderation/suspensions/:userId': [partnerParams],
+    'GET /moderation/reports/:id/messages': [{ params: { id: matchId }, isPaged: true }],
     'GET /moderation/:queue': [{ params: { queue: 'photos' }, isPaged: true }],
     'POST /moderation/:queue/claim': [
       {

@@ -1,49 +1,59 @@
 export function findReportItem(client, reportId) {
   return client.queryRow(
-    `SELECT id, target_user_id AS user_id, reporter_id, context, ref_id, status = 'open' AS is_open
+    `SELECT id, target_user_id AS user_id, context, ref_id, revision, decided_revision,
+            status = 'open' AS is_open
      FROM reports
      WHERE id = $1`,
     [reportId],
   );
 }
 
-export function findReportDetails(client, reportIds) {
+/** Also records, in the same statement, the revision of each report that the moderator receives. */
+export function readReportDetails(client, reportIds, moderatorId) {
   return client.queryRows(
-    `SELECT id, source, target_user_id, context, ref_id, reason, note, labels, status, snapshot,
-            ARRAY(SELECT id FROM report_photos WHERE report_id = reports.id ORDER BY position)
-              AS photo_ids
-     FROM reports
-     WHERE id = ANY ($1) AND status = 'open'`,
-    [reportIds],
+    `WITH report AS (
+       SELECT *, (SELECT count(*) FROM get_evidence_messages(reports)) AS message_count
+       FROM reports
+       WHERE id = ANY ($1) AND status = 'open'
+       ORDER BY id
+       FOR KEY SHARE
+     ), recorded_view AS (
+       INSERT INTO report_views (report_id, moderator_id, revision)
+       SELECT id, $2, revision FROM report
+       ON CONFLICT (report_id, moderator_id) DO UPDATE SET revision = excluded.revision
+         WHERE report_views.revision < excluded.revision
+     )
+     SELECT report.id, source, target_user_id, context, ref_id, reason, note, labels, status,
+            message_count, snapshot -> 'profile' AS profile,
+            ARRAY(SELECT id FROM report_photos WHERE report_id = report.id ORDER BY position)
+              AS photo_ids,
+            get_verified_selfie_id(target_user_id) AS verified_selfie_id,
+            (SELECT count(*) FROM reported_messages WHERE report_id = report.id)
+              AS reported_message_count,
+            CASE
+              WHEN EXISTS (SELECT FROM upheld_reports WHERE report_id = report.id) THEN 'upheld'
+              WHEN decided_revision > 0 THEN 'dismissed'
+            END AS earlier_outcome
+     FROM report`,
+    [reportIds, moderatorId],
   );
 }
 
-/** Resolves to the messages of both members that are still stored, in each report's range. */
-export function findStoredMessages(client, reportIds) {
-  return client.queryRows(
-    `SELECT reports.id AS report_id, message.id, message.sender_id, message.sequence, message.body
-     FROM reports
-     JOIN messages message USING (match_id)
-     WHERE reports.id = ANY ($1)
-       AND message.sequence BETWEEN (reports.snapshot ->> 'firstSequence')::integer
-                                AND (reports.snapshot ->> 'lastSequence')::integer
-       AND NOT message.is_removed`,
-    [reportIds],
+export function findReportView(client, { reportId, moderatorId }) {
+  return client.queryRow(
+    'SELECT revision FROM report_views WHERE report_id = $1 AND moderator_id = $2',
+    [reportId, moderatorId],
   );
 }
 
-export function findDisplayedMessage(client, messageId) {
-  return client.queryRow('SELECT id FROM messages WHERE id = $1 AND NOT is_removed', [messageId]);
-}
-
-export async function markReportActioned(client, reportId) {
-  await client.executeStatement("UPDATE reports SET status = 'actioned' WHERE id = $1", [reportId]);
-}
-
-/** Also empties the snapshot, whose messages would otherwise outlive their chat. */
-export async function markReportDismissed(client, reportId) {
-  await client.executeStatement(
-    "UPDATE reports SET status = 'dismissed', snapshot = '{}' WHERE id = $1",
-    [reportId],
+/** Resolves to the reported messages, up to the report's `revision`, that are still in the chat. */
+export function findDisplayedMessages(client, { id, revision }) {
+  return client.queryRows(
+    `SELECT message.id
+     FROM reported_messages reported
+     JOIN messages message ON message.id = reported.message_id
+     WHERE reported.report_id = $1 AND reported.revision <= $2 AND NOT message.is_removed
+     ORDER BY reported.sequence`,
+    [id, revision],
   );
 }

@@ -1,48 +1,31 @@
 import { getReportedContentType } from '@wiama/common/reports.js';
+import { ApiError } from '../../../http/ApiError.js';
 import { removeMessage } from '../../chat/removeMessage.js';
 import { applyPhotoDecision, findApprovedPhotos } from '../../photos/queries.js';
-import { deletePhotoSnapshot } from '../../reports/snapshots.js';
+import { settleReport } from '../../reports/settleReport.js';
 import { formatMedia } from '../media.js';
+import { loadExcerpts } from '../reportChat.js';
 import { removeReportedProfile } from './removeReportedProfile.js';
 import {
-  findDisplayedMessage,
-  findReportDetails,
+  findDisplayedMessages,
   findReportItem,
-  findStoredMessages,
-  markReportActioned,
-  markReportDismissed,
+  findReportView,
+  readReportDetails,
 } from './reportQueries.js';
 
-/** The snapshot has the target's messages. The rest are read from the chat while it is stored. */
-function mergeMessages(report, storedMessages) {
-  const copiedMessages = report.snapshot.messages.map(message => ({
-    ...message,
-    senderId: report.targetUserId,
-  }));
-  const otherMessages = storedMessages.filter(
-    message =>
-      message.reportId === report.id && !copiedMessages.some(({ id }) => id === message.id),
-  );
-  return [...copiedMessages, ...otherMessages]
-    .sort((first, second) => first.sequence - second.sequence)
-    .map(({ id, body, senderId }) => ({
-      id,
-      body,
-      isFromTarget: senderId === report.targetUserId,
-    }));
-}
-
-async function loadDetails(client, itemIds) {
-  const reports = await findReportDetails(client, itemIds);
-  const storedMessages = await findStoredMessages(client, itemIds);
-  return reports.map(report => {
-    const { snapshot, photoIds, ...fields } = report;
+async function loadDetails(client, itemIds, moderatorId) {
+  const reports = await readReportDetails(client, itemIds, moderatorId);
+  const excerptsById = await loadExcerpts(client, itemIds);
+  return reports.map(({ profile, photoIds, verifiedSelfieId, ...report }) => {
+    const showsSelfie = verifiedSelfieId && report.reason === 'fake' && photoIds.length > 0;
     return {
-      ...fields,
+      ...report,
+      verifiedSelfie: showsSelfie ? formatMedia(verifiedSelfieId) : null,
       snapshot: {
-        profile: snapshot.profile,
+        // A snapshot from 1.0.0 has no prompts.
+        profile: { prompts: [], ...profile },
         photos: photoIds.map(formatMedia),
-        messages: mergeMessages(report, storedMessages),
+        messages: excerptsById.get(report.id),
       },
     };
   });
@@ -57,32 +40,35 @@ async function removeReportedPhoto(_context, transaction, { userId, refId }, { r
   return 'photo_rejected';
 }
 
-async function removeReportedMessage(context, transaction, { refId }) {
-  if (!(await findDisplayedMessage(transaction, refId))) {
-    return null;
+async function removeReportedMessages(context, transaction, report) {
+  const messages = await findDisplayedMessages(transaction, report);
+  for (const { id } of messages) {
+    await removeMessage(context, transaction, id);
   }
-  await removeMessage(context, transaction, refId);
-  return 'message_removed';
+  return messages.length > 0 ? 'message_removed' : null;
 }
 
 const CONTENT_REMOVERS = {
   photo: removeReportedPhoto,
-  message: removeReportedMessage,
+  message: removeReportedMessages,
   profile: removeReportedProfile,
 };
 
-/** As in the other queues, the decision is about the content: `approve` keeps it. */
+/**
+ * As in the other queues, the decision is about the content: `approve` keeps it. It covers the
+ * revision that this moderator last received.
+ */
 async function applyDecision(context, transaction, report, input) {
-  await deletePhotoSnapshot(context, transaction, {
-    reportId: report.id,
-    targetUserId: report.userId,
-  });
-  if (input.decision === 'approve') {
-    await markReportDismissed(transaction, report.id);
-    return null;
+  const reportId = report.id;
+  const view = await findReportView(transaction, { reportId, moderatorId: input.moderatorId });
+  const { revision } = view ?? report;
+  if (revision <= report.decidedRevision) {
+    throw new ApiError('already_decided', `Revision ${revision} of report ${reportId} is decided`);
   }
-  await markReportActioned(transaction, report.id);
-  return CONTENT_REMOVERS[getReportedContentType(report)](context, transaction, report, input);
+  const isUpheld = input.decision !== 'approve';
+  await settleReport(context, transaction, { reportId, revision, isUpheld });
+  const removeContent = CONTENT_REMOVERS[getReportedContentType(report)];
+  return isUpheld ? removeContent(context, transaction, { ...report, revision }, input) : null;
 }
 
 export const reportQueue = { findItem: findReportItem, loadDetails, applyDecision };

@@ -1,0 +1,53 @@
+const MESSAGE_COLUMNS = `
+  report.id AS report_id, message.id, message.sequence, message.body, message.labels,
+  message.is_from_target, message.is_reported, message.is_removed, message.created_at`;
+
+/** For each report, up to `limit` messages around the reported ones, or else the last `limit`. */
+export function findExcerptMessages(client, { reportIds, limit }) {
+  return client.queryRows(
+    `SELECT excerpt.*
+     FROM reports report
+     LEFT JOIN reported_messages first_reported
+       ON first_reported.report_id = report.id AND first_reported.message_id = report.ref_id
+     CROSS JOIN LATERAL (
+       SELECT ${MESSAGE_COLUMNS}
+       FROM get_evidence_messages(report) message
+       WHERE first_reported.sequence IS NULL OR message.is_near_reported
+       ORDER BY abs(message.sequence - first_reported.sequence), message.sequence DESC
+       LIMIT $2
+     ) excerpt
+     WHERE report.id = ANY ($1)
+     ORDER BY excerpt.sequence`,
+    [reportIds, limit],
+  );
+}
+
+export function findMessagePage(client, { reportId, sortKey, limit }) {
+  return client.queryRows(
+    `SELECT page.*
+     FROM reports report
+     CROSS JOIN LATERAL (
+       SELECT ${MESSAGE_COLUMNS}
+       FROM get_evidence_messages(report) message
+       WHERE $2::integer IS NULL OR message.sequence < $2
+       ORDER BY message.sequence DESC
+       LIMIT $3
+     ) page
+     WHERE report.id = $1
+     ORDER BY page.sequence DESC`,
+    [reportId, sortKey?.sequence, limit],
+  );
+}
+
+/** The first name of the target's partner in each report's chat or, without one, of its reporter. */
+export function findOtherMemberNames(client, reportIds) {
+  return client.queryRows(
+    `SELECT report.id AS report_id, profile.first_name
+     FROM reports report
+     LEFT JOIN match_sides side
+       ON side.match_id = report.match_id AND side.user_id = report.target_user_id
+     JOIN profiles profile ON profile.user_id = coalesce(side.other_user_id, report.reporter_id)
+     WHERE report.id = ANY ($1)`,
+    [reportIds],
+  );
+}

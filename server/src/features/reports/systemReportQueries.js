@@ -1,0 +1,41 @@
+export function findOpenSystemReport(client, { matchId, targetUserId }) {
+  return client.queryRow(
+    `SELECT id FROM reports
+     WHERE match_id = $1 AND target_user_id = $2 AND source = 'system' AND status = 'open'`,
+    [matchId, targetUserId],
+  );
+}
+
+export function insertSystemReport(client, { matchId, targetUserId, refId, snapshot, createdAt }) {
+  return client.queryRow(
+    `INSERT INTO reports
+       (source, match_id, target_user_id, context, ref_id, reason, snapshot, created_at)
+     VALUES ('system', $1, $2, 'message', $3, 'other', $4, $5)
+     RETURNING id`,
+    [matchId, targetUserId, refId, snapshot, createdAt],
+  );
+}
+
+export async function updateReportReason(client, reportId, reason) {
+  await client.executeStatement('UPDATE reports SET reason = $2 WHERE id = $1', [reportId, reason]);
+}
+
+/** Closes the open system report that holds `message`. Resolves to its `{id}`, or to null. */
+export function markSystemReportMerged(client, { matchId, sequence }) {
+  return client.queryRow(
+    `UPDATE reports
+     SET status = 'merged', snapshot = '{}'
+     WHERE match_id = $1 AND source = 'system' AND status = 'open'
+       AND EXISTS (SELECT FROM reported_messages WHERE report_id = reports.id AND sequence = $2)
+     RETURNING id`,
+    [matchId, sequence],
+  );
+}
+
+export async function markSystemReportsActioned(client, targetUserId) {
+  await client.executeStatement(
+    `UPDATE reports SET status = 'actioned'
+     WHERE target_user_id = $1 AND source = 'system' AND status = 'open'`,
+    [targetUserId],
+  );
+}
