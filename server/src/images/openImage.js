@@ -3,9 +3,17 @@ import sharp from 'sharp';
 import { ApiError } from '../http/ApiError.js';
 import { detectImageFormat } from './detectImageFormat.js';
 
-const MAX_PIXEL_COUNT = 210_000_000;
-// The HEIC decoder holds about 20 bytes for each pixel.
-const MAX_HEIC_PIXEL_COUNT = 50_000_000;
+// Each limit keeps the decoding of one image under 1 GB. A baseline JPEG is read in strips at an
+// eighth of its size. The others can be held whole: AVIF at 26 bytes a pixel, HEIC at 18, and an
+// interlaced PNG at 10. A phone's 50-megapixel sensor has up to 50.4.
+const MAX_PIXEL_COUNT_BY_ENCODING = {
+  jpeg: 210_000_000,
+  progressive: 51_000_000,
+  png: 51_000_000,
+  webp: 51_000_000,
+  heic: 51_000_000,
+  avif: 34_000_000,
+};
 // WebAssembly memory never shrinks. Only ending the idle thread frees it.
 const HEIC_WORKER_IDLE_TIMEOUT_MS = 1000;
 
@@ -27,7 +35,7 @@ function assertPixelLimit({ width, height }, maxPixelCount) {
 }
 
 async function openHeicImage(content) {
-  const maxPixelCount = MAX_HEIC_PIXEL_COUNT;
+  const maxPixelCount = MAX_PIXEL_COUNT_BY_ENCODING.heic;
   const { width, height, pixels } = await heicWorkerPool.run({ content, maxPixelCount });
   assertPixelLimit({ width, height }, maxPixelCount);
   return sharp(pixels, { raw: { width, height, channels: 4 } });
@@ -50,6 +58,8 @@ export async function openImage(content) {
   }
   // By default sharp also fails on warnings, which the JPEG files of some phones cause.
   const image = sharp(content, { failOn: 'error', limitInputPixels: false, autoOrient: true });
-  assertPixelLimit(await image.metadata(), MAX_PIXEL_COUNT);
+  const metadata = await image.metadata();
+  const encoding = metadata.isProgressive ? 'progressive' : format;
+  assertPixelLimit(metadata, MAX_PIXEL_COUNT_BY_ENCODING[encoding]);
   return image;
 }

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
+import { crc32 } from 'node:zlib';
 import fc from 'fast-check';
 import sharp from 'sharp';
 import { createRenditions } from '../../src/images/createRenditions.js';
@@ -13,6 +14,10 @@ after(() => server.close());
 
 const UPRIGHT_JPEG = await readPhotoFixture('upright.jpg');
 const UPRIGHT_HEIC = await readPhotoFixture('heic-named-as.jpg');
+const UPRIGHT_AVIF = await sharp(UPRIGHT_JPEG).avif({ effort: 0 }).toBuffer();
+const UPRIGHT_WEBP = await sharp(UPRIGHT_JPEG).webp({ effort: 0 }).toBuffer();
+const PROGRESSIVE_JPEG = await sharp(UPRIGHT_JPEG).jpeg({ progressive: true }).toBuffer();
+const INTERLACED_PNG = await sharp(UPRIGHT_JPEG).png({ progressive: true }).toBuffer();
 const UPRIGHT_IMAGE = { format: 'jpeg', width: 600, height: 800, top: 'red', bottom: 'blue' };
 
 async function uploadAndDownload(content, params) {
@@ -34,16 +39,31 @@ async function describeImage(content) {
   };
 }
 
-function createJpegDeclaring(width, height) {
-  const content = Buffer.from(UPRIGHT_JPEG);
-  const frameHeaderOffset = content.indexOf(Buffer.from([0xff, 0xc0]));
+function createJpegDeclaring(width, height, jpeg = UPRIGHT_JPEG) {
+  const content = Buffer.from(jpeg);
+  const frameHeaderOffset = content.toString('latin1').search(/\xFF[\xC0\xC2]/);
   content.writeUInt16BE(height, frameHeaderOffset + 5);
   content.writeUInt16BE(width, frameHeaderOffset + 7);
   return content;
 }
 
-function createHeicDeclaring(width, height) {
-  const content = Buffer.from(UPRIGHT_HEIC);
+function createPngDeclaring(width, height) {
+  const content = Buffer.from(INTERLACED_PNG);
+  content.writeUInt32BE(width, 16);
+  content.writeUInt32BE(height, 20);
+  content.writeUInt32BE(crc32(content.subarray(12, 29)), 29);
+  return content;
+}
+
+function createWebpDeclaring(width, height) {
+  const content = Buffer.from(UPRIGHT_WEBP);
+  content.writeUInt16LE(width, 26);
+  content.writeUInt16LE(height, 28);
+  return content;
+}
+
+function createHeicDeclaring(width, height, container = UPRIGHT_HEIC) {
+  const content = Buffer.from(container);
   const sizeBoxOffset = content.indexOf('ispe');
   content.writeUInt32BE(width, sizeBoxOffset + 8);
   content.writeUInt32BE(height, sizeBoxOffset + 12);
@@ -60,6 +80,14 @@ const REFUSED_FILES = {
   'a 30 MB file': [Buffer.concat([UPRIGHT_JPEG], 30_000_000), 413, 'file_too_large'],
   'a 225-megapixel JPEG': [createJpegDeclaring(15_000, 15_000), 413, 'image_too_large'],
   'a 54-megapixel HEIC': [createHeicDeclaring(9000, 6000), 413, 'image_too_large'],
+  'a 54-megapixel progressive JPEG': [
+    createJpegDeclaring(9000, 6000, PROGRESSIVE_JPEG),
+    413,
+    'image_too_large',
+  ],
+  'a 54-megapixel interlaced PNG': [createPngDeclaring(9000, 6000), 413, 'image_too_large'],
+  'a 54-megapixel WebP': [createWebpDeclaring(9000, 6000), 413, 'image_too_large'],
+  'a 36-megapixel AVIF': [createHeicDeclaring(6000, 6000, UPRIGHT_AVIF), 413, 'image_too_large'],
 };
 
 describe('accepted photos', () => {
@@ -80,13 +108,15 @@ describe('accepted photos', () => {
     });
   }
 
-  it('serves an AVIF file as an upright JPEG', async () => {
-    const downloadedImage = await uploadAndDownload(
-      await sharp(UPRIGHT_JPEG).avif({ effort: 0 }).toBuffer(),
-    );
-
-    assert.deepEqual(await describeImage(downloadedImage), UPRIGHT_IMAGE);
-  });
+  for (const [description, content] of [
+    ['an AVIF file', UPRIGHT_AVIF],
+    ['a progressive JPEG', PROGRESSIVE_JPEG],
+    ['an interlaced PNG', INTERLACED_PNG],
+  ]) {
+    it(`serves ${description} as an upright JPEG`, async () => {
+      assert.deepEqual(await describeImage(await uploadAndDownload(content)), UPRIGHT_IMAGE);
+    });
+  }
 
   it('reduces a 200-megapixel JPEG to 1200x1600', async () => {
     const canvas = { width: 12_240, height: 16_320, channels: 3, background: 'red' };
