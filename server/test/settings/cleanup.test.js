@@ -123,3 +123,23 @@ describe('job workers', () => {
     assert.deepEqual(unscheduledNames, []);
   });
 });
+
+describe('a long run of profile edits', () => {
+  it('leaves the pending revision and the 20 before it', async () => {
+    const member = await createWoman(server);
+    const bios = Array.from({ length: 23 }, (_value, index) => `Bio ${index}`);
+
+    for (const bio of bios) {
+      await member.http.patch('/me/profile', { bio });
+    }
+
+    const revisions = await server.database.queryRows(
+      'SELECT bio FROM profile_revisions WHERE user_id = $1 ORDER BY created_at',
+      [member.userId],
+    );
+    assert.deepEqual(
+      revisions.map(revision => revision.bio),
+      bios.slice(2),
+    );
+  });
+});

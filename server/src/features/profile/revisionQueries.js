@@ -39,6 +39,20 @@ export async function supersedeUnpublishedRevision(client, userId) {
   );
 }
 
+/** Deletes the superseded revisions of `userId`, except the latest `keptCount`. */
+export async function deleteOldSupersededRevisions(client, userId, keptCount) {
+  await client.executeStatement(
+    `DELETE FROM profile_revisions
+     WHERE id IN (
+       SELECT id FROM profile_revisions
+       WHERE user_id = $1 AND status = 'superseded'
+       ORDER BY created_at DESC
+       OFFSET $2
+     )`,
+    [userId, keptCount],
+  );
+}
+
 export async function updateRevisionStatus(client, revisionId, decision) {
   const { status, reason, note, rejectedFields = [] } = decision;
   await client.executeStatement(

@@ -6,6 +6,7 @@ import { screenText } from '../screening/screenText.js';
 import { emitAccountChanged } from '../users/emitAccountChanged.js';
 import { findOwnProfile } from './queries.js';
 import {
+  deleteOldSupersededRevisions,
   findBaseValues,
   findRevision,
   insertRevision,
@@ -17,14 +18,21 @@ import {
   updateRevisionStatus,
 } from './revisionQueries.js';
 
+const MAX_SUPERSEDED_REVISION_COUNT = 20;
+
 function screenProfile({ firstName, profession, bio, prompts }) {
   const texts = [firstName, profession, bio, ...prompts.map(prompt => prompt.answer)];
   return [...new Set(texts.flatMap(text => screenText(text)))];
 }
 
+async function supersedeRevision(transaction, userId) {
+  await supersedeUnpublishedRevision(transaction, userId);
+  await deleteOldSupersededRevisions(transaction, userId, MAX_SUPERSEDED_REVISION_COUNT);
+}
+
 /** Drops the member's pending or rejected revision, and the unseen notification of its rejection. */
 export async function withdrawRevision(transaction, userId) {
-  await supersedeUnpublishedRevision(transaction, userId);
+  await supersedeRevision(transaction, userId);
   await deleteRejectionNotifications(transaction, { userId, type: 'profile_rejected' });
 }
 
@@ -40,7 +48,7 @@ export async function queueRevision({ clock }, transaction, profile) {
 }
 
 async function storeRejectedRevision({ clock }, transaction, profile, rejection) {
-  await supersedeUnpublishedRevision(transaction, profile.userId);
+  await supersedeRevision(transaction, profile.userId);
   const revision = await insertRevision(transaction, {
     ...profile,
     labels: [],
