@@ -52,7 +52,9 @@ export function createHttpApp(context) {
   app.use(createHealthRouter(context), createAuthRouter(context));
 
   // Every route below requires an access token.
-  app.use('/discovery', createTokenRateLimit(context, 'discovery'));
+  const limitDiscovery = createTokenRateLimit(context, 'discovery');
+  app.get('/discovery', limitDiscovery);
+  app.post('/discovery/count', limitDiscovery);
   app.use(createAuthentication(context), createPremiumExpiry(context));
   app.use(createAccountRouter(context), createSettingsRouter(context));
 

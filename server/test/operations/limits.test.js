@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
+import { setImmediate as waitForNextTurn } from 'node:timers/promises';
 import { createDevelopmentServer } from '../../../dev/createDevelopmentServer.js';
+import { createScanQueue } from '../../src/features/discovery/createScanQueue.js';
 import { connectSocket, createHttpClient, waitForEvent } from '../support/clients.js';
 import { createWoman, signInMember } from '../support/factories.js';
 import { startTestServer } from '../support/startTestServer.js';
@@ -166,6 +168,29 @@ describe('rate limits', () => {
     const ack = await socket.emitWithAck('typing:start', {});
 
     assert.equal(ack.error.code, 'rate_limit_exceeded');
+  });
+});
+
+describe('parallel Discover scans', () => {
+  /** Requests a scan that never ends for each of `userIds`. */
+  async function requestScans(userIds) {
+    const { runScan } = createScanQueue();
+    const startedUserIds = [];
+    const errors = [];
+    for (const userId of userIds) {
+      const scan = () => new Promise(() => startedUserIds.push(userId));
+      runScan(userId, scan).catch(error => errors.push([error.status, error.retryAfterSeconds]));
+    }
+    await waitForNextTurn();
+    return { startedUserIds, errors };
+  }
+
+  it('run one at a time for each member', async () => {
+    assert.deepEqual((await requestScans(['a', 'a', 'b'])).startedUserIds, ['a', 'b']);
+  });
+
+  it('are refused with 429 and a retry delay past five', async () => {
+    assert.deepEqual((await requestScans(Array(6).fill('a'))).errors, [[429, 1]]);
   });
 });
 

@@ -11,5 +11,5 @@ function listRouterRoutes(router) {
 
 /** Returns every route of the HTTP API, such as 'GET /profiles/:userId'. */
 export function listRoutes(context) {
-  return listRouterRoutes(createHttpApp(context).router);
+  return [...new Set(listRouterRoutes(createHttpApp(context).router))];
 }

@@ -9,6 +9,7 @@ import { Router } from 'express';
 import { decodeCursor } from '../../http/pagination.js';
 import { timeSortKeySchema } from '../../http/timeSortKeySchema.js';
 import { validateIdParameter, validateInput } from '../../http/validateInput.js';
+import { createScanQueue } from './createScanQueue.js';
 import { getVisibleProfile } from './publicProfiles.js';
 import { findCandidateStatuses } from './queries.js';
 import { getCandidateCount, getDiscoveryPage, getSwipeHistoryPage } from './service.js';
@@ -16,14 +17,18 @@ import { changeSwipe, recordSwipe } from './swipes.js';
 
 export function createDiscoveryRouter(context) {
   const router = Router();
+  const { runScan } = createScanQueue();
 
   router.get('/discovery', async (request, response) => {
-    response.json(await getDiscoveryPage(context, request.user, request.query.cursor));
+    const { user, query } = request;
+    response.json(await runScan(user.id, () => getDiscoveryPage(context, user, query.cursor)));
   });
 
   router.post('/discovery/count', async (request, response) => {
-    const changes = validateInput(preferenceChangesSchema, request.body);
-    response.json({ candidateCount: await getCandidateCount(context, request.user, changes) });
+    const { user, body } = request;
+    const changes = validateInput(preferenceChangesSchema, body);
+    const candidateCount = await runScan(user.id, () => getCandidateCount(context, user, changes));
+    response.json({ candidateCount });
   });
 
   router.post('/discovery/status', async (request, response) => {
