@@ -1,15 +1,15 @@
 import { object } from 'yup';
-import { createTextSchema } from './fields.js';
+import { createTokenSchema } from './fields.js';
 
 const MAX_TOKEN_LENGTH = 8192;
 
 export const signInSchema = object({
-  identityToken: createTextSchema(MAX_TOKEN_LENGTH).required('required'),
-  nonce: createTextSchema(MAX_TOKEN_LENGTH),
+  identityToken: createTokenSchema(MAX_TOKEN_LENGTH).required('required'),
+  nonce: createTokenSchema(MAX_TOKEN_LENGTH),
 });
 
 export const refreshTokenSchema = object({
-  refreshToken: createTextSchema(MAX_TOKEN_LENGTH).required('required'),
+  refreshToken: createTokenSchema(MAX_TOKEN_LENGTH).required('required'),
 });
 
 export const refreshSchema = refreshTokenSchema.shape({

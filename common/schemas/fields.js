@@ -1,33 +1,34 @@
 import { array, boolean, number, string } from 'yup';
-import { countCodePoints } from '../text.js';
+import { cleanText, countCodePoints } from '../text.js';
 
 // Every validation message is a code. The server returns it in `error.fields`, and the app
 // translates it with validation.json.
 
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const LONE_SURROGATE_PATTERN = /\p{Cs}/u;
-const INVISIBLE_TEXT_PATTERN = /^[\s\p{Cf}]*$/u;
-
-function trimText(_castValue, originalValue) {
-  if (typeof originalValue !== 'string') {
-    return originalValue;
-  }
-  return INVISIBLE_TEXT_PATTERN.test(originalValue) ? '' : originalValue.trim();
-}
 
 // PostgreSQL can store neither U+0000 nor a lone surrogate.
 function isStorableText(text) {
   return !text.includes('\0') && !LONE_SURROGATE_PATTERN.test(text);
 }
 
-/** A trimmed string of at most `maxLength` code points. */
-export function createTextSchema(maxLength) {
+function createStringSchema(maxLength, transformText) {
   return string()
-    .transform(trimText)
+    .transform((_castValue, value) => (typeof value === 'string' ? transformText(value) : value))
     .typeError('invalid')
     .nonNullable('required')
     .test('characters', 'invalid_characters', text => !text || isStorableText(text))
     .test('length', 'too_long', text => !text || countCodePoints(text) <= maxLength);
+}
+
+/** Text that a member writes, of at most `maxLength` code points after cleanText. */
+export function createTextSchema(maxLength) {
+  return createStringSchema(maxLength, cleanText);
+}
+
+/** An opaque string, such as a token or a signed receipt. It is only trimmed. */
+export function createTokenSchema(maxLength) {
+  return createStringSchema(maxLength, token => token.trim());
 }
 
 /** A UUID, lowercased so that ids can be compared as strings. */

@@ -1,10 +1,10 @@
 import { object } from 'yup';
 import { MAX_CLIENT_ID_LENGTH, MAX_PHOTO_COUNT } from '../limits.js';
-import { createEnumSchema, createIdSchema, createSetSchema, createTextSchema } from './fields.js';
+import { createEnumSchema, createIdSchema, createSetSchema, createTokenSchema } from './fields.js';
 
 export const uploadFieldsSchema = object({
   mediaType: createEnumSchema(['photo', 'selfie']).required('required'),
-  clientId: createTextSchema(MAX_CLIENT_ID_LENGTH).min(1, 'invalid'),
+  clientId: createTokenSchema(MAX_CLIENT_ID_LENGTH).min(1, 'invalid'),
 });
 
 export const photoOrderSchema = object({

@@ -37,8 +37,7 @@ export const MAX_CITY_QUERY_LENGTH = 100;
 
 const MAX_CITY_ID = 2 ** 31 - 1;
 const DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
-// No line break, control character, or bidirectional override, which would reorder adjacent text.
-const SINGLE_LINE_PATTERN = /^[^\p{Cc}\u2028-\u202E\u2066-\u2069]*$/u;
+const SINGLE_LINE_PATTERN = /^[^\n]*$/;
 const LETTER_PATTERN = /\p{L}/u;
 
 function createSingleLineSchema(maxLength) {

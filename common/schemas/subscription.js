@@ -1,8 +1,8 @@
 import { object } from 'yup';
-import { createTextSchema } from './fields.js';
+import { createTokenSchema } from './fields.js';
 
 const MAX_RECEIPT_LENGTH = 12_000;
 
 export const receiptSchema = object({
-  receipt: createTextSchema(MAX_RECEIPT_LENGTH).required('required'),
+  receipt: createTokenSchema(MAX_RECEIPT_LENGTH).required('required'),
 });

@@ -1,6 +1,6 @@
 import { Field } from './Field.jsx';
 import { TextBox } from './TextBox.jsx';
-import { countCodePoints } from '@wiama/common/text.js';
+import { cleanText, countCodePoints } from '@wiama/common/text.js';
 
 /**
  * A labelled text input. Other props go to the TextInput.
@@ -15,7 +15,7 @@ export function TextField({
   onChange,
   ...inputProps
 }) {
-  const counter = counterLimit && `${countCodePoints(value.trim())}/${counterLimit}`;
+  const counter = counterLimit && `${countCodePoints(cleanText(value))}/${counterLimit}`;
   return (
     <Field label={label} detail={counter} hint={hint} errorCode={errorCode}>
       <TextBox

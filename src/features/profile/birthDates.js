@@ -1,5 +1,5 @@
 import { formatDate } from '../../i18n/i18n.js';
-import { convertToAsciiDigits } from './convertToAsciiDigits.js';
+import { cleanText, convertToAsciiDigits } from '@wiama/common/text.js';
 
 /** The boxes of the birth date field, in the order of entry. */
 export const DATE_PARTS = [
@@ -30,7 +30,7 @@ export function splitDate(date) {
  */
 export function applyDateInput(date, part, text) {
   const asciiText = convertToAsciiDigits(text);
-  const wholeDate = WHOLE_DATE_PATTERNS.map(pattern => pattern.exec(asciiText.trim())).find(
+  const wholeDate = WHOLE_DATE_PATTERNS.map(pattern => pattern.exec(cleanText(asciiText))).find(
     Boolean,
   );
   if (wholeDate) {

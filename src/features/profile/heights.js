@@ -1,4 +1,4 @@
-import { convertToAsciiDigits } from './convertToAsciiDigits.js';
+import { convertToAsciiDigits } from '@wiama/common/text.js';
 
 const CENTIMETERS_PER_INCH = 2.54;
 const INCHES_PER_FOOT = 12;

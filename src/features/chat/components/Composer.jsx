@@ -9,7 +9,7 @@ import { RADII, SIZES, SPACING, TEXT_STYLES } from '../../../constants/theme.js'
 import { useTheme } from '../../../theme/useTheme.js';
 import { useComposer } from '../hooks/useComposer.js';
 import { MAX_MESSAGE_LENGTH } from '@wiama/common/limits.js';
-import { countCodePoints } from '@wiama/common/text.js';
+import { cleanText, countCodePoints } from '@wiama/common/text.js';
 
 const MIN_COUNTED_LENGTH = MAX_MESSAGE_LENGTH - 100;
 
@@ -37,7 +37,7 @@ export function Composer({ ref, chat, onSend }) {
   const { styles } = useTheme(createStyles);
   const { text, canSend, changeText, sendText } = useComposer(chat);
   const inputRef = useRef(null);
-  const length = countCodePoints(text);
+  const length = countCodePoints(cleanText(text));
 
   useImperativeHandle(ref, () => ({
     // The existing draft is kept as a prefix.

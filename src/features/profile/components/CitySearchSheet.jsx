@@ -12,6 +12,7 @@ import { SPACING } from '../../../constants/theme.js';
 import { useOptions } from '../../../i18n/useOptions.js';
 import { useCitySearch } from '../api.js';
 import { MAX_CITY_QUERY_LENGTH, MIN_CITY_QUERY_LENGTH } from '@wiama/common/schemas/profile.js';
+import { cleanText } from '@wiama/common/text.js';
 
 function CityRow({ city, onSelect }) {
   const { t } = useTranslation();
@@ -70,7 +71,7 @@ function CityResults({ query, onSelect }) {
 function CitySearch({ onSelect }) {
   const { t } = useTranslation();
   const [text, setText] = useState('');
-  const query = text.trim();
+  const query = cleanText(text);
   return (
     <>
       <TextBox

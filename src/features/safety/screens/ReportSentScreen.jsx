@@ -17,6 +17,7 @@ import { useAddReportNote } from '../api.js';
 import { StatusHeading } from '../components/StatusHeading.jsx';
 import { MAX_NOTE_LENGTH } from '@wiama/common/limits.js';
 import { reportNoteSchema } from '@wiama/common/schemas/safety.js';
+import { cleanText } from '@wiama/common/text.js';
 
 export function ReportSentScreen({ route }) {
   const { t } = useTranslation();
@@ -25,7 +26,7 @@ export function ReportSentScreen({ route }) {
   const form = useForm({ resolver: yupResolver(reportNoteSchema), defaultValues: { note: '' } });
   const { field, fieldState } = useController({ control: form.control, name: 'note' });
   const closeScreen = useScreenCloser();
-  const hasNote = field.value.trim() !== '';
+  const hasNote = cleanText(field.value) !== '';
   const submitNote = form.handleSubmit(fields => addNote.mutate(fields));
 
   useFormSubmission(addNote, submitNote);
