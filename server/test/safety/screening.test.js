@@ -1,61 +1,31 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import fc from 'fast-check';
-import { TERMS_BY_LANGUAGE } from '../../src/features/screening/blocklist.js';
+import { findContactDetails } from '../../src/features/screening/findContactDetails.js';
+import { readTerms } from '../../src/features/screening/readTerms.js';
 import { screenText } from '../../src/features/screening/screenText.js';
+import { ORDINARY_TEXTS, TEXTS_BY_LABEL } from './screeningCases.js';
 
-const FLAGGED_TEXTS = [
-  ['06.39.98.12.34', ['phone_number']],
-  ['٠٦٣٩٩٨١٢٣٤', ['phone_number']],
-  ['۰۶۳۹۹۸۱۲۳۴', ['phone_number']],
-  ['+33 (0)6 39 98 12 34', ['phone_number']],
-  ['zero six 39 98 un deux trois quatre', ['phone_number']],
-  ['zéro six trente-neuf quatre-vingt-dix-huit douze trente et un', ['phone_number']],
-  ['wa.me/33639981234', ['link', 'phone_number']],
-  ['https://example.ca', ['link']],
-  ['salma@example.org', ['link']],
-  ['example point com', ['link']],
-  ['insta: salma.b', ['social_handle']],
-  ['Mon snap c’est salma', ['social_handle']],
-  ['@salma_b', ['social_handle']],
-  ['سنابي salma69', ['social_handle']],
-  ['fdp', ['blocklisted_term']],
-  ['t es moche', ['blocklisted_term']],
-  ['Prête-moi 1 500 €', ['blocklisted_term']],
-  ['SALOOOOPE', ['blocklisted_term']],
-  ['c0nnnnard', ['blocklisted_term']],
-  ['bi\u200btch', ['blocklisted_term']],
-  ['يا شَرْمـوطه', ['blocklisted_term']],
-  ['والقحبة', ['blocklisted_term']],
-];
-
-const ORDINARY_TEXTS = [
-  'Assalamu alaikum',
-  'en retard',
-  'assez',
-  'bien conçu',
-  'shiite',
-  'Salut.Ca va',
-  'Sourate 2:255',
-  'né le 12/05/1994',
-  'du 12/05/2027 - 13/06/2027',
-  '2015-2018 2019-2021',
-  '150 000 - 200 000 €',
-  'Envoie-moi 2 recettes',
-  'J’ai vingt-huit ans',
-  'Je viens du Niger, lui du Pakistan',
-  'Un pique-nique avec le député',
-  'Je n’utilise pas Instagram',
-  'السلام عليكم ورحمة الله',
-  'أحب الكسكس',
-];
+/** Returns texts that use each entry of the rule's two lists at least once. */
+function listRuleTexts({ phrases, followedBy = [''] }) {
+  return [
+    ...phrases.map(phrase => `${phrase} ${followedBy[0]}`),
+    ...followedBy.map(ending => `${phrases.at(-1)} ${ending}`),
+  ];
+}
 
 describe('screenText', () => {
-  for (const [text, expectedLabels] of FLAGGED_TEXTS) {
-    it(`labels "${text}" as ${expectedLabels.join(' and ')}`, () => {
-      assert.deepEqual(screenText(text), expectedLabels);
-    });
+  for (const [label, texts] of Object.entries(TEXTS_BY_LABEL)) {
+    for (const text of texts) {
+      it(`labels "${text}" as ${label}`, () => {
+        assert.deepEqual(screenText(text), [label]);
+      });
+    }
   }
+
+  it('gives a text every label that applies', () => {
+    assert.deepEqual(screenText('wa.me/33639981234'), ['link', 'phone_number']);
+  });
 
   for (const text of ORDINARY_TEXTS) {
     it(`does not flag "${text}"`, () => {
@@ -63,21 +33,26 @@ describe('screenText', () => {
     });
   }
 
-  it('flags the last alternative of every blocklisted term, in capitals inside a sentence', () => {
-    const terms = TERMS_BY_LANGUAGE.flat().map(words =>
-      words.map(alternatives => alternatives.at(-1).replace('#', '50 €')).join(' '),
-    );
+  for (const [section, label] of [
+    ['offensive', 'blocklisted_term'],
+    ['money', 'money_request'],
+  ]) {
+    it(`flags every ${section} phrase, in capitals inside a sentence`, () => {
+      const texts = ['french', 'english', 'arabic']
+        .flatMap(language => readTerms(language)[section])
+        .flatMap(listRuleTexts);
 
-    const missedTerms = terms.filter(
-      term => !screenText(`Bon, ${term.toUpperCase()}!`).includes('blocklisted_term'),
-    );
+      const missedTexts = texts.filter(
+        text => !screenText(`Bon, ${text.toUpperCase()}!`).includes(label),
+      );
 
-    assert.deepEqual(missedTerms, []);
-  });
+      assert.deepEqual(missedTexts, []);
+    });
+  }
 
   it('flags any French mobile number with any usual separator', () => {
     const digitPairs = fc.array(fc.stringMatching(/^\d\d$/), { minLength: 4, maxLength: 4 });
-    const separators = fc.constantFrom('', ' ', '.', '-', '/', ' - ');
+    const separators = fc.constantFrom('', ' ', '.', '-', '/', ' - ', ',', '–', '\u00A0', '\n');
 
     fc.assert(
       fc.property(digitPairs, separators, (pairs, separator) => {
@@ -102,5 +77,39 @@ describe('screenText', () => {
       }),
       { seed: 6 },
     );
+  });
+});
+
+describe('findContactDetails', () => {
+  const longUrl = `https://example.com/${'aB3/'.repeat(40)}?q=Z`;
+
+  for (const [text, expectedUrls] of [
+    ['06 39 98 12 34 un soir', ['tel:0639981234']],
+    ['J’ai 28 ans, 06 39 98 12 34, 18h', ['tel:0639981234']],
+    ['0639981234 / 06 39 98 56 78 / 0639981234', ['tel:0639981234', 'tel:0639985678']],
+    ['+33 (0)6 39 98 12 34 18h', ['tel:+33639981234']],
+    ['00 44 7700 900 815', ['tel:+447700900815']],
+    ['zéro six trente-neuf quatre-vingt-dix-huit soixante et onze vingt', ['tel:0639987120']],
+    ['oh seven seven double oh nine hundred three one two', ['tel:07700900312']],
+    ['wa.me/33639981234', ['https://wa.me/33639981234']],
+    ['(HTTP://example.com/aB3).', ['http://example.com/aB3']],
+    [`Regarde ${longUrl}.`, [longUrl]],
+    ['salma arobase example point fr', ['mailto:salma@example.fr']],
+    ['mailto:salma@example.fr?body=x', ['mailto:salma@example.fr']],
+    ['ftp://example.com file:///etc/hosts javascript:alert(1)', ['https://example.com']],
+  ]) {
+    it(`finds the targets of "${text.slice(0, 70)}"`, () => {
+      assert.deepEqual(
+        findContactDetails(text).map(detail => detail.url),
+        expectedUrls,
+      );
+    });
+  }
+
+  it('returns the type and the text to show', () => {
+    assert.deepEqual(findContactDetails('٠٦٣٩٩٨١٢٣٤ ou example.be'), [
+      { type: 'phone_number', text: '0639981234', url: 'tel:0639981234' },
+      { type: 'link', text: 'example.be', url: 'https://example.be' },
+    ]);
   });
 });

@@ -1,0 +1,49 @@
+import { createPhraseFinder } from './createPhraseFinder.js';
+import { readTerms } from './readTerms.js';
+import { splitIntoTokens } from './splitIntoTokens.js';
+
+const LANGUAGES = ['french', 'english', 'arabic'].map(readTerms);
+const RULES = LANGUAGES.flatMap(({ offensive, money }) => [
+  ...offensive.map(rule => ({ ...rule, label: 'blocklisted_term' })),
+  ...money.map(rule => ({ ...rule, label: 'money_request' })),
+]);
+// Members mix languages, so these two lists apply to the rules of all of them.
+const FILLERS = LANGUAGES.flatMap(language => language.fillers);
+const EXCEPTIONS = LANGUAGES.flatMap(language => language.exceptions);
+
+const findPhrases = createPhraseFinder([
+  ...RULES.flatMap(({ phrases, followedBy = [] }) => [phrases, followedBy]),
+  FILLERS,
+  EXCEPTIONS,
+]);
+
+function listTokenIndexes({ start, end }) {
+  return Array.from({ length: end - start }, (_value, offset) => start + offset);
+}
+
+function removeExceptedMatches(matches) {
+  const exceptedIndexes = new Set(
+    matches.filter(match => match.list === EXCEPTIONS).flatMap(listTokenIndexes),
+  );
+  return matches.filter(match => !listTokenIndexes(match).some(index => exceptedIndexes.has(index)));
+}
+
+/** `matches` are ordered by `end`, so a phrase precedes the fillers and words that follow it. */
+function isRuleMet({ phrases, followedBy }, matches) {
+  if (!followedBy) {
+    return matches.some(match => match.list === phrases);
+  }
+  const nextIndexes = new Set();
+  for (const { list, start, end } of matches) {
+    if (list === phrases || (list === FILLERS && nextIndexes.has(start))) {
+      nextIndexes.add(end);
+    }
+  }
+  return matches.some(({ list, start }) => list === followedBy && nextIndexes.has(start));
+}
+
+/** Returns `blocklisted_term` or `money_request` for each rule that `normalizedText` meets. */
+export function findTermLabels(normalizedText) {
+  const matches = removeExceptedMatches(findPhrases(splitIntoTokens(normalizedText)));
+  return RULES.filter(rule => isRuleMet(rule, matches)).map(rule => rule.label);
+}
