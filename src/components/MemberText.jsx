@@ -1,20 +1,64 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText.jsx';
 
 // The first letter is in the Hebrew, Arabic, Syriac, Thaana or N'Ko blocks.
 const RIGHT_TO_LEFT_PATTERN = /^\P{L}*(?=\p{L})[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFF]/u;
+const LETTER_OR_DIGIT_PATTERN = /[\p{L}\d]/u;
+// A blank line stays with the paragraph after it.
+const PARAGRAPH_PATTERN = /\n*[^\n]+\n?/g;
+const FIRST_STRONG_ISOLATE = '\u2068';
+const POP_DIRECTIONAL_ISOLATE = '\u2069';
 
-/** A paragraph that a member wrote. Its first letter sets its base direction. */
+/** Groups consecutive paragraphs of one direction. A line of emoji continues the previous block. */
+function listBlocks(text) {
+  const blocks = [];
+  for (const paragraph of text.match(PARAGRAPH_PATTERN) ?? []) {
+    const direction = RIGHT_TO_LEFT_PATTERN.test(paragraph) ? 'rtl' : 'ltr';
+    const block = blocks.at(-1);
+    if (block && (block.direction === direction || !LETTER_OR_DIGIT_PATTERN.test(paragraph))) {
+      block.text += paragraph;
+    } else {
+      blocks.push({ direction, text: paragraph });
+    }
+  }
+  return blocks;
+}
+
+function isolateParagraphs(text) {
+  return text.replace(/[^\n]+/g, `${FIRST_STRONG_ISOLATE}$&${POP_DIRECTIONAL_ISOLATE}`);
+}
+
+function getDirectionStyle(block) {
+  return block?.direction === 'rtl' ? styles.rightToLeft : styles.leftToRight;
+}
+
+/** Text that a member wrote. The first letter of each paragraph sets that paragraph's direction. */
 export function MemberText({ children: text, style, ...props }) {
-  const directionStyle = RIGHT_TO_LEFT_PATTERN.test(text) ? styles.rightToLeft : styles.leftToRight;
+  const blocks = listBlocks(text ?? '');
+  const hasBothDirections = blocks.length > 1;
+
+  // A Text has one direction and one alignment.
+  if (hasBothDirections && !props.numberOfLines) {
+    return (
+      <View style={styles.blocks}>
+        {blocks.map((block, index) => (
+          <AppText key={index} style={[getDirectionStyle(block), style]} {...props}>
+            {block.text.trimEnd()}
+          </AppText>
+        ))}
+      </View>
+    );
+  }
+  // numberOfLines cannot span several Texts, so an excerpt keeps its word order with isolates.
   return (
-    <AppText style={[directionStyle, style]} {...props}>
-      {text}
+    <AppText style={[getDirectionStyle(blocks[0]), style]} {...props}>
+      {hasBothDirections ? isolateParagraphs(text) : text}
     </AppText>
   );
 }
 
 const styles = StyleSheet.create({
+  blocks: { flexShrink: 1 },
   leftToRight: { writingDirection: 'ltr', textAlign: 'left' },
   rightToLeft: { writingDirection: 'rtl', textAlign: 'right' },
 });
