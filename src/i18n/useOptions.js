@@ -1,10 +1,13 @@
 import countries from 'i18n-iso-countries/index.js';
+import arabicCountryNames from 'i18n-iso-countries/langs/ar.json';
 import englishCountryNames from 'i18n-iso-countries/langs/en.json';
 import frenchCountryNames from 'i18n-iso-countries/langs/fr.json';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OPTION_ICON_NAMES } from '../constants/optionIcons.js';
+import { ALIASES_BY_LANGUAGE } from './languageAliases.js';
 import { COUNTRY_CODES } from '@wiama/common/countryCodes.js';
+import { listCountryNames } from '@wiama/common/countryNames.js';
 import {
   CHILDREN_STATUSES,
   DIETS,
@@ -12,6 +15,7 @@ import {
   FAMILY_STATUSES,
   GENDERS,
   HEAD_COVERINGS,
+  LOCALES,
   MARRIAGE_TIMELINES,
   MODERATION_REASONS,
   PRACTICE_LEVELS,
@@ -22,6 +26,7 @@ import {
 } from '@wiama/common/enums.js';
 import { LANGUAGE_CODES } from '@wiama/common/languageCodes.js';
 
+countries.registerLocale(arabicCountryNames);
 countries.registerLocale(englishCountryNames);
 countries.registerLocale(frenchCountryNames);
 
@@ -61,12 +66,24 @@ export function useOptions() {
         : t(`options.${field}.${value}`, { context: gender });
     }
 
+    function listAliases(field, value) {
+      if (field === 'origins') {
+        return listCountryNames(value);
+      }
+      if (field === 'languages') {
+        const labels = LOCALES.map(lng => t(`options.languages.${value}`, { lng }));
+        return [...labels, ...(ALIASES_BY_LANGUAGE[value] ?? [])];
+      }
+      return [];
+    }
+
     function getOptions(field, gender) {
       const options = VALUES_BY_FIELD[field].map(value => ({
         value,
         label: getOptionLabel(field, value, gender),
         iconName: OPTION_ICON_NAMES[field]?.[value],
         description: field === 'practiceLevel' ? t(`options.practiceDescription.${value}`) : null,
+        aliases: listAliases(field, value),
       }));
       if (ALPHABETICAL_FIELDS.includes(field)) {
         const collator = new Intl.Collator(locale);

@@ -7,24 +7,20 @@ import { CheckboxRow } from '../fields/CheckboxRow.jsx';
 import { TextBox } from '../fields/TextBox.jsx';
 import { toggleValue } from '../fields/toggleValue.js';
 import { BottomSheet } from './BottomSheet.jsx';
-import { foldText } from '@wiama/common/text.js';
+import { createOptionSearch } from './createOptionSearch.js';
 
 const MIN_SEARCHABLE_OPTION_COUNT = 12;
-
-// Punctuation is dropped so that "cote d’ivoire" finds "Côte-d'Ivoire".
-function createSearchKey(text) {
-  return foldText(text).replace(/[\s\p{P}]/gu, '');
-}
 
 function SearchableList({ options, selectedValues, renderOption }) {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   // The initial selection comes first. The order then stays fixed while the member toggles rows.
-  const [orderedOptions] = useState(() => [
-    ...options.filter(option => selectedValues.includes(option.value)),
-    ...options.filter(option => !selectedValues.includes(option.value)),
-  ]);
-  const queryKey = createSearchKey(query);
+  const [searchOptions] = useState(() =>
+    createOptionSearch([
+      ...options.filter(option => selectedValues.includes(option.value)),
+      ...options.filter(option => !selectedValues.includes(option.value)),
+    ]),
+  );
 
   return (
     <>
@@ -36,7 +32,7 @@ function SearchableList({ options, selectedValues, renderOption }) {
         onChangeText={setQuery}
       />
       <FlatList
-        data={orderedOptions.filter(option => createSearchKey(option.label).includes(queryKey))}
+        data={searchOptions(query)}
         keyExtractor={option => option.value}
         renderItem={({ item }) => renderOption(item)}
         keyboardShouldPersistTaps="handled"

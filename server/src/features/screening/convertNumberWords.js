@@ -48,7 +48,9 @@ const REPETITION_COUNTS = { double: 2, triple: 3 };
 export function convertNumberWords(normalizedText) {
   return normalizedText
     .replace(NAME_PATTERN, name => VALUES_BY_NAME.get(name.replace(WORD_SEPARATOR_PATTERN, ' ')))
-    .replace(/\b(double|triple) (\d)\b/g, (_match, word, digit) => digit.repeat(REPETITION_COUNTS[word]))
+    .replace(/\b(double|triple) (\d)\b/g, (_match, word, digit) =>
+      digit.repeat(REPETITION_COUNTS[word]),
+    )
     .replace(/(?<=\d) hundred\b/g, '00')
     .replace(/\b[o\d]{2,}\b/g, group => group.replaceAll('o', '0'));
 }

@@ -83,7 +83,9 @@ export function createPhraseFinder(phraseLists) {
     for (const [index, token] of tokens.entries()) {
       const spellings = listSpellings(token);
       partialMatches = [...partialMatches, { node: root, start: index }]
-        .flatMap(({ node, start }) => spellings.map(word => ({ node: node.children.get(word), start })))
+        .flatMap(({ node, start }) =>
+          spellings.map(word => ({ node: node.children.get(word), start })),
+        )
         .filter(({ node }) => node);
       for (const { node, start } of partialMatches) {
         node.lists.forEach(list => matches.push({ list, start, end: index + 1 }));

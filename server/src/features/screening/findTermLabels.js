@@ -25,7 +25,9 @@ function removeExceptedMatches(matches) {
   const exceptedIndexes = new Set(
     matches.filter(match => match.list === EXCEPTIONS).flatMap(listTokenIndexes),
   );
-  return matches.filter(match => !listTokenIndexes(match).some(index => exceptedIndexes.has(index)));
+  return matches.filter(
+    match => !listTokenIndexes(match).some(index => exceptedIndexes.has(index)),
+  );
 }
 
 /** `matches` are ordered by `end`, so a phrase precedes the fillers and words that follow it. */

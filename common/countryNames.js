@@ -1,0 +1,91 @@
+import countries from 'i18n-iso-countries/index.js';
+
+// Everyday names that the package lacks, then nationalities. A search matches the start of a name,
+// so the French feminine covers the masculine.
+const ALIASES_BY_COUNTRY = {
+  AE: ['EAU', 'Emirates', 'Émirats', 'Dubai', 'Emirati'],
+  AF: ['Afghane'],
+  AL: ['Albanian', 'Albanaise'],
+  BA: ['Bosnia', 'Bosnie', 'Bosnian', 'Bosniaque'],
+  BD: ['Bangladeshi', 'Bangladaise'],
+  BE: ['België', 'Belgian', 'Belge'],
+  BF: ['Burkina', 'Burkinabè'],
+  CA: ['Canadian', 'Canadienne'],
+  CD: ['DRC', 'RDC', 'DR Congo', 'RD Congo', 'Congo-Kinshasa', 'Zaïre'],
+  CF: ['Centrafrique'],
+  CG: ['Congo-Brazzaville'],
+  CH: ['Schweiz', 'Swiss'],
+  CI: ['Ivorian', 'Ivoirienne'],
+  CM: ['Cameroonian', 'Camerounaise'],
+  CV: ['Cabo Verde'],
+  CZ: ['Tchéquie'],
+  DE: ['Deutschland', 'Allemande'],
+  DZ: ['Kabylie', 'Algerian', 'Algérienne'],
+  EG: ['Misr', 'Masr', 'Egyptian', 'Égyptienne'],
+  ES: ['España', 'Spanish', 'Espagnole'],
+  FR: ['French', 'Française'],
+  GB: [
+    'GB',
+    'Britain',
+    'England',
+    'Scotland',
+    'Wales',
+    'Northern Ireland',
+    'Grande-Bretagne',
+    'Angleterre',
+    'Écosse',
+    'Pays de Galles',
+    'Irlande du Nord',
+    'بريطانيا',
+    'British',
+    'English',
+    'Britannique',
+    'Anglaise',
+  ],
+  GN: ['Guinée-Conakry', 'Guinean', 'Guinéenne'],
+  ID: ['Indonesian', 'Indonésienne'],
+  IN: ['Bharat', 'Indian', 'Indienne'],
+  IQ: ['Iraqi', 'Irakienne'],
+  IR: ['Persia', 'Perse', 'Iranian', 'Iranienne'],
+  IT: ['Italia', 'Italian', 'Italienne'],
+  KM: ['Comorian', 'Comorienne'],
+  LB: ['Lebanese', 'Libanaise'],
+  LK: ['Ceylon', 'Ceylan'],
+  LY: ['Lybie', 'Libyan', 'Libyenne'],
+  MA: ['Marokko', 'Moroccan', 'Marocaine'],
+  ML: ['Malian', 'Malienne'],
+  MM: ['Burma', 'Birmanie'],
+  MR: ['Mauritanian', 'Mauritanienne'],
+  MU: ['Île Maurice', 'Mauritian', 'Mauricienne'],
+  MY: ['Malaysian', 'Malaisienne'],
+  NG: ['Nigériane'],
+  NL: ['Holland', 'Hollande', 'Nederland', 'Dutch', 'Néerlandaise'],
+  NZ: ['NZ'],
+  PK: ['Pakistani', 'Pakistanaise'],
+  PS: ['Gaza', 'West Bank', 'Cisjordanie', 'Palestinian', 'Palestinienne'],
+  PT: ['Portuguese', 'Portugaise'],
+  RE: ['La Réunion', 'Île de la Réunion', 'Réunionnaise'],
+  RU: ['Chechnya', 'Tchétchénie', 'Dagestan', 'Daghestan', 'Russe'],
+  SA: ['KSA', 'Saudi', 'Saoudienne'],
+  SD: ['Sudanese', 'Soudanaise'],
+  SN: ['Senegalese', 'Sénégalaise'],
+  SO: ['Somaliland', 'Somalienne'],
+  SY: ['Syria', 'Syrienne'],
+  SZ: ['Swaziland'],
+  TL: ['East Timor', 'Timor oriental'],
+  TN: ['Tunisian', 'Tunisienne'],
+  TR: ['Turkish', 'Turc', 'Turque'],
+  TZ: ['Tanzanie', 'Zanzibar'],
+  US: ['États-Unis', 'America', 'Amérique', 'أمريكا', 'American', 'Américaine'],
+};
+
+/**
+ * Returns every name that a member may type for `countryCode`: its aliases, and its names in each
+ * locale that is registered with i18n-iso-countries.
+ */
+export function listCountryNames(countryCode) {
+  const names = countries
+    .langs()
+    .flatMap(locale => countries.getName(countryCode, locale, { select: 'all' }) ?? []);
+  return [...names, ...(ALIASES_BY_COUNTRY[countryCode] ?? [])];
+}
