@@ -13,6 +13,7 @@ import {
   ENDED_MATCH_RETENTION_DAYS,
   EXPORT_RETENTION_DAYS,
   PURGE_DELAY_DAYS,
+  SUSPENDED_MATCH_RETENTION_DAYS,
 } from '@wiama/common/limits.js';
 
 // The documents quote the constants that the server applies.
@@ -20,6 +21,7 @@ const RETENTION_PERIODS = {
   endedChatDays: ENDED_MATCH_RETENTION_DAYS,
   exportDays: EXPORT_RETENTION_DAYS,
   purgeDays: PURGE_DELAY_DAYS,
+  suspendedChatDays: SUSPENDED_MATCH_RETENTION_DAYS,
 };
 
 export function LegalDocumentScreen({ route }) {
