@@ -4,7 +4,7 @@ import { insertReportedMessages } from './evidenceQueries.js';
 import {
   findOpenSystemReport,
   insertSystemReport,
-  updateReportReason,
+  updateSystemReason,
 } from './systemReportQueries.js';
 
 /**
@@ -21,9 +21,7 @@ export async function queueFlaggedMessages({ clock }, transaction, sender, messa
       createdAt: clock.now(),
     }));
   await insertReportedMessages(transaction, report.id, messages);
-  if (messages.some(message => message.labels.includes('blocklisted_term'))) {
-    await updateReportReason(transaction, report.id, 'inappropriate');
-  }
+  await updateSystemReason(transaction, report.id);
 }
 
 /** Queues the flagged `message`, whose sender the caller has locked. It hides nobody. */

@@ -16,8 +16,18 @@ export function insertSystemReport(client, { matchId, targetUserId, refId, snaps
   );
 }
 
-export async function updateReportReason(client, reportId, reason) {
-  await client.executeStatement('UPDATE reports SET reason = $2 WHERE id = $1', [reportId, reason]);
+/** Sets the reason, and so the priority, from the most severe of the report's labels. */
+export async function updateSystemReason(client, reportId) {
+  await client.executeStatement(
+    `UPDATE reports
+     SET reason = CASE
+       WHEN 'money_request' = ANY (labels) THEN 'scam'
+       WHEN 'blocklisted_term' = ANY (labels) THEN 'inappropriate'
+       ELSE 'other'
+     END
+     WHERE id = $1`,
+    [reportId],
+  );
 }
 
 /** Closes the open system report that holds `message`. Resolves to its `{id}`, or to null. */
