@@ -13,5 +13,5 @@ export const refreshTokenSchema = object({
 });
 
 export const refreshSchema = refreshTokenSchema.shape({
-  accessToken: createTextSchema(MAX_TOKEN_LENGTH),
+  accessToken: createTokenSchema(MAX_TOKEN_LENGTH),
 });
