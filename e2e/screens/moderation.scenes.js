@@ -8,11 +8,13 @@ import {
   createWoman,
 } from '../../server/test/support/factories.js';
 import {
+  claimItems,
   insertSelfie,
+  postDecision,
   postReport,
   sendConversation,
 } from '../../server/test/support/moderation.js';
-import { openModeration } from '../support/navigation.js';
+import { openModeration, openSettings, openTab } from '../support/navigation.js';
 import {
   failRequests,
   goOffline,
@@ -24,41 +26,65 @@ import {
 const TEXTS = {
   en: {
     bio: 'Close to my family, happiest outdoors.',
+    prompt: 'Fajr, then breakfast for whoever is awake.',
+    moderatorNote: 'Please use photos of yourself.',
     question: 'When could our families meet?',
     answer: 'First I need a little help: 400 euros by tonight.',
     note: 'He has asked me three times.',
   },
   fr: {
     bio: 'Proche de ma famille, j’aime la montagne.',
+    prompt: 'Le fajr, puis le petit-déjeuner en famille.',
+    moderatorNote: 'Merci d’utiliser vos propres photos.',
     question: 'Quand nos familles pourraient-elles se rencontrer ?',
     answer: 'J’ai d’abord besoin d’un service : 400 euros avant ce soir.',
     note: 'C’est sa troisième demande.',
   },
 };
 
-async function createSubmissions(server, texts) {
-  const [front, pose, ...photos] = await createPortraitPhotos('nour', 'female', 4);
-  const frames = [front.renditions, pose.renditions];
-  const createdAt = subHours(server.clock.now(), 2);
-  const profile = { firstName: 'Nour', city: 'Lille', bio: texts.bio };
+const PHOTO_REJECTION = {
+  decision: 'reject',
+  reason: 'identity_mismatch',
+  rejectedFields: ['photos'],
+};
 
-  const unverifiedWoman = await createWoman(server, {
-    profile: { ...profile, verification: 'pending' },
-    photos,
+/** Creates a new member, whose profile, selfie and two photos all await review. */
+async function createApplicant(server, texts) {
+  const [front, pose, ...photos] = await createPortraitPhotos('nour', 'female', 4);
+  const createdAt = subHours(server.clock.now(), 2);
+  const member = await createWoman(server, {
+    profile: { firstName: 'Nour', city: 'Lille', verification: 'pending', moderation: 'pending' },
+    photos: photos.map((photo, index) => ({
+      ...photo,
+      moderation: 'pending',
+      createdAt: subHours(createdAt, 1 - index),
+    })),
   });
-  await insertSelfie(server, unverifiedWoman, {
-    frames,
+  const prompts = [{ promptId: 'daily_faith', answer: texts.prompt }];
+  await member.http.patch('/me/profile', { bio: texts.bio, prompts });
+  await insertSelfie(server, member, {
+    frames: [front.renditions, pose.renditions],
     createdAt,
     faceMatchScore: 0.71,
     detectedPose: 'turn_left',
   });
+}
 
-  const verifiedWoman = await createWoman(server, {
-    profile,
-    photos: [{ ...photos[0], createdAt, moderation: 'pending', labels: ['face_mismatch'] }],
+/** Creates a member whose profile `moderator` has hidden for showing someone else. */
+async function createHiddenMember(server, moderator, texts) {
+  const [{ renditions }] = await createPortraitPhotos('idris', 'male', 1);
+  const member = await createMan(server, {
+    profile: { bio: texts.bio },
+    photos: await createPortraitPhotos('yusuf', 'male', 2),
   });
-  await insertSelfie(server, verifiedWoman, { frames, status: 'verified' });
-  await verifiedWoman.http.patch('/me/profile', { bio: `${texts.bio} Insta: nour.b` });
+  const selfieId = await insertSelfie(server, member, { frames: [renditions, renditions] });
+  await postDecision(moderator, 'selfies', selfieId);
+  const report = await postReport(await createWoman(server), member);
+  await postDecision(moderator, 'reports', report.data.id, {
+    ...PHOTO_REJECTION,
+    note: texts.moderatorNote,
+  });
+  return member;
 }
 
 async function createReports(server, texts) {
@@ -73,14 +99,19 @@ async function createReports(server, texts) {
   ]);
   await postReport(woman, man, { context: 'message', refId, reason: 'scam', note: texts.note });
   await postReport(await createWoman(server), man);
+  const [{ renditions }] = await createPortraitPhotos('hamza', 'male', 1);
+  await insertSelfie(server, man, { frames: [renditions, renditions], status: 'verified' });
 }
 
 export const moderationScenes = {
   async Moderation(scene) {
     const { server, openApp, locale, t, captureScreen, captureLoadFailures } = scene;
-    await createSubmissions(server, TEXTS[locale]);
+    const moderator = await createModerator(server);
+    await createApplicant(server, TEXTS[locale]);
+    const hiddenMember = await createHiddenMember(server, moderator, TEXTS[locale]);
+    await hiddenMember.http.patch('/me/profile', { bio: `${TEXTS[locale].bio}.` });
     await createReports(server, TEXTS[locale]);
-    const page = await openApp(await createModerator(server));
+    const page = await openApp(moderator);
     const selectQueue = queue =>
       page.getByRole('tab', { name: t(`moderation.queues.${queue}`) }).click();
     async function captureItem(screenName, expectedText) {
@@ -90,17 +121,26 @@ export const moderationScenes = {
     }
 
     await openModeration(page, t);
-    await captureItem('moderation-photo', t('moderation.photo.submitted'));
+    await captureItem('moderation-first-photo', t('moderation.photo.submitted'));
+    await pressButton(page, t('moderation.skip'));
+    await captureScreen(page, 'moderation-skipped', t('moderation.empty.skipped.title'));
     await selectQueue('profiles');
-    await captureItem('moderation-profile', t('moderation.profile.edited'));
-    await selectQueue('selfies');
+    await captureItem('moderation-profile', t('moderation.profile.new'));
+    await pressButton(page, t('moderation.actions.submission.approve'));
     await captureItem('moderation-selfie', t('moderation.selfie.faceMatch'));
+    await pressButton(page, t('moderation.actions.submission.approve'));
+    await captureItem('moderation-photo', t('moderation.photo.verifiedSelfie'));
+    await selectQueue('profiles');
+    await captureItem('moderation-correction', t('moderation.profile.before'));
     await pressButton(page, t('moderation.actions.submission.reject'));
     await captureScreen(page, 'moderation-reject-sheet', t('moderation.reasonSheet.reject'));
-    await pressButton(page, t('options.moderationReason.low_quality'));
-    await captureScreen(page, 'moderation-empty', t('moderation.emptyTitle'));
+    await pressButton(page, t('options.moderationReason.identity_mismatch'));
+    await captureScreen(page, 'moderation-empty', t('moderation.empty.cleared.title'));
+    await claimItems(await createModerator(server), 'photos');
+    await selectQueue('photos');
+    await captureScreen(page, 'moderation-leased', t('moderation.empty.leased.title'));
 
-    await failRequests(page, '**/moderation/reports');
+    await failRequests(page, '**/moderation/reports/claim');
     await selectQueue('reports');
     await captureLoadFailures(page, 'moderation');
     await captureItem('moderation-message-report', t('moderation.report.message'));
@@ -128,5 +168,16 @@ export const moderationScenes = {
       'moderation-suspensions-empty',
       t('moderation.suspensions.emptyTitle'),
     );
+  },
+
+  async 'Moderation decisions'({ server, openApp, locale, t, captureScreen }) {
+    const member = await createHiddenMember(server, await createModerator(server), TEXTS[locale]);
+    const page = await openApp(member);
+
+    await openTab(page, t, 'MyProfile');
+    await captureScreen(page, 'profile-hidden', t('profile.visibility.correctionNeeded.action'));
+    await openSettings(page, t);
+    await pressButton(page, t('moderation.decisions.title'));
+    await captureScreen(page, 'own-decisions', t('moderation.decisions.note'));
   },
 };

@@ -13,8 +13,11 @@ const VARIANTS = {
   secondary: { backgroundColor: 'accentTint', color: 'accent' },
   card: { backgroundColor: 'card', color: 'accent' },
   light: { backgroundColor: 'lightSurface', color: 'accentOnLight' },
+  success: { backgroundColor: 'successFill', color: 'onFill' },
+  warning: { backgroundColor: 'warningTint', color: 'warning' },
   destructive: { backgroundColor: 'destructiveFill', color: 'onFill' },
   text: { backgroundColor: 'transparent', color: 'accent', isCompact: true },
+  neutralText: { backgroundColor: 'transparent', color: 'textSecondary', isCompact: true },
   destructiveText: { backgroundColor: 'transparent', color: 'destructive', isCompact: true },
 };
 

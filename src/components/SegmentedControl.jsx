@@ -4,23 +4,31 @@ import { useTheme } from '../theme/useTheme.js';
 import { AppText } from './AppText.jsx';
 import { Touchable } from './Touchable.jsx';
 
-const DEFAULT_TOKENS = {
-  track: 'card',
-  text: 'textSecondary',
-  selectedSegment: 'accentFill',
-  selectedText: 'onFill',
-};
-const ON_DARK_TOKENS = {
-  track: 'scrim',
-  text: 'onDark',
-  selectedSegment: 'lightSurface',
-  selectedText: 'accentOnLight',
+const VARIANTS = {
+  accent: {
+    track: 'card',
+    text: 'textSecondary',
+    selectedSegment: 'accentFill',
+    selectedText: 'onFill',
+  },
+  inverse: {
+    track: 'card',
+    text: 'textSecondary',
+    selectedSegment: 'inverse',
+    selectedText: 'onInverse',
+  },
+  onDark: {
+    track: 'scrim',
+    text: 'onDark',
+    selectedSegment: 'lightSurface',
+    selectedText: 'accentOnLight',
+  },
 };
 
 /** A row of tabs. Each of `options` is `{value, label, accessibleLabel?}`. */
-export function SegmentedControl({ options, value, onChange, isOnDark, style }) {
+export function SegmentedControl({ options, value, onChange, variant = 'accent', style }) {
   const { colors } = useTheme();
-  const tokens = isOnDark ? ON_DARK_TOKENS : DEFAULT_TOKENS;
+  const tokens = VARIANTS[variant];
   return (
     <View role="tablist" style={[styles.track, { backgroundColor: colors[tokens.track] }, style]}>
       {options.map(option => {

@@ -4,6 +4,7 @@ import { useQuotaSync } from '../features/discovery/hooks/useQuotaSync.js';
 import { ProfileDetailScreen } from '../features/discovery/screens/ProfileDetailScreen.jsx';
 import { MatchScreen } from '../features/matches/screens/MatchScreen.jsx';
 import { ModerationScreen } from '../features/moderation/screens/ModerationScreen.jsx';
+import { OwnDecisionsScreen } from '../features/moderation/screens/OwnDecisionsScreen.jsx';
 import { SuspendedMembersScreen } from '../features/moderation/screens/SuspendedMembersScreen.jsx';
 import { NotificationRouter } from '../features/notifications/NotificationRouter.jsx';
 import { EditPhotosScreen } from '../features/photos/screens/EditPhotosScreen.jsx';
@@ -53,6 +54,7 @@ export function MemberNavigator() {
       <Stack.Screen name="ProfilePreview" component={ProfilePreviewScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="BlockedMembers" component={BlockedMembersScreen} />
+      <Stack.Screen name="OwnDecisions" component={OwnDecisionsScreen} />
       <Stack.Screen name="PastMatches" component={PastMatchesScreen} />
       <Stack.Screen name="ReportSent" component={ReportSentScreen} options={FADE} />
       <Stack.Screen name="DataExport" component={DataExportScreen} />

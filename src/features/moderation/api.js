@@ -1,69 +1,73 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApiMutation } from '../../services/http/useApiMutation.js';
-import { removeCachedRows, usePagedList } from '../../services/http/usePagedList.js';
+import { usePagedList } from '../../services/http/usePagedList.js';
 import { useServices } from '../../services/ServicesProvider.jsx';
 
-const COUNTS_KEY = ['moderation', 'counts'];
 const SUSPENSIONS_KEY = ['moderation', 'suspensions'];
-const CLOSED_ITEM_CODES = ['already_decided', 'not_found'];
+const CLOSED_ITEM_CODES = ['already_decided', 'not_found', 'self_review_forbidden'];
 
-const getQueueKey = queue => ['moderation', 'queues', queue];
+// A claim never reloads by itself, which could replace the item just before a tap on Approve.
+const LOAD_ONCE = { staleTime: Infinity, gcTime: 0 };
 
-export function useQueueCounts() {
+/** The counts of the four queues, loaded once for each `claimIndex`. */
+export function useQueueCounts(claimIndex) {
   const { httpClient } = useServices();
   return useQuery({
-    queryKey: COUNTS_KEY,
+    queryKey: ['moderation', 'counts', claimIndex],
     queryFn: async () => (await httpClient.get('/moderation/counts')).data,
-    gcTime: 0,
+    placeholderData: keepPreviousData,
+    ...LOAD_ONCE,
   });
 }
 
-/** A queue never reloads by itself, which could replace the item just before a tap on Approve. */
-export function useQueueItems(queue) {
-  return usePagedList({
-    queryKey: getQueueKey(queue),
-    path: `/moderation/${queue}`,
-    listKey: 'items',
-    staleTime: Infinity,
-    gcTime: 0,
-  });
-}
-
-/** Returns a function that reloads the counts, and `queue` from its first page. */
-export function useQueueReloader() {
-  const queryClient = useQueryClient();
-  return queue => {
-    queryClient.resetQueries({ queryKey: getQueueKey(queue) });
-    queryClient.invalidateQueries({ queryKey: COUNTS_KEY });
-  };
-}
-
-/** The mutation of `{decision, reason, note}` on `item`. It removes the item from the queue. */
-export function useDecideItem(queue, item) {
+/**
+ * `{items, claimIndex}` of one member, claimed once for each `claimIndex`. It is a query, because
+ * repeating a claim only renews its lease.
+ * @param {boolean} request.keepsPreviousItems Keeps the last claim's data until this one has loaded.
+ */
+export function useClaim({ queue, claimIndex, skippedUserIds, currentUserId, keepsPreviousItems }) {
   const { httpClient } = useServices();
-  const queryClient = useQueryClient();
-  const queryKey = getQueueKey(queue);
-
-  function removeItems(isClosed) {
-    removeCachedRows(queryClient, { queryKey, listKey: 'items' }, isClosed);
-    if (queryClient.getQueryData(queryKey)?.pages.every(page => page.items.length === 0)) {
-      queryClient.resetQueries({ queryKey });
-    }
-    queryClient.invalidateQueries({ queryKey: COUNTS_KEY });
-  }
-
-  return useApiMutation({
-    mutationFn: fields => httpClient.post(`/moderation/${queue}/${item.id}/decision`, fields),
-    onSuccess(_response, { decision }) {
-      // Of a suspended member's items, only reports stay queued.
-      const removesMember = decision === 'suspend' && queue !== 'reports';
-      removeItems(({ id, userId }) => (removesMember ? userId === item.userId : id === item.id));
+  const body = { skippedUserIds, currentUserId };
+  return useQuery({
+    queryKey: ['moderation', 'claims', queue, claimIndex, body],
+    async queryFn() {
+      const { data } = await httpClient.post(`/moderation/${queue}/claim`, body);
+      return { items: data.items, claimIndex };
     },
+    placeholderData: keepsPreviousItems ? keepPreviousData : undefined,
+    ...LOAD_ONCE,
+  });
+}
+
+/** A failure needs no message, since the lease also expires. */
+export function useReleaseLease() {
+  const { httpClient } = useServices();
+  return useMutation({ mutationFn: () => httpClient.delete('/moderation/lease') });
+}
+
+/**
+ * The mutation of `{decision, reason, note, rejectedFields}` on `item`. It calls `onClosed` with the
+ * decision, or with null if the item could no longer be decided.
+ */
+export function useDecideItem(item, onClosed) {
+  const { httpClient } = useServices();
+  return useApiMutation({
+    mutationFn: fields => httpClient.post(`/moderation/${item.queue}/${item.id}/decision`, fields),
+    onSuccess: (_response, { decision }) => onClosed(decision),
     onError(error) {
       if (CLOSED_ITEM_CODES.includes(error.code)) {
-        removeItems(({ id }) => id === item.id);
+        onClosed(null);
       }
     },
+  });
+}
+
+export function useOwnDecisions() {
+  return usePagedList({
+    queryKey: ['moderation', 'ownDecisions'],
+    path: '/me/moderation-decisions',
+    listKey: 'decisions',
+    gcTime: 0,
   });
 }
 

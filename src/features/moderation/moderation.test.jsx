@@ -1,16 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createErrorBody } from '../../../test/createFakeApi.js';
-import { createAccount } from '../../../test/fixtures/account.js';
-import {
-  createQueueItem,
-  MODERATED_VALUES,
-  QUEUE_COUNTS,
-  SUSPENSION,
-} from '../../../test/fixtures/moderation.js';
+import { createQueueItem, SUSPENSION } from '../../../test/fixtures/moderation.js';
 import { pressTwice } from '../../../test/pressTwice.js';
-import { pressControl, renderApp } from '../../../test/renderApp.jsx';
-import { formatElapsedTime } from './formatElapsedTime.js';
+import { pressControl } from '../../../test/renderApp.jsx';
+import { renderModeration, scriptClaims } from '../../../test/renderModeration.js';
 
+const CLAIM_ROUTE = 'POST /moderation/photos/claim';
 const DECISION_ROUTE = 'POST /moderation/photos/item-1/decision';
 const NOTE_LABEL = 'Note to the member (optional)';
 const FIRST_PHOTO = createQueueItem('photos');
@@ -21,29 +16,16 @@ const NEXT_PHOTO = createQueueItem('photos', {
 });
 
 const findNextItem = () => screen.findByRole('heading', { name: 'Inès, 29 · Lille' });
-const getDecisions = app => app.api.getRequests(DECISION_ROUTE).map(request => request.body);
+const getBodies = (app, route) => app.api.getRequests(route).map(request => request.body);
 
 async function openModeration(responses) {
-  const app = await renderApp({
-    account: createAccount({ user: { role: 'moderator' } }),
-    responses: {
-      'GET /moderation/counts': QUEUE_COUNTS,
-      'GET /moderation/photos': { items: [FIRST_PHOTO, NEXT_PHOTO], nextCursor: null },
-      [DECISION_ROUTE]: {},
-      ...responses,
-    },
+  const app = await renderModeration({
+    [CLAIM_ROUTE]: scriptClaims([FIRST_PHOTO], [NEXT_PHOTO]),
+    [DECISION_ROUTE]: {},
+    ...responses,
   });
-  await pressControl('Profile', 'tab');
-  await pressControl('Moderation');
   await screen.findByText('Nour, 29 · Lille');
   return app;
-}
-
-async function openItem(queue, overrides) {
-  await openModeration({
-    [`GET /moderation/${queue}`]: { items: [createQueueItem(queue, overrides)], nextCursor: null },
-  });
-  await pressControl(new RegExp(`^${queue}`, 'i'), 'tab');
 }
 
 describe('Moderation queue', () => {
@@ -55,32 +37,42 @@ describe('Moderation queue', () => {
     expect(screen.getByText('Reports 999+')).toBeOnTheScreen();
   });
 
-  it('approves in one tap, and shows the next item', async () => {
-    const app = await openModeration();
-
-    await pressControl('Approve');
-
-    await findNextItem();
-    expect(getDecisions(app)).toEqual([{ decision: 'approve' }]);
-  });
-
-  it('sends one decision for a double tap on Approve', async () => {
+  it('sends one decision for a double tap on Approve, and shows the next member', async () => {
     const app = await openModeration();
 
     await pressTwice('Approve');
 
     await findNextItem();
-    expect(getDecisions(app)).toEqual([{ decision: 'approve' }]);
+    expect(getBodies(app, DECISION_ROUTE)).toEqual([{ decision: 'approve' }]);
   });
 
-  it('rejects in two taps', async () => {
+  it("continues with the member's item of another queue", async () => {
+    const revision = createQueueItem('profiles', { id: 'item-3' });
+    const revisionRoute = 'POST /moderation/profiles/item-3/decision';
+    const app = await openModeration({
+      [CLAIM_ROUTE]: scriptClaims([FIRST_PHOTO, revision], [revision], [NEXT_PHOTO]),
+      [revisionRoute]: {},
+    });
+    await pressControl('Approve');
+    await screen.findByLabelText('Photo 1, approved');
+
+    await pressControl('Approve');
+
+    await findNextItem();
+    expect(getBodies(app, CLAIM_ROUTE)[1]).toEqual({ skippedUserIds: [], currentUserId: 'nour' });
+    expect(getBodies(app, revisionRoute)).toEqual([{ decision: 'approve' }]);
+  });
+
+  it('sends one rejection for a double tap on its reason', async () => {
     const app = await openModeration();
 
     await pressControl('Reject');
-    await pressControl('Face not visible');
+    await pressTwice('Face not visible');
 
     await findNextItem();
-    expect(getDecisions(app)).toEqual([{ decision: 'reject', reason: 'no_face', note: null }]);
+    expect(getBodies(app, DECISION_ROUTE)).toEqual([
+      { decision: 'reject', reason: 'no_face', note: null },
+    ]);
   });
 
   it('keeps a typed note when its sheet is closed', async () => {
@@ -93,19 +85,26 @@ describe('Moderation queue', () => {
     await pressControl('Scam');
 
     await findNextItem();
-    expect(getDecisions(app)).toEqual([
+    expect(getBodies(app, DECISION_ROUTE)).toEqual([
       { decision: 'suspend', reason: 'scam', note: 'Stock photo' },
     ]);
   });
 
-  it("drops a suspended member's other photos", async () => {
-    const items = [FIRST_PHOTO, createQueueItem('photos', { id: 'item-3' }), NEXT_PHOTO];
-    await openModeration({ 'GET /moderation/photos': { items, nextCursor: null } });
+  it('retries a failed rejection with the note that is on screen', async () => {
+    const app = await openModeration({ [DECISION_ROUTE]: createErrorBody('internal_error') });
+    await pressControl('Reject');
+    await pressControl('Face not visible');
+    await screen.findByRole('button', { name: 'Retry' });
+    app.api.setResponse(DECISION_ROUTE, {});
+    fireEvent.changeText(screen.getByLabelText(NOTE_LABEL), 'Too dark');
 
-    await pressControl('Suspend user');
-    await pressControl('Scam');
+    await pressControl('Retry');
 
-    expect(await findNextItem()).toBeOnTheScreen();
+    await findNextItem();
+    expect(getBodies(app, DECISION_ROUTE)[1]).toMatchObject({
+      reason: 'no_face',
+      note: 'Too dark',
+    });
   });
 
   it('shows the next item and a toast after a 409', async () => {
@@ -117,26 +116,56 @@ describe('Moderation queue', () => {
     expect(await findNextItem()).toBeOnTheScreen();
   });
 
-  it('keeps the item when the decision fails', async () => {
-    await openModeration({ [DECISION_ROUTE]: createErrorBody('internal_error') });
+  it('accepts another decision on an item that is claimed again', async () => {
+    await openModeration({ [CLAIM_ROUTE]: scriptClaims([FIRST_PHOTO], [FIRST_PHOTO]) });
 
     await pressControl('Approve');
 
-    await screen.findByRole('button', { name: 'Retry' });
-    expect(screen.getByText('Nour, 29 · Lille')).toBeOnTheScreen();
+    await screen.findByLabelText('Photo 1, approved');
+    expect(screen.getByRole('button', { name: 'Approve' })).toBeEnabled();
   });
 
-  it('skips to an item of the next page', async () => {
-    await openModeration({
-      'GET /moderation/photos': ({ query }) =>
-        query.cursor === 'page-2'
-          ? { items: [NEXT_PHOTO], nextCursor: null }
-          : { items: [FIRST_PHOTO], nextCursor: 'page-2' },
+  it('retries a claim that fails after a decision, without repeating the decision', async () => {
+    const app = await openModeration();
+    app.api.setResponse(CLAIM_ROUTE, createErrorBody('internal_error'));
+    await pressControl('Approve');
+    await screen.findByRole('button', { name: 'Retry' });
+    app.api.setResponse(CLAIM_ROUTE, { items: [NEXT_PHOTO] });
+
+    await pressControl('Retry');
+
+    await findNextItem();
+    expect(getBodies(app, DECISION_ROUTE)).toHaveLength(1);
+  });
+
+  it('leaves out skipped members until the moderator asks for them', async () => {
+    const app = await openModeration({
+      [CLAIM_ROUTE]: scriptClaims([FIRST_PHOTO], [], [NEXT_PHOTO]),
     });
 
     await pressControl('Skip');
+    await pressControl('Review skipped members');
 
-    expect(await findNextItem()).toBeOnTheScreen();
+    await findNextItem();
+    expect(getBodies(app, CLAIM_ROUTE).map(body => body.skippedUserIds)).toEqual([
+      [],
+      ['nour'],
+      [],
+    ]);
+  });
+
+  it('says that other moderators have the remaining items', async () => {
+    await renderModeration({ [CLAIM_ROUTE]: { items: [] } });
+
+    expect(await screen.findByText('Your team has the rest')).toBeOnTheScreen();
+  });
+
+  it('releases the lease when the moderator leaves', async () => {
+    const app = await openModeration();
+
+    await pressControl('Back');
+
+    await waitFor(() => expect(app.api.getRequests('DELETE /moderation/lease')).toHaveLength(1));
   });
 
   it('disables decisions offline', async () => {
@@ -145,38 +174,6 @@ describe('Moderation queue', () => {
     await app.setOnline(false);
 
     await waitFor(() => expect(screen.getByRole('button', { name: 'Reject' })).toBeDisabled());
-  });
-});
-
-describe('Queue item', () => {
-  it('shows the old and the new text of an edit', async () => {
-    await openItem('profiles', { submitted: { ...MODERATED_VALUES, bio: 'insta: nour.b' } });
-
-    expect(await screen.findByLabelText('Before, Close to my family.')).toBeOnTheScreen();
-    expect(screen.getByLabelText('After, insta: nour.b')).toBeOnTheScreen();
-  });
-
-  it.each([
-    ['0.71, needs review', {}],
-    ['Copy of a profile photo', { faceMatchScore: null, failedChecks: ['copied_photo'] }],
-    ['Declined by the member', { faceMatchScore: null, allowsFaceMatching: false }],
-  ])('explains a selfie with "%s"', async (expectedText, overrides) => {
-    await openItem('selfies', overrides);
-
-    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
-  });
-
-  it('names what each button does to a reported message', async () => {
-    await openItem('reports', { context: 'message', refId: 'message-2' });
-
-    expect(await screen.findByRole('button', { name: 'Keep message' })).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Remove message' })).toBeOnTheScreen();
-  });
-
-  it("excludes the current report from the member's history", async () => {
-    await openItem('reports', { member: { reportCount: 3 } });
-
-    expect(await screen.findByLabelText('Other reports, 2')).toBeOnTheScreen();
   });
 });
 
@@ -192,16 +189,5 @@ describe('Suspended members', () => {
     await pressControl('Reinstate');
 
     expect(await screen.findByText('You reinstated Nour.')).toBeOnTheScreen();
-  });
-});
-
-describe('formatElapsedTime', () => {
-  it.each([
-    [-5000, 'Just now'],
-    [60_000, '1 min ago'],
-    [7_199_999, '1 h ago'],
-    [172_800_000, '2 d ago'],
-  ])('formats %d ms as "%s"', (elapsedMs, expectedText) => {
-    expect(formatElapsedTime(elapsedMs)).toBe(expectedText);
   });
 });

@@ -16,7 +16,7 @@ export function findHiddenReason({ user, profile, photos }) {
     return 'selfieRejected';
   }
   if (profile.moderation === 'rejected') {
-    return 'profileRejected';
+    return profile.isHiddenByModerator ? 'correctionNeeded' : 'profileRejected';
   }
   if (user.isPaused) {
     return 'paused';
@@ -25,7 +25,7 @@ export function findHiddenReason({ user, profile, photos }) {
     return 'selfiePending';
   }
   if (profile.moderation === 'pending') {
-    return 'profilePending';
+    return profile.isHiddenByModerator ? 'correctionPending' : 'profilePending';
   }
   return photos.some(photo => photo.moderation === 'approved') ? null : 'photosPending';
 }

@@ -9,6 +9,8 @@ describe('findHiddenReason', () => {
     ['selfieRejected', { profile: { verification: 'rejected' } }],
     ['profileRejected', { profile: { moderation: 'rejected' } }],
     ['photosRejected', { photos: createPhotos('rejected') }],
+    ['correctionNeeded', { profile: { moderation: 'rejected', isHiddenByModerator: true } }],
+    ['correctionPending', { profile: { moderation: 'pending', isHiddenByModerator: true } }],
     ['paused', { user: { isPaused: true } }],
     ['selfiePending', { profile: { verification: 'pending' } }],
     ['profilePending', { profile: { moderation: 'pending' } }],

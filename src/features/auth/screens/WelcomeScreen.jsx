@@ -32,7 +32,7 @@ export function WelcomeScreen({ navigation }) {
       }
     >
       <ScrollBody style={styles.body}>
-        <LocaleToggle isOnDark style={styles.localeToggle} />
+        <LocaleToggle variant="onDark" style={styles.localeToggle} />
         <View style={styles.brand}>
           <BrandMark size={108} />
           <AppText role="heading" variant="brand" color="onDark">

@@ -1,41 +1,45 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { Button } from '../../../components/Button.jsx';
 import { DoubleTapGuard } from '../../../components/DoubleTapGuard.jsx';
 import { BottomSheet } from '../../../components/sheets/BottomSheet.jsx';
 import { SPACING } from '../../../constants/theme.js';
 import { useIsOnline } from '../../../services/deviceStatus.js';
-import { useTheme } from '../../../theme/useTheme.js';
+import { useScreenLock } from '../../../services/screenLock.jsx';
 import { useDecideItem } from '../api.js';
 import { getDecisionOptions } from '../getDecisionOptions.js';
 import { ReasonForm } from './ReasonForm.jsx';
 
-export function DecisionActions({ queue, item, onSkip }) {
+/** The decisions on `item`, and Skip. `onClosed` is that of useDecideItem. */
+export function DecisionActions({ item, isAwaitingNextItem, onClosed, onSkip }) {
   const { t } = useTranslation();
-  const { styles } = useTheme(createStyles);
   const isOnline = useIsOnline();
-  const decideItem = useDecideItem(queue, item);
+  const approveItem = useDecideItem(item, onClosed);
   const [sheetDecision, setSheetDecision] = useState(null);
   const noteDraftRef = useRef('');
-  const options = getDecisionOptions(queue, item);
-  const isDisabled = !isOnline || decideItem.isPending || decideItem.isSuccess;
+  const options = getDecisionOptions(item);
+  const isDisabled = !isOnline || approveItem.isPending || isAwaitingNextItem;
+  useScreenLock(approveItem.isPending);
 
   return (
     <View style={styles.actions}>
       <View style={styles.row}>
         <Button
           label={t(options.reject.labelKey)}
-          variant="secondary"
+          variant="warning"
           isDisabled={isDisabled}
           onPress={() => setSheetDecision('reject')}
           style={styles.mainButton}
         />
         <Button
           label={t(options.approve.labelKey)}
+          variant="success"
+          iconName={options.approve.iconName}
+          isLoading={approveItem.isPending}
           isDisabled={isDisabled}
-          onPress={() => decideItem.mutate({ decision: 'approve' })}
+          onPress={() => approveItem.mutate({ decision: 'approve' })}
           style={styles.mainButton}
         />
       </View>
@@ -47,27 +51,27 @@ export function DecisionActions({ queue, item, onSkip }) {
           onPress={() => setSheetDecision('suspend')}
           style={styles.textButton}
         />
-        {onSkip && (
-          <Button
-            label={t('moderation.skip')}
-            variant="text"
-            onPress={onSkip}
-            style={styles.textButton}
-          />
-        )}
+        <Button
+          label={t('moderation.skip')}
+          variant="neutralText"
+          isDisabled={isDisabled}
+          onPress={onSkip}
+          style={styles.textButton}
+        />
       </View>
       <DoubleTapGuard />
-      {sheetDecision && (
+      {sheetDecision && !isAwaitingNextItem && (
         <BottomSheet
           title={t(options[sheetDecision].labelKey)}
           onClose={() => setSheetDecision(null)}
         >
           <AppText color="textSecondary">{t(options[sheetDecision].messageKey)}</AppText>
           <ReasonForm
-            reasons={options[sheetDecision].reasons}
-            pendingReason={decideItem.isPending ? decideItem.variables.reason : null}
+            item={item}
+            decision={sheetDecision}
+            options={options[sheetDecision]}
             noteDraftRef={noteDraftRef}
-            onSubmit={fields => decideItem.mutate({ decision: sheetDecision, ...fields })}
+            onClosed={onClosed}
           />
         </BottomSheet>
       )}
@@ -75,16 +79,9 @@ export function DecisionActions({ queue, item, onSkip }) {
   );
 }
 
-const createStyles = colors => ({
-  actions: {
-    gap: SPACING.xs,
-    paddingHorizontal: SPACING.m,
-    paddingTop: SPACING.sm,
-    paddingBottom: SPACING.xs,
-    borderTopWidth: 1,
-    borderTopColor: colors.separator,
-  },
+const styles = StyleSheet.create({
+  actions: { gap: SPACING.xs },
   row: { flexDirection: 'row', gap: SPACING.s },
   mainButton: { flex: 1, paddingHorizontal: SPACING.s, paddingVertical: SPACING.xs },
-  textButton: { flexGrow: 1, flexShrink: 1 },
+  textButton: { flex: 1 },
 });

@@ -4,11 +4,11 @@ import { AppText } from '../../../components/AppText.jsx';
 import { Notice } from '../../../components/Notice.jsx';
 import { RADII, SPACING } from '../../../constants/theme.js';
 import { useTheme } from '../../../theme/useTheme.js';
-import { formatElapsedTime } from '../formatElapsedTime.js';
-import { DecisionActions } from './DecisionActions.jsx';
-import { MemberHistory } from './MemberHistory.jsx';
+import { describeHistory } from '../describeHistory.js';
+import { formatWaitingTime } from '../formatWaitingTime.js';
 import { PhotoDetails } from './PhotoDetails.jsx';
 import { ReportDetails } from './ReportDetails.jsx';
+import { ReviewSteps } from './ReviewSteps.jsx';
 import { RevisionDetails } from './RevisionDetails.jsx';
 import { SelfieDetails } from './SelfieDetails.jsx';
 
@@ -19,39 +19,58 @@ const DETAILS_BY_QUEUE = {
   reports: ReportDetails,
 };
 const INACTIVE_STATUSES = ['suspended', 'deleted'];
+const LONG_WAIT_MS = 24 * 3_600_000;
 
-function ItemHeader({ item }) {
+function ItemHeader({ item, name }) {
   const { t } = useTranslation();
   const { styles } = useTheme(createStyles);
-  const { firstName, age, city } = item.member;
-  const name = firstName ?? t('moderation.unnamedMember');
+  const { age, city } = item.member;
   const nameAndAge = age ? t('common.nameAndAge', { name, age }) : name;
+  const waitingMs = Date.now() - Date.parse(item.createdAt);
   return (
     <View style={styles.header}>
       <AppText role="heading" variant="headline" style={styles.title}>
         {[nameAndAge, city].filter(Boolean).join(' · ')}
       </AppText>
-      <AppText variant="secondary" color="textSecondary">
-        {formatElapsedTime(Date.now() - Date.parse(item.createdAt))}
+      <AppText variant="caption" color={waitingMs < LONG_WAIT_MS ? 'textSecondary' : 'warning'}>
+        {formatWaitingTime(waitingMs)}
       </AppText>
     </View>
   );
 }
 
-/** One queue item. Its details scroll, so that the decision buttons are always on screen. */
-export function ItemCard({ queue, item, onSkip }) {
+function ItemSummary({ item, name }) {
+  const { t } = useTranslation();
+  const history = describeHistory(item);
+  return (
+    <AppText variant="secondary" color="textSecondary">
+      {item.publishesMember && `${t('moderation.publishesMember', { name })} `}
+      <AppText
+        variant={history ? 'secondaryBold' : 'secondary'}
+        color={history ? 'warning' : 'textSecondary'}
+      >
+        {history || t('moderation.history.none')}
+      </AppText>
+    </AppText>
+  );
+}
+
+/** One queue item. Its details scroll, so that the buttons in `children` stay in one place. */
+export function ItemCard({ item, steps, children }) {
   const { t } = useTranslation();
   const { styles } = useTheme(createStyles);
-  const Details = DETAILS_BY_QUEUE[queue];
-  const { status } = item.member;
+  const Details = DETAILS_BY_QUEUE[item.queue];
+  const { firstName, status } = item.member;
+  const name = firstName ?? t('moderation.unnamedMember');
   return (
     <View style={styles.card}>
-      <ItemHeader item={item} />
+      <ItemHeader item={item} name={name} />
       <ScrollView
         persistentScrollbar
         alwaysBounceVertical={false}
         contentContainerStyle={styles.details}
       >
+        {steps.length > 1 && <ReviewSteps steps={steps} />}
         {INACTIVE_STATUSES.includes(status) && (
           <Notice
             tone="neutral"
@@ -60,16 +79,18 @@ export function ItemCard({ queue, item, onSkip }) {
           />
         )}
         <Details item={item} />
-        <MemberHistory item={item} />
       </ScrollView>
-      <DecisionActions queue={queue} item={item} onSkip={onSkip} />
+      <View style={styles.footer}>
+        <ItemSummary item={item} name={name} />
+        {children}
+      </View>
     </View>
   );
 }
 
 const createStyles = colors => ({
   card: {
-    flexShrink: 1,
+    flex: 1,
     marginHorizontal: SPACING.m,
     marginVertical: SPACING.sm,
     borderRadius: RADII.group,
@@ -79,9 +100,22 @@ const createStyles = colors => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.s,
-    padding: SPACING.m,
-    paddingBottom: SPACING.sm,
+    paddingHorizontal: SPACING.m,
+    paddingVertical: SPACING.sm,
   },
   title: { flex: 1 },
-  details: { gap: SPACING.sm, paddingHorizontal: SPACING.m, paddingBottom: SPACING.sm },
+  details: {
+    flexGrow: 1,
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.m,
+    paddingBottom: SPACING.sm,
+  },
+  footer: {
+    gap: SPACING.s,
+    paddingHorizontal: SPACING.m,
+    paddingTop: SPACING.s,
+    paddingBottom: SPACING.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.separator,
+  },
 });

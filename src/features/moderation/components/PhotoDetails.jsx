@@ -1,23 +1,17 @@
 import { useTranslation } from 'react-i18next';
 import { LabelBadges } from './LabelBadges.jsx';
-import { PhotoPane, PhotoPaneRow } from './PhotoPane.jsx';
+import { PhotoComparison } from './PhotoComparison.jsx';
 
 export function PhotoDetails({ item }) {
   const { t } = useTranslation();
-  const { labels, photo, verifiedSelfie } = item;
   return (
     <>
-      <LabelBadges labels={labels} />
-      <PhotoPaneRow>
-        <PhotoPane
-          photos={[photo]}
-          labels={[t('moderation.photo.submitted')]}
-          isWide={!verifiedSelfie}
-        />
-        {verifiedSelfie && (
-          <PhotoPane photos={[verifiedSelfie]} labels={[t('moderation.photo.verifiedSelfie')]} />
-        )}
-      </PhotoPaneRow>
+      <LabelBadges labels={item.labels} />
+      <PhotoComparison
+        photos={[item.photo]}
+        labels={[t('moderation.photo.submitted')]}
+        verifiedSelfie={item.verifiedSelfie}
+      />
     </>
   );
 }

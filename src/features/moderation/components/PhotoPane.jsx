@@ -11,8 +11,9 @@ import { useTheme } from '../../../theme/useTheme.js';
  * One of `photos`, uncropped so that all of it is reviewed, above thumbnails that select it.
  * @param {string[]} [props.labels] A caption for each photo. The default is its position.
  * @param {boolean} [props.isWide] For a pane that is alone in its PhotoPaneRow.
+ * @param {boolean} [props.fillsHeight] Takes the height of its row, instead of a fixed shape.
  */
-export function PhotoPane({ photos, labels, isWide }) {
+export function PhotoPane({ photos, labels, isWide, fillsHeight }) {
   const { t } = useTranslation();
   const { styles } = useTheme(createStyles);
   const [selectedIndex, setSelectedIndex] = useState(0);
@@ -24,7 +25,10 @@ export function PhotoPane({ photos, labels, isWide }) {
       <MemberPhoto
         photo={photos[selectedIndex]}
         contentFit="contain"
-        style={[styles.photo, isWide && styles.widePhoto]}
+        style={[
+          styles.photo,
+          fillsHeight ? styles.fillingPhoto : { aspectRatio: isWide ? 1 : 3 / 4 },
+        ]}
       >
         <Badge tone="darkOverlay" label={getLabel(selectedIndex)} />
       </MemberPhoto>
@@ -57,14 +61,12 @@ const createStyles = colors => ({
   row: { flexDirection: 'row', gap: SPACING.s },
   pane: { flex: 1, gap: SPACING.xs },
   photo: {
-    aspectRatio: 3 / 4,
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    padding: SPACING.xs + 2,
+    alignItems: 'flex-start',
+    padding: SPACING.s,
     borderRadius: RADII.tile,
     backgroundColor: colors.fill,
   },
-  widePhoto: { aspectRatio: 1 },
+  fillingPhoto: { flexGrow: 1, minHeight: 180 },
   thumbnails: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: 2 },
   thumbnail: {
     width: SIZES.touchTarget,

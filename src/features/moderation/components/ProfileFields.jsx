@@ -4,10 +4,15 @@ import { formatBirthDate } from '../../profile/birthDates.js';
 import { DetailRow } from './DetailRow.jsx';
 import { DetailSection } from './DetailSection.jsx';
 import { QuotedText } from './QuotedText.jsx';
+import { getReviewedAnswers } from '@wiama/common/reviewedAnswers.js';
 
-const FIELD_ORDER = ['firstName', 'profession', 'birthDate', 'gender', 'bio'];
+const ONE_LINE_FIELDS = ['firstName', 'profession', 'birthDate', 'gender', 'seekingGender'];
 
-function ProfileField({ field, value, previousValue = value }) {
+function getAnswers(values) {
+  return { ...getReviewedAnswers(values), seekingGender: values.seekingGender };
+}
+
+function ProfileField({ field, value, previousValue }) {
   const { t } = useTranslation();
   const { getOptionLabel } = useOptions();
   const label = t(`profile.fields.${field}`);
@@ -16,7 +21,7 @@ function ProfileField({ field, value, previousValue = value }) {
     if (field === 'birthDate') {
       return formatBirthDate(fieldValue);
     }
-    return field === 'gender'
+    return field === 'gender' || field === 'seekingGender'
       ? getOptionLabel('gender', fieldValue)
       : fieldValue || t('moderation.profile.empty');
   }
@@ -29,22 +34,26 @@ function ProfileField({ field, value, previousValue = value }) {
       </DetailSection>
     );
   }
-  if (field === 'bio') {
-    return <QuotedText label={label} text={formatValue(value)} />;
+  if (ONE_LINE_FIELDS.includes(field)) {
+    return <DetailRow label={label} value={formatValue(value)} />;
   }
-  return <DetailRow label={label} value={formatValue(value)} />;
+  return <QuotedText label={label} text={formatValue(value)} />;
 }
 
 /** The moderated fields in `values`. Those that differ from `previousValues` come first. */
 export function ProfileFields({ values, previousValues }) {
-  const isChanged = field => previousValues && previousValues[field] !== values[field];
-  const unchangedFields = FIELD_ORDER.filter(field => !isChanged(field));
-  return [...FIELD_ORDER.filter(isChanged), ...unchangedFields].map(field => (
+  const answers = getAnswers(values);
+  const previousAnswers = getAnswers(previousValues ?? values);
+  const fields = [
+    ...new Set([...ONE_LINE_FIELDS, ...Object.keys({ ...answers, ...previousAnswers })]),
+  ];
+  const isChanged = field => previousAnswers[field] !== answers[field];
+  return [...fields.filter(isChanged), ...fields.filter(field => !isChanged(field))].map(field => (
     <ProfileField
       key={field}
       field={field}
-      value={values[field]}
-      previousValue={previousValues?.[field]}
+      value={answers[field]}
+      previousValue={previousAnswers[field]}
     />
   ));
 }

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { IconButton } from '../../../components/IconButton.jsx';
@@ -6,8 +5,8 @@ import { Screen } from '../../../components/Screen.jsx';
 import { ScreenHeader } from '../../../components/ScreenHeader.jsx';
 import { SegmentedControl } from '../../../components/SegmentedControl.jsx';
 import { SPACING } from '../../../constants/theme.js';
-import { useQueueCounts, useQueueReloader } from '../api.js';
 import { QueueView } from '../components/QueueView.jsx';
+import { useReview } from '../hooks/useReview.js';
 import { MODERATION_QUEUES } from '@wiama/common/enums.js';
 import { MAX_QUEUE_COUNT } from '@wiama/common/limits.js';
 
@@ -20,18 +19,11 @@ function formatTabLabel(title, itemCount) {
 
 export function ModerationScreen({ navigation }) {
   const { t } = useTranslation();
-  const { data: counts } = useQueueCounts();
-  const reloadQueue = useQueueReloader();
-  const [selectedQueue, setSelectedQueue] = useState(MODERATION_QUEUES[0]);
+  const review = useReview();
   const tabs = MODERATION_QUEUES.map(queue => ({
     value: queue,
-    label: formatTabLabel(t(`moderation.queues.${queue}`), counts?.[queue]),
+    label: formatTabLabel(t(`moderation.queues.${queue}`), review.countsQuery.data?.[queue]),
   }));
-
-  function selectQueue(queue) {
-    setSelectedQueue(queue);
-    reloadQueue(queue);
-  }
 
   return (
     <Screen backgroundColor="groupedBackground">
@@ -43,16 +35,13 @@ export function ModerationScreen({ navigation }) {
         />
       </ScreenHeader>
       <SegmentedControl
+        variant="inverse"
         options={tabs}
-        value={selectedQueue}
-        onChange={selectQueue}
+        value={review.queue}
+        onChange={review.selectQueue}
         style={styles.tabs}
       />
-      <QueueView
-        key={selectedQueue}
-        queue={selectedQueue}
-        onReload={() => reloadQueue(selectedQueue)}
-      />
+      <QueueView review={review} />
     </Screen>
   );
 }

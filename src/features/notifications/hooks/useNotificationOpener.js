@@ -2,6 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 
 const SCREEN_BY_TYPE = {
+  message_removed: 'OwnDecisions',
   photo_rejected: 'EditPhotos',
   profile_rejected: 'EditProfile',
   profile_approved: 'ProfilePreview',
@@ -21,8 +22,6 @@ export function useNotificationOpener() {
       }
       if (matchId) {
         navigation.navigate('Chat', { matchId }, { pop: true });
-      } else if (type === 'message_removed') {
-        navigation.navigate('LegalDocument', { document: 'guidelines' });
       } else if (SCREEN_BY_TYPE[type]) {
         navigation.navigate(SCREEN_BY_TYPE[type], undefined, { pop: true });
       }

@@ -26,13 +26,20 @@ function RevisionSheet({ action, onClose }) {
   );
 }
 
+function getRevisionType({ moderation, isHiddenByModerator }) {
+  if (isHiddenByModerator) {
+    return 'correction';
+  }
+  return moderation === 'approved' ? 'edit' : 'first';
+}
+
 /** Explains the pending or rejected revision of `profile`, and offers the approved text if any. */
 export function RevisionNotice({ profile }) {
   const { t } = useTranslation();
   const [sheetAction, setSheetAction] = useState(null);
   const isRejected = profile.revisionStatus === 'rejected';
   const hasApprovedValues = profile.moderation === 'approved';
-  const keyPrefix = `profile.revision.${hasApprovedValues ? 'edit' : 'first'}.${profile.revisionStatus}`;
+  const keyPrefix = `profile.revision.${getRevisionType(profile)}.${profile.revisionStatus}`;
   const message = t(`${keyPrefix}.message`);
   const restoreAction = {
     label: t('profile.revision.restore.action'),

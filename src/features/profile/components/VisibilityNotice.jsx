@@ -18,10 +18,12 @@ const NOTICES = {
   selfieMissing: { tone: 'warning', iconName: 'shield-half', screenName: 'Selfie' },
   selfieRejected: { ...REJECTED, screenName: 'Selfie', getItem: account => account.selfie },
   profileRejected: { ...REJECTED, screenName: 'EditProfile', getItem: account => account.profile },
+  correctionNeeded: { ...REJECTED, screenName: 'EditProfile', getItem: account => account.profile },
   photosRejected: { ...REJECTED, screenName: 'EditPhotos', getItem: account => account.photos[0] },
   paused: { tone: 'warning', iconName: 'pause-circle' },
   selfiePending: PENDING,
   profilePending: PENDING,
+  correctionPending: PENDING,
   photosPending: PENDING,
 };
 

@@ -49,6 +49,11 @@ export function SettingsScreen({ navigation }) {
             label={t('settings.safety.pastMatches')}
             onPress={() => navigation.navigate('PastMatches')}
           />
+          <ListRow
+            iconName="clipboard-outline"
+            label={t('moderation.decisions.title')}
+            onPress={() => navigation.navigate('OwnDecisions')}
+          />
         </ListGroup>
 
         <ListGroup title={t('settings.support.title')}>

@@ -6,12 +6,12 @@ const UNITS = [
   { name: 'minutes', durationMs: 60_000 },
 ];
 
-/** Formats `elapsedMs` in its largest whole unit, such as "2 h ago". */
-export function formatElapsedTime(elapsedMs) {
+/** Formats `elapsedMs` in its largest whole unit, such as "Waiting 2 h". */
+export function formatWaitingTime(elapsedMs) {
   const unit = UNITS.find(({ durationMs }) => elapsedMs >= durationMs);
   if (!unit) {
-    return i18n.t('moderation.elapsed.now');
+    return i18n.t('moderation.waiting.now');
   }
   const amount = Math.floor(elapsedMs / unit.durationMs);
-  return i18n.t(`moderation.elapsed.${unit.name}`, { amount });
+  return i18n.t(`moderation.waiting.${unit.name}`, { amount });
 }
