@@ -12,6 +12,29 @@ export const SALMA_TEXTS = {
   },
 };
 
+export const SALMA_PROMPTS = {
+  en: [
+    {
+      promptId: 'friday_at_home',
+      answer: 'Jumu’ah, then a long lunch where there is always one more chair than we planned.',
+    },
+    {
+      promptId: 'when_we_disagree',
+      answer: 'Go for a walk, come back with mint tea, and listen first.',
+    },
+  ],
+  fr: [
+    {
+      promptId: 'friday_at_home',
+      answer: 'La joumou’a, puis un long déjeuner où il manque toujours une chaise.',
+    },
+    {
+      promptId: 'when_we_disagree',
+      answer: 'Je fais un tour, je reviens avec du thé et j’écoute d’abord.',
+    },
+  ],
+};
+
 /** Creates the member whom most scenes show. Each of `photos` overrides one portrait's columns. */
 export async function createSalma(server, locale, { profile, photos = [{}, {}, {}] } = {}) {
   const portraits = await createPortraitPhotos('salma-gharbi', 'female', photos.length);

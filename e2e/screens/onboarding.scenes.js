@@ -43,6 +43,8 @@ export const onboardingScenes = {
     await captureScreen(page, 'onboarding-3-origins');
     await chooseInPicker(page, t, 'Mali');
     await captureScreen(page, 'onboarding-3-background');
+    await page.getByText(t('onboarding.promptHint')).scrollIntoViewIfNeeded();
+    await captureScreen(page, 'onboarding-3-prompt');
 
     await continueToStep(page, t, 'photos');
     await getButton(page, t('photos.add')).waitFor();

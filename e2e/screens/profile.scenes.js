@@ -1,7 +1,13 @@
 import { insertRow } from '../../dev/seed/insertRow.js';
 import { openTab } from '../support/navigation.js';
-import { failRequests, goOffline, pressButton, waitForText } from '../support/pageActions.js';
-import { createSalma, SALMA_TEXTS } from './createSalma.js';
+import {
+  failRequests,
+  goOffline,
+  pressButton,
+  pressControl,
+  waitForText,
+} from '../support/pageActions.js';
+import { createSalma, SALMA_PROMPTS, SALMA_TEXTS } from './createSalma.js';
 
 const REJECTED_TEXTS = {
   en: { bio: 'Write to me on 06 39 98 12 34', rejectNote: 'Please remove the number.' },
@@ -18,6 +24,7 @@ function insertRejectedRevision(server, member, locale) {
     ...REJECTED_TEXTS[locale],
     status: 'rejected',
     rejectReason: 'contact_details',
+    rejectedFields: ['bio'],
     createdAt: server.clock.now(),
   });
 }
@@ -25,6 +32,37 @@ function insertRejectedRevision(server, member, locale) {
 function openSection(page, t, section) {
   const title = t(`profile.sections.${section}`);
   return pressButton(page, t('profile.edit.sectionAction', { title }));
+}
+
+function openIncompletePart(page, t, partName) {
+  return pressControl(
+    page.getByRole('button', { name: t(`profile.completion.parts.${partName}`) }),
+  );
+}
+
+function chooseChip(page, name) {
+  return pressControl(page.getByRole('radio', { name, exact: true }));
+}
+
+async function answerPrompts(page, { locale, t, captureScreen }) {
+  const [firstPrompt, secondPrompt] = SALMA_PROMPTS[locale];
+  const getTitle = ({ promptId }) => t(`profile.fields.prompts.${promptId}`);
+  const getAnswerBox = prompt => page.getByRole('textbox', { name: getTitle(prompt) });
+
+  await openIncompletePart(page, t, 'prompts');
+  await captureScreen(page, 'edit-prompts-empty', t('profile.prompts.quoted'));
+  await getAnswerBox(firstPrompt).fill(firstPrompt.answer);
+  await pressButton(page, t('profile.prompts.add'));
+  await captureScreen(page, 'edit-prompts-picker', t('profile.prompts.choose'));
+  await pressButton(page, getTitle(secondPrompt));
+  await pressButton(page, t('common.save'));
+  await captureScreen(page, 'edit-prompts-error', t('validation.required'));
+  await getAnswerBox(secondPrompt).fill(secondPrompt.answer);
+  await captureScreen(page, 'edit-prompts');
+  await pressButton(page, t('profile.prompts.remove', { title: getTitle(secondPrompt) }));
+  await captureScreen(page, 'edit-prompts-removal', t('profile.prompts.removal.title'));
+  await pressButton(page, t('common.cancel'));
+  await pressButton(page, t('common.save'));
 }
 
 export const profileScenes = {
@@ -81,6 +119,32 @@ export const profileScenes = {
     await captureScreen(page, 'my-profile-paused-offline');
   },
 
+  async 'Prompts, marriage plans and facts'(scene) {
+    const { server, openApp, locale, t, captureScreen } = scene;
+    const page = await openApp(await createSalma(server, locale));
+    await openTab(page, t, 'MyProfile');
+    await answerPrompts(page, scene);
+
+    await openIncompletePart(page, t, 'marriagePlans');
+    await chooseChip(page, t('marriagePlans.household.choices.own_home'));
+    await chooseChip(page, t('marriagePlans.location.choices.abroad'));
+    await chooseChip(page, t('marriagePlans.children.choices.yes'));
+    await captureScreen(page, 'edit-marriage-plans');
+    await pressButton(page, t('common.save'));
+
+    await openIncompletePart(page, t, 'facts');
+    await chooseChip(page, t('options.tradition.sunni'));
+    await captureScreen(page, 'edit-facts');
+    await chooseChip(page, t('options.childrenStatus.none'));
+    await page.getByRole('textbox', { name: t('profile.questions.heightCm') }).fill('1,66');
+    await captureScreen(page, 'edit-facts-end');
+    await pressButton(page, t('common.save'));
+
+    await pressControl(page.getByRole('button', { name: t('profile.menu.edit') }));
+    await page.getByText(SALMA_PROMPTS[locale][1].answer).scrollIntoViewIfNeeded();
+    await captureScreen(page, 'edit-profile-answers');
+  },
+
   async 'My profile after a rejection'(scene) {
     const { server, openApp, locale, t, captureScreen, captureLoadFailures } = scene;
     const member = await createSalma(server, locale, {
@@ -95,6 +159,9 @@ export const profileScenes = {
 
     await pressButton(page, updateLabel);
     await captureScreen(page, 'edit-profile-rejected', t('profile.sections.identity'));
+    await pressButton(page, t('profile.revision.resubmit.action'));
+    await captureScreen(page, 'edit-profile-resubmit', t('profile.revision.resubmit.title'));
+    await pressButton(page, t('common.cancel'));
 
     await member.http.patch('/me/profile', { bio: SALMA_TEXTS[locale].bio });
     await captureScreen(
@@ -108,5 +175,18 @@ export const profileScenes = {
     await failRequests(page, '**/profiles/*');
     await pressButton(page, t('profile.menu.preview'));
     await captureLoadFailures(page, 'profile-preview');
+  },
+
+  async 'A photo requested before the selfie'({ server, openApp, locale, t, captureScreen }) {
+    const member = await createSalma(server, locale, {
+      profile: { verification: 'none' },
+      photos: [{ moderation: 'rejected', rejectReason: 'no_face' }],
+    });
+    const page = await openApp(member);
+    await captureScreen(page, 'discover-photo-required', t('verification.photoRequired.title'));
+    await openTab(page, t, 'MyProfile');
+    await pressButton(page, t('verification.menuLabel'));
+    await page.getByRole('button', { name: t('common.close') }).waitFor();
+    await captureScreen(page, 'selfie-photo-required');
   },
 };
