@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createAccount } from './fixtures/account.js';
+import { waitForRequestBody } from './formActions.js';
 import { pressControl, renderApp } from './renderApp.jsx';
 
 export const SAVE_ROUTE = 'PATCH /me/profile';
@@ -21,11 +22,10 @@ export async function openSectionEditor(title, profile) {
 }
 
 /** Presses Save, and resolves to the body of its request. */
-export async function saveSection({ api }) {
-  const requestIndex = api.getRequests(SAVE_ROUTE).length;
+export async function saveSection(app) {
+  const requestIndex = app.api.getRequests(SAVE_ROUTE).length;
   await pressControl('Save');
-  await waitFor(() => expect(api.getRequests(SAVE_ROUTE)).toHaveLength(requestIndex + 1));
-  return api.getRequests(SAVE_ROUTE)[requestIndex].body;
+  return waitForRequestBody(app, SAVE_ROUTE, requestIndex);
 }
 
 /** Changes the account as a moderator or another phone does. */

@@ -183,10 +183,9 @@ export const profileScenes = {
       photos: [{ moderation: 'rejected', rejectReason: 'no_face' }],
     });
     const page = await openApp(member);
-    await captureScreen(page, 'discover-photo-required', t('verification.photoRequired.title'));
-    await openTab(page, t, 'MyProfile');
-    await pressButton(page, t('verification.menuLabel'));
-    await page.getByRole('button', { name: t('common.close') }).waitFor();
-    await captureScreen(page, 'selfie-photo-required');
+    await captureScreen(page, 'selfie-photo-required', t('verification.photoRequired.title'));
+    await pressButton(page, t('common.close'));
+    await page.getByRole('heading', { name: t('common.tabs.Discover') }).waitFor();
+    await captureScreen(page, 'discover-photo-required');
   },
 };

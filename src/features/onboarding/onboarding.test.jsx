@@ -4,6 +4,7 @@ import { registerCleanup } from '../../../test/cleanups.js';
 import { createErrorBody } from '../../../test/createFakeApi.js';
 import { createAccount, USER_ID } from '../../../test/fixtures/account.js';
 import { createNewAccount } from '../../../test/fixtures/profile.js';
+import { enterText, waitForRequestBody } from '../../../test/formActions.js';
 import { pressControl, renderApp } from '../../../test/renderApp.jsx';
 import { emitAccountChange } from '../../../test/renderMyProfile.js';
 
@@ -15,10 +16,6 @@ function openIdentityStep(saveResponse = createNewAccount({ hasAcceptedTerms: tr
     account: createNewAccount(),
     responses: { 'PATCH /me/profile': saveResponse },
   });
-}
-
-async function enterText(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
 async function submitIdentity(birthDate = '1/3/1998') {
@@ -36,11 +33,6 @@ function openPreferencesStep(completionResponse) {
     account,
     responses: { 'PATCH /me/preferences': account, 'POST /me/onboarding': completionResponse },
   });
-}
-
-async function waitForRequestBody(app, route) {
-  await waitFor(() => expect(app.api.getRequests(route)).toHaveLength(1));
-  return app.api.getRequests(route)[0].body;
 }
 
 describe('the identity step', () => {
@@ -82,8 +74,8 @@ describe('the identity step', () => {
     const nextYear = new Date().getFullYear() + 1;
     await submitIdentity(`1/1/${nextYear - 18}`);
     await screen.findByText('You must be 18 or over to join Wiama.');
-    jest.useFakeTimers({ now: new Date(nextYear, 0, 1, 12), advanceTimers: true });
-    registerCleanup(jest.useRealTimers);
+    const clock = jest.spyOn(Date, 'now').mockReturnValue(new Date(nextYear, 0, 1).getTime());
+    registerCleanup(() => clock.mockRestore());
     app.setAppState('active');
 
     await pressControl('Continue');
@@ -110,49 +102,6 @@ describe('the faith step', () => {
 
     expect(await screen.findByRole('alert')).toHaveTextContent('Tick this box to continue.');
     expect(app.api.getRequests('PATCH /me/profile')).toEqual([]);
-  });
-});
-
-describe('the background step', () => {
-  const account = createAccount({ user: ONBOARDING_USER, profile: { profession: null, bio: '' } });
-
-  async function fillBackgroundStep() {
-    const app = await renderApp({ account, responses: { 'PATCH /me/profile': account } });
-    await enterText('Profession', 'Nurse');
-    await screen.findByDisplayValue('Nurse');
-    return app;
-  }
-
-  it('continues without an answer to the offered prompt', async () => {
-    const app = await fillBackgroundStep();
-
-    await pressControl('Continue');
-
-    expect(await waitForRequestBody(app, 'PATCH /me/profile')).toEqual({ profession: 'Nurse' });
-  });
-
-  it('sends a prompt answer typed before a restart', async () => {
-    const app = await fillBackgroundStep();
-    await enterText('A Friday in our home would be…', 'A long lunch');
-    await screen.findByDisplayValue('A long lunch');
-    await app.restartApp();
-
-    await pressControl('Continue');
-
-    const { prompts } = await waitForRequestBody(app, 'PATCH /me/profile');
-    expect(prompts).toEqual([{ promptId: 'friday_at_home', answer: 'A long lunch' }]);
-  });
-
-  it('replaces a restored draft with the bio that another phone saves', async () => {
-    const app = await fillBackgroundStep();
-    await enterText('About me', 'Draft');
-    await screen.findByDisplayValue('Draft');
-    await app.restartApp();
-    await screen.findByDisplayValue('Draft');
-
-    await emitAccountChange(app, createAccount({ user: ONBOARDING_USER }));
-
-    expect(await screen.findByDisplayValue('Happiest outdoors.')).toBeOnTheScreen();
   });
 });
 

@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createErrorBody } from '../../../test/createFakeApi.js';
 import { createAccount } from '../../../test/fixtures/account.js';
 import { MATCHED_USER_ID } from '../../../test/fixtures/chat.js';
 import { createProfile } from '../../../test/fixtures/discovery.js';
 import { OPTIONAL_ANSWERS } from '../../../test/fixtures/profile.js';
+import { enterText } from '../../../test/formActions.js';
 import { pressControl } from '../../../test/renderApp.jsx';
 import { renderChat } from '../../../test/renderChat.js';
 import {
@@ -16,10 +17,6 @@ import {
 const WOMAN_PROFILE = { gender: 'female', ...OPTIONAL_ANSWERS };
 const FRIDAY_TITLE = 'A Friday in our home would be…';
 const [FRIDAY_PROMPT, DISAGREEMENT_PROMPT] = OPTIONAL_ANSWERS.prompts;
-
-async function enterText(label, text) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-}
 
 describe('Left to add', () => {
   it('opens the editor of an incomplete part', async () => {

@@ -22,6 +22,7 @@ export function CompletionCard({ profile }) {
   const navigation = useNavigation();
   const parts = countOptionalAnswers(profile);
   const incompleteParts = parts.filter(({ current, total }) => current < total);
+  const progress = parts.reduce((sum, part) => sum + part.current / part.total, 0) / parts.length;
 
   function renderRow({ name, current, total }) {
     const { section, iconName } = ROWS_BY_PART[name];
@@ -48,12 +49,8 @@ export function CompletionCard({ profile }) {
         <AppText variant="secondary" color="textSecondary">
           {t('profile.completion.message')}
         </AppText>
-        <View aria-hidden style={styles.segments}>
-          {parts.map(({ name, current, total }) => (
-            <View key={name} style={styles.segment}>
-              <View style={[styles.segmentFill, { width: `${(100 * current) / total}%` }]} />
-            </View>
-          ))}
+        <View aria-hidden style={styles.track}>
+          <View style={[styles.bar, { width: `${100 * progress}%` }]} />
         </View>
       </View>
       {incompleteParts.map(renderRow)}
@@ -63,7 +60,6 @@ export function CompletionCard({ profile }) {
 
 const createStyles = colors => ({
   header: { gap: 2, paddingVertical: SPACING.m },
-  segments: { flexDirection: 'row', gap: SPACING.xs, marginTop: SPACING.s + 2 },
-  segment: { flex: 1, borderRadius: RADII.pill, backgroundColor: colors.border },
-  segmentFill: { height: 6, borderRadius: RADII.pill, backgroundColor: colors.accentBright },
+  track: { marginTop: SPACING.s + 2, borderRadius: RADII.pill, backgroundColor: colors.border },
+  bar: { height: 6, borderRadius: RADII.pill, backgroundColor: colors.accentBright },
 });
