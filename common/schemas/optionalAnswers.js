@@ -22,12 +22,7 @@ import {
 
 // A card quotes an answer as one paragraph.
 function joinLines(text) {
-  return typeof text === 'string'
-    ? text
-        .split(/[\r\n]+/)
-        .map(line => line.trim())
-        .join(' ')
-    : text;
+  return typeof text === 'string' ? text.replace(/\n+/g, ' ') : text;
 }
 
 function hasDistinctIds(prompts = []) {

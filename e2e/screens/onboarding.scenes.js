@@ -82,6 +82,8 @@ export const onboardingScenes = {
     await captureScreen(page, 'city-search-results', 'Saint-Galmier');
     await page.getByText('Saint-Galmier').click();
     await captureScreen(page, 'onboarding-5-location', t('profile.location.shownTown'));
+    await pressButton(page, t('profile.location.usePosition'));
+    await captureScreen(page, 'onboarding-5-saved-blocked', t('common.openSettings'));
 
     await continueToStep(page, t, 'preferences');
     await captureScreen(page, 'onboarding-6-preferences');

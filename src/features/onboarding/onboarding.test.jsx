@@ -1,5 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { addDays } from 'date-fns/addDays';
+import { lightFormat } from 'date-fns/lightFormat';
+import { subYears } from 'date-fns/subYears';
 import { registerCleanup } from '../../../test/cleanups.js';
 import { createErrorBody } from '../../../test/createFakeApi.js';
 import { createAccount, USER_ID } from '../../../test/fixtures/account.js';
@@ -71,17 +74,18 @@ describe('the identity step', () => {
 
   it('accepts an 18th birthday that starts while the step is open', async () => {
     const app = await openIdentityStep();
-    const nextYear = new Date().getFullYear() + 1;
-    await submitIdentity(`1/1/${nextYear - 18}`);
+    const birthday = addDays(new Date(), 2);
+    const expectedDate = lightFormat(subYears(birthday, 18), 'yyyy-MM-dd');
+    await submitIdentity(expectedDate);
     await screen.findByText('You must be 18 or over to join Wiama.');
-    const clock = jest.spyOn(Date, 'now').mockReturnValue(new Date(nextYear, 0, 1).getTime());
+    const clock = jest.spyOn(Date, 'now').mockReturnValue(birthday.getTime());
     registerCleanup(() => clock.mockRestore());
     app.setAppState('active');
 
     await pressControl('Continue');
 
     const { birthDate } = await waitForRequestBody(app, 'PATCH /me/profile');
-    expect(birthDate).toBe(`${nextYear - 18}-01-01`);
+    expect(birthDate).toBe(expectedDate);
   });
 
   it("shows the server's error beside its field", async () => {

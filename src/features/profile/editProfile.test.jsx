@@ -99,6 +99,15 @@ describe('Edit profile', () => {
     expect(screen.getAllByText('Not approved')).toHaveLength(1);
   });
 
+  it('opens the rejected field with its error', async () => {
+    await openMyProfile({ profile: REJECTED_EDIT });
+    await pressControl('Edit profile, Not approved');
+
+    await pressControl('Correct my answer');
+
+    expect(await screen.findByText(/^This answer wasn’t approved/)).toBeOnTheScreen();
+  });
+
   it('resubmits unchanged text after a confirmation', async () => {
     const pendingAccount = createAccount({ profile: { revisionStatus: 'pending' } });
     await openMyProfile(

@@ -97,7 +97,7 @@ describe('See how others see me', () => {
 
 describe('an unverified member whose every photo is rejected', () => {
   const overrides = {
-    profile: { verification: 'none' },
+    profile: { verification: 'rejected' },
     photos: [createOwnPhoto({ moderation: 'rejected', rejectReason: 'no_face' })],
   };
 

@@ -1,11 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '../../../components/Button.jsx';
 import { Notice } from '../../../components/Notice.jsx';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet.jsx';
 import { useOnSuccess } from '../../../services/http/useOnSuccess.js';
 import { useDiscardRevision, useResubmitRevision } from '../api.js';
 import { describeRejection } from '../describeRejection.js';
+import { PROFILE_SECTIONS } from '../profileSections.js';
+
+function findRejectedSection(rejectedFields) {
+  const fieldNames = rejectedFields.map(field => field.split('.')[0]);
+  return Object.keys(PROFILE_SECTIONS).find(section =>
+    PROFILE_SECTIONS[section].fieldNames.some(name => fieldNames.includes(name)),
+  );
+}
+
+function RejectionActions({ rejectedFields, onResubmit }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const section = findRejectedSection(rejectedFields);
+  return (
+    <View>
+      {section && (
+        <Button
+          iconName="create-outline"
+          label={t('profile.revision.correct')}
+          onPress={() => navigation.navigate('EditProfileSection', { section })}
+        />
+      )}
+      <Button variant="text" label={t('profile.revision.resubmit.action')} onPress={onResubmit} />
+    </View>
+  );
+}
 
 /** Confirms `action`, which is 'restore' or 'resubmit'. */
 function RevisionSheet({ action, onClose }) {
@@ -56,11 +84,9 @@ export function RevisionNotice({ profile }) {
         action={hasApprovedValues ? restoreAction : undefined}
       />
       {isRejected && (
-        <Button
-          variant="card"
-          iconName="refresh"
-          label={t('profile.revision.resubmit.action')}
-          onPress={() => setSheetAction('resubmit')}
+        <RejectionActions
+          rejectedFields={profile.rejectedFields}
+          onResubmit={() => setSheetAction('resubmit')}
         />
       )}
       {sheetAction && <RevisionSheet action={sheetAction} onClose={() => setSheetAction(null)} />}

@@ -10,7 +10,7 @@ import { useTheme } from '../../../theme/useTheme.js';
 import { useRejectionCode } from '../hooks/useRejectionCode.js';
 import { MAX_PROMPT_ANSWER_LENGTH } from '@wiama/common/limits.js';
 import { getPromptField } from '@wiama/common/reviewedAnswers.js';
-import { countCodePoints } from '@wiama/common/text.js';
+import { cleanText, countCodePoints } from '@wiama/common/text.js';
 
 /** Says that Discover quotes this answer, or with `onMoveFirst` offers to make it so. */
 function QuotationChoice({ onMoveFirst }) {
@@ -46,7 +46,7 @@ export function PromptCard(props) {
   const rejectionCode = useRejectionCode(field, prompt.answer);
   const errorCode = props.errorCode ?? rejectionCode;
   const title = t(`profile.fields.${field}`);
-  const answerLength = countCodePoints(prompt.answer.trim());
+  const answerLength = countCodePoints(cleanText(prompt.answer));
 
   return (
     <View style={styles.card}>
