@@ -1,12 +1,75 @@
 import { createPortraitPhotos } from '../../dev/seed/createPortraitPhotos.js';
-import { createMan, createMatch, createWoman } from '../../server/test/support/factories.js';
-import { openSettings } from '../support/navigation.js';
+import {
+  createMan,
+  createMatch,
+  createMatchedPair,
+  createModerator,
+  createWoman,
+} from '../../server/test/support/factories.js';
+import {
+  getQueueItems,
+  postDecision,
+  postReport,
+  sendConversation,
+} from '../../server/test/support/moderation.js';
+import { openModeration, openSettings } from '../support/navigation.js';
 import { failRequests, pressButton } from '../support/pageActions.js';
 
 const TEXTS = {
   en: { reportNote: 'He keeps insisting.', suspensionNote: 'Repeated requests for money.' },
   fr: { reportNote: 'Il insiste.', suspensionNote: 'Demandes d’argent répétées.' },
 };
+
+// He sends the first message, and they alternate.
+const CONVERSATIONS = {
+  en: [
+    'Assalamu alaikum Salma',
+    'Wa alaikum salam',
+    'How is your family?',
+    'Well, thank you.',
+    'Where do you live?',
+    'I would rather not say yet.',
+    'I know where you work.',
+    'Please stop.',
+    'Answer me, bitch',
+    'Do not write to me again.',
+  ],
+  fr: [
+    'Assalamou alaykoum Salma',
+    'Wa alaykoum salam',
+    'Votre famille va bien ?',
+    'Très bien, merci.',
+    'Où habitez-vous ?',
+    'Je préfère attendre pour le dire.',
+    'Je connais votre lieu de travail.',
+    'Arrêtez, s’il vous plaît.',
+    'Réponds, connasse',
+    'Ne m’écrivez plus.',
+  ],
+};
+
+function sendMessages(server, { woman, man, matchId }, bodies) {
+  const messages = bodies.map((body, index) => [index % 2 === 0 ? man : woman, body]);
+  return sendConversation(server, matchId, messages);
+}
+
+/** His insult was removed. Her report on another message was dismissed, and her note reopened it. */
+async function createReopenedReport(server, moderator, locale) {
+  const { woman, man, matchId } = await createMatchedPair(server);
+  const messageIds = await sendMessages(server, { woman, man, matchId }, CONVERSATIONS[locale]);
+  const [systemReport] = await getQueueItems(moderator, 'reports', man);
+  await postDecision(moderator, 'reports', systemReport.id, {
+    decision: 'reject',
+    reason: 'harassment',
+  });
+  const { data } = await postReport(woman, man, {
+    context: 'message',
+    refId: messageIds[6],
+    reason: 'harassment',
+  });
+  await postDecision(moderator, 'reports', data.id);
+  await woman.http.patch(`/reports/${data.id}`, { note: TEXTS[locale].reportNote });
+}
 
 async function createPastMatch(server, woman, firstName) {
   const man = await createMan(server, { profile: { firstName } });
@@ -77,6 +140,24 @@ export const safetyScenes = {
 
     await pressButton(page, `${t('safety.unblock.action')} Abd el-Karim`);
     await captureScreen(page, 'unblock-sheet', t('safety.unblock.message'));
+  },
+
+  async 'Reported chat'({ server, openApp, locale, t, captureScreen, captureLoadFailures }) {
+    const moderator = await createModerator(server);
+    await createReopenedReport(server, moderator, locale);
+    const page = await openApp(moderator);
+    await openModeration(page, t);
+    await page.getByRole('tab', { name: t('moderation.queues.reports') }).click();
+    await captureScreen(
+      page,
+      'moderation-reopened-report',
+      t('moderation.report.reopened.dismissed'),
+    );
+
+    await failRequests(page, '**/moderation/reports/*/messages');
+    await pressButton(page, t('moderation.report.readAll', { total: 10 }));
+    await captureLoadFailures(page, 'report-chat');
+    await captureScreen(page, 'report-chat', t('moderation.report.chatStart'));
   },
 
   async Suspended({ server, openApp, locale, t, captureScreen }) {

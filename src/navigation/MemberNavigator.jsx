@@ -5,6 +5,7 @@ import { ProfileDetailScreen } from '../features/discovery/screens/ProfileDetail
 import { MatchScreen } from '../features/matches/screens/MatchScreen.jsx';
 import { ModerationScreen } from '../features/moderation/screens/ModerationScreen.jsx';
 import { OwnDecisionsScreen } from '../features/moderation/screens/OwnDecisionsScreen.jsx';
+import { ReportChatScreen } from '../features/moderation/screens/ReportChatScreen.jsx';
 import { SuspendedMembersScreen } from '../features/moderation/screens/SuspendedMembersScreen.jsx';
 import { NotificationRouter } from '../features/notifications/NotificationRouter.jsx';
 import { EditPhotosScreen } from '../features/photos/screens/EditPhotosScreen.jsx';
@@ -62,6 +63,7 @@ export function MemberNavigator() {
       {isModerator && (
         <>
           <Stack.Screen name="Moderation" component={ModerationScreen} />
+          <Stack.Screen name="ReportChat" component={ReportChatScreen} />
           <Stack.Screen name="SuspendedMembers" component={SuspendedMembersScreen} />
         </>
       )}

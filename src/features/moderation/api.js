@@ -1,9 +1,8 @@
-import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
 import { useApiMutation } from '../../services/http/useApiMutation.js';
 import { usePagedList } from '../../services/http/usePagedList.js';
 import { useServices } from '../../services/ServicesProvider.jsx';
 
-const SUSPENSIONS_KEY = ['moderation', 'suspensions'];
 const CLOSED_ITEM_CODES = ['already_decided', 'not_found', 'self_review_forbidden'];
 
 // A claim never reloads by itself, which could replace the item just before a tap on Approve.
@@ -68,26 +67,5 @@ export function useOwnDecisions() {
     path: '/me/moderation-decisions',
     listKey: 'decisions',
     gcTime: 0,
-  });
-}
-
-export function useSuspensions() {
-  return usePagedList({
-    queryKey: SUSPENSIONS_KEY,
-    path: '/moderation/suspensions',
-    listKey: 'suspensions',
-    gcTime: 0,
-  });
-}
-
-export function useReinstateMember({ onSuccess }) {
-  const { httpClient } = useServices();
-  const queryClient = useQueryClient();
-  return useApiMutation({
-    mutationFn: userId => httpClient.delete(`/moderation/suspensions/${userId}`),
-    async onSuccess() {
-      await queryClient.invalidateQueries({ queryKey: ['moderation'] });
-      onSuccess();
-    },
   });
 }

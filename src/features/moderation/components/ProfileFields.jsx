@@ -46,7 +46,7 @@ export function ProfileFields({ values, previousValues }) {
   const previousAnswers = getAnswers(previousValues ?? values);
   const fields = [
     ...new Set([...ONE_LINE_FIELDS, ...Object.keys({ ...answers, ...previousAnswers })]),
-  ];
+  ].filter(field => (answers[field] ?? previousAnswers[field]) !== undefined);
   const isChanged = field => previousAnswers[field] !== answers[field];
   return [...fields.filter(isChanged), ...fields.filter(field => !isChanged(field))].map(field => (
     <ProfileField

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet.jsx';
 import { showToast } from '../../../services/toasts.js';
-import { useReinstateMember } from '../api.js';
+import { useReinstateMember } from '../suspensionApi.js';
 
 export function ReinstateSheet({ userId, name, onClose }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'moderation.suspensions' });
   const reinstateMember = useReinstateMember({
-    onSuccess() {
+    onReinstated({ isRepeat }) {
       onClose();
-      showToast(t('done', { name }));
+      showToast(t(isRepeat ? 'alreadyDone' : 'done', { name }));
     },
   });
 

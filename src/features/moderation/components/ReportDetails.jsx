@@ -1,95 +1,108 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../../components/Badge.jsx';
-import { SPACING } from '../../../constants/theme.js';
+import { Button } from '../../../components/Button.jsx';
+import { Notice } from '../../../components/Notice.jsx';
 import { DetailSection } from './DetailSection.jsx';
+import { EvidenceMessage } from './EvidenceMessage.jsx';
 import { LabelBadges } from './LabelBadges.jsx';
-import { PhotoPane, PhotoPaneRow } from './PhotoPane.jsx';
+import { PhotoComparison } from './PhotoComparison.jsx';
+import { ProfileFields } from './ProfileFields.jsx';
 import { QuotedText } from './QuotedText.jsx';
 import { getReportedContentType } from '@wiama/common/reports.js';
 
-function ProfileSnapshot({ profile, photos }) {
+function ReportSummary({ item }) {
   const { t } = useTranslation();
+  const { earlierOutcome, labels, note, reason, refId, reportedMessageCount, snapshot } = item;
+  const reportedMessage = snapshot.messages.find(message => message.id === refId);
+  const hasReportedContent = refId && (reportedMessage || snapshot.photos.length > 0);
+
   return (
     <>
-      <PhotoPaneRow>
-        {photos.length > 0 && <PhotoPane photos={photos} />}
-        <View style={styles.profileFields}>
-          <QuotedText label={t('profile.fields.firstName')} text={profile.firstName} />
-          <QuotedText label={t('profile.fields.profession')} text={profile.profession} />
-        </View>
-      </PhotoPaneRow>
-      <QuotedText
-        label={t('profile.fields.bio')}
-        text={profile.bio || t('moderation.profile.empty')}
-      />
+      <LabelBadges labels={labels}>
+        {item.source === 'system' ? (
+          <Badge tone="neutral" iconName="flash" label={t('moderation.report.automatic')} />
+        ) : (
+          <Badge tone="destructive" iconName="flag" label={t(`safety.report.reasons.${reason}`)} />
+        )}
+      </LabelBadges>
+      {earlierOutcome && (
+        <Notice iconName="refresh" message={t(`moderation.report.reopened.${earlierOutcome}`)} />
+      )}
+      {item.context !== 'profile' && !hasReportedContent && (
+        <Notice
+          tone="neutral"
+          iconName="trash-outline"
+          message={t(`moderation.report.missing.${item.context}`)}
+        />
+      )}
+      {reportedMessage && (
+        <QuotedText
+          label={
+            reportedMessageCount > 1
+              ? t('moderation.report.oneOfMessages', { total: reportedMessageCount })
+              : t('moderation.report.message')
+          }
+          text={reportedMessage.body}
+          tone="destructive"
+        />
+      )}
+      {note && <QuotedText label={t('moderation.report.note')} text={note} />}
     </>
   );
 }
 
-function ChatExcerpt({ messages, targetName, reportedMessageId }) {
+function ChatExcerpt({ item: { id, messageCount, refId, reportedMessageCount, snapshot } }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'moderation.report' });
+  const navigation = useNavigation();
+  const { messages } = snapshot;
+  const targetName = snapshot.profile.firstName;
+
   return (
-    <DetailSection title={t(reportedMessageId ? 'surroundingMessages' : 'latestMessages')}>
-      {messages.map(({ id, body, isFromTarget }) => (
-        <QuotedText
-          key={id}
-          label={isFromTarget ? targetName : t('otherMember')}
-          text={body}
-          tone={id === reportedMessageId ? 'destructive' : 'neutral'}
-          style={isFromTarget ? styles.targetMessage : styles.otherMessage}
+    <>
+      {messageCount > messages.length && (
+        <Button
+          variant="secondary"
+          iconName="chatbubbles-outline"
+          label={t('readAll', { total: messageCount })}
+          onPress={() =>
+            navigation.navigate('ReportChat', { reportId: id, targetName, messageCount })
+          }
         />
-      ))}
-    </DetailSection>
+      )}
+      {messages.some(message => message.id !== refId) && (
+        <DetailSection
+          title={t(reportedMessageCount > 0 ? 'surroundingMessages' : 'latestMessages')}
+        >
+          {messages.map((message, index) => (
+            <EvidenceMessage
+              key={message.id}
+              message={message}
+              previousMessage={messages[index - 1]}
+              targetName={targetName}
+            />
+          ))}
+        </DetailSection>
+      )}
+    </>
   );
 }
 
 export function ReportDetails({ item }) {
   const { t } = useTranslation();
-  const { profile, photos, messages } = item.snapshot;
-  const contentType = getReportedContentType(item);
-  const reportedMessage = messages.find(message => message.id === item.refId);
-
+  const { photos, profile } = item.snapshot;
   return (
     <>
-      <LabelBadges labels={item.labels}>
-        {item.source === 'system' ? (
-          <Badge tone="neutral" iconName="flash" label={t('moderation.report.automatic')} />
-        ) : (
-          <Badge
-            tone="destructive"
-            iconName="flag"
-            label={t(`safety.report.reasons.${item.reason}`)}
-          />
-        )}
-      </LabelBadges>
-      {reportedMessage && (
-        <QuotedText
-          label={t('moderation.report.message')}
-          text={reportedMessage.body}
-          tone="destructive"
+      <ReportSummary item={item} />
+      {photos.length > 0 && (
+        <PhotoComparison
+          photos={photos}
+          labels={item.refId ? [t('moderation.report.photo')] : undefined}
+          verifiedSelfie={item.verifiedSelfie}
         />
       )}
-      {item.note && <QuotedText label={t('moderation.report.note')} text={item.note} />}
-      {contentType === 'photo' && (
-        <PhotoPaneRow>
-          <PhotoPane photos={photos} labels={[t('moderation.report.photo')]} isWide />
-        </PhotoPaneRow>
-      )}
-      {contentType === 'profile' && <ProfileSnapshot profile={profile} photos={photos} />}
-      {messages.some(message => message !== reportedMessage) && (
-        <ChatExcerpt
-          messages={messages}
-          targetName={profile.firstName}
-          reportedMessageId={item.refId}
-        />
-      )}
+      {getReportedContentType(item) === 'profile' && <ProfileFields values={profile} />}
+      <ChatExcerpt item={item} />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  profileFields: { flex: 1, gap: SPACING.s },
-  targetMessage: { maxWidth: '85%', alignSelf: 'flex-start' },
-  otherMessage: { maxWidth: '85%', alignSelf: 'flex-end' },
-});

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { MemberRow } from '../../../components/lists/MemberRow.jsx';
 import { PagedListScreen } from '../../../components/lists/PagedListScreen.jsx';
 import { useOptions } from '../../../i18n/useOptions.js';
-import { useSuspensions } from '../api.js';
 import { ReinstateSheet } from '../components/ReinstateSheet.jsx';
+import { useSuspensions } from '../suspensionApi.js';
 
 function SuspensionRow({ suspension, onReinstate }) {
   const { t } = useTranslation();
