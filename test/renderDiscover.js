@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createDiscoveryPage, createProfile, createSwipeResponse } from './fixtures/discovery.js';
+import { createDiscoveryPage, createProfile, scriptSwipeResponse } from './fixtures/discovery.js';
 import { renderApp } from './renderApp.jsx';
 
 export const SALMA = createProfile();
@@ -9,12 +9,13 @@ export function findTopCard(firstName) {
   return screen.findByRole('button', { name: new RegExp(`^${firstName}, 27`) });
 }
 
-/** renderApp, with the card of SALMA above that of INES. Adds `getSwipes()`, the bodies sent. */
+/** renderApp, with the card of SALMA above that of INES. Adds `getSwipes()`, the bodies posted. */
 export async function renderDiscover({ responses, ...options } = {}) {
   const app = await renderApp({
     responses: {
       'GET /discovery': createDiscoveryPage([SALMA, INES]),
-      'POST /swipes': createSwipeResponse(),
+      'POST /swipes': scriptSwipeResponse(),
+      'PUT /swipes/salma': scriptSwipeResponse(),
       ...responses,
     },
     ...options,

@@ -1,4 +1,5 @@
 import { addMinutes } from 'date-fns/addMinutes';
+import { subDays } from 'date-fns/subDays';
 import {
   markMessagesRead,
   sendMessage,
@@ -9,6 +10,7 @@ import { insertMatch } from './insertMatch.js';
 import { insertRow } from './insertRow.js';
 
 const INCOMING_LIKE_COUNT = 7;
+const OWN_SWIPE_ACTIONS = ['superlike', 'like', 'pass', 'like', 'pass'];
 const MESSAGE_INTERVAL_MINUTES = 4;
 
 async function seedConversation(
@@ -35,7 +37,7 @@ async function seedConversation(
   }
 }
 
-/** Gives `userId` matches, conversations and incoming likes from the first of `candidateIds`. */
+/** Gives `userId` conversations, incoming likes and own swipes with the first of `candidateIds`. */
 export async function seedActivity(context, userId, candidateIds) {
   for (const [conversationIndex, conversation] of CONVERSATIONS.entries()) {
     await seedConversation(context, userId, candidateIds[conversationIndex], conversation);
@@ -47,6 +49,15 @@ export async function seedActivity(context, userId, candidateIds) {
       toUser: userId,
       action: likerIndex === 0 ? 'superlike' : 'like',
       createdAt: addMinutes(context.clock.now(), -90 * likerIndex),
+    });
+  }
+  const swipedIds = candidateIds.slice(CONVERSATIONS.length + INCOMING_LIKE_COUNT);
+  for (const [swipeIndex, action] of OWN_SWIPE_ACTIONS.entries()) {
+    await insertRow(context.database, 'swipes', {
+      fromUser: userId,
+      toUser: swipedIds[swipeIndex],
+      action,
+      createdAt: subDays(context.clock.now(), swipeIndex + 1),
     });
   }
 }

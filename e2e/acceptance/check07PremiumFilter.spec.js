@@ -22,7 +22,7 @@ async function applyPracticeFilter(page) {
   await pressButton(page, 'Practice level, Any');
   await page.getByRole('checkbox', { name: 'Very practising' }).click();
   await pressButton(page, 'Done');
-  await pressButton(page, 'Show profiles');
+  await pressButton(page, 'Show 1 profile');
 }
 
 test('check 7: Practice level opens the Paywall for a free member', async ({ server, openApp }) => {

@@ -1,7 +1,14 @@
 import { expect } from '@playwright/test';
-import { createModerator, createWoman } from '../../server/test/support/factories.js';
+import { createMembers } from '../../server/test/support/discoveryRequests.js';
+import {
+  createMan,
+  createModerator,
+  createSwipe,
+  createWoman,
+  PREMIUM_USER,
+} from '../../server/test/support/factories.js';
 import { test } from '../support/fixtures.js';
-import { openModeration } from '../support/navigation.js';
+import { openModeration, openTab } from '../support/navigation.js';
 import { getButton, pressButton } from '../support/pageActions.js';
 
 // Runs in the page, so that the speed of the machine cannot delay the second tap.
@@ -56,4 +63,27 @@ test('a double tap on Continue does not submit the next step', async ({ server, 
 
   await expect(getButton(page, t('onboarding.finish'))).toBeEnabled();
   expect(completionRequests).toEqual([]);
+});
+
+test('a double tap on Like does not like the next card', async ({ server, openApp }) => {
+  await createMembers(server, createWoman, 3);
+  const page = await openApp(await createMan(server));
+  const swipeRequests = recordPostRequests(page, '/swipes');
+
+  await doubleTapButton(page, 'Like');
+
+  expect(swipeRequests).toHaveLength(1);
+});
+
+test('a double tap in Liked you does not answer the next tile', async ({ server, openApp, t }) => {
+  const man = await createMan(server, { user: PREMIUM_USER });
+  await createSwipe(server, await createWoman(server), man, 'superlike');
+  await createSwipe(server, await createWoman(server, { profile: { firstName: 'Awa' } }), man);
+  const page = await openApp(man);
+  await openTab(page, t, 'LikedYou');
+  const swipeRequests = recordPostRequests(page, '/swipes');
+
+  await doubleTapButton(page, 'Pass on Salma');
+
+  expect(swipeRequests).toHaveLength(1);
 });

@@ -10,7 +10,7 @@ test('dragging the minimum age past the maximum moves both', async ({ server, op
 
   await dragRight(page.getByRole('slider', { name: 'Minimum age' }), 180);
   await page.mouse.up();
-  await pressButton(page, 'Show profiles');
+  await pressButton(page, 'Apply (no profiles for now)');
 
   await expect
     .poll(async () => (await member.http.get('/me')).data.preferences)

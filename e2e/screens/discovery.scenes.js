@@ -16,6 +16,7 @@ import {
   goOffline,
   hideNotificationBanners,
   pressButton,
+  pressControl,
   waitForText,
 } from '../support/pageActions.js';
 import { createSalma } from './createSalma.js';
@@ -27,6 +28,11 @@ const LONG_TEXT_PROFILE = {
   lat: 45.99,
   practiceLevel: 2,
 };
+
+async function createPortrayedWoman(server, profile) {
+  const photos = await createPortraitPhotos(profile.firstName, 'female');
+  return createWoman(server, { profile, photos });
+}
 
 export const discoveryScenes = {
   async 'Discover, Profile detail and Match'({ server, openApp, locale, t, captureScreen }) {
@@ -77,6 +83,62 @@ export const discoveryScenes = {
 
     await pressButton(page, t('common.continue'));
     await captureScreen(page, 'discover-empty', t('discovery.empty.title'));
+  },
+
+  async 'Undo, Your choices and wider distances'({ server, openApp, locale, t, captureScreen }) {
+    const man = await createMan(server);
+    const salma = await createSalma(server, locale);
+    for (const [profile, action] of [
+      [LONG_TEXT_PROFILE, 'like'],
+      [{ firstName: 'Inès', prayer: 'most_days' }, 'like'],
+      [{ firstName: 'Khady', practiceLevel: 5 }, 'superlike'],
+    ]) {
+      await createSwipe(server, man, await createPortrayedWoman(server, profile), action);
+    }
+    for (const lat of [46.5, 47.5, 47.5]) {
+      await createWoman(server, { profile: { lat } });
+    }
+    const page = await openApp(man);
+    const openList = action =>
+      pressControl(
+        page.getByRole('tab', { name: t(`discovery.history.${action}.tab`), exact: true }),
+      );
+
+    await pressButton(page, t('discovery.history.title'));
+    await openList('pass');
+    await captureScreen(page, 'choices-empty', t('discovery.history.pass.emptyTitle'));
+
+    await openList('like');
+    await getButton(page, /^Khady, /).waitFor();
+    await captureScreen(page, 'choices-liked');
+
+    await pressButton(page, t('discovery.withdrawal.label', { name: 'Khady' }));
+    await getButton(page, t('common.cancel')).waitFor();
+    await captureScreen(page, 'choices-withdrawal');
+
+    await pressButton(page, t('discovery.withdrawal.action'));
+    await waitForText(page, t('discovery.withdrawal.done', { name: 'Khady' }));
+    await page.reload();
+    await pressButton(page, t('discovery.actions.pass'));
+    await waitForText(page, t('discovery.empty.passCount', { count: 2 }));
+    await captureScreen(page, 'discover-wider', t('discovery.empty.distance', { distance: 250 }));
+
+    await pressButton(page, new RegExp(t('discovery.empty.reconsider')));
+    await getButton(page, /^Khady, /).waitFor();
+    await captureScreen(page, 'choices-passed');
+
+    await pressButton(page, t('common.back'));
+    await pressButton(page, /250/);
+    await getButton(page, t('discovery.undo.action')).waitFor();
+    await captureScreen(page, 'discover-undo');
+
+    await createSwipe(server, salma, man);
+    await pressButton(page, t('discovery.undo.action'));
+    await pressButton(page, t('discovery.actions.like'));
+    await pressButton(page, t('matches.keepSwiping'));
+    await hideNotificationBanners(page);
+    await pressButton(page, t('discovery.undo.action'));
+    await captureScreen(page, 'match-after-undo', t('chat.unmatch.action'));
   },
 
   async 'Profile detail of a match'(scene) {

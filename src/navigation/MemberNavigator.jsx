@@ -1,7 +1,9 @@
 import { useAccount } from '../features/account/api.js';
 import { ChatScreen } from '../features/chat/screens/ChatScreen.jsx';
 import { useQuotaSync } from '../features/discovery/hooks/useQuotaSync.js';
+import { useSwipeSync } from '../features/discovery/hooks/useSwipeSync.js';
 import { ProfileDetailScreen } from '../features/discovery/screens/ProfileDetailScreen.jsx';
+import { SwipeHistoryScreen } from '../features/discovery/screens/SwipeHistoryScreen.jsx';
 import { MatchScreen } from '../features/matches/screens/MatchScreen.jsx';
 import { ModerationScreen } from '../features/moderation/screens/ModerationScreen.jsx';
 import { OwnDecisionsScreen } from '../features/moderation/screens/OwnDecisionsScreen.jsx';
@@ -35,6 +37,7 @@ export function MemberNavigator() {
   const isModerator = useAccount(account => account.user.role === 'moderator');
   const needsSelfie = useAccount(account => account.profile.verification === 'none');
   useQuotaSync();
+  useSwipeSync();
   useSubscriptionSync();
 
   return (
@@ -43,6 +46,7 @@ export function MemberNavigator() {
       listeners={<NotificationRouter />}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="SwipeHistory" component={SwipeHistoryScreen} />
       <Stack.Screen name="ProfileDetail" component={ProfileDetailScreen} />
       <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} options={FADE} />
       <Stack.Screen name="Match" component={MatchScreen} getId={getMatchId} options={FADE} />

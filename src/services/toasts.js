@@ -13,10 +13,10 @@ export function showToast(message, { iconName = 'checkmark-circle', action } = {
   useToastStore.setState({ toast: { message, iconName, action } });
 }
 
-/** Shows the translation of `error.code`, with a Retry button if `onRetry` is given. */
-export function showErrorToast(error, onRetry) {
+/** Shows any `introduction` and the translation of `error.code`, with Retry if `onRetry` is given. */
+export function showErrorToast(error, onRetry, introduction) {
   if (!(error instanceof SignedOutError)) {
-    showToast(translateError(error), {
+    showToast([introduction, translateError(error)].filter(Boolean).join(' '), {
       iconName: 'alert-circle',
       action: onRetry && { label: i18n.t('common.retry'), onPress: onRetry, isRetry: true },
     });

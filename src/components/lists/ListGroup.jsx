@@ -4,8 +4,8 @@ import { RADII, SPACING } from '../../constants/theme.js';
 import { useTheme } from '../../theme/useTheme.js';
 import { AppText } from '../AppText.jsx';
 
-/** A card of rows with separators, for a screen with the grouped background. */
-export function ListGroup({ title, footnote, children }) {
+/** A card of rows with separators, for a screen with the grouped background unless `isInset`. */
+export function ListGroup({ title, footnote, isInset, children }) {
   const { styles } = useTheme(createStyles);
   return (
     <View style={styles.section}>
@@ -14,10 +14,10 @@ export function ListGroup({ title, footnote, children }) {
           {title}
         </AppText>
       )}
-      <View style={styles.card}>
+      <View style={[styles.card, isInset && styles.insetCard]}>
         {Children.toArray(children).map((row, rowIndex) => (
           <Fragment key={row.key}>
-            {rowIndex > 0 && <View style={styles.separator} />}
+            {rowIndex > 0 && <View style={[styles.separator, isInset && styles.insetSeparator]} />}
             {row}
           </Fragment>
         ))}
@@ -36,4 +36,6 @@ const createStyles = colors => ({
   text: { paddingHorizontal: SPACING.m },
   card: { paddingHorizontal: SPACING.m, borderRadius: RADII.group, backgroundColor: colors.card },
   separator: { height: 1, backgroundColor: colors.separator },
+  insetCard: { backgroundColor: colors.fillSubtle },
+  insetSeparator: { backgroundColor: colors.border },
 });

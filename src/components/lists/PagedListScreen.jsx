@@ -11,10 +11,11 @@ import { NextPageStatus } from './NextPageStatus.jsx';
 
 /**
  * A screen that lists the rows of a usePagedList `query` under `introduction`.
+ * @param {React.ReactNode} [props.toolbar] Shown under the header in every state.
  * @param {object} props.emptyState The props of the EmptyState shown when there is no row.
  */
 export function PagedListScreen(props) {
-  const { title, introduction, emptyState, query, getRowKey, renderRow, children } = props;
+  const { title, toolbar, introduction, emptyState, query, getRowKey, renderRow, children } = props;
 
   function renderList(rows) {
     if (rows.length === 0) {
@@ -25,7 +26,7 @@ export function PagedListScreen(props) {
         testID="paged-list"
         data={rows}
         keyExtractor={getRowKey}
-        renderItem={({ item }) => renderRow(item)}
+        renderItem={({ item, index }) => renderRow(item, index)}
         onEndReached={() => loadNextPage(query)}
         ListHeaderComponent={
           <AppText variant="secondary" color="textSecondary" style={styles.introduction}>
@@ -41,6 +42,7 @@ export function PagedListScreen(props) {
   return (
     <Screen backgroundColor="groupedBackground">
       <ScreenHeader title={title} />
+      {toolbar}
       <QueryContent query={query} skeleton={<ListSkeleton />}>
         {renderList}
       </QueryContent>

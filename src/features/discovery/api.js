@@ -1,40 +1,99 @@
-import { removeCachedRows, usePagedList } from '../../services/http/usePagedList.js';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { usePagedList } from '../../services/http/usePagedList.js';
 import { QUERY_KEYS } from '../../services/queryKeys.js';
+import { useServices } from '../../services/ServicesProvider.jsx';
+import { useAccount } from '../account/api.js';
+import { fetchCandidateCount } from '../preferences/api.js';
+import { MAX_CANDIDATE_COUNT, MAX_DISTANCE_KM } from '@wiama/common/limits.js';
 
-/** Removes the card of `userId` from the pages that Discover has loaded. */
-export async function removeCandidate(queryClient, userId) {
-  const queryKey = QUERY_KEYS.discovery;
-  // A page request in flight would write the earlier pages back.
-  if (queryClient.getQueryData(queryKey)) {
-    await queryClient.cancelQueries({ queryKey });
-  }
-  removeCachedRows(queryClient, { queryKey, listKey: 'profiles' }, row => row.userId === userId);
-}
+export const SWIPE_HISTORY_KEY = ['swipeHistory'];
 
-// A member whose score changes between two requests can be on both pages.
-function listUniqueProfiles({ pages }) {
-  const profiles = pages.flatMap(page => page.profiles);
-  return [...new Map(profiles.map(profile => [profile.userId, profile])).values()];
+const SUGGESTED_DISTANCES_KM = [25, 50, 100, 250, MAX_DISTANCE_KM];
+const MAX_SUGGESTION_COUNT = 3;
+
+function selectSearchCriteria({ preferences, profile: { lat, lng, seekingGender } }) {
+  return { preferences, lat, lng, seekingGender };
 }
 
 /** The query of GET /discovery. It never goes stale, so no refetch reorders the cards. */
 export function useDiscoveryQuery() {
+  // With the criteria in the key, a change on any phone replaces the cards with the header.
+  const searchCriteria = useAccount(selectSearchCriteria);
   return usePagedList({
-    queryKey: QUERY_KEYS.discovery,
+    queryKey: [...QUERY_KEYS.discovery, searchCriteria],
     path: '/discovery',
-    select: listUniqueProfiles,
+    listKey: 'profiles',
     staleTime: Infinity,
+    gcTime: 0,
   });
 }
 
-/** Returns whether a loaded page of Liked you holds the profile of `userId`. */
-export function isLikeLoaded(queryClient, userId) {
-  return queryClient
-    .getQueriesData({ queryKey: QUERY_KEYS.likes })
-    .flatMap(([, likes]) => (likes ? listUniqueProfiles(likes) : []))
-    .some(profile => profile.userId === userId);
+/** The query of GET /swipes for `action`, 'like' or 'pass'. */
+export function useSwipeHistory(action, { isEnabled = true } = {}) {
+  return usePagedList({
+    queryKey: [...SWIPE_HISTORY_KEY, action],
+    path: `/swipes?action=${action}`,
+    listKey: 'profiles',
+    enabled: isEnabled,
+    refetchOnMount: 'always',
+    gcTime: 0,
+  });
 }
 
-export async function postSwipe(httpClient, { profile, action }) {
-  return (await httpClient.post('/swipes', { toUser: profile.userId, action })).data;
+async function fetchWiderDistances(httpClient, currentDistanceKm) {
+  const suggestions = [];
+  for (const maxDistanceKm of SUGGESTED_DISTANCES_KM.filter(km => km > currentDistanceKm)) {
+    const candidateCount = await fetchCandidateCount(httpClient, { maxDistanceKm });
+    if (candidateCount > (suggestions.at(-1)?.candidateCount ?? 0)) {
+      suggestions.push({ maxDistanceKm, candidateCount });
+    }
+    if (suggestions.length === MAX_SUGGESTION_COUNT || candidateCount === MAX_CANDIDATE_COUNT) {
+      break;
+    }
+  }
+  return suggestions;
+}
+
+/**
+ * Returns `{maxDistanceKm, candidateCount}` for the nearest wider distances that each add a
+ * candidate. They are counted again when `discoveryUpdatedAt` changes.
+ */
+export function useWiderDistances({ discoveryUpdatedAt, isEnabled }) {
+  const { httpClient } = useServices();
+  const currentDistanceKm = useAccount(account => account.preferences.maxDistanceKm);
+  const { data: suggestions = [] } = useQuery({
+    queryKey: ['widerDistances', currentDistanceKm, discoveryUpdatedAt],
+    queryFn: () => fetchWiderDistances(httpClient, currentDistanceKm),
+    enabled: isEnabled,
+    placeholderData: keepPreviousData,
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+  return suggestions;
+}
+
+/**
+ * Makes `action` the stored swipe on `profile`, and resolves to `{action, match, quota, photos}`.
+ * The resulting `action` differs only if an earlier like has already made `match`.
+ */
+export async function saveSwipe(httpClient, { profile: { userId, viewerAction }, action }) {
+  const postSwipe = async () => (await httpClient.post('/swipes', { toUser: userId, action })).data;
+
+  // The server can hold a swipe that `profile` lacks: after Undo, a lost response or a second phone.
+  if (viewerAction === null) {
+    const result = await postSwipe();
+    if (result.action === action || result.match) {
+      return result;
+    }
+  }
+  try {
+    return (await httpClient.put(`/swipes/${userId}`, { action })).data;
+  } catch (error) {
+    // A repeated POST changes nothing, and returns the match unless it has ended.
+    const result = error.code === 'already_matched' ? await postSwipe() : null;
+    if (result?.match) {
+      return result;
+    }
+    throw error;
+  }
 }

@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { createErrorBody } from '../../../test/createFakeApi.js';
 import { createAccount } from '../../../test/fixtures/account.js';
-import { createQuota, createSwipeResponse } from '../../../test/fixtures/discovery.js';
+import { createQuota, scriptSwipeResponse } from '../../../test/fixtures/discovery.js';
 import { pressControl } from '../../../test/renderApp.jsx';
 import { findTopCard, renderDiscover } from '../../../test/renderDiscover.js';
 
@@ -18,7 +18,7 @@ describe('the quota', () => {
     const app = await renderDiscover({
       account: createAccount({ quota: { discoveriesRemaining: 1 } }),
       responses: {
-        'POST /swipes': createSwipeResponse({ quota: createQuota({ discoveriesRemaining: 0 }) }),
+        'POST /swipes': scriptSwipeResponse({ quota: createQuota({ discoveriesRemaining: 0 }) }),
       },
     });
     await pressControl('Like');
@@ -34,7 +34,7 @@ describe('the quota', () => {
   it('ignores a GET /me that was computed before the latest swipe', async () => {
     const quota = createQuota({ discoveriesUsed: 2, discoveriesRemaining: 23 });
     const app = await renderDiscover({
-      responses: { 'POST /swipes': createSwipeResponse({ quota }) },
+      responses: { 'POST /swipes': scriptSwipeResponse({ quota }) },
     });
     await app.waitForSocket();
     await pressControl('Pass');
@@ -53,10 +53,24 @@ describe('the quota', () => {
     expect(screen.getByText('23 left today')).toBeOnTheScreen();
   });
 
+  it('counts a swipe once when its event precedes its response', async () => {
+    const app = await renderDiscover({
+      responses: { 'POST /swipes': () => new Promise(() => {}) },
+    });
+    await app.waitForSocket();
+    await pressControl('Pass');
+    await screen.findByText('24 left today');
+    const quota = createQuota({ discoveriesUsed: 5, discoveriesRemaining: 20 });
+
+    app.sockets.emitEvent('swipe:changed', { userId: 'salma', action: 'pass', quota });
+
+    expect(await screen.findByText('20 left today')).toBeOnTheScreen();
+  });
+
   it('keeps its count after an offline restart', async () => {
     const quota = createQuota({ discoveriesUsed: 7, discoveriesRemaining: 18 });
     const app = await renderDiscover({
-      responses: { 'POST /swipes': createSwipeResponse({ quota }) },
+      responses: { 'POST /swipes': scriptSwipeResponse({ quota }) },
     });
     await pressControl('Pass');
     await waitForStoredText('"discoveriesRemaining":18');

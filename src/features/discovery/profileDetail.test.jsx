@@ -3,7 +3,7 @@ import { createErrorBody } from '../../../test/createFakeApi.js';
 import {
   createDiscoveryPage,
   createProfile,
-  createSwipeResponse,
+  scriptSwipeResponse,
 } from '../../../test/fixtures/discovery.js';
 import { pressControl, renderApp } from '../../../test/renderApp.jsx';
 
@@ -23,7 +23,7 @@ async function openProfileDetail({ responses, ...options } = {}) {
     responses: {
       'GET /discovery': createDiscoveryPage([SALMA]),
       'GET /profiles/salma': SALMA,
-      'POST /swipes': createSwipeResponse(),
+      'POST /swipes': scriptSwipeResponse(),
       ...responses,
     },
     ...options,
@@ -35,7 +35,7 @@ async function openProfileDetail({ responses, ...options } = {}) {
 
 async function openMatchScreen() {
   const app = await openProfileDetail({
-    responses: { 'POST /swipes': createSwipeResponse({ match: { id: 'match-1' } }) },
+    responses: { 'POST /swipes': scriptSwipeResponse({ match: { id: 'match-1' } }) },
   });
   await waitFor(() => expect(app.api.getRequests('GET /profiles/salma')).toHaveLength(1));
   app.api.setResponse('GET /profiles/salma', MATCHED_SALMA);

@@ -22,9 +22,11 @@ export function addQuotaUsage(quota, actions) {
     ...quota,
     discoveriesUsed: quota.discoveriesUsed + actions.length,
     discoveriesRemaining:
-      quota.discoveriesRemaining === null ? null : quota.discoveriesRemaining - actions.length,
+      quota.discoveriesRemaining === null
+        ? null
+        : Math.max(0, quota.discoveriesRemaining - actions.length),
     superLikesUsed: quota.superLikesUsed + superLikeCount,
-    superLikesRemaining: quota.superLikesRemaining - superLikeCount,
+    superLikesRemaining: Math.max(0, quota.superLikesRemaining - superLikeCount),
   };
 }
 

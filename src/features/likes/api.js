@@ -1,28 +1,34 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { removeCachedRows, usePagedList } from '../../services/http/usePagedList.js';
+import { usePagedList } from '../../services/http/usePagedList.js';
 import { useMemberRemovalListener } from '../../services/memberRemoval.js';
 import { QUERY_KEYS } from '../../services/queryKeys.js';
 import { useAccount } from '../account/api.js';
+import { useSwipeState } from '../discovery/store/swipeStore.js';
 
-function mergePages({ pages }) {
-  return { likeCount: pages[0].likeCount, profiles: pages.flatMap(page => page.profiles) };
+function mergePages(pages, { isPremium, swipedUserIds }) {
+  const loadedProfiles = pages.flatMap(page => page.profiles);
+  const profiles = loadedProfiles.filter(profile => !swipedUserIds.has(profile.userId));
+  const swipedCount = loadedProfiles.length - profiles.length;
+  const hasEveryProfile = isPremium && pages.at(-1).nextCursor === null;
+  return {
+    likeCount: hasEveryProfile ? profiles.length : pages[0].likeCount - swipedCount,
+    profiles,
+  };
 }
 
-/** The paged query of GET /likes, as `{likeCount, profiles}`. A removed member leaves it at once. */
+/** The paged query of GET /likes, as `{likeCount, profiles}`. A swipe changes both at once. */
 export function useLikesQuery() {
   const queryClient = useQueryClient();
   const isPremium = useAccount(account => account.user.isPremium);
+  const swipedUserIds = useSwipeState(state => state.swipedUserIds);
   const queryKey = [...QUERY_KEYS.likes, { isPremium }];
 
-  useMemberRemovalListener(userId => {
-    removeCachedRows(queryClient, { queryKey, listKey: 'profiles' }, row => row.userId === userId);
-    queryClient.invalidateQueries({ queryKey });
-  });
+  useMemberRemovalListener(() => queryClient.invalidateQueries({ queryKey }));
 
   return usePagedList({
     queryKey,
     path: '/likes',
-    select: mergePages,
+    select: ({ pages }) => mergePages(pages, { isPremium, swipedUserIds }),
     // The profiles leave the cache as soon as Premium lapses.
     gcTime: 0,
   });

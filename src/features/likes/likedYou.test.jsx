@@ -84,7 +84,7 @@ describe('Liked you for a Premium member', () => {
     const app = await openPremiumGrid({
       'POST /swipes'() {
         app.api.setResponse('GET /likes', createLikesPage([SALMA]));
-        return createSwipeResponse();
+        return createSwipeResponse({ action: 'pass' });
       },
     });
 
@@ -94,7 +94,7 @@ describe('Liked you for a Premium member', () => {
   });
 
   it('removes the tile after a pass', async () => {
-    const app = await openPremiumGrid({ 'POST /swipes': createSwipeResponse() });
+    const app = await openPremiumGrid({ 'POST /swipes': createSwipeResponse({ action: 'pass' }) });
 
     await pressControl('Pass on Awa');
 
@@ -105,6 +105,36 @@ describe('Liked you for a Premium member', () => {
         action: 'pass',
       }),
     );
+  });
+
+  async function likePausedSender() {
+    const app = await openPremiumGrid({
+      'GET /likes': createLikesPage([AWA]),
+      'POST /swipes'() {
+        app.api.setResponse('GET /likes', createLikesPage([]));
+        return createErrorBody('not_found');
+      },
+    });
+    await pressControl('Like Awa');
+    await screen.findByText(/This is no longer available/);
+    return app;
+  }
+
+  it('shows the empty state after a like on the only sender, who has paused', async () => {
+    await likePausedSender();
+
+    expect(await screen.findByText('No new likes')).toBeOnTheScreen();
+  });
+
+  it('shows the tile of that sender again after the pause', async () => {
+    const app = await likePausedSender();
+    await pressControl('Discover', 'tab');
+    await screen.findByText('No more profiles');
+    app.api.setResponse('GET /likes', createLikesPage([AWA]));
+
+    await pressControl(/^Liked you/, 'tab');
+
+    expect(await screen.findByText('Awa, 27')).toBeOnTheScreen();
   });
 
   it('removes a blocked member even if the reload fails', async () => {

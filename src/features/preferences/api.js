@@ -1,14 +1,35 @@
-import { useQueryClient } from '@tanstack/react-query';
-import { QUERY_KEYS } from '../../services/queryKeys.js';
-import { useAccountMutation } from '../account/api.js';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useDebounce } from 'use-debounce';
+import { shallow } from 'zustand/shallow';
+import { useServices } from '../../services/ServicesProvider.jsx';
+import { reloadAccount, useAccountMutation } from '../account/api.js';
 
-/** The mutation of PATCH /me/preferences. It reloads Discover. */
+const COUNT_DEBOUNCE_MS = 400;
+
+/** The mutation of PATCH /me/preferences. */
 export function useUpdatePreferences() {
   const queryClient = useQueryClient();
   return useAccountMutation((httpClient, changes) => httpClient.patch('/me/preferences', changes), {
-    onSuccess() {
-      // An invalidation would show the cards of the previous filters until the refetch.
-      queryClient.resetQueries({ queryKey: QUERY_KEYS.discovery });
+    // The server may have stored a change whose response was lost.
+    onError() {
+      reloadAccount(queryClient);
     },
   });
+}
+
+/** Resolves to the number of candidates with the preference `changes`, which are not saved. */
+export async function fetchCandidateCount(httpClient, changes) {
+  return (await httpClient.post('/discovery/count', changes)).data.candidateCount;
+}
+
+/** Returns the number of candidates with `preferences`, or undefined while it is unknown. */
+export function useCandidateCount(preferences) {
+  const { httpClient } = useServices();
+  const [countedPreferences] = useDebounce(preferences, COUNT_DEBOUNCE_MS, { equalityFn: shallow });
+  const { data: candidateCount } = useQuery({
+    queryKey: ['candidateCount', countedPreferences],
+    queryFn: () => fetchCandidateCount(httpClient, countedPreferences),
+    gcTime: 0,
+  });
+  return shallow(countedPreferences, preferences) ? candidateCount : undefined;
 }

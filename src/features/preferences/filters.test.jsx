@@ -87,6 +87,51 @@ describe('Filters for a free member', () => {
   });
 });
 
+describe('the candidate count', () => {
+  const COUNT_BY_DISTANCE = { 50: 0, 75: 1, 100: 6, 250: 6, 500: 100 };
+  const COUNT_RESPONSES = {
+    'POST /discovery/count': ({ body }) => ({
+      candidateCount: COUNT_BY_DISTANCE[body.maxDistanceKm],
+    }),
+  };
+
+  it("follows the draft on Filters' button", async () => {
+    await renderApp({ responses: COUNT_RESPONSES });
+    await pressControl('Filters');
+    await screen.findByRole('button', { name: 'Apply (no profiles for now)' });
+
+    await incrementSlider('Distance', '75 km');
+
+    expect(await screen.findByRole('button', { name: 'Show 1 profile' })).toBeOnTheScreen();
+  });
+
+  it('is offered by an empty Discover for each wider distance that adds a profile', async () => {
+    await renderApp({ responses: COUNT_RESPONSES });
+
+    const rows = await screen.findAllByRole('button', { name: /^Within/ });
+
+    expect(rows).toHaveLength(2);
+    expect(rows[0]).toHaveAccessibleName('Within 100 km, 6 more profiles');
+    expect(rows[1]).toHaveAccessibleName('Within 500 km, At least 100 more profiles');
+  });
+
+  it('leads to the profiles of a wider distance in one tap', async () => {
+    const app = await renderApp({
+      responses: {
+        ...COUNT_RESPONSES,
+        [SAVE_ROUTE]: ({ body }) => createAccount({ preferences: body }),
+      },
+    });
+    await screen.findByText('No more profiles');
+    app.api.setResponse('GET /discovery', createDiscoveryPage([createProfile()]));
+
+    await pressControl(/^Within 100 km/);
+
+    expect(await screen.findByRole('button', { name: /^Salma, 27/ })).toBeOnTheScreen();
+    expect(app.api.getRequests(SAVE_ROUTE)[0].body).toEqual({ maxDistanceKm: 100 });
+  });
+});
+
 describe('Filters for a Premium member', () => {
   const filteredAccount = createPremiumAccount({ preferences: { origins: ['SN'] } });
 

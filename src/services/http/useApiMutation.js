@@ -7,9 +7,15 @@ import { useDeduplicatedMutation } from './useDeduplicatedMutation.js';
  * next call or the unmount. Retry repeats the call, or submits the form of useFormSubmission.
  * @param {string[]} [options.handledErrorCodes] Codes that the caller presents itself.
  * @param {boolean} [options.showsErrors] False for a request that the member did not start.
+ * @param {Function} [options.describeFailure] Given the variables, returns the toast's first sentence.
  */
 export function useApiMutation(options) {
-  const { handledErrorCodes = [], showsErrors = true, ...mutationOptions } = options;
+  const {
+    handledErrorCodes = [],
+    showsErrors = true,
+    describeFailure,
+    ...mutationOptions
+  } = options;
   const isMountedRef = useRef(true);
   const latestCallRef = useRef(null);
   const submitFormRef = useRef(null);
@@ -26,7 +32,7 @@ export function useApiMutation(options) {
     const latestCall = latestCallRef.current;
     const canRetry =
       error.isTransient && isMountedRef.current && latestCall.variables === variables;
-    showErrorToast(error, canRetry ? latestCall.retryCall : null);
+    showErrorToast(error, canRetry ? latestCall.retryCall : null, describeFailure?.(variables));
   }
 
   const mutation = useDeduplicatedMutation({

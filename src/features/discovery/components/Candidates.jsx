@@ -1,43 +1,23 @@
-import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components/Button.jsx';
-import { EmptyState } from '../../../components/EmptyState.jsx';
 import { QueryContent } from '../../../components/QueryContent.jsx';
-import { useIsOnline } from '../../../services/deviceStatus.js';
-import { showErrorToast } from '../../../services/toasts.js';
 import { useCandidates } from '../hooks/useCandidates.js';
+import { useSwipe } from '../hooks/useSwipe.js';
+import { useUndo } from '../hooks/useUndo.js';
 import { CardStack, CardStackSkeleton } from './CardStack.jsx';
-
-function NoCandidates({ query, onOpenFilters }) {
-  const { t } = useTranslation();
-  const isOnline = useIsOnline();
-  return (
-    <EmptyState
-      iconName="compass-outline"
-      title={t('discovery.empty.title')}
-      message={t('discovery.empty.message')}
-      action={{ label: t('discovery.empty.widenFilters'), onPress: onOpenFilters }}
-    >
-      <Button
-        variant="text"
-        label={t('discovery.empty.checkAgain')}
-        isLoading={query.isFetching}
-        isDisabled={!isOnline}
-        onPress={() => query.refetch({ throwOnError: true }).catch(showErrorToast)}
-      />
-    </EmptyState>
-  );
-}
+import { NoCandidates } from './NoCandidates.jsx';
 
 /** The card stack, or its loading, empty, error or offline state. */
-export function Candidates({ onOpenFilters }) {
-  const query = useCandidates();
+export function Candidates({ isVisible, onOpenFilters }) {
+  const query = useCandidates(isVisible);
+  // The stack unmounts with its last card, whose request must keep its Retry.
+  const swipe = useSwipe();
+  const undo = useUndo();
   return (
     <QueryContent query={query} skeleton={<CardStackSkeleton />}>
       {profiles =>
         profiles.length > 0 ? (
-          <CardStack profiles={profiles} />
+          <CardStack profiles={profiles} isVisible={isVisible} swipe={swipe} undo={undo} />
         ) : (
-          <NoCandidates query={query} onOpenFilters={onOpenFilters} />
+          <NoCandidates query={query} undo={undo} onOpenFilters={onOpenFilters} />
         )
       }
     </QueryContent>

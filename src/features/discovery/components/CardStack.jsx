@@ -1,12 +1,13 @@
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { useSharedValue } from 'react-native-reanimated';
+import { DoubleTapGuard } from '../../../components/DoubleTapGuard.jsx';
 import { Skeleton, SkeletonBlock } from '../../../components/Skeleton.jsx';
 import { RADII, SPACING } from '../../../constants/theme.js';
 import { useTheme } from '../../../theme/useTheme.js';
-import { useSwipe } from '../hooks/useSwipe.js';
 import { SwipeableCard } from './SwipeableCard.jsx';
 import { SwipeButtons } from './SwipeButtons.jsx';
+import { UndoButton } from './UndoButton.jsx';
 import { SWIPE_ACTIONS } from '@wiama/common/enums.js';
 
 // The covered cards are mounted so that their photos load before they are shown.
@@ -14,10 +15,13 @@ const MOUNTED_CARD_COUNT = 4;
 // Used until the first layout.
 const ESTIMATED_CARD_WIDTH = 360;
 
-/** The first of `profiles` above the next ones, and the buttons that act on it. */
-export function CardStack({ profiles }) {
+/**
+ * The first of `profiles` above the next ones, and the buttons that act on it. `swipe` and `undo` are
+ * the results of useSwipe and useUndo.
+ */
+export function CardStack({ profiles, isVisible, swipe, undo }) {
   const { styles } = useTheme(createStyles);
-  const { canSwipe, swipeProfile } = useSwipe();
+  const topUserId = profiles[0].userId;
   const [cardWidth, setCardWidth] = useState(ESTIMATED_CARD_WIDTH);
   const topCardRef = useRef(null);
   const topDrag = useSharedValue({ userId: null, progress: 0 });
@@ -37,11 +41,11 @@ export function CardStack({ profiles }) {
         ref={stackIndex === 0 ? topCardRef : undefined}
         profile={profile}
         stackIndex={stackIndex}
-        topUserId={profiles[0].userId}
+        topUserId={topUserId}
         topDrag={topDrag}
         cardWidth={cardWidth}
-        allowedActions={SWIPE_ACTIONS.filter(canSwipe)}
-        onSwipe={swipeProfile}
+        allowedActions={SWIPE_ACTIONS.filter(action => swipe.canSwipe(profile, action))}
+        onSwipe={swipe.swipeProfile}
       />
     ));
 
@@ -50,10 +54,13 @@ export function CardStack({ profiles }) {
       <View onLayout={storeCardWidth} style={styles.stack}>
         {cards.reverse()}
       </View>
-      <SwipeButtons
-        onSwipe={action => topCardRef.current.startSwipe(action)}
-        style={styles.buttons}
-      />
+      {/* The key restarts the guard, and cancels a press that began on the previous card. */}
+      <View key={topUserId} style={[styles.buttons, styles.buttonRow]}>
+        <View style={styles.side}>{undo.lastSwipe && <UndoButton undo={undo} />}</View>
+        <SwipeButtons onSwipe={action => topCardRef.current.startSwipe(action)} />
+        <View style={styles.side} />
+        {isVisible && <DoubleTapGuard />}
+      </View>
     </>
   );
 }
@@ -76,6 +83,8 @@ export function CardStackSkeleton() {
 const createStyles = colors => ({
   stack: { flex: 1, marginTop: SPACING.sm, marginHorizontal: SPACING.m },
   buttons: { marginVertical: SPACING.sm + 2 },
+  buttonRow: { flexDirection: 'row', alignItems: 'center' },
+  side: { flex: 1, alignItems: 'center' },
   skeletonCard: {
     flex: 1,
     justifyContent: 'flex-end',

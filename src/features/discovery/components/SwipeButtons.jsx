@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { CountBadge } from '../../../components/CountBadge.jsx';
 import { Gradient } from '../../../components/Gradient.jsx';
 import { Icon } from '../../../components/Icon.jsx';
 import { Touchable } from '../../../components/Touchable.jsx';
 import { RADII, SHADOWS, SPACING } from '../../../constants/theme.js';
 import { useIsOnline } from '../../../services/deviceStatus.js';
 import { useTheme } from '../../../theme/useTheme.js';
+import { useQuota } from '../store/swipeStore.js';
 import { SWIPE_ICONS } from '../swipeIcons.js';
 
 export const LIKE_BUTTON_SIZE = 80;
@@ -14,12 +16,17 @@ const SIDE_BUTTON_SIZE = 62;
 function SwipeButton({ action, isDisabled, onSwipe }) {
   const { t } = useTranslation();
   const { styles } = useTheme(createStyles);
+  const { superLikesRemaining } = useQuota();
   const isLike = action === 'like';
+  const hasCount = action === 'superlike' && !isDisabled;
   const { name, color } = SWIPE_ICONS[action];
   const enabledColor = isLike ? 'onDark' : color;
   return (
     <Touchable
       label={t(`discovery.actions.${action}`)}
+      accessibilityHint={
+        hasCount ? t('discovery.remaining', { count: superLikesRemaining }) : undefined
+      }
       isDisabled={isDisabled}
       onPress={() => onSwipe(action)}
       style={[
@@ -34,6 +41,7 @@ function SwipeButton({ action, isDisabled, onSwipe }) {
         size={isLike ? 38 : 28}
         color={isDisabled ? 'borderStrong' : enabledColor}
       />
+      {hasCount && <CountBadge count={superLikesRemaining} style={styles.count} />}
     </Touchable>
   );
 }
@@ -61,7 +69,7 @@ const createStyles = colors => ({
     flexDirection: 'row',
     alignSelf: 'center',
     alignItems: 'center',
-    gap: SPACING.m + SPACING.xs,
+    gap: SPACING.m,
   },
   button: {
     aspectRatio: 1,
@@ -73,5 +81,6 @@ const createStyles = colors => ({
   sideButton: { ...SHADOWS.control, width: SIDE_BUTTON_SIZE, backgroundColor: colors.card },
   // A translucent button would show the photo behind it.
   disabled: { ...SHADOWS.control, opacity: 1, backgroundColor: colors.fill },
+  count: { position: 'absolute', top: -2, end: -2, backgroundColor: colors.superLikeFill },
   gradient: { borderRadius: RADII.pill },
 });

@@ -10,6 +10,8 @@ import Animated, {
 import { RADII, SHADOWS } from '../../../constants/theme.js';
 import { useIsOnline } from '../../../services/deviceStatus.js';
 import { useCardDrag } from '../hooks/useCardDrag.js';
+import { findReturnedCard } from '../store/createCardSlice.js';
+import { useSwipeState } from '../store/swipeStore.js';
 import { CardControl } from './CardControl.jsx';
 import { SwipeIndicator } from './SwipeIndicator.jsx';
 import { SWIPE_ACTIONS } from '@wiama/common/enums.js';
@@ -28,9 +30,11 @@ export function SwipeableCard(props) {
   const { userId } = profile;
   const isTop = stackIndex === 0;
   const isOnline = useIsOnline();
+  const returnedAction = useSwipeState(state => findReturnedCard(state, userId)?.action);
   const { dragGesture, offset, progressByAction, startSwipe } = useCardDrag({
     testId: `card-drag-${userId}`,
     cardWidth,
+    entryAction: isTop ? returnedAction : undefined,
     isEnabled: isTop && isOnline,
     allowedActions: props.allowedActions,
     onSwipe: action => props.onSwipe(profile, action),

@@ -1,3 +1,4 @@
+import { useEffect, useState } from 'react';
 import { Gesture } from 'react-native-gesture-handler';
 import {
   clamp,
@@ -15,6 +16,7 @@ const ACTIVATION_DISTANCE = 8;
 const MIN_FLICK_VELOCITY = 800;
 const MIN_FLICK_DISTANCE = 24;
 const EXIT_TIMING = { duration: 220, easing: Easing.out(Easing.quad) };
+const ENTRY_TIMING = { duration: 320, easing: Easing.out(Easing.cubic) };
 // In card widths.
 const EXIT_OFFSETS = {
   like: { x: 1.5, y: 0 },
@@ -37,13 +39,24 @@ function findReleaseAction({ translationX, velocityX }, cardWidth) {
 /**
  * Moves one card on the UI thread, so a drag causes no React render. `startSwipe(action)` makes the
  * card leave as a released drag does.
+ * @param {string} [options.entryAction] The card mounts where this action sent it, and slides back.
  * @param {string[]} options.allowedActions For any other action the card stays in the stack.
  * @param {(action: string) => boolean} options.onSwipe Called when the card has left, or at once
  *   for an action that is not allowed. If it returns false, the card is re-centred.
  */
-export function useCardDrag({ testId, cardWidth, isEnabled, allowedActions, onSwipe }) {
-  const offset = useSharedValue({ x: 0, y: 0 });
+export function useCardDrag(options) {
+  const { testId, cardWidth, isEnabled, allowedActions, onSwipe } = options;
+  const [entryOffset] = useState(EXIT_OFFSETS[options.entryAction]);
+  const offset = useSharedValue(
+    entryOffset ? { x: entryOffset.x * cardWidth, y: entryOffset.y * cardWidth } : { x: 0, y: 0 },
+  );
   const exitAction = useSharedValue(null);
+
+  useEffect(() => {
+    if (entryOffset) {
+      offset.set(withTiming({ x: 0, y: 0 }, ENTRY_TIMING));
+    }
+  }, [entryOffset, offset]);
 
   function restoreCard() {
     'worklet';

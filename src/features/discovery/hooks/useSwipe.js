@@ -1,64 +1,68 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
-import { useStore } from 'zustand';
 import { useIsOnline } from '../../../services/deviceStatus.js';
 import { useServices } from '../../../services/ServicesProvider.jsx';
-import { showErrorToast } from '../../../services/toasts.js';
-import { useAccount } from '../../account/api.js';
 import { findQuotaErrorCode } from '../quota.js';
-import { useQuota, useSwipeStore } from '../store/swipeStore.js';
+import { findReturnedCard } from '../store/createCardSlice.js';
+import { listPendingSwipes, useQuota, useSwipeStore } from '../store/swipeStore.js';
+import { useRefusalPresenter } from './useRefusalPresenter.js';
 import { useSwipeMutation } from './useSwipeMutation.js';
 
+/** After an earlier swipe, a pass is free, and so is a repeat of an action that may be stored. */
+function isQuotaUsed(state, profile, action) {
+  const returnedCard = findReturnedCard(state, profile.userId);
+  if (action === 'pass') {
+    return !returnedCard && profile.viewerAction === null;
+  }
+  return action !== (returnedCard?.isUnconfirmed ? returnedCard.action : profile.viewerAction);
+}
+
 /**
- * The swipe of Discover, Profile detail and Liked you.
- * - `canSwipe(action)` says whether the network and the quota allow `action`.
- * - `swipeProfile(profile, action)` sends the swipe, or shows why it cannot and returns false.
- * - `swipedUserIds` is the set of profiles to hide. An id leaves it if the server refuses.
+ * The swipe of Discover, Profile detail, Liked you and Your choices.
+ * - `canSwipe(profile, action)` says whether the network and the quota allow it.
+ * - `swipeProfile(profile, action)` sends it, or shows why it cannot and returns false.
+ * @param {Function} [onSaved] As useSwipeMutation takes it.
  */
-export function useSwipe() {
+export function useSwipe(onSaved) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { haptics } = useServices();
   const isOnline = useIsOnline();
-  const isPremium = useAccount(account => account.user.isPremium);
   const quota = useQuota();
   const swipeStore = useSwipeStore();
-  const swipedUserIds = useStore(swipeStore, state => state.swipedUserIds);
-  const { mutate: sendSwipe } = useSwipeMutation(showRefusal);
+  const showRefusal = useRefusalPresenter();
+  const { mutate: sendSwipe } = useSwipeMutation(onSaved);
 
-  function showRefusal(errorCode) {
-    if (errorCode === 'discovery_quota_exceeded') {
-      navigation.navigate('Paywall', { reason: 'discoveries' });
-    } else if (errorCode === 'super_like_quota_exceeded' && !isPremium) {
-      navigation.navigate('Paywall', { reason: 'superLikes' });
-    } else {
-      showErrorToast({ code: errorCode });
+  function findErrorCode(profile, action) {
+    if (!isOnline) {
+      return 'network_error';
     }
-  }
-
-  function findErrorCode(action) {
-    return isOnline ? findQuotaErrorCode(quota, action) : 'network_error';
+    const usesQuota = isQuotaUsed(swipeStore.getState(), profile, action);
+    return usesQuota ? findQuotaErrorCode(quota, action) : null;
   }
 
   function swipeProfile(profile, action) {
-    if (swipeStore.getState().swipedUserIds.has(profile.userId)) {
+    const { userId, firstName } = profile;
+    const state = swipeStore.getState();
+    const isPending = listPendingSwipes(state, userId).at(-1)?.action === action;
+    if (isPending && !findReturnedCard(state, userId)) {
       return true;
     }
-    const errorCode = findErrorCode(action);
+    const errorCode = findErrorCode(profile, action);
     if (errorCode) {
       showRefusal(errorCode);
       return false;
     }
-    sendSwipe({ profile, action });
+
+    const usesQuota = isQuotaUsed(state, profile, action);
+    sendSwipe({ profile, action, usesQuota, isTopCard: userId === state.topUserId });
     if (action !== 'pass') {
       haptics.playLightImpact();
     }
     AccessibilityInfo.announceForAccessibility(
-      t(`discovery.swiped.${action}`, { name: profile.firstName }),
+      t(`discovery.swiped.${action}`, { name: firstName }),
     );
     return true;
   }
 
-  return { canSwipe: action => findErrorCode(action) === null, swipeProfile, swipedUserIds };
+  return { canSwipe: (profile, action) => findErrorCode(profile, action) === null, swipeProfile };
 }

@@ -1,68 +1,112 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../services/http/useApiMutation.js';
-import { QUERY_KEYS } from '../../../services/queryKeys.js';
 import { useServices } from '../../../services/ServicesProvider.jsx';
+import { removeRetryAction } from '../../../services/toasts.js';
 import { reloadAccount, updateCachedAccount } from '../../account/api.js';
 import { useMatchOpener } from '../../notifications/hooks/useMatchOpener.js';
 import { getProfileQueryKey } from '../../publicProfile/api.js';
-import { isLikeLoaded, postSwipe } from '../api.js';
+import { saveSwipe } from '../api.js';
+import { applyStoredSwipe } from '../profileLists.js';
 import { selectLatestQuota } from '../quota.js';
-import { useSwipeStore } from '../store/swipeStore.js';
+import { listPendingSwipes, useSwipeStore } from '../store/swipeStore.js';
+import { useProfileRemover } from './useProfileRemover.js';
+import { useRefusalPresenter } from './useRefusalPresenter.js';
 
 const QUOTA_ERROR_CODES = ['discovery_quota_exceeded', 'super_like_quota_exceeded'];
+// No later swipe on that profile can succeed, so its card would block the stack.
+const FINAL_ERROR_CODES = ['not_found', 'already_matched'];
+// After this delay the member is reading the next card, so a failed swipe returns under it.
+const MAX_TOP_RETURN_DELAY_MS = 800;
 
 /**
- * The optimistic mutation of POST /swipes. Its variables are `{profile, action}`.
- * `onQuotaError(errorCode)` is called when the server refuses a swipe for lack of quota.
+ * The optimistic mutation that stores or changes a swipe. Its variables are
+ * `{profile, action, usesQuota?, isTopCard?}`.
+ * @param {Function} [onSaved] Called with the variables of a swipe that ends without a match.
  */
-export function useSwipeMutation(onQuotaError) {
+export function useSwipeMutation(onSaved) {
+  const { t } = useTranslation();
   const { httpClient } = useServices();
   const queryClient = useQueryClient();
-  const { addSwipe, removeSwipe, reserveQuota, settleQuota } = useSwipeStore().getState();
+  const { getState } = useSwipeStore();
   const openMatch = useMatchOpener();
+  const removeProfile = useProfileRemover();
+  const showRefusal = useRefusalPresenter();
+
+  function hideProfile(swipe) {
+    const { userId } = swipe.profile;
+    const state = getState();
+    // The Retry of an earlier choice would replace this one.
+    removeRetryAction();
+    state.addPendingSwipe(swipe);
+    state.markSwiped(userId);
+    state.removeReturnedCard(userId);
+    if (swipe.isTopCard) {
+      state.setLastSwipe(swipe);
+    }
+    return { wasSwiped: state.swipedUserIds.has(userId), startedAt: Date.now() };
+  }
+
+  function applyResult({ action, match, quota, photos }, swipe) {
+    const { userId } = swipe.profile;
+    getState().settleSwipe(swipe, quota);
+    // The cached account is persisted, and initialises the counter at the next launch.
+    updateCachedAccount(queryClient, account => ({
+      ...account,
+      quota: selectLatestQuota(account.quota, quota),
+    }));
+    queryClient.setQueryData(getProfileQueryKey(userId), {
+      ...swipe.profile,
+      viewerAction: action,
+      matchId: match?.id ?? null,
+      photos,
+    });
+    applyStoredSwipe(queryClient, { userId, action });
+
+    const offersUnmatch = match !== null && swipe.action === 'pass';
+    // Undo no longer applies to a swipe that was changed elsewhere, or to a pass that came too late.
+    if (!swipe.isTopCard || offersUnmatch) {
+      getState().discardCard(userId);
+    }
+    if (match) {
+      openMatch({ matchId: match.id, userId, offersUnmatch });
+    } else {
+      onSaved?.(swipe);
+    }
+  }
+
+  function restoreProfile(error, swipe, { wasSwiped, startedAt }) {
+    const { userId } = swipe.profile;
+    if (FINAL_ERROR_CODES.includes(error.code)) {
+      removeProfile(userId);
+    } else if (swipe.isTopCard) {
+      // The Paywall covers the stack after discovery_quota_exceeded.
+      const isOnTop =
+        Date.now() - startedAt <= MAX_TOP_RETURN_DELAY_MS ||
+        error.code === 'discovery_quota_exceeded';
+      getState().returnCard(swipe, { isOnTop, isUnconfirmed: error.isTransient });
+    }
+    if (!wasSwiped) {
+      getState().unmarkSwiped(userId);
+    }
+  }
 
   return useApiMutation({
-    mutationFn: swipe => postSwipe(httpClient, swipe),
+    mutationFn: swipe =>
+      getState().enqueueRequest(swipe.profile.userId, () => saveSwipe(httpClient, swipe)),
     handledErrorCodes: QUOTA_ERROR_CODES,
-
-    onMutate(swipe) {
-      addSwipe(swipe.profile.userId);
-      reserveQuota(swipe);
-    },
-
-    onSuccess({ match, quota, photos }, swipe) {
-      const { userId } = swipe.profile;
-      settleQuota(swipe, quota);
-      // The cached account is persisted, and initialises the counter at the next launch.
-      updateCachedAccount(queryClient, account => ({
-        ...account,
-        quota: selectLatestQuota(account.quota, quota),
-      }));
-      queryClient.setQueryData(getProfileQueryKey(userId), {
-        ...swipe.profile,
-        viewerAction: swipe.action,
-        matchId: match?.id ?? null,
-        photos,
-      });
-      // A reload after every swipe would delay the next page, and a count that fell after a pass
-      // would show a free member whose like it was.
-      if (match || isLikeLoaded(queryClient, userId)) {
-        queryClient.invalidateQueries({ queryKey: QUERY_KEYS.likes });
-      }
-      if (match) {
-        openMatch({ matchId: match.id, userId });
-      }
-    },
-
-    onError(error, swipe) {
-      settleQuota(swipe);
+    describeFailure: ({ profile }) => t('discovery.swipeFailed', { name: profile.firstName }),
+    onMutate: hideProfile,
+    onSuccess: applyResult,
+    onError(error, swipe, snapshot) {
+      getState().settleSwipe(swipe);
       reloadAccount(queryClient);
-      // A profile that is no longer available would block the stack if it were restored.
-      if (error.code !== 'not_found') {
-        removeSwipe(swipe.profile.userId);
+      const hasLaterChoice = listPendingSwipes(getState(), swipe.profile.userId).length > 0;
+      if (!hasLaterChoice) {
+        restoreProfile(error, swipe, snapshot);
       }
       if (QUOTA_ERROR_CODES.includes(error.code)) {
-        onQuotaError(error.code);
+        showRefusal(error.code);
       }
     },
   });

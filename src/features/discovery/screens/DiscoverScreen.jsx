@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Screen } from '../../../components/Screen.jsx';
@@ -10,6 +11,7 @@ import { DiscoverHeader } from '../components/DiscoverHeader.jsx';
 import { VerificationRequest } from '../components/VerificationRequest.jsx';
 
 export function DiscoverScreen() {
+  const isFocused = useIsFocused();
   const verification = useAccount(account => account.profile.verification);
   const needsSelfie = verification === 'none' || verification === 'rejected';
   const [areFiltersOpen, setAreFiltersOpen] = useState(false);
@@ -17,13 +19,13 @@ export function DiscoverScreen() {
 
   return (
     <Screen edges={['top']} style={styles.screen}>
-      <DiscoverHeader hasCounter={!needsSelfie} onOpenFilters={openFilters} />
+      <DiscoverHeader canSwipe={!needsSelfie} onOpenFilters={openFilters} />
       {needsSelfie ? (
         <VerificationRequest verification={verification} />
       ) : (
         <>
           <VisibilityNotice isCompact style={styles.notice} />
-          <Candidates onOpenFilters={openFilters} />
+          <Candidates isVisible={isFocused && !areFiltersOpen} onOpenFilters={openFilters} />
         </>
       )}
       {areFiltersOpen && <FiltersSheet onClose={() => setAreFiltersOpen(false)} />}

@@ -1,4 +1,3 @@
-import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -17,18 +16,21 @@ import {
 import { useMemberScreenCloser } from '../../publicProfile/hooks/useMemberScreenCloser.js';
 import { BlockSheet } from '../../safety/components/BlockSheet.jsx';
 import { ReportSheet } from '../../safety/components/ReportSheet.jsx';
-import { removeCandidate } from '../api.js';
 import { ProfileDetailHeader } from '../components/ProfileDetailHeader.jsx';
 import { LIKE_BUTTON_SIZE, SwipeButtons } from '../components/SwipeButtons.jsx';
+import { WithdrawLikeSheet } from '../components/WithdrawLikeSheet.jsx';
+import { useProfileRemover } from '../hooks/useProfileRemover.js';
 import { useSwipe } from '../hooks/useSwipe.js';
+import { SWIPE_ICONS } from '../swipeIcons.js';
 
 export function ProfileDetailScreen({ navigation, route }) {
   const { styles } = useTheme(createStyles);
   const { userId } = route.params;
   const { t } = useTranslation();
-  const queryClient = useQueryClient();
+  const removeProfile = useProfileRemover();
   const query = useProfile(userId);
   const profile = query.data;
+  const isLiked = ['like', 'superlike'].includes(profile?.viewerAction);
   const { swipeProfile } = useSwipe();
   const closeScreen = useMemberScreenCloser(userId);
   const [openSheetName, setOpenSheetName] = useState(null);
@@ -38,9 +40,9 @@ export function ProfileDetailScreen({ navigation, route }) {
 
   useEffect(() => {
     if (query.isUnavailable) {
-      removeCandidate(queryClient, userId);
+      removeProfile(userId);
     }
-  }, [query.isUnavailable, queryClient, userId]);
+  }, [query.isUnavailable, removeProfile, userId]);
 
   function swipeAndClose(action) {
     if (swipeProfile(profile, action)) {
@@ -57,17 +59,28 @@ export function ProfileDetailScreen({ navigation, route }) {
         onBlock={() => setOpenSheetName('block')}
       />
       <ProfileQueryContent query={query} skeleton={<PublicProfileSkeleton />}>
-        {({ viewerAction, matchId }) => (
+        {({ firstName, viewerAction, matchId }) => (
           <PublicProfile
             profile={profile}
             actions={
-              viewerAction === null &&
+              !isLiked &&
               matchId === null && (
                 <SwipeButtons onSwipe={swipeAndClose} style={styles.swipeButtons} />
               )
             }
             onScroll={handleScroll}
           >
+            {isLiked && matchId === null && (
+              <Notice
+                tone="accent"
+                iconName={SWIPE_ICONS[viewerAction].name}
+                message={t(`discovery.swiped.${viewerAction}`, { name: firstName })}
+                action={{
+                  label: t('discovery.withdrawal.action'),
+                  onPress: () => setOpenSheetName('withdrawal'),
+                }}
+              />
+            )}
             {matchId === null && (
               <Notice tone="neutral" iconName="eye-off" message={t('discovery.blurNotice')} />
             )}
@@ -87,6 +100,9 @@ export function ProfileDetailScreen({ navigation, route }) {
         <ReportSheet member={profile} context="profile" onClose={closeSheet} />
       )}
       {profile && openSheetName === 'block' && <BlockSheet member={profile} onClose={closeSheet} />}
+      {profile && openSheetName === 'withdrawal' && (
+        <WithdrawLikeSheet profile={profile} onClose={closeSheet} />
+      )}
     </Screen>
   );
 }

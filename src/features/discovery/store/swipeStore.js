@@ -3,42 +3,42 @@ import { useShallow } from 'zustand/shallow';
 import { useAccountScope } from '../../../services/session/AccountScope.jsx';
 import { useAccount } from '../../account/api.js';
 import { addQuotaUsage, selectLatestQuota } from '../quota.js';
+import { createCardSlice } from './createCardSlice.js';
 
 const storeByAccountScope = new WeakMap();
 
 function createSwipeStore(initialQuota) {
+  const lastRequestByUserId = new Map();
+
   return createStore(set => ({
-    // The quota that the server last reported, and the `{profile, action}` of each swipe in flight.
+    ...createCardSlice(set),
+    // The quota that the server last reported, and the variables of each swipe in flight.
     confirmedQuota: initialQuota,
     pendingSwipes: [],
-    // Lists filter by it, so a page that was computed before a swipe cannot restore that profile.
-    swipedUserIds: new Set(),
 
     confirmQuota(quota) {
       set(({ confirmedQuota }) => ({ confirmedQuota: selectLatestQuota(confirmedQuota, quota) }));
     },
-    reserveQuota(swipe) {
+    addPendingSwipe(swipe) {
       set(({ pendingSwipes }) => ({ pendingSwipes: [...pendingSwipes, swipe] }));
     },
-    /** Ends the reservation of `swipe`. `quota` comes from its response, unless it failed. */
-    settleQuota(swipe, quota) {
+    /** Removes `swipe` from the pending ones. `quota` comes from the server, unless it failed. */
+    settleSwipe(swipe, quota) {
       set(({ confirmedQuota, pendingSwipes }) => ({
         confirmedQuota: quota ? selectLatestQuota(confirmedQuota, quota) : confirmedQuota,
         pendingSwipes: pendingSwipes.filter(pendingSwipe => pendingSwipe !== swipe),
       }));
     },
-    addSwipe(userId) {
-      set(({ swipedUserIds }) => ({ swipedUserIds: new Set(swipedUserIds).add(userId) }));
-    },
-    removeSwipe(userId) {
-      set(({ swipedUserIds }) => ({
-        swipedUserIds: new Set([...swipedUserIds].filter(id => id !== userId)),
-      }));
+    /** Calls `sendRequest` after the earlier requests for `userId`, so the last choice is stored last. */
+    enqueueRequest(userId, sendRequest) {
+      const request = Promise.allSettled([lastRequestByUserId.get(userId)]).then(sendRequest);
+      lastRequestByUserId.set(userId, request);
+      return request;
     },
   }));
 }
 
-/** Returns the signed-in account's store of the discovery counter and the swiped profiles. */
+/** Returns the signed-in account's store of the discovery counter and the card stack. */
 export function useSwipeStore() {
   const accountScope = useAccountScope();
   const initialQuota = useAccount(account => account.quota);
@@ -48,12 +48,22 @@ export function useSwipeStore() {
   return storeByAccountScope.get(accountScope);
 }
 
+/** Returns `select(state)` of the swipe store, and renders again when it changes shallowly. */
+export function useSwipeState(select) {
+  return useStore(useSwipeStore(), useShallow(select));
+}
+
+/** Returns the swipes on `userId` that are in flight, oldest first. */
+export function listPendingSwipes({ pendingSwipes }, userId) {
+  return pendingSwipes.filter(swipe => swipe.profile.userId === userId);
+}
+
 function selectQuota({ confirmedQuota, pendingSwipes }) {
-  const pendingActions = pendingSwipes.map(swipe => swipe.action);
+  const pendingActions = pendingSwipes.filter(swipe => swipe.usesQuota).map(swipe => swipe.action);
   return addQuotaUsage(confirmedQuota, pendingActions);
 }
 
 /** Returns the day's quota, including the swipes in flight. Screens never read `account.quota`. */
 export function useQuota() {
-  return useStore(useSwipeStore(), useShallow(selectQuota));
+  return useSwipeState(selectQuota);
 }

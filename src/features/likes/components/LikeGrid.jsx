@@ -13,7 +13,7 @@ import { tileStyles } from './tileStyles.js';
 export function LikeGrid({ query }) {
   const { colors } = useTheme();
   const isOnline = useIsOnline();
-  const { swipeProfile, swipedUserIds } = useSwipe();
+  const { swipeProfile } = useSwipe();
   const openProfile = useProfileOpener();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
@@ -26,13 +26,15 @@ export function LikeGrid({ query }) {
   return (
     <FlatList
       testID="like-grid"
-      data={query.data.profiles.filter(profile => !swipedUserIds.has(profile.userId))}
+      data={query.data.profiles}
       keyExtractor={profile => profile.userId}
       numColumns={2}
       initialNumToRender={3}
       windowSize={7}
-      renderItem={({ item: profile }) => (
+      renderItem={({ item: profile, index }) => (
         <LikeTile
+          // A tile that moves remounts, which restarts its DoubleTapGuard.
+          key={index}
           profile={profile}
           isSwipeDisabled={!isOnline}
           onOpen={() => openProfile(profile)}

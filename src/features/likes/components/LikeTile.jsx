@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { Badge } from '../../../components/Badge.jsx';
+import { DoubleTapGuard } from '../../../components/DoubleTapGuard.jsx';
 import { Gradient } from '../../../components/Gradient.jsx';
 import { Icon } from '../../../components/Icon.jsx';
 import { MemberPhoto } from '../../../components/MemberPhoto.jsx';
@@ -71,6 +72,7 @@ export function LikeTile({ profile, isSwipeDisabled, onOpen, onSwipe }) {
             <Icon name={iconName} color={color} />
           </Touchable>
         ))}
+        <DoubleTapGuard />
       </View>
     </View>
   );

@@ -26,7 +26,7 @@ export function LikedYouScreen({ navigation }) {
   const { refetch: reloadLikes } = query;
   const likeCount = query.data?.likeCount ?? 0;
 
-  // No socket event reports a like, so each visit reloads them.
+  // No socket event reports that a sender has paused or returned, so each visit reloads the likes.
   useFocusEffect(
     useCallback(() => {
       reloadLikes();

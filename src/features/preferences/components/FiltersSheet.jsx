@@ -9,15 +9,24 @@ import { useIsOnline } from '../../../services/deviceStatus.js';
 import { useFormSubmission } from '../../../services/http/useFormSubmission.js';
 import { useOnSuccess } from '../../../services/http/useOnSuccess.js';
 import { useAccount } from '../../account/api.js';
-import { useUpdatePreferences } from '../api.js';
+import { useCandidateCount, useUpdatePreferences } from '../api.js';
 import { useFilterOptions } from '../hooks/useFilterOptions.js';
 import { AdvancedFilters } from './AdvancedFilters.jsx';
 import { RangeFields } from './RangeFields.jsx';
+import { MAX_CANDIDATE_COUNT } from '@wiama/common/limits.js';
 import {
   CLEARED_ADVANCED_FILTERS,
   DEFAULT_PREFERENCES,
   MAX_FILTER_VALUE_COUNT,
 } from '@wiama/common/schemas/preferences.js';
+
+function formatApplyLabel(t, candidateCount) {
+  if (candidateCount === undefined) {
+    return t('preferences.apply');
+  }
+  const context = candidateCount === MAX_CANDIDATE_COUNT ? 'atLimit' : undefined;
+  return t('preferences.applyCount', { count: candidateCount, context });
+}
 
 /** Edits the preferences. It stays open under the Paywall, so a purchase returns to the draft. */
 export function FiltersSheet({ onClose }) {
@@ -31,6 +40,7 @@ export function FiltersSheet({ onClose }) {
   const [openFilterName, setOpenFilterName] = useState(null);
   // Premium can lapse while the sheet is open.
   const preferences = user.isPremium ? draft : { ...draft, ...CLEARED_ADVANCED_FILTERS };
+  const candidateCount = useCandidateCount(preferences);
   const applyFilters = () => updatePreferences.mutate(preferences);
   useFormSubmission(updatePreferences, applyFilters);
   useOnSuccess(updatePreferences.isSuccess, onClose);
@@ -61,7 +71,7 @@ export function FiltersSheet({ onClose }) {
               <Notice tone="neutral" iconName="cloud-offline" message={t('preferences.offline')} />
             )}
             <Button
-              label={t('preferences.apply')}
+              label={formatApplyLabel(t, candidateCount)}
               isLoading={updatePreferences.isPending}
               isDisabled={!isOnline}
               onPress={applyFilters}

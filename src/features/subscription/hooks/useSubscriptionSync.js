@@ -1,9 +1,8 @@
-import { useIsMutating, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useIsMutating } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
 import { createRetryingTask } from '../../../services/createRetryingTask.js';
 import { useIsForeground, useIsOnline } from '../../../services/deviceStatus.js';
 import { reportUnexpectedError } from '../../../services/http/RequestError.js';
-import { QUERY_KEYS } from '../../../services/queryKeys.js';
 import { useServices } from '../../../services/ServicesProvider.jsx';
 import { useAccount } from '../../account/api.js';
 import { CHECKOUT_MUTATION_KEY, isUploadRetryable, useReceiptUploader } from '../api.js';
@@ -11,8 +10,12 @@ import { needsReceiptUpload } from '../entitlement.js';
 
 const RETRY_DELAY_MS = 1000;
 
-// The store keeps each purchase with its account id, so a failed upload needs no queue of its own.
-function useReceiptSync(user) {
+/**
+ * Reports purchases, renewals and lapses to the server. The store keeps each purchase with its
+ * account id, so a failed upload needs no queue of its own.
+ */
+export function useSubscriptionSync() {
+  const user = useAccount(account => account.user);
   const { crashReporter, subscriptions } = useServices();
   const uploadReceipt = useReceiptUploader();
   const isOnline = useIsOnline();
@@ -49,24 +52,4 @@ function useReceiptSync(user) {
       task.stopTask();
     };
   }, [crashReporter, isEnabled, subscriptions, user.premiumUntil]);
-}
-
-// A lapse clears the advanced filters, which changes the candidates.
-function useDiscoveryResetOnLapse(isPremium) {
-  const queryClient = useQueryClient();
-  const wasPremium = useRef(isPremium);
-
-  useEffect(() => {
-    if (wasPremium.current && !isPremium) {
-      queryClient.resetQueries({ queryKey: QUERY_KEYS.discovery });
-    }
-    wasPremium.current = isPremium;
-  }, [isPremium, queryClient]);
-}
-
-/** Reports purchases, renewals and lapses to the server, and reloads Discover after a lapse. */
-export function useSubscriptionSync() {
-  const user = useAccount(account => account.user);
-  useReceiptSync(user);
-  useDiscoveryResetOnLapse(user.isPremium);
 }

@@ -1,0 +1,79 @@
+// Updates of the cached pages of Discover, Liked you and Your choices.
+import { QUERY_KEYS } from '../../services/queryKeys.js';
+import { SWIPE_HISTORY_KEY } from './api.js';
+import { MAX_CANDIDATE_STATUS_COUNT } from '@wiama/common/limits.js';
+
+function listCachedProfiles(queryClient, queryKey) {
+  return queryClient
+    .getQueriesData({ queryKey })
+    .flatMap(([, data]) => data?.pages ?? [])
+    .flatMap(page => page.profiles);
+}
+
+function updateCachedProfiles(queryClient, queryKey, getNextProfiles) {
+  const updatePage = page => ({ ...page, profiles: getNextProfiles(page.profiles) });
+  // A page request in flight would write the earlier pages back.
+  queryClient.cancelQueries({ queryKey, predicate: query => query.state.data !== undefined });
+  queryClient.setQueriesData(
+    { queryKey },
+    data => data && { ...data, pages: data.pages.map(updatePage) },
+  );
+}
+
+/** Returns whether a list under `queryKey` had the profile of `userId`. */
+function removeCachedProfile(queryClient, queryKey, userId) {
+  const isOtherProfile = profile => profile.userId !== userId;
+  if (listCachedProfiles(queryClient, queryKey).every(isOtherProfile)) {
+    return false;
+  }
+  updateCachedProfiles(queryClient, queryKey, profiles => profiles.filter(isOtherProfile));
+  return true;
+}
+
+// Without a tile there is no reload: a count that fell would show a free member whose like it was.
+function removeLikeTile(queryClient, userId) {
+  if (removeCachedProfile(queryClient, QUERY_KEYS.likes, userId)) {
+    queryClient.invalidateQueries({ queryKey: QUERY_KEYS.likes });
+  }
+}
+
+/** Removes a member who is no longer available. A later load can list them again. */
+export function removeFromProfileLists(queryClient, userId) {
+  removeCachedProfile(queryClient, QUERY_KEYS.discovery, userId);
+  removeCachedProfile(queryClient, SWIPE_HISTORY_KEY, userId);
+  removeLikeTile(queryClient, userId);
+}
+
+/** Applies a swipe that the server has stored to Liked you and Your choices. */
+export function applyStoredSwipe(queryClient, { userId, action }) {
+  const otherListKey = [...SWIPE_HISTORY_KEY, action === 'pass' ? 'like' : 'pass'];
+  removeCachedProfile(queryClient, otherListKey, userId);
+  queryClient.invalidateQueries({ queryKey: SWIPE_HISTORY_KEY });
+  removeLikeTile(queryClient, userId);
+}
+
+/**
+ * Updates the Super Like star of each loaded card that is not in `swipedUserIds`, and removes those
+ * that are no longer candidates. Unlike a reload, it keeps the order of the cards.
+ */
+export async function refreshCandidateStatuses({ httpClient, queryClient }, swipedUserIds) {
+  const checkedProfiles = listCachedProfiles(queryClient, QUERY_KEYS.discovery)
+    .filter(profile => !swipedUserIds.has(profile.userId))
+    .slice(0, MAX_CANDIDATE_STATUS_COUNT);
+  const userIds = checkedProfiles.map(profile => profile.userId);
+  if (userIds.length === 0) {
+    return;
+  }
+
+  const { candidates } = (await httpClient.post('/discovery/status', { userIds })).data;
+  const findStatus = ({ userId }) => candidates.find(candidate => candidate.userId === userId);
+  const hasChanged = profile =>
+    findStatus(profile)?.hasSuperLikedViewer !== profile.hasSuperLikedViewer;
+  if (checkedProfiles.some(hasChanged)) {
+    updateCachedProfiles(queryClient, QUERY_KEYS.discovery, profiles =>
+      profiles
+        .filter(profile => findStatus(profile) || !userIds.includes(profile.userId))
+        .map(profile => ({ ...profile, ...findStatus(profile) })),
+    );
+  }
+}
