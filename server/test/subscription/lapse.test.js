@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
+import { CHECK_RENEWALS_JOB } from '../../src/features/subscription/renewals.js';
 import { unavailableReceiptVerifier } from '../../src/features/subscription/unavailableReceiptVerifier.js';
 import { getAccount } from '../support/clients.js';
 import { createSwipe, createWoman } from '../support/factories.js';
@@ -25,6 +26,11 @@ async function createExpiredMember(usage) {
   });
   server.clock.setTime('2030-03-12T12:01:00Z');
   return member;
+}
+
+/** Returns a fetchSubscription that reports `expiresAt` for the subscription of `userId`. */
+function createStoreAnswer({ userId }, expiresAt) {
+  return async id => ({ id, accountId: userId, expiresAt: new Date(expiresAt) });
 }
 
 describe('a lapse in the middle of a day', () => {
@@ -82,25 +88,124 @@ describe('a lapse in the middle of a day', () => {
 
   it('keeps Premium and the filters when the store reports a renewal', async testContext => {
     const member = await createExpiredMember();
-    testContext.mock.method(receiptVerifier, 'fetchSubscription', async id => ({
-      id,
-      accountId: member.userId,
-      expiresAt: new Date('2030-04-12T12:00:00Z'),
-    }));
+    const fetchRenewal = createStoreAnswer(member, '2030-04-12T12:00:00Z');
+    testContext.mock.method(receiptVerifier, 'fetchSubscription', fetchRenewal);
 
     const { user, preferences } = await getAccount(member);
 
     assert.equal(user.premiumUntil, '2030-04-12T12:00:00.000Z');
     assert.deepEqual(preferences.origins, ['SN']);
   });
+});
 
-  it('revokes Premium when the store cannot be reached', async testContext => {
+describe('a store that does not answer at renewal', () => {
+  const failRequest = unavailableReceiptVerifier.fetchSubscription;
+  const runRetryJob = ({ userId }) => CHECK_RENEWALS_JOB.handleJob(server.context, { userId });
+
+  /** Resolves to a member whose first check has failed, and to the mock of the store's request. */
+  async function startGracePeriod(testContext) {
     const member = await createExpiredMember();
-    const { fetchSubscription } = unavailableReceiptVerifier;
-    testContext.mock.method(receiptVerifier, 'fetchSubscription', fetchSubscription);
+    const { mock } = testContext.mock.method(receiptVerifier, 'fetchSubscription', failRequest);
+    await getAccount(member);
+    return { member, storeMock: mock };
+  }
 
-    const { user } = await getAccount(member);
+  it('leaves Premium and the filters for 24 hours', async testContext => {
+    const { member } = await startGracePeriod(testContext);
+    server.clock.advanceTime({ hours: 23, minutes: 59 });
 
-    assert.equal(user.isPremium, false);
+    const { user, preferences } = await getAccount(member);
+
+    assert.deepEqual([user.isPremium, preferences.origins], [true, ['SN']]);
+  });
+
+  it('ends Premium after 24 hours', async testContext => {
+    const { member } = await startGracePeriod(testContext);
+    server.clock.advanceTime({ hours: 24, minutes: 1 });
+
+    assert.equal((await getAccount(member)).user.isPremium, false);
+  });
+
+  it('leaves Premium to a member who returns a week after the expiry', async testContext => {
+    const member = await createExpiredMember();
+    testContext.mock.method(receiptVerifier, 'fetchSubscription', failRequest);
+    server.clock.advanceTime({ days: 7 });
+
+    assert.equal((await getAccount(member)).user.isPremium, true);
+  });
+
+  it('does not block Discover and Chats when it hangs', async testContext => {
+    const { http, getAccessToken } = await createExpiredMember();
+    await getAccessToken();
+    testContext.mock.method(receiptVerifier, 'fetchSubscription', () => new Promise(() => {}));
+
+    const [discovery, matches] = await Promise.all([http.get('/discovery'), http.get('/matches')]);
+
+    assert.deepEqual([discovery.status, matches.status], [200, 200]);
+  });
+
+  it('is not asked again by later requests', async testContext => {
+    const { member, storeMock } = await startGracePeriod(testContext);
+
+    await member.http.get('/discovery');
+
+    assert.equal(storeMock.callCount(), 1);
+  });
+
+  it('causes one retry job for parallel requests', async testContext => {
+    const member = await createExpiredMember();
+    await member.getAccessToken();
+    testContext.mock.method(receiptVerifier, 'fetchSubscription', failRequest);
+
+    await Promise.all([getAccount(member), getAccount(member), getAccount(member)]);
+
+    const statement = "SELECT name FROM pgboss.job WHERE data ->> 'userId' = $1";
+    const jobs = await server.database.queryRows(statement, [member.userId]);
+    assert.deepEqual(jobs, [{ name: 'check-renewals' }]);
+  });
+
+  it('fails the retry job, so that the queue runs it again', async testContext => {
+    const { member } = await startGracePeriod(testContext);
+
+    await assert.rejects(runRetryJob(member), /The store did not answer/);
+  });
+
+  it('extends Premium when the retry job finds a renewal', async testContext => {
+    const { member, storeMock } = await startGracePeriod(testContext);
+    storeMock.mockImplementation(createStoreAnswer(member, '2030-04-12T12:00:00Z'));
+
+    await runRetryJob(member);
+
+    assert.equal((await getAccount(member)).user.premiumUntil, '2030-04-12T12:00:00.000Z');
+  });
+
+  it('ends Premium when the retry job finds a lapse', async testContext => {
+    const { member, storeMock } = await startGracePeriod(testContext);
+    storeMock.mockImplementation(createStoreAnswer(member, '2030-03-12T12:00:00Z'));
+
+    await runRetryJob(member);
+
+    const { user, preferences } = await getAccount(member);
+    assert.deepEqual([user.isPremium, preferences.origins], [false, []]);
+  });
+
+  it('ends Premium when the app uploads the lapsed receipt', async testContext => {
+    const { member } = await startGracePeriod(testContext);
+
+    const response = await uploadReceipt(member, createReceipt(member, '2030-03-12T12:00:00Z'));
+
+    assert.equal(response.data.user.isPremium, false);
+  });
+
+  it('keeps a renewal that was uploaded during the check', async testContext => {
+    const { member, storeMock } = await startGracePeriod(testContext);
+    storeMock.mockImplementation(async () => {
+      await uploadReceipt(member, createReceipt(member, '2030-04-12T12:00:00Z'));
+      return null;
+    });
+
+    await runRetryJob(member);
+
+    assert.equal((await getAccount(member)).user.premiumUntil, '2030-04-12T12:00:00.000Z');
   });
 });

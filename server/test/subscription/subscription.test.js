@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
+import { checkRenewals } from '../../src/features/subscription/renewals.js';
+import { grantPremium } from '../../src/features/subscription/service.js';
 import { unavailableReceiptVerifier } from '../../src/features/subscription/unavailableReceiptVerifier.js';
 import { connectSocket, getAccount, waitForEvent } from '../support/clients.js';
 import { createMan } from '../support/factories.js';
@@ -136,5 +138,105 @@ describe('direct API calls by a free member', () => {
     const response = await swipeOnNewWoman(server, member, 'superlike', premiumFields);
 
     assert.equal(response.data.error.code, 'super_like_quota_exceeded');
+  });
+});
+
+describe('grantPremium', () => {
+  async function createGrantedMember(dayCount) {
+    const member = await createManWithUsage(server, { discoveriesUsed: 25 });
+    await grantPremium(server.context, member.userId, dayCount);
+    await member.http.patch('/me/preferences', { origins: ['SN'] });
+    return member;
+  }
+
+  async function getPremiumEndDate(member) {
+    return (await getAccount(member)).user.premiumUntil?.slice(0, 10);
+  }
+
+  function removeBilling(testContext) {
+    for (const [methodName, refuseRequest] of Object.entries(unavailableReceiptVerifier)) {
+      testContext.mock.method(receiptVerifier, methodName, refuseRequest);
+    }
+  }
+
+  it('removes the discovery limit without store billing', async testContext => {
+    removeBilling(testContext);
+    const member = await createGrantedMember(7);
+
+    const response = await swipeOnNewWoman(server, member, 'like');
+
+    assert.equal(response.data.quota.discoveriesUsed, 26);
+  });
+
+  it('ends after dayCount days, with no grace period', async testContext => {
+    const member = await createGrantedMember(7);
+    await uploadReceipt(member, 'dev:lapsed');
+    removeBilling(testContext);
+    server.clock.advanceTime({ days: 7, minutes: 1 });
+
+    const { user, preferences } = await getAccount(member);
+
+    assert.deepEqual([user.isPremium, preferences.origins], [false, []]);
+  });
+
+  it('survives the upload of a lapsed receipt, with the filters', async () => {
+    const member = await createGrantedMember(7);
+
+    const { user, preferences } = (await uploadReceipt(member, 'dev:lapsed')).data;
+
+    assert.deepEqual([user.isPremium, preferences.origins], [true, ['SN']]);
+  });
+
+  it('survives the refund of a longer subscription', async () => {
+    const member = await createGrantedMember(7);
+    await uploadReceipt(member, 'dev:premium');
+
+    await uploadReceipt(member, 'dev:lapsed');
+
+    assert.equal(await getPremiumEndDate(member), '2030-03-19');
+  });
+
+  it('survives a store check that finds a lapse', async () => {
+    const member = await createGrantedMember(7);
+    await uploadReceipt(member, createReceipt(member, '2030-03-13'));
+    server.clock.advanceTime({ days: 2 });
+
+    await checkRenewals(server.context, member.userId);
+
+    assert.equal(await getPremiumEndDate(member), '2030-03-19');
+  });
+
+  it('adds its days to an earlier grant', async () => {
+    const member = await createGrantedMember(7);
+
+    await grantPremium(server.context, member.userId, 3);
+
+    assert.equal(await getPremiumEndDate(member), '2030-03-22');
+  });
+
+  it('adds its days to a paid period', async () => {
+    const member = await createManWithUsage(server);
+    await uploadReceipt(member, createReceipt(member, '2030-03-20T12:00:00Z'));
+
+    await grantPremium(server.context, member.userId, 3);
+
+    assert.equal(await getPremiumEndDate(member), '2030-03-23');
+  });
+
+  for (const dayCount of [0, 1.5, 3651, NaN]) {
+    it(`refuses a dayCount of ${dayCount}`, async () => {
+      const { userId } = await createMan(server);
+
+      const grant = grantPremium(server.context, userId, dayCount);
+
+      await assert.rejects(grant, { code: 'validation_failed' });
+    });
+  }
+
+  it('refuses a deleted account', async () => {
+    const member = await createMan(server);
+    await member.http.delete('/me');
+
+    await assert.rejects(grantPremium(server.context, member.userId, 7), { code: 'not_found' });
   });
 });

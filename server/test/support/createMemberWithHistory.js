@@ -40,6 +40,7 @@ async function addOtherRows({ clock, database }, userId, otherUserId, texts) {
   const { firstName, profession, bio } = texts;
   const revision = { firstName, profession, bio, birthDate: '1998-03-01', gender: 'female' };
   const rows = [
+    ['cancelled_uploads', { userId, clientId: 'cancelled', createdAt: now }],
     ['daily_quotas', { userId, dateLocal: now }],
     ['moderation_decisions', { userId, decision: 'approve', createdAt: now }],
     [
