@@ -7,6 +7,8 @@ export const uploadFieldsSchema = object({
   clientId: createTokenSchema(MAX_CLIENT_ID_LENGTH).min(1, 'invalid'),
 });
 
+export const uploadIdSchema = uploadFieldsSchema.pick(['clientId']);
+
 export const photoOrderSchema = object({
   photoIds: createSetSchema(createIdSchema(), MAX_PHOTO_COUNT).required('required'),
 });

@@ -6,6 +6,7 @@ import { AccountLoadingScreen } from '../features/account/screens/AccountLoading
 import { ChatProvider } from '../features/chat/ChatProvider.jsx';
 import { NotificationProvider } from '../features/notifications/NotificationProvider.jsx';
 import { OnboardingScreen } from '../features/onboarding/screens/OnboardingScreen.jsx';
+import { useUploadCancellationSync } from '../features/photos/hooks/useUploadCancellations.js';
 import { DataExportScreen } from '../features/settings/screens/DataExportScreen.jsx';
 import { DeleteAccountScreen } from '../features/settings/screens/DeleteAccountScreen.jsx';
 import { SuspendedScreen } from '../features/settings/screens/SuspendedScreen.jsx';
@@ -29,6 +30,7 @@ function AccountStatusNavigator() {
   const status = useAccount(account => account.user.status);
   useAccountSync();
   useDeviceSettingsSync();
+  useUploadCancellationSync();
 
   if (status === 'onboarding') {
     return <RestrictedStack key={status} name="Onboarding" component={OnboardingScreen} />;

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
 import fc from 'fast-check';
-import { createMan, createWoman } from '../support/factories.js';
-import { listStoredFiles } from '../support/media.js';
+import { getAccount } from '../support/clients.js';
+import { createMan, createWoman, FIXTURE_RENDITIONS } from '../support/factories.js';
+import { listStoredFiles, uploadPhoto } from '../support/media.js';
 import { startTestServer } from '../support/startTestServer.js';
 
 const server = await startTestServer();
@@ -106,5 +107,68 @@ describe('DELETE /me/photos/:id', () => {
     await member.http.delete(`/me/photos/${member.photoIds[0]}`);
 
     assert.equal((await viewer.http.get(`/profiles/${member.userId}`)).status, 404);
+  });
+});
+
+describe('DELETE /me/uploads/:clientId', () => {
+  const sendUpload = member => uploadPhoto(member, FIXTURE_RENDITIONS.clear, { clientId: 'first' });
+  const cancelUpload = member => member.http.delete('/me/uploads/first');
+
+  async function listClientIds(member) {
+    return (await getAccount(member)).photos.map(photo => photo.clientId);
+  }
+
+  it('deletes the photo that the upload added', async () => {
+    const member = await createMemberWithPhotos(1);
+    await sendUpload(member);
+
+    await cancelUpload(member);
+
+    assert.deepEqual(await listClientIds(member), [null]);
+  });
+
+  it('refuses an upload that arrives after its cancellation, and keeps no file', async () => {
+    const member = await createMemberWithPhotos(1);
+    const expectedFiles = await listStoredFiles(server, member);
+    await cancelUpload(member);
+
+    const response = await sendUpload(member);
+
+    assert.deepEqual(response.data.error.fields, { clientId: 'invalid' });
+    assert.deepEqual(await listStoredFiles(server, member), expectedFiles);
+  });
+
+  it('leaves no photo when it runs in parallel with the upload', async () => {
+    const member = await createMemberWithPhotos(1);
+
+    await Promise.all([sendUpload(member), cancelUpload(member)]);
+
+    assert.deepEqual(await listClientIds(member), [null]);
+  });
+
+  it('can be repeated', async () => {
+    const member = await createMemberWithPhotos(1);
+    await cancelUpload(member);
+
+    assert.equal((await cancelUpload(member)).status, 204);
+  });
+
+  it("leaves another member's upload with the same clientId", async () => {
+    const member = await createMemberWithPhotos(1);
+    await sendUpload(member);
+
+    await cancelUpload(await createMan(server));
+
+    assert.deepEqual(await listClientIds(member), [null, 'first']);
+  });
+
+  it("keeps the member's only photo", async () => {
+    const member = await createMemberWithPhotos(1);
+    await sendUpload(member);
+    await member.http.delete(`/me/photos/${member.photoIds[0]}`);
+
+    const response = await cancelUpload(member);
+
+    assert.equal(response.data.error.code, 'last_photo_required');
   });
 });

@@ -6,6 +6,7 @@ import { QUERY_KEYS } from '../queryKeys.js';
  * an existing member: `{user: {isExample: false}}`. The fields under `photos` apply to each photo.
  */
 const ADDED_ACCOUNT_FIELDS = {
+  photos: { clientId: null },
   user: { requiresFemaleModerator: false },
   profile: {
     prompts: [],

@@ -22,5 +22,6 @@ async function* listExportEntries(database, userId) {
 export const photosFeature = {
   jobs: [{ name: SCREEN_PHOTO_JOB, handleJob: screenPhoto }],
   listExportEntries,
+  retentionRules: [{ tableName: 'cancelled_uploads', timeColumn: 'created_at', retentionDays: 1 }],
   storedFiles: { directory: 'photos', findStorageKeys: findPhotoStorageKeys },
 };

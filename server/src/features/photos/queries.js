@@ -1,5 +1,5 @@
 const OWN_PHOTO_COLUMNS = `
-  id, position, moderation, reject_reason, reject_note,
+  id, client_id, position, moderation, reject_reason, reject_note,
   can_view_clear_photo(user_id, user_id) AS is_clear`;
 
 export function findOwnPhotos(client, userId) {
@@ -41,6 +41,23 @@ export function findPhotoByClientId(client, { userId, clientId }) {
     `SELECT ${OWN_PHOTO_COLUMNS} FROM photos WHERE user_id = $1 AND client_id = $2`,
     [userId, clientId],
   );
+}
+
+export async function insertCancelledUpload(client, { userId, clientId, now }) {
+  await client.executeStatement(
+    `INSERT INTO cancelled_uploads (user_id, client_id, created_at)
+     VALUES ($1, $2, $3)
+     ON CONFLICT DO NOTHING`,
+    [userId, clientId, now],
+  );
+}
+
+export async function isUploadCancelled(client, { userId, clientId }) {
+  const row = await client.queryRow(
+    'SELECT FROM cancelled_uploads WHERE user_id = $1 AND client_id = $2',
+    [userId, clientId],
+  );
+  return Boolean(row);
 }
 
 export function findPhotoWithAccess(client, { photoId, viewerId }) {

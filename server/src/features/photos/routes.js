@@ -1,7 +1,7 @@
-import { photoOrderSchema } from '@wiama/common/schemas/photos.js';
+import { photoOrderSchema, uploadIdSchema } from '@wiama/common/schemas/photos.js';
 import { Router } from 'express';
 import { validateIdParameter, validateInput } from '../../http/validateInput.js';
-import { readPhoto, removePhoto, reorderPhotos } from './service.js';
+import { cancelUpload, readPhoto, removePhoto, reorderPhotos } from './service.js';
 
 export function createPhotosRouter(context, { getAccount }) {
   const router = Router();
@@ -24,6 +24,12 @@ export function createPhotosRouter(context, { getAccount }) {
   router.delete('/me/photos/:id', async (request, response) => {
     await removePhoto(context, request.user.id, validateIdParameter(request, 'id'));
     response.json(await getAccount(context, request.user.id));
+  });
+
+  router.delete('/me/uploads/:clientId', async (request, response) => {
+    const { clientId } = validateInput(uploadIdSchema, request.params);
+    await cancelUpload(context, request.user.id, clientId);
+    response.status(204).end();
   });
 
   return router;

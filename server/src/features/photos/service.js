@@ -16,7 +16,9 @@ import {
   findOwnPhotos,
   findPhotoByClientId,
   findPhotoWithAccess,
+  insertCancelledUpload,
   insertPhoto,
+  isUploadCancelled,
   updatePhotoPositions,
 } from './queries.js';
 import { SCREEN_PHOTO_JOB } from './screenPhoto.js';
@@ -49,6 +51,11 @@ function appendPhotoRow(context, newPhoto) {
     const existingPhoto = await findPhotoByClientId(transaction, newPhoto);
     if (existingPhoto) {
       return existingPhoto;
+    }
+    if (await isUploadCancelled(transaction, newPhoto)) {
+      throw new ApiError('validation_failed', 'The upload with this clientId was cancelled', {
+        clientId: 'invalid',
+      });
     }
     const photoCount = (await findOwnPhotos(transaction, userId)).length;
     if (photoCount >= MAX_PHOTO_COUNT) {
@@ -109,22 +116,37 @@ async function deleteOutdatedRejections(transaction, userId) {
  * Deletes a photo, and its files unless an open report shows them. After onboarding, a member keeps
  * at least one photo.
  */
+async function deleteOwnPhoto(context, transaction, userId, photoId) {
+  const photoIds = (await findOwnPhotos(transaction, userId)).map(photo => photo.id);
+  if (!photoIds.includes(photoId)) {
+    throw new ApiError('not_found', `Photo ${photoId} does not exist`);
+  }
+  const remainingPhotoIds = photoIds.filter(id => id !== photoId);
+  const user = await findUser(transaction, userId);
+  if (remainingPhotoIds.length === 0 && user.status !== 'onboarding') {
+    throw new ApiError('last_photo_required', `Photo ${photoId} is the member's only photo`);
+  }
+  const deletedPhoto = await deletePhoto(transaction, photoId);
+  await updatePhotoPositions(transaction, remainingPhotoIds);
+  await deleteOutdatedRejections(transaction, userId);
+  await runFeatureHooks(context, transaction, 'onPhotosChanged', userId);
+  emitAccountChanged(context, transaction, userId);
+  await discardUnreferencedPhotos(context, transaction, userId, [deletedPhoto]);
+}
+
 export async function removePhoto(context, userId, photoId) {
+  await runWithUserLocks(context.database, [userId], transaction =>
+    deleteOwnPhoto(context, transaction, userId, photoId),
+  );
+}
+
+/** Undoes the upload of `clientId`: deletes its photo, or refuses it if it arrives later. */
+export async function cancelUpload(context, userId, clientId) {
   await runWithUserLocks(context.database, [userId], async transaction => {
-    const photoIds = (await findOwnPhotos(transaction, userId)).map(photo => photo.id);
-    if (!photoIds.includes(photoId)) {
-      throw new ApiError('not_found', `Photo ${photoId} does not exist`);
+    await insertCancelledUpload(transaction, { userId, clientId, now: context.clock.now() });
+    const photo = await findPhotoByClientId(transaction, { userId, clientId });
+    if (photo) {
+      await deleteOwnPhoto(context, transaction, userId, photo.id);
     }
-    const remainingPhotoIds = photoIds.filter(id => id !== photoId);
-    const user = await findUser(transaction, userId);
-    if (remainingPhotoIds.length === 0 && user.status !== 'onboarding') {
-      throw new ApiError('last_photo_required', `Photo ${photoId} is the member's only photo`);
-    }
-    const deletedPhoto = await deletePhoto(transaction, photoId);
-    await updatePhotoPositions(transaction, remainingPhotoIds);
-    await deleteOutdatedRejections(transaction, userId);
-    await runFeatureHooks(context, transaction, 'onPhotosChanged', userId);
-    emitAccountChanged(context, transaction, userId);
-    await discardUnreferencedPhotos(context, transaction, userId, [deletedPhoto]);
   });
 }

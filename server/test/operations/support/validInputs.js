@@ -86,6 +86,7 @@ export function listRouteInputs({ member, partner, matchId, messageId }) {
     'GET /photos/:id': [image],
     'PUT /me/photos/order': [{ body: { photoIds: member.photoIds } }],
     'DELETE /me/photos/:id': [{ params: { id: member.photoIds[0] } }],
+    'DELETE /me/uploads/:clientId': [{ params: { clientId: '2' } }],
     'POST /me/selfie-challenge': [{}],
     'DELETE /me/face-matching-consent': [{}],
     'GET /discovery': [{ isPaged: true }],

@@ -26,7 +26,7 @@ function getUploadStatus(uploads) {
 export function PhotoEditor({ onUploadStatusChange }) {
   const { t } = useTranslation();
   const { photos, reorderPhotos } = usePhotoOrder();
-  const { uploads, startUploads, retryUpload, removeUpload } = usePhotoUploads();
+  const { uploads, startUploads, retryUpload, cancelUpload } = usePhotoUploads();
   const [sheet, setSheet] = useState(null);
 
   const uploadStatus = getUploadStatus(uploads);
@@ -50,7 +50,7 @@ export function PhotoEditor({ onUploadStatusChange }) {
         onSelect={photoId => setSheet({ name: 'menu', photoId })}
         onReorder={reorderPhotos}
         onRetryUpload={retryUpload}
-        onRemoveUpload={removeUpload}
+        onCancelUpload={cancelUpload}
       />
       {photos.length > 1 && (
         <AppText variant="secondary" color="textSecondary">

@@ -47,7 +47,7 @@ function DraggablePhoto({ photo, photoNumber, status, onPress }) {
 
 /** Six slots: the saved photos, which can be dragged, then the uploads, then empty slots. */
 export function PhotoGrid(props) {
-  const { photos, uploads, onAdd, onSelect, onReorder, onRetryUpload, onRemoveUpload } = props;
+  const { photos, uploads, onAdd, onSelect, onReorder, onRetryUpload, onCancelUpload } = props;
   const { haptics } = useServices();
   const isOnline = useIsOnline();
 
@@ -70,7 +70,7 @@ export function PhotoGrid(props) {
             upload={upload}
             photoNumber={photoNumber}
             onRetry={onRetryUpload}
-            onRemove={onRemoveUpload}
+            onCancel={onCancelUpload}
           />
         ) : (
           <AddPhotoTile isRepeated={isRepeated} onPress={onAdd} />
@@ -93,6 +93,8 @@ export function PhotoGrid(props) {
       rowGap={SPACING.s}
       data={createSlots(photos, uploads)}
       renderItem={renderSlot}
+      // Reanimated drops the last frame of an entering animation, which can leave a tile invisible.
+      itemEntering={null}
       sortEnabled={isOnline}
       onDragStart={() => haptics.playLightImpact()}
       onDragEnd={handleDragEnd}

@@ -2,14 +2,17 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { MemberPhoto } from '../../../components/MemberPhoto.jsx';
+import { Notice } from '../../../components/Notice.jsx';
 import { MenuSheet } from '../../../components/sheets/MenuSheet.jsx';
 import { SPACING } from '../../../constants/theme.js';
+import { useIsOnline } from '../../../services/deviceStatus.js';
 import { getPhotoStatus, movePhotoId } from '../photoRules.js';
 import { TILE_STYLE } from './tileStyle.js';
 
 /** The actions on `photo`, one of `photos`. They can produce every order that dragging can. */
 export function PhotoMenuSheet({ photo, photos, onReorder, onRemove, onClose }) {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const photoIndex = photos.indexOf(photo);
   const status = getPhotoStatus(photo, photos);
 
@@ -40,7 +43,7 @@ export function PhotoMenuSheet({ photo, photos, onReorder, onRemove, onClose }) 
   return (
     <MenuSheet
       title={t('photos.menu.title', { photoNumber: photoIndex + 1 })}
-      items={items}
+      items={items.map(item => ({ ...item, isDisabled: !isOnline }))}
       onClose={onClose}
     >
       <View style={styles.summary}>
@@ -49,6 +52,9 @@ export function PhotoMenuSheet({ photo, photos, onReorder, onRemove, onClose }) 
           {t(`photos.statusDescription.${status}`)}
         </AppText>
       </View>
+      {!isOnline && (
+        <Notice tone="neutral" iconName="cloud-offline" message={t('photos.menu.offline')} />
+      )}
     </MenuSheet>
   );
 }

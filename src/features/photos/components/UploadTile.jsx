@@ -50,7 +50,7 @@ function FailureOverlay({ error, photoNumber, onRetry }) {
 }
 
 /** A picked photo that is being uploaded, or whose upload failed. */
-export function UploadTile({ upload, photoNumber, onRetry, onRemove }) {
+export function UploadTile({ upload, photoNumber, onRetry, onCancel }) {
   const { t } = useTranslation();
   const { file, progress, error } = upload;
   return (
@@ -63,7 +63,7 @@ export function UploadTile({ upload, photoNumber, onRetry, onRemove }) {
       <TileButton
         iconName="close"
         label={t('photos.upload.cancel', { photoNumber })}
-        onPress={() => onRemove(upload)}
+        onPress={() => onCancel(upload)}
       />
     </MemberPhoto>
   );

@@ -1,6 +1,8 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useServices } from '../../../services/ServicesProvider.jsx';
+import { useAccount } from '../../account/api.js';
 import { useUploadPhoto } from '../api.js';
+import { useUploadCancellationQueue } from './useUploadCancellations.js';
 
 function createUpload(file, fileIndex) {
   return {
@@ -16,7 +18,12 @@ function createUpload(file, fileIndex) {
 /** Tracks the unfinished uploads. Unmounting cancels them and deletes their temporary files. */
 export function usePhotoUploads() {
   const { crashReporter, imagePicker } = useServices();
+  const photos = useAccount(account => account.photos);
+  const queueCancellation = useUploadCancellationQueue();
   const [uploads, setUploads] = useState([]);
+  // The account can show an upload's photo before its response arrives, or after it was lost.
+  const isStored = upload => photos.some(photo => photo.clientId === upload.clientId);
+  const unfinishedUploads = uploads.filter(upload => !isStored(upload));
 
   function updateUpload({ clientId }, changes) {
     setUploads(currentUploads =>
@@ -49,8 +56,16 @@ export function usePhotoUploads() {
     sendUpload(upload);
   }
 
-  const removeAllUploads = useEffectEvent(() => uploads.forEach(removeUpload));
-  useEffect(() => () => removeAllUploads(), []);
+  function cancelUpload(upload) {
+    removeUpload(upload);
+    queueCancellation(upload.clientId);
+  }
 
-  return { uploads, startUploads, retryUpload, removeUpload };
+  const removeStoredUploads = useEffectEvent(() => uploads.filter(isStored).forEach(removeUpload));
+  useEffect(() => removeStoredUploads(), [photos]);
+
+  const cancelAllUploads = useEffectEvent(() => unfinishedUploads.forEach(cancelUpload));
+  useEffect(() => () => cancelAllUploads(), []);
+
+  return { uploads: unfinishedUploads, startUploads, retryUpload, cancelUpload };
 }
