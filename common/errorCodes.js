@@ -6,6 +6,7 @@ export const ERROR_STATUS_BY_CODE = {
   onboarding_incomplete: 400,
   file_empty: 400,
   image_corrupt: 400,
+  image_too_small: 400,
   challenge_expired: 400,
   receipt_invalid: 400,
 

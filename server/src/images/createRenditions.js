@@ -1,9 +1,11 @@
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { ApiError } from '../http/ApiError.js';
+import { applyIccProfile } from './applyIccProfile.js';
 import { openImage } from './openImage.js';
 
 const CLEAR_MAX_SIZE = { width: 1200, height: 1600 };
+const MIN_SIDE_LENGTH = 150;
 // Six pixels are too few to hold facial features.
 const THUMBNAIL_SIZE = { width: 6, height: 8 };
 const BLURRED_SIZE = { width: 240, height: 320 };
@@ -18,12 +20,12 @@ sharp.cache(false);
 
 async function createClearRendition(upload) {
   try {
-    const image = await openImage(upload);
-    return await image
+    const { image, iccProfile } = await openImage(upload);
+    const resizedImage = image
       .resize({ ...CLEAR_MAX_SIZE, fit: 'inside', withoutEnlargement: true })
-      .flatten({ background: 'white' })
-      .jpeg({ quality: 85 })
-      .toBuffer();
+      .flatten({ background: 'white' });
+    const srgbImage = iccProfile ? await applyIccProfile(resizedImage, iccProfile) : resizedImage;
+    return await srgbImage.jpeg({ quality: 85 }).toBuffer();
   } catch (error) {
     if (error instanceof ApiError) {
       throw error;
@@ -31,6 +33,17 @@ async function createClearRendition(upload) {
     // libvips appends to one error log for all threads, so later lines can concern another upload.
     const [cause] = error.message.split('\n');
     throw new ApiError('image_corrupt', `The image cannot be decoded: ${cause}`);
+  }
+}
+
+// It measures the clear rendition, so that a long strip is refused too.
+async function assertMinimumSize(clearRendition) {
+  const { width, height } = await sharp(clearRendition).metadata();
+  if (Math.min(width, height) < MIN_SIDE_LENGTH) {
+    throw new ApiError(
+      'image_too_small',
+      `Each side must have at least ${MIN_SIDE_LENGTH} pixels after resizing, received ${width}x${height}`,
+    );
   }
 }
 
@@ -42,11 +55,12 @@ async function createBlurredRendition(clearRendition) {
 
 /**
  * Re-encodes the `upload` buffer as `{clear, blurred}`, both upright and without metadata. Throws
- * `file_empty`, `image_format_unsupported`, `image_too_large` or `image_corrupt`.
+ * `file_empty`, `image_format_unsupported`, `image_too_large`, `image_too_small` or `image_corrupt`.
  */
 export function createRenditions(upload) {
   return limitConcurrency(async () => {
     const clear = await createClearRendition(upload);
+    await assertMinimumSize(clear);
     return { clear, blurred: await createBlurredRendition(clear) };
   });
 }

@@ -38,10 +38,15 @@ async function openHeicImage(content) {
   const maxPixelCount = MAX_PIXEL_COUNT_BY_ENCODING.heic;
   const { width, height, pixels } = await heicWorkerPool.run({ content, maxPixelCount });
   assertPixelLimit({ width, height }, maxPixelCount);
-  return sharp(pixels, { raw: { width, height, channels: 4 } });
+  // sharp reads the header, which the decoder has accepted. Its own limits can refuse a tiled photo.
+  const { icc } = await sharp(content, { unlimited: true }).metadata();
+  return { image: sharp(pixels, { raw: { width, height, channels: 4 } }), iccProfile: icc };
 }
 
-/** Checks the format and dimensions of the `content` buffer, and resolves to a sharp pipeline. */
+/**
+ * Checks the format and dimensions of the `content` buffer, and resolves to `{image, iccProfile}`.
+ * `image` is a sharp pipeline, and `iccProfile` a colour profile that it does not apply by itself.
+ */
 export async function openImage(content) {
   if (content.length === 0) {
     throw new ApiError('file_empty', 'The file has 0 bytes');
@@ -61,5 +66,5 @@ export async function openImage(content) {
   const metadata = await image.metadata();
   const encoding = metadata.isProgressive ? 'progressive' : format;
   assertPixelLimit(metadata, MAX_PIXEL_COUNT_BY_ENCODING[encoding]);
-  return image;
+  return { image };
 }

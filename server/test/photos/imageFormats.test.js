@@ -70,7 +70,15 @@ function createHeicDeclaring(width, height, container = UPRIGHT_HEIC) {
   return content;
 }
 
+function createPng(width, height) {
+  return sharp({ create: { width, height, channels: 3, background: 'red' } })
+    .png()
+    .toBuffer();
+}
+
 const REFUSED_FILES = {
+  'a 1x1 photo': [await createPng(1, 1), 400, 'image_too_small'],
+  'a 6000x200 strip': [await createPng(6000, 200), 400, 'image_too_small'],
   'truncated.jpg': [await readPhotoFixture('truncated.jpg'), 400, 'image_corrupt'],
   'svg-named-as.jpg': [await readPhotoFixture('svg-named-as.jpg'), 415, 'image_format_unsupported'],
   'a TIFF file': [await sharp(UPRIGHT_JPEG).tiff().toBuffer(), 415, 'image_format_unsupported'],
@@ -91,6 +99,20 @@ const REFUSED_FILES = {
 };
 
 describe('accepted photos', () => {
+  it('keeps the colours of a Display P3 HEIC', async () => {
+    // The fixture's four bands in sRGB. Read without its profile, they are off by up to 28.
+    const expectedValues = [200, 60, 50, 60, 160, 80, 224, 172, 140, 50, 80, 190];
+
+    const downloadedImage = await uploadAndDownload(await readPhotoFixture('display-p3.heic'));
+
+    const values = await sharp(downloadedImage)
+      .resize(1, 4, { fit: 'fill', kernel: 'nearest' })
+      .raw()
+      .toBuffer();
+    const errors = expectedValues.map((value, index) => Math.abs(value - values[index]));
+    assert.ok(Math.max(...errors) <= 3, `Received ${[...values]}`);
+  });
+
   for (const fileName of [
     'upright.jpg',
     'orientation-6.jpg',
