@@ -1,13 +1,17 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
+import { createSearchKey } from '@wiama/common/text.js';
 import { importCities } from '../../src/features/cities/importCities.js';
-import { createWoman } from '../support/factories.js';
-import { startTestServer } from '../support/startTestServer.js';
+import { readGeoNamesCities } from '../../src/features/cities/sources/readGeoNamesCities.js';
+import { createMan, createMatch, createWoman } from '../support/factories.js';
+import { startUpgradedServer } from '../support/startUpgradedServer.js';
 
-const server = await startTestServer();
+// The database of 1.0.0 already holds cities, which the upgrade must replace.
+const server = await startUpgradedServer();
 after(() => server.close());
 await Promise.all([importCities(server.database), importCities(server.database)]);
-const memberInFrance = await createWoman(server);
+const memberInFrance = await createWoman(server, { user: { locale: 'en' } });
+const frenchSpeaker = await createMan(server, { user: { locale: 'fr' } });
 
 async function searchCities(query, member = memberInFrance) {
   return (await member.http.get('/cities', { params: { query } })).data.cities;
@@ -22,7 +26,7 @@ describe('importCities', () => {
   it('stores each city once for two concurrent callers', async () => {
     const { count } = await server.database.queryRow('SELECT count(*) FROM cities');
 
-    assert.equal(count, 130_362);
+    assert.equal(count, 192_585);
   });
 });
 
@@ -38,6 +42,46 @@ describe('GET /cities', () => {
     ['Ste Foy les Lyon', 'Sainte-Foy-lès-Lyon', 'FR'],
     ['İstanbul', 'Istanbul', 'TR'],
     ['stras', 'Strasbourg', 'FR'],
+    ['Fort de France', 'Fort-de-France', 'MQ'],
+
+    ['Lyon, France', 'Lyon', 'FR'],
+    ['Lyon Fra', 'Lyon', 'FR'],
+    ['Lyon 3ème', 'Lyon', 'FR'],
+    ['Roubaix 59100', 'Roubaix', 'FR'],
+    ['59100', 'Roubaix', 'FR'],
+    ['1030 Schaerbeek', 'Schaerbeek', 'BE'],
+    ['Saint-Denis 93', 'Saint-Denis', 'FR'],
+    ['Saint-Denis (974)', 'Saint-Denis', 'RE'],
+    ['Saint-Denis, La Réunion', 'Saint-Denis', 'RE'],
+    ['Aulnay 93', 'Aulnay-sous-Bois', 'FR'],
+    ['Villeneuve, Val-de-Marne', 'Villeneuve-Saint-Georges', 'FR'],
+    ['Paris 18', 'Paris', 'FR'],
+    ['paris18', 'Paris', 'FR'],
+    ['Paris 18e arrondissement', 'Paris', 'FR'],
+    ['Marseille 11', 'Marseille', 'FR'],
+    ['Mamoudzou, France', 'Mamoudzou', 'YT'],
+    ['Paris, TX', 'Paris', 'US'],
+    ['Atlanta, Georgia', 'Atlanta', 'US'],
+    ['London Ontario', 'London', 'CA'],
+    ['London E1 6AN, UK', 'London', 'GB'],
+    ['Tripoli Liban', 'Tripoli', 'LB'],
+    ['طرابلس، لبنان', 'Tripoli', 'LB'],
+
+    ['Courneuve', 'La Courneuve', 'FR'],
+    ['Blanc-Mesnil', 'Le Blanc-Mesnil', 'FR'],
+    ['Mecque', 'Mecca', 'SA'],
+    ['Jadida', 'El Jadida', 'MA'],
+    ['Bel Abbes', 'Sidi Bel Abbès', 'DZ'],
+    ['طنجه', 'Tangier', 'MA'],
+    ['القاهره', 'Cairo', 'EG'],
+    ['اسكندريه', 'Alexandria', 'EG'],
+
+    ['Schaerbeek', 'Schaerbeek', 'BE'],
+    ['Molenbeek', 'Molenbeek-Saint-Jean', 'BE'],
+    ['Ixelles', 'Ixelles', 'BE'],
+    ['Évry-Courcouronnes', 'Évry-Courcouronnes', 'FR'],
+    ['Cherbourg-en-Cotentin', 'Cherbourg-en-Cotentin', 'FR'],
+    ['Giverny', 'Giverny', 'FR'],
   ]) {
     it(`lists ${expectedName} first for "${query}"`, async () => {
       const [city] = await searchCities(query);
@@ -45,6 +89,21 @@ describe('GET /cities', () => {
       assert.deepEqual([city.name, city.countryCode], [expectedName, expectedCountryCode]);
     });
   }
+
+  it('lists only the cities of a named country', async () => {
+    const cities = await searchCities('Saint, Belgique');
+
+    assert.deepEqual([...new Set(cities.map(city => city.countryCode))], ['BE']);
+  });
+
+  it('lists a city that two sources share once', async () => {
+    const cities = await searchCities('Roubaix');
+
+    assert.deepEqual(
+      cities.map(city => city.id),
+      [2982681],
+    );
+  });
 
   it("prefers the country of the member's time zone before a location is saved", async () => {
     const member = await createWoman(server, {
@@ -69,7 +128,7 @@ describe('GET /cities', () => {
     assert.equal(city.shownTown, 'Saint-Étienne');
   });
 
-  for (const query of ['%%', '__', '\\', 'l', '🌙🌙', 'zzzzzz']) {
+  for (const query of ['%%', '__', '\\', 'l', '🌙🌙', 'zzzzzz', 'Villen zzz', 'Roubaix, Maroc']) {
     it(`returns no city for "${query}"`, async () => {
       assert.deepEqual(await searchCities(query), []);
     });
@@ -105,6 +164,33 @@ describe('the location of a profile', () => {
     });
   }
 
+  for (const [country, lat, lng, expectedCity] of [
+    ['Canada', 42.3149, -83.0364, 'Windsor'],
+    ['the United States', 42.34, -83.05, 'Detroit'],
+    ['France', 46.333, 6.058, 'Annemasse'],
+    ['Algeria', 35.082, -2.204, 'Nedroma'],
+    ['Germany', 48.573, 7.815, 'Kehl'],
+    ['Morocco', 35.87, -5.36, 'Fnidek'],
+  ]) {
+    it(`shows a town in ${country} for a position on its side of a border`, async () => {
+      assert.equal((await saveLocation({ lat, lng })).city, expectedCity);
+    });
+  }
+
+  it('shows a town of the same country for a chosen village by a border', async () => {
+    const [village] = await searchCities('Ferney-Voltaire');
+
+    assert.equal((await saveLocation({ cityId: village.id })).city, 'Annemasse');
+  });
+
+  it('shows a town abroad for a country that has none', async () => {
+    assert.equal((await saveLocation({ lat: 47.141, lng: 9.521 })).city, 'Feldkirch');
+  });
+
+  it('accepts a city id of 1.0.0', async () => {
+    assert.equal((await saveLocation({ cityId: 2980916 })).city, 'Saint-Denis');
+  });
+
   it("takes a chosen village's snapped coordinates and the nearest town's name", async () => {
     const [village] = await searchCities('Saint-Galmier');
 
@@ -117,5 +203,54 @@ describe('the location of a profile', () => {
     const [town] = await searchCities('Saint-Ouen');
 
     assert.equal((await saveLocation({ cityId: town.id })).city, 'Saint-Ouen');
+  });
+});
+
+describe('the name of a town', () => {
+  const brussels = { city: 'Brussels', countryCode: 'BE' };
+
+  for (const name of ['Bruxelles', 'Londres', 'Alger', 'La Mecque', 'Anvers']) {
+    it(`is ${name} in a French speaker's search`, async () => {
+      const [city] = await searchCities(name, frenchSpeaker);
+
+      assert.deepEqual([city.name, city.shownTown], [name, name]);
+    });
+  }
+
+  it("is English in an English speaker's search", async () => {
+    const [city] = await searchCities('Genève');
+
+    assert.equal(city.name, 'Geneva');
+  });
+
+  it("follows the reader's language on a stored profile", async () => {
+    const member = await createWoman(server, { user: { locale: 'en' }, profile: brussels });
+    await createMatch(server, member, frenchSpeaker);
+
+    const { data: profile } = await frenchSpeaker.http.get(`/profiles/${member.userId}`);
+
+    assert.equal(profile.city, 'Bruxelles');
+  });
+
+  it("follows a change of language on the member's own profile", async () => {
+    const member = await createWoman(server, { user: { locale: 'en' }, profile: brussels });
+
+    const { data: account } = await member.http.patch('/me', { locale: 'fr' });
+
+    assert.equal(account.profile.city, 'Bruxelles');
+  });
+
+  it("is translated only to one of GeoNames' spellings of that town", async () => {
+    const cities = (await readGeoNamesCities()).filter(city => city.population >= 20_000);
+    const translations = await server.database.queryRows('TABLE city_translations');
+
+    const unknownNames = translations.flatMap(({ countryCode, name, frenchName, englishName }) => {
+      const knownKeys = cities
+        .filter(city => city.name === name && city.countryCode === countryCode)
+        .flatMap(city => [name, ...city.alternateNames].map(createSearchKey));
+      return [frenchName, englishName].filter(text => !knownKeys.includes(createSearchKey(text)));
+    });
+
+    assert.deepEqual(unknownNames, []);
   });
 });

@@ -1,33 +1,56 @@
-import { createSearchKey } from './createSearchKey.js';
+import { createSearchKey, listSuffixKeys } from '@wiama/common/text.js';
 import {
+  findCityTranslations,
   hasCities,
   insertCities,
   insertCityNames,
   lockCities,
   vacuumCities,
 } from './importQueries.js';
-import { readCityBatches } from './readCityBatches.js';
+import { readCities } from './sources/readCities.js';
 
-// GeoNames lists some villages with a population of 0.
+const BATCH_SIZE = 10_000;
+// Some places have a population of 0.
 const MIN_WEIGHT = 1000;
-const MAIN_NAME_WEIGHT_FACTOR = 20;
+const SHOWN_NAME_WEIGHT_FACTOR = 20;
+// From this size, a later word of the name finds the city too: "Ascq", "Bel Abbès".
+const MIN_SUFFIX_POPULATION = 20_000;
+const ARTICLE_PATTERN = /^(?:(?:les?|la|the|el|al)[ -]|l['’]|ال)/i;
 
-function listCityNames({ id, name, alternateNames, countryCode, population }) {
+function listSearchKeys(names) {
+  const spellings = new Set([...names, ...names.map(name => name.replace(ARTICLE_PATTERN, ''))]);
+  return [...spellings].map(createSearchKey);
+}
+
+function listCityNames(city, translatedNames = []) {
+  const { id, name, alternateNames, countryCode, regionCode, population } = city;
   const weight = Math.max(population, MIN_WEIGHT);
-  const mainKey = createSearchKey(name);
-  const searchKeys = new Set([mainKey, ...alternateNames.map(createSearchKey)]);
+  const shownKeys = listSearchKeys([name, ...translatedNames]);
+  const searchKeys = new Set([
+    ...shownKeys,
+    ...listSearchKeys(alternateNames.filter(alternateName => alternateName !== name)),
+    ...(population >= MIN_SUFFIX_POPULATION ? listSuffixKeys(name) : []),
+  ]);
   return [...searchKeys].map(searchKey => ({
     searchKey,
     cityId: id,
     countryCode,
-    weight: searchKey === mainKey ? weight * MAIN_NAME_WEIGHT_FACTOR : weight,
+    regionCode,
+    weight: shownKeys.includes(searchKey) ? weight * SHOWN_NAME_WEIGHT_FACTOR : weight,
   }));
 }
 
-/** Stores `cities`, as readCityBatches yields them, with the search keys of their names. */
+/** Stores `cities`, as readCities returns them, with the search keys of their names. */
 export async function storeCities(client, cities) {
+  const getKey = ({ countryCode, name }) => `${countryCode} ${name}`;
+  const translations = await findCityTranslations(client);
+  const translatedNamesByKey = new Map(translations.map(row => [getKey(row), row.translatedNames]));
+
   await insertCities(client, cities);
-  await insertCityNames(client, cities.flatMap(listCityNames));
+  await insertCityNames(
+    client,
+    cities.flatMap(city => listCityNames(city, translatedNamesByKey.get(getKey(city)))),
+  );
 }
 
 /** Fills the city tables if they are empty. Concurrent callers wait for the first one. */
@@ -37,8 +60,9 @@ export async function importCities(database) {
     if (await hasCities(transaction)) {
       return;
     }
-    for await (const cities of readCityBatches()) {
-      await storeCities(transaction, cities);
+    const cities = await readCities();
+    for (let startIndex = 0; startIndex < cities.length; startIndex += BATCH_SIZE) {
+      await storeCities(transaction, cities.slice(startIndex, startIndex + BATCH_SIZE));
     }
     transaction.runAfterCommit(() => vacuumCities(database));
   });

@@ -11,6 +11,13 @@ export async function hasCities(client) {
   return (await client.queryRow('SELECT FROM cities LIMIT 1')) !== null;
 }
 
+export function findCityTranslations(client) {
+  return client.queryRows(
+    `SELECT country_code, name, ARRAY[french_name, english_name] AS translated_names
+     FROM city_translations`,
+  );
+}
+
 export async function insertCities(client, cities) {
   await client.executeStatement(
     `INSERT INTO cities (id, name, country_code, state_code, time_zone, lat, lng, population)
@@ -32,9 +39,9 @@ export async function insertCities(client, cities) {
 
 export async function insertCityNames(client, cityNames) {
   await client.executeStatement(
-    `INSERT INTO city_names (search_key, city_id, country_code, weight)
-     SELECT * FROM unnest($1::text[], $2::integer[], $3::text[], $4::integer[])`,
-    listColumns(cityNames, ['searchKey', 'cityId', 'countryCode', 'weight']),
+    `INSERT INTO city_names (search_key, city_id, country_code, region_code, weight)
+     SELECT * FROM unnest($1::text[], $2::integer[], $3::text[], $4::text[], $5::integer[])`,
+    listColumns(cityNames, ['searchKey', 'cityId', 'countryCode', 'regionCode', 'weight']),
   );
 }
 

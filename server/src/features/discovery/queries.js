@@ -77,7 +77,10 @@ export function findProfiles(client, { viewerId, userIds, today }) {
     {
       name: 'findProfiles',
       text: `
-        SELECT profile.user_id, profile.first_name, profile.gender, profile.city,
+        SELECT profile.user_id, profile.first_name, profile.gender,
+               translate_city_name(
+                 profile.city, profile.country_code, (SELECT locale FROM users WHERE id = $1)
+               ) AS city,
                profile.profession, profile.bio, profile.education, profile.languages,
                profile.origins, profile.family_status, profile.practice_level, profile.prayer,
                profile.diet, profile.marriage_timeline, profile.priorities,

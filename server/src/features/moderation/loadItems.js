@@ -27,7 +27,7 @@ export async function loadItems({ clock, database }, entries, moderatorId) {
   const userIds = entries.map(entry => entry.userId);
   const [detailsById, membersById, approvalsById] = await Promise.all([
     loadDetails(database, entries, moderatorId).then(indexById),
-    findMemberSummaries(database, { userIds, now: clock.now() }).then(indexById),
+    findMemberSummaries(database, { userIds, moderatorId, now: clock.now() }).then(indexById),
     findApprovals(database, userIds).then(indexById),
   ]);
   return (

@@ -15,7 +15,8 @@ export function findOwnProfile(client, userId) {
                     profile.head_covering, profile.smoking, profile.children_status,
                     profile.height_cm, profile.education, profile.languages, profile.origins,
                     profile.family_status, profile.practice_level, profile.prayer, profile.diet,
-                    profile.marriage_timeline, profile.priorities, profile.lat, profile.lng, profile.city,
+                    profile.marriage_timeline, profile.priorities, profile.lat, profile.lng,
+                    translate_city_name(profile.city, profile.country_code, users.locale) AS city,
                     profile.verification, profile.moderation,
                     EXISTS (SELECT FROM hidden_profiles WHERE user_id = $1)
                       AS is_hidden_by_moderator,
