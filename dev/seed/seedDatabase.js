@@ -4,7 +4,7 @@ import { generateMembers } from './generateMembers.js';
 import { insertMember } from './insertMember.js';
 import { describeLoginMembers } from './loginMembers.js';
 import { seedActivity } from './seedActivity.js';
-import { APPLICANT_COUNT, seedModerationQueue } from './seedModerationQueue.js';
+import { APPLICANT_COUNT, seedDecisions, seedModerationQueue } from './seedModerationQueue.js';
 
 async function seedMember(context, member) {
   const { subject, profile, photoCount } = member;
@@ -32,6 +32,7 @@ export async function seedDatabase(context) {
       userId,
       candidates.map(candidate => candidate.userId),
     );
+    await seedDecisions(context, userId);
   }
 
   const [reporterId, targetUserId] = members.slice(-2).map(member => member.userId);

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { subDays } from 'date-fns/subDays';
 import { subHours } from 'date-fns/subHours';
 import { createReport } from '../../server/src/features/safety/reports.js';
 import { writeRenditions } from '../../server/src/images/imageFiles.js';
@@ -13,6 +14,18 @@ const SELFIE_RESULTS = [
   { allowsFaceMatching: true, faceMatchScore: 0.58, detectedPose: 'turn_left' },
 ];
 
+const DECISIONS = [
+  { queue: 'photos', contentType: 'photo', decision: 'approve' },
+  { queue: 'profiles', contentType: 'profile', decision: 'approve' },
+  {
+    queue: 'photos',
+    contentType: 'photo',
+    decision: 'reject',
+    reason: 'low_quality',
+    note: 'Too dark to see your face. Try one in daylight.',
+  },
+];
+
 export const APPLICANT_COUNT = SELFIE_RESULTS.length;
 
 async function seedApplicant(context, member, selfieResult, createdAt) {
@@ -20,6 +33,7 @@ async function seedApplicant(context, member, selfieResult, createdAt) {
   const [photo, frontFrame, poseFrame] = await createPortraitPhotos(member.subject, gender, 3);
   const { userId } = await insertMember(context, {
     ...member,
+    user: { ...member.user, requiresFemaleModerator: gender === 'female' },
     profile: { ...member.profile, verification: 'pending', moderation: 'pending' },
     photos: [{ ...photo, moderation: 'pending', createdAt }],
   });
@@ -33,6 +47,14 @@ async function seedApplicant(context, member, selfieResult, createdAt) {
   await writeRenditions(context.storage, poseStorageKey, poseFrame.renditions);
   const selfie = { id, userId, frontStorageKey, poseStorageKey, pose: 'turn_left', createdAt };
   await insertRow(context.database, 'selfies', { ...selfie, ...selfieResult });
+}
+
+/** Gives `userId` a few past decisions, one a day. */
+export async function seedDecisions({ clock, database }, userId) {
+  for (const [index, decision] of DECISIONS.entries()) {
+    const createdAt = subDays(clock.now(), index + 1);
+    await insertRow(database, 'moderation_decisions', { ...decision, userId, createdAt });
+  }
 }
 
 /** Queues the photo, profile and selfie of each of `applicants`, and one member's report. */

@@ -19,6 +19,7 @@ import {
   failRequests,
   goOffline,
   goOnline,
+  hideNotificationBanners,
   pressButton,
   waitForText,
 } from '../support/pageActions.js';
@@ -173,6 +174,7 @@ export const moderationScenes = {
   async 'Moderation decisions'({ server, openApp, locale, t, captureScreen }) {
     const member = await createHiddenMember(server, await createModerator(server), TEXTS[locale]);
     const page = await openApp(member);
+    await hideNotificationBanners(page);
 
     await openTab(page, t, 'MyProfile');
     await captureScreen(page, 'profile-hidden', t('profile.visibility.correctionNeeded.action'));

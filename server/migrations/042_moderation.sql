@@ -1,6 +1,7 @@
 ALTER TABLE users ADD COLUMN requires_female_moderator boolean NOT NULL DEFAULT false;
 
 CREATE INDEX users_moderators ON users (id) WHERE role = 'moderator';
+CREATE INDEX swipes_matched ON swipes (from_user, to_user) WHERE was_matched;
 
 -- What a decision was about, as its member reads it. A suspension and a reinstatement are about the
 -- account.
@@ -60,15 +61,14 @@ CREATE VIEW moderator_conflicts AS
 SELECT moderator.subject_hash AS moderator_subject_hash, member.subject_hash AS member_subject_hash
 FROM users moderator
 JOIN users account USING (subject_hash)
-CROSS JOIN LATERAL (
-  SELECT other_user_id FROM match_sides WHERE user_id = account.id
-  UNION ALL
-  SELECT blocked_id FROM blocks WHERE blocker_id = account.id
-  UNION ALL
-  SELECT target_user_id FROM reports WHERE reporter_id = account.id
-) related (user_id)
-JOIN users member ON member.id = related.user_id
+JOIN swipes ON swipes.from_user = account.id AND swipes.was_matched
+JOIN users member ON member.id = swipes.to_user
 WHERE moderator.role = 'moderator'
+UNION ALL
+-- A report stores a block too.
+SELECT blocker_subject_hash, blocked_subject_hash
+FROM blocks
+WHERE blocker_subject_hash IN (SELECT subject_hash FROM users WHERE role = 'moderator')
 UNION ALL
 SELECT moderator_subject_hash, member_subject_hash FROM retained_conflicts;
 
@@ -83,9 +83,8 @@ BEGIN
 END
 $$;
 
--- One trigger for each deletion that can remove a conflict: a purge, an expiry and an unblock.
+-- One trigger for each deletion that can remove a conflict: a purge and an unblock.
 CREATE TRIGGER retain_conflicts BEFORE DELETE ON users EXECUTE FUNCTION retain_conflicts();
-CREATE TRIGGER retain_conflicts BEFORE DELETE ON matches EXECUTE FUNCTION retain_conflicts();
 CREATE TRIGGER retain_conflicts BEFORE DELETE ON blocks EXECUTE FUNCTION retain_conflicts();
 
 -- The allow-list of moderators who may review a member. Queues, counts, claims, images, decisions
@@ -120,7 +119,8 @@ FROM (
   FROM photos
   UNION ALL
   SELECT 'profiles', id, user_id, status = 'pending', get_label_priority(labels), created_at,
-         EXISTS (SELECT FROM hidden_profiles WHERE user_id = revision.user_id)
+         -- OFFSET 0 keeps this one key lookup for each item, instead of a scan of every profile.
+         EXISTS (SELECT FROM hidden_profiles WHERE user_id = revision.user_id OFFSET 0)
   FROM profile_revisions revision
   UNION ALL
   SELECT 'selfies', id, user_id, status = 'pending', get_label_priority(failed_checks), created_at,

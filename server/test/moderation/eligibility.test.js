@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
+import { updateUserRole } from '../../src/features/moderation/queries.js';
 import { deleteExpiredRows } from '../../src/features/settings/cleanupService.js';
 import { purgeDeletedAccounts } from '../../src/features/settings/deletionService.js';
 import { getAccount } from '../support/clients.js';
@@ -31,6 +32,7 @@ const femaleModerator = await createModerator(server);
 after(() => server.close());
 
 const createMaleModerator = () => createMan(server, { user: { role: 'moderator' } });
+const grantModeratorRole = ({ userId }) => updateUserRole(server.database, userId, 'moderator');
 const blockMember = (blocker, { userId }) => blocker.http.post('/blocks', { blockedId: userId });
 
 async function getMediaStatus(moderator, mediaId) {
@@ -101,9 +103,7 @@ for (const [cause, createConflict] of [
       const { moderator, member } = await createPair();
 
       const nextAccount = await recreateAccount(moderator);
-      await server.database.executeStatement("UPDATE users SET role = 'moderator' WHERE id = $1", [
-        nextAccount.userId,
-      ]);
+      await grantModeratorRole(nextAccount);
 
       assert.deepEqual(await getAccessToNewPhoto(nextAccount, member), NO_ACCESS);
     });
@@ -131,13 +131,26 @@ describe('a conflict of interest', () => {
     assert.equal(await getMediaStatus(moderator, member.photoIds[0]), 404);
   });
 
-  it('remains after the ended match is deleted', async () => {
-    const [moderator, member] = await Promise.all([createMaleModerator(), createWoman(server)]);
-    await member.http.delete(`/matches/${await createMatch(server, moderator, member)}`);
-
+  it('arises from a match that was deleted before the role was granted', async () => {
+    const { woman, man, matchId } = await createMatchedPair(server);
+    await woman.http.delete(`/matches/${matchId}`);
     await runRetentionJobs();
 
-    assert.deepEqual(await getAccessToNewPhoto(moderator, member), NO_ACCESS);
+    await grantModeratorRole(man);
+
+    assert.deepEqual(await getAccessToNewPhoto(man, woman), NO_ACCESS);
+  });
+
+  it("hides the member's suspension, and prevents its end", async () => {
+    const [moderator, member] = await Promise.all([createMaleModerator(), createWoman(server)]);
+    await createMatch(server, moderator, member);
+    const selfieId = await insertSelfie(server, member);
+    await postDecision(femaleModerator, 'selfies', selfieId, { decision: 'suspend' });
+
+    const { suspensions } = (await moderator.http.get('/moderation/suspensions')).data;
+    const { status } = await moderator.http.delete(`/moderation/suspensions/${member.userId}`);
+
+    assert.deepEqual([suspensions, status], [[], 404]);
   });
 
   it('remains after the moderator unblocks the member', async () => {

@@ -12,9 +12,11 @@ export function listReviewSteps(decidedItems, claimedItems) {
     : claimedItems[0].member.approvedQueues.filter(
         queue => SINGLE_ITEM_QUEUES.includes(queue) && !queues.includes(queue),
       );
+  // A decision on a report is about its content, so "rejected" would mean that it was upheld.
+  const decidedSubmissions = decidedItems.filter(item => item.queue !== 'reports');
   return [
     ...earlierQueues.map(queue => ({ queue, status: 'approved' })),
-    ...decidedItems.map(({ queue, position, decision }) => ({
+    ...decidedSubmissions.map(({ queue, position, decision }) => ({
       queue,
       position,
       status: decision === 'approve' ? 'approved' : 'rejected',

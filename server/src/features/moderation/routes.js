@@ -74,7 +74,7 @@ export function createModerationRouter(context) {
 
   router.get('/moderation/suspensions', async (request, response) => {
     const sortKey = decodeCursor(request.query.cursor, timeSortKeySchema);
-    response.json(await listSuspensions(context, sortKey));
+    response.json(await listSuspensions(context, request.user.id, sortKey));
   });
 
   router.delete('/moderation/suspensions/:userId', async (request, response) => {

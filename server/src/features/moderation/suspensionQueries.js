@@ -15,6 +15,15 @@ export function markSubjectSuspended(client, { userId, reason, note, now }) {
   );
 }
 
+export async function isEligibleModerator(client, { moderatorId, userId }) {
+  const row = await client.queryRow(
+    `SELECT FROM users, get_eligible_moderators(users.subject_hash, false)
+     WHERE users.id = $2 AND moderator_id = $1`,
+    [moderatorId, userId],
+  );
+  return row !== null;
+}
+
 /** Resolves to the number of reinstated accounts. */
 export function markSubjectReinstated(client, userId) {
   return client.executeStatement(
@@ -37,7 +46,7 @@ export function markSubjectReinstated(client, userId) {
 }
 
 /** One row for each sign-in subject: its latest account, under the last name that it had. */
-export function findSuspensions(client, { sortKey, limit }) {
+export function findSuspensions(client, { moderatorId, sortKey, limit }) {
   return client.queryRows(
     `SELECT users.id AS user_id, users.suspended_at,
             users.suspension_reason AS reason, users.suspension_note AS note,
@@ -51,9 +60,10 @@ export function findSuspensions(client, { sortKey, limit }) {
      FROM users
      WHERE users.suspended_at IS NOT NULL
        AND users.id = (SELECT id FROM get_latest_account(users.id))
+       AND $4 IN (SELECT moderator_id FROM get_eligible_moderators(users.subject_hash, false))
        AND ($1::timestamptz IS NULL OR (users.suspended_at, users.id) < ($1, $2))
      ORDER BY users.suspended_at DESC, users.id DESC
      LIMIT $3`,
-    [sortKey?.time, sortKey?.id, limit],
+    [sortKey?.time, sortKey?.id, limit, moderatorId],
   );
 }

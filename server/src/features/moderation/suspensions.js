@@ -6,6 +6,7 @@ import { findSubjectUserIds } from '../users/queries.js';
 import { insertAuditEntry } from './queries.js';
 import {
   findSuspensions,
+  isEligibleModerator,
   markSubjectReinstated,
   markSubjectSuspended,
 } from './suspensionQueries.js';
@@ -24,7 +25,8 @@ export async function suspendSubject(context, transaction, { userId, reason, not
 export async function reinstateSubject({ clock, database }, { moderatorId, userId }) {
   const subjectUserIds = await findSubjectUserIds(database, userId);
   await runWithUserLocks(database, subjectUserIds, async transaction => {
-    if ((await markSubjectReinstated(transaction, userId)) === 0) {
+    const isEligible = await isEligibleModerator(transaction, { moderatorId, userId });
+    if (!isEligible || (await markSubjectReinstated(transaction, userId)) === 0) {
       throw new ApiError('not_found', `No suspended member has the id ${userId}`);
     }
     const createdAt = clock.now();
@@ -32,9 +34,9 @@ export async function reinstateSubject({ clock, database }, { moderatorId, userI
   });
 }
 
-export async function listSuspensions({ database }, sortKey) {
+export async function listSuspensions({ database }, moderatorId, sortKey) {
   const { rows, nextCursor } = createPage(
-    await findSuspensions(database, { sortKey, limit: PAGE_SIZE + 1 }),
+    await findSuspensions(database, { moderatorId, sortKey, limit: PAGE_SIZE + 1 }),
     PAGE_SIZE,
     suspension => ({ time: suspension.suspendedAt, id: suspension.userId }),
   );

@@ -43,10 +43,10 @@ function ItemSummary({ item, name }) {
   const { t } = useTranslation();
   const history = describeHistory(item);
   return (
-    <AppText variant="secondary" color="textSecondary">
+    <AppText variant="caption" color="textSecondary">
       {item.publishesMember && `${t('moderation.publishesMember', { name })} `}
       <AppText
-        variant={history ? 'secondaryBold' : 'secondary'}
+        variant={history ? 'captionBold' : 'caption'}
         color={history ? 'warning' : 'textSecondary'}
       >
         {history || t('moderation.history.none')}

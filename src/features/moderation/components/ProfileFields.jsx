@@ -6,7 +6,8 @@ import { DetailSection } from './DetailSection.jsx';
 import { QuotedText } from './QuotedText.jsx';
 import { getReviewedAnswers } from '@wiama/common/reviewedAnswers.js';
 
-const ONE_LINE_FIELDS = ['firstName', 'profession', 'birthDate', 'gender', 'seekingGender'];
+const CHOICE_FIELDS = ['birthDate', 'gender', 'seekingGender'];
+const ONE_LINE_FIELDS = ['firstName', 'profession', ...CHOICE_FIELDS];
 
 function getAnswers(values) {
   return { ...getReviewedAnswers(values), seekingGender: values.seekingGender };
@@ -44,9 +45,10 @@ function ProfileField({ field, value, previousValue }) {
 export function ProfileFields({ values, previousValues }) {
   const answers = getAnswers(values);
   const previousAnswers = getAnswers(previousValues ?? values);
-  const fields = [
-    ...new Set([...ONE_LINE_FIELDS, ...Object.keys({ ...answers, ...previousAnswers })]),
-  ].filter(field => (answers[field] ?? previousAnswers[field]) !== undefined);
+  const textFields = Object.keys({ ...answers, ...previousAnswers }).filter(
+    field => !CHOICE_FIELDS.includes(field),
+  );
+  const fields = [...textFields, ...CHOICE_FIELDS.filter(field => field in values)];
   const isChanged = field => previousAnswers[field] !== answers[field];
   return [...fields.filter(isChanged), ...fields.filter(field => !isChanged(field))].map(field => (
     <ProfileField

@@ -19,6 +19,11 @@ export function SelfieDetails({ item }) {
   return (
     <>
       <LabelBadges labels={item.failedChecks} />
+      <DetailRow
+        label={t('faceMatch')}
+        value={t(getFaceMatchKey(item), { score: item.faceMatchScore })}
+        color={item.allowsFaceMatching ? 'warning' : 'text'}
+      />
       <PhotoPaneRow>
         <PhotoPane
           photos={[frontFrame, poseFrame]}
@@ -27,11 +32,6 @@ export function SelfieDetails({ item }) {
         />
         {photos.length > 0 && <PhotoPane photos={photos} />}
       </PhotoPaneRow>
-      <DetailRow
-        label={t('faceMatch')}
-        value={t(getFaceMatchKey(item), { score: item.faceMatchScore })}
-        color={item.allowsFaceMatching ? 'warning' : 'text'}
-      />
       <DetailRow label={t('poseAsked')} value={t(`poses.${pose}`)} />
       {detectedPose && (
         <DetailRow
