@@ -59,6 +59,7 @@ export const ADVANCED_FILTERS = [
 
 export const SWIPE_ACTIONS = ['like', 'pass', 'superlike'];
 export const REACTION_EMOJIS = ['❤️', '🤲', '😊', '😂', '👍', '😢'];
+export const UNMATCH_MESSAGE_IDS = ['not_compatible', 'not_ready', 'met_someone'];
 export const SELFIE_POSES = ['turn_left', 'turn_right'];
 
 export const REPORT_CONTEXTS = ['profile', 'photo', 'message'];

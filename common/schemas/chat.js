@@ -1,5 +1,5 @@
 import { object } from 'yup';
-import { REACTION_EMOJIS } from '../enums.js';
+import { REACTION_EMOJIS, UNMATCH_MESSAGE_IDS } from '../enums.js';
 import { MAX_CLIENT_ID_LENGTH, MAX_MESSAGE_LENGTH } from '../limits.js';
 import {
   createEnumSchema,
@@ -16,7 +16,9 @@ export const messageBodySchema = createTextSchema(MAX_MESSAGE_LENGTH).required('
 
 export const newMessageSchema = object({
   matchId: createIdSchema().required('required'),
+  type: createEnumSchema(['text']),
   body: messageBodySchema,
+  replyToId: createIdSchema().nullable(),
   clientId: createTextSchema(MAX_CLIENT_ID_LENGTH).required('required'),
 });
 
@@ -41,4 +43,8 @@ export const messagePageSchema = object({
     'invalid',
     (afterVersion, { parent }) => afterVersion === undefined || parent.beforeSequence === undefined,
   ),
+});
+
+export const unmatchSchema = object({
+  unmatchMessageId: createEnumSchema(UNMATCH_MESSAGE_IDS).nullable(),
 });

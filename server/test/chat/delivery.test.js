@@ -35,14 +35,35 @@ function injectFault(faultName) {
   return isInjected;
 }
 
-async function runRandomActions(phone, matchId) {
+async function pickSentMessage(phone) {
+  return pickItem(await phone.fetchRecords('messages', Q.where('status', 'sent')));
+}
+
+/** Queues `body`, sometimes as a reply, and resolves to what the server must store. */
+async function writeMessage(phone, matchId, body) {
+  const quotedMessage = getNextFloat() < 0.15 ? await pickSentMessage(phone) : undefined;
+  if (quotedMessage) {
+    await phone.getClient().saveDraftReply(matchId, quotedMessage.id);
+  }
+  await phone.getClient().sendMessage(matchId, body);
+  return { body, replyToId: quotedMessage?.serverId ?? null };
+}
+
+async function runRandomActions(server, phone, matchId) {
   const [chat] = await phone.fetchRecords('chats');
   if (chat.unreadCount > 0 && getNextFloat() < 0.1) {
-    await phone.getClient().markChatRead(matchId);
+    const seenSequence = chat.lastMessage.sequence - pickItem([0, 0, 3]);
+    await phone.getClient().markChatRead(matchId, seenSequence);
   }
   if (chat.lastMessage && getNextFloat() < 0.05) {
-    const message = pickItem(await phone.fetchRecords('messages', Q.where('status', 'sent')));
+    const message = await pickSentMessage(phone);
     await phone.getClient().setReaction(message.id, pickItem([...REACTION_EMOJIS, null]));
+  }
+  if (chat.lastMessage && getNextFloat() < 0.03) {
+    const { serverId } = await pickSentMessage(phone);
+    await server.database.runTransaction(transaction =>
+      removeMessage(server.context, transaction, serverId),
+    );
   }
   if (injectFault('disconnection')) {
     phone.reconnectSocket();
@@ -79,16 +100,14 @@ describe('1,000 messages from three phones through lost packets, disconnections 
     const { woman, man, matchId } = await createMatchedPair(server);
     for (const member of [woman, man, await signInMember(server, man.subject)]) {
       const phone = await startUnreliableChatClient(server, member, injectFault);
-      phones.push({ ...phone, member, writtenBodies: [] });
+      phones.push({ ...phone, member, writtenMessages: [] });
     }
     await waitForPhones(phones, hasServerVersion);
 
     for (let messageIndex = 0; messageIndex < MESSAGE_COUNT; messageIndex += 1) {
       const phone = pickItem(phones);
-      const body = `Message ${messageIndex}`;
-      phone.writtenBodies.push(body);
-      await phone.getClient().sendMessage(matchId, body);
-      await runRandomActions(pickItem(phones), matchId);
+      phone.writtenMessages.push(await writeMessage(phone, matchId, `Message ${messageIndex}`));
+      await runRandomActions(server, pickItem(phones), matchId);
     }
 
     await waitForPhones(phones, hasEmptyQueue);
@@ -106,20 +125,32 @@ describe('1,000 messages from three phones through lost packets, disconnections 
     assert.deepEqual(Object.keys(faultCounts).sort(), Object.keys(FAULT_PERCENTAGES).sort());
   });
 
-  it("stores each phone's messages once, in the order written", () => {
-    const storedBodies = serverMessages.map(message => message.body);
+  it("stores each phone's messages and replies once, in the order written", async () => {
+    const storedMessages = await server.database.queryRows(
+      'SELECT body, reply_to_id FROM messages ORDER BY sequence',
+    );
 
-    assert.equal(storedBodies.length, 1000);
-    for (const { writtenBodies } of phones) {
+    assert.equal(storedMessages.length, 1000);
+    for (const { writtenMessages } of phones) {
+      const writtenBodies = new Set(writtenMessages.map(message => message.body));
       assert.deepEqual(
-        storedBodies.filter(body => writtenBodies.includes(body)),
-        writtenBodies,
+        storedMessages.filter(message => writtenBodies.has(message.body)),
+        writtenMessages,
       );
     }
   });
 
-  it("converges on the server's messages, order and reactions on every phone", async () => {
-    const getContent = ({ sequence, body, reactions }) => ({ sequence, body, reactions });
+  it('includes a quotation of a removed message', () => {
+    assert.ok(serverMessages.some(message => message.replyTo?.isRemoved));
+  });
+
+  it("converges on the server's messages, quotations and reactions on every phone", async () => {
+    const getContent = ({ sequence, body, replyTo, reactions }) => ({
+      sequence,
+      body,
+      quotedBody: replyTo?.body,
+      reactions,
+    });
 
     for (const phone of phones) {
       const records = await phone.fetchRecords('messages', Q.sortBy('sequence'));

@@ -1,9 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
-import { removeMessage } from '../../src/features/chat/removeMessage.js';
 import { addMessage, createConnectedPair, fillChat, getMessagePage } from '../support/chat.js';
 import { connectSocket, waitForEvent } from '../support/clients.js';
-import { createMatchedPair, signInMember } from '../support/factories.js';
+import { createMatch, createMatchedPair, createWoman, signInMember } from '../support/factories.js';
 import { startTestServer } from '../support/startTestServer.js';
 
 const server = await startTestServer();
@@ -56,6 +55,14 @@ describe('message:send', () => {
       assert.equal((await getMessagePage(woman, matchId)).messages[0].body, body);
     });
   }
+
+  it('refuses a type that only the server writes', async () => {
+    const { manSocket, matchId } = await createConnectedPair(server);
+
+    const { error } = await emitMessage(manSocket, matchId, { type: 'guardian_added' });
+
+    assert.deepEqual(error.fields, { type: 'invalid' });
+  });
 
   it("ignores the sender's clock", async () => {
     const { manSocket, matchId } = await createConnectedPair(server);
@@ -131,6 +138,34 @@ describe('message:send', () => {
   });
 });
 
+describe('message:send with replyToId', () => {
+  it('delivers the quotation', async () => {
+    const { woman, manSocket, womanSocket, matchId } = await createConnectedPair(server);
+    const { id } = await emitMessage(womanSocket, matchId, { body: 'Where do you live?' });
+    const delivery = waitForEvent(womanSocket, 'message:new');
+
+    await emitMessage(manSocket, matchId, { replyToId: id });
+
+    assert.deepEqual((await delivery).replyTo, {
+      id,
+      senderId: woman.userId,
+      sequence: 1,
+      isRemoved: false,
+      body: 'Where do you live?',
+    });
+  });
+
+  it("refuses a message of the sender's other chat", async () => {
+    const { man, manSocket, matchId } = await createConnectedPair(server);
+    const otherMatchId = await createMatch(server, man, await createWoman(server));
+    const { id } = await addMessage(server, man, otherMatchId);
+
+    const { error } = await emitMessage(manSocket, matchId, { replyToId: id });
+
+    assert.equal(error.code, 'not_found');
+  });
+});
+
 describe('GET /matches/:id/messages', () => {
   async function getPageSummary(messageCount, params) {
     const { woman, man, matchId } = await createMatchedPair(server);
@@ -178,33 +213,4 @@ describe('GET /matches/:id/messages', () => {
       assert.equal(error.code, 'validation_failed');
     });
   }
-});
-
-describe('removeMessage', () => {
-  function runRemoval(messageId) {
-    return server.database.runTransaction(transaction =>
-      removeMessage(server.context, transaction, messageId),
-    );
-  }
-
-  it('sends the message again without its text', async () => {
-    const { man, womanSocket, matchId } = await createConnectedPair(server);
-    const { id } = await addMessage(server, man, matchId);
-    const update = waitForEvent(womanSocket, 'message:updated');
-
-    await runRemoval(id);
-
-    const { body, isRemoved } = await update;
-    assert.deepEqual({ body, isRemoved }, { body: '', isRemoved: true });
-  });
-
-  it('is recovered through afterVersion', async () => {
-    const { woman, man, matchId } = await createMatchedPair(server);
-    const { id, version } = await addMessage(server, man, matchId);
-
-    await runRemoval(id);
-
-    const { messages } = await getMessagePage(woman, matchId, { afterVersion: version });
-    assert.equal(messages[0].isRemoved, true);
-  });
 });

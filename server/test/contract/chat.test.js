@@ -4,11 +4,14 @@ import {
   createMatchPage,
   createMessage,
   createMessagePage,
+  createQuotation,
   createReaction,
   createReadReceipt,
+  UNMATCH_MESSAGE,
 } from '../../../test/fixtures/chat.js';
 import { assertSameShape } from '../support/assertSameShape.js';
-import { addMessage, createConnectedPair, getMessagePage } from '../support/chat.js';
+import { addMessage, addReply, createConnectedPair, getMessagePage } from '../support/chat.js';
+import { createMatchedPair } from '../support/factories.js';
 import { startTestServer } from '../support/startTestServer.js';
 
 const server = await startTestServer();
@@ -42,6 +45,22 @@ describe('chat fixtures', () => {
     const ack = await manSocket.emitWithAck('message:send', payload);
 
     assertSameShape(createMessage({ flagged: true, labels: ['phone_number'] }), ack);
+  });
+
+  it('match a quotation', async () => {
+    const reply = await addReply(server, man, await addMessage(server, woman, matchId));
+
+    assertSameShape(createQuotation(createMessage()), reply.replyTo);
+  });
+
+  it('match GET /me/unmatch-messages', async () => {
+    const pair = await createMatchedPair(server);
+    const data = { unmatchMessageId: 'not_ready' };
+    await pair.woman.http.delete(`/matches/${pair.matchId}`, { data });
+
+    const response = await pair.man.http.get('/me/unmatch-messages');
+
+    assertSameShape({ unmatchMessages: [UNMATCH_MESSAGE] }, response.data);
   });
 
   it('match a read message', async () => {

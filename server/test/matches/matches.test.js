@@ -54,6 +54,17 @@ describe('GET /matches', () => {
     assert.equal(match.lastMessage.body, 'Second');
   });
 
+  it('puts readSequence just before the first unread message', async () => {
+    const { woman, man, matchId } = await createMatchedPair(server);
+    for (const sender of [woman, woman, man, woman, man]) {
+      await addMessage(server, sender, matchId);
+    }
+
+    const [match] = await getMatches(woman);
+
+    assert.equal(match.readSequence, 2);
+  });
+
   it('pages 51 matches without losing one that gets a message between the pages', async () => {
     const man = await createMan(server);
     const matchIds = await Promise.all(

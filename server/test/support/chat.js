@@ -18,6 +18,13 @@ export function addMessage(server, sender, matchId, body = 'Assalamu alaikum') {
   return sendMessage(server.context, sender.userId, { matchId, body, clientId: randomUUID() });
 }
 
+/** Like addMessage, for a reply to `quotedMessage`. */
+export function addReply(server, sender, quotedMessage, body = 'Wa alaikum salam') {
+  const { id: replyToId, matchId } = quotedMessage;
+  const clientId = randomUUID();
+  return sendMessage(server.context, sender.userId, { matchId, body, clientId, replyToId });
+}
+
 /** Fills an empty chat with `messageCount` unread messages: "Message 1", "Message 2" and so on. */
 export async function fillChat(server, sender, matchId, messageCount) {
   await server.database.executeStatement(

@@ -11,7 +11,7 @@ function findChatsWithSentMessages(client, userId) {
 
 function findSentMessageRecords(client, { matchId, userId }) {
   return client.queryRows(
-    `SELECT id, body, is_removed, created_at
+    `SELECT id, type, body, reply_to_id, is_removed, created_at
      FROM messages
      WHERE match_id = $1 AND sender_id = $2
      ORDER BY sequence`,

@@ -2,7 +2,7 @@
 const MESSAGE_COLUMNS = `
   message.id, message.match_id, message.sender_id, message.client_id, message.sequence,
   message.version, message.created_at, message.read_at, message.is_removed, message.labels,
-  cardinality(message.labels) > 0 AS flagged,
+  message.type, cardinality(message.labels) > 0 AS flagged,
   CASE WHEN message.is_removed THEN '' ELSE message.body END AS body,
   (
     SELECT coalesce(
@@ -10,7 +10,16 @@ const MESSAGE_COLUMNS = `
     )
     FROM reactions
     WHERE message_id = message.id
-  ) AS reactions`;
+  ) AS reactions,
+  (
+    SELECT json_build_object(
+      'id', quoted.id, 'senderId', quoted.sender_id, 'sequence', quoted.sequence,
+      'isRemoved', quoted.is_removed,
+      'body', CASE WHEN quoted.is_removed THEN '' ELSE quoted.body END
+    )
+    FROM messages quoted
+    WHERE quoted.id = message.reply_to_id
+  ) AS reply_to`;
 
 /** Returns `{otherUserId, version, unreadCount}`, or null unless `userId` is in the active match. */
 export function findChat(client, { matchId, userId }) {
@@ -48,7 +57,8 @@ export function lockChat(transaction, { matchId, userId }) {
  * Returns the message with `recipient`, or null if the sender is not in the active match or has
  * already used `clientId` there.
  */
-export function insertMessage(client, { matchId, senderId, clientId, body, labels, createdAt }) {
+export function insertMessage(client, values) {
+  const { matchId, senderId, clientId, body, labels, createdAt, type, replyToId } = values;
   return client.queryRow({
     name: 'insertMessage',
     text: `
@@ -64,13 +74,14 @@ export function insertMessage(client, { matchId, senderId, clientId, body, label
         RETURNING matches.version, matches.last_sequence, side.other_user_id
       ), message AS (
         INSERT INTO messages
-          (match_id, sender_id, client_id, sequence, version, body, labels, created_at)
-        SELECT $1, $2, $3, last_sequence, version, $4, $5, $6 FROM chat
+          (match_id, sender_id, client_id, sequence, version, body, labels, created_at, type,
+           reply_to_id)
+        SELECT $1, $2, $3, last_sequence, version, $4, $5, $6, $7, $8 FROM chat
         RETURNING *
       )
       SELECT ${MESSAGE_COLUMNS}, recipient
       FROM message, chat, get_recipient(chat.other_user_id, $6)`,
-    values: [matchId, senderId, clientId, body, labels, createdAt],
+    values: [matchId, senderId, clientId, body, labels, createdAt, type, replyToId],
   });
 }
 
@@ -90,6 +101,14 @@ export function findMessage(client, messageId) {
   return client.queryRow(`SELECT ${MESSAGE_COLUMNS} FROM messages message WHERE id = $1`, [
     messageId,
   ]);
+}
+
+export async function findReplyIds(client, messageId) {
+  const replies = await client.queryRows(
+    'SELECT id FROM messages WHERE reply_to_id = $1 ORDER BY sequence',
+    [messageId],
+  );
+  return replies.map(reply => reply.id);
 }
 
 /** Returns the last message of each of `matches` that has one. */

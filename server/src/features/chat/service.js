@@ -32,10 +32,22 @@ function requireRow(row, parameterName) {
   return row;
 }
 
-function insertFlaggedMessage(context, values) {
-  return runWithUserLocks(context.database, [values.senderId], async transaction => {
+async function requireChatMessage(client, { matchId, messageId }, parameterName) {
+  const message = await findMessage(client, messageId);
+  return requireRow(message?.matchId === matchId ? message : null, parameterName);
+}
+
+/** Inserts a reply or a flagged message, each of which needs more than one statement. */
+function insertMessageInTransaction(context, values) {
+  const { matchId, senderId, replyToId } = values;
+  return runWithUserLocks(context.database, [senderId], async transaction => {
+    if (replyToId) {
+      // With the lock taken first, the insert's snapshot includes a concurrent removal.
+      requireRow(await lockChat(transaction, { matchId, userId: senderId }), 'matchId');
+      await requireChatMessage(transaction, { matchId, messageId: replyToId }, 'replyToId');
+    }
     const message = await insertMessage(transaction, values);
-    if (message) {
+    if (message?.flagged) {
       await createSystemReport(context, transaction, message);
     }
     return message;
@@ -44,8 +56,8 @@ function insertFlaggedMessage(context, values) {
 
 async function storeMessage(context, values) {
   try {
-    return values.labels.length > 0
-      ? await insertFlaggedMessage(context, values)
+    return values.replyToId || values.labels.length > 0
+      ? await insertMessageInTransaction(context, values)
       : await insertMessage(context.database, values);
   } catch (error) {
     // A concurrent send of the same clientId committed first.
@@ -57,12 +69,14 @@ async function storeMessage(context, values) {
 }
 
 /** Stores and broadcasts a message. A repeated `clientId` broadcasts the stored message again. */
-export async function sendMessage(context, userId, { matchId, body, clientId }) {
+export async function sendMessage(context, userId, { matchId, body, clientId, replyToId }) {
   const { clock, database, realtime } = context;
   const messageKey = { matchId, senderId: userId, clientId };
   const newMessage = await storeMessage(context, {
     ...messageKey,
+    type: 'text',
     body,
+    replyToId,
     labels: screenText(body),
     createdAt: clock.now(),
   });
@@ -80,11 +94,7 @@ export async function sendMessage(context, userId, { matchId, body, clientId }) 
 export function markMessagesRead({ clock, database, realtime }, userId, { matchId, upToId }) {
   return database.runTransaction(async transaction => {
     const chat = requireRow(await lockChat(transaction, { matchId, userId }), 'matchId');
-    const lastReadMessage = await findMessage(transaction, upToId);
-    const { sequence } = requireRow(
-      lastReadMessage?.matchId === matchId ? lastReadMessage : null,
-      'upToId',
-    );
+    const { sequence } = await requireChatMessage(transaction, { matchId, messageId: upToId }, 'upToId');
     const readRange = {
       matchId,
       upToSequence: sequence,

@@ -1,13 +1,15 @@
 import { ENDED_MATCH_RETENTION_DAYS } from '@wiama/common/limits.js';
 import { emitMatchesHidden, endAllMatches } from './service.js';
+import { dropUnmatchMessages } from './unmatchMessageQueries.js';
 
 /** The status is omitted, because it would distinguish an unmatch from a block or a suspension. */
 function findMatchRecords(client, userId) {
   return client.queryRows(
     `SELECT side.match_id AS id, side.other_user_id, side.matched_at AS created_at,
-            active_side.match_id IS NOT NULL AS is_active
+            active_side.match_id IS NOT NULL AS is_active, sent.unmatch_message_id
      FROM match_sides side
      LEFT JOIN active_match_sides active_side USING (match_id, user_id)
+     LEFT JOIN unmatch_messages sent ON sent.match_id = side.match_id AND sent.sender_id = $1
      WHERE side.user_id = $1
      ORDER BY side.matched_at`,
     [userId],
@@ -24,6 +26,12 @@ export const matchesFeature = {
   retentionRules: [
     { tableName: 'matches', timeColumn: 'ended_at', retentionDays: ENDED_MATCH_RETENTION_DAYS },
   ],
-  onUserSuspended: emitMatchesHidden,
-  onUserDeleted: endAllMatches,
+  async onUserSuspended(context, transaction, userId) {
+    await emitMatchesHidden(context, transaction, userId);
+    await dropUnmatchMessages(transaction, { userId });
+  },
+  async onUserDeleted(context, transaction, userId) {
+    await endAllMatches(context, transaction, userId);
+    await dropUnmatchMessages(transaction, { userId });
+  },
 };

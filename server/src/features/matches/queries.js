@@ -3,6 +3,10 @@ const SELECT_MATCHES = `
   SELECT matches.id, matches.created_at, matches.version, matches.last_sequence,
     side.other_user_id, other_profile.first_name, other_profile.gender,
     count_unread_messages(side.match_id, side.other_user_id) AS unread_count,
+    (
+      SELECT coalesce(min(sequence) - 1, matches.last_sequence) FROM unread_messages
+      WHERE match_id = side.match_id AND sender_id = side.other_user_id
+    ) AS read_sequence,
     ARRAY(
       SELECT priority FROM unnest(own_profile.priorities) priority
       WHERE priority = ANY (other_profile.priorities)

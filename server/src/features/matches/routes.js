@@ -1,8 +1,10 @@
+import { unmatchSchema } from '@wiama/common/schemas/chat.js';
 import { Router } from 'express';
 import { decodeCursor } from '../../http/pagination.js';
 import { timeSortKeySchema } from '../../http/timeSortKeySchema.js';
-import { validateIdParameter } from '../../http/validateInput.js';
+import { validateIdParameter, validateInput } from '../../http/validateInput.js';
 import { listMatches, unmatchMember } from './service.js';
+import { findPendingUnmatchMessages, markUnmatchMessageSeen } from './unmatchMessageQueries.js';
 
 export function createMatchesRouter(context) {
   const router = Router();
@@ -13,7 +15,20 @@ export function createMatchesRouter(context) {
   });
 
   router.delete('/matches/:id', async (request, response) => {
-    await unmatchMember(context, request.user.id, validateIdParameter(request, 'id'));
+    const matchId = validateIdParameter(request, 'id');
+    const { unmatchMessageId } = validateInput(unmatchSchema, request.body);
+    await unmatchMember(context, request.user.id, { matchId, unmatchMessageId });
+    response.status(204).end();
+  });
+
+  router.get('/me/unmatch-messages', async (request, response) => {
+    const unmatchMessages = await findPendingUnmatchMessages(context.database, request.user.id);
+    response.json({ unmatchMessages });
+  });
+
+  router.put('/me/unmatch-messages/:matchId/seen', async (request, response) => {
+    const matchId = validateIdParameter(request, 'matchId');
+    await markUnmatchMessageSeen(context.database, { matchId, recipientId: request.user.id });
     response.status(204).end();
   });
 

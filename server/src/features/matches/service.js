@@ -14,6 +14,7 @@ import {
   insertMatch,
   markMatchEnded,
 } from './queries.js';
+import { dropUnmatchMessages, insertUnmatchMessage } from './unmatchMessageQueries.js';
 
 const MATCH_PAGE_SIZE = 50;
 
@@ -30,6 +31,7 @@ function formatMatch(row, lastMessages) {
     sharedPriorities: row.sharedPriorities,
     version: row.version,
     unreadCount: row.unreadCount,
+    readSequence: row.readSequence,
     lastMessage: lastMessages.find(message => message.matchId === row.id) ?? null,
   };
 }
@@ -85,7 +87,10 @@ export async function createMatch(context, transaction, { userId, otherUserId })
   return notifyNewMatch(context, transaction, { userId, otherUserId });
 }
 
-/** Ends the active match of two locked members, if any. `status` is 'unmatched' or 'blocked'. */
+/**
+ * Ends the active match of two locked members, and returns whether there was one. `status` is
+ * 'unmatched', or 'blocked', which also drops the message of an earlier unmatch.
+ */
 export async function endMatch(context, transaction, { userId, otherUserId, status }) {
   const endedAt = context.clock.now();
   const match = await markMatchEnded(transaction, { userId, otherUserId, status, endedAt });
@@ -96,7 +101,10 @@ export async function endMatch(context, transaction, { userId, otherUserId, stat
       matchId: match.id,
       userIds: [userId, otherUserId],
     });
+  } else if (status === 'blocked') {
+    await dropUnmatchMessages(transaction, { userId, otherUserId });
   }
+  return match !== null;
 }
 
 /** Ends every match of a locked member whose account is being deleted. */
@@ -113,14 +121,26 @@ export async function emitMatchesHidden(context, transaction, userId) {
   }
 }
 
-/** Succeeds again for a match that has already ended, so that a lost response can be retried. */
-export async function unmatchMember(context, userId, matchId) {
+/**
+ * Succeeds again for a match that has already ended, so that a lost response can be retried. Only
+ * the request that ends the match stores its `unmatchMessageId`.
+ */
+export async function unmatchMember(context, userId, { matchId, unmatchMessageId }) {
   const side = await findMatchSide(context.database, { matchId, userId });
   if (!side) {
     throw new ApiError('not_found', `The member has no match ${matchId}`);
   }
-  const { otherUserId } = side;
-  await runWithUserLocks(context.database, [userId, otherUserId], transaction =>
-    endMatch(context, transaction, { userId, otherUserId, status: 'unmatched' }),
-  );
+  const pair = { userId, otherUserId: side.otherUserId };
+  await runWithUserLocks(context.database, Object.values(pair), async transaction => {
+    const wasActive = await endMatch(context, transaction, { ...pair, status: 'unmatched' });
+    if (wasActive && unmatchMessageId) {
+      await insertUnmatchMessage(transaction, {
+        matchId,
+        senderId: userId,
+        recipientId: side.otherUserId,
+        unmatchMessageId,
+        createdAt: context.clock.now(),
+      });
+    }
+  });
 }

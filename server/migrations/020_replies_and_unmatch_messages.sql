@@ -1,0 +1,33 @@
+ALTER TABLE messages
+  -- Every type has a readable body, which an app shows if it does not know the type.
+  ADD COLUMN type text NOT NULL DEFAULT 'text'
+    CHECK (type IN ('text', 'guardian_contact', 'guardian_added', 'guardian_removed')),
+  ADD COLUMN reply_to_id uuid REFERENCES messages ON DELETE SET NULL;
+
+CREATE INDEX messages_reply_to_id ON messages (reply_to_id) WHERE reply_to_id IS NOT NULL;
+
+CREATE VIEW unread_messages AS
+SELECT match_id, sender_id, sequence FROM messages WHERE read_at IS NULL AND NOT is_removed;
+
+-- With the sequence, the first unread message of a chat is one index lookup.
+DROP INDEX messages_unread;
+CREATE INDEX messages_unread ON messages (match_id, sender_id, sequence) WHERE read_at IS NULL;
+
+CREATE OR REPLACE FUNCTION count_unread_messages(chat_match_id uuid, sender_user_id uuid)
+RETURNS bigint LANGUAGE sql STABLE AS $$
+  SELECT count(*) FROM unread_messages WHERE match_id = chat_match_id AND sender_id = sender_user_id
+$$;
+
+-- The fixed text that a member chose to leave when unmatching.
+CREATE TABLE unmatch_messages (
+  match_id uuid PRIMARY KEY REFERENCES matches ON DELETE CASCADE,
+  sender_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  recipient_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+  unmatch_message_id text NOT NULL,
+  -- False once it is seen or dropped. The row stays, so the sender's export reveals neither.
+  is_pending boolean NOT NULL DEFAULT true,
+  created_at timestamptz NOT NULL
+);
+
+CREATE INDEX unmatch_messages_sender_id ON unmatch_messages (sender_id);
+CREATE INDEX unmatch_messages_recipient_id ON unmatch_messages (recipient_id, is_pending, created_at);
