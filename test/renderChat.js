@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { openDatabase } from '../src/database/openDatabase.js';
 import { USER_ID } from './fixtures/account.js';
 import {
   createMatch,
@@ -9,6 +10,7 @@ import {
   MATCH_ID,
 } from './fixtures/chat.js';
 import { pressControl, renderApp } from './renderApp.jsx';
+import { MESSAGE_PAGE_SIZE } from '@wiama/common/schemas/chat.js';
 
 export const MESSAGES_ROUTE = `GET /matches/${MATCH_ID}/messages`;
 
@@ -25,13 +27,22 @@ export function createSendAck(firstSequence = 1) {
   return payload => createMessage({ ...payload, senderId: USER_ID, sequence: sequence++ });
 }
 
+function createHistoryScript(messages) {
+  return ({ query: { beforeSequence = Infinity } }) => {
+    const page = messages
+      .filter(({ sequence }) => sequence < beforeSequence)
+      .slice(-MESSAGE_PAGE_SIZE);
+    return createMessagePage(page, { hasMore: page[0]?.sequence > 1 });
+  };
+}
+
 /** Renders the Chats tab with one match, Salma, whose chat ends with `options.messages`. */
 export async function renderChatList({ messages = [], match, responses, ...options } = {}) {
   const app = await renderApp({
     ...options,
     responses: {
       'GET /matches': createMatchPage([createMatch({ lastMessage: messages.at(-1), ...match })]),
-      [MESSAGES_ROUTE]: createMessagePage(messages, { hasMore: messages[0]?.sequence > 1 }),
+      [MESSAGES_ROUTE]: createHistoryScript(messages),
       ...responses,
     },
   });
@@ -77,4 +88,18 @@ export function listMessageLabels() {
   const list = screen.queryByTestId('message-list');
   const messages = list ? within(list).queryAllByLabelText(/^(You|Salma),/) : [];
   return messages.map(message => message.props['aria-label']).reverse();
+}
+
+/** Runs the screen reader action `actionName` of the first message. 'activate' opens its menu. */
+export function runMessageAction(actionName) {
+  const message = screen.getByRole('button', { name: /^Salma, Message 1,/ });
+  fireEvent(message, 'accessibilityAction', { nativeEvent: { actionName } });
+}
+
+/** Reopens the member's database, and resolves to the number of records in all of its tables. */
+export async function countStoredRecords({ services }) {
+  const database = openDatabase(services, USER_ID);
+  const tableNames = Object.keys(database.schema.tables);
+  const records = await Promise.all(tableNames.map(name => database.get(name).query().fetch()));
+  return records.flat().length;
 }

@@ -21,6 +21,7 @@ import { createBrowserLocation } from './createBrowserLocation.js';
 import { createBrowserPermissions } from './createBrowserPermissions.js';
 import { createBrowserScreenCapture } from './createBrowserScreenCapture.js';
 import { mapEscapeToBackButton } from './mapEscapeToBackButton.js';
+import { matchNativeListLayout } from './matchNativeListLayout.js';
 import { reportMissingTranslations } from './reportMissingTranslations.js';
 
 const services = {
@@ -32,6 +33,7 @@ const services = {
   accountProvider: createFakeAccountProvider(),
   application: browserApplication,
   ...createBrowserCamera(),
+  clipboard: { copyText: text => navigator.clipboard.writeText(text) },
   crashReporter: consoleCrashReporter,
   createDatabaseAdapter: createBrowserDatabaseAdapter,
   fileDownload: browserFileDownload,
@@ -50,6 +52,7 @@ const services = {
 
 cancelClickAfterDrag();
 mapEscapeToBackButton();
+matchNativeListLayout();
 reportMissingTranslations();
 
 registerRootComponent(() =>

@@ -49,3 +49,13 @@
 #root div[style*='touch-action']:has(img[style*='object-fit: contain']) {
   touch-action: pan-x !important;
 }
+
+/* The gestures of a message would stop a touch from scrolling the chat. */
+#root [data-testid='message-list'] [style*='touch-action'] {
+  touch-action: pan-y !important;
+}
+
+/* Scroll anchoring must follow a message, not the status that stays below the inserted ones. */
+#root div:has(> div > [data-testid='newer-page-status']) {
+  overflow-anchor: none;
+}

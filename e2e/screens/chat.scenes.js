@@ -5,12 +5,18 @@ import {
   relayTyping,
   setReaction,
 } from '../../server/src/features/chat/service.js';
-import { addMessage } from '../../server/test/support/chat.js';
+import { addMessage, addReply } from '../../server/test/support/chat.js';
 import { waitUntil } from '../../server/test/support/clients.js';
 import { createMan, createMatch, createWoman } from '../../server/test/support/factories.js';
 import { locateMessage, longPressMessage, sendChatMessage } from '../support/chatActions.js';
 import { openChat, openTab } from '../support/navigation.js';
-import { failRequests, goOffline, goOnline, pressButton } from '../support/pageActions.js';
+import {
+  dragRight,
+  failRequests,
+  goOffline,
+  goOnline,
+  pressButton,
+} from '../support/pageActions.js';
 import { createSalma } from './createSalma.js';
 
 const TEXTS = {
@@ -63,11 +69,17 @@ export const chatScenes = {
     await addMessage(server, unreadChat.woman, unreadChat.matchId, texts.confirmation);
     await createChat(server, man, 'Khady');
     await createChat(server, man, 'Nour');
+    const endingChat = await createChat(server, man, 'Maryam');
 
     const page = await openApp(man);
     await openTab(page, t, 'Chats');
     await showTyping(server, typingChat, page.getByText(t('chat.typing')));
     await captureScreen(page, 'chats');
+
+    const data = { unmatchMessageId: 'met_someone' };
+    await endingChat.woman.http.delete(`/matches/${endingChat.matchId}`, { data });
+    await captureScreen(page, 'chats-unmatch-message', t('chat.unmatch.dismiss'));
+    await pressButton(page, t('chat.unmatch.dismiss'));
 
     await openChat(page, t, 'Nour');
     await captureScreen(page, 'chat-empty', t('chat.openers.message'));
@@ -98,8 +110,9 @@ export const chatScenes = {
     server.clock.advanceTime({ minutes: 2 });
     const request = await addMessage(server, man, matchId, texts.request);
     server.clock.advanceTime({ minutes: 5 });
-    await addMessage(server, woman, matchId, texts.phoneNumber);
+    await addReply(server, woman, request, texts.phoneNumber);
     await markMessagesRead(server.context, woman.userId, { matchId, upToId: request.id });
+    await markMessagesRead(server.context, man.userId, { matchId, upToId: reply.id });
     await setReaction(server.context, man.userId, { messageId: reply.id, emoji: '❤️' });
 
     const page = await openApp(man);
@@ -123,6 +136,12 @@ export const chatScenes = {
     await captureScreen(page, 'chat-unmatch', t('chat.unmatch.message'));
     await pressButton(page, t('common.cancel'));
 
+    await dragRight(locateMessage(page, '06 39 98 12 34'), 120);
+    await captureScreen(page, 'chat-reply-swipe');
+    await page.mouse.up();
+    await page.getByRole('button', { name: t('chat.reply.cancel') }).waitFor();
+    await captureScreen(page, 'chat-reply');
+
     await goOffline(page, t);
     await sendChatMessage(page, t, texts.thanks);
     await captureScreen(page, 'chat-offline', t('chat.message.status.pending'));
@@ -135,6 +154,9 @@ export const chatScenes = {
 
     await page.unrouteAll();
     await captureScreen(page, 'chat-ended', t('chat.ended.title'));
+
+    await pressButton(page, t('common.back'));
+    await captureScreen(page, 'chats-ended', t('chat.list.ended'));
   },
 
   async 'Chat history'({ server, openApp, locale, t, captureScreen }) {
@@ -159,10 +181,10 @@ export const chatScenes = {
     const page = await openApp(man);
     await failRequests(page, '**/messages?*');
     await openChat(page, t, 'Maryam');
-    await captureScreen(page, 'chat-history-error', t('chat.history.failed'));
+    await captureScreen(page, 'chat-history-error', t('chat.history.older.failed'));
 
     await goOffline(page, t);
-    await captureScreen(page, 'chat-history-offline', t('chat.history.offline'));
+    await captureScreen(page, 'chat-history-offline', t('chat.history.older.offline'));
 
     await page.unrouteAll();
     await goOnline(page);

@@ -6,7 +6,7 @@ import { getNotificationText, NOTIFICATION_TEXTS } from '@wiama/common/notificat
 // Words of the English app that are also French. They are listed, not derived from the French
 // files, so that an English word in those files is still detected.
 const SHARED_WORDS = `
-  an archive avif badge budget case change compare compatible couple danger date distance english
+  allah an archive avif badge budget case change compare compatible couple danger date distance english
   export face français geonames google halal heic hijab installation intentions jpeg km long master
   match maximum me message messages min minimum minute note notifications on options pause photo
   photos place png pose position possible premium profession protection public question religion

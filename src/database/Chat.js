@@ -12,13 +12,17 @@ export class Chat extends Model {
   @field('created_at') createdAt;
   // Every change up to this version of the match has been applied.
   @field('version') version;
-  // Every message from this sequence onwards is cached.
-  @field('oldest_sequence') oldestSequence;
+  // The member has not opened the chat, read in it or written to it.
+  @field('is_new') isNew;
   @json('last_message', sanitizeObject, JSON_OPTIONS) lastMessage;
   @field('unread_count') unreadCount;
+  // No message up to this sequence is unread.
+  @field('read_sequence') readSequence;
   // The other member has read every message up to this sequence.
   @field('member_read_sequence') memberReadSequence;
   // The upToId of a message:read that the server has not acknowledged.
   @field('pending_read_id') pendingReadId;
   @field('draft') draft;
+  // The record id of the message that the draft replies to.
+  @field('draft_reply_id') draftReplyId;
 }

@@ -16,7 +16,13 @@ export class Message extends Model {
   @field('server_id') serverId;
   @field('sequence') sequence;
   @field('version') version;
+  // Null means 'text'. A message of an unknown type shows its body.
+  @field('type') type;
   @field('body') body;
+  // The quoted message: `{serverId, sequence, isOwn, isRemoved, body}`.
+  @json('reply_to', sanitizeObject, JSON_OPTIONS) replyTo;
+  // The numbers and links that the server found, or null if they have not been fetched.
+  @json('contact_details', sanitizeObject, JSON_OPTIONS) contactDetails;
   @json('labels', sanitizeList, JSON_OPTIONS) labels;
   @field('is_removed') isRemoved;
   @json('reactions', sanitizeList, JSON_OPTIONS) reactions;

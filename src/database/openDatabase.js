@@ -1,5 +1,6 @@
 import { Database } from '@nozbe/watermelondb';
 import { Chat } from './Chat.js';
+import { EndedChat } from './EndedChat.js';
 import { Message } from './Message.js';
 import { migrations } from './migrations.js';
 import { schema } from './schema.js';
@@ -12,5 +13,5 @@ export function openDatabase({ createDatabaseAdapter, crashReporter }, userId) {
     migrations,
     onSetUpError: crashReporter.recordError,
   });
-  return new Database({ adapter, modelClasses: [Chat, Message] });
+  return new Database({ adapter, modelClasses: [Chat, EndedChat, Message] });
 }

@@ -2,7 +2,7 @@ import { appSchema, tableSchema } from '@nozbe/watermelondb';
 
 // A change here needs a higher version and a step in migrations.js.
 export const schema = appSchema({
-  version: 1,
+  version: 2,
   tables: [
     tableSchema({
       name: 'chats',
@@ -12,12 +12,16 @@ export const schema = appSchema({
         { name: 'shared_priorities', type: 'string' },
         { name: 'created_at', type: 'number' },
         { name: 'version', type: 'number' },
+        // Unused. WatermelonDB cannot drop a column.
         { name: 'oldest_sequence', type: 'number' },
         { name: 'last_message', type: 'string', isOptional: true },
         { name: 'unread_count', type: 'number' },
         { name: 'member_read_sequence', type: 'number' },
         { name: 'pending_read_id', type: 'string', isOptional: true },
         { name: 'draft', type: 'string' },
+        { name: 'read_sequence', type: 'number' },
+        { name: 'is_new', type: 'boolean' },
+        { name: 'draft_reply_id', type: 'string', isOptional: true },
       ],
     }),
     tableSchema({
@@ -37,6 +41,16 @@ export const schema = appSchema({
         { name: 'reactions', type: 'string', isOptional: true },
         { name: 'pending_reaction', type: 'string', isOptional: true, isIndexed: true },
         { name: 'created_at', type: 'number' },
+        { name: 'type', type: 'string', isOptional: true },
+        { name: 'reply_to', type: 'string', isOptional: true },
+        { name: 'contact_details', type: 'string', isOptional: true },
+      ],
+    }),
+    tableSchema({
+      name: 'ended_chats',
+      columns: [
+        { name: 'member_id', type: 'string' },
+        { name: 'member', type: 'string' },
       ],
     }),
   ],

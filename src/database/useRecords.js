@@ -13,19 +13,27 @@ function createSnapshots(records, previousSnapshots = []) {
 }
 
 /**
- * Observes the memoised `query` and returns its records as plain objects, or undefined until the
- * first result. An unchanged record keeps its object, so a memoised row does not render again.
+ * Observes the memoised `query` and returns `{query, records}`, or undefined until the first result.
+ * After `query` changes, the previous result stays until the new one arrives.
  */
-export function useRecords(query) {
-  const [snapshots, setSnapshots] = useState();
+export function useQueryResult(query) {
+  const [result, setResult] = useState();
 
   useEffect(() => {
     const columnNames = Object.keys(query.collection.schema.columns);
     const subscription = query.observeWithColumns(columnNames).subscribe(records => {
-      setSnapshots(previousSnapshots => createSnapshots(records, previousSnapshots));
+      setResult(previous => ({ query, records: createSnapshots(records, previous?.records) }));
     });
     return () => subscription.unsubscribe();
   }, [query]);
 
-  return snapshots;
+  return result;
+}
+
+/**
+ * Returns the records of useQueryResult, as plain objects. An unchanged record keeps its object, so
+ * a memoised row does not render again.
+ */
+export function useRecords(query) {
+  return useQueryResult(query)?.records;
 }

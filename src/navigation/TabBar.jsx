@@ -5,7 +5,7 @@ import { CountBadge } from '../components/CountBadge.jsx';
 import { Icon } from '../components/Icon.jsx';
 import { Touchable } from '../components/Touchable.jsx';
 import { RADII, SIZES, SPACING } from '../constants/theme.js';
-import { useTotalUnreadCount } from '../features/chat/hooks/useTotalUnreadCount.js';
+import { useUnseenChats } from '../features/chat/hooks/useUnseenChats.js';
 import { useLikeCount } from '../features/likes/api.js';
 import { useTheme } from '../theme/useTheme.js';
 
@@ -43,7 +43,7 @@ function TabButton({ routeName, isSelected, badgeCount, onPress }) {
 
 export function TabBar({ state, navigation, insets }) {
   const { styles } = useTheme(createStyles);
-  const badgeCounts = { LikedYou: useLikeCount(), Chats: useTotalUnreadCount() };
+  const badgeCounts = { LikedYou: useLikeCount(), Chats: useUnseenChats().badgeCount };
   return (
     <View role="tablist" style={[styles.tabBar, { paddingBottom: insets.bottom }]}>
       {state.routes.map((route, routeIndex) => (

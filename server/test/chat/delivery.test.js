@@ -4,6 +4,7 @@ import { Q } from '@nozbe/watermelondb';
 import { REACTION_EMOJIS } from '@wiama/common/enums.js';
 import { createRandom } from '../../../dev/seed/createRandom.js';
 import { findMessagesBefore } from '../../src/features/chat/queries.js';
+import { removeMessage } from '../../src/features/chat/removeMessage.js';
 import { getMatches } from '../support/chat.js';
 import { waitUntil } from '../support/clients.js';
 import { createMatchedPair, signInMember } from '../support/factories.js';

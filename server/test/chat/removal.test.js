@@ -1,7 +1,13 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
 import { removeMessage } from '../../src/features/chat/removeMessage.js';
-import { addMessage, addReply, createConnectedPair, getMatches, getMessagePage } from '../support/chat.js';
+import {
+  addMessage,
+  addReply,
+  createConnectedPair,
+  getMatches,
+  getMessagePage,
+} from '../support/chat.js';
 import { waitForEvent } from '../support/clients.js';
 import { createMatchedPair } from '../support/factories.js';
 import { startTestServer } from '../support/startTestServer.js';
@@ -56,7 +62,10 @@ describe('removeMessage', () => {
     await runRemoval(message.id);
 
     const { messages } = await getMessagePage(woman, matchId, { afterVersion: version });
-    assert.deepEqual(messages.slice(1).map(reply => reply.replyTo.body), ['', '']);
+    assert.deepEqual(
+      messages.slice(1).map(reply => reply.replyTo.body),
+      ['', ''],
+    );
   });
 
   it('leaves the quoted text out of a reply that is sent during the removal', async () => {

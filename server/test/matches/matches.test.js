@@ -149,6 +149,17 @@ describe('DELETE /matches/:id', () => {
     assert.equal(response.status, 204);
   });
 
+  it('tells a phone that resends a message that it was stored before', async () => {
+    const { woman, manSocket, matchId } = await createConnectedPair(server);
+    const payload = { matchId, body: 'Salam', clientId: 'a' };
+    await manSocket.emitWithAck('message:send', payload);
+    await woman.http.delete(`/matches/${matchId}`);
+
+    const { error } = await manSocket.emitWithAck('message:send', payload);
+
+    assert.deepEqual([error.code, error.fields], ['not_found', { clientId: 'already_sent' }]);
+  });
+
   it('refuses a message that waits for the lock of the ending match', async () => {
     const { woman, man, manSocket, matchId } = await createConnectedPair(server);
     const pair = { userId: woman.userId, otherUserId: man.userId };

@@ -92,7 +92,7 @@ describe('export contents', () => {
 
     const [{ id, createdAt, ...match }] = (await exportMember(man))['matches.json'];
 
-    assert.deepEqual(match, { otherUserId: woman.userId, isActive: false });
+    assert.deepEqual(match, { otherUserId: woman.userId, isActive: false, unmatchMessageId: null });
   });
 
   for (const timeZone of ['Europe/Paris', 'America/Toronto']) {

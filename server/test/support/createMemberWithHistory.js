@@ -28,7 +28,8 @@ async function addChat(server, member, partner, texts) {
 
 // The two members chat first, so that each report has messages as evidence.
 async function addMutualReports(server, member, reporter, texts) {
-  await addChat(server, member, reporter, texts);
+  const matchId = await addChat(server, member, reporter, texts);
+  await member.http.delete(`/matches/${matchId}`, { data: { unmatchMessageId: 'not_ready' } });
   const report = await postReport(member, reporter, { note: texts.reportNote });
   await postReport(reporter, member);
   const view = { reportId: report.data.id, moderatorId: member.userId, revision: 1 };

@@ -57,7 +57,10 @@ function wrapSocket(socket, injectFault) {
 export async function startUnreliableChatClient(server, member, injectFault) {
   const { userId } = member;
   const credentials = { userId, accessToken: await member.getAccessToken() };
-  const session = { getCredentials: () => credentials };
+  const session = {
+    getCredentials: () => credentials,
+    getSignOutSignal: () => new AbortController().signal,
+  };
   const errors = [];
   const crashReporter = { recordError: error => errors.push(error) };
   const services = { crashReporter, createDatabaseAdapter: createTestDatabaseFactory() };

@@ -35,6 +35,7 @@ export function ConfirmSheet(props) {
       }
     >
       <AppText color="textSecondary">{message}</AppText>
+      {props.children}
       {needsNetwork && (
         <Notice tone="neutral" iconName="cloud-offline" message={t('common.offlineAction')} />
       )}

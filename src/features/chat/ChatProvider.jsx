@@ -19,7 +19,7 @@ export function ChatProvider({ children }) {
       socket,
       httpClient,
       crashReporter,
-      onMatchEnded: emitMemberRemoval,
+      onMatchEnded: memberId => emitMemberRemoval(memberId, { isOwnAction: false }),
     }),
   );
 
@@ -27,9 +27,13 @@ export function ChatProvider({ children }) {
     client.startClient();
     return client.stopClient;
   }, [client]);
-  useEffect(() => session.addSignOutListener(client.wipeDatabase), [client, session]);
-  useMemberRemovalListener(memberId => {
-    client.synchronizer.removeChat(memberId).catch(crashReporter.recordError);
+  useEffect(
+    () =>
+      session.addSignOutListener(() => client.wipeDatabase().then(session.setDroppedMessageCount)),
+    [client, session],
+  );
+  useMemberRemovalListener((memberId, cause) => {
+    client.synchronizer.removeChat(memberId, cause).catch(crashReporter.recordError);
   });
 
   return <ChatClientContext value={client}>{children}</ChatClientContext>;

@@ -1,36 +1,68 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../services/deviceStatus.js';
 import { useApiMutation } from '../../services/http/useApiMutation.js';
 import { useAutomaticMutation } from '../../services/http/useAutomaticMutation.js';
-import { emitMemberRemoval } from '../../services/memberRemoval.js';
+import { emitMemberRemoval, useMemberRemovalListener } from '../../services/memberRemoval.js';
 import { useServices } from '../../services/ServicesProvider.jsx';
 import { showToast } from '../../services/toasts.js';
 import { useChatClient } from './ChatProvider.jsx';
 
-/** While `isEnabled`, fetches and stores the page before the oldest cached message of `chat`. */
-export function useHistoryRequest(chat, isEnabled) {
+const UNMATCH_MESSAGES_KEY = ['unmatchMessages'];
+
+/** Fetches and stores the page of messages before `beforeSequence`, unless that is null. */
+export function useHistoryRequest(matchId, beforeSequence) {
   const { synchronizer } = useChatClient();
   const isOnline = useIsOnline();
   const { isError, mutate } = useAutomaticMutation({
-    mutationFn: beforeSequence => synchronizer.loadHistoryPage(chat.id, beforeSequence),
-    variables: chat.oldestSequence,
-    isEnabled,
+    mutationFn: sequence => synchronizer.loadHistoryPage(matchId, sequence),
+    variables: beforeSequence,
+    isEnabled: beforeSequence !== null,
   });
-  return {
-    isOffline: isEnabled && !isOnline,
-    isError,
-    retryRequest: () => mutate(chat.oldestSequence),
-  };
+  return { isOffline: !isOnline, isError, retryRequest: () => mutate(beforeSequence) };
 }
 
+/** Its variables are `{unmatchMessageId}`. */
 export function useUnmatch({ matchId, userId }) {
   const { t } = useTranslation();
   const { httpClient } = useServices();
   return useApiMutation({
-    mutationFn: () => httpClient.delete(`/matches/${matchId}`),
+    mutationFn: data => httpClient.delete(`/matches/${matchId}`, { data }),
     onSuccess() {
       emitMemberRemoval(userId);
       showToast(t('chat.unmatch.done'));
+    },
+  });
+}
+
+/**
+ * Returns the newest unmatch message that the member has not dismissed. The server can drop one at
+ * any time, so it is fetched only when the screen is focused, and is not persisted.
+ */
+export function useUnmatchMessage() {
+  const { httpClient } = useServices();
+  const queryClient = useQueryClient();
+  useMemberRemovalListener(() => queryClient.invalidateQueries({ queryKey: UNMATCH_MESSAGES_KEY }));
+  const { data } = useQuery({
+    queryKey: UNMATCH_MESSAGES_KEY,
+    queryFn: async () => (await httpClient.get('/me/unmatch-messages')).data.unmatchMessages,
+    enabled: useIsFocused(),
+    staleTime: 0,
+  });
+  return data?.[0];
+}
+
+export function useDismissUnmatchMessage() {
+  const { httpClient } = useServices();
+  const queryClient = useQueryClient();
+  return useApiMutation({
+    mutationFn: matchId => httpClient.put(`/me/unmatch-messages/${matchId}/seen`),
+    async onSuccess(_response, matchId) {
+      await queryClient.cancelQueries({ queryKey: UNMATCH_MESSAGES_KEY });
+      queryClient.setQueryData(UNMATCH_MESSAGES_KEY, unmatchMessages =>
+        unmatchMessages.filter(message => message.matchId !== matchId),
+      );
     },
   });
 }

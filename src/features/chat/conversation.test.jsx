@@ -15,6 +15,7 @@ import {
   MESSAGES_ROUTE,
   openChat,
   renderChat,
+  runMessageAction,
   typeText,
 } from '../../../test/renderChat.js';
 import { MessageBubble } from './components/MessageBubble.jsx';
@@ -23,12 +24,6 @@ import { MessageBubble } from './components/MessageBubble.jsx';
 jest.mock('./components/MessageBubble.jsx', () => ({
   MessageBubble: jest.fn(jest.requireActual('./components/MessageBubble.jsx').MessageBubble),
 }));
-
-function activateMessage() {
-  fireEvent(screen.getByRole('button', { name: /^Salma, Message 1/ }), 'accessibilityAction', {
-    nativeEvent: { actionName: 'activate' },
-  });
-}
 
 function getLoadedMessageCount() {
   return screen.getByTestId('message-list').props.data.length;
@@ -85,7 +80,7 @@ describe("a message's menu", () => {
     const app = await renderChat({ messages: [createMessage()] });
     app.setOnline(false);
 
-    activateMessage();
+    runMessageAction('activate');
     await pressControl('Dua');
 
     expect(await screen.findByLabelText('Salma, Message 1, 18:31, Reaction: Dua')).toBeVisible();
@@ -96,7 +91,7 @@ describe("a message's menu", () => {
     const app = await renderChat({ messages: [message] });
     app.sockets.setAck('reaction:set', createReaction(message, { userId: USER_ID, emoji: null }));
 
-    activateMessage();
+    runMessageAction('activate');
     await pressControl('Heart');
 
     const expectedPayloads = [{ messageId: 'message-1', emoji: null }];
@@ -107,7 +102,7 @@ describe("a message's menu", () => {
     const responses = { 'POST /reports': { id: 'report-1' } };
     const app = await renderChat({ messages: [createMessage()], responses });
 
-    activateMessage();
+    runMessageAction('activate');
     await pressControl('Report this message');
     await pressControl('Scam');
 
@@ -143,6 +138,16 @@ describe('the composer', () => {
     expect(screen.getByLabelText('Your message')).toHaveDisplayValue(
       'Salam! What does a good family life look like to you?',
     );
+  });
+
+  it('adds a question once when it is tapped twice', async () => {
+    const question = 'What does a good family life look like to you?';
+    await renderChat();
+
+    await pressControl(question);
+    await pressControl(question);
+
+    expect(screen.getByLabelText('Your message')).toHaveDisplayValue(question);
   });
 
   it.each([

@@ -1,12 +1,26 @@
 // In the order in which their warnings take precedence.
 const WARNING_LABELS = ['blocklisted_term', 'link', 'phone_number', 'social_handle'];
 
+export const MAX_BUBBLE_WIDTH = '82%';
+
 /** Sorts newest first: unsent messages in queue order, then the others in the server's order. */
 export function compareMessages(first, second) {
   if (first.sequence === null && second.sequence === null) {
     return second.queueIndex - first.queueIndex;
   }
   return (second.sequence ?? Infinity) - (first.sequence ?? Infinity);
+}
+
+/** Returns the oldest message that was received at `sequence` or later. `messages` are newest first. */
+export function findFirstReceived(messages, sequence) {
+  return messages.findLast(
+    message => !message.isOwn && !message.isRemoved && message.sequence >= sequence,
+  );
+}
+
+/** Returns the body of a message or quotation, or the notice of its removal translated by `t`. */
+export function getMessageText({ body, isRemoved }, t) {
+  return isRemoved ? t('chat.message.removed') : body;
 }
 
 /** Returns the screening label to warn about under a received message, if any. */

@@ -1,6 +1,7 @@
 import { Appearance } from 'react-native';
 import LinearGradient from 'react-native-linear-gradient';
 import { camera } from './camera.jsx';
+import { clipboard } from './clipboard.js';
 import { crashReporter } from './crashReporter.js';
 import { createApplication } from './createApplication.js';
 import { createDatabaseAdapter } from './createDatabaseAdapter.js';
@@ -27,6 +28,7 @@ export function createDeviceServices(config) {
     config,
     application: createApplication(config),
     camera,
+    clipboard,
     crashReporter,
     createDatabaseAdapter,
     faceDetector,

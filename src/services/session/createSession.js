@@ -7,6 +7,7 @@ import { showToast } from '../toasts.js';
 /**
  * Creates the owner of the credentials, `{userId, accessToken, refreshToken}`. They are null in
  * `store` while signed out; `hasExpired` is then true if the server ended the session.
+ * `droppedMessageCount` is the number of unsent messages that the sign-out deleted.
  * `isUpdateRequired` is true while the server refuses this version of the app.
  */
 export function createSession({ application, config, keychain, crashReporter }) {
@@ -14,6 +15,7 @@ export function createSession({ application, config, keychain, crashReporter }) 
   const store = createStore(() => ({
     credentials: null,
     hasExpired: false,
+    droppedMessageCount: 0,
     isUpdateRequired: false,
   }));
   const signOutListeners = new Set();
@@ -30,7 +32,12 @@ export function createSession({ application, config, keychain, crashReporter }) 
     signOutController.abort();
     signOutController = new AbortController();
     pendingRefresh = null;
-    store.setState({ credentials: null, hasExpired, isUpdateRequired: false });
+    store.setState({
+      credentials: null,
+      hasExpired,
+      droppedMessageCount: 0,
+      isUpdateRequired: false,
+    });
     const results = await Promise.allSettled(cleanups.map(async runCleanup => runCleanup()));
     for (const { reason } of results.filter(result => result.status === 'rejected')) {
       crashReporter.recordError(reason);
@@ -80,6 +87,7 @@ export function createSession({ application, config, keychain, crashReporter }) 
     getCredentials,
     /** Returns a signal that aborts at the next sign-out. */
     getSignOutSignal: () => signOutController.signal,
+    setDroppedMessageCount: droppedMessageCount => store.setState({ droppedMessageCount }),
     setUpdateRequired: isUpdateRequired => store.setState({ isUpdateRequired }),
 
     async restoreSession() {

@@ -97,6 +97,15 @@ export function findSentMessage(client, { matchId, senderId, clientId }) {
   );
 }
 
+/** Whether `senderId` has sent `clientId` to the match, whatever its status. */
+export async function hasSentMessage(client, { matchId, senderId, clientId }) {
+  const message = await client.queryRow(
+    'SELECT id FROM messages WHERE match_id = $1 AND sender_id = $2 AND client_id = $3',
+    [matchId, senderId, clientId],
+  );
+  return message !== null;
+}
+
 export function findMessage(client, messageId) {
   return client.queryRow(`SELECT ${MESSAGE_COLUMNS} FROM messages message WHERE id = $1`, [
     messageId,

@@ -12,6 +12,7 @@ import {
   findMessage,
   findMessagesBefore,
   findSentMessage,
+  hasSentMessage,
   incrementMessageVersion,
   insertMessage,
   lockChat,
@@ -43,7 +44,9 @@ function insertMessageInTransaction(context, values) {
   return runWithUserLocks(context.database, [senderId], async transaction => {
     if (replyToId) {
       // With the lock taken first, the insert's snapshot includes a concurrent removal.
-      requireRow(await lockChat(transaction, { matchId, userId: senderId }), 'matchId');
+      if (!(await lockChat(transaction, { matchId, userId: senderId }))) {
+        return null;
+      }
       await requireChatMessage(transaction, { matchId, messageId: replyToId }, 'replyToId');
     }
     const message = await insertMessage(transaction, values);
@@ -68,6 +71,17 @@ async function storeMessage(context, values) {
   }
 }
 
+async function requireSentMessage(database, messageKey) {
+  const message = await findSentMessage(database, messageKey);
+  // Without `fields`, a phone that missed the first ack would show the message as not sent.
+  if (!message && (await hasSentMessage(database, messageKey))) {
+    throw new ApiError('not_found', 'matchId is no longer active, and clientId was sent before', {
+      clientId: 'already_sent',
+    });
+  }
+  return requireRow(message, 'matchId');
+}
+
 /** Stores and broadcasts a message. A repeated `clientId` broadcasts the stored message again. */
 export async function sendMessage(context, userId, { matchId, body, clientId, replyToId }) {
   const { clock, database, realtime } = context;
@@ -80,8 +94,7 @@ export async function sendMessage(context, userId, { matchId, body, clientId, re
     labels: screenText(body),
     createdAt: clock.now(),
   });
-  const { recipient, ...message } =
-    newMessage ?? requireRow(await findSentMessage(database, messageKey), 'matchId');
+  const { recipient, ...message } = newMessage ?? (await requireSentMessage(database, messageKey));
 
   realtime.emitToUsers([userId, recipient.id], SOCKET_EVENTS.messageNew, message);
   if (newMessage) {
@@ -94,7 +107,11 @@ export async function sendMessage(context, userId, { matchId, body, clientId, re
 export function markMessagesRead({ clock, database, realtime }, userId, { matchId, upToId }) {
   return database.runTransaction(async transaction => {
     const chat = requireRow(await lockChat(transaction, { matchId, userId }), 'matchId');
-    const { sequence } = await requireChatMessage(transaction, { matchId, messageId: upToId }, 'upToId');
+    const { sequence } = await requireChatMessage(
+      transaction,
+      { matchId, messageId: upToId },
+      'upToId',
+    );
     const readRange = {
       matchId,
       upToSequence: sequence,

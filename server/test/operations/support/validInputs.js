@@ -98,7 +98,9 @@ export function listRouteInputs({ member, partner, matchId, messageId }) {
     'POST /discovery/status': [{ body: { userIds: [partner.userId] } }],
     'GET /likes': [{ isPaged: true }],
     'GET /matches': [{ isPaged: true }],
-    'DELETE /matches/:id': [{ params: { id: matchId } }],
+    'DELETE /matches/:id': [{ params: { id: matchId }, body: { unmatchMessageId: 'not_ready' } }],
+    'GET /me/unmatch-messages': [{}],
+    'PUT /me/unmatch-messages/:matchId/seen': [{ params: { matchId } }],
     'GET /matches/:id/messages': [
       { params: { id: matchId }, query: { beforeSequence: 2 } },
       { params: { id: matchId }, query: { afterVersion: 0 } },
@@ -139,7 +141,7 @@ export function listRouteInputs({ member, partner, matchId, messageId }) {
 /** Returns the valid payload of each socket event. */
 export function listEventPayloads({ matchId, messageId }) {
   return {
-    'message:send': { matchId, body: 'Salam', clientId: '1' },
+    'message:send': { matchId, body: 'Salam', clientId: '1', type: 'text', replyToId: messageId },
     'message:read': { matchId, upToId: messageId },
     'reaction:set': { messageId, emoji: '😊' },
     'typing:start': { matchId },

@@ -14,6 +14,13 @@ import { useIsOnline } from '../../../services/deviceStatus.js';
 import { useSession } from '../../../services/session/useSession.js';
 import { useSignIn } from '../hooks/useSignIn.js';
 
+function ExpiryNotice() {
+  const { t } = useTranslation();
+  const count = useSession(state => state.droppedMessageCount);
+  const key = count > 0 ? 'auth.signIn.messagesDropped' : 'auth.signIn.sessionEnded';
+  return <Notice iconName="time" message={t(key, { count })} />;
+}
+
 export function SignInScreen() {
   const { t } = useTranslation();
   const { status, startSignIn } = useSignIn();
@@ -42,7 +49,7 @@ export function SignInScreen() {
             message={t('auth.signIn.subtitle')}
           />
         </View>
-        {hasSessionExpired && <Notice iconName="time" message={t('auth.signIn.sessionEnded')} />}
+        {hasSessionExpired && <ExpiryNotice />}
         <View>
           <RowLayout iconName="key-outline" label={t('auth.signIn.noPassword')} />
           <RowLayout iconName="eye-off-outline" label={t('auth.signIn.accountHidden')} />

@@ -1,26 +1,31 @@
 import { Q } from '@nozbe/watermelondb';
 import { findRecord, prepareChanges } from '../../../database/records.js';
+import { deleteChat, endChat } from './endedChats.js';
+import { createQuotation, limitUnreadCount, queryUnsentMessages } from './localChanges.js';
 
 /**
  * Creates the writer of what the server reports to `userId`. A report can arrive twice or out of
- * order, so a message is replaced only by a higher version of itself.
+ * order, so a message is never replaced by a lower version of itself.
  */
 export function createChatCache(database, userId) {
   const chatCollection = database.get('chats');
   const messageCollection = database.get('messages');
 
+  function convertQuotation({ id, senderId, ...fields }) {
+    return createQuotation({ ...fields, serverId: id, isOwn: senderId === userId });
+  }
+
   function convertMessage(message) {
     return {
+      ...convertQuotation(message),
       matchId: message.matchId,
       clientId: message.clientId,
-      isOwn: message.senderId === userId,
       status: 'sent',
-      serverId: message.id,
-      sequence: message.sequence,
       version: message.version,
-      body: message.body,
+      type: message.type,
+      replyTo: message.replyTo && convertQuotation(message.replyTo),
       labels: message.labels,
-      isRemoved: message.isRemoved,
+      contactDetails: message.contactDetails,
       reactions: message.reactions,
       createdAt: Date.parse(message.createdAt),
     };
@@ -34,11 +39,21 @@ export function createChatCache(database, userId) {
     if (!record) {
       return messageCollection.prepareCreate(newRecord => Object.assign(newRecord, values));
     }
-    return values.version > record.version ? prepareChanges(record, values) : null;
+    return values.version >= record.version ? prepareChanges(record, values) : null;
+  }
+
+  // The server clears the quotations in the replies that it has. It does not have these yet.
+  async function clearUnsentQuotations(removedMessage) {
+    const unsentMessages = await queryUnsentMessages(database).fetch();
+    await database.batch(
+      unsentMessages
+        .filter(({ replyTo }) => replyTo?.serverId === removedMessage.id)
+        .map(record => prepareChanges(record, { replyTo: convertQuotation(removedMessage) })),
+    );
   }
 
   function summarizeMessages(chat, messages) {
-    let { lastMessage, memberReadSequence } = chat;
+    let { lastMessage, memberReadSequence, readSequence } = chat;
     for (const message of messages) {
       const isLater = message.sequence > (lastMessage?.sequence ?? 0);
       const isUpdate =
@@ -48,9 +63,18 @@ export function createChatCache(database, userId) {
       }
       if (message.senderId === userId && message.readAt) {
         memberReadSequence = Math.max(memberReadSequence, message.sequence);
+      } else if (message.readAt) {
+        readSequence = Math.max(readSequence, message.sequence);
       }
     }
-    return { lastMessage, memberReadSequence };
+    return { lastMessage, memberReadSequence, readSequence };
+  }
+
+  function applyChatChanges(chat, messages, changes) {
+    Object.assign(chat, changes);
+    Object.assign(chat, summarizeMessages(chat, messages));
+    chat.unreadCount = limitUnreadCount(chat, chat.readSequence);
+    chat.isNew &&= chat.readSequence === 0 && !chat.lastMessage?.isOwn;
   }
 
   /**
@@ -63,13 +87,16 @@ export function createChatCache(database, userId) {
       if (!chat) {
         return null;
       }
+      for (const message of messages.filter(({ isRemoved }) => isRemoved)) {
+        await clearUnsentQuotations(message);
+      }
       const clientIds = messages.map(message => message.clientId);
       const cachedRecords = await messageCollection
         .query(Q.where('client_id', Q.oneOf(clientIds)), Q.where('match_id', matchId))
         .fetch();
       await database.batch([
         ...messages.map(message => prepareMessage(convertMessage(message), cachedRecords)),
-        prepareChanges(chat, { ...summarizeMessages(chat, messages), ...getChatChanges(chat) }),
+        chat.prepareUpdate(() => applyChatChanges(chat, messages, getChatChanges(chat))),
       ]);
       return chat.version;
     });
@@ -80,13 +107,14 @@ export function createChatCache(database, userId) {
     const messages = match.lastMessage ? [match.lastMessage] : [];
     const chat = chatCollection.prepareCreate(record => {
       record._raw.id = match.id;
-      Object.assign(record, summarizeMessages(record, messages), {
+      applyChatChanges(record, messages, {
         memberId: match.member.userId,
         member: match.member,
         sharedPriorities: match.sharedPriorities,
         createdAt: Date.parse(match.createdAt),
         version: match.version,
-        oldestSequence: match.lastMessage?.sequence ?? 1,
+        isNew: true,
+        readSequence: match.readSequence,
         unreadCount: match.unreadCount,
       });
     });
@@ -103,40 +131,36 @@ export function createChatCache(database, userId) {
   return {
     findChat: matchId => findRecord(chatCollection, matchId),
     listChats: () => chatCollection.query().fetch(),
+    endChat: memberId => endChat(database, memberId),
+    deleteChat: memberId => deleteChat(database, memberId),
 
     /** Adds the chats of new `matches`, and updates the member's profile in the others. */
     storeMatches: matches =>
       database.write(async () => {
         const chats = await chatCollection.query().fetch();
         const chatsById = new Map(chats.map(chat => [chat.id, chat]));
-        await database.batch(
-          matches.flatMap(match => {
+        // A match is listed again after a reinstatement. Its unsent messages return to the chat.
+        const endedChats = await database.get('ended_chats').query().fetch();
+        const restoredChats = endedChats.filter(({ id }) => matches.some(match => match.id === id));
+        await database.batch([
+          ...restoredChats.map(chat => chat.prepareDestroyPermanently()),
+          ...matches.flatMap(match => {
             const chat = chatsById.get(match.id);
             return chat ? prepareProfileUpdate(chat, match) : prepareNewChat(match);
           }),
-        );
-      }),
-
-    /** Deletes the chat with `memberId`, with its messages, pending queue and draft. */
-    deleteChat: memberId =>
-      database.write(async () => {
-        const [chat] = await chatCollection.query(Q.where('member_id', memberId)).fetch();
-        if (chat) {
-          const messages = await messageCollection.query(Q.where('match_id', chat.id)).fetch();
-          const records = [chat, ...messages];
-          await database.batch(records.map(record => record.prepareDestroyPermanently()));
-        }
+        ]);
       }),
 
     /** Stores a message from an event or an ack. The version advances only if it is the next one. */
     storeMessage: (message, { isNew }) =>
       writeChat(message.matchId, [message], chat => {
-        if (message.version !== chat.version + 1) {
+        // A resent message is broadcast in its current state. If a read or a removal gave it its
+        // version, the synchronisation of the remaining gap brings the unread count.
+        const mayLowerUnreadCount = message.isRemoved || (isNew && message.readAt);
+        if (message.version !== chat.version + 1 || mayLowerUnreadCount) {
           return {};
         }
-        // A resent message is broadcast in its current state, and was then counted earlier.
-        const hasChanged = message.readAt || message.isRemoved || message.reactions.length > 0;
-        const isUnread = isNew && !hasChanged && message.senderId !== userId;
+        const isUnread = isNew && message.reactions.length === 0 && message.senderId !== userId;
         return { version: message.version, unreadCount: chat.unreadCount + (isUnread ? 1 : 0) };
       }),
 
@@ -147,7 +171,7 @@ export function createChatCache(database, userId) {
         }
         const { version, unreadCount, upToSequence } = receipt;
         return receipt.readerId === userId
-          ? { version, unreadCount }
+          ? { version, unreadCount, readSequence: Math.max(chat.readSequence, upToSequence) }
           : { version, memberReadSequence: Math.max(chat.memberReadSequence, upToSequence) };
       }),
 
@@ -158,9 +182,6 @@ export function createChatCache(database, userId) {
         hasMore || version < chat.version ? {} : { version, unreadCount },
       ),
 
-    storeHistoryPage: (matchId, { messages, hasMore }) =>
-      writeChat(matchId, messages, chat => ({
-        oldestSequence: hasMore ? Math.min(chat.oldestSequence, messages[0].sequence) : 1,
-      })),
+    storeHistoryPage: (matchId, { messages }) => writeChat(matchId, messages, () => ({})),
   };
 }

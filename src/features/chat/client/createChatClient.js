@@ -9,10 +9,15 @@ import {
   enqueueMessage,
   enqueueReaction,
   enqueueReadReceipt,
+  queryUnsentMessages,
   requeueMessage,
   saveDraft,
+  updateChat,
 } from './localChanges.js';
 import { SOCKET_EVENTS } from '@wiama/common/socketEvents.js';
+
+// Scrolling reads one message after another. Those of this interval share a receipt.
+const READ_RECEIPT_DELAY_MS = 300;
 
 const DEFAULT_TIMINGS = {
   ackTimeoutMs: 10_000,
@@ -38,6 +43,7 @@ export function createChatClient(options) {
   const pendingQueue = createPendingQueue({ database, transport, synchronizer, taskOptions });
   const typing = createTypingTracker(socket);
   let synchronizationTimer;
+  let readReceiptTimer = null;
 
   const socketListeners = Object.entries({
     connect() {
@@ -78,12 +84,22 @@ export function createChatClient(options) {
     synchronizer.task.stopTask();
     pendingQueue.stopTask();
     clearInterval(synchronizationTimer);
+    clearTimeout(readReceiptTimer);
+    readReceiptTimer = null;
     typing.clearIndicators();
   }
 
   async function flushAfterWrite(localWrite) {
     await localWrite;
     pendingQueue.requestRun();
+  }
+
+  async function markChatRead(matchId, readSequence) {
+    await enqueueReadReceipt(database, matchId, readSequence);
+    readReceiptTimer ??= setTimeout(() => {
+      readReceiptTimer = null;
+      pendingQueue.requestRun();
+    }, READ_RECEIPT_DELAY_MS);
   }
 
   return {
@@ -96,15 +112,20 @@ export function createChatClient(options) {
     sendMessage: (matchId, body) => flushAfterWrite(enqueueMessage(database, matchId, body)),
     retryMessage: recordId => flushAfterWrite(requeueMessage(database, recordId)),
     setReaction: (recordId, emoji) => flushAfterWrite(enqueueReaction(database, recordId, emoji)),
-    markChatRead: matchId => flushAfterWrite(enqueueReadReceipt(database, matchId)),
+    markChatRead,
+    markChatOpened: matchId => updateChat(database, matchId, { isNew: false }),
+    deleteChat: cache.deleteChat,
     deleteFailedMessage: recordId => deleteFailedMessage(database, recordId),
     saveDraft: (matchId, draft) => saveDraft(database, matchId, draft),
+    saveDraftReply: (matchId, draftReplyId) => updateChat(database, matchId, { draftReplyId }),
 
+    /** Resolves to the number of unsent messages that it deleted. */
     async wipeDatabase() {
       stopClient();
       // A reset aborts the writers queued after it, so those of the unmounting screens run first.
-      await database.write(async () => {});
+      const unsentCount = await database.read(() => queryUnsentMessages(database).fetchCount());
       await database.write(() => database.unsafeResetDatabase());
+      return unsentCount;
     },
   };
 }

@@ -1,6 +1,7 @@
 import { Q } from '@nozbe/watermelondb';
 import { updateRecord } from '../../../database/records.js';
 import { createRetryingTask } from '../../../services/createRetryingTask.js';
+import { deleteDeliveredMessage } from './endedChats.js';
 import { writeRecord } from './localChanges.js';
 import { SOCKET_EVENTS } from '@wiama/common/socketEvents.js';
 
@@ -13,35 +14,41 @@ export function createPendingQueue({ database, transport, synchronizer, taskOpti
   const messageCollection = database.get('messages');
   const task = createRetryingTask(flushQueue, taskOptions);
 
-  /** Resolves to the ack, or to null if the server refuses the event permanently. */
+  /** Resolves to `{ack}`, or to `{refusal}` if the server refuses the event permanently. */
   async function deliverEvent(eventName, payload) {
     try {
-      return await transport.sendEvent(eventName, payload);
+      return { ack: await transport.sendEvent(eventName, payload) };
     } catch (error) {
       if (error.isTransient) {
         throw error;
       }
       // The usual cause is a match that has ended.
       synchronizer.requestSynchronization();
-      return null;
+      return { refusal: error };
     }
   }
 
-  async function sendMessage({ id, matchId, body, clientId }) {
-    const message = await deliverEvent(SOCKET_EVENTS.messageSend, { matchId, body, clientId });
+  async function sendMessage({ id, matchId, body, clientId, replyTo }) {
+    const payload = { matchId, body, clientId, replyToId: replyTo?.serverId };
+    const { ack: message, refusal } = await deliverEvent(SOCKET_EVENTS.messageSend, payload);
     if (message) {
       await synchronizer.receiveNewMessage(message);
-      return;
+    } else if (refusal.fields?.clientId === 'already_sent') {
+      await deleteDeliveredMessage(database, id);
+    } else {
+      await writeRecord(messageCollection, id, async record => {
+        if (record.status === 'pending') {
+          await updateRecord(record, { status: 'failed' });
+        }
+      });
     }
-    await writeRecord(messageCollection, id, async record => {
-      if (record.status === 'pending') {
-        await updateRecord(record, { status: 'failed' });
-      }
-    });
   }
 
   async function sendReaction({ id, serverId, pendingReaction: { emoji } }) {
-    const reaction = await deliverEvent(SOCKET_EVENTS.reactionSet, { messageId: serverId, emoji });
+    const { ack: reaction } = await deliverEvent(SOCKET_EVENTS.reactionSet, {
+      messageId: serverId,
+      emoji,
+    });
     if (reaction) {
       await synchronizer.receiveChangedMessage(reaction.message);
     }
@@ -54,7 +61,7 @@ export function createPendingQueue({ database, transport, synchronizer, taskOpti
   }
 
   async function sendReadReceipt({ id: matchId, pendingReadId: upToId }) {
-    const receipt = await deliverEvent(SOCKET_EVENTS.messageRead, { matchId, upToId });
+    const { ack: receipt } = await deliverEvent(SOCKET_EVENTS.messageRead, { matchId, upToId });
     if (receipt) {
       await synchronizer.receiveReadReceipt(receipt);
     }

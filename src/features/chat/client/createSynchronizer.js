@@ -26,7 +26,7 @@ export function createSynchronizer({ cache, transport, onMatchEnded, taskOptions
     const versionsById = new Map(matches.map(match => [match.id, match.version]));
     for (const chat of cachedChats) {
       if (!versionsById.has(chat.id)) {
-        await cache.deleteChat(chat.memberId);
+        await cache.endChat(chat.memberId);
         onMatchEnded(chat.memberId);
       } else if (versionsById.get(chat.id) > chat.version) {
         staleMatchIds.add(chat.id);
@@ -94,9 +94,10 @@ export function createSynchronizer({ cache, transport, onMatchEnded, taskOptions
       detectVersionGap(receipt, await cache.storeReadReceipt(receipt));
     },
 
-    async removeChat(memberId) {
+    /** Unsent messages stay, unless the signed-in member ended the match. */
+    async removeChat(memberId, { isOwnAction }) {
       removedMemberIds.add(memberId);
-      await cache.deleteChat(memberId);
+      await (isOwnAction ? cache.deleteChat(memberId) : cache.endChat(memberId));
     },
 
     async loadHistoryPage(matchId, beforeSequence) {

@@ -48,7 +48,8 @@ describe('a GET /matches response that is overtaken', () => {
   });
 
   it('by an unmatch does not restore the chat', async () => {
-    const removeChat = ({ synchronizer }) => synchronizer.removeChat(MATCHED_USER_ID);
+    const removeChat = ({ synchronizer }) =>
+      synchronizer.removeChat(MATCHED_USER_ID, { isOwnAction: true });
 
     expect(await countChatsAfterRace([createMatch()], removeChat)).toBe(0);
   });

@@ -7,8 +7,10 @@ import { Notice } from '../../../components/Notice.jsx';
 import { SPACING } from '../../../constants/theme.js';
 import { useToday } from '../../../services/useToday.js';
 import { NotificationPrompt } from '../../notifications/components/NotificationPrompt.jsx';
+import { ConnectionNotice } from './ConnectionNotice.jsx';
 import { ConversationRow } from './ConversationRow.jsx';
 import { NewMatchList } from './NewMatchList.jsx';
+import { UnmatchMessageCard } from './UnmatchMessageCard.jsx';
 
 function SectionHeading({ title }) {
   return (
@@ -32,6 +34,8 @@ export function ChatList({ newMatches, conversations }) {
       contentContainerStyle={styles.content}
       ListHeaderComponent={
         <>
+          <ConnectionNotice style={styles.notice} />
+          <UnmatchMessageCard />
           <NotificationPrompt style={styles.notice} />
           {newMatches.length > 0 && (
             <>

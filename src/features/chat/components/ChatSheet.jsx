@@ -1,26 +1,12 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet.jsx';
 import { MenuSheet } from '../../../components/sheets/MenuSheet.jsx';
 import { BlockSheet } from '../../safety/components/BlockSheet.jsx';
 import { ReportSheet } from '../../safety/components/ReportSheet.jsx';
-import { useUnmatch } from '../api.js';
+import { useRecord } from '../hooks/useRecord.js';
+import { ContactSheet } from './ContactSheet.jsx';
 import { MessageSheet } from './MessageSheet.jsx';
-
-function UnmatchSheet({ matchId, member, onClose }) {
-  const { t } = useTranslation();
-  const unmatch = useUnmatch({ matchId, userId: member.userId });
-  return (
-    <ConfirmSheet
-      isDestructive
-      title={t('chat.unmatch.title', { name: member.firstName })}
-      message={t('chat.unmatch.message')}
-      confirmLabel={t('chat.unmatch.action')}
-      isLoading={unmatch.isPending}
-      onConfirm={unmatch.mutate}
-      onClose={onClose}
-    />
-  );
-}
+import { UnmatchSheet } from './UnmatchSheet.jsx';
 
 function ChatMenuSheet({ member, onOpenProfile, onOpenSheet, onClose }) {
   const { t } = useTranslation();
@@ -47,21 +33,51 @@ function ChatMenuSheet({ member, onOpenProfile, onOpenSheet, onClose }) {
   return <MenuSheet title={member.firstName} items={items} onClose={onClose} />;
 }
 
+/** Renders `children(message)` with the current `message`, and closes once it is removed or deleted. */
+function MessageObserver({ recordId, onClose, children: renderSheet }) {
+  const message = useRecord('messages', recordId);
+  const isUnavailable = message === null || message?.isRemoved;
+  useEffect(() => {
+    if (isUnavailable) {
+      onClose();
+    }
+  }, [isUnavailable, onClose]);
+  return message && !isUnavailable ? renderSheet(message) : null;
+}
+
 /**
- * The sheet that is open over a chat.
- * @param {object} props.sheet `{name, member, message?}`. `name` is 'menu', 'message', 'unmatch',
- *   'report' or 'block'.
+ * The sheet that is open over the chat with `member`.
+ * @param {object} props.sheet `{name, message?, contactDetail?}`. `name` is 'menu', 'message',
+ *   'contact', 'unmatch', 'report' or 'block'.
  * @param {Function} props.onChange Called with the next sheet, or with null to close.
  */
-export function ChatSheet({ matchId, sheet, onChange, onOpenProfile }) {
-  const { member, message } = sheet;
+export function ChatSheet({ matchId, member, sheet, onChange, onOpenProfile }) {
+  const { message } = sheet;
   const openSheet = name => onChange({ ...sheet, name });
   const closeSheet = () => onChange(null);
 
   switch (sheet.name) {
     case 'message':
       return (
-        <MessageSheet message={message} onReport={() => openSheet('report')} onClose={closeSheet} />
+        <MessageObserver recordId={message.id} onClose={closeSheet}>
+          {currentMessage => (
+            <MessageSheet
+              message={currentMessage}
+              memberName={member.firstName}
+              onSelectContact={contactDetail =>
+                onChange({ name: 'contact', message, contactDetail })
+              }
+              onReport={() => openSheet('report')}
+              onClose={closeSheet}
+            />
+          )}
+        </MessageObserver>
+      );
+    case 'contact':
+      return (
+        <MessageObserver recordId={message.id} onClose={closeSheet}>
+          {() => <ContactSheet contactDetail={sheet.contactDetail} onClose={closeSheet} />}
+        </MessageObserver>
       );
     case 'unmatch':
       return <UnmatchSheet matchId={matchId} member={member} onClose={closeSheet} />;

@@ -1,4 +1,4 @@
-import { useImperativeHandle, useRef } from 'react';
+import { useEffect, useImperativeHandle, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
@@ -8,6 +8,7 @@ import { Touchable } from '../../../components/Touchable.jsx';
 import { RADII, SIZES, SPACING, TEXT_STYLES } from '../../../constants/theme.js';
 import { useTheme } from '../../../theme/useTheme.js';
 import { useComposer } from '../hooks/useComposer.js';
+import { DraftReply } from './DraftReply.jsx';
 import { MAX_MESSAGE_LENGTH } from '@wiama/common/limits.js';
 import { cleanText, countCodePoints } from '@wiama/common/text.js';
 
@@ -38,11 +39,23 @@ export function Composer({ ref, chat, onSend }) {
   const { text, canSend, changeText, sendText } = useComposer(chat);
   const inputRef = useRef(null);
   const length = countCodePoints(cleanText(text));
+  const { draftReplyId } = chat;
+  const previousReplyIdRef = useRef(draftReplyId);
+
+  // Starting a reply opens the keyboard. Reopening a chat with a drafted one does not.
+  useEffect(() => {
+    if (draftReplyId && draftReplyId !== previousReplyIdRef.current) {
+      inputRef.current.focus();
+    }
+    previousReplyIdRef.current = draftReplyId;
+  }, [draftReplyId]);
 
   useImperativeHandle(ref, () => ({
     // The existing draft is kept as a prefix.
     fillText(addedText) {
-      changeText(`${text.trimEnd()} ${addedText}`.trimStart());
+      if (!text.includes(addedText)) {
+        changeText(`${text.trimEnd()} ${addedText}`.trimStart());
+      }
       inputRef.current.focus();
     },
   }));
@@ -54,6 +67,7 @@ export function Composer({ ref, chat, onSend }) {
 
   return (
     <View style={styles.composer}>
+      {draftReplyId && <DraftReply chat={chat} />}
       {length >= MIN_COUNTED_LENGTH && <LengthCounter length={length} />}
       <View style={styles.row}>
         <TextBox

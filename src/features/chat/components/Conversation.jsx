@@ -1,43 +1,56 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge } from '../../../components/Badge.jsx';
 import { SPACING } from '../../../constants/theme.js';
+import { useServices } from '../../../services/ServicesProvider.jsx';
+import { useChatClient } from '../ChatProvider.jsx';
 import { useMessageWindow } from '../hooks/useMessageWindow.js';
 import { ChatSkeleton } from './ChatSkeleton.jsx';
 import { Composer } from './Composer.jsx';
+import { ConnectionNotice } from './ConnectionNotice.jsx';
 import { MessageList } from './MessageList.jsx';
 import { OpeningQuestions } from './OpeningQuestions.jsx';
 
 /** The messages and the composer of `chat`. Its parent must be ProtectedContent. */
-export function Conversation({ chat, onSelectMessage }) {
+export function Conversation({ chat, onOpenSheet }) {
   const { t } = useTranslation();
+  const { crashReporter } = useServices();
+  const { markChatOpened } = useChatClient();
   const messageWindow = useMessageWindow(chat);
-  const messageCount = messageWindow.messages?.length;
+  const isEmpty = messageWindow?.messages.length === 0 && !messageWindow.hasOlder;
   const composerRef = useRef(null);
   const listRef = useRef(null);
 
+  useEffect(() => {
+    if (chat.isNew) {
+      markChatOpened(chat.id).catch(crashReporter.recordError);
+    }
+  }, [chat.id, chat.isNew, crashReporter, markChatOpened]);
+
   return (
     <>
+      <ConnectionNotice style={styles.connectionNotice} />
       <Badge
         tone="neutral"
         iconName="lock-closed"
         label={t('protection.active')}
         style={styles.protectionBadge}
       />
-      {messageCount === undefined && <ChatSkeleton />}
-      {messageCount === 0 && (
+      {!messageWindow && <ChatSkeleton />}
+      {isEmpty && (
         <OpeningQuestions
           chat={chat}
           onSelectQuestion={question => composerRef.current.fillText(question)}
         />
       )}
-      {messageCount > 0 && (
+      {messageWindow && !isEmpty && (
         <MessageList
+          key={messageWindow.listKey}
           ref={listRef}
           chat={chat}
           messageWindow={messageWindow}
-          onSelectMessage={onSelectMessage}
+          onOpenSheet={onOpenSheet}
         />
       )}
       <Composer ref={composerRef} chat={chat} onSend={() => listRef.current?.scrollToLatest()} />
@@ -46,5 +59,6 @@ export function Conversation({ chat, onSelectMessage }) {
 }
 
 const styles = StyleSheet.create({
+  connectionNotice: { marginHorizontal: SPACING.m, marginTop: SPACING.s },
   protectionBadge: { alignSelf: 'center', margin: SPACING.s },
 });

@@ -3,12 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { CountBadge } from '../../../components/CountBadge.jsx';
+import { Icon } from '../../../components/Icon.jsx';
 import { MemberText } from '../../../components/MemberText.jsx';
 import { Touchable } from '../../../components/Touchable.jsx';
 import { SPACING } from '../../../constants/theme.js';
 import { useTheme } from '../../../theme/useTheme.js';
 import { formatPreviewTime } from '../formatChatDates.js';
 import { useIsTyping } from '../hooks/useIsTyping.js';
+import { getWarningLabel } from '../messageDisplay.js';
 import { MemberAvatar } from './MemberAvatar.jsx';
 
 const OWN_PREVIEW_KEYS = {
@@ -22,6 +24,9 @@ function usePreview(chat, lastMessage) {
   const isTyping = useIsTyping(chat.id);
   const color = chat.unreadCount > 0 ? 'text' : 'textSecondary';
 
+  if (chat.hasEnded) {
+    return { text: t(OWN_PREVIEW_KEYS.failed, { text: lastMessage.body }), color: 'destructive' };
+  }
   if (isTyping) {
     return { text: t('chat.typing'), color: 'accent' };
   }
@@ -37,7 +42,10 @@ function usePreview(chat, lastMessage) {
       color: lastMessage.status === 'failed' ? 'destructive' : color,
     };
   }
-  return { text: lastMessage.body, color };
+  if (lastMessage.labels.includes('blocklisted_term')) {
+    return { text: t('chat.list.offensivePreview'), color: 'warning', hasWarning: true };
+  }
+  return { text: lastMessage.body, color, hasWarning: Boolean(getWarningLabel(lastMessage)) };
 }
 
 export const ConversationRow = memo(function ConversationRow(props) {
@@ -46,12 +54,17 @@ export const ConversationRow = memo(function ConversationRow(props) {
   const { member, unreadCount } = chat;
   const { t } = useTranslation();
   const preview = usePreview(chat, lastMessage);
-  const time = formatPreviewTime(lastMessage.createdAt, today);
+  const time = chat.hasEnded
+    ? t('chat.list.ended')
+    : formatPreviewTime(lastMessage.createdAt, today);
+  const warningLabel = preview.hasWarning && t('chat.list.warning');
   const unreadLabel = unreadCount > 0 && t('chat.list.unreadCount', { count: unreadCount });
 
   return (
     <Touchable
-      label={[member.firstName, unreadLabel, preview.text, time].filter(Boolean).join(', ')}
+      label={[member.firstName, unreadLabel, warningLabel, preview.text, time]
+        .filter(Boolean)
+        .join(', ')}
       onPress={() => onOpenChat(chat.id)}
       style={styles.row}
     >
@@ -66,6 +79,7 @@ export const ConversationRow = memo(function ConversationRow(props) {
           </AppText>
         </View>
         <View style={styles.line}>
+          {preview.hasWarning && <Icon name="warning" size={16} color="warning" />}
           <MemberText
             variant={unreadCount > 0 ? 'secondaryBold' : 'secondary'}
             color={preview.color}

@@ -17,30 +17,41 @@ function StatusText({ text, children }) {
   );
 }
 
-/** Rendered above the oldest shown message: the start of the chat, or the next page's status. */
-export function HistoryStatus({ matchedAt, hasOlderMessages, request }) {
+/** Rendered above the first message of a chat. */
+export function ChatStart({ matchedAt }) {
+  const { t } = useTranslation();
+  return <StatusText text={t('chat.history.start', { date: formatDate(matchedAt) })} />;
+}
+
+/**
+ * Rendered at the 'older' or 'newer' end of a list that has more messages in that `direction`.
+ * @param {object | null} props.request From useHistoryRequest, if this page is being fetched.
+ */
+export function PageStatus({ direction, request }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  if (!hasOlderMessages) {
-    return <StatusText text={t('chat.history.start', { date: formatDate(matchedAt) })} />;
-  }
-  if (request.isOffline) {
-    return <StatusText text={t('chat.history.offline')} />;
-  }
-  if (request.isError) {
+
+  function renderStatus() {
+    if (request?.isOffline) {
+      return <StatusText text={t(`chat.history.${direction}.offline`)} />;
+    }
+    if (request?.isError) {
+      return (
+        <StatusText text={t(`chat.history.${direction}.failed`)}>
+          <Button variant="text" label={t('common.retry')} onPress={request.retryRequest} />
+        </StatusText>
+      );
+    }
     return (
-      <StatusText text={t('chat.history.failed')}>
-        <Button variant="text" label={t('common.retry')} onPress={request.retryRequest} />
-      </StatusText>
+      <ActivityIndicator
+        aria-label={t('common.loading')}
+        color={colors.accent}
+        style={styles.status}
+      />
     );
   }
-  return (
-    <ActivityIndicator
-      aria-label={t('common.loading')}
-      color={colors.accent}
-      style={styles.status}
-    />
-  );
+
+  return <View testID={`${direction}-page-status`}>{renderStatus()}</View>;
 }
 
 const styles = StyleSheet.create({

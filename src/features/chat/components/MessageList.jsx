@@ -1,5 +1,5 @@
 import { isSameDay } from 'date-fns/isSameDay';
-import { useImperativeHandle, useRef, useState } from 'react';
+import { useImperativeHandle } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { CountBadge } from '../../../components/CountBadge.jsx';
@@ -8,13 +8,12 @@ import { IconButton } from '../../../components/IconButton.jsx';
 import { RADII, SHADOWS, SPACING } from '../../../constants/theme.js';
 import { useToday } from '../../../services/useToday.js';
 import { useTheme } from '../../../theme/useTheme.js';
+import { useListViewport } from '../hooks/useListViewport.js';
+import { useQuotationHighlight } from '../hooks/useQuotationHighlight.js';
 import { useReadReceipts } from '../hooks/useReadReceipts.js';
-import { HistoryStatus } from './HistoryStatus.jsx';
+import { findFirstReceived } from '../messageDisplay.js';
+import { ChatStart, PageStatus } from './HistoryStatus.jsx';
 import { MessageRow } from './MessageRow.jsx';
-
-// Within this offset the list follows new messages. Beyond it, it keeps its position.
-const FOLLOW_OFFSET = 120;
-const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: FOLLOW_OFFSET };
 
 function LatestMessageButton({ unreadCount, onPress }) {
   const { t } = useTranslation();
@@ -32,16 +31,21 @@ function LatestMessageButton({ unreadCount, onPress }) {
   );
 }
 
-/** The list is inverted, so an older page is appended and moves nothing that is on screen. */
-export function MessageList({ ref, chat, messageWindow, onSelectMessage }) {
+/**
+ * The list is inverted, so an older page is appended and moves nothing that is on screen. It opens
+ * at the window's anchor, so its `key` must be `messageWindow.listKey`. `ref` has `scrollToLatest`.
+ */
+export function MessageList({ ref, chat, messageWindow, onOpenSheet }) {
   const { colors, styles } = useTheme(createStyles);
-  const { messages, hasOlderMessages, historyRequest, showOlderMessages } = messageWindow;
+  const { anchor, messages, hasOlder, hasNewer, historyRequest } = messageWindow;
   const today = useToday();
-  const listRef = useRef(null);
-  const [isAtLatest, setIsAtLatest] = useState(true);
-  useReadReceipts(chat, isAtLatest);
-
-  const scrollToLatest = () => listRef.current.scrollToOffset({ offset: 0, animated: false });
+  const firstUnread = anchor?.type === 'unread' && findFirstReceived(messages, anchor.sequence);
+  const targetSequence = (firstUnread || anchor)?.sequence;
+  const targetIndex = messages.findIndex(message => message.sequence === targetSequence);
+  const viewport = useListViewport(messageWindow, targetIndex);
+  const { scrollToLatest, scrollZone, visibleRange } = viewport;
+  const { highlightedSequence, showQuotation } = useQuotationHighlight(messageWindow, visibleRange);
+  useReadReceipts(chat, messageWindow, viewport);
   useImperativeHandle(ref, () => ({ scrollToLatest }));
 
   function renderMessage({ item: message, index }) {
@@ -53,43 +57,48 @@ export function MessageList({ ref, chat, messageWindow, onSelectMessage }) {
         message={message}
         memberName={chat.member.firstName}
         isFirstOfDay={isFirstOfDay}
+        isFirstUnread={message === firstUnread}
+        isHighlighted={message.sequence === highlightedSequence}
         today={today}
         isRead={isDelivered && message.sequence <= chat.memberReadSequence}
-        onSelect={onSelectMessage}
+        onOpenSheet={onOpenSheet}
+        onShowQuotation={showQuotation}
       />
     );
   }
 
+  const newerStatus = hasNewer && anchor && (
+    <PageStatus direction="newer" request={messageWindow.isNewerMissing ? historyRequest : null} />
+  );
+  const olderStatus = hasOlder && (
+    <PageStatus direction="older" request={messageWindow.isOlderMissing ? historyRequest : null} />
+  );
+
   return (
     <View style={styles.container}>
       <FlatList
-        ref={listRef}
+        {...viewport.listProps}
         testID="message-list"
         inverted
         data={messages}
         renderItem={renderMessage}
-        maintainVisibleContentPosition={SCROLL_ANCHOR}
-        onScroll={event => setIsAtLatest(event.nativeEvent.contentOffset.y <= FOLLOW_OFFSET)}
-        onEndReached={showOlderMessages}
+        onEndReached={messageWindow.showOlderPage}
         onEndReachedThreshold={1}
         windowSize={11}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-        ListFooterComponent={
-          <HistoryStatus
-            matchedAt={chat.createdAt}
-            hasOlderMessages={hasOlderMessages}
-            request={historyRequest}
-          />
-        }
+        style={!viewport.isPositioned && styles.hiddenList}
+        // A header is always present, because FlatList counts it in the index of the row that it
+        // keeps in place.
+        ListHeaderComponent={<View>{newerStatus}</View>}
+        ListFooterComponent={olderStatus || <ChatStart matchedAt={chat.createdAt} />}
       />
       <Gradient
         isVertical
         colors={[colors.background, colors.backgroundTransparent]}
         style={styles.topFade}
       />
-      {!isAtLatest && (
+      {(scrollZone === 'history' || (scrollZone === 'nearEnd' && chat.unreadCount > 0)) && (
         <LatestMessageButton unreadCount={chat.unreadCount} onPress={scrollToLatest} />
       )}
     </View>
@@ -98,7 +107,7 @@ export function MessageList({ ref, chat, messageWindow, onSelectMessage }) {
 
 const createStyles = colors => ({
   container: { flex: 1 },
-  content: { paddingHorizontal: SPACING.m },
+  hiddenList: { opacity: 0 },
   topFade: { height: SPACING.m },
   latestButton: {
     ...SHADOWS.control,

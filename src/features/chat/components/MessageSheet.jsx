@@ -9,13 +9,15 @@ import { useServices } from '../../../services/ServicesProvider.jsx';
 import { useAccountScope } from '../../../services/session/AccountScope.jsx';
 import { useTheme } from '../../../theme/useTheme.js';
 import { useChatClient } from '../ChatProvider.jsx';
+import { CONTACT_ICON_NAMES, listContactDetails } from '../contactDetails.js';
+import { useReplyStarter } from '../hooks/useReplyStarter.js';
 import { useWriteErrorHandler } from '../hooks/useWriteErrorHandler.js';
 import { getOwnEmoji } from '../messageDisplay.js';
 import { MessageBubble } from './MessageBubble.jsx';
 import { REACTION_EMOJIS } from '@wiama/common/enums.js';
 
 /** The long-press menu of a message. Choosing the current reaction again removes it. */
-export function MessageSheet({ message, onReport, onClose }) {
+export function MessageSheet({ message, memberName, onSelectContact, onReport, onClose }) {
   const { t } = useTranslation();
   const { styles } = useTheme(createStyles);
   const { haptics } = useServices();
@@ -24,6 +26,20 @@ export function MessageSheet({ message, onReport, onClose }) {
   const { isProtected } = useScreenProtection();
   const handleWriteError = useWriteErrorHandler();
   const ownEmoji = getOwnEmoji(message, userId);
+  const startReply = useReplyStarter();
+  const replyItem = {
+    iconName: 'arrow-undo-outline',
+    label: t('chat.reply.action'),
+    onPress() {
+      startReply(message);
+      onClose();
+    },
+  };
+  const contactItems = listContactDetails(message).map(contactDetail => ({
+    iconName: CONTACT_ICON_NAMES[contactDetail.type],
+    label: contactDetail.text,
+    onPress: () => onSelectContact(contactDetail),
+  }));
   const reportItem = {
     iconName: 'flag-outline',
     label: t('chat.message.report'),
@@ -40,12 +56,12 @@ export function MessageSheet({ message, onReport, onClose }) {
   return (
     <MenuSheet
       title={t('chat.message.options')}
-      items={message.isOwn ? [] : [reportItem]}
+      items={[replyItem, ...contactItems, ...(message.isOwn ? [] : [reportItem])]}
       onClose={onClose}
     >
       {isProtected && (
         <View style={message.isOwn ? styles.ownQuote : styles.receivedQuote}>
-          <MessageBubble message={message} maxLineCount={4} />
+          <MessageBubble message={message} memberName={memberName} maxLineCount={4} />
         </View>
       )}
       <View style={styles.emojis}>

@@ -1,25 +1,28 @@
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { Touchable } from '../../../components/Touchable.jsx';
-import { SPACING } from '../../../constants/theme.js';
+import { RADII, SPACING } from '../../../constants/theme.js';
+import { useTheme } from '../../../theme/useTheme.js';
 import { RingedAvatar } from './RingedAvatar.jsx';
 
 export function NewMatchList({ chats, onOpenChat }) {
   const { t } = useTranslation();
+  const { styles } = useTheme(createStyles);
   return (
     <FlatList
       horizontal
       data={chats}
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.list}
-      renderItem={({ item: { id, member } }) => (
+      renderItem={({ item: { id, member, isNew } }) => (
         <Touchable
           label={t('chat.list.newMatchLabel', { name: member.firstName })}
           onPress={() => onOpenChat(id)}
           style={styles.match}
         >
           <RingedAvatar member={member} size={60} />
+          {isNew && <View style={styles.unopenedDot} />}
           <AppText variant="secondaryBold" numberOfLines={1} isCentered style={styles.name}>
             {member.firstName}
           </AppText>
@@ -29,8 +32,19 @@ export function NewMatchList({ chats, onOpenChat }) {
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
   list: { gap: SPACING.s, paddingHorizontal: SPACING.l - SPACING.xs, paddingVertical: SPACING.s },
   match: { width: 80, alignItems: 'center', gap: SPACING.xs },
   name: { alignSelf: 'stretch' },
+  unopenedDot: {
+    position: 'absolute',
+    top: 2,
+    end: 6,
+    width: 18,
+    height: 18,
+    borderRadius: RADII.pill,
+    borderWidth: 3,
+    borderColor: colors.background,
+    backgroundColor: colors.accentFill,
+  },
 });

@@ -1,35 +1,33 @@
-import { Q } from '@nozbe/watermelondb';
-import { useEffect, useMemo, useState } from 'react';
-import { useRecords } from '../../../database/useRecords.js';
+import { useEffect, useState } from 'react';
 import { useChatClient } from '../ChatProvider.jsx';
+import { useRecord } from './useRecord.js';
 import { useSynchronizationStatus } from './useSynchronizationStatus.js';
 
 /**
- * Returns a result for QueryContent whose `data` is the chat, or null if it has ended. A chat opened
- * from a notification may not be cached yet, so a missing one is first looked for on the server.
+ * Returns a result for QueryContent whose `data` is the chat, or null if it has ended. Its `member`
+ * outlives the chat. A chat opened from a notification may not be cached yet, so a missing one is
+ * first looked for on the server.
  */
 export function useChat(matchId) {
-  const { database, synchronizer } = useChatClient();
+  const { synchronizer } = useChatClient();
   const status = useSynchronizationStatus();
-  const chats = useRecords(
-    useMemo(() => database.get('chats').query(Q.where('id', matchId)), [database, matchId]),
-  );
-  const [wasCached, setWasCached] = useState(false);
+  const chat = useRecord('chats', matchId);
+  const endedChat = useRecord('ended_chats', matchId);
+  const [member, setMember] = useState(null);
   const [wasRequested, setWasRequested] = useState(false);
-  const chat = chats?.[0];
-  const isMissing = chats?.length === 0;
-  if (chat && !wasCached) {
-    setWasCached(true);
+  const cachedMember = (chat ?? endedChat)?.member;
+  if (cachedMember && cachedMember !== member) {
+    setMember(cachedMember);
   }
 
+  const isUnknown = chat === null && endedChat === null && !member;
   useEffect(() => {
-    if (isMissing && !wasCached) {
+    if (isUnknown) {
       synchronizer.requestSynchronization();
       setWasRequested(true);
     }
-  }, [isMissing, synchronizer, wasCached]);
+  }, [isUnknown, synchronizer]);
 
   const isAbsentFromServer = wasRequested && !status.isFetching && !status.isError;
-  const hasEnded = isMissing && (wasCached || isAbsentFromServer);
-  return { ...status, data: hasEnded ? null : chat };
+  return { ...status, member, data: member || isAbsentFromServer ? chat : undefined };
 }

@@ -1,19 +1,22 @@
 import { useMemo } from 'react';
 import { useRecords } from '../../../database/useRecords.js';
 import { useChatClient } from '../ChatProvider.jsx';
-import { queryUnsentMessages } from '../client/localChanges.js';
-import { compareMessages } from '../messageDisplay.js';
+import { useUnsentMessages } from './useUnsentMessages.js';
 
-function groupChats(chats, unsentMessages) {
-  const newestUnsentMessages = [...unsentMessages].sort(compareMessages);
+const ENDED_CHAT_FIELDS = { hasEnded: true, unreadCount: 0 };
+
+function groupChats(activeChats, endedChats, unsentMessages) {
+  const chats = [...activeChats, ...endedChats.map(chat => ({ ...chat, ...ENDED_CHAT_FIELDS }))];
+  // The two tables are observed separately, so a chat can be in both for one render.
+  const chatsById = new Map(chats.map(chat => [chat.id, chat]));
   const newMatches = [];
   const conversations = [];
-  for (const chat of chats) {
+  for (const chat of chatsById.values()) {
     const lastMessage =
-      newestUnsentMessages.find(message => message.matchId === chat.id) ?? chat.lastMessage;
+      unsentMessages.find(message => message.matchId === chat.id) ?? chat.lastMessage;
     if (lastMessage) {
       conversations.push({ chat, lastMessage });
-    } else {
+    } else if (!chat.hasEnded) {
       newMatches.push(chat);
     }
   }
@@ -26,9 +29,10 @@ function groupChats(chats, unsentMessages) {
 export function useChatList() {
   const { database } = useChatClient();
   const chats = useRecords(useMemo(() => database.get('chats').query(), [database]));
-  const unsentMessages = useRecords(useMemo(() => queryUnsentMessages(database), [database]));
+  const endedChats = useRecords(useMemo(() => database.get('ended_chats').query(), [database]));
+  const unsentMessages = useUnsentMessages();
   return useMemo(
-    () => chats && unsentMessages && groupChats(chats, unsentMessages),
-    [chats, unsentMessages],
+    () => chats && endedChats && unsentMessages && groupChats(chats, endedChats, unsentMessages),
+    [chats, endedChats, unsentMessages],
   );
 }

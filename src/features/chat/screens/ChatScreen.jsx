@@ -1,45 +1,38 @@
-import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { EmptyState } from '../../../components/EmptyState.jsx';
 import { ProtectedContent } from '../../../components/ProtectedContent.jsx';
 import { QueryContent } from '../../../components/QueryContent.jsx';
 import { Screen } from '../../../components/Screen.jsx';
 import { useMemberRemovalListener } from '../../../services/memberRemoval.js';
-import { useServices } from '../../../services/ServicesProvider.jsx';
 import { useScreenCloser } from '../../../services/useScreenCloser.js';
 import { ChatHeader } from '../components/ChatHeader.jsx';
 import { ChatSheet } from '../components/ChatSheet.jsx';
 import { ChatSkeleton } from '../components/ChatSkeleton.jsx';
 import { Conversation } from '../components/Conversation.jsx';
+import { EndedChat } from '../components/EndedChat.jsx';
 import { useChat } from '../hooks/useChat.js';
 
 export function ChatScreen({ navigation, route }) {
   const { matchId } = route.params;
-  const { t } = useTranslation();
-  const { haptics } = useServices();
   const insets = useSafeAreaInsets();
   const closeScreen = useScreenCloser();
   const chatQuery = useChat(matchId);
-  const member = chatQuery.data?.member;
+  const { member } = chatQuery;
   const [sheet, setSheet] = useState(null);
 
-  // A match that is ended from a sheet closes the screen. Otherwise an explanation is shown.
-  useMemberRemovalListener(userId => {
-    if (userId === sheet?.member.userId) {
+  // If the other member ends the match, the screen stays, and so does a report or block in progress.
+  useMemberRemovalListener((userId, { isOwnAction }) => {
+    if (userId !== member?.userId) {
+      return;
+    }
+    if (isOwnAction) {
       closeScreen();
+    } else if (sheet?.name === 'menu') {
+      setSheet(null);
     }
   });
-
-  const selectMessage = useCallback(
-    message => {
-      haptics.playLightImpact();
-      setSheet({ name: 'message', member, message });
-    },
-    [haptics, member],
-  );
 
   function openProfile() {
     setSheet(null);
@@ -49,18 +42,10 @@ export function ChatScreen({ navigation, route }) {
   function renderChat(chat) {
     return chat ? (
       <ProtectedContent skeleton={<ChatSkeleton />}>
-        <Conversation chat={chat} onSelectMessage={selectMessage} />
+        <Conversation chat={chat} onOpenSheet={setSheet} />
       </ProtectedContent>
     ) : (
-      <EmptyState
-        iconName="chatbubbles-outline"
-        title={t('chat.ended.title')}
-        message={t('chat.ended.message')}
-        action={{
-          label: t('chat.ended.action'),
-          onPress: () => navigation.popTo('Tabs', { screen: 'Chats' }),
-        }}
-      />
+      <EndedChat matchId={matchId} member={member} onReport={() => setSheet({ name: 'report' })} />
     );
   }
 
@@ -75,7 +60,7 @@ export function ChatScreen({ navigation, route }) {
         <ChatHeader
           chat={chatQuery.data}
           onOpenProfile={openProfile}
-          onOpenMenu={() => setSheet({ name: 'menu', member })}
+          onOpenMenu={() => setSheet({ name: 'menu' })}
         />
         <QueryContent query={chatQuery} skeleton={<ChatSkeleton />}>
           {renderChat}
@@ -83,6 +68,7 @@ export function ChatScreen({ navigation, route }) {
         {sheet && (
           <ChatSheet
             matchId={matchId}
+            member={member}
             sheet={sheet}
             onChange={setSheet}
             onOpenProfile={openProfile}

@@ -6,6 +6,7 @@ import { Screen } from '../../../components/Screen.jsx';
 import { ScreenHeader } from '../../../components/ScreenHeader.jsx';
 import { ListSkeleton } from '../../../components/Skeleton.jsx';
 import { ChatList } from '../components/ChatList.jsx';
+import { UnmatchMessageCard } from '../components/UnmatchMessageCard.jsx';
 import { useChatList } from '../hooks/useChatList.js';
 import { useSynchronizationStatus } from '../hooks/useSynchronizationStatus.js';
 
@@ -38,7 +39,12 @@ export function ChatsScreen({ navigation }) {
     <Screen edges={['top']}>
       <ScreenHeader isRoot title={t('common.tabs.Chats')} />
       {!chatList && <ListSkeleton />}
-      {chatList?.isEmpty && <EmptyChatList onDiscover={() => navigation.navigate('Discover')} />}
+      {chatList?.isEmpty && (
+        <>
+          <UnmatchMessageCard />
+          <EmptyChatList onDiscover={() => navigation.navigate('Discover')} />
+        </>
+      )}
       {chatList?.isEmpty === false && (
         <ProtectedContent skeleton={<ListSkeleton />}>
           <ChatList newMatches={chatList.newMatches} conversations={chatList.conversations} />

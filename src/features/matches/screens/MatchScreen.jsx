@@ -13,6 +13,7 @@ import { useAccount } from '../../account/api.js';
 import { useProfile } from '../../publicProfile/api.js';
 import { useMemberScreenCloser } from '../../publicProfile/hooks/useMemberScreenCloser.js';
 import { MatchPortraits } from '../components/MatchPortraits.jsx';
+import { OtherMatchesButton } from '../components/OtherMatchesButton.jsx';
 
 /** Offline, or until the other member's profile loads, it is shown without their name and photo. */
 export function MatchScreen({ navigation, route }) {
@@ -61,6 +62,10 @@ export function MatchScreen({ navigation, route }) {
               ? t('matches.message', { name: profile.firstName })
               : t('matches.messageWithoutName')}
           </AppText>
+          <OtherMatchesButton
+            matchId={matchId}
+            onPress={() => navigation.popTo('Tabs', { screen: 'Chats' })}
+          />
         </View>
       </ScrollBody>
       <DoubleTapGuard />
