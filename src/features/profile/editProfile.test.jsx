@@ -147,6 +147,14 @@ describe('Edit profile', () => {
     expect(await saveSection(app)).toEqual({ bio: 'New bio' });
   });
 
+  it('does not send an untouched bio that cleaning would change', async () => {
+    const app = await openSectionEditor('Background', { bio: 'Two  spaces' });
+
+    await pressControl('Doctorate', 'radio');
+
+    expect(await saveSection(app)).toEqual({ education: 'doctorate' });
+  });
+
   it('sends a reverted bio after a save whose result is unknown', async () => {
     const app = await editBio('New bio', createErrorBody('internal_error'));
     await pressControl('Save');

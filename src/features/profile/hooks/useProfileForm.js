@@ -25,15 +25,14 @@ function useDefaultValueSync({ getValues, resetField }, defaultValues) {
   });
 }
 
-/** Returns the `values` that differ from `profile`, or that `sentChanges` may have changed. */
-function pickChanges(values, profile, sentChanges = {}) {
-  const changes = Object.fromEntries(
-    Object.entries(values).filter(
-      ([name, value]) => !isEqual(value, profile[name]) || name in sentChanges,
-    ),
+/** Returns the fields of `enteredValues` that differ from `profile` or are in `sentChanges`. */
+function listChangedFields(enteredValues, profile, sentChanges = {}) {
+  // A request that failed may still have been applied, so its fields are sent again.
+  const names = Object.keys(enteredValues).filter(
+    name => !isEqual(enteredValues[name], profile[name]) || name in sentChanges,
   );
   // Without it, the server would restore the seekingGender along with an approved gender.
-  return 'gender' in changes ? { ...changes, seekingGender: values.seekingGender } : changes;
+  return names.includes('gender') ? [...names, 'seekingGender'] : names;
 }
 
 /**
@@ -63,11 +62,11 @@ export function useProfileForm(fieldNames, draftValues) {
     }
   }
 
-  const submitForm = form.handleSubmit(values =>
-    updateProfile.mutate(pickChanges(values, profile, updateProfile.variables), {
-      onError: showServerErrors,
-    }),
-  );
+  const submitForm = form.handleSubmit(castValues => {
+    const changedFields = listChangedFields(form.getValues(), profile, updateProfile.variables);
+    const changes = Object.fromEntries(changedFields.map(name => [name, castValues[name]]));
+    updateProfile.mutate(changes, { onError: showServerErrors });
+  });
   useFormSubmission(updateProfile, submitForm);
 
   return { form, isSaving: updateProfile.isPending, isSaved: updateProfile.isSuccess, submitForm };
