@@ -30,6 +30,7 @@ export function createFakeSubscriptions() {
   let changeHandler = null;
   let nextPurchaseOutcome = 'purchased';
   let packages = PACKAGES;
+  let hasBilling = true;
 
   function writeSubscription(expiresAt) {
     const subscription = { accountId, expiryMs: expiresAt.getTime() };
@@ -63,9 +64,15 @@ export function createFakeSubscriptions() {
     setHasPackages(hasPackages) {
       packages = hasPackages ? PACKAGES : [];
     },
+    setHasBilling(value) {
+      hasBilling = value;
+    },
   };
 
   return {
+    get isUnavailable() {
+      return !hasBilling;
+    },
     setAccountId(userId) {
       accountId = userId;
     },
@@ -91,6 +98,8 @@ export function createFakeSubscriptions() {
         'Defer the next purchase': () => simulations.setNextPurchaseOutcome('deferred'),
         'Withdraw the packages': () => simulations.setHasPackages(false),
         'Offer the packages': () => simulations.setHasPackages(true),
+        'Remove billing, as in a release': () => simulations.setHasBilling(false),
+        'Add billing': () => simulations.setHasBilling(true),
       },
     },
   };

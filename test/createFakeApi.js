@@ -9,6 +9,15 @@ export function createErrorBody(code, fields) {
 /** The script of a request that stays pending. */
 export const withholdResponse = () => new Promise(() => {});
 
+/** Returns a `script` whose request stays pending until `sendResponse(body)` is called. */
+export function createDelayedResponse() {
+  let sendResponse;
+  const response = new Promise(resolve => {
+    sendResponse = resolve;
+  });
+  return { script: () => response, sendResponse };
+}
+
 /** Creates the in-memory Express stand-in. It returns scripted responses and holds no rules. */
 export function createFakeApi() {
   const responses = new Map();

@@ -20,8 +20,15 @@ export const photosScenes = {
     await pressButton(page, /^Photo 2/);
     await captureScreen(page, 'photos-menu', t('photos.menu.makeMain'));
 
+    await goOffline(page, t);
+    await captureScreen(page, 'photos-menu-offline', t('photos.menu.offline'));
+    await goOnline(page);
+
     await pressButton(page, t('photos.remove.action'));
     await captureScreen(page, 'photos-remove', t('photos.remove.title'));
+
+    await goOffline(page, t);
+    await captureScreen(page, 'photos-remove-offline', t('common.offlineAction'));
   },
 
   async 'Photo uploads'({ server, openApp, t, captureScreen }) {

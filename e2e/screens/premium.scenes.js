@@ -1,4 +1,5 @@
 import { createPortraitPhotos } from '../../dev/seed/createPortraitPhotos.js';
+import { grantPremium } from '../../server/src/features/subscription/service.js';
 import { createQuotaUsage } from '../../server/test/support/discoveryRequests.js';
 import { createMan, createSwipe, createWoman } from '../../server/test/support/factories.js';
 import { openTab } from '../support/navigation.js';
@@ -98,9 +99,6 @@ export const premiumScenes = {
     await captureScreen(page, 'liked-you-locked', t('likes.unlock'));
 
     await pressButton(page, t('likes.unlock'));
-    await page.getByRole('radio').first().waitFor();
-    await captureScreen(page, 'paywall-likes');
-
     await completePurchase(page, t);
     await openTab(page, t, 'LikedYou');
     await captureScreen(page, 'liked-you-premium', 'Villeurbanne');
@@ -140,6 +138,35 @@ export const premiumScenes = {
     await failRequests(page, '**/me/subscription');
     await pressBuyButton(page, t);
     await captureOutcome('activationPending', 'paywall-activation-pending');
+  },
+
+  async 'Paywall with likes, a hidden profile or no billing'(scene) {
+    const { server, openApp, t, captureScreen } = scene;
+    const member = await createMan(server);
+    await createSwipe(server, await createWoman(server), member);
+    await createSwipe(server, await createWoman(server), member);
+    const page = await openApp(member);
+    await openTab(page, t, 'LikedYou');
+    await pressButton(page, t('likes.unlock'));
+    await page.getByRole('radio').first().waitFor();
+    await captureScreen(page, 'paywall-likes', t('subscription.headlines.likeCount', { count: 2 }));
+
+    await member.http.patch('/me', { isPaused: true });
+    await captureScreen(page, 'paywall-hidden-profile', t('subscription.hiddenProfile'));
+
+    await member.http.patch('/me', { isPaused: false });
+    await pressButton(page, t('common.close'));
+    await runSimulation(page, 'Remove billing, as in a release');
+    await pressButton(page, t('likes.unlock'));
+    await captureScreen(page, 'paywall-no-billing', t('subscription.unavailable.title'));
+
+    await grantPremium(server.context, member.userId, 30);
+    await waitForText(page, t('subscription.welcome'));
+    await page.reload();
+    await runSimulation(page, 'Remove billing, as in a release');
+    await openTab(page, t, 'MyProfile');
+    await pressButton(page, /Premium/);
+    await captureScreen(page, 'paywall-granted', t('subscription.granted'));
   },
 
   async 'Paywall before and after a purchase'({ server, openApp, t, captureScreen }) {

@@ -18,6 +18,7 @@ const VARIANTS = {
   destructive: { backgroundColor: 'destructiveFill', color: 'onFill' },
   text: { backgroundColor: 'transparent', color: 'accent', isCompact: true },
   neutralText: { backgroundColor: 'transparent', color: 'textSecondary', isCompact: true },
+  textOnDark: { backgroundColor: 'transparent', color: 'onDark', isCompact: true },
   destructiveText: { backgroundColor: 'transparent', color: 'destructive', isCompact: true },
 };
 

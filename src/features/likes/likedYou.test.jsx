@@ -40,7 +40,7 @@ describe('Liked you for a free member', () => {
 
     await pressControl('3 hidden profiles, shown with Premium');
 
-    expect(await screen.findByText(/^See who would like to meet you/)).toBeOnTheScreen();
+    expect(await screen.findByText(/waiting for your answer/)).toBeOnTheScreen();
   });
 });
 

@@ -1,214 +1,101 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { createFakeSubscriptions } from '../../../dev/fakeSubscriptions.js';
-import { createErrorBody } from '../../../test/createFakeApi.js';
-import { createAccount, USER_ID } from '../../../test/fixtures/account.js';
+import { screen } from '@testing-library/react-native';
+import { createAccount } from '../../../test/fixtures/account.js';
+import { createDiscoveryPage, createProfile } from '../../../test/fixtures/discovery.js';
 import { createLikesPage } from '../../../test/fixtures/likes.js';
 import { createPremiumAccount } from '../../../test/fixtures/subscription.js';
-import { pressTwice } from '../../../test/pressTwice.js';
 import { pressControl, renderApp } from '../../../test/renderApp.jsx';
 import { unavailableSubscriptions } from '../../services/device/unavailableSubscriptions.js';
+import { MAX_LIKE_COUNT } from '@wiama/common/limits.js';
 
-const UPLOAD_ROUTE = 'PUT /me/subscription';
-const BUY_LABEL = 'Buy for €53.94';
-const WELCOME_TEXT = 'Welcome to Wiama Premium.';
+const HIDDEN_PROFILE_TEXT = /nobody sees you or your likes/;
+const UNAVAILABLE_TITLE = 'Premium isn’t on sale in this version';
 
-async function pressUnlockButton() {
-  await pressControl(/^Liked you/, 'tab');
-  await pressControl('See who liked you');
+async function openFromProfile() {
+  await pressControl('Profile', 'tab');
+  await pressControl(/^Wiama Premium/);
+  await screen.findByRole('heading', { name: 'Wiama Premium' });
 }
 
-async function openPaywall({ uploadResponse = createPremiumAccount(), services } = {}) {
-  const app = await renderApp({
-    services,
-    responses: {
-      'GET /likes': createLikesPage([], { likeCount: 1 }),
-      [UPLOAD_ROUTE]: uploadResponse,
-    },
-  });
-  await pressUnlockButton();
-  return app;
-}
-
-/** Buys in the phone's store account without calling the app's entitlement listener. */
-function purchaseOutsideApp(accountId) {
-  const subscriptions = createFakeSubscriptions();
-  subscriptions.setAccountId(accountId);
-  return subscriptions.purchase('premium_1_month');
-}
-
-async function purchaseWithFailingUpload() {
-  const app = await openPaywall({ uploadResponse: createErrorBody('service_unavailable') });
-  await pressControl(BUY_LABEL);
-  await screen.findByText(/^Your payment went through/);
-  return app;
-}
-
-describe('Buy', () => {
-  it('uploads the receipt and returns to the previous screen', async () => {
-    const app = await openPaywall();
-
-    await pressControl(BUY_LABEL);
-
-    await screen.findByText(WELCOME_TEXT);
-    const { receipt } = await app.services.subscriptions.entitlement();
-    expect(app.api.getRequests(UPLOAD_ROUTE)[0].body).toEqual({ receipt });
-    expect(await screen.findByRole('tab', { name: /^Liked you/ })).toBeSelected();
-  });
-
-  it('starts one purchase for a double tap', async () => {
-    const app = await openPaywall();
-    const purchase = jest.spyOn(app.services.subscriptions, 'purchase');
-
-    await pressTwice(BUY_LABEL);
-
-    await screen.findByText(WELCOME_TEXT);
-    expect(purchase).toHaveBeenCalledTimes(1);
-  });
-
-  it('shows the price and renewal terms of the chosen package', async () => {
-    await openPaywall();
-
-    await pressControl('1 month, €14.99, billed monthly', 'radio');
-
-    expect(await screen.findByRole('button', { name: 'Buy for €14.99' })).toBeEnabled();
-    expect(screen.getByText('Renews at €14.99 every month until you cancel.')).toBeOnTheScreen();
-  });
-
+describe('the hero', () => {
   it.each([
-    ['cancelled', /^Purchase cancelled/],
-    ['failed', /^The purchase didn’t go through/],
-    ['deferred', /^Your payment is awaiting approval/],
-  ])('explains a %s purchase and uploads nothing', async (outcome, expectedText) => {
-    const app = await openPaywall();
-    app.services.subscriptions.setNextPurchaseOutcome(outcome);
+    [0, 'More ways to find the person you’ll marry.'],
+    [7, '7 people are waiting for your answer.'],
+    [MAX_LIKE_COUNT, /^At least [\d,]+ people are waiting for your answer/],
+  ])('with %i likes reads %s', async (likeCount, expectedText) => {
+    await renderApp({ responses: { 'GET /likes': createLikesPage([], { likeCount }) } });
 
-    await pressControl(BUY_LABEL);
+    await openFromProfile();
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
-    expect(app.api.getRequests(UPLOAD_ROUTE)).toEqual([]);
-  });
-
-  it('gives the support address when the server refuses the receipt', async () => {
-    await openPaywall({ uploadResponse: createErrorBody('receipt_invalid') });
-
-    await pressControl(BUY_LABEL);
-
-    expect(await screen.findByText(/charged, write to support@wiama.example/)).toBeOnTheScreen();
-  });
-
-  it('is disabled offline, as is Restore', async () => {
-    const app = await openPaywall();
-    await screen.findByRole('button', { name: BUY_LABEL });
-
-    await app.setOnline(false);
-
-    expect(screen.getByRole('button', { name: BUY_LABEL })).toBeDisabled();
-    expect(screen.getByRole('button', { name: 'Restore' })).toBeDisabled();
-  });
-
-  it('is absent with the production service, which has no packages', async () => {
-    await openPaywall({ services: { subscriptions: unavailableSubscriptions } });
-
-    expect(await screen.findByText(/^Premium isn’t available to buy/)).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: /^Buy/ })).toBeNull();
-  });
-
-  it('appears on Retry after the packages fail to load', async () => {
-    const subscriptions = createFakeSubscriptions();
-    jest.spyOn(subscriptions, 'getPackages').mockRejectedValueOnce(new Error('Scripted failure'));
-    await openPaywall({ services: { subscriptions } });
-
-    await pressControl('Retry');
-
-    expect(await screen.findByRole('button', { name: BUY_LABEL })).toBeEnabled();
   });
 });
 
-describe('Restore', () => {
-  it("activates this account's earlier purchase", async () => {
-    await openPaywall();
-    await purchaseOutsideApp(USER_ID);
+describe('the hidden profile warning', () => {
+  it('is shown while the selfie is pending', async () => {
+    await renderApp({ account: createAccount({ profile: { verification: 'pending' } }) });
 
-    await pressControl('Restore');
+    await openFromProfile();
 
-    expect(await screen.findByText(WELCOME_TEXT)).toBeOnTheScreen();
+    expect(screen.getByText(HIDDEN_PROFILE_TEXT)).toBeOnTheScreen();
   });
 
-  it('shows a notice when there is no subscription to restore', async () => {
-    await openPaywall();
+  it('is absent for a visible profile', async () => {
+    await renderApp();
 
-    await pressControl('Restore');
+    await openFromProfile();
 
-    expect(
-      await screen.findByText('We found no active subscription to restore.'),
-    ).toBeOnTheScreen();
-  });
-
-  it("never uploads another account's receipt, at launch or on request", async () => {
-    await purchaseOutsideApp('other-user');
-    const app = await openPaywall();
-
-    await pressControl('Restore');
-
-    expect(await screen.findByText(/belongs to another Wiama account/)).toBeOnTheScreen();
-    expect(app.api.getRequests(UPLOAD_ROUTE)).toEqual([]);
+    expect(screen.queryAllByText(HIDDEN_PROFILE_TEXT).length).toBe(0);
   });
 });
 
-describe('a failed receipt upload', () => {
-  it('is retried without any action from the member', async () => {
-    const app = await purchaseWithFailingUpload();
-    await waitFor(() => expect(app.api.getRequests(UPLOAD_ROUTE).length).toBeGreaterThan(1));
+describe('the Paywall without billing', () => {
+  const services = { subscriptions: unavailableSubscriptions };
 
-    app.api.setResponse(UPLOAD_ROUTE, createPremiumAccount());
+  it('offers no Retry, Restore or purchase', async () => {
+    await renderApp({ services });
 
-    expect(await screen.findByText(WELCOME_TEXT)).toBeOnTheScreen();
+    await openFromProfile();
+
+    const buttonNames = screen.getAllByRole('button').map(({ props }) => props.accessibilityLabel);
+    expect(buttonNames).toEqual(['Close', 'Continue']);
   });
 
-  it('is retried after a restart', async () => {
-    const app = await purchaseWithFailingUpload();
-    const acceptUpload = jest.fn(() => createPremiumAccount());
+  it('opens from the daily limit, and says when it resets', async () => {
+    const account = createAccount({ quota: { discoveriesUsed: 25, discoveriesRemaining: 0 } });
+    const discoveryPage = { ...createDiscoveryPage([createProfile()]), quota: account.quota };
+    await renderApp({ services, account, responses: { 'GET /discovery': discoveryPage } });
 
-    await app.restartApp();
-    app.api.setResponse(UPLOAD_ROUTE, acceptUpload);
+    await pressControl('Like');
 
-    await waitFor(() => expect(acceptUpload).toHaveBeenCalled());
-    expect(acceptUpload.mock.calls[0][0].body).toEqual(app.api.getRequests(UPLOAD_ROUTE)[0].body);
+    await screen.findByText(UNAVAILABLE_TITLE);
+    expect(screen.getByText(/You get 25 more at midnight/)).toBeOnTheScreen();
   });
 
-  it('does not let Buy charge a second time', async () => {
-    const app = await purchaseWithFailingUpload();
-    const purchase = jest.spyOn(app.services.subscriptions, 'purchase');
-    await pressControl('Close');
-    await pressUnlockButton();
+  it('opens from a locked filter', async () => {
+    await renderApp({ services });
+    await pressControl(/^Filters/);
 
-    await pressControl(BUY_LABEL);
+    await pressControl(/^Practice level/);
 
-    await screen.findByRole('button', { name: 'Activate now' });
-    expect(purchase).not.toHaveBeenCalled();
-  });
-});
-
-describe('a change in the store', () => {
-  it('closes the Paywall when a deferred purchase is approved', async () => {
-    const app = await openPaywall();
-    await screen.findByRole('button', { name: BUY_LABEL });
-
-    await app.services.subscriptions.grantPremium();
-
-    expect(await screen.findByText(WELCOME_TEXT)).toBeOnTheScreen();
+    expect(await screen.findByText('Advanced filters are part of Premium.')).toBeOnTheScreen();
   });
 
-  it('locks Liked you again after a lapse', async () => {
-    const app = await renderApp({
-      account: createPremiumAccount(),
-      responses: { 'GET /likes': createLikesPage([], { likeCount: 1 }) },
-    });
+  it('opens from Liked you, and says where those members appear', async () => {
+    const responses = { 'GET /likes': createLikesPage([], { likeCount: 2 }) };
+    await renderApp({ services, responses });
     await pressControl(/^Liked you/, 'tab');
-    app.api.setResponse(UPLOAD_ROUTE, createAccount());
 
-    await app.services.subscriptions.lapsePremium();
+    await pressControl('See who liked you');
 
-    expect(await screen.findByRole('button', { name: 'See who liked you' })).toBeOnTheScreen();
+    expect(await screen.findByText(/fit your filters appear in Discover/)).toBeOnTheScreen();
+  });
+
+  it('tells a member with granted Premium that it does not renew', async () => {
+    await renderApp({ services, account: createPremiumAccount() });
+
+    await openFromProfile();
+
+    expect(screen.getByText('Active until 1 January 2100')).toBeOnTheScreen();
+    expect(screen.getByText(/It doesn’t renew/)).toBeOnTheScreen();
   });
 });

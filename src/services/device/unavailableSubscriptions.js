@@ -1,10 +1,11 @@
 const NO_ENTITLEMENT = { premium: false, until: null, receipt: null, accountId: null };
 
 /**
- * The production SubscriptionService. No store billing is bundled, so it offers no package.
+ * The production SubscriptionService. No store billing is bundled, so the Paywall offers no purchase.
  * docs/premium.md describes the interface.
  */
 export const unavailableSubscriptions = {
+  isUnavailable: true,
   setAccountId() {},
   getPackages: async () => [],
   async purchase(packageId) {

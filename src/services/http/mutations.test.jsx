@@ -1,5 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { createErrorBody, withholdResponse } from '../../../test/createFakeApi.js';
+import {
+  createDelayedResponse,
+  createErrorBody,
+  withholdResponse,
+} from '../../../test/createFakeApi.js';
 import { createAccount, createSessionResponse } from '../../../test/fixtures/account.js';
 import { MATCH_ID } from '../../../test/fixtures/chat.js';
 import { createNewAccount } from '../../../test/fixtures/profile.js';
@@ -14,15 +18,6 @@ const countTexts = text => screen.queryAllByText(text, { includeHiddenElements: 
 
 function waitForRequests(app, route, requestCount) {
   return waitFor(() => expect(app.api.getRequests(route).length).toBe(requestCount));
-}
-
-/** Returns a `script` whose request stays pending until `sendResponse(body)` is called. */
-function createDelayedResponse() {
-  let sendResponse;
-  const response = new Promise(resolve => {
-    sendResponse = resolve;
-  });
-  return { script: () => response, sendResponse };
 }
 
 async function openSettings(responses) {

@@ -29,7 +29,7 @@ export function PackageCard({ storePackage, savingPercent, isSelected, onPress }
     >
       {saving && <Badge tone="solid" label={saving} style={styles.saving} />}
       <AppText variant="bodyBold">{duration}</AppText>
-      <AppText variant="title" numberOfLines={1} adjustsFontSizeToFit>
+      <AppText variant="smallTitle" numberOfLines={1} adjustsFontSizeToFit>
         {billedPrice}
       </AppText>
       <AppText variant="secondary" color="textSecondary" isCentered>
@@ -45,9 +45,9 @@ const createStyles = colors => ({
     flexBasis: '40%',
     alignItems: 'center',
     paddingHorizontal: SPACING.s,
-    paddingTop: SPACING.m + SPACING.xs,
-    paddingBottom: SPACING.m,
-    borderRadius: RADII.card,
+    paddingTop: SPACING.m,
+    paddingBottom: SPACING.sm,
+    borderRadius: RADII.group,
     borderWidth: 2,
     borderColor: colors.border,
     backgroundColor: colors.card,

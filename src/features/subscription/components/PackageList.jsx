@@ -60,10 +60,10 @@ const styles = StyleSheet.create({
   cards: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: SPACING.sm,
+    columnGap: SPACING.s,
     rowGap: SPACING.l,
-    marginTop: SPACING.sm,
+    marginTop: SPACING.s,
   },
-  skeleton: { minHeight: 115, flexDirection: 'row', gap: SPACING.sm, marginTop: SPACING.sm },
-  skeletonCard: { flex: 1, borderRadius: RADII.card },
+  skeleton: { minHeight: 103, flexDirection: 'row', gap: SPACING.s, marginTop: SPACING.s },
+  skeletonCard: { flex: 1, borderRadius: RADII.group },
 });

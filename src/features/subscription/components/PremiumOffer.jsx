@@ -3,20 +3,25 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button.jsx';
 import { LegalLinks } from '../../../components/LegalLinks.jsx';
-import { ScrollBody } from '../../../components/ScrollBody.jsx';
+import { Notice } from '../../../components/Notice.jsx';
 import { SPACING } from '../../../constants/theme.js';
 import { useIsOnline } from '../../../services/deviceStatus.js';
+import { useAccount } from '../../account/api.js';
+import { findHiddenReason } from '../../profile/findHiddenReason.js';
 import { usePackagesQuery } from '../api.js';
+import { useCheckout } from '../hooks/useCheckout.js';
+import { useHeadline } from '../hooks/useHeadline.js';
 import { findBestValuePackage } from '../pricing.js';
 import { OutcomeNotice } from './OutcomeNotice.jsx';
 import { PackageList } from './PackageList.jsx';
+import { PaywallLayout } from './PaywallLayout.jsx';
+import { PlanTiles } from './PlanTiles.jsx';
 import { PurchaseButton } from './PurchaseButton.jsx';
 
 function OfferFooter({ checkout, selectedPackage }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { purchase, restore, outcome, isBusy } = checkout;
-  const isDisabled = isBusy || !isOnline;
+  const { purchase, restore, outcome } = checkout;
   const isPaid = outcome === 'activationPending';
 
   return (
@@ -25,7 +30,7 @@ function OfferFooter({ checkout, selectedPackage }) {
       {isPaid && (
         <Button
           label={t('subscription.activate')}
-          isDisabled={isDisabled}
+          isDisabled={!isOnline}
           onPress={() => restore.mutate()}
         />
       )}
@@ -33,7 +38,7 @@ function OfferFooter({ checkout, selectedPackage }) {
         <PurchaseButton
           storePackage={selectedPackage}
           isLoading={purchase.isPending}
-          isDisabled={isDisabled}
+          isDisabled={!isOnline}
           onPress={() => purchase.mutate(selectedPackage.id)}
         />
       )}
@@ -44,8 +49,40 @@ function OfferFooter({ checkout, selectedPackage }) {
   );
 }
 
-/** The Paywall's body for a free member: `children`, the packages and the Buy button. */
-export function PremiumOffer({ checkout, children }) {
+function RestoreButton({ checkout }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  return (
+    <Button
+      variant="textOnDark"
+      label={t('subscription.restore')}
+      isLoading={checkout.restore.isPending}
+      isDisabled={!isOnline}
+      onPress={() => checkout.restore.mutate()}
+    />
+  );
+}
+
+/** Warns before a purchase that Premium does not make a hidden profile visible. */
+function HiddenProfileNotice() {
+  const { t } = useTranslation();
+  const hiddenReason = useAccount(findHiddenReason);
+  if (!hiddenReason) {
+    return null;
+  }
+  return (
+    <Notice
+      iconName="eye-off"
+      title={t(`profile.visibility.${hiddenReason}.summary`)}
+      message={t('subscription.hiddenProfile')}
+    />
+  );
+}
+
+/** The Paywall of a free member: the benefits, the packages and the Buy button. */
+export function PremiumOffer({ reason }) {
+  const headline = useHeadline(reason);
+  const checkout = useCheckout();
   const packagesQuery = usePackagesQuery();
   const [selectedPackageId, setSelectedPackageId] = useState(null);
   const packages = packagesQuery.data ?? [];
@@ -53,22 +90,23 @@ export function PremiumOffer({ checkout, children }) {
     packages.find(({ id }) => id === selectedPackageId) ?? findBestValuePackage(packages);
 
   return (
-    <ScrollBody
+    <PaywallLayout
+      headline={headline}
+      headerAction={<RestoreButton checkout={checkout} />}
       footer={<OfferFooter checkout={checkout} selectedPackage={selectedPackage} />}
-      style={styles.body}
     >
-      {children}
+      <HiddenProfileNotice />
+      <PlanTiles plan="premium" highlightedFeature={reason} />
       <PackageList
         query={packagesQuery}
         selectedPackage={selectedPackage}
         onSelect={setSelectedPackageId}
       />
-    </ScrollBody>
+    </PaywallLayout>
   );
 }
 
 const styles = StyleSheet.create({
-  body: { paddingTop: 0 },
   // The links keep their touch targets, but overlap the footer's spacing.
   legalLinks: { marginTop: -SPACING.s, marginBottom: -SPACING.sm },
 });

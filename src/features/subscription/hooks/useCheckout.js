@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useDeduplicatedMutation } from '../../../services/http/useDeduplicatedMutation.js';
+import { useScreenLock } from '../../../services/screenLock.jsx';
 import { useServices } from '../../../services/ServicesProvider.jsx';
 import { useAccountScope } from '../../../services/session/AccountScope.jsx';
 import { CHECKOUT_MUTATION_KEY, isUploadRetryable, useReceiptUploader } from '../api.js';
@@ -60,6 +61,7 @@ export function useCheckout() {
     mutationFn: async () => activateEntitlement(await subscriptions.restore()),
     ...createMutationOptions('restoreFailed'),
   });
+  useScreenLock(purchase.isPending || restore.isPending);
 
-  return { purchase, restore, outcome, isBusy: purchase.isPending || restore.isPending };
+  return { purchase, restore, outcome };
 }
