@@ -12,10 +12,10 @@ const MESSAGE_PREFIXES = [
   'Cannot use a pool after calling end',
 ];
 
-// PgBouncer gives all its errors this code. PostgreSQL uses it for a wrong parameter count, which
-// is not fatal.
-function isPoolerError({ code, severity }) {
-  return code === '08P01' && severity === 'FATAL';
+// PgBouncer gives all its errors this code. PostgreSQL uses it for a wrong parameter count, and
+// names the routine of each error.
+function isPoolerError({ code, routine }) {
+  return code === '08P01' && routine === undefined;
 }
 
 /**

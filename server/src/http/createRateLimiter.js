@@ -1,7 +1,10 @@
 import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { RateLimitError } from './ApiError.js';
+import { createMemberQueues } from './createMemberQueues.js';
 
 const WINDOW_SECONDS = 60;
+// Several times what a screen of photos sends, and too few to keep others from the pool for long.
+const MAX_BURST_REQUEST_COUNT = 64;
 
 /**
  * Creates the limiter that all server processes share.
@@ -24,6 +27,8 @@ export function createRateLimiter(database, limitsPerMinute) {
   }
 
   return {
+    /** `limitBurst(userId, task)` runs `task`, unless too many of the member's are in progress. */
+    limitBurst: createMemberQueues({ maxTaskCount: MAX_BURST_REQUEST_COUNT }).runTask,
     /** Counts one action for `key`, a user id or an address, or throws `rate_limit_exceeded`. */
     async consumeLimit(limitName, key) {
       try {

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
-import { setImmediate as waitForNextTurn } from 'node:timers/promises';
 import { createDevelopmentServer } from '../../../dev/createDevelopmentServer.js';
-import { createScanQueue } from '../../src/features/discovery/createScanQueue.js';
 import { connectSocket, createHttpClient, waitForEvent } from '../support/clients.js';
 import { createWoman, signInMember } from '../support/factories.js';
 import { startTestServer } from '../support/startTestServer.js';
+import { UNREACHABLE_RATE_LIMITS } from '../support/unreachableRateLimits.js';
+import { waitForRateLimitCount } from '../support/waitForRateLimitCount.js';
 import { lockTable } from './support/lockTable.js';
 
 const rateLimits = {
@@ -19,8 +19,13 @@ const rateLimits = {
 const server = await startTestServer({ config: { rateLimits } });
 const secondServer = await createDevelopmentServer(server.context.config);
 const secondServerUrl = await secondServer.listen();
+const unlimitedServer = await createDevelopmentServer({
+  ...server.context.config,
+  rateLimits: UNREACHABLE_RATE_LIMITS,
+});
+const unlimitedServerUrl = await unlimitedServer.listen();
 after(async () => {
-  await secondServer.close();
+  await Promise.all([secondServer.close(), unlimitedServer.close()]);
   await server.close();
 });
 
@@ -171,26 +176,54 @@ describe('rate limits', () => {
   });
 });
 
-describe('parallel Discover scans', () => {
-  /** Requests a scan that never ends for each of `userIds`. */
-  async function requestScans(userIds) {
-    const { runScan } = createScanQueue();
-    const startedUserIds = [];
-    const errors = [];
-    for (const userId of userIds) {
-      const scan = () => new Promise(() => startedUserIds.push(userId));
-      runScan(userId, scan).catch(error => errors.push([error.status, error.retryAfterSeconds]));
-    }
-    await waitForNextTurn();
-    return { startedUserIds, errors };
+describe('parallel requests of one member', () => {
+  async function createClient() {
+    const { getAccessToken, userId } = await createWoman(server);
+    return { userId, http: createHttpClient(unlimitedServerUrl, getAccessToken) };
   }
 
-  it('run one at a time for each member', async () => {
-    assert.deepEqual((await requestScans(['a', 'a', 'b'])).startedUserIds, ['a', 'b']);
+  /** Starts five Discover requests in turn, whose scans wait for a lock until `test` ends. */
+  async function startBlockedScans(test, { http, userId }) {
+    const lock = await lockTable(server, 'search_profiles', 'ACCESS EXCLUSIVE');
+    const responses = [];
+    test.after(() => Promise.all([lock.releaseLock(), ...responses]));
+    while (responses.length < 5) {
+      responses.push(http.get('/discovery'));
+      await waitForRateLimitCount(server, `request:${userId}`, responses.length);
+    }
+    await lock.waitForBlockedStatement('get_candidate_page');
+  }
+
+  it('scan for candidates one at a time', async test => {
+    await startBlockedScans(test, await createClient());
+
+    const scanCount = await server.database.executeStatement(
+      `SELECT FROM pg_stat_activity
+       WHERE datname = current_database() AND wait_event_type = 'Lock' AND query ~ $1`,
+      ['get_candidate_page'],
+    );
+
+    assert.equal(scanCount, 1);
   });
 
-  it('are refused with 429 and a retry delay past five', async () => {
-    assert.deepEqual((await requestScans(Array(6).fill('a'))).errors, [[429, 1]]);
+  it('get 429 with Retry-After past five scans', async test => {
+    const client = await createClient();
+    await startBlockedScans(test, client);
+
+    const response = await client.http.post('/discovery/count', {});
+
+    assert.deepEqual([response.status, response.headers['retry-after']], [429, '1']);
+  });
+
+  it('get 429 past 64 on any route', async () => {
+    const { http } = await createClient();
+    const lock = await lockTable(server, 'rate_limits');
+    const responses = Array.from({ length: 65 }, () => http.get('/me/export'));
+
+    const firstResponse = await Promise.race(responses);
+
+    await Promise.all([lock.releaseLock(), ...responses]);
+    assert.equal(firstResponse.status, 429);
   });
 });
 

@@ -5,10 +5,11 @@ import { after, describe, it } from 'node:test';
 import { setImmediate as waitForNextTurn } from 'node:timers/promises';
 import { createUploadQueue } from '../../src/features/media/createUploadQueue.js';
 import { ApiError } from '../../src/http/ApiError.js';
-import { getAccount, waitUntil } from '../support/clients.js';
+import { getAccount } from '../support/clients.js';
 import { createMan, createWoman, readPhotoFixture, signInMember } from '../support/factories.js';
 import { listStoredFiles, uploadPhoto } from '../support/media.js';
 import { startTestServer } from '../support/startTestServer.js';
+import { waitForRateLimitCount } from '../support/waitForRateLimitCount.js';
 
 const server = await startTestServer();
 after(() => server.close());
@@ -34,12 +35,7 @@ async function startUnfinishedUpload(member) {
 }
 
 function waitForUploadCount({ userId }, uploadCount) {
-  return waitUntil(() =>
-    server.database.queryRow('SELECT FROM rate_limits WHERE key = $1 AND points = $2', [
-      `upload:${userId}`,
-      uploadCount,
-    ]),
-  );
+  return waitForRateLimitCount(server, `upload:${userId}`, uploadCount);
 }
 
 describe('POST /media with a photo', () => {

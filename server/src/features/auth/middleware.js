@@ -1,6 +1,10 @@
 import { ApiError } from '../../http/ApiError.js';
+import { createMemberQueues } from '../../http/createMemberQueues.js';
 import { authenticateAccessToken } from './service.js';
 import { verifyAccessToken } from './tokens.js';
+
+// A burst would otherwise fill the pool with counting statements before the first refusal.
+const MAX_UNCOUNTED_REQUEST_COUNT = 5;
 
 export function readAccessToken(request) {
   return request.get('Authorization')?.match(/^Bearer (.+)$/i)?.[1];
@@ -11,9 +15,10 @@ export function readAccessToken(request) {
  * session, so before createAuthentication it refuses a flood without using the database.
  */
 export function createTokenRateLimit(context, limitName) {
+  const { runTask } = createMemberQueues({ maxTaskCount: MAX_UNCOUNTED_REQUEST_COUNT });
   return async (request, _response, next) => {
     const { userId } = await verifyAccessToken(context, readAccessToken(request));
-    await context.rateLimiter.consumeLimit(limitName, userId);
+    await runTask(userId, () => context.rateLimiter.consumeLimit(limitName, userId));
     next();
   };
 }

@@ -125,11 +125,14 @@ export async function endUserSessions({ realtime }, transaction, userId) {
  * The session is read on every call, so sign-out, suspension and deletion apply at once.
  */
 export async function authenticateAccessToken(context, accessToken) {
-  const { sessionId, expiresAt } = await verifyAccessToken(context, accessToken);
-  const user = await findUserBySession(context.database, sessionId);
-  if (!user) {
-    throw new ApiError('unauthorized', 'The session of accessToken has ended');
-  }
-  await context.rateLimiter.consumeLimit('request', user.id);
-  return { user, sessionId, expiresAt };
+  const { database, rateLimiter } = context;
+  const { userId, sessionId, expiresAt } = await verifyAccessToken(context, accessToken);
+  return rateLimiter.limitBurst(userId, async () => {
+    const user = await findUserBySession(database, sessionId);
+    if (!user) {
+      throw new ApiError('unauthorized', 'The session of accessToken has ended');
+    }
+    await rateLimiter.consumeLimit('request', user.id);
+    return { user, sessionId, expiresAt };
+  });
 }

@@ -6,18 +6,21 @@ import {
 } from '@wiama/common/schemas/discovery.js';
 import { preferenceChangesSchema } from '@wiama/common/schemas/preferences.js';
 import { Router } from 'express';
+import { createMemberQueues } from '../../http/createMemberQueues.js';
 import { decodeCursor } from '../../http/pagination.js';
 import { timeSortKeySchema } from '../../http/timeSortKeySchema.js';
 import { validateIdParameter, validateInput } from '../../http/validateInput.js';
-import { createScanQueue } from './createScanQueue.js';
 import { getVisibleProfile } from './publicProfiles.js';
 import { findCandidateStatuses } from './queries.js';
 import { getCandidateCount, getDiscoveryPage, getSwipeHistoryPage } from './service.js';
 import { changeSwipe, recordSwipe } from './swipes.js';
 
+// A scan for candidates occupies a core of the database.
+const SCAN_LIMITS = { concurrency: 1, maxTaskCount: 5 };
+
 export function createDiscoveryRouter(context) {
   const router = Router();
-  const { runScan } = createScanQueue();
+  const { runTask: runScan } = createMemberQueues(SCAN_LIMITS);
 
   router.get('/discovery', async (request, response) => {
     const { user, query } = request;

@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { createMemberQueues } from '../../createMemberQueues.js';
+import { createMemberQueues } from '../../http/createMemberQueues.js';
 
 const MAX_CONCURRENT_UPLOAD_COUNT = 32;
 const MAX_CONCURRENT_UPLOAD_COUNT_PER_MEMBER = 2;
@@ -10,7 +10,7 @@ const MAX_CONCURRENT_UPLOAD_COUNT_PER_MEMBER = 2;
  */
 export function createUploadQueue() {
   const limitProcessUploads = pLimit(MAX_CONCURRENT_UPLOAD_COUNT);
-  const memberQueues = createMemberQueues(MAX_CONCURRENT_UPLOAD_COUNT_PER_MEMBER);
+  const memberQueues = createMemberQueues({ concurrency: MAX_CONCURRENT_UPLOAD_COUNT_PER_MEMBER });
 
   return {
     /** Resolves to the result of `handleUpload()`, which starts once both limits allow it. */

@@ -1,11 +1,14 @@
 import pg from 'pg';
 import { waitUntil } from '../../support/clients.js';
 
-/** Locks `tableName` on a new connection, which holds the server's next write to it in flight. */
-export async function lockTable(server, tableName) {
+/**
+ * Locks `tableName` on a new connection, which holds the server's next write to it in flight. The
+ * `mode` 'ACCESS EXCLUSIVE' holds reads too.
+ */
+export async function lockTable(server, tableName, mode = 'EXCLUSIVE') {
   const client = new pg.Client(server.context.config.databaseUrl);
   await client.connect();
-  await client.query(`BEGIN; LOCK TABLE ${tableName} IN EXCLUSIVE MODE`);
+  await client.query(`BEGIN; LOCK TABLE ${tableName} IN ${mode} MODE`);
 
   async function hasBlockedStatement(statementPattern) {
     // pg_stat_activity is otherwise constant within a transaction.
