@@ -8,6 +8,8 @@ const s3SettingSchema = string().when('S3_BUCKET', {
   then: schema => schema.required(),
 });
 
+const portSchema = number().integer().min(0).max(65_535);
+
 const environmentSchema = object({
   DATABASE_URL: string().required(),
   DATABASE_POOL_SIZE: number().integer().min(2).default(10),
@@ -16,8 +18,11 @@ const environmentSchema = object({
   SUBJECT_HASH_SECRET: string().required().min(MIN_SECRET_LENGTH),
   OIDC_ISSUER: string().required(),
   OIDC_CLIENT_ID: string().required(),
+  OPERATOR_NAME: string().trim(),
+  OPERATOR_EMAIL: string().trim().email(),
   HOST: string().default('127.0.0.1'),
-  PORT: number().integer().min(0).max(65_535).default(3000),
+  PORT: portSchema.default(3000),
+  METRICS_PORT: portSchema,
   TRUSTED_PROXY_COUNT: number().integer().min(0).default(0),
   MEDIA_DIRECTORY: string().required().default('.data/media'),
   S3_BUCKET: string(),
@@ -61,8 +66,10 @@ export function readConfig(environment) {
     tokenSecret: settings.TOKEN_SECRET,
     subjectHashSecret: settings.SUBJECT_HASH_SECRET,
     oidc: { issuer: settings.OIDC_ISSUER, clientId: settings.OIDC_CLIENT_ID },
+    operator: { name: settings.OPERATOR_NAME, email: settings.OPERATOR_EMAIL },
     host: settings.HOST,
     port: settings.PORT,
+    metricsPort: settings.METRICS_PORT,
     trustedProxyCount: settings.TRUSTED_PROXY_COUNT,
     mediaDirectory: settings.MEDIA_DIRECTORY,
     s3: settings.S3_BUCKET && {

@@ -45,7 +45,8 @@ export function createHttpApp(context) {
   const app = express();
   app.set('trust proxy', context.config.trustedProxyCount);
   app.set('etag', false);
-  app.use(createRequestLogger(context.logger), helmet(), disableCaching);
+  app.use(context.metrics.measureRequest, createRequestLogger(context.logger));
+  app.use(helmet(), disableCaching);
   app.use(createAppVersionCheck(context.config));
   app.use(express.json({ limit: MAX_JSON_BODY_BYTES }));
 

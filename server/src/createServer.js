@@ -11,6 +11,8 @@ import { closeHttpServer } from './http/closeHttpServer.js';
 import { createRateLimiter } from './http/createRateLimiter.js';
 import { createImageModels } from './images/models/createImageModels.js';
 import { createJobQueue } from './jobs/createJobQueue.js';
+import { createMetrics } from './metrics/createMetrics.js';
+import { createMetricsServer } from './metrics/createMetricsServer.js';
 import { acceptSockets } from './realtime/acceptSockets.js';
 import { createRealtime } from './realtime/createRealtime.js';
 import { startInterval } from './startInterval.js';
@@ -23,6 +25,11 @@ const JOB_CONNECTION_COUNT = 4;
 async function handleConnection(context, socket) {
   await disconnectEndedSessions(context, [socket]);
   await deliverUnseenNotifications(context, socket);
+}
+
+async function startListener(httpServer, host, port) {
+  await once(httpServer.listen(port, host), 'listening');
+  return `http://${host}:${httpServer.address().port}`;
 }
 
 /**
@@ -47,13 +54,15 @@ export async function createServer(config, services) {
     maxConnectionCount: JOB_CONNECTION_COUNT,
     logger,
   });
-  const jobQueue = await createJobQueue({ database: jobDatabase, logger, jobs: JOBS });
+  const metrics = createMetrics();
+  const jobQueue = await createJobQueue({ database: jobDatabase, logger, metrics, jobs: JOBS });
   const context = {
     ...services,
     config,
     database,
     realtime,
     jobQueue,
+    metrics,
     features: FEATURES,
     imageModels: createImageModels(logger),
     rateLimiter: createRateLimiter(database, config.rateLimits),
@@ -74,6 +83,7 @@ export async function createServer(config, services) {
     intervalMs: SESSION_CHECK_INTERVAL_MS,
     logger,
   });
+  const metricsServer = config.metricsPort === undefined ? null : createMetricsServer(context);
 
   return {
     context,
@@ -83,9 +93,14 @@ export async function createServer(config, services) {
       if (config.runsJobWorkers) {
         await jobQueue.startWorkers(context);
       }
-      httpServer.listen(config.port, config.host);
-      await once(httpServer, 'listening');
-      return `http://${config.host}:${httpServer.address().port}`;
+      return startListener(httpServer, config.host, config.port);
+    },
+    /** Starts the listener of `config.metricsPort`, if it is set. */
+    async serveMetrics() {
+      if (metricsServer) {
+        const url = await startListener(metricsServer, config.host, config.metricsPort);
+        logger.info({ metricsUrl: `${url}/metrics` }, 'Metrics listening');
+      }
     },
     /** Finishes the requests and jobs in progress, then closes every connection. */
     async close() {
@@ -93,6 +108,7 @@ export async function createServer(config, services) {
       realtime.closeSockets();
       await Promise.all([
         closeHttpServer(httpServer),
+        metricsServer && closeHttpServer(metricsServer),
         jobQueue.stopWorkers(),
         // A model job is aborted instead of awaited. The queue retries it.
         context.imageModels.close(),

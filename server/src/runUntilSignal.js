@@ -1,3 +1,5 @@
+import { describeError } from './describeError.js';
+
 const SHUTDOWN_TIMEOUT_MS = 30_000;
 
 function waitForSignal() {
@@ -18,7 +20,7 @@ export async function runUntilSignal(startServer) {
   try {
     server = await startServer();
   } catch (error) {
-    process.stderr.write(`${error.message}\n`);
+    process.stderr.write(`${describeError(error)}\n`);
     process.exit(1);
   }
   await shutdownRequest;

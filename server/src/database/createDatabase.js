@@ -85,3 +85,13 @@ export function createDatabase({ timeoutMs = DEFAULT_TIMEOUT_MS, logger, ...pool
 
   return { ...createQueryMethods(pool), pool, runTransaction };
 }
+
+/** Resolves to the result of `callback(database)` on a small pool, which it then closes. */
+export async function runWithDatabase(poolOptions, callback) {
+  const database = createDatabase({ ...poolOptions, maxConnectionCount: 2 });
+  try {
+    return await callback(database);
+  } finally {
+    await database.pool.end();
+  }
+}

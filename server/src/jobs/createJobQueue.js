@@ -74,7 +74,7 @@ async function startBoss({ database, logger, jobs }) {
  * where `options` are pg-boss queue options. A handler can run twice, so it must be idempotent. Its
  * context has this `database`, which needs at least two connections.
  */
-export async function createJobQueue({ database, logger, jobs }) {
+export async function createJobQueue({ database, logger, metrics, jobs }) {
   const boss = await startBoss({ database, logger, jobs });
 
   async function startWorker(context, { name, handleJob }) {
@@ -87,6 +87,7 @@ export async function createJobQueue({ database, logger, jobs }) {
         } catch (error) {
           const level = error.name === 'AbortError' ? 'info' : 'error';
           logger[level]({ err: error, jobName: name, jobId: id }, 'Job failed');
+          metrics.countJobFailure(name);
           throw error;
         }
         // Fetch the next job without waiting for the polling interval.

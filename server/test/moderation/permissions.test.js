@@ -85,7 +85,7 @@ describe('the moderator command', () => {
   it('exits with 1 and names an unknown account', async () => {
     await assert.rejects(runModeratorCommand('grant', 'nobody'), {
       code: 1,
-      stderr: 'No account has the user id or sign-in subject nobody\n',
+      stderr: 'No account has the support ID, user id or sign-in subject nobody\n',
     });
   });
 

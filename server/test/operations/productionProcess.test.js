@@ -19,7 +19,7 @@ function startProcess(fileName, settingOverrides) {
 }
 
 async function startProductionServer() {
-  const childProcess = startProcess('main.js');
+  const childProcess = startProcess('main.js', { METRICS_PORT: '0' });
   const logEntries = [];
   createInterface(childProcess.stdout).on('line', line => logEntries.push(JSON.parse(line)));
   const { url } = await waitUntil(() => logEntries.find(entry => entry.url), 120_000);
@@ -63,6 +63,14 @@ describe('production server', () => {
     );
 
     assert.deepEqual(logEntry.req, { method: 'GET', path: '/health' });
+  });
+
+  it('serves metrics on METRICS_PORT', async () => {
+    const { metricsUrl } = production.logEntries.find(entry => entry.metricsUrl);
+
+    const response = await createHttpClient().get(metricsUrl);
+
+    assert.match(response.data, /^wiama_database_up 1$/m);
   });
 
   it('delivers a message that another process received', async () => {

@@ -23,8 +23,9 @@ export function createProcessEnvironment({ context: { config }, url }, settings)
 }
 
 /** Starts the production entry point `fileName` in that environment. The caller kills it. */
-export function spawnEntryPoint(server, fileName, settings) {
-  return spawn(process.execPath, [path.join(import.meta.dirname, '../../src', fileName)], {
+export function spawnEntryPoint(server, fileName, settings, commandArguments = []) {
+  const filePath = path.join(import.meta.dirname, '../../src', fileName);
+  return spawn(process.execPath, [filePath, ...commandArguments], {
     env: createProcessEnvironment(server, settings),
   });
 }

@@ -7,7 +7,7 @@ import { QUERY_KEYS } from '../queryKeys.js';
  */
 const ADDED_ACCOUNT_FIELDS = {
   photos: { clientId: null },
-  user: { requiresFemaleModerator: false },
+  user: { supportId: null, requiresFemaleModerator: false },
   profile: {
     prompts: [],
     marriagePlans: {},

@@ -12,7 +12,12 @@ export function createAuthRouter(context) {
   const router = Router();
 
   router.post('/auth/session', async (request, response) => {
-    response.json(await signIn(context, validateInput(signInSchema, request.body)));
+    try {
+      response.json(await signIn(context, validateInput(signInSchema, request.body)));
+    } catch (error) {
+      context.metrics.countSignInFailure(error);
+      throw error;
+    }
   });
 
   router.post('/auth/refresh', async (request, response) => {

@@ -48,15 +48,3 @@ export async function insertAuditEntry(client, entry) {
     ],
   );
 }
-
-/** `identifier` is a user id or a sign-in subject. */
-export function findUserByIdentifier(client, identifier) {
-  return client.queryRow(
-    `SELECT id FROM users WHERE $1 IN (id::text, auth_subject) AND status <> 'deleted'`,
-    [identifier],
-  );
-}
-
-export async function updateUserRole(client, userId, role) {
-  await client.executeStatement('UPDATE users SET role = $2 WHERE id = $1', [userId, role]);
-}
