@@ -6,7 +6,9 @@ const INVISIBLE_PATTERN = /[\p{Default_Ignorable_Code_Point}\p{Cc}\uFFF9-\uFFFC]
 const MODIFIER_SOURCE = '(?:\u200C|\u200D|[\uFE00-\uFE0F]|\uDB40[\uDC20-\uDC7F])';
 // U+0000 marks binary data, which the schemas refuse.
 const RETAINED_PATTERN = new RegExp(`${MODIFIER_SOURCE}|[\\n\\0]`);
-// They shape nothing after a space, a Latin letter or its accent.
+// Marks stacked beyond eight overflow the line, and take quadratic time to normalise.
+const EXCESS_MARK_PATTERN = /([\p{M}\p{Cf}]{8})[\p{M}\p{Cf}]+/gu;
+// Modifiers shape nothing after a space, a Latin letter or its accent.
 const UNUSED_MODIFIER_PATTERN = new RegExp(
   `(^|[\\u0300-\\u036F\\sA-Za-z])${MODIFIER_SOURCE}+`,
   'g',
@@ -53,6 +55,7 @@ export function cleanText(text) {
     .replace(LINE_BREAK_PATTERN, '\n')
     .replace(BLANK_PATTERN, ' ')
     .replace(INVISIBLE_PATTERN, character => (RETAINED_PATTERN.test(character) ? character : ''))
+    .replace(EXCESS_MARK_PATTERN, '$1')
     .normalize('NFD')
     .replace(UNUSED_MODIFIER_PATTERN, '$1')
     .normalize('NFC')

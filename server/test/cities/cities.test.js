@@ -5,6 +5,7 @@ import { importCities } from '../../src/features/cities/importCities.js';
 import { readGeoNamesCities } from '../../src/features/cities/sources/readGeoNamesCities.js';
 import { createMan, createMatch, createWoman } from '../support/factories.js';
 import { startUpgradedServer } from '../support/startUpgradedServer.js';
+import { SEARCH_CASES } from './searchCases.js';
 
 // The database of 1.0.0 already holds cities, which the upgrade must replace.
 const server = await startUpgradedServer();
@@ -31,58 +32,7 @@ describe('importCities', () => {
 });
 
 describe('GET /cities', () => {
-  for (const [query, expectedName, expectedCountryCode] of [
-    ['saint etienne', 'Saint-Étienne', 'FR'],
-    ['FES', 'Fès', 'MA'],
-    ['St-Denis', 'Saint-Denis', 'FR'],
-    ['Londres', 'London', 'GB'],
-    ['Alger', 'Algiers', 'DZ'],
-    ['الدار البيضاء', 'Casablanca', 'MA'],
-    ['villeneuve d’ascq', "Villeneuve-d'Ascq", 'FR'],
-    ['Ste Foy les Lyon', 'Sainte-Foy-lès-Lyon', 'FR'],
-    ['İstanbul', 'Istanbul', 'TR'],
-    ['stras', 'Strasbourg', 'FR'],
-    ['Fort de France', 'Fort-de-France', 'MQ'],
-
-    ['Lyon, France', 'Lyon', 'FR'],
-    ['Lyon Fra', 'Lyon', 'FR'],
-    ['Lyon 3ème', 'Lyon', 'FR'],
-    ['Roubaix 59100', 'Roubaix', 'FR'],
-    ['59100', 'Roubaix', 'FR'],
-    ['1030 Schaerbeek', 'Schaerbeek', 'BE'],
-    ['Saint-Denis 93', 'Saint-Denis', 'FR'],
-    ['Saint-Denis (974)', 'Saint-Denis', 'RE'],
-    ['Saint-Denis, La Réunion', 'Saint-Denis', 'RE'],
-    ['Aulnay 93', 'Aulnay-sous-Bois', 'FR'],
-    ['Villeneuve, Val-de-Marne', 'Villeneuve-Saint-Georges', 'FR'],
-    ['Paris 18', 'Paris', 'FR'],
-    ['paris18', 'Paris', 'FR'],
-    ['Paris 18e arrondissement', 'Paris', 'FR'],
-    ['Marseille 11', 'Marseille', 'FR'],
-    ['Mamoudzou, France', 'Mamoudzou', 'YT'],
-    ['Paris, TX', 'Paris', 'US'],
-    ['Atlanta, Georgia', 'Atlanta', 'US'],
-    ['London Ontario', 'London', 'CA'],
-    ['London E1 6AN, UK', 'London', 'GB'],
-    ['Tripoli Liban', 'Tripoli', 'LB'],
-    ['طرابلس، لبنان', 'Tripoli', 'LB'],
-
-    ['Courneuve', 'La Courneuve', 'FR'],
-    ['Blanc-Mesnil', 'Le Blanc-Mesnil', 'FR'],
-    ['Mecque', 'Mecca', 'SA'],
-    ['Jadida', 'El Jadida', 'MA'],
-    ['Bel Abbes', 'Sidi Bel Abbès', 'DZ'],
-    ['طنجه', 'Tangier', 'MA'],
-    ['القاهره', 'Cairo', 'EG'],
-    ['اسكندريه', 'Alexandria', 'EG'],
-
-    ['Schaerbeek', 'Schaerbeek', 'BE'],
-    ['Molenbeek', 'Molenbeek-Saint-Jean', 'BE'],
-    ['Ixelles', 'Ixelles', 'BE'],
-    ['Évry-Courcouronnes', 'Évry-Courcouronnes', 'FR'],
-    ['Cherbourg-en-Cotentin', 'Cherbourg-en-Cotentin', 'FR'],
-    ['Giverny', 'Giverny', 'FR'],
-  ]) {
+  for (const [query, expectedName, expectedCountryCode] of SEARCH_CASES) {
     it(`lists ${expectedName} first for "${query}"`, async () => {
       const [city] = await searchCities(query);
 

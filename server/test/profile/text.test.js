@@ -19,6 +19,7 @@ describe('cleanText', () => {
     ['a control character', 'Sal\u0007ma', 'Salma'],
     ['a joiner inside a Latin word', 'Sal\u200Dma\u200C', 'Salma'],
     ['a decomposed accent', 'Ine\u0300s', 'In\u00E8s'],
+    ['a stack of marks', `x${'\u0301'.repeat(500)}`, `x${'\u0301'.repeat(8)}`],
     ['a tab and repeated spaces', 'Fatima\t  Zahra', 'Fatima Zahra'],
     ['Windows and Unicode line breaks', 'a\r\nb\u2028c', 'a\nb\nc'],
     ['lines of blank characters', 'a\n \n\u2800\n\u200D\n\u3164\nb', 'a\n\nb'],

@@ -15,7 +15,7 @@ const OTHER_NUMBER_SOURCES = {
   shortDate: `${DAY}(?<separator>[./-])${DAY}(?:\\k<separator>\\d\\d)?(?!\\k<separator>\\d)`,
   years: `${YEAR}(?:[ ,/-]{1,3}${YEAR})+`,
   time: '[0-2]?\\d[.h][0-5]\\d(?!\\.\\d)',
-  timeOrVerse: '\\d{1,3}(?::\\d{1,3})+',
+  timeOrVerse: '\\d{1,3}(?::\\d{1,3}){1,2}(?!:\\d)',
   shift: '[0-2]\\d[0-5][05] ?[-/] ?[0-2]\\d[0-5][05](?!-\\d)',
   fraction: '0[.,]\\d\\d?(?![.,]\\d)',
   roundAmount: '[1-9]\\d{0,2}(?:[ .,]?\\d{3})?[ .,]?000(?![ .]\\d{4})',
@@ -25,7 +25,7 @@ const OTHER_NUMBER_PATTERN = new RegExp(
   `^(?:${Object.values(OTHER_NUMBER_SOURCES).join('|')})(?!\\d)`,
 );
 
-const SEPARATOR = '[ .,_/()*|·•-]{0,3}';
+const SEPARATOR = "[ .,:;'_/()*|·•-]{0,3}";
 const DIGIT = `(?:${SEPARATOR}\\d)`;
 const INTERNATIONAL_PATTERN = new RegExp(`^(?:\\+|00)${SEPARATOR}[1-9]${DIGIT}{7,14}(?!\\d)`);
 // A whole run of 9 to 11 digits, or else the first 10 to 12 digits of a longer run.

@@ -30,10 +30,16 @@ function removeExceptedMatches(matches) {
   );
 }
 
+function fillsClause({ start, end }, tokens) {
+  return [tokens[start - 1], tokens[end]].every(token => !token || /^\p{P}$/u.test(token));
+}
+
 /** `matches` are ordered by `end`, so a phrase precedes the fillers and words that follow it. */
-function isRuleMet({ phrases, followedBy }, matches) {
+function isRuleMet({ phrases, followedBy, isWholeClause }, matches, tokens) {
   if (!followedBy) {
-    return matches.some(match => match.list === phrases);
+    return matches.some(
+      match => match.list === phrases && (!isWholeClause || fillsClause(match, tokens)),
+    );
   }
   const nextIndexes = new Set();
   for (const { list, start, end } of matches) {
@@ -46,6 +52,7 @@ function isRuleMet({ phrases, followedBy }, matches) {
 
 /** Returns `blocklisted_term` or `money_request` for each rule that `normalizedText` meets. */
 export function findTermLabels(normalizedText) {
-  const matches = removeExceptedMatches(findPhrases(splitIntoTokens(normalizedText)));
-  return RULES.filter(rule => isRuleMet(rule, matches)).map(rule => rule.label);
+  const tokens = splitIntoTokens(normalizedText);
+  const matches = removeExceptedMatches(findPhrases(tokens));
+  return RULES.filter(rule => isRuleMet(rule, matches, tokens)).map(rule => rule.label);
 }
