@@ -14,6 +14,8 @@ const MAX_PIXEL_COUNT_BY_ENCODING = {
   heic: 51_000_000,
   avif: 34_000_000,
 };
+// The memory of a strip grows with the width.
+const MAX_SIDE_LENGTH = 65_535;
 // WebAssembly memory never shrinks. Only ending the idle thread frees it.
 const HEIC_WORKER_IDLE_TIMEOUT_MS = 1000;
 
@@ -26,10 +28,11 @@ const heicWorkerPool = new Piscina({
 });
 
 function assertPixelLimit({ width, height }, maxPixelCount) {
-  if (width * height > maxPixelCount) {
+  if (width * height > maxPixelCount || Math.max(width, height) > MAX_SIDE_LENGTH) {
     throw new ApiError(
       'image_too_large',
-      `The image must have at most ${maxPixelCount} pixels, received ${width}x${height}`,
+      `The image must have at most ${maxPixelCount} pixels, and ${MAX_SIDE_LENGTH} on a side, ` +
+        `received ${width}x${height}`,
     );
   }
 }

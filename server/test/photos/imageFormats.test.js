@@ -94,6 +94,7 @@ const REFUSED_FILES = {
     'image_too_large',
   ],
   'a 54-megapixel interlaced PNG': [createPngDeclaring(9000, 6000), 413, 'image_too_large'],
+  'a PNG 100,000 pixels wide': [createPngDeclaring(100_000, 500), 413, 'image_too_large'],
   'a 54-megapixel WebP': [createWebpDeclaring(9000, 6000), 413, 'image_too_large'],
   'a 36-megapixel AVIF': [createHeicDeclaring(6000, 6000, UPRIGHT_AVIF), 413, 'image_too_large'],
 };
