@@ -5,6 +5,7 @@ import fc from 'fast-check';
 import { connectSocket, getAccount, waitForEvent } from '../support/clients.js';
 import { createWoman, signInMember } from '../support/factories.js';
 import { startTestServer } from '../support/startTestServer.js';
+import { startUpgradedServer } from '../support/startUpgradedServer.js';
 
 const server = await startTestServer();
 after(() => server.close());
@@ -91,6 +92,16 @@ describe('timeZone', () => {
     });
 
     fc.assert(property, { seed: 1 });
+  });
+
+  it('gets its standard letter case in the upgrade from 1.0.0', async test => {
+    const statements = ["UPDATE public.users SET time_zone = 'eUROPE/paris'"];
+    const upgradedServer = await startUpgradedServer({ statements });
+    test.after(() => upgradedServer.close());
+
+    const { user } = await getAccount(await upgradedServer.resumeSession('salma'));
+
+    assert.equal(user.timeZone, 'Europe/Paris');
   });
 
   it('cannot be an offset, which newer Node versions accept in many spellings', () => {
