@@ -8,6 +8,7 @@ import {
   MATCHED_USER_ID,
   UNMATCH_MESSAGE,
 } from '../../../test/fixtures/chat.js';
+import { createProfile } from '../../../test/fixtures/discovery.js';
 import { pressControl } from '../../../test/renderApp.jsx';
 import {
   countStoredRecords,
@@ -81,6 +82,21 @@ describe('a report of a member who unmatches', () => {
   it('can be finished in the sheet that was open', async () => {
     const app = await renderChat({ responses });
     await openMenuSheet('Report');
+
+    emitMatchEnd(app);
+    await screen.findByText('This chat has ended', { includeHiddenElements: true });
+
+    await expectReportToSucceed(app);
+  });
+
+  it('can be finished on their profile', async () => {
+    const profile = createProfile({ userId: MATCHED_USER_ID, matchId: MATCH_ID });
+    const app = await renderChat({
+      responses: { ...responses, [`GET /profiles/${MATCHED_USER_ID}`]: profile },
+    });
+    await pressControl('Salma, view profile');
+    await pressControl('Report Salma');
+    await screen.findByRole('button', { name: 'Scam' });
 
     emitMatchEnd(app);
     await screen.findByText('This chat has ended', { includeHiddenElements: true });

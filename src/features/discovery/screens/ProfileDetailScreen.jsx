@@ -32,7 +32,9 @@ export function ProfileDetailScreen({ navigation, route }) {
   const profile = query.data;
   const isLiked = ['like', 'superlike'].includes(profile?.viewerAction);
   const { swipeProfile } = useSwipe();
-  const closeScreen = useMemberScreenCloser(userId);
+  // A copy, because `profile` is dropped if the match ends during the report.
+  const [reportedMember, setReportedMember] = useState(null);
+  const closeScreen = useMemberScreenCloser(userId, { isReporting: reportedMember !== null });
   const [openSheetName, setOpenSheetName] = useState(null);
   const closeSheet = () => setOpenSheetName(null);
   const scrollOffset = useSharedValue(0);
@@ -55,7 +57,7 @@ export function ProfileDetailScreen({ navigation, route }) {
       <ProfileDetailHeader
         profile={profile}
         scrollOffset={scrollOffset}
-        onReport={() => setOpenSheetName('report')}
+        onReport={() => setReportedMember(profile)}
         onBlock={() => setOpenSheetName('block')}
       />
       <ProfileQueryContent query={query} skeleton={<PublicProfileSkeleton />}>
@@ -96,8 +98,12 @@ export function ProfileDetailScreen({ navigation, route }) {
           />
         </View>
       )}
-      {profile && openSheetName === 'report' && (
-        <ReportSheet member={profile} context="profile" onClose={closeSheet} />
+      {reportedMember && (
+        <ReportSheet
+          member={reportedMember}
+          context="profile"
+          onClose={() => setReportedMember(null)}
+        />
       )}
       {profile && openSheetName === 'block' && <BlockSheet member={profile} onClose={closeSheet} />}
       {profile && openSheetName === 'withdrawal' && (

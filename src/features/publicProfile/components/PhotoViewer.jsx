@@ -9,18 +9,16 @@ import { Touchable } from '../../../components/Touchable.jsx';
 import { RADII, SIZES, SPACING } from '../../../constants/theme.js';
 import { useAccountScope } from '../../../services/session/AccountScope.jsx';
 import { useTheme } from '../../../theme/useTheme.js';
-import { ReportSheet } from '../../safety/components/ReportSheet.jsx';
 import { PhotoPager } from './PhotoPager.jsx';
 import { ViewerPhoto } from './ViewerPhoto.jsx';
 
 /** The photos of `profile`, which must have at least one, with thumbnails and a report button. */
-export function PhotoViewer({ profile, initialIndex }) {
+export function PhotoViewer({ profile, initialIndex, onReport }) {
   const { t } = useTranslation();
   const { styles } = useTheme(createStyles);
   const isOwnProfile = useAccountScope().userId === profile.userId;
   const pagerRef = useRef(null);
   const [selectedIndex, setSelectedIndex] = useState(initialIndex);
-  const [isReporting, setIsReporting] = useState(false);
   const { photos } = profile;
   // The member can remove a photo while it is open here.
   const photoIndex = Math.min(selectedIndex, photos.length - 1);
@@ -43,7 +41,7 @@ export function PhotoViewer({ profile, initialIndex }) {
             isOnDark
             iconName="flag-outline"
             label={t('discovery.photos.report')}
-            onPress={() => setIsReporting(true)}
+            onPress={() => onReport(photos[photoIndex].id)}
           />
         )}
       </View>
@@ -71,14 +69,6 @@ export function PhotoViewer({ profile, initialIndex }) {
             </Touchable>
           ))}
         </View>
-      )}
-      {isReporting && (
-        <ReportSheet
-          member={profile}
-          context="photo"
-          refId={photos[photoIndex].id}
-          onClose={() => setIsReporting(false)}
-        />
       )}
     </>
   );

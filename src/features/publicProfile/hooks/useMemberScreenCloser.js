@@ -1,11 +1,14 @@
 import { useMemberRemovalListener } from '../../../services/memberRemoval.js';
 import { useScreenCloser } from '../../../services/useScreenCloser.js';
 
-/** Returns the screen's close function, and calls it after an unmatch, block or report of `userId`. */
-export function useMemberScreenCloser(userId) {
+/**
+ * Returns the screen's close function, and calls it after an unmatch, block or report of `userId`.
+ * While `isReporting`, the other member cannot close the screen, and the report with it.
+ */
+export function useMemberScreenCloser(userId, { isReporting = false } = {}) {
   const closeScreen = useScreenCloser();
-  useMemberRemovalListener(removedUserId => {
-    if (removedUserId === userId) {
+  useMemberRemovalListener((removedUserId, { isOwnAction }) => {
+    if (removedUserId === userId && (isOwnAction || !isReporting)) {
       closeScreen();
     }
   });
