@@ -1,6 +1,6 @@
 /**
  * The chats that each test login starts with. `isOwn` marks the login's messages. A chat without
- * messages is a new match.
+ * messages is a new match, and the other member ends one that has an `unmatchMessageId`.
  */
 export const CONVERSATIONS = [
   {
@@ -10,7 +10,7 @@ export const CONVERSATIONS = [
       { isOwn: true, body: 'Assalamu alaikum. What does a good family life look like to you?' },
       { body: 'Wa alaikum salam! A calm home, and an open door on Fridays.', emoji: '❤️' },
       { isOwn: true, body: 'That’s how I grew up too. Shall we involve our families early?' },
-      { body: 'I’d like that. I’ll speak to my parents tonight.' },
+      { body: 'I’d like that. I’ll speak to my parents tonight.', replyToIndex: 2 },
       { body: 'Saturday could work, insha’Allah' },
     ],
   },
@@ -31,9 +31,10 @@ export const CONVERSATIONS = [
       { body: 'السلام عليكم، أسكن في Lyon منذ 2021' },
       { isOwn: true, body: 'Wa alaikum salam. Is there a book that changed you?' },
       { body: 'Ibn Battuta’s travels. I still dream of following his route.' },
-      { isOwn: true, body: 'Thank you, I’ll read it' },
+      { isOwn: true, body: 'Thank you, I’ll read it', replyToIndex: 2 },
     ],
   },
   { ageMinutes: 20, messages: [] },
   { ageMinutes: 180, messages: [] },
+  { ageMinutes: 6 * 24 * 60, messages: [], unmatchMessageId: 'not_ready' },
 ];

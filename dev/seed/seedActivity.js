@@ -5,6 +5,7 @@ import {
   sendMessage,
   setReaction,
 } from '../../server/src/features/chat/service.js';
+import { unmatchMember } from '../../server/src/features/matches/service.js';
 import { CONVERSATIONS } from './conversations.js';
 import { insertMatch } from './insertMatch.js';
 import { insertRow } from './insertRow.js';
@@ -17,23 +18,34 @@ async function seedConversation(
   context,
   userId,
   otherUserId,
-  { ageMinutes, unreadCount, messages },
+  { ageMinutes, unreadCount, messages, unmatchMessageId },
 ) {
   const matchedAt = addMinutes(context.clock.now(), -ageMinutes);
   const matchId = await insertMatch(context.database, [userId, otherUserId], matchedAt);
+  const messageIds = [];
 
-  for (const [messageIndex, { isOwn, body, emoji }] of messages.entries()) {
+  for (const [messageIndex, { isOwn, body, emoji, replyToIndex }] of messages.entries()) {
     const [senderId, recipientId] = isOwn ? [userId, otherUserId] : [otherUserId, userId];
     const sentAt = addMinutes(matchedAt, (messageIndex + 1) * MESSAGE_INTERVAL_MINUTES);
     const pastContext = { ...context, clock: { now: () => sentAt } };
     const clientId = `seed-${messageIndex}`;
-    const message = await sendMessage(pastContext, senderId, { matchId, body, clientId });
+    const replyToId = messageIds[replyToIndex];
+    const message = await sendMessage(pastContext, senderId, {
+      matchId,
+      body,
+      clientId,
+      replyToId,
+    });
+    messageIds.push(message.id);
     if (messageIndex < messages.length - unreadCount) {
       await markMessagesRead(pastContext, recipientId, { matchId, upToId: message.id });
     }
     if (emoji) {
       await setReaction(pastContext, recipientId, { messageId: message.id, emoji });
     }
+  }
+  if (unmatchMessageId) {
+    await unmatchMember(context, otherUserId, { matchId, unmatchMessageId });
   }
 }
 

@@ -129,6 +129,10 @@ export const chatScenes = {
     await captureScreen(page, 'chat-reactions');
     await pressButton(page, t('chat.reactions.🤲'));
 
+    await pressButton(page, '0639981234');
+    await captureScreen(page, 'chat-phone-number', t('chat.contact.phone_number.warning'));
+    await page.keyboard.press('Escape');
+
     await pressButton(page, t('chat.menu'));
     await page.getByRole('dialog').waitFor();
     await captureScreen(page, 'chat-menu');

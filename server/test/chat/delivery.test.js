@@ -50,7 +50,7 @@ async function writeMessage(phone, matchId, body) {
   return { body, replyToId: quotedMessage?.serverId ?? null };
 }
 
-async function runRandomActions(server, phone, matchId) {
+async function runRandomActions(phone, matchId) {
   const [chat] = await phone.fetchRecords('chats');
   if (chat.unreadCount > 0 && getNextFloat() < 0.1) {
     const seenSequence = chat.lastMessage.sequence - pickItem([0, 0, 3]);
@@ -59,12 +59,6 @@ async function runRandomActions(server, phone, matchId) {
   if (chat.lastMessage && getNextFloat() < 0.05) {
     const message = await pickSentMessage(phone);
     await phone.getClient().setReaction(message.id, pickItem([...REACTION_EMOJIS, null]));
-  }
-  if (chat.lastMessage && getNextFloat() < 0.03) {
-    const { serverId } = await pickSentMessage(phone);
-    await server.database.runTransaction(transaction =>
-      removeMessage(server.context, transaction, serverId),
-    );
   }
   if (injectFault('disconnection')) {
     phone.reconnectSocket();
@@ -107,8 +101,15 @@ describe('1,000 messages from three phones through lost packets, disconnections 
 
     for (let messageIndex = 0; messageIndex < MESSAGE_COUNT; messageIndex += 1) {
       const phone = pickItem(phones);
-      phone.writtenMessages.push(await writeMessage(phone, matchId, `Message ${messageIndex}`));
-      await runRandomActions(server, pickItem(phones), matchId);
+      const message = await writeMessage(phone, matchId, `Message ${messageIndex}`);
+      phone.writtenMessages.push(message);
+      // The reply may be queued, in flight or stored at this moment.
+      if (message.replyToId && getNextFloat() < 0.2) {
+        await server.database.runTransaction(transaction =>
+          removeMessage(server.context, transaction, message.replyToId),
+        );
+      }
+      await runRandomActions(pickItem(phones), matchId);
     }
 
     await waitForPhones(phones, hasEmptyQueue);

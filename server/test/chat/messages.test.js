@@ -124,6 +124,18 @@ describe('message:send', () => {
     assert.deepEqual({ flagged, labels }, { flagged: true, labels: ['phone_number'] });
   });
 
+  it('lists the numbers and links of a flagged message', async () => {
+    const { woman, manSocket, matchId } = await createConnectedPair(server);
+
+    await emitMessage(manSocket, matchId, { body: '06 39 98 12 34 ou https://example.org/Aa' });
+
+    const [{ contactDetails }] = (await getMessagePage(woman, matchId)).messages;
+    assert.deepEqual(
+      contactDetails.map(({ url }) => url),
+      ['tel:0639981234', 'https://example.org/Aa'],
+    );
+  });
+
   it('reports a flagged message once when it is resent', async () => {
     const { manSocket, matchId } = await createConnectedPair(server);
     await emitMessage(manSocket, matchId, { body: 'wa.me/33639981234' });

@@ -7,6 +7,7 @@ import {
   createQuotation,
   createReaction,
   createReadReceipt,
+  PHONE_NUMBER,
   UNMATCH_MESSAGE,
 } from '../../../test/fixtures/chat.js';
 import { assertSameShape } from '../support/assertSameShape.js';
@@ -44,7 +45,10 @@ describe('chat fixtures', () => {
 
     const ack = await manSocket.emitWithAck('message:send', payload);
 
-    assertSameShape(createMessage({ flagged: true, labels: ['phone_number'] }), ack);
+    assertSameShape(
+      createMessage({ flagged: true, labels: ['phone_number'], contactDetails: [PHONE_NUMBER] }),
+      ack,
+    );
   });
 
   it('match a quotation', async () => {

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { createMessage, createQuotation } from '../../../test/fixtures/chat.js';
+import { createMessage, createQuotation, PHONE_NUMBER } from '../../../test/fixtures/chat.js';
 import { pressControl } from '../../../test/renderApp.jsx';
 import {
   createMessages,
@@ -13,7 +13,6 @@ import {
 
 const EVERY_ELEMENT = { includeHiddenElements: true };
 const REMOVED_MESSAGE = createMessage({ version: 2, isRemoved: true, body: '' });
-const PHONE_NUMBER = { type: 'phone_number', text: '0639981234', url: 'tel:0639981234' };
 const LINK = { type: 'link', text: 'example.org/A', url: 'https://example.org/A' };
 
 function waitForSentReplyIds(app, expectedIds) {

@@ -1,25 +1,4 @@
-// A message as both members receive it. A removed message keeps its text only as evidence.
-const MESSAGE_COLUMNS = `
-  message.id, message.match_id, message.sender_id, message.client_id, message.sequence,
-  message.version, message.created_at, message.read_at, message.is_removed, message.labels,
-  message.type, cardinality(message.labels) > 0 AS flagged,
-  CASE WHEN message.is_removed THEN '' ELSE message.body END AS body,
-  (
-    SELECT coalesce(
-      json_agg(json_build_object('userId', user_id, 'emoji', emoji) ORDER BY user_id), '[]'
-    )
-    FROM reactions
-    WHERE message_id = message.id
-  ) AS reactions,
-  (
-    SELECT json_build_object(
-      'id', quoted.id, 'senderId', quoted.sender_id, 'sequence', quoted.sequence,
-      'isRemoved', quoted.is_removed,
-      'body', CASE WHEN quoted.is_removed THEN '' ELSE quoted.body END
-    )
-    FROM messages quoted
-    WHERE quoted.id = message.reply_to_id
-  ) AS reply_to`;
+import { MESSAGE_COLUMNS, queryMessage, queryMessages } from './messageFormat.js';
 
 /** Returns `{otherUserId, version, unreadCount}`, or null unless `userId` is in the active match. */
 export function findChat(client, { matchId, userId }) {
@@ -59,7 +38,7 @@ export function lockChat(transaction, { matchId, userId }) {
  */
 export function insertMessage(client, values) {
   const { matchId, senderId, clientId, body, labels, createdAt, type, replyToId } = values;
-  return client.queryRow({
+  return queryMessage(client, {
     name: 'insertMessage',
     text: `
       WITH chat AS (
@@ -87,7 +66,8 @@ export function insertMessage(client, values) {
 
 /** Returns the message that `senderId` sent as `clientId` to an active match, with `recipient`. */
 export function findSentMessage(client, { matchId, senderId, clientId }) {
-  return client.queryRow(
+  return queryMessage(
+    client,
     `SELECT ${MESSAGE_COLUMNS}, recipient
      FROM messages message
      JOIN active_match_sides side ON side.match_id = $1 AND side.user_id = $2
@@ -107,7 +87,7 @@ export async function hasSentMessage(client, { matchId, senderId, clientId }) {
 }
 
 export function findMessage(client, messageId) {
-  return client.queryRow(`SELECT ${MESSAGE_COLUMNS} FROM messages message WHERE id = $1`, [
+  return queryMessage(client, `SELECT ${MESSAGE_COLUMNS} FROM messages message WHERE id = $1`, [
     messageId,
   ]);
 }
@@ -122,7 +102,8 @@ export async function findReplyIds(client, messageId) {
 
 /** Returns the last message of each of `matches` that has one. */
 export function findLastMessages(client, matches) {
-  return client.queryRows(
+  return queryMessages(
+    client,
     `SELECT ${MESSAGE_COLUMNS}
      FROM unnest($1::uuid[], $2::integer[]) AS last_message (match_id, sequence)
      JOIN messages message USING (match_id, sequence)`,
@@ -132,7 +113,8 @@ export function findLastMessages(client, matches) {
 
 /** Returns the newest messages first. Without `beforeSequence` it starts at the last message. */
 export function findMessagesBefore(client, { matchId, beforeSequence, limit }) {
-  return client.queryRows(
+  return queryMessages(
+    client,
     `SELECT ${MESSAGE_COLUMNS}
      FROM messages message
      WHERE match_id = $1 AND ($2::integer IS NULL OR sequence < $2)
@@ -143,7 +125,8 @@ export function findMessagesBefore(client, { matchId, beforeSequence, limit }) {
 }
 
 export function findChangedMessages(client, { matchId, afterVersion, limit }) {
-  return client.queryRows(
+  return queryMessages(
+    client,
     `SELECT ${MESSAGE_COLUMNS}
      FROM messages message
      WHERE match_id = $1 AND version > $2
