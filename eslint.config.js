@@ -215,6 +215,10 @@ export default [
           message: 'The entry point passes stand-ins in. App code selects none.',
         },
         {
+          selector: 'JSXAttribute[name.name=/^(entering|layout)$/]',
+          message: 'Reanimated 4.5 drops the last frame of these. Animate a shared value.',
+        },
+        {
           selector: "Property[key.name='presentation']",
           message: 'A native modal escapes the app switcher protection. Use `animation`.',
         },

@@ -159,9 +159,13 @@ describe('a store that does not answer at renewal', () => {
 
     await Promise.all([getAccount(member), getAccount(member), getAccount(member)]);
 
-    const statement = "SELECT name FROM pgboss.job WHERE data ->> 'userId' = $1";
+    const statement = `SELECT name, retry_delay, retry_backoff, retry_limit
+                       FROM pgboss.job
+                       WHERE data ->> 'userId' = $1`;
     const jobs = await server.database.queryRows(statement, [member.userId]);
-    assert.deepEqual(jobs, [{ name: 'check-renewals' }]);
+    assert.deepEqual(jobs, [
+      { name: 'check-renewals', retryDelay: 300, retryBackoff: false, retryLimit: 300 },
+    ]);
   });
 
   it('fails the retry job, so that the queue runs it again', async testContext => {

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createErrorBody } from '../../../test/createFakeApi.js';
+import { createErrorBody, withholdResponse } from '../../../test/createFakeApi.js';
 import { createSessionResponse, CREDENTIALS } from '../../../test/fixtures/account.js';
 import { pressControl, renderApp } from '../../../test/renderApp.jsx';
 
@@ -32,6 +32,14 @@ describe('Sign-in', () => {
 
     expect(await screen.findByRole('tab', { name: 'Discover' })).toBeSelected();
     expect(await app.services.keychain.readCredentials()).toEqual(CREDENTIALS);
+  });
+
+  it('disables Back while the request is pending', async () => {
+    await openSignInScreen(withholdResponse);
+
+    await pressControl('Continue with my account');
+
+    expect(await screen.findByRole('button', { name: 'Back', disabled: true })).toBeDisabled();
   });
 
   it('shows an error toast when the server refuses the identity token', async () => {

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { createErrorBody } from '../../../test/createFakeApi.js';
+import { createErrorBody, withholdResponse } from '../../../test/createFakeApi.js';
 import { createAccount } from '../../../test/fixtures/account.js';
 import { createMatch } from '../../../test/fixtures/chat.js';
 import {
@@ -15,8 +15,6 @@ import { pressControl, renderApp } from '../../../test/renderApp.jsx';
 import { findTopCard, INES, renderDiscover, SALMA } from '../../../test/renderDiscover.js';
 
 const MARYAM = createProfile({ userId: 'maryam', firstName: 'Maryam' });
-
-const withholdResponse = () => new Promise(() => {});
 
 describe('a swipe', () => {
   it('shows the next card and decrements the counter before the response', async () => {

@@ -11,6 +11,7 @@ import { Screen } from '../../../components/Screen.jsx';
 import { ScrollBody } from '../../../components/ScrollBody.jsx';
 import { SPACING } from '../../../constants/theme.js';
 import { useIsOnline } from '../../../services/deviceStatus.js';
+import { useScreenLock } from '../../../services/screenLock.jsx';
 import { useSession } from '../../../services/session/useSession.js';
 import { useSignIn } from '../hooks/useSignIn.js';
 
@@ -26,6 +27,7 @@ export function SignInScreen() {
   const { status, startSignIn } = useSignIn();
   const hasSessionExpired = useSession(state => state.hasExpired);
   const isOnline = useIsOnline();
+  useScreenLock(status === 'pending');
 
   return (
     <Screen background={<Lattice color="accentBright" opacity={0.14} isFading />}>

@@ -26,7 +26,7 @@ export function FreePlanSummary({ reason }) {
       <AppText role="heading" variant="headline">
         {t('subscription.unavailable.freePlan')}
       </AppText>
-      <PlanTiles plan="free" highlightedFeature={reason} />
+      <PlanTiles plan="free" />
     </PaywallLayout>
   );
 }

@@ -24,11 +24,14 @@ const LIMITS = {
 };
 const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 
-/** What `plan`, 'premium' or 'free', includes. The tile of `highlightedFeature` is tinted. */
-export function PlanTiles({ plan, highlightedFeature }) {
+/**
+ * What `plan`, 'premium' or 'free', includes. The tile of `highlightedFeature` is tinted.
+ * @param {boolean} [props.isAlwaysCompact] Uses the tiles of a short screen on any screen.
+ */
+export function PlanTiles({ plan, highlightedFeature, isAlwaysCompact }) {
   const { t } = useTranslation(undefined, { keyPrefix: `subscription.plans.${plan}` });
   const { styles } = useTheme(createStyles);
-  const isCompact = useIsCompact();
+  const isCompact = useIsCompact() || isAlwaysCompact;
   const isSingleColumn = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE;
 
   return (

@@ -64,12 +64,8 @@ function RestoreButton({ checkout }) {
 }
 
 /** Warns before a purchase that Premium does not make a hidden profile visible. */
-function HiddenProfileNotice() {
+function HiddenProfileNotice({ hiddenReason }) {
   const { t } = useTranslation();
-  const hiddenReason = useAccount(findHiddenReason);
-  if (!hiddenReason) {
-    return null;
-  }
   return (
     <Notice
       iconName="eye-off"
@@ -82,6 +78,7 @@ function HiddenProfileNotice() {
 /** The Paywall of a free member: the benefits, the packages and the Buy button. */
 export function PremiumOffer({ reason }) {
   const headline = useHeadline(reason);
+  const hiddenReason = useAccount(findHiddenReason);
   const checkout = useCheckout();
   const packagesQuery = usePackagesQuery();
   const [selectedPackageId, setSelectedPackageId] = useState(null);
@@ -95,8 +92,12 @@ export function PremiumOffer({ reason }) {
       headerAction={<RestoreButton checkout={checkout} />}
       footer={<OfferFooter checkout={checkout} selectedPackage={selectedPackage} />}
     >
-      <HiddenProfileNotice />
-      <PlanTiles plan="premium" highlightedFeature={reason} />
+      {hiddenReason && <HiddenProfileNotice hiddenReason={hiddenReason} />}
+      <PlanTiles
+        plan="premium"
+        highlightedFeature={reason}
+        isAlwaysCompact={Boolean(hiddenReason)}
+      />
       <PackageList
         query={packagesQuery}
         selectedPackage={selectedPackage}
