@@ -9,6 +9,7 @@ export const SOCKET_EVENTS = {
   swipeChanged: 'swipe:changed',
   likesChanged: 'likes:changed',
   matchNew: 'match:new',
+  matchUpdated: 'match:updated',
   matchEnded: 'match:ended',
   memberHidden: 'member:hidden',
   notificationNew: 'notification:new',

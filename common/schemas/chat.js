@@ -2,6 +2,7 @@ import { object } from 'yup';
 import { REACTION_EMOJIS, UNMATCH_MESSAGE_IDS } from '../enums.js';
 import { MAX_CLIENT_ID_LENGTH, MAX_MESSAGE_LENGTH } from '../limits.js';
 import {
+  createBooleanSchema,
   createEnumSchema,
   createIdSchema,
   createIntegerSchema,
@@ -21,6 +22,8 @@ export const newMessageSchema = object({
   replyToId: createIdSchema().nullable(),
   clientId: createTextSchema(MAX_CLIENT_ID_LENGTH).required('required'),
 });
+
+export const photoAccessSchema = object({ isGranted: createBooleanSchema().required('required') });
 
 export const typingSchema = object({ matchId: createIdSchema().required('required') });
 

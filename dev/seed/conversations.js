@@ -26,6 +26,7 @@ export const CONVERSATIONS = [
   },
   {
     ageMinutes: 4 * 24 * 60,
+    hidesOwnPhotos: true,
     unreadCount: 0,
     messages: [
       { body: 'السلام عليكم، أسكن في Lyon منذ 2021' },

@@ -5,6 +5,7 @@ import {
   sendMessage,
   setReaction,
 } from '../../server/src/features/chat/service.js';
+import { setPhotoAccess } from '../../server/src/features/matches/photoAccess.js';
 import { unmatchMember } from '../../server/src/features/matches/service.js';
 import { CONVERSATIONS } from './conversations.js';
 import { insertMatch } from './insertMatch.js';
@@ -18,10 +19,13 @@ async function seedConversation(
   context,
   userId,
   otherUserId,
-  { ageMinutes, unreadCount, messages, unmatchMessageId },
+  { ageMinutes, hidesOwnPhotos, unreadCount, messages, unmatchMessageId },
 ) {
   const matchedAt = addMinutes(context.clock.now(), -ageMinutes);
   const matchId = await insertMatch(context.database, [userId, otherUserId], matchedAt);
+  if (hidesOwnPhotos) {
+    await setPhotoAccess(context, userId, { matchId, isGranted: false });
+  }
   const messageIds = [];
 
   for (const [messageIndex, { isOwn, body, emoji, replyToIndex }] of messages.entries()) {

@@ -12,7 +12,8 @@ import {
   postReport,
   sendConversation,
 } from '../../server/test/support/moderation.js';
-import { openModeration, openSettings } from '../support/navigation.js';
+import { reinstateMember, suspendMember } from '../../server/test/support/safety.js';
+import { openChat, openModeration, openSettings } from '../support/navigation.js';
 import { failRequests, pressButton } from '../support/pageActions.js';
 
 const TEXTS = {
@@ -158,6 +159,35 @@ export const safetyScenes = {
     await pressButton(page, t('moderation.report.readAll', { total: 10 }));
     await captureLoadFailures(page, 'report-chat');
     await captureScreen(page, 'report-chat', t('moderation.report.chatStart'));
+  },
+
+  async 'Hidden photos and an unavailable chat'({ server, openApp, locale, t, captureScreen }) {
+    const moderator = await createModerator(server);
+    const woman = await createWoman(server);
+    const man = await createMan(server, {
+      photos: await createPortraitPhotos('yusuf-ziani', 'male'),
+    });
+    const matchId = await createMatch(server, woman, man);
+    const name = 'Yusuf';
+    const page = await openApp(woman);
+    await openChat(page, t, name);
+    await pressButton(page, t('chat.menu'));
+    await pressButton(page, t('chat.photoAccess.hide.action'));
+    await captureScreen(page, 'hide-photos-sheet', t('chat.photoAccess.hide.message'));
+    await pressButton(page, t('common.cancel'));
+
+    await suspendMember(server, moderator, man);
+    await captureScreen(page, 'chat-unavailable-empty', t('chat.unavailable.action'));
+
+    await reinstateMember(moderator, man);
+    await sendMessages(server, { woman, man, matchId }, CONVERSATIONS[locale].slice(0, 4));
+    await captureScreen(page, 'chat-photos-hidden', CONVERSATIONS[locale][3]);
+    await pressButton(page, t('chat.photoAccess.reveal.action'));
+    await captureScreen(page, 'reveal-photos-sheet', t('chat.photoAccess.reveal.title', { name }));
+    await pressButton(page, t('common.cancel'));
+
+    await suspendMember(server, moderator, man);
+    await captureScreen(page, 'chat-unavailable', t('chat.unavailable.action'));
   },
 
   async Suspended({ server, openApp, locale, t, captureScreen }) {

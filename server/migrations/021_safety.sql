@@ -153,16 +153,16 @@ RETURNS TABLE (
 LANGUAGE sql STABLE AS $$
   SELECT message.*, relevance.*
   FROM (
-    -- Each ORDER BY lets a caller read the last messages from an index.
-    (SELECT sequence, id, body, labels, is_removed, created_at, sender_id = report.target_user_id
-     FROM messages
-     WHERE match_id = report.match_id
-     ORDER BY sequence DESC)
+    SELECT sequence, id,
+           -- The other types hold their sender's name, or a guardian's number.
+           CASE WHEN type = 'text' OR sender_id = report.target_user_id THEN body END,
+           labels, is_removed, created_at, sender_id = report.target_user_id
+    FROM messages
+    WHERE match_id = report.match_id
     UNION ALL
-    (SELECT sequence, id, body, labels, is_removed, created_at, true
-     FROM report_message_copies
-     WHERE report_id = report.id
-     ORDER BY sequence DESC)
+    SELECT sequence, id, body, labels, is_removed, created_at, true
+    FROM report_message_copies
+    WHERE report_id = report.id
   ) message
   CROSS JOIN LATERAL (
     SELECT EXISTS (
@@ -265,3 +265,24 @@ UPDATE reports SET status = 'merged' WHERE id IN (SELECT id FROM report_merges W
 
 CREATE UNIQUE INDEX reports_open_system ON reports (match_id, target_user_id)
   WHERE source = 'system' AND status = 'open';
+
+-- Matches
+
+-- Whether each member lets the other see their clear photos.
+ALTER TABLE matches
+  ADD user_a_grants_photos boolean NOT NULL DEFAULT true,
+  ADD user_b_grants_photos boolean NOT NULL DEFAULT true;
+
+CREATE FUNCTION is_photo_access_granted(match matches, owner_user_id uuid) RETURNS boolean
+LANGUAGE sql IMMUTABLE AS $$
+  SELECT (match.user_a = owner_user_id AND match.user_a_grants_photos)
+      OR (match.user_b = owner_user_id AND match.user_b_grants_photos)
+$$;
+
+-- active_match_sides, and the matches with a suspended member, whose chats can only be read.
+CREATE VIEW readable_match_sides AS
+SELECT side.match_id, side.user_id, side.other_user_id, side.matched_at,
+       other_user.status = 'active' AS is_available
+FROM match_sides side
+JOIN users other_user ON other_user.id = side.other_user_id
+WHERE side.status = 'active' AND other_user.status IN ('active', 'suspended');

@@ -34,8 +34,8 @@ import { verificationFeature } from './features/verification/feature.js';
  *   when their like enters the recipient's Liked you.
  * - `onVisibilityChanged`: `(context, transaction, userId)`. The member may be shown again.
  * - `onMatchCreated`, `onMatchEnded`: `(context, transaction, {matchId, userIds})`. An unmatch, a
- *   block, a report and a deletion each end a match. A suspension does not.
- * - `onUserSuspended`, `onUserDeleted`: `(context, transaction, userId)`.
+ *   block, a report and a deletion each end a match. A suspension does after 30 days.
+ * - `onUserSuspended`, `onUserReinstated`, `onUserDeleted`: `(context, transaction, userId)`.
  */
 export const FEATURES = [
   authFeature,

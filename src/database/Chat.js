@@ -14,6 +14,9 @@ export class Chat extends Model {
   @field('version') version;
   // The member has not opened the chat, read in it or written to it.
   @field('is_new') isNew;
+  // These two negate the match's fields, since a migrated row starts with false.
+  @field('is_unavailable') isUnavailable;
+  @field('hides_own_photos') hidesOwnPhotos;
   @json('last_message', sanitizeObject, JSON_OPTIONS) lastMessage;
   @field('unread_count') unreadCount;
   // No message up to this sequence is unread.

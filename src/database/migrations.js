@@ -16,6 +16,8 @@ export const migrations = schemaMigrations({
           columns: [
             { name: 'read_sequence', type: 'number' },
             { name: 'is_new', type: 'boolean' },
+            { name: 'is_unavailable', type: 'boolean' },
+            { name: 'hides_own_photos', type: 'boolean' },
             { name: 'draft_reply_id', type: 'string', isOptional: true },
           ],
         }),

@@ -21,6 +21,8 @@ export const schema = appSchema({
         { name: 'draft', type: 'string' },
         { name: 'read_sequence', type: 'number' },
         { name: 'is_new', type: 'boolean' },
+        { name: 'is_unavailable', type: 'boolean' },
+        { name: 'hides_own_photos', type: 'boolean' },
         { name: 'draft_reply_id', type: 'string', isOptional: true },
       ],
     }),

@@ -129,6 +129,17 @@ describe('GET /moderation/reports/:id/messages', () => {
     );
   });
 
+  it("withholds the body of the reporter's guardian contact", async () => {
+    const { woman, man, matchId } = await createMatchedPair(server);
+    const { id } = await addMessage(server, woman, matchId);
+    const statement = "UPDATE messages SET type = 'guardian_contact' WHERE id = $1";
+    await server.database.executeStatement(statement, [id]);
+
+    await postReport(woman, man);
+
+    assert.equal((await readAllMessages(man))[0].body, null);
+  });
+
   it('returns 404 once the report is decided', async () => {
     const { woman, man } = await createMatchedPair(server);
     const { id } = (await postReport(woman, man)).data;

@@ -13,6 +13,7 @@ import { startTestServer } from '../support/startTestServer.js';
 
 const PHONE_NUMBER = '06 39 98 12 34';
 const INSULT = 'fdp';
+const MONEY_REQUEST = 'Send me money by Western Union';
 const REJECTION = { decision: 'reject', reason: 'inappropriate' };
 
 const server = await startTestServer();
@@ -91,11 +92,14 @@ describe('the flagged messages of one chat', () => {
   });
 
   it('give the item all their labels and the most severe reason', async () => {
-    const { man } = await createChat([PHONE_NUMBER, INSULT, PHONE_NUMBER]);
+    const { man } = await createChat([PHONE_NUMBER, MONEY_REQUEST, INSULT]);
 
     const [{ labels, reason }] = await getReportItems(man);
 
-    assert.deepEqual([labels, reason], [['blocklisted_term', 'phone_number'], 'inappropriate']);
+    assert.deepEqual(
+      [labels, reason],
+      [['blocklisted_term', 'money_request', 'phone_number'], 'scam'],
+    );
   });
 
   it('are all removed by one rejection', async () => {

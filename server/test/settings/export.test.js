@@ -92,7 +92,12 @@ describe('export contents', () => {
 
     const [{ id, createdAt, ...match }] = (await exportMember(man))['matches.json'];
 
-    assert.deepEqual(match, { otherUserId: woman.userId, isActive: false, unmatchMessageId: null });
+    assert.deepEqual(match, {
+      otherUserId: woman.userId,
+      isActive: false,
+      isPhotoAccessGranted: true,
+      unmatchMessageId: null,
+    });
   });
 
   for (const timeZone of ['Europe/Paris', 'America/Toronto']) {

@@ -3,6 +3,7 @@ import { openDatabase } from '../../database/openDatabase.js';
 import { emitMemberRemoval, useMemberRemovalListener } from '../../services/memberRemoval.js';
 import { useServices } from '../../services/ServicesProvider.jsx';
 import { useAccountScope } from '../../services/session/AccountScope.jsx';
+import { usePhotoEviction } from '../account/hooks/usePhotoPrivacy.js';
 import { createChatClient } from './client/createChatClient.js';
 
 const ChatClientContext = createContext(null);
@@ -12,6 +13,7 @@ export function ChatProvider({ children }) {
   const services = useServices();
   const { crashReporter, httpClient, session } = services;
   const { socket, userId } = useAccountScope();
+  const evictPhotos = usePhotoEviction();
   const [client] = useState(() =>
     createChatClient({
       userId,
@@ -20,6 +22,7 @@ export function ChatProvider({ children }) {
       httpClient,
       crashReporter,
       onMatchEnded: memberId => emitMemberRemoval(memberId, { isOwnAction: false }),
+      onPhotoAccessChanged: evictPhotos,
     }),
   );
 

@@ -23,6 +23,19 @@ export function useHistoryRequest(matchId, beforeSequence) {
   return { isOffline: !isOnline, isError, retryRequest: () => mutate(beforeSequence) };
 }
 
+/** Its variables are `{isGranted}`. */
+export function useSetPhotoAccess(matchId, { onSuccess }) {
+  const { httpClient } = useServices();
+  const { synchronizer } = useChatClient();
+  return useApiMutation({
+    mutationFn: fields => httpClient.put(`/matches/${matchId}/photo-access`, fields),
+    async onSuccess({ data: match }) {
+      await synchronizer.receiveMatchUpdate(match);
+      onSuccess();
+    },
+  });
+}
+
 /** Its variables are `{unmatchMessageId}`. */
 export function useUnmatch({ matchId, userId }) {
   const { t } = useTranslation();

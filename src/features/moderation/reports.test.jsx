@@ -24,7 +24,7 @@ describe('A report', () => {
   it('shows the text of a removed message, marked as removed', async () => {
     await openReport({ snapshot: { messages: [createEvidenceMessage(1, { isRemoved: true })] } });
 
-    expect(screen.getByLabelText('Nour · Removed by a moderator, Message 1')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Nour · Removed, Message 1')).toBeOnTheScreen();
   });
 
   it('counts the messages between two excerpts', async () => {

@@ -1,13 +1,13 @@
 import { MESSAGE_COLUMNS, queryMessage, queryMessages } from './messageFormat.js';
 
-/** Returns `{otherUserId, version, unreadCount}`, or null unless `userId` is in the active match. */
+/** Returns `{otherUserId, version, unreadCount}`, or null unless `userId` can read the chat. */
 export function findChat(client, { matchId, userId }) {
   return client.queryRow(
     {
       name: 'findChat',
       text: `SELECT side.other_user_id, matches.version,
                count_unread_messages(side.match_id, side.other_user_id) AS unread_count
-             FROM active_match_sides side
+             FROM readable_match_sides side
              JOIN matches ON matches.id = side.match_id
              WHERE side.match_id = $1 AND side.user_id = $2`,
     },
@@ -15,14 +15,14 @@ export function findChat(client, { matchId, userId }) {
   );
 }
 
-/** Locks the match and returns `{otherUserId, version}`, or null where findChat would. */
+/** Locks the match and returns `{otherUserId, isAvailable, version}`, or null where findChat would. */
 export function lockChat(transaction, { matchId, userId }) {
   // The status is tested on the locked row too, since the match can end during the wait.
   return transaction.queryRow(
     {
       name: 'lockChat',
-      text: `SELECT side.other_user_id, matches.version
-             FROM active_match_sides side
+      text: `SELECT side.other_user_id, side.is_available, matches.version
+             FROM readable_match_sides side
              JOIN matches ON matches.id = side.match_id AND matches.status = 'active'
              WHERE side.match_id = $1 AND side.user_id = $2
              FOR NO KEY UPDATE OF matches`,

@@ -138,10 +138,8 @@ export function markMessagesRead({ clock, database, realtime }, userId, { matchI
 export function setReaction({ database, realtime }, userId, { messageId, emoji }) {
   return database.runTransaction(async transaction => {
     const { matchId } = requireRow(await findMessage(transaction, messageId), 'messageId');
-    const { otherUserId } = requireRow(
-      await lockChat(transaction, { matchId, userId }),
-      'messageId',
-    );
+    const chat = await lockChat(transaction, { matchId, userId });
+    const { otherUserId } = requireRow(chat?.isAvailable ? chat : null, 'messageId');
     if (emoji === null) {
       await deleteReaction(transaction, { messageId, userId });
     } else {

@@ -1,7 +1,8 @@
-// Completes a query whose `side` holds rows of active_match_sides.
+// Completes a query whose `side` holds rows of readable_match_sides.
 const SELECT_MATCHES = `
   SELECT matches.id, matches.created_at, matches.version, matches.last_sequence,
-    side.other_user_id, other_profile.first_name, other_profile.gender,
+    side.other_user_id, side.is_available, other_profile.first_name, other_profile.gender,
+    is_photo_access_granted(matches, side.user_id) AS is_photo_access_granted,
     count_unread_messages(side.match_id, side.other_user_id) AS unread_count,
     (
       SELECT coalesce(min(sequence) - 1, matches.last_sequence) FROM unread_messages
@@ -14,7 +15,7 @@ const SELECT_MATCHES = `
     (
       SELECT id FROM photos
       WHERE user_id = side.other_user_id AND photos.moderation = 'approved'
-        AND other_profile.moderation = 'approved'
+        AND other_profile.moderation = 'approved' AND side.is_available
       ORDER BY position
       LIMIT 1
     ) AS photo_id,
@@ -25,11 +26,11 @@ const SELECT_MATCHES = `
   JOIN profiles other_profile ON other_profile.user_id = side.other_user_id
   ORDER BY side.matched_at DESC, side.match_id DESC`;
 
-/** Returns the active matches of `userId`, newest first, that follow the optional `sortKey`. */
+/** Returns the readable matches of `userId`, newest first, that follow the optional `sortKey`. */
 export function findMatchRows(client, { userId, sortKey, limit }) {
   return client.queryRows(
     `WITH side AS (
-       SELECT * FROM active_match_sides
+       SELECT * FROM readable_match_sides
        WHERE user_id = $1 AND ($2::timestamptz IS NULL OR (matched_at, match_id) < ($2, $3))
        ORDER BY matched_at DESC, match_id DESC
        LIMIT $4
@@ -43,7 +44,7 @@ export function findMatchRow(client, { userId, otherUserId }) {
     {
       name: 'findMatchRow',
       text: `WITH side AS (
-               SELECT * FROM active_match_sides WHERE user_id = $1 AND other_user_id = $2
+               SELECT * FROM readable_match_sides WHERE user_id = $1 AND other_user_id = $2
              ) ${SELECT_MATCHES}`,
     },
     [userId, otherUserId],
@@ -87,4 +88,33 @@ export function markMatchEnded(transaction, { userId, otherUserId, status, ended
      RETURNING id`,
     [userId, otherUserId, status, endedAt],
   );
+}
+
+/** Sets the side of `ownerId`, and returns `{otherUserId}`, or null if the match has ended. */
+export function updatePhotoGrant(transaction, { matchId, ownerId, isGranted }) {
+  return transaction.queryRow(
+    `UPDATE matches
+     SET user_a_grants_photos = CASE WHEN user_a = $2 THEN $3 ELSE user_a_grants_photos END,
+         user_b_grants_photos = CASE WHEN user_b = $2 THEN $3 ELSE user_b_grants_photos END
+     WHERE id = $1 AND $2 IN (user_a, user_b) AND status = 'active'
+     RETURNING CASE WHEN user_a = $2 THEN user_b ELSE user_a END AS other_user_id`,
+    [matchId, ownerId, isGranted],
+  );
+}
+
+/** Returns the open sides of the members suspended before `suspendedBefore`, or of one `userId`. */
+export function findSuspendedMatchSides(client, { userId, suspendedBefore }) {
+  return client.queryRows(
+    `SELECT side.match_id, side.user_id, side.other_user_id
+     FROM users
+     JOIN match_sides side ON side.user_id = users.id AND side.status = 'active'
+     WHERE users.suspended_at < $1 AND ($2::uuid IS NULL OR users.id = $2)
+     ORDER BY side.match_id`,
+    [suspendedBefore, userId],
+  );
+}
+
+/** The deletion cascades to the match's messages and reactions. */
+export async function deleteMatch(transaction, matchId) {
+  await transaction.executeStatement('DELETE FROM matches WHERE id = $1', [matchId]);
 }

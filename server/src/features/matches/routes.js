@@ -1,8 +1,9 @@
-import { unmatchSchema } from '@wiama/common/schemas/chat.js';
+import { photoAccessSchema, unmatchSchema } from '@wiama/common/schemas/chat.js';
 import { Router } from 'express';
 import { decodeCursor } from '../../http/pagination.js';
 import { timeSortKeySchema } from '../../http/timeSortKeySchema.js';
 import { validateIdParameter, validateInput } from '../../http/validateInput.js';
+import { setPhotoAccess } from './photoAccess.js';
 import { listMatches, unmatchMember } from './service.js';
 import { findPendingUnmatchMessages, markUnmatchMessageSeen } from './unmatchMessageQueries.js';
 
@@ -19,6 +20,12 @@ export function createMatchesRouter(context) {
     const { unmatchMessageId } = validateInput(unmatchSchema, request.body);
     await unmatchMember(context, request.user.id, { matchId, unmatchMessageId });
     response.status(204).end();
+  });
+
+  router.put('/matches/:id/photo-access', async (request, response) => {
+    const matchId = validateIdParameter(request, 'id');
+    const { isGranted } = validateInput(photoAccessSchema, request.body);
+    response.json(await setPhotoAccess(context, request.user.id, { matchId, isGranted }));
   });
 
   router.get('/me/unmatch-messages', async (request, response) => {

@@ -28,6 +28,8 @@ function formatMatch(row, lastMessages) {
       gender: row.gender,
       photo: row.photoId && formatPhoto({ id: row.photoId, isClear: row.isClear }),
     },
+    isAvailable: row.isAvailable,
+    isPhotoAccessGranted: row.isPhotoAccessGranted,
     sharedPriorities: row.sharedPriorities,
     version: row.version,
     unreadCount: row.unreadCount,
@@ -54,10 +56,27 @@ export async function listMatches({ database }, userId, sortKey) {
   return { matches: rows.map(row => formatMatch(row, lastMessages)), nextCursor };
 }
 
-/** Returns the active match with `otherUserId` as `userId` sees it, or null. */
-export async function findActiveMatch(client, { userId, otherUserId }) {
+async function findMatch(client, { userId, otherUserId }) {
   const row = await findMatchRow(client, { userId, otherUserId });
   return row && formatMatch(row, await findLastMessages(client, [row]));
+}
+
+/** Returns the active match with `otherUserId` as `userId` sees it, or null. */
+export async function findActiveMatch(client, { userId, otherUserId }) {
+  const match = await findMatch(client, { userId, otherUserId });
+  return match?.isAvailable ? match : null;
+}
+
+/** Sends the changed match to the phones of `userId`, and returns it as that member sees it. */
+export async function emitMatchUpdated({ realtime }, transaction, { userId, otherUserId }) {
+  const match = await findMatch(transaction, { userId, otherUserId });
+  // The deletion of an account ends its matches without locking their other members.
+  if (match) {
+    transaction.runAfterCommit(() => {
+      realtime.emitToUsers([userId], SOCKET_EVENTS.matchUpdated, { match });
+    });
+  }
+  return match;
 }
 
 /** Sends the new match to the phones of `userId`, and returns it as that member sees it. */
@@ -111,13 +130,6 @@ export async function endMatch(context, transaction, { userId, otherUserId, stat
 export async function endAllMatches(context, transaction, userId) {
   for (const { otherUserId } of await findOpenMatchSides(transaction, userId)) {
     await endMatch(context, transaction, { userId, otherUserId, status: 'unmatched' });
-  }
-}
-
-/** Removes a suspended member's chats from the partners' phones, without ending the matches. */
-export async function emitMatchesHidden(context, transaction, userId) {
-  for (const { matchId, otherUserId } of await findOpenMatchSides(transaction, userId)) {
-    emitMatchEnded(context, transaction, otherUserId, { matchId, userId });
   }
 }
 

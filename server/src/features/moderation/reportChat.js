@@ -22,7 +22,7 @@ async function createMessageFormatter(client, reportIds) {
   const namesByReportId = new Map(rows.map(row => [row.reportId, row.firstName]));
   return ({ reportId, body, ...fields }) => ({
     ...fields,
-    body: redactName(body, namesByReportId.get(reportId) ?? ''),
+    body: body && redactName(body, namesByReportId.get(reportId) ?? ''),
   });
 }
 

@@ -29,7 +29,13 @@ export function findMessagePage(client, { reportId, sortKey, limit }) {
      CROSS JOIN LATERAL (
        SELECT ${MESSAGE_COLUMNS}
        FROM get_evidence_messages(report) message
-       WHERE $2::integer IS NULL OR message.sequence < $2
+       WHERE ($2::integer IS NULL OR message.sequence < $2)
+         -- A whole chat has no gap, so its page is a range of sequences.
+         AND message.sequence >= coalesce((
+           SELECT coalesce($2, last_sequence) - $3::integer
+           FROM matches
+           WHERE id = report.match_id AND report.source = 'member'
+         ), 0)
        ORDER BY message.sequence DESC
        LIMIT $3
      ) page

@@ -24,9 +24,9 @@ export async function isEligibleModerator(client, { moderatorId, userId }) {
   return row !== null;
 }
 
-/** Resolves to the number of reinstated accounts. */
+/** Resolves to the `{id}` of each reinstated account. */
 export function markSubjectReinstated(client, userId) {
-  return client.executeStatement(
+  return client.queryRows(
     `WITH subject AS (SELECT subject_hash FROM users WHERE id = $1),
      reinstated_subject AS (
        DELETE FROM suspended_subjects WHERE subject_hash = (SELECT subject_hash FROM subject)
@@ -40,7 +40,8 @@ export function markSubjectReinstated(client, userId) {
          suspended_at = NULL,
          suspension_reason = NULL,
          suspension_note = NULL
-     WHERE subject_hash = (SELECT subject_hash FROM subject) AND suspended_at IS NOT NULL`,
+     WHERE subject_hash = (SELECT subject_hash FROM subject) AND suspended_at IS NOT NULL
+     RETURNING id`,
     [userId],
   );
 }

@@ -22,12 +22,18 @@ export async function suspendSubject(context, transaction, { userId, reason, not
   }
 }
 
-export async function reinstateSubject({ clock, database }, { moderatorId, userId }) {
+export async function reinstateSubject(context, { moderatorId, userId }) {
+  const { clock, database } = context;
   const subjectUserIds = await findSubjectUserIds(database, userId);
   await runWithUserLocks(database, subjectUserIds, async transaction => {
     const isEligible = await isEligibleModerator(transaction, { moderatorId, userId });
-    if (!isEligible || (await markSubjectReinstated(transaction, userId)) === 0) {
+    const accounts = isEligible ? await markSubjectReinstated(transaction, userId) : [];
+    if (accounts.length === 0) {
       throw new ApiError('not_found', `No suspended member has the id ${userId}`);
+    }
+    for (const account of accounts) {
+      await runFeatureHooks(context, transaction, 'onUserReinstated', account.id);
+      await runFeatureHooks(context, transaction, 'onVisibilityChanged', account.id);
     }
     const createdAt = clock.now();
     await insertAuditEntry(transaction, { moderatorId, userId, decision: 'reinstate', createdAt });

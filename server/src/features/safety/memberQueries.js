@@ -35,20 +35,13 @@ export function findPhotoState(client, photoId) {
   return client.queryRow('SELECT user_id, moderation FROM photos WHERE id = $1', [photoId]);
 }
 
-/**
- * A match with a suspended member is listed like an ended one, so that the list does not reveal the
- * suspension. A deleted member stays reportable, without a name.
- */
+/** A deleted member stays reportable, without a name. */
 export function findPastMatches(client, { userId, endedAfter, sortKey, limit }) {
   return client.queryRows(
     `WITH own_matches AS MATERIALIZED (
-       SELECT side.match_id AS id, side.other_user_id AS user_id, side.matched_at,
-              coalesce(
-                side.ended_at,
-                (SELECT suspended_at FROM users WHERE id = side.other_user_id)
-              ) AS ended_at
-       FROM match_sides side
-       WHERE side.user_id = $1
+       SELECT match_id AS id, other_user_id AS user_id, matched_at, ended_at
+       FROM match_sides
+       WHERE user_id = $1
      ),
      page AS (
        SELECT *

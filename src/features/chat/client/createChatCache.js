@@ -3,6 +3,20 @@ import { findRecord, prepareChanges } from '../../../database/records.js';
 import { deleteChat, endChat } from './endedChats.js';
 import { createQuotation, limitUnreadCount, queryUnsentMessages } from './localChanges.js';
 
+/** The fields of a chat that change without a new version of its match. */
+function getUnversionedFields(match) {
+  return {
+    member: match.member,
+    sharedPriorities: match.sharedPriorities,
+    isUnavailable: !match.isAvailable,
+    hidesOwnPhotos: !match.isPhotoAccessGranted,
+  };
+}
+
+function hasPhotoAccessChanged(chat, match) {
+  return chat && chat.member.photo?.isClear !== match.member.photo?.isClear;
+}
+
 /**
  * Creates the writer of what the server reports to `userId`. A report can arrive twice or out of
  * order, so a message is never replaced by a lower version of itself.
@@ -108,9 +122,8 @@ export function createChatCache(database, userId) {
     const chat = chatCollection.prepareCreate(record => {
       record._raw.id = match.id;
       applyChatChanges(record, messages, {
+        ...getUnversionedFields(match),
         memberId: match.member.userId,
-        member: match.member,
-        sharedPriorities: match.sharedPriorities,
         createdAt: Date.parse(match.createdAt),
         version: match.version,
         isNew: true,
@@ -121,11 +134,12 @@ export function createChatCache(database, userId) {
     return [chat, ...messages.map(message => prepareMessage(convertMessage(message), []))];
   }
 
-  function prepareProfileUpdate(chat, { member, sharedPriorities }) {
-    const hasChanged =
-      JSON.stringify([member, sharedPriorities]) !==
-      JSON.stringify([chat.member, chat.sharedPriorities]);
-    return hasChanged ? [prepareChanges(chat, { member, sharedPriorities })] : [];
+  function prepareChatUpdate(chat, match) {
+    const fields = getUnversionedFields(match);
+    const hasChanged = Object.entries(fields).some(
+      ([name, value]) => JSON.stringify(value) !== JSON.stringify(chat[name]),
+    );
+    return hasChanged ? [prepareChanges(chat, fields)] : [];
   }
 
   return {
@@ -134,21 +148,24 @@ export function createChatCache(database, userId) {
     endChat: memberId => endChat(database, memberId),
     deleteChat: memberId => deleteChat(database, memberId),
 
-    /** Adds the chats of new `matches`, and updates the member's profile in the others. */
+    /**
+     * Adds the chats of new `matches`, and updates the others. Resolves to those in which the other
+     * member's photos have been revealed or hidden.
+     */
     storeMatches: matches =>
       database.write(async () => {
         const chats = await chatCollection.query().fetch();
         const chatsById = new Map(chats.map(chat => [chat.id, chat]));
-        // A match is listed again after a reinstatement. Its unsent messages return to the chat.
-        const endedChats = await database.get('ended_chats').query().fetch();
-        const restoredChats = endedChats.filter(({ id }) => matches.some(match => match.id === id));
-        await database.batch([
-          ...restoredChats.map(chat => chat.prepareDestroyPermanently()),
-          ...matches.flatMap(match => {
+        const changedMatches = matches.filter(match =>
+          hasPhotoAccessChanged(chatsById.get(match.id), match),
+        );
+        await database.batch(
+          matches.flatMap(match => {
             const chat = chatsById.get(match.id);
-            return chat ? prepareProfileUpdate(chat, match) : prepareNewChat(match);
+            return chat ? prepareChatUpdate(chat, match) : prepareNewChat(match);
           }),
-        ]);
+        );
+        return changedMatches;
       }),
 
     /** Stores a message from an event or an ack. The version advances only if it is the next one. */

@@ -31,7 +31,8 @@ const DEFAULT_TIMINGS = {
  * actions below, each of which resolves once it is stored. It uses neither React nor React Native.
  */
 export function createChatClient(options) {
-  const { userId, database, socket, httpClient, crashReporter, onMatchEnded } = options;
+  const { userId, database, socket, httpClient, crashReporter } = options;
+  const { onMatchEnded, onPhotoAccessChanged } = options;
   const { ackTimeoutMs, retryDelayMs, synchronizationIntervalMs } =
     options.timings ?? DEFAULT_TIMINGS;
 
@@ -39,7 +40,13 @@ export function createChatClient(options) {
   const taskOptions = { retryDelayMs, reportError };
   const cache = createChatCache(database, userId);
   const transport = createChatTransport({ httpClient, socket, ackTimeoutMs });
-  const synchronizer = createSynchronizer({ cache, transport, onMatchEnded, taskOptions });
+  const synchronizer = createSynchronizer({
+    cache,
+    transport,
+    onMatchEnded,
+    onPhotoAccessChanged,
+    taskOptions,
+  });
   const pendingQueue = createPendingQueue({ database, transport, synchronizer, taskOptions });
   const typing = createTypingTracker(socket);
   let synchronizationTimer;
@@ -54,6 +61,8 @@ export function createChatClient(options) {
     [SOCKET_EVENTS.typingStart]: typing.receiveTypingStart,
     [SOCKET_EVENTS.typingStop]: typing.receiveTypingStop,
     [SOCKET_EVENTS.matchNew]: ({ match }) => cache.storeMatches([match]).catch(reportError),
+    [SOCKET_EVENTS.matchUpdated]: ({ match }) =>
+      synchronizer.receiveMatchUpdate(match).catch(reportError),
     [SOCKET_EVENTS.messageNew](message) {
       if (message.senderId !== userId) {
         typing.receiveTypingStop(message);

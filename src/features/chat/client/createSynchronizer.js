@@ -4,24 +4,32 @@ import { createRetryingTask } from '../../../services/createRetryingTask.js';
 /**
  * Keeps the cache equal to the server. `store` describes the synchronisation of the match list.
  * @param {Function} options.onMatchEnded Called with the member's id when a match is found ended.
+ * @param {Function} options.onPhotoAccessChanged The same, when their photos are revealed or hidden.
  */
-export function createSynchronizer({ cache, transport, onMatchEnded, taskOptions }) {
+export function createSynchronizer(options) {
+  const { cache, transport, onMatchEnded, onPhotoAccessChanged, taskOptions } = options;
   const store = createStore(() => ({ isPending: false, hasSucceeded: false, error: null }));
   const staleMatchIds = new Set();
-  const removedMemberIds = new Set();
+  const changedMemberIds = new Set();
   const task = createRetryingTask(runSynchronization, taskOptions);
   let isListStale = true;
 
+  async function storeMatches(matches) {
+    for (const { member } of await cache.storeMatches(matches)) {
+      onPhotoAccessChanged(member.userId);
+    }
+  }
+
   async function synchronizeList() {
-    // A chat that is added or removed during the request is newer than the response.
-    removedMemberIds.clear();
+    // A chat that is added, updated or removed during the request is newer than the response.
+    changedMemberIds.clear();
     const cachedChats = await cache.listChats();
     const matches = await transport.fetchAllMatches();
     // After a sign-out, the response must not refill the wiped database.
     if (!task.isStarted()) {
       return;
     }
-    await cache.storeMatches(matches.filter(match => !removedMemberIds.has(match.member.userId)));
+    await storeMatches(matches.filter(match => !changedMemberIds.has(match.member.userId)));
 
     const versionsById = new Map(matches.map(match => [match.id, match.version]));
     for (const chat of cachedChats) {
@@ -82,6 +90,15 @@ export function createSynchronizer({ cache, transport, onMatchEnded, taskOptions
     task,
     requestSynchronization,
 
+    /** Two updates can arrive out of order, so the list is then fetched too. */
+    async receiveMatchUpdate(match) {
+      changedMemberIds.add(match.member.userId);
+      if (await cache.findChat(match.id)) {
+        await storeMatches([match]);
+      }
+      requestSynchronization();
+    },
+
     async receiveNewMessage(message) {
       detectVersionGap(message, await cache.storeMessage(message, { isNew: true }));
     },
@@ -96,7 +113,7 @@ export function createSynchronizer({ cache, transport, onMatchEnded, taskOptions
 
     /** Unsent messages stay, unless the signed-in member ended the match. */
     async removeChat(memberId, { isOwnAction }) {
-      removedMemberIds.add(memberId);
+      changedMemberIds.add(memberId);
       await (isOwnAction ? cache.deleteChat(memberId) : cache.endChat(memberId));
     },
 

@@ -35,6 +35,18 @@ function MemberButton({ chat, onPress }) {
   );
 }
 
+function UnavailableMember({ member }) {
+  const { styles } = useTheme(createStyles);
+  return (
+    <View style={styles.member}>
+      <MemberAvatar member={member} size={SIZES.touchTarget} />
+      <AppText role="heading" variant="headline" numberOfLines={1} style={styles.texts}>
+        {member.firstName}
+      </AppText>
+    </View>
+  );
+}
+
 /** Without a `chat`, which is loading or has ended, it holds only the back button. */
 export function ChatHeader({ chat, onOpenProfile, onOpenMenu }) {
   const { t } = useTranslation();
@@ -44,7 +56,11 @@ export function ChatHeader({ chat, onOpenProfile, onOpenMenu }) {
       <BackButton />
       {chat && (
         <>
-          <MemberButton chat={chat} onPress={onOpenProfile} />
+          {chat.isUnavailable ? (
+            <UnavailableMember member={chat.member} />
+          ) : (
+            <MemberButton chat={chat} onPress={onOpenProfile} />
+          )}
           <IconButton iconName="ellipsis-vertical" label={t('chat.menu')} onPress={onOpenMenu} />
         </>
       )}

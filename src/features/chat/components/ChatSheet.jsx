@@ -6,12 +6,22 @@ import { ReportSheet } from '../../safety/components/ReportSheet.jsx';
 import { useRecord } from '../hooks/useRecord.js';
 import { ContactSheet } from './ContactSheet.jsx';
 import { MessageSheet } from './MessageSheet.jsx';
+import { PhotoAccessSheet } from './PhotoAccessSheet.jsx';
 import { UnmatchSheet } from './UnmatchSheet.jsx';
 
-function ChatMenuSheet({ member, onOpenProfile, onOpenSheet, onClose }) {
+function ChatMenuSheet({ chat, onOpenProfile, onOpenSheet, onClose }) {
   const { t } = useTranslation();
-  const items = [
+  const photoAction = chat.hidesOwnPhotos ? 'reveal' : 'hide';
+  const availableItems = [
     { iconName: 'person-outline', label: t('chat.viewProfile'), onPress: onOpenProfile },
+    {
+      iconName: chat.hidesOwnPhotos ? 'eye-outline' : 'eye-off-outline',
+      label: t(`chat.photoAccess.${photoAction}.action`),
+      onPress: () => onOpenSheet(photoAction),
+    },
+  ];
+  const items = [
+    ...(chat.isUnavailable ? [] : availableItems),
     {
       iconName: 'heart-dislike-outline',
       label: t('chat.unmatch.action'),
@@ -30,7 +40,7 @@ function ChatMenuSheet({ member, onOpenProfile, onOpenSheet, onClose }) {
       onPress: () => onOpenSheet('block'),
     },
   ];
-  return <MenuSheet title={member.firstName} items={items} onClose={onClose} />;
+  return <MenuSheet title={chat.member.firstName} items={items} onClose={onClose} />;
 }
 
 /** Renders `children(message)` with the current `message`, and closes once it is removed or deleted. */
@@ -46,12 +56,12 @@ function MessageObserver({ recordId, onClose, children: renderSheet }) {
 }
 
 /**
- * The sheet that is open over the chat with `member`.
+ * The sheet that is open over the chat with `member`. `chat` is null once the match has ended.
  * @param {object} props.sheet `{name, message?, contactDetail?}`. `name` is 'menu', 'message',
- *   'contact', 'unmatch', 'report' or 'block'.
+ *   'contact', 'reveal', 'hide', 'unmatch', 'report' or 'block'.
  * @param {Function} props.onChange Called with the next sheet, or with null to close.
  */
-export function ChatSheet({ matchId, member, sheet, onChange, onOpenProfile }) {
+export function ChatSheet({ matchId, chat, member, sheet, onChange, onOpenProfile }) {
   const { message } = sheet;
   const openSheet = name => onChange({ ...sheet, name });
   const closeSheet = () => onChange(null);
@@ -79,6 +89,18 @@ export function ChatSheet({ matchId, member, sheet, onChange, onOpenProfile }) {
           {() => <ContactSheet contactDetail={sheet.contactDetail} onClose={closeSheet} />}
         </MessageObserver>
       );
+    case 'reveal':
+    case 'hide':
+      return (
+        chat && (
+          <PhotoAccessSheet
+            matchId={matchId}
+            member={member}
+            isGranted={sheet.name === 'reveal'}
+            onClose={closeSheet}
+          />
+        )
+      );
     case 'unmatch':
       return <UnmatchSheet matchId={matchId} member={member} onClose={closeSheet} />;
     case 'report':
@@ -94,12 +116,14 @@ export function ChatSheet({ matchId, member, sheet, onChange, onOpenProfile }) {
       return <BlockSheet member={member} onClose={closeSheet} />;
     default:
       return (
-        <ChatMenuSheet
-          member={member}
-          onOpenProfile={onOpenProfile}
-          onOpenSheet={openSheet}
-          onClose={closeSheet}
-        />
+        chat && (
+          <ChatMenuSheet
+            chat={chat}
+            onOpenProfile={onOpenProfile}
+            onOpenSheet={openSheet}
+            onClose={closeSheet}
+          />
+        )
       );
   }
 }

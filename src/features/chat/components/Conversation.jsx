@@ -9,8 +9,10 @@ import { useMessageWindow } from '../hooks/useMessageWindow.js';
 import { ChatSkeleton } from './ChatSkeleton.jsx';
 import { Composer } from './Composer.jsx';
 import { ConnectionNotice } from './ConnectionNotice.jsx';
+import { HiddenPhotosStrip } from './HiddenPhotosStrip.jsx';
 import { MessageList } from './MessageList.jsx';
 import { OpeningQuestions } from './OpeningQuestions.jsx';
+import { UnavailableNotice } from './UnavailableNotice.jsx';
 
 /** The messages and the composer of `chat`. Its parent must be ProtectedContent. */
 export function Conversation({ chat, onOpenSheet }) {
@@ -30,6 +32,9 @@ export function Conversation({ chat, onOpenSheet }) {
 
   return (
     <>
+      {chat.hidesOwnPhotos && !chat.isUnavailable && (
+        <HiddenPhotosStrip member={chat.member} onReveal={() => onOpenSheet({ name: 'reveal' })} />
+      )}
       <ConnectionNotice style={styles.connectionNotice} />
       <Badge
         tone="neutral"
@@ -38,7 +43,7 @@ export function Conversation({ chat, onOpenSheet }) {
         style={styles.protectionBadge}
       />
       {!messageWindow && <ChatSkeleton />}
-      {isEmpty && (
+      {isEmpty && !chat.isUnavailable && (
         <OpeningQuestions
           chat={chat}
           onSelectQuestion={question => composerRef.current.fillText(question)}
@@ -53,7 +58,15 @@ export function Conversation({ chat, onOpenSheet }) {
           onOpenSheet={onOpenSheet}
         />
       )}
-      <Composer ref={composerRef} chat={chat} onSend={() => listRef.current?.scrollToLatest()} />
+      {chat.isUnavailable ? (
+        <UnavailableNotice
+          member={chat.member}
+          isChatEmpty={isEmpty}
+          onOpenMenu={() => onOpenSheet({ name: 'menu' })}
+        />
+      ) : (
+        <Composer ref={composerRef} chat={chat} onSend={() => listRef.current?.scrollToLatest()} />
+      )}
     </>
   );
 }

@@ -27,6 +27,9 @@ function usePreview(chat, lastMessage) {
   if (chat.hasEnded) {
     return { text: t(OWN_PREVIEW_KEYS.failed, { text: lastMessage.body }), color: 'destructive' };
   }
+  if (chat.isUnavailable) {
+    return { text: t('chat.unavailable.title'), color: 'textSecondary' };
+  }
   if (isTyping) {
     return { text: t('chat.typing'), color: 'accent' };
   }

@@ -56,6 +56,7 @@ export function MessageList({ ref, chat, messageWindow, onOpenSheet }) {
       <MessageRow
         message={message}
         memberName={chat.member.firstName}
+        isReadOnly={chat.isUnavailable}
         isFirstOfDay={isFirstOfDay}
         isFirstUnread={message === firstUnread}
         isHighlighted={message.sequence === highlightedSequence}

@@ -23,21 +23,25 @@ function createScreenReaderProps(actions) {
   };
 }
 
-/** A bubble and its footer, with the long press, the reply swipe and their screen reader actions. */
-export function SelectableMessage({ message, memberName, isRead, onOpenSheet, onShowQuotation }) {
+/**
+ * A bubble and its footer, with the long press, the reply swipe and their screen reader actions.
+ * If `isReadOnly`, the only action is to report a received message.
+ */
+export function SelectableMessage(props) {
+  const { message, memberName, isRead, isReadOnly, onOpenSheet, onShowQuotation } = props;
   const { t } = useTranslation();
   const { haptics } = useServices();
   const { userId } = useAccountScope();
   const startReply = useReplyStarter();
   const { isOwn, isRemoved, replyTo } = message;
-  const isSelectable = message.status === 'sent' && !isRemoved;
+  const isSelectable = message.status === 'sent' && !isRemoved && !(isReadOnly && isOwn);
   const hasQuotation = replyTo !== null && !isRemoved;
   const replyToMessage = () => startReply(message);
   const showQuotation = () => onShowQuotation(replyTo.sequence);
 
   function openMenu() {
     haptics.playLightImpact();
-    onOpenSheet({ name: 'message', message });
+    onOpenSheet({ name: isReadOnly ? 'report' : 'message', message });
   }
 
   const { gesture, pressStyle } = useLongPress(openMenu, isSelectable);
@@ -53,20 +57,26 @@ export function SelectableMessage({ message, memberName, isRead, onOpenSheet, on
     ...emojis.map(emoji => t('chat.message.reaction', { emoji: t(`chat.reactions.${emoji}`) })),
   ];
   const actions = [
-    { name: 'activate', label: t('chat.message.options'), onPress: openMenu },
-    { name: 'reply', label: t('chat.reply.action'), onPress: replyToMessage },
+    {
+      name: 'activate',
+      label: t(`chat.message.${isReadOnly ? 'report' : 'options'}`),
+      onPress: openMenu,
+    },
+    !isReadOnly && { name: 'reply', label: t('chat.reply.action'), onPress: replyToMessage },
     hasQuotation && { name: 'showQuotation', label: t('chat.reply.show'), onPress: showQuotation },
   ].filter(Boolean);
 
   return (
-    <ReplySwipe isEnabled={isSelectable} onReply={replyToMessage}>
+    <ReplySwipe isEnabled={isSelectable && !isReadOnly} onReply={replyToMessage}>
       <GestureDetector gesture={gesture}>
         <Animated.View
           accessible
           role="button"
           aria-label={labelParts.filter(Boolean).join(', ')}
           aria-disabled={!isSelectable}
-          accessibilityHint={isSelectable ? t('chat.message.optionsHint') : undefined}
+          accessibilityHint={
+            isSelectable && !isReadOnly ? t('chat.message.optionsHint') : undefined
+          }
           {...(isSelectable && createScreenReaderProps(actions))}
           style={[
             styles.message,

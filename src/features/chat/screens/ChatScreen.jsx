@@ -24,13 +24,8 @@ export function ChatScreen({ navigation, route }) {
 
   // If the other member ends the match, the screen stays, and so does a report or block in progress.
   useMemberRemovalListener((userId, { isOwnAction }) => {
-    if (userId !== member?.userId) {
-      return;
-    }
-    if (isOwnAction) {
+    if (isOwnAction && userId === member?.userId) {
       closeScreen();
-    } else if (sheet?.name === 'menu') {
-      setSheet(null);
     }
   });
 
@@ -68,6 +63,7 @@ export function ChatScreen({ navigation, route }) {
         {sheet && (
           <ChatSheet
             matchId={matchId}
+            chat={chatQuery.data}
             member={member}
             sheet={sheet}
             onChange={setSheet}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { NextPageStatus } from '../../../components/lists/NextPageStatus.jsx';
 import { ProtectedContent } from '../../../components/ProtectedContent.jsx';
@@ -8,11 +8,13 @@ import { Screen } from '../../../components/Screen.jsx';
 import { ScreenHeader } from '../../../components/ScreenHeader.jsx';
 import { SPACING } from '../../../constants/theme.js';
 import { loadNextPage, usePagedList } from '../../../services/http/usePagedList.js';
+import { useTheme } from '../../../theme/useTheme.js';
 import { ChatSkeleton } from '../../chat/components/ChatSkeleton.jsx';
 import { EvidenceMessage } from '../components/EvidenceMessage.jsx';
 
 function ListStart({ query }) {
   const { t } = useTranslation();
+  const { styles } = useTheme(createStyles);
   if (query.hasNextPage) {
     return <NextPageStatus query={query} />;
   }
@@ -27,6 +29,7 @@ function ListStart({ query }) {
 export function ReportChatScreen({ route }) {
   const { reportId, targetName, messageCount } = route.params;
   const { t } = useTranslation(undefined, { keyPrefix: 'moderation.report' });
+  const { styles } = useTheme(createStyles);
   const query = usePagedList({
     queryKey: ['moderation', 'reportMessages', reportId],
     path: `/moderation/reports/${reportId}/messages`,
@@ -61,6 +64,7 @@ export function ReportChatScreen({ route }) {
         title={t('chatTitle')}
         subtitle={t('chatSubtitle', { name: targetName, count: messageCount })}
       />
+      <View style={styles.divider} />
       <ProtectedContent skeleton={<ChatSkeleton />}>
         <QueryContent query={query} skeleton={<ChatSkeleton />}>
           {renderList}
@@ -70,7 +74,8 @@ export function ReportChatScreen({ route }) {
   );
 }
 
-const styles = StyleSheet.create({
+const createStyles = colors => ({
+  divider: { height: StyleSheet.hairlineWidth, backgroundColor: colors.border },
   list: { gap: SPACING.s, padding: SPACING.m },
   start: { paddingHorizontal: SPACING.l, paddingBottom: SPACING.s },
 });
