@@ -1,5 +1,5 @@
 // Prints how often screenText flags each category of each set in screeningMessages/. The sets are
-// model-written and model-labelled. Never tune the detector on them.
+// model-written and model-labelled. Set C is held out: never tune the detector on it.
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import { screenText } from '../server/src/features/screening/screenText.js';

@@ -12,6 +12,7 @@ import { profileScenes } from './profile.scenes.js';
 import { protectionScenes } from './protection.scenes.js';
 import { safetyScenes } from './safety.scenes.js';
 import { settingsScenes } from './settings.scenes.js';
+import { textScenes } from './text.scenes.js';
 import { updateScenes } from './update.scenes.js';
 import { verificationScenes } from './verification.scenes.js';
 
@@ -28,6 +29,7 @@ const SCENE_GROUPS = [
   protectionScenes,
   safetyScenes,
   settingsScenes,
+  textScenes,
   updateScenes,
   verificationScenes,
 ];

@@ -5,6 +5,7 @@
 export const QUERY_KEYS = {
   account: ['account'],
   blocks: ['blocks'],
+  cities: ['cities'],
   discovery: ['discovery'],
   likes: ['likes'],
   profiles: ['profiles'],

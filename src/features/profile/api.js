@@ -28,7 +28,7 @@ export function useResubmitRevision() {
 export function useCitySearch(query) {
   const { httpClient } = useServices();
   return useQuery({
-    queryKey: ['cities', query],
+    queryKey: [...QUERY_KEYS.cities, query],
     queryFn: async () => (await httpClient.get('/cities', { params: { query } })).data.cities,
     placeholderData: keepPreviousData,
   });

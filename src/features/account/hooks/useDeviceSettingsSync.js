@@ -1,9 +1,14 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getTimeZone } from 'react-native-localize';
 import { useIsForeground, useIsOnline } from '../../../services/deviceStatus.js';
+import { QUERY_KEYS } from '../../../services/queryKeys.js';
 import { useStoredValue } from '../../../services/session/useStoredValue.js';
 import { useAccount, useUpdateAccount } from '../api.js';
+
+// The server names towns in the account's language.
+const LOCALIZED_QUERY_KEYS = [QUERY_KEYS.cities, QUERY_KEYS.discovery, QUERY_KEYS.likes, QUERY_KEYS.profiles];
 
 /**
  * Returns the language that this phone has to send, if any: after a change of language, or for a
@@ -36,13 +41,19 @@ function useUnsentLocale() {
  * repeated at the next return to the foreground or the network.
  */
 export function useDeviceSettingsSync() {
+  const queryClient = useQueryClient();
   const user = useAccount(account => account.user);
   const isOnline = useIsOnline();
   const isForeground = useIsForeground();
   const { unsentLocale, markLocaleSent } = useUnsentLocale();
   const { mutate: sendSettings } = useUpdateAccount({
     showsErrors: false,
-    onSuccess: (_account, { locale }) => locale && markLocaleSent(locale),
+    onSuccess(_account, { locale }) {
+      if (locale) {
+        markLocaleSent(locale);
+        LOCALIZED_QUERY_KEYS.forEach(queryKey => queryClient.invalidateQueries({ queryKey }));
+      }
+    },
   });
 
   // user.timeZone is not a dependency, or two phones would overwrite each other forever.
