@@ -59,3 +59,8 @@
 #root div:has(> div > [data-testid='newer-page-status']) {
   overflow-anchor: none;
 }
+
+/* A phone breaks a word that is wider than its parent. A browser widens the text instead. */
+:where(div, h1, h2, h3):where([dir='auto']) {
+  max-width: 100%;
+}

@@ -9,12 +9,12 @@ const TEXTS = {
   en: {
     introduction: 'بسم الله\n2 children, divorced.',
     request: 'Can you send it by Western Union?',
-    city: 'Brussels',
+    city: /Brussels/,
   },
   fr: {
     introduction: 'بسم الله\n2 enfants, divorcée.',
     request: 'Pouvez-vous passer par Western Union ?',
-    city: 'Bruxelles',
+    city: /Bruxelles/,
   },
 };
 

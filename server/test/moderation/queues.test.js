@@ -97,6 +97,19 @@ describe('GET /moderation/:queue', () => {
     );
   });
 
+  it('lists a profile that asks for money before an earlier one with a link', async () => {
+    const members = [await createWoman(server), await createWoman(server)];
+    await members[0].http.patch('/me/profile', { bio: 'example.be' });
+    await members[1].http.patch('/me/profile', { bio: 'Western Union' });
+
+    const { data } = await moderator.http.get('/moderation/profiles');
+
+    const labels = data.items
+      .filter(item => members.some(member => member.userId === item.userId))
+      .flatMap(item => item.labels);
+    assert.deepEqual(labels, ['money_request', 'link']);
+  });
+
   it('shows the prompts, and the seekingGender that waits with a new gender', async () => {
     const prompts = [{ promptId: 'daily_faith', answer: 'Fajr' }];
     const member = await createWoman(server);
