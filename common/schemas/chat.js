@@ -7,6 +7,7 @@ import {
   createIdSchema,
   createIntegerSchema,
   createTextSchema,
+  createTokenSchema,
 } from './fields.js';
 
 const MAX_DATABASE_INTEGER = 2 ** 31 - 1;
@@ -20,7 +21,7 @@ export const newMessageSchema = object({
   type: createEnumSchema(['text']),
   body: messageBodySchema,
   replyToId: createIdSchema().nullable(),
-  clientId: createTextSchema(MAX_CLIENT_ID_LENGTH).required('required'),
+  clientId: createTokenSchema(MAX_CLIENT_ID_LENGTH).required('required'),
 });
 
 export const photoAccessSchema = object({ isGranted: createBooleanSchema().required('required') });

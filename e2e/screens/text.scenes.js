@@ -35,7 +35,7 @@ export const textScenes = {
 
     await addMessage(server, woman, matchId, texts.introduction);
     await addMessage(server, woman, matchId, texts.request);
-    await captureScreen(page, 'long-name-chat', texts.request);
+    await captureScreen(page, 'long-name-chat', t('chat.warnings.money_request'));
 
     await pressButton(page, t('chat.viewProfileLabel', { name: LONG_NAME }));
     await captureScreen(page, 'long-name-profile', texts.city);

@@ -56,6 +56,14 @@ describe('a message', () => {
     expect(screen.getAllByText(/^This message has a phone number/)).toHaveLength(1);
   });
 
+  it('that asks for money has a warning about money, even beside a link', async () => {
+    const labels = ['link', 'money_request'];
+
+    await renderChat({ messages: [createMessage({ flagged: true, labels })] });
+
+    expect(screen.getByText(/^This message is about money/)).toBeOnTheScreen();
+  });
+
   it('is replaced by a notice when a moderator removes it', async () => {
     const app = await renderChat({ messages: [createMessage()] });
 

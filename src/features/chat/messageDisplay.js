@@ -1,5 +1,11 @@
 // In the order in which their warnings take precedence.
-const WARNING_LABELS = ['blocklisted_term', 'link', 'phone_number', 'social_handle'];
+const WARNING_LABELS = [
+  'money_request',
+  'blocklisted_term',
+  'link',
+  'phone_number',
+  'social_handle',
+];
 
 export const MAX_BUBBLE_WIDTH = '82%';
 

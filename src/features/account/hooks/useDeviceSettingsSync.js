@@ -8,7 +8,12 @@ import { useStoredValue } from '../../../services/session/useStoredValue.js';
 import { useAccount, useUpdateAccount } from '../api.js';
 
 // The server names towns in the account's language.
-const LOCALIZED_QUERY_KEYS = [QUERY_KEYS.cities, QUERY_KEYS.discovery, QUERY_KEYS.likes, QUERY_KEYS.profiles];
+const LOCALIZED_QUERY_KEYS = [
+  QUERY_KEYS.cities,
+  QUERY_KEYS.discovery,
+  QUERY_KEYS.likes,
+  QUERY_KEYS.profiles,
+];
 
 /**
  * Returns the language that this phone has to send, if any: after a change of language, or for a
