@@ -61,6 +61,26 @@ describe('Settings', () => {
     expect(await screen.findByText(/Write to support@wiama.example/)).toBeOnTheScreen();
   });
 
+  it('puts the support ID in the subject of a mail to support', async () => {
+    const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValueOnce();
+    await openSettings();
+
+    await pressControl(/^Contact support/);
+
+    expect(openUrl).toHaveBeenLastCalledWith(
+      'mailto:support@wiama.example?subject=Support%20ID%204F2A-9C1B-77D0',
+    );
+  });
+
+  it('copies the support ID', async () => {
+    const { services } = await openSettings();
+
+    await pressControl('Copy support ID 4F2A-9C1B-77D0');
+
+    expect(await screen.findByText(/^Support ID copied/)).toBeOnTheScreen();
+    expect(services.clipboard.copyText).toHaveBeenCalledWith('4F2A-9C1B-77D0');
+  });
+
   it('states the purge delay in the privacy policy', async () => {
     await openSettings();
 
@@ -184,5 +204,14 @@ describe('Delete account', () => {
     ['', false],
   ])('compares "%s" with the French phrase as %s', (typedPhrase, expectedResult) => {
     expect(isSamePhrase(typedPhrase, 'supprimer mon compte')).toBe(expectedResult);
+  });
+});
+
+describe('Suspended', () => {
+  it('shows the support ID', async () => {
+    const user = { status: 'suspended', suspensionReason: 'scam' };
+    await renderApp({ account: createAccount({ user }) });
+
+    expect(await screen.findByText('4F2A-9C1B-77D0')).toBeOnTheScreen();
   });
 });

@@ -4,13 +4,16 @@ import { ListRow } from '../../../components/lists/ListRow.jsx';
 import { useServices } from '../../../services/ServicesProvider.jsx';
 import { showToast } from '../../../services/toasts.js';
 
-export function SupportRow() {
+/** Opens a mail to support, with the optional `supportId` in its subject. */
+export function SupportRow({ supportId }) {
   const { t } = useTranslation();
   const { supportEmail } = useServices().config;
 
   // openURL rejects on a phone without a mail app.
   function openMailApp() {
-    Linking.openURL(`mailto:${supportEmail}`).catch(() =>
+    const subject = encodeURIComponent(`${t('settings.support.id')} ${supportId}`);
+    const query = supportId ? `?subject=${subject}` : '';
+    Linking.openURL(`mailto:${supportEmail}${query}`).catch(() =>
       showToast(t('settings.support.noMailApp', { supportEmail }), { iconName: 'mail' }),
     );
   }

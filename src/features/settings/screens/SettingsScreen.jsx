@@ -12,12 +12,13 @@ import { AccountActions } from '../components/AccountActions.jsx';
 import { AppearanceRow } from '../components/AppearanceRow.jsx';
 import { LanguageRow } from '../components/LanguageRow.jsx';
 import { NotificationSwitchRow } from '../components/NotificationSwitchRow.jsx';
+import { SupportIdRow } from '../components/SupportIdRow.jsx';
 import { SupportRow } from '../components/SupportRow.jsx';
 import { ICON_NAME_BY_DOCUMENT } from '../legalDocuments.js';
 
 export function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
-  const isPaused = useAccount(account => account.user.isPaused);
+  const { isPaused, supportId } = useAccount(account => account.user);
 
   return (
     <Screen backgroundColor="groupedBackground">
@@ -65,7 +66,8 @@ export function SettingsScreen({ navigation }) {
               onPress={() => navigation.navigate('LegalDocument', { document })}
             />
           ))}
-          <SupportRow />
+          <SupportRow supportId={supportId} />
+          {Boolean(supportId) && <SupportIdRow supportId={supportId} />}
         </ListGroup>
 
         <AccountActions title={t('settings.account')} />

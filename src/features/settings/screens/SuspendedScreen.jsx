@@ -7,12 +7,13 @@ import { useOptions } from '../../../i18n/useOptions.js';
 import { useAccount } from '../../account/api.js';
 import { StatusHeading } from '../../safety/components/StatusHeading.jsx';
 import { AccountActions } from '../components/AccountActions.jsx';
+import { SupportIdRow } from '../components/SupportIdRow.jsx';
 import { SupportRow } from '../components/SupportRow.jsx';
 
 export function SuspendedScreen() {
   const { t } = useTranslation();
   const { getOptionLabel } = useOptions();
-  const { suspensionReason, suspensionNote } = useAccount(account => account.user);
+  const { supportId, suspensionReason, suspensionNote } = useAccount(account => account.user);
   const reasonLines = [getOptionLabel('moderationReason', suspensionReason), suspensionNote];
 
   return (
@@ -29,7 +30,8 @@ export function SuspendedScreen() {
           message={reasonLines.filter(Boolean).join('\n')}
         />
         <AccountActions>
-          <SupportRow />
+          <SupportRow supportId={supportId} />
+          {Boolean(supportId) && <SupportIdRow supportId={supportId} />}
         </AccountActions>
         <LegalLinks documents={['terms', 'guidelines', 'privacy']} />
       </ScrollBody>
