@@ -35,6 +35,14 @@ describe('Settings', () => {
     await waitForAccountChange(api, { locale: 'fr' });
   });
 
+  it("reloads Discover's town names once the server has the language", async () => {
+    const { api } = await openSettings({ 'PATCH /me': createAccount({ user: { locale: 'fr' } }) });
+
+    await pressControl('Français', 'tab');
+
+    await waitFor(() => expect(api.getRequests('GET /discovery')).toHaveLength(2));
+  });
+
   it('stores a notification switch on the server', async () => {
     const { api } = await openSettings({ 'PATCH /me': createAccount() });
 
