@@ -14,6 +14,7 @@ import { startUnreliableChatClient } from '../support/startUnreliableChatClient.
 // The seed fixes the actions and the random numbers. Their interleaving depends on real timing.
 const SEED = Number(process.env.DELIVERY_SEED ?? 1);
 const MESSAGE_COUNT = 1000;
+const MESSAGES_PER_FLUSH = 50;
 const CONVERGENCE_TIMEOUT_MS = 120_000;
 const FAULT_PERCENTAGES = {
   lostRequest: 3,
@@ -110,6 +111,10 @@ describe('1,000 messages from three phones through lost packets, disconnections 
         );
       }
       await runRandomActions(pickItem(phones), matchId);
+      // Writing is faster than sending. Without this wait, no message would be there to reply to.
+      if (messageIndex % MESSAGES_PER_FLUSH === 0) {
+        await waitForPhones([phone], hasEmptyQueue);
+      }
     }
 
     await waitForPhones(phones, hasEmptyQueue);

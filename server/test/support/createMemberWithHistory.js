@@ -91,6 +91,13 @@ export async function createMemberWithHistory(server) {
 
   await addSelfie(server, member);
   const matchId = await addChat(server, member, partner, texts);
+  await insertRow(server.database, 'unmatch_messages', {
+    matchId,
+    senderId: partner.userId,
+    recipientId: member.userId,
+    unmatchMessageId: 'not_ready',
+    createdAt: server.clock.now(),
+  });
   await createSwipe(server, liker, member);
   await addMutualReports(server, member, reporter, texts);
   await createBlock(server, member, blockedMember);
