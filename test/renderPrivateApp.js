@@ -49,7 +49,7 @@ export function countPrivateElements() {
 }
 
 export async function openChats() {
-  await pressControl('Chats', 'tab');
+  await pressControl(/^Chats/, 'tab');
   await screen.findByRole('heading', { name: 'Chats' });
 }
 

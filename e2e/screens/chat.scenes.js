@@ -5,6 +5,7 @@ import {
   relayTyping,
   setReaction,
 } from '../../server/src/features/chat/service.js';
+import { createNotification } from '../../server/src/features/notifications/service.js';
 import { addMessage, addReply } from '../../server/test/support/chat.js';
 import { waitUntil } from '../../server/test/support/clients.js';
 import { createMan, createMatch, createWoman } from '../../server/test/support/factories.js';
@@ -15,6 +16,7 @@ import {
   failRequests,
   goOffline,
   goOnline,
+  hideNotificationBanners,
   pressButton,
 } from '../support/pageActions.js';
 import { createSalma } from './createSalma.js';
@@ -57,7 +59,8 @@ function showTyping(server, { woman, matchId }, indicator) {
 export const chatScenes = {
   async 'Chats list'({ server, openApp, locale, t, captureScreen }) {
     const texts = TEXTS[locale];
-    const man = await createMan(server);
+    const photos = await createPortraitPhotos('yusuf-ziani', 'male');
+    const man = await createMan(server, { photos });
     server.clock.advanceTime({ days: -3 });
     const olderChat = await createChat(server, man, 'Awa');
     await addMessage(server, man, olderChat.matchId, texts.thanks);
@@ -68,11 +71,19 @@ export const chatScenes = {
     await addMessage(server, unreadChat.woman, unreadChat.matchId, texts.greeting);
     await addMessage(server, unreadChat.woman, unreadChat.matchId, texts.confirmation);
     await createChat(server, man, 'Khady');
-    await createChat(server, man, 'Nour');
+    const newChat = await createChat(server, man, 'Nour');
+    const notification = { type: 'match', matchId: newChat.matchId, userId: newChat.woman.userId };
+    await server.database.runTransaction(transaction =>
+      createNotification(server.context, transaction, man.userId, notification),
+    );
     const endingChat = await createChat(server, man, 'Maryam');
 
     const page = await openApp(man);
-    await openTab(page, t, 'Chats');
+    await hideNotificationBanners(page);
+    const otherMatchesLabel = t('matches.others', { count: 3 });
+    await captureScreen(page, 'match-with-others', otherMatchesLabel);
+
+    await pressButton(page, otherMatchesLabel);
     await showTyping(server, typingChat, page.getByText(t('chat.typing')));
     await captureScreen(page, 'chats');
 
@@ -86,6 +97,11 @@ export const chatScenes = {
 
     await page.getByRole('textbox').fill(`${texts.question} `.repeat(16));
     await captureScreen(page, 'chat-too-long');
+
+    await page.routeWebSocket(/socket\.io/, socket => socket.close());
+    await page.reload();
+    await openChat(page, t, 'Awa');
+    await captureScreen(page, 'chat-unreachable', t('chat.unreachable'));
   },
 
   async 'Chats list without matches'(scene) {

@@ -19,6 +19,7 @@ export function MessageBubble({ message, memberName, maxLineCount, onShowQuotati
         // Screen readers reach it through an action of the enclosing message.
         <Pressable
           accessible={false}
+          tabIndex={-1}
           disabled={!onShowQuotation}
           onPress={onShowQuotation}
           style={({ pressed }) => [styles.quotationButton, pressed && styles.pressed]}
