@@ -112,6 +112,12 @@ describe('a session from 1.0.0', () => {
     assert.equal(rejection.reason, 'no_face');
   });
 
+  it("reads a moderator's earlier decision and its note", async () => {
+    const { decisions } = (await salma.http.get('/me/moderation-decisions')).data;
+
+    assert.deepEqual([decisions[0].contentType, decisions[0].note], ['photo', 'Visage masqué']);
+  });
+
   it('cannot read an ended match', async () => {
     assert.equal((await salma.http.get(`/matches/${endedMatchId}/messages`)).status, 404);
   });
