@@ -86,7 +86,9 @@ export const discoveryScenes = {
   },
 
   async 'Undo, Your choices and wider distances'({ server, openApp, locale, t, captureScreen }) {
-    const man = await createMan(server);
+    const man = await createMan(server, {
+      photos: await createPortraitPhotos('yusuf-ziani', 'male'),
+    });
     const salma = await createSalma(server, locale);
     for (const [profile, action] of [
       [LONG_TEXT_PROFILE, 'like'],
@@ -95,9 +97,8 @@ export const discoveryScenes = {
     ]) {
       await createSwipe(server, man, await createPortrayedWoman(server, profile), action);
     }
-    for (const lat of [46.5, 47.5, 47.5]) {
-      await createWoman(server, { profile: { lat } });
-    }
+    await createPortrayedWoman(server, { firstName: 'Nour', lat: 46.5 });
+    await createPortrayedWoman(server, { firstName: 'Awa', lat: 47.5 });
     const page = await openApp(man);
     const openList = action =>
       pressControl(

@@ -3,6 +3,7 @@ import { DeviceEventEmitter } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
+import { pressControl } from '../../../test/renderApp.jsx';
 import { renderDiscover } from '../../../test/renderDiscover.js';
 
 const mockRecordRender = jest.fn();
@@ -45,6 +46,7 @@ describe('dragging a card', () => {
   it('moves it without a React render', async () => {
     const app = await renderDiscover();
     await app.waitForSocket();
+    await waitFor(() => expect(screen.queryAllByTestId('double-tap-guard').length).toBe(0));
     await moveCard(10);
     const renderCount = mockRecordRender.mock.calls.length;
 
@@ -78,5 +80,18 @@ describe('dragging a card', () => {
 
     await waitForCardOffset(0);
     expect(app.getSwipes()).toEqual([]);
+  });
+});
+
+describe('undoing a pass', () => {
+  it('slides the card from the left to the centre', async () => {
+    await renderDiscover();
+    await pressControl('Pass');
+
+    await pressControl('Undo');
+
+    const [initialTranslation] = getAnimatedStyle(screen.getByTestId('card-salma')).transform;
+    expect(initialTranslation).toEqual({ translateX: -540 });
+    await waitForCardOffset(0);
   });
 });

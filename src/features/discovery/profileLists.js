@@ -1,4 +1,5 @@
 // Updates of the cached pages of Discover, Liked you and Your choices.
+import { removeCachedRows, updateCachedRows } from '../../services/http/usePagedList.js';
 import { QUERY_KEYS } from '../../services/queryKeys.js';
 import { SWIPE_HISTORY_KEY } from './api.js';
 import { MAX_CANDIDATE_STATUS_COUNT } from '@wiama/common/limits.js';
@@ -10,24 +11,14 @@ function listCachedProfiles(queryClient, queryKey) {
     .flatMap(page => page.profiles);
 }
 
-function updateCachedProfiles(queryClient, queryKey, getNextProfiles) {
-  const updatePage = page => ({ ...page, profiles: getNextProfiles(page.profiles) });
-  // A page request in flight would write the earlier pages back.
-  queryClient.cancelQueries({ queryKey, predicate: query => query.state.data !== undefined });
-  queryClient.setQueriesData(
-    { queryKey },
-    data => data && { ...data, pages: data.pages.map(updatePage) },
-  );
-}
-
 /** Returns whether a list under `queryKey` had the profile of `userId`. */
 function removeCachedProfile(queryClient, queryKey, userId) {
-  const isOtherProfile = profile => profile.userId !== userId;
-  if (listCachedProfiles(queryClient, queryKey).every(isOtherProfile)) {
-    return false;
+  const isRemoved = profile => profile.userId === userId;
+  const isCached = listCachedProfiles(queryClient, queryKey).some(isRemoved);
+  if (isCached) {
+    removeCachedRows(queryClient, { queryKey, listKey: 'profiles' }, isRemoved);
   }
-  updateCachedProfiles(queryClient, queryKey, profiles => profiles.filter(isOtherProfile));
-  return true;
+  return isCached;
 }
 
 // Without a tile there is no reload: a count that fell would show a free member whose like it was.
@@ -70,10 +61,13 @@ export async function refreshCandidateStatuses({ httpClient, queryClient }, swip
   const hasChanged = profile =>
     findStatus(profile)?.hasSuperLikedViewer !== profile.hasSuperLikedViewer;
   if (checkedProfiles.some(hasChanged)) {
-    updateCachedProfiles(queryClient, QUERY_KEYS.discovery, profiles =>
-      profiles
-        .filter(profile => findStatus(profile) || !userIds.includes(profile.userId))
-        .map(profile => ({ ...profile, ...findStatus(profile) })),
+    updateCachedRows(
+      queryClient,
+      { queryKey: QUERY_KEYS.discovery, listKey: 'profiles' },
+      profiles =>
+        profiles
+          .filter(profile => findStatus(profile) || !userIds.includes(profile.userId))
+          .map(profile => ({ ...profile, ...findStatus(profile) })),
     );
   }
 }

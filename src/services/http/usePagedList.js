@@ -24,11 +24,18 @@ export function loadNextPage(query) {
   }
 }
 
-/** Removes the rows for which `isRemoved(row)` is true from the cached pages of `queryKey`. */
-export function removeCachedRows(queryClient, { queryKey, listKey }, isRemoved) {
-  const filterPage = page => ({ ...page, [listKey]: page[listKey].filter(row => !isRemoved(row)) });
-  queryClient.setQueryData(
-    queryKey,
-    data => data && { ...data, pages: data.pages.map(filterPage) },
+/** Replaces the rows of each cached page under `queryKey` with `getNextRows(rows)`. */
+export function updateCachedRows(queryClient, { queryKey, listKey }, getNextRows) {
+  const updatePage = page => ({ ...page, [listKey]: getNextRows(page[listKey]) });
+  // A page request in flight would write the earlier pages back.
+  queryClient.cancelQueries({ queryKey, predicate: query => query.state.data !== undefined });
+  queryClient.setQueriesData(
+    { queryKey },
+    data => data && { ...data, pages: data.pages.map(updatePage) },
   );
+}
+
+/** Removes the rows for which `isRemoved(row)` is true from the cached pages of `list`. */
+export function removeCachedRows(queryClient, list, isRemoved) {
+  updateCachedRows(queryClient, list, rows => rows.filter(row => !isRemoved(row)));
 }

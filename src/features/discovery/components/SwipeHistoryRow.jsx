@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
@@ -55,6 +56,7 @@ export function SwipeHistoryRow({ profile, index, onLike, onWithdraw }) {
   const { t } = useTranslation();
   const { styles } = useTheme(createStyles);
   const openProfile = useProfileOpener();
+  const isFocused = useIsFocused();
   const { firstName, age, profession, city, score, photos, viewerAction } = profile;
   const nameAndAge = t('common.nameAndAge', { name: firstName, age });
   const label = t('discovery.history.profileLabel', {
@@ -89,7 +91,7 @@ export function SwipeHistoryRow({ profile, index, onLike, onWithdraw }) {
       {/* When the row above leaves, this button moves to where the member has just tapped. */}
       <View key={index}>
         <ChangeButton profile={profile} onLike={onLike} onWithdraw={onWithdraw} />
-        <DoubleTapGuard />
+        {isFocused && <DoubleTapGuard />}
       </View>
     </View>
   );
@@ -107,8 +109,11 @@ const createStyles = colors => ({
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   photo: { width: 56, height: 68, alignItems: 'flex-end', borderRadius: RADII.tile },
   star: {
+    width: 20,
+    height: 20,
+    alignItems: 'center',
+    justifyContent: 'center',
     margin: SPACING.xs,
-    padding: SPACING.xs,
     borderRadius: RADII.pill,
     backgroundColor: colors.superLikeFill,
   },

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
 import { Button } from '../../../components/Button.jsx';
+import { DoubleTapGuard } from '../../../components/DoubleTapGuard.jsx';
 import { Notice } from '../../../components/Notice.jsx';
 import { Screen } from '../../../components/Screen.jsx';
 import { RADII, SPACING } from '../../../constants/theme.js';
@@ -109,6 +110,7 @@ export function ProfileDetailScreen({ navigation, route }) {
       {profile && openSheetName === 'withdrawal' && (
         <WithdrawLikeSheet profile={profile} onClose={closeSheet} />
       )}
+      <DoubleTapGuard />
     </Screen>
   );
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
@@ -57,6 +58,7 @@ function ProfileSummary({ profile, onPress }) {
 export function LikeTile({ profile, isSwipeDisabled, onOpen, onSwipe }) {
   const { t } = useTranslation();
   const { colors, styles } = useTheme(createStyles);
+  const isFocused = useIsFocused();
   return (
     <View style={tileStyles.cell}>
       <ProfileSummary profile={profile} onPress={onOpen} />
@@ -72,7 +74,7 @@ export function LikeTile({ profile, isSwipeDisabled, onOpen, onSwipe }) {
             <Icon name={iconName} color={color} />
           </Touchable>
         ))}
-        <DoubleTapGuard />
+        {isFocused && <DoubleTapGuard />}
       </View>
     </View>
   );

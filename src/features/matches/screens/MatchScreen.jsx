@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
@@ -10,14 +10,18 @@ import { ScrollBody } from '../../../components/ScrollBody.jsx';
 import { SPACING } from '../../../constants/theme.js';
 import { useServices } from '../../../services/ServicesProvider.jsx';
 import { useAccount } from '../../account/api.js';
+import { UnmatchSheet } from '../../chat/components/UnmatchSheet.jsx';
 import { useProfile } from '../../publicProfile/api.js';
 import { useMemberScreenCloser } from '../../publicProfile/hooks/useMemberScreenCloser.js';
 import { MatchPortraits } from '../components/MatchPortraits.jsx';
 import { OtherMatchesButton } from '../components/OtherMatchesButton.jsx';
 
-/** Offline, or until the other member's profile loads, it is shown without their name and photo. */
+/**
+ * Offline, or until the other member's profile loads, it is shown without their name and photo.
+ * `route.params.offersUnmatch` is true when the member tried to withdraw the like that made it.
+ */
 export function MatchScreen({ navigation, route }) {
-  const { matchId, userId } = route.params;
+  const { matchId, userId, offersUnmatch } = route.params;
   const { t } = useTranslation();
   const { haptics } = useServices();
   const { data: profile, isUnavailable } = useProfile(userId);
@@ -25,6 +29,8 @@ export function MatchScreen({ navigation, route }) {
     account.photos.find(photo => photo.moderation === 'approved'),
   );
   const closeScreen = useMemberScreenCloser(userId);
+  const [isUnmatchOpen, setIsUnmatchOpen] = useState(false);
+  const context = offersUnmatch ? 'withdrawal' : undefined;
 
   useEffect(() => {
     haptics.playLightImpact();
@@ -43,6 +49,14 @@ export function MatchScreen({ navigation, route }) {
         onPress={() => navigation.replace('Chat', { matchId })}
       />
       <Button variant="card" label={t('matches.keepSwiping')} onPress={closeScreen} />
+      {offersUnmatch && (
+        <Button
+          variant="destructiveText"
+          label={t('chat.unmatch.action')}
+          isDisabled={!profile}
+          onPress={() => setIsUnmatchOpen(true)}
+        />
+      )}
     </>
   );
 
@@ -59,7 +73,7 @@ export function MatchScreen({ navigation, route }) {
           </AppText>
           <AppText color="textSecondary" isCentered>
             {profile
-              ? t('matches.message', { name: profile.firstName })
+              ? t('matches.message', { name: profile.firstName, context })
               : t('matches.messageWithoutName')}
           </AppText>
           <OtherMatchesButton
@@ -68,6 +82,9 @@ export function MatchScreen({ navigation, route }) {
           />
         </View>
       </ScrollBody>
+      {isUnmatchOpen && profile && (
+        <UnmatchSheet matchId={matchId} member={profile} onClose={() => setIsUnmatchOpen(false)} />
+      )}
       <DoubleTapGuard />
     </Screen>
   );
