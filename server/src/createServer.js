@@ -34,7 +34,7 @@ async function startListener(httpServer, host, port) {
 
 /**
  * Assembles the HTTP API, the socket server and the job workers. Every route, socket handler and
- * job receives the same `context`.
+ * job receives the same `context`, except that a job's `database` has its own pool.
  * @param {object} config The result of readConfig.
  * @param {object} services clock, logger, storage, identityVerifier, receiptVerifier and pushSender.
  */

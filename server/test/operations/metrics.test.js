@@ -51,18 +51,18 @@ describe('GET /metrics', () => {
     assert.doesNotMatch(await fetchMetrics(), /Salma|[0-9a-f]{8}-[0-9a-f]{4}-/);
   });
 
-  it('counts the open sockets', async () => {
-    await connectSocket(server, await createWoman(server));
-
-    assert.equal(await fetchValue('sockets'), 1);
-  });
-
   it('counts the busy connections of the pool', async () => {
     const busyCount = await server.database.runTransaction(() =>
       fetchValue('pool_connections{state="busy"}'),
     );
 
     assert.equal(busyCount, 1);
+  });
+
+  it('counts the open sockets', async () => {
+    await connectSocket(server, await createWoman(server));
+
+    assert.equal(await fetchValue('sockets'), 1);
   });
 
   it('counts a failed sign-in under its error code', async () => {
