@@ -1,10 +1,11 @@
 import { readPackageData } from './readPackageData.js';
 import { getRegionCode } from './regions.js';
 
-// It ranks these places above villages, and keeps them below the size of a shown town.
-const ASSUMED_POPULATION = 5000;
-// GeoNames corrects positions between editions.
-const MAX_CORRECTION_DEGREES = 0.15;
+const MIN_LARGE_CITY_POPULATION = 500_000;
+// It ranks a place beside a large city above villages, and is below the size of a shown town.
+const ASSUMED_SUBURB_POPULATION = 10_000;
+// About 15 km.
+const MAX_NEIGHBOR_DEGREES = 0.15;
 // "Paris 18 Buttes-Montmartre" would hide Paris from the query "Paris 18".
 const NUMBERED_DISTRICT_PATTERN = /\d/;
 
@@ -17,7 +18,6 @@ function parseCity({ name, country, admin1, admin2, lat, lng }) {
     regionCode: getRegionCode(country, admin1, admin2),
     lat: Number(lat),
     lng: Number(lng),
-    population: ASSUMED_POPULATION,
   };
 }
 
@@ -26,10 +26,10 @@ function getPositionKey({ lat, lng }) {
 }
 
 function areNeighbors(first, second) {
-  return Math.hypot(first.lat - second.lat, first.lng - second.lng) < MAX_CORRECTION_DEGREES;
+  return (first.lat - second.lat) ** 2 + (first.lng - second.lng) ** 2 < MAX_NEIGHBOR_DEGREES ** 2;
 }
 
-/** Returns the `cities` that have no known city of the same name nearby. */
+/** Omits the `cities` with a known namesake nearby: GeoNames corrects positions between editions. */
 function omitMovedCities(cities, knownCities) {
   const citiesByName = new Map();
   for (const city of cities) {
@@ -55,5 +55,9 @@ export function listRecentCities(knownCities) {
     .map(parseCity)
     .filter(city => !knownPositions.has(getPositionKey(city)))
     .filter(city => !NUMBERED_DISTRICT_PATTERN.test(city.name));
-  return omitMovedCities(cities, knownCities);
+  const largeCities = knownCities.filter(city => city.population >= MIN_LARGE_CITY_POPULATION);
+  return omitMovedCities(cities, knownCities).map(city => {
+    const isSuburb = largeCities.some(largeCity => areNeighbors(city, largeCity));
+    return { ...city, population: isSuburb ? ASSUMED_SUBURB_POPULATION : 0 };
+  });
 }
