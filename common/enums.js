@@ -58,6 +58,7 @@ export const ADVANCED_FILTERS = [
 ];
 
 export const SWIPE_ACTIONS = ['like', 'pass', 'superlike'];
+export const LIKE_SORT_ORDERS = ['newest', 'score'];
 export const REACTION_EMOJIS = ['❤️', '🤲', '😊', '😂', '👍', '😢'];
 export const UNMATCH_MESSAGE_IDS = ['not_compatible', 'not_ready', 'met_someone'];
 export const SELFIE_POSES = ['turn_left', 'turn_right'];

@@ -16,6 +16,7 @@ export const MAX_CLIENT_ID_LENGTH = 64;
 
 export const MAX_PRIORITY_COUNT = 3;
 export const MAX_PROMPT_COUNT = 3;
+export const MAX_EXCLUSION_FILTER_COUNT = 3;
 export const MAX_LANGUAGE_COUNT = 10;
 export const MAX_ORIGIN_COUNT = 5;
 export const MAX_PHOTO_COUNT = 6;

@@ -10,6 +10,9 @@ export const MARRIAGE_PLAN_ANSWERS = {
 
 export const MARRIAGE_PLAN_QUESTIONS = Object.keys(MARRIAGE_PLAN_ANSWERS);
 
+/** What a member can make a deal-breaker. */
+export const EXCLUSION_FILTERS = [...MARRIAGE_PLAN_QUESTIONS, 'smoking'];
+
 /** Returns the questions that `plans` answers. An answer from a newer server is ignored. */
 export function listAnsweredQuestions(plans) {
   return MARRIAGE_PLAN_QUESTIONS.filter(question =>

@@ -1,5 +1,5 @@
 import { object } from 'yup';
-import { SWIPE_ACTIONS } from '../enums.js';
+import { LIKE_SORT_ORDERS, SWIPE_ACTIONS } from '../enums.js';
 import { MAX_CANDIDATE_STATUS_COUNT } from '../limits.js';
 import { createEnumSchema, createIdSchema, createSetSchema } from './fields.js';
 
@@ -13,6 +13,10 @@ export const swipeSchema = swipeChangeSchema.shape({
 
 export const swipeHistorySchema = object({
   action: createEnumSchema(['like', 'pass']).required('required'),
+});
+
+export const likeListSchema = object({
+  sort: createEnumSchema(LIKE_SORT_ORDERS).default('newest'),
 });
 
 export const candidateStatusSchema = object({

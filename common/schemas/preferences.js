@@ -2,7 +2,14 @@ import { object } from 'yup';
 import { COUNTRY_CODES } from '../countryCodes.js';
 import { EDUCATIONS, FAMILY_STATUSES, PRACTICE_LEVELS } from '../enums.js';
 import { LANGUAGE_CODES } from '../languageCodes.js';
-import { MAX_AGE, MAX_DISTANCE_KM, MIN_AGE, MIN_DISTANCE_KM } from '../limits.js';
+import {
+  MAX_AGE,
+  MAX_DISTANCE_KM,
+  MAX_EXCLUSION_FILTER_COUNT,
+  MIN_AGE,
+  MIN_DISTANCE_KM,
+} from '../limits.js';
+import { EXCLUSION_FILTERS } from '../marriagePlans.js';
 import {
   createBooleanSchema,
   createEnumSchema,
@@ -27,6 +34,7 @@ export const DEFAULT_PREFERENCES = {
   ageMin: MIN_AGE,
   ageMax: MAX_AGE,
   maxDistanceKm: 50,
+  exclusionFilters: [],
   ...CLEARED_ADVANCED_FILTERS,
 };
 
@@ -38,6 +46,10 @@ export const preferenceChangesSchema = object({
   ageMin: createIntegerSchema(MIN_AGE, MAX_AGE),
   ageMax: createIntegerSchema(MIN_AGE, MAX_AGE),
   maxDistanceKm: createIntegerSchema(MIN_DISTANCE_KM, MAX_DISTANCE_KM),
+  exclusionFilters: createSetSchema(
+    createEnumSchema(EXCLUSION_FILTERS),
+    MAX_EXCLUSION_FILTER_COUNT,
+  ),
   practiceLevels: createFilterSchema(
     createIntegerSchema(PRACTICE_LEVELS[0], PRACTICE_LEVELS.at(-1)),
   ),

@@ -27,7 +27,11 @@ function describeMember(subject, profile, user) {
     subject,
     user: { timeZone, ...user },
     profile: { ...SHARED_PROFILE, ...profile },
-    preferences: { ageMin: 22, ageMax: 38 },
+    preferences: {
+      ageMin: 22,
+      ageMax: 38,
+      exclusionFilters: subject === 'premium' ? ['children'] : [],
+    },
     photoCount: 2,
   };
 }

@@ -1,3 +1,35 @@
+-- The end of this file fills and indexes search_profiles again.
+TRUNCATE search_profiles;
+DROP INDEX search_profiles_location;
+ALTER TABLE search_profiles ADD COLUMN answer_mask smallint;
+
+-- Also serves the members who are not discoverable, such as a paused match or an unverified viewer.
+CREATE OR REPLACE FUNCTION build_search_profile(profile profiles, preference preferences)
+RETURNS search_profiles
+LANGUAGE sql IMMUTABLE AS $$
+  SELECT ROW(
+    profile.user_id,
+    profile.gender = 'female',
+    profile.seeking_gender = 'female',
+    profile.birth_date,
+    preference.age_min,
+    preference.age_max,
+    cosd(profile.lat) * cosd(profile.lng),
+    cosd(profile.lat) * sind(profile.lng),
+    sind(profile.lat),
+    profile.practice_level,
+    build_priority_mask(profile.priorities),
+    array_position(ARRAY['under_1y', '1_to_2y', 'over_2y'], profile.marriage_timeline),
+    array_position(ARRAY['five_daily', 'most_days', 'sometimes', 'not_yet'], profile.prayer),
+    array_position(ARRAY['always_halal', 'mostly_halal', 'no_restriction'], profile.diet),
+    profile.family_status,
+    profile.education,
+    profile.origins,
+    profile.languages,
+    build_answer_mask(profile.marriage_plans, profile.smoking)
+  )::search_profiles
+$$;
+
 -- The allow-list of viewers who receive a member's clear photos. It does not read get_access_level,
 -- so a new access level gets blurred photos until it is listed here.
 CREATE OR REPLACE FUNCTION can_view_clear_photo(viewer_user_id uuid, owner_user_id uuid)
@@ -34,3 +66,32 @@ FROM approved_members member
 JOIN profiles profile USING (user_id)
 JOIN preferences preference USING (user_id)
 WHERE NOT member.is_paused AND NOT member.is_idle;
+
+DROP FUNCTION get_incoming_likes;
+
+-- The likes and Super Likes from listed members that the viewer has not answered.
+CREATE FUNCTION get_incoming_likes(viewer_user_id uuid)
+RETURNS TABLE (from_user uuid, action text, created_at timestamptz, sender search_profiles)
+LANGUAGE sql STABLE AS $$
+  SELECT incoming.from_user, incoming.action, incoming.created_at, sender
+  FROM swipes incoming
+  JOIN get_listed_profiles(viewer_user_id) sender ON sender.user_id = incoming.from_user
+  WHERE incoming.to_user = viewer_user_id
+    AND incoming.action <> 'pass'
+    -- OFFSET 0 keeps this one key lookup for each like. As a join, it can be planned to compare each
+    -- like with each of the viewer's swipes.
+    AND NOT EXISTS (
+      SELECT FROM swipes answer
+      WHERE answer.from_user = viewer_user_id AND answer.to_user = incoming.from_user
+      OFFSET 0
+    )
+$$;
+
+INSERT INTO search_profiles SELECT * FROM discoverable_profiles;
+
+-- Covers every column, so that Discover is one index-only scan of a band of latitude. answer_mask
+-- occupies the alignment padding after practice_level.
+CREATE INDEX search_profiles_location ON search_profiles
+  (is_female, seeks_female, unit_z, birth_date, age_min, age_max, unit_y, unit_x)
+  INCLUDE (user_id, practice_level, answer_mask, priority_mask, timeline_index, prayer_index,
+           diet_index, family_status, education, origins, languages);

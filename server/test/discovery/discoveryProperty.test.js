@@ -8,10 +8,12 @@ import {
   PRACTICE_LEVELS,
   PRAYERS,
   PRIORITIES,
+  SMOKING_FREQUENCIES,
 } from '@wiama/common/enums.js';
 import fc from 'fast-check';
 import { createBlock, deleteAllMembers, fetchAllProfiles } from '../support/discoveryRequests.js';
 import { createSwipe, createWoman, PREMIUM_USER } from '../support/factories.js';
+import { marriagePlansArbitrary } from '../support/marriagePlansArbitrary.js';
 import { startTestServer } from '../support/startTestServer.js';
 import { listExpectedCandidates } from './referenceDiscovery.js';
 
@@ -68,6 +70,9 @@ function createMemberArbitrary({ latitudes, longitudes }) {
         education: fc.constantFrom(...EDUCATIONS),
         origins: pickSome(ORIGINS),
         languages: pickSome(LANGUAGES),
+        // The reference ignores these two, which must not affect a viewer without exclusionFilters.
+        marriagePlans: marriagePlansArbitrary,
+        smoking: fc.constantFrom(null, ...SMOKING_FREQUENCIES),
       }),
       preferences: fc.record({
         ageMin: preferValue(18, 2, fc.integer({ min: 24, max: 28 })),

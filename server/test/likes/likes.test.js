@@ -66,6 +66,44 @@ describe('GET /likes with Premium', () => {
     assert.deepEqual(listUserIds(profiles).sort(), listUserIds(senders).sort());
   });
 
+  it('lists Super Likes first, then the highest scores, then the newest, with sort=score', async () => {
+    const superLikeSender = await createSender(viewer, 'superlike', {
+      profile: { practiceLevel: 1 },
+    });
+    const bestSender = await createSender(viewer, 'like');
+    const olderSender = await createSender(viewer, 'like', { profile: { practiceLevel: 2 } });
+    const newerSender = await createSender(viewer, 'like', { profile: { practiceLevel: 2 } });
+
+    const profiles = await fetchAllProfiles(viewer, '/likes?sort=score');
+
+    assert.deepEqual(
+      listUserIds(profiles),
+      listUserIds([superLikeSender, bestSender, newerSender, olderSender]),
+    );
+  });
+
+  it('pages through every like once, by the displayed score, with sort=score', async () => {
+    await viewer.http.patch('/me/preferences', { practiceLevels: [3] });
+    for (let index = 0; index < 23; index += 1) {
+      await createSender(viewer, 'like', { profile: { practiceLevel: 1 + (index % 5) } });
+    }
+    const newestProfiles = await fetchAllProfiles(viewer, '/likes');
+
+    const profiles = await fetchAllProfiles(viewer, '/likes?sort=score');
+
+    assert.equal(profiles.length, 23);
+    assert.deepEqual(
+      profiles,
+      newestProfiles.toSorted((first, second) => second.score - first.score),
+    );
+  });
+
+  it('returns 400 for an unknown sort', async () => {
+    const response = await viewer.http.get('/likes?sort=distance');
+
+    assert.deepEqual(response.data.error.fields, { sort: 'invalid' });
+  });
+
   it('omits a pass', async () => {
     await createSender(viewer, 'pass');
 

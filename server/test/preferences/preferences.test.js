@@ -44,6 +44,7 @@ describe('PATCH /me/preferences', () => {
       ageMin: 30,
       ageMax: 99,
       maxDistanceKm: 50,
+      exclusionFilters: [],
       ...ADVANCED_PREFERENCES,
     });
   });
@@ -85,6 +86,11 @@ describe('PATCH /me/preferences', () => {
     [{ maxDistanceKm: 501 }, { maxDistanceKm: 'out_of_range' }],
     [{ practiceLevels: [6] }, { 'practiceLevels[0]': 'out_of_range' }],
     [{ origins: ['Maroc'] }, { 'origins[0]': 'invalid' }],
+    [{ exclusionFilters: ['pets'] }, { 'exclusionFilters[0]': 'invalid' }],
+    [
+      { exclusionFilters: ['children', 'location', 'work', 'smoking'] },
+      { exclusionFilters: 'too_many' },
+    ],
     [{ languages: null }, { languages: 'required' }],
   ];
 

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
-import { compareMarriagePlans, MARRIAGE_PLAN_ANSWERS } from '@wiama/common/marriagePlans.js';
+import { compareMarriagePlans } from '@wiama/common/marriagePlans.js';
 import fc from 'fast-check';
+import { marriagePlansArbitrary } from '../support/marriagePlansArbitrary.js';
 
 describe('compareMarriagePlans', () => {
   for (const [firstAnswer, secondAnswer, agreedQuestions, questionsToDiscuss] of [
@@ -20,15 +21,13 @@ describe('compareMarriagePlans', () => {
   }
 
   it('gives both members the same result', () => {
-    const answerEntries = Object.entries(MARRIAGE_PLAN_ANSWERS).map(([question, answers]) => [
-      question,
-      fc.constantFrom(...answers),
-    ]);
-    const plans = fc.record(Object.fromEntries(answerEntries), { requiredKeys: [] });
-
-    const property = fc.property(plans, plans, (first, second) => {
-      assert.deepEqual(compareMarriagePlans(first, second), compareMarriagePlans(second, first));
-    });
+    const property = fc.property(
+      marriagePlansArbitrary,
+      marriagePlansArbitrary,
+      (first, second) => {
+        assert.deepEqual(compareMarriagePlans(first, second), compareMarriagePlans(second, first));
+      },
+    );
 
     fc.assert(property, { seed: 1 });
   });

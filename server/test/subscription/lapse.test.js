@@ -17,6 +17,7 @@ async function createExpiredMember(usage) {
   await uploadReceipt(member, createReceipt(member, '2030-03-12T12:00:00Z'));
   await member.http.patch('/me/preferences', {
     ageMin: 25,
+    exclusionFilters: ['smoking'],
     practiceLevels: [5],
     familyStatuses: ['widowed'],
     origins: ['SN'],
@@ -68,6 +69,7 @@ describe('a lapse in the middle of a day', () => {
       ageMin: 25,
       ageMax: 99,
       maxDistanceKm: 50,
+      exclusionFilters: ['smoking'],
       practiceLevels: [],
       familyStatuses: [],
       origins: [],

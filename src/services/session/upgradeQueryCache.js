@@ -8,6 +8,7 @@ import { QUERY_KEYS } from '../queryKeys.js';
 const ADDED_ACCOUNT_FIELDS = {
   photos: { clientId: null },
   user: { supportId: null, requiresFemaleModerator: false },
+  preferences: { exclusionFilters: [] },
   profile: {
     prompts: [],
     marriagePlans: {},

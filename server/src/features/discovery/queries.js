@@ -28,6 +28,7 @@ export async function countCandidates(client, { viewerId, preferences, today, li
     age_min: preferences.ageMin,
     age_max: preferences.ageMax,
     max_distance_km: preferences.maxDistanceKm,
+    exclusion_filters: preferences.exclusionFilters,
     practice_levels: preferences.practiceLevels,
     family_statuses: preferences.familyStatuses,
     origins: preferences.origins,

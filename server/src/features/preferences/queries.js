@@ -3,7 +3,7 @@ export function findPreferences(client, userId) {
     {
       name: 'findPreferences',
       text: `SELECT age_min, age_max, max_distance_km, practice_levels, family_statuses, origins,
-                    languages, educations, use_soft_filters
+                    languages, educations, use_soft_filters, exclusion_filters
              FROM preferences
              WHERE user_id = $1`,
     },
@@ -23,7 +23,8 @@ export async function updatePreferences(client, userId, changes) {
          origins = coalesce($7, origins),
          languages = coalesce($8, languages),
          educations = coalesce($9, educations),
-         use_soft_filters = coalesce($10, use_soft_filters)
+         use_soft_filters = coalesce($10, use_soft_filters),
+         exclusion_filters = coalesce($11, exclusion_filters)
      WHERE user_id = $1`,
     [
       userId,
@@ -36,6 +37,7 @@ export async function updatePreferences(client, userId, changes) {
       changes.languages,
       changes.educations,
       changes.useSoftFilters,
+      changes.exclusionFilters,
     ],
   );
 }

@@ -96,7 +96,7 @@ export function listRouteInputs({ member, partner, matchId, messageId }) {
     'GET /swipes': [{ query: { action: 'like' }, isPaged: true }],
     'POST /discovery/count': [{ body: DEFAULT_PREFERENCES }],
     'POST /discovery/status': [{ body: { userIds: [partner.userId] } }],
-    'GET /likes': [{ isPaged: true }],
+    'GET /likes': [{ query: { sort: 'score' }, isPaged: true }],
     'GET /matches': [{ isPaged: true }],
     'DELETE /matches/:id': [{ params: { id: matchId }, body: { unmatchMessageId: 'not_ready' } }],
     'GET /me/unmatch-messages': [{}],
