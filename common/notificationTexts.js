@@ -4,6 +4,7 @@ export const NOTIFICATION_TEXTS = {
   en: {
     match: { title: 'New match', body: 'You like each other. Start the conversation.' },
     message: { title: 'New message', body: 'Open the chat to read it.' },
+    like: { title: 'Someone liked you', body: 'They would like to get to know you.' },
     selfie_verified: { title: 'Selfie verified', body: 'Thank you for keeping Wiama safe.' },
     profile_approved: { title: 'Profile approved', body: 'A moderator has reviewed your profile.' },
     photo_rejected: { title: 'A photo wasn’t approved' },
@@ -14,6 +15,7 @@ export const NOTIFICATION_TEXTS = {
   fr: {
     match: { title: 'Nouveau match', body: 'L’intérêt est réciproque. Lancez la discussion.' },
     message: { title: 'Nouveau message', body: 'Ouvrez la discussion pour le lire.' },
+    like: { title: 'Votre profil a plu', body: 'Quelqu’un aimerait faire votre connaissance.' },
     selfie_verified: { title: 'Selfie vérifié', body: 'Merci de rendre Wiama plus sûr.' },
     profile_approved: { title: 'Profil validé', body: 'La modération a examiné votre profil.' },
     photo_rejected: { title: 'Une photo a été refusée' },

@@ -8,7 +8,11 @@ export const accountChangesSchema = object({
   timeZone: timeZoneSchema,
   isPaused: createBooleanSchema(),
   requiresFemaleModerator: createBooleanSchema(),
-  notifications: object({ matches: createBooleanSchema(), messages: createBooleanSchema() })
+  notifications: object({
+    matches: createBooleanSchema(),
+    messages: createBooleanSchema(),
+    likes: createBooleanSchema(),
+  })
     .typeError('invalid')
     .nonNullable('required'),
 });

@@ -18,7 +18,7 @@ test('check 3: a mutual like gives both a Match screen, a notification and a cha
   await manPage.mouse.up();
 
   await Promise.all(
-    pages.map(page => expect(page.getByTestId('notification-banner')).toContainText('New match')),
+    pages.map(page => expect(getButton(page, /^New match, You like/)).toBeVisible()),
   );
   await expect(womanPage.getByText('You and Yusuf liked each other.')).toBeVisible();
   await expect(manPage.getByText('You and Salma liked each other.')).toBeVisible();

@@ -64,6 +64,8 @@ export const test = baseTest.extend({
     const pageErrors = [];
 
     await provideFixture(async member => {
+      // Each unread chat that the test has arranged would otherwise cover the screen with a banner.
+      await server.database.executeStatement('UPDATE messages SET is_notification_seen = true');
       const context = await browser.newContext({
         viewport,
         locale: BROWSER_LOCALES[appLocale],

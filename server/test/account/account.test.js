@@ -33,7 +33,11 @@ describe('PATCH /me', () => {
 
     const response = await member.http.patch('/me', { notifications: { messages: false } });
 
-    assert.deepEqual(response.data.user.notifications, { matches: false, messages: false });
+    assert.deepEqual(response.data.user.notifications, {
+      matches: false,
+      messages: false,
+      likes: true,
+    });
   });
 
   it('returns 400 naming an unknown time zone', async () => {

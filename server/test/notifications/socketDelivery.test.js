@@ -4,7 +4,8 @@ import { sendMessage } from '../../src/features/chat/service.js';
 import { createNotification } from '../../src/features/notifications/service.js';
 import { addMessage } from '../support/chat.js';
 import { connectSocket, createSocket, waitForEvent, waitUntil } from '../support/clients.js';
-import { createMan, createMatchedPair, createWoman } from '../support/factories.js';
+import { postSwipe } from '../support/discoveryRequests.js';
+import { createMan, createMatchedPair, createSwipe, createWoman } from '../support/factories.js';
 import { startTestServer } from '../support/startTestServer.js';
 import { likeMutually, storeNotification } from './support.js';
 
@@ -37,10 +38,11 @@ async function createNotifiedPair(womanAttributes) {
 describe('notification:new while connected', () => {
   it('notifies both members of a new match', async () => {
     const [woman, man] = [await createWoman(server), await createMan(server)];
+    await createSwipe(server, woman, man);
     const womanEvent = waitForEvent(await connectSocket(server, woman), 'notification:new');
     const manEvent = waitForEvent(await connectSocket(server, man), 'notification:new');
 
-    await likeMutually(woman, man);
+    await postSwipe(man, woman);
 
     assert.equal((await womanEvent).userId, man.userId);
     assert.equal((await manEvent).userId, woman.userId);
@@ -166,11 +168,12 @@ describe('notification:new on connect', () => {
     assert.deepEqual(await getNotificationsOnConnect(woman), []);
   });
 
-  it('omits messages', async () => {
+  it('delivers a message that was sent while the app was closed', async () => {
     const { woman, man, matchId } = await createMatchedPair(server);
 
-    await addMessage(server, man, matchId);
+    const message = await addMessage(server, man, matchId);
 
-    assert.deepEqual(await getNotificationsOnConnect(woman), []);
+    const [{ id, type }] = await getNotificationsOnConnect(woman);
+    assert.deepEqual([id, type], [message.id, 'message']);
   });
 });

@@ -112,6 +112,12 @@ describe('a session from 1.0.0', () => {
     assert.equal(rejection.reason, 'no_face');
   });
 
+  it('is not notified of the messages that were unread before the upgrade', async () => {
+    const { notifications } = (await salma.http.get('/notifications')).data;
+
+    assert.equal(notifications.filter(({ type }) => type === 'message').length, 0);
+  });
+
   it("reads a moderator's earlier decision and its note", async () => {
     const { decisions } = (await salma.http.get('/me/moderation-decisions')).data;
 

@@ -7,7 +7,7 @@ import { QUERY_KEYS } from '../queryKeys.js';
  */
 const ADDED_ACCOUNT_FIELDS = {
   photos: { clientId: null },
-  user: { supportId: null, requiresFemaleModerator: false },
+  user: { supportId: null, notifications: { likes: true }, requiresFemaleModerator: false },
   preferences: { exclusionFilters: [] },
   profile: {
     prompts: [],

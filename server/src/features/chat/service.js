@@ -98,7 +98,7 @@ export async function sendMessage(context, userId, { matchId, body, clientId, re
 
   realtime.emitToUsers([userId, recipient.id], SOCKET_EVENTS.messageNew, message);
   if (newMessage) {
-    notifyNewMessage(context, { recipient, matchId });
+    notifyNewMessage(context, newMessage);
   }
   return message;
 }

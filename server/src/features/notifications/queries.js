@@ -7,30 +7,76 @@ export async function insertNotification(client, recipientId, notification, now)
   );
 }
 
-/** Oldest first. A match that has ended, or whose other member is suspended, is left out. */
+/**
+ * Stores a like notification, and resolves to whether it did. It does not if the switch is off, or
+ * if one is unseen and Liked you still holds an earlier like.
+ */
+export async function insertLikeNotification(client, recipientId, notificationId, now) {
+  const row = await client.queryRow(
+    {
+      name: 'insertLikeNotification',
+      text: `INSERT INTO notifications (id, user_id, type, created_at)
+             SELECT $2, id, 'like', $3 FROM users WHERE id = $1 AND notifies_likes
+             ON CONFLICT (user_id) WHERE type = 'like' DO UPDATE
+             SET id = excluded.id, created_at = excluded.created_at
+             WHERE NOT EXISTS (SELECT FROM get_incoming_likes($1) OFFSET 1)
+             RETURNING id`,
+    },
+    [recipientId, notificationId, now],
+  );
+  return row !== null;
+}
+
+/**
+ * Newest first. It omits a like while Liked you is empty, and a match that has ended or whose other
+ * member is suspended. The last unread message of each chat is a notification with its id.
+ */
 export function findUnseenNotifications(client, recipientId, maxCount) {
   return client.queryRows(
     {
       name: 'findUnseenNotifications',
-      text: `SELECT notification.id, notification.type, notification.match_id,
-                    side.other_user_id AS user_id, notification.reason
-             FROM notifications notification
-             LEFT JOIN active_match_sides side
-               ON side.match_id = notification.match_id AND side.user_id = $1
-             WHERE notification.user_id = $1
-               AND (notification.match_id IS NULL OR side.match_id IS NOT NULL)
-             ORDER BY notification.created_at, notification.id
-             LIMIT $2`,
+      text: `
+        WITH last_unread_message AS (
+          SELECT DISTINCT ON (message.match_id)
+            message.id, message.match_id, message.created_at, message.is_notification_seen
+          FROM active_match_sides side
+          JOIN messages message
+            ON message.match_id = side.match_id AND message.sender_id = side.other_user_id
+          WHERE side.user_id = $1 AND message.read_at IS NULL
+          ORDER BY message.match_id, message.sequence DESC
+        ), unseen AS (
+          SELECT notification.id, notification.type, notification.match_id,
+            side.other_user_id AS user_id, notification.reason, notification.created_at
+          FROM notifications notification
+          LEFT JOIN active_match_sides side
+            ON side.match_id = notification.match_id AND side.user_id = $1
+          WHERE notification.user_id = $1
+            AND (notification.type <> 'match' OR side.match_id IS NOT NULL)
+            AND (notification.type <> 'like' OR EXISTS (SELECT FROM get_incoming_likes($1)))
+          UNION ALL
+          SELECT id, 'message', match_id, NULL, NULL, created_at
+          FROM last_unread_message
+          WHERE NOT is_notification_seen AND (SELECT notifies_messages FROM users WHERE id = $1)
+        )
+        SELECT id, type, match_id, user_id, reason
+        FROM unseen
+        ORDER BY created_at DESC, id DESC
+        LIMIT $2`,
     },
     [recipientId, maxCount],
   );
 }
 
-export async function deleteNotification(client, recipientId, notificationId) {
-  await client.executeStatement('DELETE FROM notifications WHERE id = $1 AND user_id = $2', [
-    notificationId,
-    recipientId,
-  ]);
+export async function markNotificationSeen(client, recipientId, notificationId) {
+  await client.executeStatement(
+    `WITH deleted_notification AS (DELETE FROM notifications WHERE id = $1 AND user_id = $2)
+     UPDATE messages
+     SET is_notification_seen = true
+     FROM match_sides side
+     WHERE messages.id = $1 AND side.match_id = messages.match_id
+       AND side.user_id = $2 AND side.other_user_id = messages.sender_id`,
+    [notificationId, recipientId],
+  );
 }
 
 /** Deletes the member's unseen rejections of `type`, except those with one of `keptReasons`. */

@@ -1,8 +1,8 @@
 import { pushTokenSchema } from '@wiama/common/schemas/notifications.js';
 import { Router } from 'express';
 import { validateIdParameter, validateInput } from '../../http/validateInput.js';
-import { deleteNotification } from './queries.js';
-import { registerPushToken } from './service.js';
+import { markNotificationSeen } from './queries.js';
+import { listUnseenNotifications, registerPushToken } from './service.js';
 
 export function createNotificationsRouter(context) {
   const router = Router();
@@ -13,9 +13,13 @@ export function createNotificationsRouter(context) {
     response.json({});
   });
 
+  router.get('/notifications', async (request, response) => {
+    response.json({ notifications: await listUnseenNotifications(context, request.user.id) });
+  });
+
   router.put('/notifications/:id/seen', async (request, response) => {
     const notificationId = validateIdParameter(request, 'id');
-    await deleteNotification(context.database, request.user.id, notificationId);
+    await markNotificationSeen(context.database, request.user.id, notificationId);
     response.json({});
   });
 

@@ -5,13 +5,15 @@ import {
   assignPushToken,
   findRecipient,
   findUnseenNotifications,
+  insertLikeNotification,
   insertNotification,
 } from './queries.js';
 
-const MAX_NOTIFICATIONS_PER_CONNECTION = 100;
+const MAX_NOTIFICATION_COUNT = 100;
 
-function buildNotification({ type, matchId = null, userId = null, reason = null }) {
-  return { id: randomUUID(), type, matchId, userId, reason };
+function buildNotification(content) {
+  const { id = randomUUID(), type, matchId = null, userId = null, reason = null } = content;
+  return { id, type, matchId, userId, reason };
 }
 
 // A silent match notification opens the Match screen, but is neither displayed nor pushed.
@@ -42,6 +44,11 @@ function sendNotification({ logger, pushSender, realtime }, recipient, notificat
   }
 }
 
+async function sendAfterCommit(context, transaction, recipientId, notification) {
+  const recipient = await findRecipient(transaction, recipientId, context.clock.now());
+  transaction.runAfterCommit(() => sendNotification(context, recipient, notification));
+}
+
 /**
  * Stores a notification until the app marks it seen, and sends it when `transaction` commits.
  * @param {object} content `{type: 'match', matchId, userId}`, where `userId` is the other member;
@@ -49,33 +56,39 @@ function sendNotification({ logger, pushSender, realtime }, recipient, notificat
  *   'photo_rejected', 'profile_rejected', 'selfie_rejected' and 'message_removed'.
  */
 export async function createNotification(context, transaction, recipientId, content) {
-  const now = context.clock.now();
   const notification = buildNotification(content);
-  await insertNotification(transaction, recipientId, notification, now);
-  const recipient = await findRecipient(transaction, recipientId, now);
-  transaction.runAfterCommit(() => sendNotification(context, recipient, notification));
+  await insertNotification(transaction, recipientId, notification, context.clock.now());
+  await sendAfterCommit(context, transaction, recipientId, notification);
 }
 
-/** Sends the notification of a committed message, without storing it. */
-export function notifyNewMessage(context, { recipient, matchId }) {
-  if (recipient.notifiesMessages) {
-    sendNotification(context, recipient, buildNotification({ type: 'message', matchId }));
+export async function notifyNewLike(context, transaction, recipientId) {
+  const notification = buildNotification({ type: 'like' });
+  const now = context.clock.now();
+  if (await insertLikeNotification(transaction, recipientId, notification.id, now)) {
+    await sendAfterCommit(context, transaction, recipientId, notification);
   }
 }
 
-export async function deliverUnseenNotifications({ clock, database }, socket) {
-  const { userId } = socket.data;
-  const notifications = await findUnseenNotifications(
-    database,
-    userId,
-    MAX_NOTIFICATIONS_PER_CONNECTION,
-  );
+/** Sends the notification of a committed message, which findUnseenNotifications also returns. */
+export function notifyNewMessage(context, { id, matchId, recipient }) {
+  if (recipient.notifiesMessages) {
+    sendNotification(context, recipient, buildNotification({ id, type: 'message', matchId }));
+  }
+}
+
+/** Resolves to the newest unseen notifications of `userId`, oldest first. */
+export async function listUnseenNotifications({ clock, database }, userId) {
+  const notifications = await findUnseenNotifications(database, userId, MAX_NOTIFICATION_COUNT);
   if (notifications.length === 0) {
-    return;
+    return [];
   }
   const recipient = await findRecipient(database, userId, clock.now());
-  for (const notification of notifications) {
-    socket.emit(SOCKET_EVENTS.notificationNew, formatNotification(notification, recipient));
+  return notifications.reverse().map(notification => formatNotification(notification, recipient));
+}
+
+export async function deliverUnseenNotifications(context, socket) {
+  for (const notification of await listUnseenNotifications(context, socket.data.userId)) {
+    socket.emit(SOCKET_EVENTS.notificationNew, notification);
   }
 }
 

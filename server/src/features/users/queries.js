@@ -3,8 +3,8 @@ export const USER_COLUMNS = `
   users.id, users.role, users.status, users.locale, users.time_zone, users.is_paused,
   users.is_premium, users.premium_until, users.suspension_reason, users.suspension_note,
   users.requires_female_moderator, users.support_id, users.created_at,
-  json_build_object('matches', users.notifies_matches, 'messages', users.notifies_messages)
-    AS notifications`;
+  json_build_object('matches', users.notifies_matches, 'messages', users.notifies_messages,
+    'likes', users.notifies_likes) AS notifications`;
 
 export function findUser(client, userId) {
   return client.queryRow(
@@ -24,7 +24,8 @@ export async function updateUser(client, userId, changes) {
          is_paused = coalesce($4, is_paused),
          notifies_matches = coalesce($5, notifies_matches),
          notifies_messages = coalesce($6, notifies_messages),
-         requires_female_moderator = coalesce($7, requires_female_moderator)
+         requires_female_moderator = coalesce($7, requires_female_moderator),
+         notifies_likes = coalesce($8, notifies_likes)
      WHERE id = $1`,
     [
       userId,
@@ -34,6 +35,7 @@ export async function updateUser(client, userId, changes) {
       changes.notifications.matches,
       changes.notifications.messages,
       changes.requiresFemaleModerator,
+      changes.notifications.likes,
     ],
   );
 }

@@ -107,6 +107,7 @@ export function listRouteInputs({ member, partner, matchId, messageId }) {
       { params: { id: matchId }, query: { afterVersion: 0 } },
     ],
     'PUT /me/push-token': [{ body: { token: 'token' } }],
+    'GET /notifications': [{}],
     'PUT /notifications/:id/seen': [{ params: { id: matchId } }],
     'PUT /me/subscription': [{ body: { receipt: 'dev:premium' } }],
     'POST /reports': [{ body: { targetUserId: partner.userId, ...report } }],
