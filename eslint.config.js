@@ -49,6 +49,7 @@ const FEATURE_ORDER_BY_DIRECTORY = {
     'matches',
     'discovery',
     'likes',
+    'guardian',
     'safety',
     'moderation',
     'account',

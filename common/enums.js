@@ -61,6 +61,15 @@ export const SWIPE_ACTIONS = ['like', 'pass', 'superlike'];
 export const LIKE_SORT_ORDERS = ['newest', 'score'];
 export const REACTION_EMOJIS = ['❤️', '🤲', '😊', '😂', '👍', '😢'];
 export const UNMATCH_MESSAGE_IDS = ['not_compatible', 'not_ready', 'met_someone'];
+export const GUARDIAN_RELATIONSHIPS = [
+  'father',
+  'mother',
+  'brother',
+  'sister',
+  'uncle',
+  'imam',
+  'other',
+];
 export const SELFIE_POSES = ['turn_left', 'turn_right'];
 
 export const REPORT_CONTEXTS = ['profile', 'photo', 'message'];

@@ -9,6 +9,7 @@ export const ERROR_STATUS_BY_CODE = {
   image_too_small: 400,
   challenge_expired: 400,
   receipt_invalid: 400,
+  invitation_invalid: 400,
 
   unauthorized: 401,
   identity_token_invalid: 401,
@@ -31,6 +32,9 @@ export const ERROR_STATUS_BY_CODE = {
   photo_limit_reached: 409,
   last_photo_required: 409,
   photo_required: 409,
+  guardian_required: 409,
+  guardian_already_confirmed: 409,
+  guardian_in_match: 409,
 
   export_expired: 410,
 

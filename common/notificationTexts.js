@@ -7,6 +7,8 @@ export const NOTIFICATION_TEXTS = {
     like: { title: 'Someone liked you', body: 'They would like to get to know you.' },
     selfie_verified: { title: 'Selfie verified', body: 'Thank you for keeping Wiama safe.' },
     profile_approved: { title: 'Profile approved', body: 'A moderator has reviewed your profile.' },
+    guardian_request: { title: 'Your code was entered', body: 'Confirm that it is your wali.' },
+    guardian_message: { title: 'New in Family', body: 'Open the shared chat to read it.' },
     photo_rejected: { title: 'A photo wasn’t approved' },
     profile_rejected: { title: 'Your profile needs a change' },
     selfie_rejected: { title: 'Your selfie wasn’t approved' },
@@ -18,6 +20,14 @@ export const NOTIFICATION_TEXTS = {
     like: { title: 'Votre profil a plu', body: 'Quelqu’un aimerait faire votre connaissance.' },
     selfie_verified: { title: 'Selfie vérifié', body: 'Merci de rendre Wiama plus sûr.' },
     profile_approved: { title: 'Profil validé', body: 'La modération a examiné votre profil.' },
+    guardian_request: {
+      title: 'Votre code a été saisi',
+      body: 'Confirmez qu’il s’agit de votre wali.',
+    },
+    guardian_message: {
+      title: 'Du nouveau dans Famille',
+      body: 'Ouvrez la discussion partagée pour la lire.',
+    },
     photo_rejected: { title: 'Une photo a été refusée' },
     profile_rejected: { title: 'Votre profil est à corriger' },
     selfie_rejected: { title: 'Votre selfie a été refusé' },

@@ -12,6 +12,7 @@ export const SOCKET_EVENTS = {
   matchUpdated: 'match:updated',
   matchEnded: 'match:ended',
   memberHidden: 'member:hidden',
+  guardianChanged: 'guardian:changed',
   notificationNew: 'notification:new',
   accountChanged: 'account:changed',
 };

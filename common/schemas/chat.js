@@ -18,9 +18,15 @@ export const messageBodySchema = createTextSchema(MAX_MESSAGE_LENGTH).required('
 
 export const newMessageSchema = object({
   matchId: createIdSchema().required('required'),
-  type: createEnumSchema(['text']),
-  body: messageBodySchema,
+  type: createEnumSchema(['text', 'guardian_contact']),
+  // The server writes the body of a contact card.
+  body: createTextSchema(MAX_MESSAGE_LENGTH).test(
+    'required',
+    'required',
+    (body, { parent }) => Boolean(body) || parent.type === 'guardian_contact',
+  ),
   replyToId: createIdSchema().nullable(),
+  lastSeenSequence: createIntegerSchema(0, MAX_DATABASE_INTEGER).nullable(),
   clientId: createTokenSchema(MAX_CLIENT_ID_LENGTH).required('required'),
 });
 

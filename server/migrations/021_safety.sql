@@ -143,8 +143,8 @@ FROM reports report,
      jsonb_to_recordset(report.snapshot -> 'messages') AS copy (sequence integer, id uuid, body text)
 WHERE report.match_id IS NULL;
 
--- The messages that a moderator may read: the whole chat of a member's report, and five on each side
--- of every flagged message of a system report.
+-- The messages that a moderator may read: the whole chat of a member's report, five on each side of
+-- every flagged message of a system report, and otherwise only the reported ones.
 CREATE FUNCTION get_evidence_messages(report reports)
 RETURNS TABLE (
   sequence integer, id uuid, body text, labels text[], is_removed boolean, created_at timestamptz,
@@ -175,7 +175,8 @@ LANGUAGE sql STABLE AS $$
                AND sequence BETWEEN message.sequence - 5 AND message.sequence + 5
            ) AS is_near_reported
   ) relevance
-  WHERE report.source = 'member' OR relevance.is_near_reported
+  WHERE report.source = 'member'
+     OR (relevance.is_near_reported AND (report.source = 'system' OR relevance.is_reported))
 $$;
 
 CREATE FUNCTION copy_evidence_messages() RETURNS trigger
@@ -223,7 +224,10 @@ LANGUAGE sql STABLE AS $$
     SELECT count(*) FROM reports WHERE target_user_id = ANY (account.ids) AND source = 'member'
   ) filed
   CROSS JOIN LATERAL (
-    SELECT count(*) FILTER (WHERE decision = 'reject') AS rejection_count,
+    SELECT count(*) FILTER (
+             WHERE decision = 'reject'
+               AND (SELECT source FROM reports WHERE id = item_id) IS DISTINCT FROM 'guardian_contact'
+           ) AS rejection_count,
            count(*) FILTER (WHERE decision = 'suspend') AS suspension_count
     FROM moderation_decisions
     WHERE user_id = ANY (account.ids)

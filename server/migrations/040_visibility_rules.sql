@@ -95,3 +95,24 @@ CREATE INDEX search_profiles_location ON search_profiles
   (is_female, seeks_female, unit_z, birth_date, age_min, age_max, unit_y, unit_x)
   INCLUDE (user_id, practice_level, answer_mask, priority_mask, timeline_index, prayer_index,
            diet_index, family_status, education, origins, languages);
+
+-- What the viewer may see of a member: 'owner', 'match', 'listed', 'guardian', or null for nothing.
+-- Every photo request calls it, so it is in PL/pgSQL, which keeps its plan for the connection.
+CREATE OR REPLACE FUNCTION get_access_level(viewer_user_id uuid, member_user_id uuid) RETURNS text
+LANGUAGE plpgsql STABLE AS $$
+BEGIN
+  RETURN CASE
+    WHEN viewer_user_id = member_user_id THEN 'owner'
+    -- A profile that a moderator has hidden is closed to its matches too.
+    WHEN (SELECT moderation <> 'approved' FROM profiles WHERE user_id = member_user_id) THEN NULL
+    WHEN EXISTS (
+      SELECT FROM active_match_sides
+      WHERE user_id = viewer_user_id AND other_user_id = member_user_id
+    ) THEN 'match'
+    WHEN EXISTS (
+      SELECT FROM get_listed_profiles(viewer_user_id) WHERE user_id = member_user_id
+    ) THEN 'listed'
+    WHEN is_shown_to_guardian(viewer_user_id, member_user_id) THEN 'guardian'
+  END;
+END
+$$;

@@ -55,7 +55,8 @@ CREATE TABLE retained_conflicts (
   PRIMARY KEY (moderator_subject_hash, member_subject_hash)
 );
 
--- The sign-in subjects that a moderator has matched with, blocked or reported, from any account.
+-- The sign-in subjects that a moderator has matched with, blocked or reported, or whose chat was
+-- shared with them as a guardian, from any account.
 -- A member's own block or report is no conflict: it would be a way to escape review.
 CREATE VIEW moderator_conflicts AS
 SELECT moderator.subject_hash AS moderator_subject_hash, member.subject_hash AS member_subject_hash
@@ -63,6 +64,14 @@ FROM users moderator
 JOIN users account USING (subject_hash)
 JOIN swipes ON swipes.from_user = account.id AND swipes.was_matched
 JOIN users member ON member.id = swipes.to_user
+WHERE moderator.role = 'moderator'
+UNION ALL
+SELECT moderator.subject_hash, member.subject_hash
+FROM users moderator
+JOIN users account USING (subject_hash)
+JOIN chat_shares share ON share.guardian_id = account.id
+JOIN matches ON matches.id = share.match_id
+JOIN users member ON member.id = ANY (ARRAY[matches.user_a, matches.user_b])
 WHERE moderator.role = 'moderator'
 UNION ALL
 -- A report stores a block too.
@@ -83,9 +92,10 @@ BEGIN
 END
 $$;
 
--- One trigger for each deletion that can remove a conflict: a purge and an unblock.
+-- One trigger for each deletion that can remove a conflict: a purge, an unblock and an expired chat.
 CREATE TRIGGER retain_conflicts BEFORE DELETE ON users EXECUTE FUNCTION retain_conflicts();
 CREATE TRIGGER retain_conflicts BEFORE DELETE ON blocks EXECUTE FUNCTION retain_conflicts();
+CREATE TRIGGER retain_conflicts BEFORE DELETE ON matches EXECUTE FUNCTION retain_conflicts();
 
 -- The allow-list of moderators who may review a member. Queues, counts, claims, images, decisions
 -- and reinstatements all use it.

@@ -48,6 +48,8 @@ const RATE_LIMITS = {
   discovery: 120,
   upload: 30,
   report: 20,
+  guardianNumber: 10,
+  invitationAttempt: 10,
   socketEvent: 1200,
 };
 

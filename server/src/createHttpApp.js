@@ -11,6 +11,7 @@ import { createAuthRouter } from './features/auth/routes.js';
 import { createChatRouter } from './features/chat/routes.js';
 import { createCitiesRouter } from './features/cities/routes.js';
 import { createDiscoveryRouter } from './features/discovery/routes.js';
+import { createGuardianRouter } from './features/guardian/routes.js';
 import { createLikesRouter } from './features/likes/routes.js';
 import { createMatchesRouter } from './features/matches/routes.js';
 import { createMediaRouter } from './features/media/routes.js';
@@ -72,6 +73,7 @@ export function createHttpApp(context) {
     createLikesRouter(context),
     createMatchesRouter(context),
     createChatRouter(context),
+    createGuardianRouter(context, { getAccount }),
     createNotificationsRouter(context),
     createSubscriptionRouter(context, { getAccount }),
     createSafetyRouter(context),

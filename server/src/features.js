@@ -1,6 +1,7 @@
 import { authFeature } from './features/auth/feature.js';
 import { chatFeature } from './features/chat/feature.js';
 import { discoveryFeature } from './features/discovery/feature.js';
+import { guardianFeature } from './features/guardian/feature.js';
 import { matchesFeature } from './features/matches/feature.js';
 import { moderationFeature } from './features/moderation/feature.js';
 import { notificationsFeature } from './features/notifications/feature.js';
@@ -35,12 +36,15 @@ import { verificationFeature } from './features/verification/feature.js';
  * - `onVisibilityChanged`: `(context, transaction, userId)`. The member may be shown again.
  * - `onMatchCreated`, `onMatchEnded`: `(context, transaction, {matchId, userIds})`. An unmatch, a
  *   block, a report and a deletion each end a match. A suspension does after 30 days.
+ * - `onSharedMessageChanged`: `(context, transaction, {messageId, isNew})`. It runs only in a chat
+ *   with a guardian, with the match locked. For a new message it follows the delivery.
  * - `onUserSuspended`, `onUserReinstated`, `onUserDeleted`: `(context, transaction, userId)`.
  */
 export const FEATURES = [
   authFeature,
   chatFeature,
   discoveryFeature,
+  guardianFeature,
   matchesFeature,
   moderationFeature,
   notificationsFeature,

@@ -13,6 +13,7 @@ import {
   FIXTURE_RENDITIONS,
   signInMember,
 } from '../support/factories.js';
+import { createSharedChat } from '../support/guardian.js';
 import { uploadPhoto } from '../support/media.js';
 import {
   claimItems,
@@ -68,6 +69,8 @@ for (const [cause, createConflict] of [
   ['matched with', (moderator, member) => createMatch(server, moderator, member)],
   ['blocked', blockMember],
   ['reported', postReport],
+  ['been the guardian of', (guardian, woman) => createSharedChat(server, { guardian, woman })],
+  ['read a shared chat with', (guardian, man) => createSharedChat(server, { guardian, man })],
 ]) {
   describe(`a moderator who has ${cause} a member`, () => {
     async function createPair() {

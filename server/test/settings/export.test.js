@@ -39,7 +39,10 @@ describe('export contents', () => {
     assert.deepEqual(fileNames.sort(), [
       'account.json',
       'blocks.json',
+      'guardian.json',
+      'guardianships.json',
       'matches.json',
+      'messages/<id>.json',
       'messages/<id>.json',
       'messages/<id>.json',
       'moderation-decisions.json',

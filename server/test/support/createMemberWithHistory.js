@@ -3,6 +3,7 @@ import { insertRow } from '../../../dev/seed/insertRow.js';
 import { setReaction } from '../../src/features/chat/service.js';
 import { createBlock } from './discoveryRequests.js';
 import { createMan, createMatch, createSwipe, createWoman } from './factories.js';
+import { addContactCard, createSharedChat } from './guardian.js';
 import { insertSelfie, postReport, sendConversation } from './moderation.js';
 
 export const PARTNER_MESSAGE = 'Wa alaykum salam';
@@ -34,6 +35,13 @@ async function addMutualReports(server, member, reporter, texts) {
   await postReport(reporter, member);
   const view = { reportId: report.data.id, moderatorId: member.userId, revision: 1 };
   await insertRow(server.database, 'report_views', view);
+}
+
+// The member shares a chat with her guardian, and is the guardian of another member.
+async function addGuardianships(server, member) {
+  const { matchId } = await createSharedChat(server, { woman: member });
+  await addContactCard(server, member, matchId);
+  await createSharedChat(server, { guardian: member });
 }
 
 async function addOtherRows({ clock, database }, userId, otherUserId, texts) {
@@ -102,6 +110,7 @@ export async function createMemberWithHistory(server) {
   await addMutualReports(server, member, reporter, texts);
   await createBlock(server, member, blockedMember);
   await createBlock(server, blockedMember, member);
+  await addGuardianships(server, member);
   await addOtherRows(server, member.userId, blockedMember.userId, texts);
   return { member, partner, liker, reporter, matchId, texts };
 }

@@ -6,8 +6,15 @@ import { QUERY_KEYS } from '../queryKeys.js';
  * an existing member: `{user: {isExample: false}}`. The fields under `photos` apply to each photo.
  */
 const ADDED_ACCOUNT_FIELDS = {
+  guardian: null,
+  guardianships: [],
   photos: { clientId: null },
-  user: { supportId: null, notifications: { likes: true }, requiresFemaleModerator: false },
+  user: {
+    supportId: null,
+    isGuardian: false,
+    notifications: { likes: true },
+    requiresFemaleModerator: false,
+  },
   preferences: { exclusionFilters: [] },
   profile: {
     prompts: [],

@@ -2,6 +2,7 @@ import { runWithUserLocks } from '../../database/runWithUserLocks.js';
 import { ApiError } from '../../http/ApiError.js';
 import { runFeatureHooks } from '../../runFeatureHooks.js';
 import { getQuota, recordQuotaDate } from '../discovery/quota.js';
+import { findGuardianFields } from '../guardian/queries.js';
 import { getOwnPhotos } from '../photos/service.js';
 import { findPreferences } from '../preferences/queries.js';
 import { findOwnProfile } from '../profile/queries.js';
@@ -16,14 +17,15 @@ import { findLatestSelfie } from '../verification/queries.js';
 export async function getAccount(context, userId) {
   const { database } = context;
   const user = await findUser(database, userId);
-  const [profile, preferences, photos, selfie, quota] = await Promise.all([
+  const [profile, preferences, photos, selfie, quota, guardianFields] = await Promise.all([
     findOwnProfile(database, userId),
     findPreferences(database, userId),
     getOwnPhotos(context, userId),
     findLatestSelfie(database, userId),
     getQuota(context, user),
+    findGuardianFields(database, userId, context.clock.now()),
   ]);
-  return { user, profile, preferences, photos, selfie, quota };
+  return { user, profile, preferences, photos, selfie, quota, ...guardianFields };
 }
 
 async function requireFemaleMember(transaction, userId) {

@@ -4,8 +4,9 @@ import { findContactDetails } from '../screening/findContactDetails.js';
 export const MESSAGE_COLUMNS = `
   message.id, message.match_id, message.sender_id, message.client_id, message.sequence,
   message.version, message.created_at, message.read_at, message.is_removed, message.labels,
-  message.type, cardinality(message.labels) > 0 AS flagged,
+  message.type, message.last_seen_sequence, cardinality(message.labels) > 0 AS flagged,
   CASE WHEN message.is_removed THEN '' ELSE message.body END AS body,
+  CASE WHEN NOT message.is_removed THEN message.guardian END AS guardian,
   (
     SELECT coalesce(
       json_agg(json_build_object('userId', user_id, 'emoji', emoji) ORDER BY user_id), '[]'

@@ -33,34 +33,47 @@ export function lockChat(transaction, { matchId, userId }) {
 
 /**
  * Checks membership, takes the next sequence and version, and inserts the message in one statement.
- * Returns the message with `recipient`, or null if the sender is not in the active match or has
- * already used `clientId` there.
+ * Returns the message with `recipient` and `hasGuardian`, or null if the sender is not in the active
+ * match or has already used `clientId` there. A guardian can be removed from an unavailable chat.
  */
 export function insertMessage(client, values) {
   const { matchId, senderId, clientId, body, labels, createdAt, type, replyToId } = values;
+  const { lastSeenSequence, guardian } = values;
   return queryMessage(client, {
     name: 'insertMessage',
     text: `
       WITH chat AS (
         UPDATE matches
         SET version = version + 1, last_sequence = last_sequence + 1
-        FROM active_match_sides side
+        FROM readable_match_sides side
         WHERE matches.id = $1 AND matches.status = 'active'
           AND side.match_id = $1 AND side.user_id = $2
+          AND (side.is_available OR $7 = 'guardian_removed')
           AND NOT EXISTS (
             SELECT FROM messages WHERE sender_id = $2 AND match_id = $1 AND client_id = $3
           )
-        RETURNING matches.version, matches.last_sequence, side.other_user_id
+        RETURNING matches.version, matches.last_sequence, matches.has_guardian, side.other_user_id
       ), message AS (
         INSERT INTO messages
           (match_id, sender_id, client_id, sequence, version, body, labels, created_at, type,
-           reply_to_id)
-        SELECT $1, $2, $3, last_sequence, version, $4, $5, $6, $7, $8 FROM chat
+           reply_to_id, last_seen_sequence, guardian)
+        SELECT $1, $2, $3, last_sequence, version, $4, $5, $6, $7, $8, $9, $10 FROM chat
         RETURNING *
       )
-      SELECT ${MESSAGE_COLUMNS}, recipient
+      SELECT ${MESSAGE_COLUMNS}, recipient, chat.has_guardian
       FROM message, chat, get_recipient(chat.other_user_id, $6)`,
-    values: [matchId, senderId, clientId, body, labels, createdAt, type, replyToId],
+    values: [
+      matchId,
+      senderId,
+      clientId,
+      body,
+      labels,
+      createdAt,
+      type,
+      replyToId,
+      lastSeenSequence,
+      guardian,
+    ],
   });
 }
 
@@ -160,17 +173,17 @@ export async function updateReadMessages(transaction, parameters) {
   );
 }
 
-/** Locks the message's match, gives the message its next version, and returns `{userIds, status}`. */
+/** Locks the message's match, gives it its next version, and returns `{userIds, status, hasGuardian}`. */
 export function incrementMessageVersion(transaction, messageId) {
   return transaction.queryRow(
     `WITH chat AS (
        UPDATE matches
        SET version = version + 1
        WHERE id = (SELECT match_id FROM messages WHERE id = $1)
-       RETURNING version, status, ARRAY[user_a, user_b] AS user_ids
+       RETURNING version, status, has_guardian, ARRAY[user_a, user_b] AS user_ids
      )
      UPDATE messages SET version = chat.version FROM chat WHERE id = $1
-     RETURNING chat.user_ids, chat.status`,
+     RETURNING chat.user_ids, chat.status, chat.has_guardian`,
     [messageId],
   );
 }

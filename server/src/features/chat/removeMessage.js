@@ -1,4 +1,5 @@
 import { SOCKET_EVENTS } from '@wiama/common/socketEvents.js';
+import { runFeatureHooks } from '../../runFeatureHooks.js';
 import {
   findMessage,
   findReplyIds,
@@ -10,7 +11,7 @@ import {
  * Replaces the message and its quotations on both members' phones with a notice. Does nothing if it
  * was deleted.
  */
-export async function removeMessage({ realtime }, transaction, messageId) {
+export async function removeMessage(context, transaction, messageId) {
   // This takes the match's lock, so no reply is added after the query below.
   const chat = await incrementMessageVersion(transaction, messageId);
   await markMessageRemoved(transaction, messageId);
@@ -24,7 +25,11 @@ export async function removeMessage({ realtime }, transaction, messageId) {
   for (const changedId of [messageId, ...replyIds]) {
     const message = await findMessage(transaction, changedId);
     transaction.runAfterCommit(() => {
-      realtime.emitToUsers(chat.userIds, SOCKET_EVENTS.messageUpdated, message);
+      context.realtime.emitToUsers(chat.userIds, SOCKET_EVENTS.messageUpdated, message);
     });
+    if (chat.hasGuardian) {
+      const change = { messageId: changedId, isNew: false };
+      await runFeatureHooks(context, transaction, 'onSharedMessageChanged', change);
+    }
   }
 }

@@ -2,9 +2,11 @@ import { MESSAGE_PAGE_SIZE } from '@wiama/common/schemas/chat.js';
 import { SOCKET_EVENTS } from '@wiama/common/socketEvents.js';
 import { runWithUserLocks } from '../../database/runWithUserLocks.js';
 import { ApiError } from '../../http/ApiError.js';
+import { runFeatureHooks } from '../../runFeatureHooks.js';
 import { notifyNewMessage } from '../notifications/service.js';
 import { createSystemReport } from '../reports/createSystemReport.js';
 import { screenText } from '../screening/screenText.js';
+import { insertContactCard } from './guardianMessages.js';
 import {
   deleteReaction,
   findChangedMessages,
@@ -38,7 +40,7 @@ async function requireChatMessage(client, { matchId, messageId }, parameterName)
   return requireRow(message?.matchId === matchId ? message : null, parameterName);
 }
 
-/** Inserts a reply or a flagged message, each of which needs more than one statement. */
+/** Inserts a reply, a flagged message or a contact card, each of which needs several statements. */
 function insertMessageInTransaction(context, values) {
   const { matchId, senderId, replyToId } = values;
   return runWithUserLocks(context.database, [senderId], async transaction => {
@@ -48,6 +50,9 @@ function insertMessageInTransaction(context, values) {
         return null;
       }
       await requireChatMessage(transaction, { matchId, messageId: replyToId }, 'replyToId');
+    }
+    if (values.type === 'guardian_contact') {
+      return insertContactCard(context, transaction, values);
     }
     const message = await insertMessage(transaction, values);
     if (message?.flagged) {
@@ -59,7 +64,7 @@ function insertMessageInTransaction(context, values) {
 
 async function storeMessage(context, values) {
   try {
-    return values.replyToId || values.labels.length > 0
+    return values.replyToId || values.labels.length > 0 || values.type !== 'text'
       ? await insertMessageInTransaction(context, values)
       : await insertMessage(context.database, values);
   } catch (error) {
@@ -82,23 +87,41 @@ async function requireSentMessage(database, messageKey) {
   return requireRow(message, 'matchId');
 }
 
-/** Stores and broadcasts a message. A repeated `clientId` broadcasts the stored message again. */
-export async function sendMessage(context, userId, { matchId, body, clientId, replyToId }) {
-  const { clock, database, realtime } = context;
-  const messageKey = { matchId, senderId: userId, clientId };
-  const newMessage = await storeMessage(context, {
-    ...messageKey,
-    type: 'text',
-    body,
-    replyToId,
-    labels: screenText(body),
-    createdAt: clock.now(),
-  });
-  const { recipient, ...message } = newMessage ?? (await requireSentMessage(database, messageKey));
+/** Sends a result of insertMessage or findSentMessage to both members, and returns what they get. */
+export function broadcastMessage(context, { recipient, hasGuardian, ...message }, { isNew }) {
+  context.realtime.emitToUsers([message.senderId, recipient.id], SOCKET_EVENTS.messageNew, message);
+  if (isNew) {
+    notifyNewMessage(context, { ...message, recipient });
+  }
+  return message;
+}
 
-  realtime.emitToUsers([userId, recipient.id], SOCKET_EVENTS.messageNew, message);
-  if (newMessage) {
-    notifyNewMessage(context, newMessage);
+function runSharedMessageHooks(context, { id: messageId, matchId, senderId }) {
+  return context.database.runTransaction(async transaction => {
+    await lockChat(transaction, { matchId, userId: senderId });
+    await runFeatureHooks(context, transaction, 'onSharedMessageChanged', {
+      messageId,
+      isNew: true,
+    });
+  });
+}
+
+/**
+ * Stores and broadcasts a message. A repeated `clientId` broadcasts the stored message again.
+ * @param {object} input The fields of newMessageSchema.
+ */
+export async function sendMessage(context, userId, { type = 'text', ...input }) {
+  const values = { ...input, type, senderId: userId };
+  const newMessage = await storeMessage(context, {
+    ...values,
+    labels: type === 'text' ? screenText(input.body) : [],
+    createdAt: context.clock.now(),
+  });
+  const storedMessage = newMessage ?? (await requireSentMessage(context.database, values));
+
+  const message = broadcastMessage(context, storedMessage, { isNew: newMessage !== null });
+  if (newMessage?.hasGuardian) {
+    await runSharedMessageHooks(context, message);
   }
   return message;
 }
@@ -135,7 +158,8 @@ export function markMessagesRead({ clock, database, realtime }, userId, { matchI
 }
 
 /** Replaces the reaction of `userId` to the message, or removes it if `emoji` is null. */
-export function setReaction({ database, realtime }, userId, { messageId, emoji }) {
+export function setReaction(context, userId, { messageId, emoji }) {
+  const { database, realtime } = context;
   return database.runTransaction(async transaction => {
     const { matchId } = requireRow(await findMessage(transaction, messageId), 'messageId');
     const chat = await lockChat(transaction, { matchId, userId });
@@ -145,7 +169,11 @@ export function setReaction({ database, realtime }, userId, { messageId, emoji }
     } else {
       await upsertReaction(transaction, { messageId, userId, emoji });
     }
-    await incrementMessageVersion(transaction, messageId);
+    const { hasGuardian } = await incrementMessageVersion(transaction, messageId);
+    if (hasGuardian) {
+      const change = { messageId, isNew: false };
+      await runFeatureHooks(context, transaction, 'onSharedMessageChanged', change);
+    }
 
     const message = await findMessage(transaction, messageId);
     const reaction = { matchId, messageId, userId, emoji, message };

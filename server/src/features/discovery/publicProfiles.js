@@ -31,8 +31,8 @@ function formatProfile({ distanceMeters, sixtiethsByPart, photoIds, isClear, ...
   };
 }
 
-/** The owner's `profile` as other members see it before a match. */
-function formatOwnPreview(profile) {
+/** `profile` as it looks before a match, without what compares it with the viewer. */
+function formatPreview(profile) {
   const photos = profile.photos.map(photo => ({ ...photo, isClear: false }));
   return { ...profile, photos, distanceKm: null, score: null, scoreBreakdown: null };
 }
@@ -47,9 +47,9 @@ export async function getPublicProfiles({ clock, database }, user, userIds) {
 /** Resolves to the profile of `userId`, or throws `not_found` if `user` may not see it. */
 export async function getVisibleProfile(context, user, userId) {
   const accessLevel = await findAccessLevel(context.database, { viewerId: user.id, userId });
-  if (accessLevel === null || user.status === 'onboarding') {
+  if (accessLevel === null || (user.status === 'onboarding' && accessLevel !== 'guardian')) {
     throw new ApiError('not_found', `Profile ${userId} does not exist`);
   }
   const [profile] = await getPublicProfiles(context, user, [userId]);
-  return accessLevel === 'owner' ? formatOwnPreview(profile) : profile;
+  return ['owner', 'guardian'].includes(accessLevel) ? formatPreview(profile) : profile;
 }

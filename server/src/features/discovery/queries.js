@@ -58,7 +58,7 @@ export function findCandidateStatuses(client, { viewerId, userIds }) {
   );
 }
 
-/** Resolves to 'owner', 'match', 'listed' or null. */
+/** Resolves to 'owner', 'match', 'listed', 'guardian' or null. */
 export async function findAccessLevel(client, { viewerId, userId }) {
   const row = await client.queryRow('SELECT get_access_level($1, $2) AS access_level', [
     viewerId,
@@ -90,6 +90,10 @@ export function findProfiles(client, { viewerId, userIds, today }) {
                -- It can be saved while a change of gender awaits review.
                CASE WHEN profile.gender = 'female' THEN profile.head_covering END AS head_covering,
                profile.verification = 'verified' AS is_verified,
+               EXISTS (
+                 SELECT FROM confirmed_guardians
+                 WHERE member_id = profile.user_id AND is_added_to_new_matches
+               ) AS is_guardian_involved,
                compute_age(profile.birth_date, $3) AS age,
                compute_distance_meters(viewer, member) AS distance_meters,
                compute_score(viewer, filters, member) AS score,

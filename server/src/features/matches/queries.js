@@ -3,6 +3,7 @@ const SELECT_MATCHES = `
   SELECT matches.id, matches.created_at, matches.version, matches.last_sequence,
     side.other_user_id, side.is_available, other_profile.first_name, other_profile.gender,
     is_photo_access_granted(matches, side.user_id) AS is_photo_access_granted,
+    CASE WHEN matches.has_guardian THEN get_chat_guardians(matches.id) ELSE '[]' END AS guardians,
     count_unread_messages(side.match_id, side.other_user_id) AS unread_count,
     (
       SELECT coalesce(min(sequence) - 1, matches.last_sequence) FROM unread_messages

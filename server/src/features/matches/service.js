@@ -30,6 +30,7 @@ function formatMatch(row, lastMessages) {
     },
     isAvailable: row.isAvailable,
     isPhotoAccessGranted: row.isPhotoAccessGranted,
+    guardians: row.guardians,
     sharedPriorities: row.sharedPriorities,
     version: row.version,
     unreadCount: row.unreadCount,
@@ -56,7 +57,8 @@ export async function listMatches({ database }, userId, sortKey) {
   return { matches: rows.map(row => formatMatch(row, lastMessages)), nextCursor };
 }
 
-async function findMatch(client, { userId, otherUserId }) {
+/** Returns the readable match with `otherUserId` as `userId` sees it, or null. */
+export async function findMatch(client, { userId, otherUserId }) {
   const row = await findMatchRow(client, { userId, otherUserId });
   return row && formatMatch(row, await findLastMessages(client, [row]));
 }

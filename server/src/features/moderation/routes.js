@@ -18,7 +18,7 @@ import { countQueueItems } from './queueQueries.js';
 import { listReportMessages } from './reportChat.js';
 import { listSuspensions, reinstateSubject } from './suspensions.js';
 
-const LOWEST_PRIORITY = 4;
+const LOWEST_PRIORITY = 5;
 
 const queueSortKeySchema = timeSortKeySchema.shape({
   priority: createIntegerSchema(1, LOWEST_PRIORITY).required(),

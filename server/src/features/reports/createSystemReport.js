@@ -16,6 +16,7 @@ export async function queueFlaggedMessages({ clock }, transaction, sender, messa
     (await findOpenSystemReport(transaction, sender)) ??
     (await insertSystemReport(transaction, {
       ...sender,
+      source: 'system',
       refId: messages[0].id,
       snapshot: await createSnapshot(transaction, sender.targetUserId),
       createdAt: clock.now(),

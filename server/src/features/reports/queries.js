@@ -57,30 +57,31 @@ export async function markReportReopened(client, reportId, snapshot) {
   );
 }
 
+/** A guardian's number never counts in its member's history. */
 export async function insertUpheldReport(client, reportId, upheldAt) {
   await client.executeStatement(
     `INSERT INTO upheld_reports (subject_hash, report_id, upheld_at)
      SELECT users.subject_hash, reports.id, $2
      FROM reports
      JOIN users ON users.id = reports.target_user_id
-     WHERE reports.id = $1
+     WHERE reports.id = $1 AND reports.source <> 'guardian_contact'
      ON CONFLICT DO NOTHING`,
     [reportId, upheldAt],
   );
 }
 
 /** A member's report stays open if it has changed since `revision`. Once upheld, it stays so. */
-export function markReportDecided(client, reportId, revision) {
+export function markReportDecided(client, { reportId, revision, isUpheld }) {
   return client.queryRow(
     `UPDATE reports
      SET decided_revision = $2,
          status = CASE
            WHEN source = 'member' AND revision > $2 THEN 'open'
-           WHEN EXISTS (SELECT FROM upheld_reports WHERE report_id = $1) THEN 'actioned'
+           WHEN $3 OR EXISTS (SELECT FROM upheld_reports WHERE report_id = $1) THEN 'actioned'
            ELSE 'dismissed'
          END
      WHERE id = $1
      RETURNING status, match_id, target_user_id`,
-    [reportId, revision],
+    [reportId, revision, isUpheld],
   );
 }

@@ -11,11 +11,11 @@ export async function settleReport(context, transaction, { reportId, revision, i
   if (isUpheld) {
     await insertUpheldReport(transaction, reportId, context.clock.now());
   }
-  const { status, matchId, targetUserId } = await markReportDecided(
-    transaction,
+  const { status, matchId, targetUserId } = await markReportDecided(transaction, {
     reportId,
     revision,
-  );
+    isUpheld,
+  });
   if (status === 'open') {
     return;
   }

@@ -6,13 +6,15 @@ export function findOpenSystemReport(client, { matchId, targetUserId }) {
   );
 }
 
-export function insertSystemReport(client, { matchId, targetUserId, refId, snapshot, createdAt }) {
+/** Inserts a report that no member made. Its `source` is 'system' or 'guardian_contact'. */
+export function insertSystemReport(client, report) {
+  const { source, matchId, targetUserId, refId, snapshot, createdAt } = report;
   return client.queryRow(
     `INSERT INTO reports
        (source, match_id, target_user_id, context, ref_id, reason, snapshot, created_at)
-     VALUES ('system', $1, $2, 'message', $3, 'other', $4, $5)
+     VALUES ($1, $2, $3, 'message', $4, 'other', $5, $6)
      RETURNING id`,
-    [matchId, targetUserId, refId, snapshot, createdAt],
+    [source, matchId, targetUserId, refId, snapshot, createdAt],
   );
 }
 

@@ -5,6 +5,7 @@ import { runWithUserLocks } from '../../database/runWithUserLocks.js';
 import { ApiError } from '../../http/ApiError.js';
 import { createPage } from '../../http/pagination.js';
 import { findMessage } from '../chat/queries.js';
+import { wasMessageShared } from '../guardian/shareQueries.js';
 import { queueMemberReport, setReportNote } from '../reports/memberReports.js';
 import { findOwnReport } from '../reports/queries.js';
 import { hideMember, runWithPairLocks } from './hideMember.js';
@@ -49,12 +50,7 @@ const CONTENT_GETTERS = {
   message: getMessageContent,
 };
 
-/**
- * Queues a report and permanently hides the two members from each other. Repeating an open report
- * resolves to the first one.
- * @param {object} fields `{targetUserId, context, refId, reason, note}`, valid for reportSchema.
- */
-export function createReport(context, reporterId, fields) {
+function createMemberReport(context, reporterId, fields) {
   const pair = { userId: reporterId, otherUserId: fields.targetUserId };
   return runWithPairLocks(context.database, pair, async transaction => {
     await hideMember(context, transaction, pair, 'report');
@@ -63,6 +59,31 @@ export function createReport(context, reporterId, fields) {
     const content = await CONTENT_GETTERS[getReportedContentType(input)](transaction, input);
     return queueMemberReport(context, transaction, { ...input, ...content });
   });
+}
+
+/** Resolves to null unless `fields.refId` is a message that was shared with `guardianId`. */
+function createGuardianReport(context, guardianId, fields) {
+  const { refId: messageId, targetUserId: senderId } = fields;
+  return runWithUserLocks(context.database, [senderId], async transaction => {
+    if (!(await wasMessageShared(transaction, { guardianId, messageId, senderId }))) {
+      return null;
+    }
+    const message = await findMessage(transaction, messageId);
+    const input = { ...fields, reporterId: guardianId, matchId: message.matchId, message };
+    return queueMemberReport(context, transaction, input);
+  });
+}
+
+/**
+ * Queues a report. It permanently hides the two members from each other, unless a guardian reports
+ * a message of a shared chat. Repeating an open report resolves to the first one.
+ * @param {object} fields `{targetUserId, context, refId, reason, note}`, valid for reportSchema.
+ */
+export async function createReport(context, reporterId, fields) {
+  const guardianReport =
+    getReportedContentType(fields) === 'message' &&
+    (await createGuardianReport(context, reporterId, fields));
+  return guardianReport || createMemberReport(context, reporterId, fields);
 }
 
 async function getOwnReport(client, { reportId, reporterId }) {

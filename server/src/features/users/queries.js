@@ -2,7 +2,7 @@
 export const USER_COLUMNS = `
   users.id, users.role, users.status, users.locale, users.time_zone, users.is_paused,
   users.is_premium, users.premium_until, users.suspension_reason, users.suspension_note,
-  users.requires_female_moderator, users.support_id, users.created_at,
+  users.requires_female_moderator, users.support_id, users.is_guardian, users.created_at,
   json_build_object('matches', users.notifies_matches, 'messages', users.notifies_messages,
     'likes', users.notifies_likes) AS notifications`;
 

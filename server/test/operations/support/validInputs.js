@@ -106,6 +106,24 @@ export function listRouteInputs({ member, partner, matchId, messageId }) {
       { params: { id: matchId }, query: { beforeSequence: 2 } },
       { params: { id: matchId }, query: { afterVersion: 0 } },
     ],
+    'PUT /me/guardian': [
+      { body: { relationship: 'father', phoneNumber: '0639981234', isAddedToNewMatches: true } },
+    ],
+    'DELETE /me/guardian': [{}],
+    'POST /me/guardian/invitation': [{}],
+    'DELETE /me/guardian/invitation': [{}],
+    'POST /me/guardian/confirmation': [{ body: { guardianshipId: matchId } }],
+    'PUT /matches/:id/guardian': [{ params: { id: matchId } }],
+    'DELETE /matches/:id/guardian': [{ params: { id: matchId } }],
+    'POST /guardianships': [
+      { body: { code: 'ABCDE23456', firstName: 'Ahmed', hasAcceptedTerms: true } },
+    ],
+    'DELETE /guardianships/:id': [{ params: { id: matchId } }],
+    'GET /guardian/chats': [{}],
+    'GET /guardian/chats/:matchId/messages': [
+      { params: { matchId }, query: { beforeSequence: 2 } },
+    ],
+    'PUT /guardian/chats/:matchId/read': [{ params: { matchId }, body: { upToSequence: 1 } }],
     'PUT /me/push-token': [{ body: { token: 'token' } }],
     'GET /notifications': [{}],
     'PUT /notifications/:id/seen': [{ params: { id: matchId } }],
@@ -143,7 +161,14 @@ export function listRouteInputs({ member, partner, matchId, messageId }) {
 /** Returns the valid payload of each socket event. */
 export function listEventPayloads({ matchId, messageId }) {
   return {
-    'message:send': { matchId, body: 'Salam', clientId: '1', type: 'text', replyToId: messageId },
+    'message:send': {
+      matchId,
+      body: 'Salam',
+      clientId: '1',
+      type: 'text',
+      replyToId: messageId,
+      lastSeenSequence: 1,
+    },
     'message:read': { matchId, upToId: messageId },
     'reaction:set': { messageId, emoji: '😊' },
     'typing:start': { matchId },

@@ -1,6 +1,6 @@
 export function findReportItem(client, reportId) {
   return client.queryRow(
-    `SELECT id, target_user_id AS user_id, context, ref_id, revision, decided_revision,
+    `SELECT id, target_user_id AS user_id, source, context, ref_id, revision, decided_revision,
             status = 'open' AS is_open
      FROM reports
      WHERE id = $1`,

@@ -1,6 +1,7 @@
 import { getReportedContentType } from '@wiama/common/reports.js';
 import { ApiError } from '../../../http/ApiError.js';
 import { removeMessage } from '../../chat/removeMessage.js';
+import { removeReportedNumber } from '../../guardian/details.js';
 import { applyPhotoDecision, findApprovedPhotos } from '../../photos/queries.js';
 import { settleReport } from '../../reports/settleReport.js';
 import { formatMedia } from '../media.js';
@@ -67,7 +68,10 @@ async function applyDecision(context, transaction, report, input) {
   }
   const isUpheld = input.decision !== 'approve';
   await settleReport(context, transaction, { reportId, revision, isUpheld });
-  const removeContent = CONTENT_REMOVERS[getReportedContentType(report)];
+  const removeContent =
+    report.source === 'guardian_contact'
+      ? removeReportedNumber
+      : CONTENT_REMOVERS[getReportedContentType(report)];
   return isUpheld ? removeContent(context, transaction, { ...report, revision }, input) : null;
 }
 

@@ -1,0 +1,207 @@
+import assert from 'node:assert/strict';
+import { after, describe, it } from 'node:test';
+import { likeMutually } from '../notifications/support.js';
+import { addMessage, getMatches, getMessagePage } from '../support/chat.js';
+import { getAccount } from '../support/clients.js';
+import { createMan, createModerator, createWoman, signInMember } from '../support/factories.js';
+import {
+  connectGuardian,
+  createFamily,
+  createSharedChat,
+  getSharedChats,
+  getSharedTexts,
+  inviteGuardian,
+  recordEvents,
+  requestSharedMessages,
+  shareChat,
+  unshareChat,
+} from '../support/guardian.js';
+import { postDecision } from '../support/moderation.js';
+import { postBlock, reinstateMember, suspendMember, SUSPENSION } from '../support/safety.js';
+import { startTestServer } from '../support/startTestServer.js';
+
+const server = await startTestServer();
+const moderator = await createModerator(server);
+after(() => server.close());
+
+async function getMessageTypes(member, matchId) {
+  return (await getMessagePage(member, matchId)).messages.map(message => message.type);
+}
+
+async function leaveGuardianship({ guardian }) {
+  const [{ id }] = (await getAccount(guardian)).guardianships;
+  await guardian.http.delete(`/guardianships/${id}`);
+}
+
+describe('PUT /matches/:id/guardian', () => {
+  it("tells the other member the relationship, but not the guardian's name", async () => {
+    const { woman, man, matchId } = await createFamily(server);
+    const { takeEvents } = await recordEvents(server, man);
+
+    await shareChat(woman, matchId);
+
+    const events = Object.fromEntries(await takeEvents());
+    assert.deepEqual(events['match:updated'].match.guardians, [
+      { memberId: woman.userId, relationship: 'father', firstSequence: 1 },
+    ]);
+    assert.equal(events['message:new'].type, 'guardian_added');
+    assert.doesNotMatch(JSON.stringify(events), /Ahmed/);
+  });
+
+  it("writes the notice in the other member's language", async () => {
+    const man = await createMan(server, { user: { locale: 'fr' } });
+
+    await createSharedChat(server, { man });
+
+    const [{ lastMessage }] = await getMatches(man);
+    assert.equal(lastMessage.body, 'À partir d’ici, mon père peut lire cette discussion.');
+  });
+
+  it('writes one notice for two simultaneous requests', async () => {
+    const { woman, matchId } = await createFamily(server);
+
+    await Promise.all([shareChat(woman, matchId), shareChat(woman, matchId)]);
+
+    assert.deepEqual(await getMessageTypes(woman, matchId), ['guardian_added']);
+  });
+
+  it('is ordered with simultaneous messages', async () => {
+    const { woman, man, guardian, matchId } = await createFamily(server);
+    const sendMessages = bodies => bodies.map(body => addMessage(server, man, matchId, body));
+
+    await Promise.all([shareChat(woman, matchId), ...sendMessages([...'abcdefghijklmnopqrst'])]);
+
+    const { messages } = await getMessagePage(man, matchId);
+    const noticeIndex = messages.findIndex(({ type }) => type === 'guardian_added');
+    const expectedTexts = messages.slice(noticeIndex + 1).map(({ body }) => body);
+    assert.deepEqual(await getSharedTexts(guardian, matchId), expectedTexts);
+  });
+
+  it('is a 409 when the guardian is the other member', async () => {
+    const man = await createMan(server);
+    const { woman, matchId } = await createFamily(server, { man, guardian: man });
+
+    assert.equal((await shareChat(woman, matchId)).data.error.code, 'guardian_in_match');
+  });
+
+  it("cannot be undone by the other member's DELETE", async () => {
+    const { man, guardian, matchId } = await createSharedChat(server);
+
+    await unshareChat(man, matchId);
+
+    assert.equal((await getSharedChats(guardian)).length, 1);
+  });
+});
+
+describe('isAddedToNewMatches', () => {
+  async function createMemberWithGuardian(guardian) {
+    const woman = await createWoman(server);
+    await connectGuardian(woman, guardian, { isAddedToNewMatches: true });
+    return woman;
+  }
+
+  async function isGuardianInvolved({ userId }) {
+    const viewer = await createMan(server);
+    return (await viewer.http.get(`/profiles/${userId}`)).data.isGuardianInvolved;
+  }
+
+  it('puts the notice and the guardian in match:new', async () => {
+    const woman = await createMemberWithGuardian(await signInMember(server));
+    const man = await createMan(server);
+    const { takeEvents } = await recordEvents(server, man);
+
+    await likeMutually(woman, man);
+
+    const { match } = Object.fromEntries(await takeEvents())['match:new'];
+    assert.deepEqual([match.lastMessage.type, match.guardians.length], ['guardian_added', 1]);
+  });
+
+  it('skips a match with the guardian himself', async () => {
+    const man = await createMan(server);
+
+    await likeMutually(await createMemberWithGuardian(man), man);
+
+    assert.deepEqual((await getMatches(man))[0].guardians, []);
+  });
+
+  it('sets isGuardianInvolved with a confirmed guardian', async () => {
+    const woman = await createMemberWithGuardian(await signInMember(server));
+
+    assert.equal(await isGuardianInvolved(woman), true);
+  });
+
+  it('does not set isGuardianInvolved before the confirmation', async () => {
+    const woman = await createWoman(server);
+
+    await inviteGuardian(woman, { isAddedToNewMatches: true });
+
+    assert.equal(await isGuardianInvolved(woman), false);
+  });
+});
+
+describe("the end of a guardian's access", () => {
+  for (const [cause, endAccess] of [
+    ['a removal from the chat', ({ woman, matchId }) => unshareChat(woman, matchId)],
+    ['DELETE /me/guardian', ({ woman }) => woman.http.delete('/me/guardian')],
+    ['leaving', leaveGuardianship],
+    ['an unmatch', ({ man, matchId }) => man.http.delete(`/matches/${matchId}`)],
+    ['a block', ({ woman, man }) => postBlock(woman, man)],
+    ["the member's suspension", ({ woman }) => suspendMember(server, moderator, woman)],
+    ["the other member's suspension", ({ man }) => suspendMember(server, moderator, man)],
+    ["the member's deletion", ({ woman }) => woman.http.delete('/me')],
+    ["the other member's deletion", ({ man }) => man.http.delete('/me')],
+  ]) {
+    it(`gives the same event and responses after ${cause}`, async () => {
+      const family = await createSharedChat(server);
+      const { man, guardian, matchId } = family;
+      const { takeEvents } = await recordEvents(server, guardian);
+
+      await endAccess(family);
+
+      assert.deepEqual(Object.fromEntries(await takeEvents())['guardian:changed'], { matchId });
+      assert.deepEqual(await getSharedChats(guardian), []);
+      assert.equal((await requestSharedMessages(guardian, matchId)).status, 404);
+      assert.equal((await guardian.http.get(`/profiles/${man.userId}`)).status, 404);
+    });
+  }
+
+  for (const [cause, endAccess] of [
+    ['a removal', ({ woman, matchId }) => unshareChat(woman, matchId)],
+    ['leaving', leaveGuardianship],
+    ['his deletion', ({ guardian }) => guardian.http.delete('/me')],
+    [
+      'his suspension',
+      ({ guardian }) => postDecision(moderator, 'photos', guardian.photoIds[0], SUSPENSION),
+    ],
+  ]) {
+    it(`writes a notice for the members after ${cause}`, async () => {
+      const guardian = await createMan(server, { photos: [{ moderation: 'pending' }] });
+      const family = await createSharedChat(server, { guardian });
+
+      await endAccess(family);
+
+      const [{ guardians, lastMessage }] = await getMatches(family.man);
+      assert.deepEqual([guardians, lastMessage.type], [[], 'guardian_removed']);
+    });
+  }
+
+  it("is reversed with the chat when a member's suspension ends", async () => {
+    const { man, guardian } = await createSharedChat(server);
+    await suspendMember(server, moderator, man);
+
+    await reinstateMember(moderator, man);
+
+    assert.equal((await getSharedChats(guardian)).length, 1);
+  });
+
+  it("lasts if the member removes him during the other member's suspension", async () => {
+    const { woman, man, guardian, matchId } = await createSharedChat(server);
+    await suspendMember(server, moderator, man);
+    await unshareChat(woman, matchId);
+
+    await reinstateMember(moderator, man);
+
+    assert.deepEqual(await getSharedChats(guardian), []);
+    assert.deepEqual(await getMessageTypes(woman, matchId), ['guardian_added', 'guardian_removed']);
+  });
+});
