@@ -35,6 +35,21 @@ export const SALMA_PROMPTS = {
   ],
 };
 
+export const SALMA_ANSWERS = {
+  marriagePlans: {
+    children: 'yes',
+    location: 'stay',
+    household: 'own_home',
+    work: 'either',
+    wedding: 'small',
+  },
+  tradition: 'sunni',
+  headCovering: 'hijab',
+  smoking: 'never',
+  childrenStatus: 'none',
+  heightCm: 166,
+};
+
 /** Creates the member whom most scenes show. Each of `photos` overrides one portrait's columns. */
 export async function createSalma(server, locale, { profile, photos = [{}, {}, {}] } = {}) {
   const portraits = await createPortraitPhotos('salma-gharbi', 'female', photos.length);

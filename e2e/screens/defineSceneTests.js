@@ -3,6 +3,7 @@ import { goOffline, goOnline, waitForText } from '../support/pageActions.js';
 import { authScenes } from './auth.scenes.js';
 import { chatScenes } from './chat.scenes.js';
 import { discoveryScenes } from './discovery.scenes.js';
+import { marriagePlansScenes } from './marriagePlans.scenes.js';
 import { moderationScenes } from './moderation.scenes.js';
 import { notificationsScenes } from './notifications.scenes.js';
 import { onboardingScenes } from './onboarding.scenes.js';
@@ -20,6 +21,7 @@ const SCENE_GROUPS = [
   authScenes,
   chatScenes,
   discoveryScenes,
+  marriagePlansScenes,
   moderationScenes,
   notificationsScenes,
   onboardingScenes,

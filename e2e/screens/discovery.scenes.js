@@ -17,9 +17,10 @@ import {
   hideNotificationBanners,
   pressButton,
   pressControl,
+  scrollToHeading,
   waitForText,
 } from '../support/pageActions.js';
-import { createSalma } from './createSalma.js';
+import { createSalma, SALMA_ANSWERS, SALMA_PROMPTS } from './createSalma.js';
 
 const LONG_TEXT_PROFILE = {
   firstName: 'Fatoumata-Binetou Nour el-Houda',
@@ -37,10 +38,14 @@ async function createPortrayedWoman(server, profile) {
 export const discoveryScenes = {
   async 'Discover, Profile detail and Match'({ server, openApp, locale, t, captureScreen }) {
     const man = await createMan(server, {
+      profile: {
+        marriagePlans: { ...SALMA_ANSWERS.marriagePlans, location: 'abroad', work: 'both_work' },
+      },
       photos: await createPortraitPhotos('yusuf-ziani', 'male'),
     });
     await createQuotaUsage(server, man, { discoveriesUsed: 7 });
-    await createSwipe(server, await createSalma(server, locale), man);
+    const profile = { ...SALMA_ANSWERS, prompts: SALMA_PROMPTS[locale] };
+    await createSwipe(server, await createSalma(server, locale, { profile }), man);
     const superLikeSender = await createWoman(server, {
       profile: LONG_TEXT_PROFILE,
       photos: await createPortraitPhotos('fatoumata', 'female'),
@@ -61,6 +66,9 @@ export const discoveryScenes = {
     await captureScreen(page, 'photo-viewer-blurred');
 
     await pressButton(page, t('common.close'));
+    await scrollToHeading(page, t('profile.sections.marriagePlans'));
+    await captureScreen(page, 'profile-detail-plans');
+
     await page.getByText(t('discovery.blurNotice')).scrollIntoViewIfNeeded();
     await captureScreen(page, 'profile-detail-end');
 
@@ -69,7 +77,8 @@ export const discoveryScenes = {
     await captureScreen(page, 'discover-dragging');
 
     await page.mouse.up();
-    await waitForText(page, t('matches.title'));
+    await page.getByTestId('notification-banner').waitFor();
+    await captureScreen(page, 'match-with-banner', t('matches.shared.practice'));
     await hideNotificationBanners(page);
     await captureScreen(page, 'match');
 

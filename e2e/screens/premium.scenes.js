@@ -12,6 +12,7 @@ import {
   runSimulation,
   waitForText,
 } from '../support/pageActions.js';
+import { SALMA_PROMPTS, SALMA_TEXTS } from './createSalma.js';
 
 const SENDER_PROFILES = [
   { firstName: 'Inès', city: 'Villeurbanne', birthDate: '1999-02-11', practiceLevel: 3 },
@@ -20,6 +21,11 @@ const SENDER_PROFILES = [
   { firstName: 'Khady', birthDate: '2000-05-04', marriageTimeline: '1_to_2y' },
   { firstName: 'Nour', birthDate: '1998-12-20', diet: 'mostly_halal' },
 ];
+
+// The other senders have no quotation.
+function listSenderTexts(locale) {
+  return [...SALMA_PROMPTS[locale].map(prompt => ({ prompts: [prompt] })), {}, SALMA_TEXTS[locale]];
+}
 
 function pressBuyButton(page, t) {
   return pressControl(page.getByRole('button', { name: t('subscription.buy', { price: '' }) }));
@@ -39,8 +45,9 @@ async function createMemberWithUsage(server, usage) {
   return member;
 }
 
-async function createIncomingLikes(server, member) {
-  for (const profile of SENDER_PROFILES) {
+async function createIncomingLikes(server, member, locale) {
+  for (const [index, senderProfile] of SENDER_PROFILES.entries()) {
+    const profile = { ...senderProfile, ...listSenderTexts(locale)[index] };
     const photos = await createPortraitPhotos(profile.firstName, 'female');
     const sender = await createWoman(server, { profile, photos });
     await createSwipe(server, sender, member, profile.firstName === 'Inès' ? 'superlike' : 'like');
@@ -64,7 +71,7 @@ export const premiumScenes = {
 
     await completePurchase(page, t);
     await pressButton(page, t('discovery.filters'));
-    await waitForText(page, t('preferences.softFilters'));
+    await waitForText(page, t('preferences.softFiltersDescription'));
     await pressControl(getFilterRow('practiceLevels'));
     await pressControl(page.getByRole('checkbox').nth(3));
     await pressControl(page.getByRole('checkbox').nth(4));
@@ -76,7 +83,7 @@ export const premiumScenes = {
     await captureScreen(page, 'filters-language-picker');
     await pressButton(page, t('common.done'));
 
-    await page.getByText(t('preferences.softFiltersDescription')).scrollIntoViewIfNeeded();
+    await page.getByText(t('preferences.ageMin')).scrollIntoViewIfNeeded();
     await captureScreen(page, 'filters-premium');
 
     await goOffline(page, t);
@@ -84,16 +91,16 @@ export const premiumScenes = {
   },
 
   async 'Liked you'(scene) {
-    const { server, openApp, t, captureScreen, captureLoadFailures } = scene;
+    const { server, openApp, locale, t, captureScreen, captureLoadFailures } = scene;
     const member = await createMan(server);
     const page = await openApp(member);
-    await failRequests(page, '**/likes');
+    await failRequests(page, '**/likes*');
     await page.reload();
     await openTab(page, t, 'LikedYou');
     await captureLoadFailures(page, 'liked-you');
     await captureScreen(page, 'liked-you-empty', t('likes.empty.title'));
 
-    await createIncomingLikes(server, member);
+    await createIncomingLikes(server, member, locale);
     await pressButton(page, t('likes.empty.action'));
     await openTab(page, t, 'LikedYou');
     await captureScreen(page, 'liked-you-locked', t('likes.unlock'));
@@ -101,7 +108,11 @@ export const premiumScenes = {
     await pressButton(page, t('likes.unlock'));
     await completePurchase(page, t);
     await openTab(page, t, 'LikedYou');
-    await captureScreen(page, 'liked-you-premium', 'Villeurbanne');
+    await pressButton(page, t('likes.sort.label', { order: t('likes.sort.newest') }));
+    await captureScreen(page, 'liked-you-sort', t('likes.sort.description'));
+
+    await pressControl(page.getByRole('radio', { name: t('likes.sort.score') }));
+    await captureScreen(page, 'liked-you-premium', 'Inès');
   },
 
   async 'Paywall outcomes'({ server, openApp, t, captureScreen }) {

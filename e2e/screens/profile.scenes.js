@@ -74,6 +74,8 @@ export const profileScenes = {
 
     await pressButton(page, t('profile.menu.preview'));
     await captureScreen(page, 'profile-preview', SALMA_TEXTS[locale].bio);
+    await pressButton(page, t('discovery.card.openProfile'));
+    await captureScreen(page, 'profile-preview-full', t('discovery.sections.faith'));
     await pressButton(page, t('common.back'));
 
     await pressButton(page, t('profile.menu.edit'));

@@ -54,3 +54,11 @@ export async function runSimulation(page, label) {
 export function hideNotificationBanners(page) {
   return page.addStyleTag({ content: '[data-testid="notification-banner"] { display: none; }' });
 }
+
+/** Scrolls the heading `name` to just below a floating header. */
+export function scrollToHeading(page, name) {
+  return page.getByRole('heading', { name }).evaluate(heading => {
+    heading.style.scrollMarginTop = '124px';
+    heading.scrollIntoView();
+  });
+}

@@ -6,13 +6,18 @@ import { Icon } from './Icon.jsx';
 import { TONES } from './tones.js';
 
 /** A small pill of status text in one of TONES. */
-export function Badge({ label, iconName, tone = 'accent', style }) {
+export function Badge({ label, iconName, tone = 'accent', numberOfLines, style }) {
   const { colors } = useTheme();
   const { backgroundColor, color } = TONES[tone];
   return (
     <View style={[styles.badge, { backgroundColor: colors[backgroundColor] }, style]}>
       {iconName && <Icon name={iconName} size={14} color={color} />}
-      <AppText variant="captionBold" color={color} style={styles.label}>
+      <AppText
+        variant="captionBold"
+        color={color}
+        numberOfLines={numberOfLines}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </View>

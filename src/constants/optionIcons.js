@@ -46,3 +46,8 @@ export const MARRIAGE_PLAN_ICON_NAMES = {
   finances: 'wallet-outline',
   wedding: 'sparkles-outline',
 };
+
+export const EXCLUSION_FILTER_ICON_NAMES = {
+  ...MARRIAGE_PLAN_ICON_NAMES,
+  smoking: 'logo-no-smoking',
+};

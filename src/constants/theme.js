@@ -1,7 +1,8 @@
 // Gradients and card tints are the same in both palettes. Other colours are in theme/palettes.js.
 export const GRADIENTS = {
   brand: ['#DC324E', '#8A2387'],
-  cardShade: ['rgba(27, 16, 32, 0)', 'rgba(27, 16, 32, 0.62)', 'rgba(27, 16, 32, 0.92)'],
+  cardShade: ['rgba(27, 16, 32, 0)', 'rgba(27, 16, 32, 0.88)'],
+  photoShade: ['rgba(27, 16, 32, 0)', 'rgba(27, 16, 32, 0.62)', 'rgba(27, 16, 32, 0.92)'],
   premiumHero: ['#8A2387', '#1B1020'],
   guardian: ['#105C62', '#1B1020'],
   placeholders: [

@@ -63,8 +63,6 @@ const LIGHT_COLORS = {
   pass: '#D9581E',
   superLike: '#7C3AED',
   superLikeTint: '#F4EEFD',
-  premiumTint: '#FFFBF0',
-  premiumBorder: '#FDE68A',
 };
 
 const DARK_COLORS = {
@@ -102,8 +100,6 @@ const DARK_COLORS = {
   pass: '#F0763C',
   superLike: '#A982FA',
   superLikeTint: '#241838',
-  premiumTint: '#2C2320',
-  premiumBorder: '#5A4620',
 };
 
 export const PALETTES = { light: LIGHT_COLORS, dark: DARK_COLORS };

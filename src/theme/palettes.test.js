@@ -9,14 +9,7 @@ const MIN_ICON_CONTRAST = 3;
 
 const WHITE = '#FFFFFF';
 const SURFACES = ['background', 'groupedBackground', 'card', 'fill', 'fillSubtle'];
-const TINTS = [
-  'accentTint',
-  'successTint',
-  'warningTint',
-  'destructiveTint',
-  'superLikeTint',
-  'premiumTint',
-];
+const TINTS = ['accentTint', 'successTint', 'warningTint', 'destructiveTint', 'superLikeTint'];
 const FILLS = ['accentFill', 'accentFillDeep', 'successFill', 'destructiveFill', 'superLikeFill'];
 const ON_DARK_TOKENS = [
   'onDark',

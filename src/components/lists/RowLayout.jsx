@@ -5,8 +5,9 @@ import { AppText } from '../AppText.jsx';
 import { Icon } from '../Icon.jsx';
 import { TONES } from '../tones.js';
 
-/** The icon and texts of a list row. `children` render at its end. */
-export function RowLayout({ iconName, label, labelVariant, description, isDestructive, children }) {
+/** The icon and texts of a list row. `overline` precedes `label`, and `children` end the row. */
+export function RowLayout(props) {
+  const { iconName, overline, label, labelVariant, description, isDestructive, children } = props;
   const { colors } = useTheme();
   const { backgroundColor, color } = isDestructive ? TONES.destructive : TONES.accent;
   return (
@@ -17,6 +18,11 @@ export function RowLayout({ iconName, label, labelVariant, description, isDestru
         </View>
       )}
       <View style={styles.texts}>
+        {overline && (
+          <AppText variant="caption" color="textSecondary">
+            {overline}
+          </AppText>
+        )}
         <AppText variant={labelVariant} color={isDestructive ? 'destructive' : 'text'}>
           {label}
         </AppText>

@@ -4,7 +4,7 @@ import { Touchable } from '../Touchable.jsx';
 import { RowLayout } from './RowLayout.jsx';
 
 /** A row that toggles as a whole. Other props are those of RowLayout. */
-export function SwitchRow({ value, onChange, ...rowProps }) {
+export function SwitchRow({ value, isDisabled, onChange, ...rowProps }) {
   const { colors } = useTheme();
   return (
     <Touchable
@@ -12,6 +12,7 @@ export function SwitchRow({ value, onChange, ...rowProps }) {
       label={rowProps.label}
       accessibilityHint={rowProps.description}
       aria-checked={value}
+      isDisabled={isDisabled}
       onPress={() => onChange(!value)}
     >
       <RowLayout {...rowProps}>

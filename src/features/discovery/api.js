@@ -11,8 +11,10 @@ export const SWIPE_HISTORY_KEY = ['swipeHistory'];
 const SUGGESTED_DISTANCES_KM = [25, 50, 100, 250, MAX_DISTANCE_KM];
 const MAX_SUGGESTION_COUNT = 3;
 
-function selectSearchCriteria({ preferences, profile: { lat, lng, seekingGender } }) {
-  return { preferences, lat, lng, seekingGender };
+function selectSearchCriteria({ preferences, profile }) {
+  const { lat, lng, seekingGender, marriagePlans } = profile;
+  const exclusionAnswers = preferences.exclusionFilters.map(question => marriagePlans[question]);
+  return { preferences, lat, lng, seekingGender, exclusionAnswers };
 }
 
 /** The query of GET /discovery. It never goes stale, so no refetch reorders the cards. */

@@ -1,17 +1,19 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createErrorBody } from '../../../test/createFakeApi.js';
+import { createAccount } from '../../../test/fixtures/account.js';
 import {
   createDiscoveryPage,
   createProfile,
   scriptSwipeResponse,
 } from '../../../test/fixtures/discovery.js';
+import { OPTIONAL_ANSWERS } from '../../../test/fixtures/profile.js';
 import { pressControl, renderApp } from '../../../test/renderApp.jsx';
 
 function createPhotos(isClear) {
   return ['first', 'second'].map(id => ({ id, url: `/photos/${id}`, isClear }));
 }
 
-const SALMA = createProfile({ photos: createPhotos(false) });
+const SALMA = createProfile({ ...OPTIONAL_ANSWERS, photos: createPhotos(false) });
 const MATCHED_SALMA = createProfile({
   photos: createPhotos(true),
   viewerAction: 'like',
@@ -68,7 +70,16 @@ describe('Profile detail', () => {
       'Doctorate',
       'French, Arabic',
       'Morocco',
-      'Never married',
+      'Never married, No children',
+      'Jumu’ah, then a long lunch.',
+      'Go for a walk, and listen first.',
+      'Stay in my region',
+      'Sunni',
+      'Raised Muslim',
+      'Hijab',
+      'Non-smoker',
+      '168 cm',
+      'None set',
     ].filter(text => screen.queryByText(text) === null);
     expect(missingTexts).toEqual([]);
   });
@@ -76,7 +87,24 @@ describe('Profile detail', () => {
   it("agrees with the member's gender in French", async () => {
     await openProfileDetail({ locale: 'fr' });
 
-    expect(await screen.findByText('Jamais mariée')).toBeOnTheScreen();
+    expect(await screen.findByText('Non-fumeuse')).toBeOnTheScreen();
+  });
+
+  it("shows the viewer's own answer to a plan to discuss", async () => {
+    const account = createAccount({ profile: { marriagePlans: { location: 'abroad' } } });
+
+    await openProfileDetail({ account });
+
+    expect(await screen.findByText('You: Move abroad')).toBeOnTheScreen();
+    expect(screen.getByText('To discuss')).toBeOnTheScreen();
+  });
+
+  it('leads a viewer without plans to their editor', async () => {
+    await openProfileDetail();
+
+    await pressControl(/^Add your marriage plans/);
+
+    expect(await screen.findByText('Would you like children?')).toBeOnTheScreen();
   });
 
   it('sends a swipe and returns to Discover', async () => {
@@ -154,6 +182,14 @@ describe('the Match screen', () => {
         `${app.url}/photos/first`,
       ]);
     });
+  });
+
+  it('names what the two members share', async () => {
+    await openMatchScreen();
+
+    expect(await screen.findByLabelText(/^What you share/)).toHaveAccessibleName(
+      'What you share: Marriage within a year, Same practice, Family, Same prayer habits',
+    );
   });
 
   it('returns to Discover on Keep swiping', async () => {

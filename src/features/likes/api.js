@@ -16,18 +16,18 @@ function mergePages(pages, { isPremium, swipedUserIds }) {
   };
 }
 
-/** The paged query of GET /likes, as `{likeCount, profiles}`. A swipe changes both at once. */
-export function useLikesQuery() {
+/** The paged query of GET /likes in the order `sort`, as `{likeCount, profiles}`. A swipe changes both. */
+export function useLikesQuery(sort) {
   const queryClient = useQueryClient();
   const isPremium = useAccount(account => account.user.isPremium);
   const swipedUserIds = useSwipeState(state => state.swipedUserIds);
-  const queryKey = [...QUERY_KEYS.likes, { isPremium }];
+  const queryKey = [...QUERY_KEYS.likes, { isPremium, sort }];
 
   useMemberRemovalListener(() => queryClient.invalidateQueries({ queryKey }));
 
   return usePagedList({
     queryKey,
-    path: '/likes',
+    path: `/likes?sort=${sort}`,
     select: ({ pages }) => mergePages(pages, { isPremium, swipedUserIds }),
     // The profiles leave the cache as soon as Premium lapses.
     gcTime: 0,
@@ -35,5 +35,5 @@ export function useLikesQuery() {
 }
 
 export function useLikeCount() {
-  return useLikesQuery().data?.likeCount ?? 0;
+  return useLikesQuery('newest').data?.likeCount ?? 0;
 }

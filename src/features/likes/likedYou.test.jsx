@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createErrorBody } from '../../../test/createFakeApi.js';
 import { createProfile, createSwipeResponse } from '../../../test/fixtures/discovery.js';
 import { createLikesPage } from '../../../test/fixtures/likes.js';
+import { OPTIONAL_ANSWERS } from '../../../test/fixtures/profile.js';
 import { createPremiumAccount } from '../../../test/fixtures/subscription.js';
 import { pressControl, renderApp } from '../../../test/renderApp.jsx';
 
@@ -21,8 +22,8 @@ async function openPremiumGrid(responses) {
   return app;
 }
 
-function waitForTileRemoval(nameAndAge) {
-  return waitFor(() => expect(screen.queryAllByText(nameAndAge).length).toBe(0));
+function waitForTileRemoval(firstName) {
+  return waitFor(() => expect(screen.queryAllByText(firstName).length).toBe(0));
 }
 
 describe('Liked you for a free member', () => {
@@ -48,9 +49,28 @@ describe('Liked you for a Premium member', () => {
   it('opens a profile from its tile', async () => {
     await openPremiumGrid();
 
-    await pressControl('Salma, 27, Lyon, 90% compatible, sent you a Super Like');
+    await pressControl('Salma, 27, Pharmacist, Lyon, 90% compatible, sent you a Super Like');
 
-    expect(await screen.findByText(SALMA.bio)).toBeOnTheScreen();
+    expect(await screen.findByText('Why you’re compatible')).toBeOnTheScreen();
+  });
+
+  it('quotes the first prompt on a tile', async () => {
+    await openPremiumGrid({ 'GET /likes': createLikesPage([createProfile(OPTIONAL_ANSWERS)]) });
+
+    expect(await screen.findByText('Jumu’ah, then a long lunch.')).toBeOnTheScreen();
+  });
+
+  it("shows the server's order for Best match", async () => {
+    await openPremiumGrid({
+      'GET /likes': ({ query }) =>
+        createLikesPage(query.sort === 'score' ? [AWA, SALMA] : [SALMA, AWA]),
+    });
+    await pressControl('Sort by: Newest');
+
+    await pressControl('Best match', 'radio');
+
+    const [firstName] = await screen.findAllByText(/^(Awa|Salma)$/);
+    expect(firstName).toHaveTextContent('Awa');
   });
 
   it('opens the Match screen after a like', async () => {
@@ -98,7 +118,7 @@ describe('Liked you for a Premium member', () => {
 
     await pressControl('Pass on Awa');
 
-    await waitForTileRemoval('Awa, 27');
+    await waitForTileRemoval('Awa');
     await waitFor(() =>
       expect(app.api.getRequests('POST /swipes')[0].body).toEqual({
         toUser: 'awa',
@@ -134,19 +154,19 @@ describe('Liked you for a Premium member', () => {
 
     await pressControl(/^Liked you/, 'tab');
 
-    expect(await screen.findByText('Awa, 27')).toBeOnTheScreen();
+    expect(await screen.findByText('Awa')).toBeOnTheScreen();
   });
 
   it('removes a blocked member even if the reload fails', async () => {
     const app = await openPremiumGrid();
-    await screen.findByText('Awa, 27');
+    await screen.findByText('Awa');
     await app.waitForSocket();
     app.api.setResponse('GET /likes', createErrorBody('internal_error'));
 
     app.sockets.emitEvent('member:hidden', { userId: 'awa' });
 
-    await waitForTileRemoval('Awa, 27');
-    expect(screen.getByText('Salma, 27')).toBeOnTheScreen();
+    await waitForTileRemoval('Awa');
+    expect(screen.getByText('Salma')).toBeOnTheScreen();
   });
 
   it('loads the next page at the end of the grid', async () => {
@@ -157,6 +177,6 @@ describe('Liked you for a Premium member', () => {
 
     fireEvent(await screen.findByTestId('like-grid'), 'endReached');
 
-    expect(await screen.findByText('Awa, 27')).toBeOnTheScreen();
+    expect(await screen.findByText('Awa')).toBeOnTheScreen();
   });
 });

@@ -4,6 +4,7 @@ import { createAccount } from '../../../test/fixtures/account.js';
 import { createDiscoveryPage, createProfile } from '../../../test/fixtures/discovery.js';
 import { createPremiumAccount } from '../../../test/fixtures/subscription.js';
 import { pressControl, renderApp } from '../../../test/renderApp.jsx';
+import { emitAccountChange } from '../../../test/renderMyProfile.js';
 
 const SAVE_ROUTE = 'PATCH /me/preferences';
 
@@ -84,6 +85,42 @@ describe('Filters for a free member', () => {
 
     expect(await screen.findByRole('button', { name: 'Origins, Any' })).toBeOnTheScreen();
     expect(screen.getByLabelText('Distance')).toHaveAccessibilityValue({ text: '75 km' });
+  });
+});
+
+describe('deal-breakers in Filters', () => {
+  async function openExclusionFilters(exclusionFilters) {
+    const marriagePlans = { children: 'yes', location: 'stay', work: 'either', wedding: 'small' };
+    const app = await openFilters(
+      createAccount({ profile: { marriagePlans }, preferences: { exclusionFilters } }),
+    );
+    await pressControl(/^Deal-breakers/);
+    return app;
+  }
+
+  it('are saved without one that the answer makes ineffective', async () => {
+    const app = await openExclusionFilters(['children', 'work', 'wedding']);
+
+    await pressControl('Smoking', 'switch');
+    await pressControl('Done');
+
+    await screen.findByRole('button', { name: 'Deal-breakers, Children, Wedding, Smoking' });
+    expect((await applyFilters(app)).exclusionFilters).toEqual(['children', 'wedding', 'smoking']);
+  });
+
+  it('are limited to three', async () => {
+    await openExclusionFilters(['children', 'location', 'smoking']);
+
+    expect(await screen.findByRole('switch', { name: 'Wedding' })).toBeDisabled();
+  });
+
+  it('follow a change that is saved while the sheet is open', async () => {
+    const app = await openFilters();
+
+    await emitAccountChange(app, createAccount({ preferences: { exclusionFilters: ['smoking'] } }));
+
+    await screen.findByRole('button', { name: 'Deal-breakers, Smoking' });
+    expect((await applyFilters(app)).exclusionFilters).toEqual(['smoking']);
   });
 });
 

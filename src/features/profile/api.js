@@ -6,10 +6,15 @@ import { useAccountMutation } from '../account/api.js';
 // Candidates, scores and distances all depend on the member's own profile.
 const DEPENDENT_QUERY_KEYS = [QUERY_KEYS.discovery, QUERY_KEYS.likes, QUERY_KEYS.profiles];
 
-/** The mutation of PATCH /me/profile. */
+async function saveProfile(httpClient, { exclusionFilters, ...changes }) {
+  const response = await httpClient.patch('/me/profile', changes);
+  return exclusionFilters ? httpClient.patch('/me/preferences', { exclusionFilters }) : response;
+}
+
+/** The mutation of PATCH /me/profile. It also saves `exclusionFilters`, which depend on the plans. */
 export function useUpdateProfile() {
   const queryClient = useQueryClient();
-  return useAccountMutation((httpClient, changes) => httpClient.patch('/me/profile', changes), {
+  return useAccountMutation(saveProfile, {
     onSuccess() {
       DEPENDENT_QUERY_KEYS.forEach(queryKey => queryClient.invalidateQueries({ queryKey }));
     },

@@ -4,7 +4,7 @@ import { createAccount } from '../../../test/fixtures/account.js';
 import { MATCHED_USER_ID } from '../../../test/fixtures/chat.js';
 import { createProfile } from '../../../test/fixtures/discovery.js';
 import { OPTIONAL_ANSWERS } from '../../../test/fixtures/profile.js';
-import { enterText } from '../../../test/formActions.js';
+import { enterText, waitForRequestBody } from '../../../test/formActions.js';
 import { pressControl } from '../../../test/renderApp.jsx';
 import { renderChat } from '../../../test/renderChat.js';
 import {
@@ -145,6 +145,28 @@ describe('the marriage plans editor', () => {
     await pressControl('Yes', 'radio');
 
     expect(await saveSection(app)).toEqual({ marriagePlans: {} });
+  });
+
+  it('sends a deal-breaker again on Retry', async () => {
+    const app = await openEditor();
+    app.api.setResponse('PATCH /me/preferences', createErrorBody('internal_error'));
+    await pressControl('Deal-breaker', 'switch');
+    await pressControl('Save');
+
+    await pressControl('Retry');
+
+    const body = await waitForRequestBody(app, 'PATCH /me/preferences', 1);
+    expect(body).toEqual({ exclusionFilters: ['children'] });
+  });
+
+  it('clears a deal-breaker with its answer', async () => {
+    await openEditor();
+    await pressControl('Deal-breaker', 'switch');
+
+    await pressControl('Yes', 'radio');
+    await pressControl('No', 'radio');
+
+    expect(await screen.findByRole('switch', { name: 'Deal-breaker' })).not.toBeChecked();
   });
 });
 

@@ -9,7 +9,7 @@ import { FACT_FIELDS } from '@wiama/common/enums.js';
 
 /**
  * The groups of fields, in the order of Edit profile. `hasCards` selects the grouped background,
- * and `countAnswers(values)` gives the header's counter.
+ * `countAnswers(values)` gives the header's counter, and the editor also edits `preferenceNames`.
  */
 export const PROFILE_SECTIONS = {
   identity: {
@@ -24,6 +24,7 @@ export const PROFILE_SECTIONS = {
   marriagePlans: {
     Fields: MarriagePlanFields,
     fieldNames: ['marriagePlans'],
+    preferenceNames: ['exclusionFilters'],
     hasCards: true,
     countAnswers: countMarriagePlans,
   },

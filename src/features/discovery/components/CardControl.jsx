@@ -1,13 +1,18 @@
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { RADII } from '../../../constants/theme.js';
 import { useTheme } from '../../../theme/useTheme.js';
+import { useAccount } from '../../account/api.js';
+import { summarizePlans } from '../../publicProfile/compatibility.js';
+import { ProfileCard } from '../../publicProfile/components/ProfileCard.jsx';
 import { useProfileOpener } from '../../publicProfile/hooks/useProfileOpener.js';
-import { ProfileCard } from './ProfileCard.jsx';
+import { findQuotation } from '../../publicProfile/quotation.js';
 import { SWIPE_ACTIONS } from '@wiama/common/enums.js';
 
-function describeProfile(t, profile) {
+function describeProfile(t, profile, viewerPlans) {
+  const quotation = findQuotation(profile);
+  const summary = summarizePlans(t, viewerPlans, profile.marriagePlans);
   return [
     t('common.nameAndAge', { name: profile.firstName, age: profile.age }),
     profile.hasSuperLikedViewer && t('discovery.sentSuperLike'),
@@ -15,6 +20,9 @@ function describeProfile(t, profile) {
     profile.profession,
     profile.city,
     t('discovery.distance', { distance: profile.distanceKm }),
+    quotation?.promptId && t(`profile.fields.prompts.${quotation.promptId}`),
+    quotation?.answer,
+    summary && t('discovery.card.plans', { summary }),
   ]
     .filter(Boolean)
     .join(', ');
@@ -25,6 +33,7 @@ export function CardControl({ profile, isDisabled, onAction }) {
   const { t } = useTranslation();
   const { styles } = useTheme(createStyles);
   const openProfile = useProfileOpener();
+  const viewerPlans = useAccount(account => account.profile.marriagePlans);
   // Every drag starts with a press, which the pressed state of Touchable would turn into a render.
   const isPressed = useSharedValue(false);
   const highlightStyle = useAnimatedStyle(() => ({
@@ -34,7 +43,7 @@ export function CardControl({ profile, isDisabled, onAction }) {
   return (
     <Pressable
       role="button"
-      aria-label={describeProfile(t, profile)}
+      aria-label={describeProfile(t, profile, viewerPlans)}
       accessibilityHint={t('discovery.openProfileHint')}
       accessibilityActions={SWIPE_ACTIONS.map(name => ({
         name,
@@ -45,16 +54,18 @@ export function CardControl({ profile, isDisabled, onAction }) {
       onPress={() => openProfile(profile)}
       onPressIn={() => isPressed.set(true)}
       onPressOut={() => isPressed.set(false)}
-      style={styles.control}
+      style={styles.fill}
     >
-      <ProfileCard profile={profile} />
+      <View aria-hidden style={styles.fill}>
+        <ProfileCard profile={profile} />
+      </View>
       <Animated.View style={[styles.highlight, highlightStyle]} />
     </Pressable>
   );
 }
 
 const createStyles = colors => ({
-  control: { flex: 1 },
+  fill: { flex: 1 },
   highlight: {
     ...StyleSheet.absoluteFill,
     borderRadius: RADII.card,

@@ -17,7 +17,7 @@ export function DiscoverHeader({ canSwipe, onOpenFilters }) {
   const navigation = useNavigation();
   const { profile, preferences } = useAccount();
   const { discoveriesRemaining } = useQuota();
-  const filterCount = countActiveFilters(preferences);
+  const filterCount = countActiveFilters({ preferences, profile });
   const hasFilters = filterCount > 0;
   const hasCounter = canSwipe && discoveriesRemaining !== null;
 

@@ -9,7 +9,7 @@ import { IconButton } from '../../../components/IconButton.jsx';
 import { RADII, SIZES, SPACING } from '../../../constants/theme.js';
 import { useIsOnline } from '../../../services/deviceStatus.js';
 import { useTheme } from '../../../theme/useTheme.js';
-import { getPhotoHeight } from '../../publicProfile/components/ProfilePhotos.jsx';
+import { getHeroHeight } from '../../publicProfile/components/ProfileHero.jsx';
 
 const HEADER_HEIGHT = SIZES.headerButton + 2 * SPACING.s;
 const FADE_DISTANCE = 48;
@@ -25,7 +25,7 @@ export function ProfileDetailHeader({ profile, scrollOffset, onReport, onBlock }
   // The offline banner already takes the top inset.
   const topInset = useIsOnline() ? insets.top : 0;
   const opaqueOffset = profile
-    ? getPhotoHeight(profile) - RADII.sheet - topInset - HEADER_HEIGHT
+    ? getHeroHeight(profile) - RADII.card - topInset - HEADER_HEIGHT
     : Infinity;
   const fadeStyle = useAnimatedStyle(() => ({
     opacity: clamp(1 - (opaqueOffset - scrollOffset.get()) / FADE_DISTANCE, 0, 1),

@@ -10,7 +10,7 @@ import { useTheme } from '../../../theme/useTheme.js';
 import { useQuota } from '../store/swipeStore.js';
 import { SWIPE_ICONS } from '../swipeIcons.js';
 
-export const LIKE_BUTTON_SIZE = 80;
+const LIKE_BUTTON_SIZE = 80;
 const SIDE_BUTTON_SIZE = 62;
 
 function SwipeButton({ action, isDisabled, onSwipe }) {
@@ -79,7 +79,6 @@ const createStyles = colors => ({
   },
   likeButton: { ...SHADOWS.accent, width: LIKE_BUTTON_SIZE, backgroundColor: colors.accentFill },
   sideButton: { ...SHADOWS.control, width: SIDE_BUTTON_SIZE, backgroundColor: colors.card },
-  // A translucent button would show the photo behind it.
   disabled: { ...SHADOWS.control, opacity: 1, backgroundColor: colors.fill },
   count: { position: 'absolute', top: -2, end: -2, backgroundColor: colors.superLikeFill },
   gradient: { borderRadius: RADII.pill },

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,7 +7,7 @@ import { Button } from '../../../components/Button.jsx';
 import { DoubleTapGuard } from '../../../components/DoubleTapGuard.jsx';
 import { Notice } from '../../../components/Notice.jsx';
 import { Screen } from '../../../components/Screen.jsx';
-import { RADII, SPACING } from '../../../constants/theme.js';
+import { SPACING } from '../../../constants/theme.js';
 import { useTheme } from '../../../theme/useTheme.js';
 import { useProfile } from '../../publicProfile/api.js';
 import { ProfileQueryContent } from '../../publicProfile/components/ProfileQueryContent.jsx';
@@ -18,20 +19,44 @@ import { useMemberScreenCloser } from '../../publicProfile/hooks/useMemberScreen
 import { BlockSheet } from '../../safety/components/BlockSheet.jsx';
 import { ReportSheet } from '../../safety/components/ReportSheet.jsx';
 import { ProfileDetailHeader } from '../components/ProfileDetailHeader.jsx';
-import { LIKE_BUTTON_SIZE, SwipeButtons } from '../components/SwipeButtons.jsx';
+import { SwipeButtons } from '../components/SwipeButtons.jsx';
 import { WithdrawLikeSheet } from '../components/WithdrawLikeSheet.jsx';
 import { useProfileRemover } from '../hooks/useProfileRemover.js';
 import { useSwipe } from '../hooks/useSwipe.js';
 import { SWIPE_ICONS } from '../swipeIcons.js';
 
-export function ProfileDetailScreen({ navigation, route }) {
+function ProfileActions({ profile: { firstName, viewerAction, matchId }, onSwipe, onWithdraw }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (matchId !== null) {
+    return (
+      <Button
+        label={t('matches.sendMessage')}
+        iconName="chatbubble-ellipses"
+        onPress={() => navigation.navigate('Chat', { matchId }, { pop: true })}
+      />
+    );
+  }
+  if (['like', 'superlike'].includes(viewerAction)) {
+    return (
+      <Notice
+        tone="accent"
+        iconName={SWIPE_ICONS[viewerAction].name}
+        message={t(`discovery.swiped.${viewerAction}`, { name: firstName })}
+        action={{ label: t('discovery.withdrawal.action'), onPress: onWithdraw }}
+      />
+    );
+  }
+  return <SwipeButtons onSwipe={onSwipe} />;
+}
+
+export function ProfileDetailScreen({ route }) {
   const { styles } = useTheme(createStyles);
   const { userId } = route.params;
   const { t } = useTranslation();
   const removeProfile = useProfileRemover();
   const query = useProfile(userId);
   const profile = query.data;
-  const isLiked = ['like', 'superlike'].includes(profile?.viewerAction);
   const { swipeProfile } = useSwipe();
   // A copy, because `profile` is dropped if the match ends during the report.
   const [reportedMember, setReportedMember] = useState(null);
@@ -62,43 +87,23 @@ export function ProfileDetailScreen({ navigation, route }) {
         onBlock={() => setOpenSheetName('block')}
       />
       <ProfileQueryContent query={query} skeleton={<PublicProfileSkeleton />}>
-        {({ firstName, viewerAction, matchId }) => (
-          <PublicProfile
-            profile={profile}
-            actions={
-              !isLiked &&
-              matchId === null && (
-                <SwipeButtons onSwipe={swipeAndClose} style={styles.swipeButtons} />
-              )
-            }
-            onScroll={handleScroll}
-          >
-            {isLiked && matchId === null && (
-              <Notice
-                tone="accent"
-                iconName={SWIPE_ICONS[viewerAction].name}
-                message={t(`discovery.swiped.${viewerAction}`, { name: firstName })}
-                action={{
-                  label: t('discovery.withdrawal.action'),
-                  onPress: () => setOpenSheetName('withdrawal'),
-                }}
+        {({ matchId }) => (
+          <>
+            <PublicProfile profile={profile} onScroll={handleScroll}>
+              {matchId === null && (
+                <Notice tone="neutral" iconName="eye-off" message={t('discovery.blurNotice')} />
+              )}
+            </PublicProfile>
+            <View style={styles.footer}>
+              <ProfileActions
+                profile={profile}
+                onSwipe={swipeAndClose}
+                onWithdraw={() => setOpenSheetName('withdrawal')}
               />
-            )}
-            {matchId === null && (
-              <Notice tone="neutral" iconName="eye-off" message={t('discovery.blurNotice')} />
-            )}
-          </PublicProfile>
+            </View>
+          </>
         )}
       </ProfileQueryContent>
-      {profile?.matchId && (
-        <View style={styles.footer}>
-          <Button
-            label={t('matches.sendMessage')}
-            iconName="chatbubble-ellipses"
-            onPress={() => navigation.navigate('Chat', { matchId: profile.matchId }, { pop: true })}
-          />
-        </View>
-      )}
       {reportedMember && (
         <ReportSheet
           member={reportedMember}
@@ -116,10 +121,9 @@ export function ProfileDetailScreen({ navigation, route }) {
 }
 
 const createStyles = colors => ({
-  swipeButtons: { marginTop: -RADII.sheet - LIKE_BUTTON_SIZE / 2, marginBottom: SPACING.m },
   footer: {
     paddingHorizontal: SPACING.l,
-    paddingVertical: SPACING.sm,
+    paddingVertical: SPACING.s + 2,
     borderTopWidth: 1,
     borderColor: colors.border,
   },

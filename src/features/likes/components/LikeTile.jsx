@@ -1,15 +1,18 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { AppText } from '../../../components/AppText.jsx';
+import { useWindowDimensions, View } from 'react-native';
+import { AppText, getLineHeight } from '../../../components/AppText.jsx';
 import { Badge } from '../../../components/Badge.jsx';
 import { DoubleTapGuard } from '../../../components/DoubleTapGuard.jsx';
-import { Gradient } from '../../../components/Gradient.jsx';
 import { Icon } from '../../../components/Icon.jsx';
 import { MemberPhoto } from '../../../components/MemberPhoto.jsx';
+import { MemberText } from '../../../components/MemberText.jsx';
 import { Touchable } from '../../../components/Touchable.jsx';
-import { GRADIENTS, RADII, SIZES, SPACING } from '../../../constants/theme.js';
+import { RADII, SIZES, SPACING } from '../../../constants/theme.js';
 import { useTheme } from '../../../theme/useTheme.js';
+import { NameAndAge } from '../../publicProfile/components/NameAndAge.jsx';
+import { TintedCaption } from '../../publicProfile/components/TintedCaption.jsx';
+import { findQuotation } from '../../publicProfile/quotation.js';
 import { tileStyles } from './tileStyles.js';
 
 const ACTIONS = [
@@ -17,37 +20,48 @@ const ACTIONS = [
   { action: 'like', iconName: 'heart', color: 'onFill', backgroundColor: 'accentFill' },
 ];
 
+// The space for the quotation, which holds three lines at the default text size.
+const QUOTATION_HEIGHT = 68;
+
 function ProfileSummary({ profile, onPress }) {
   const { t } = useTranslation();
   const { styles } = useTheme(createStyles);
-  const { firstName, age, city, score, photos, hasSuperLikedViewer } = profile;
-  const nameAndAge = t('common.nameAndAge', { name: firstName, age });
+  const { fontScale } = useWindowDimensions();
+  const { userId, firstName, age, profession, city, score, photos, hasSuperLikedViewer } = profile;
+  const priorities = profile.priorities.map(priority => t(`options.priorities.${priority}`));
+  const quotation = findQuotation(profile)?.answer ?? priorities.join('\u00A0· ');
   const label = t('likes.profileLabel', {
     context: hasSuperLikedViewer ? 'superLike' : undefined,
-    nameAndAge,
+    nameAndAge: t('common.nameAndAge', { name: firstName, age }),
+    profession,
     city,
     score,
   });
 
   return (
-    <Touchable label={label} onPress={onPress}>
+    <Touchable label={label} accessibilityHint={quotation} onPress={onPress}>
       <MemberPhoto photo={photos[0]} style={[tileStyles.tile, styles.photo]}>
+        <TintedCaption userId={userId} fadeRatio={1} style={styles.caption}>
+          <MemberText
+            variant="secondaryBold"
+            color="onDark"
+            numberOfLines={Math.floor(QUOTATION_HEIGHT / getLineHeight('secondaryBold', fontScale))}
+            style={styles.quotation}
+          >
+            {quotation}
+          </MemberText>
+          <NameAndAge profile={profile} variant="bodyBold" />
+          <AppText variant="caption" color="onDarkSecondary" numberOfLines={1}>
+            {t('discovery.history.details', { profession, city })}
+          </AppText>
+        </TintedCaption>
         <View style={styles.badges}>
-          <Badge tone="darkOverlay" label={t('discovery.percentage', { score })} />
+          <Badge tone="light" label={t('discovery.percentage', { score })} />
           {hasSuperLikedViewer && (
             <View style={styles.star}>
               <Icon name="star" size={16} color="onFill" />
             </View>
           )}
-        </View>
-        <View style={styles.caption}>
-          <Gradient colors={GRADIENTS.cardShade} isVertical />
-          <AppText variant="bodyBold" color="onDark" numberOfLines={1} ellipsizeMode="middle">
-            {nameAndAge}
-          </AppText>
-          <AppText variant="secondary" color="onDarkSecondary" numberOfLines={1}>
-            {city}
-          </AppText>
         </View>
       </MemberPhoto>
     </Touchable>
@@ -81,19 +95,27 @@ export function LikeTile({ profile, isSwipeDisabled, onOpen, onSwipe }) {
 }
 
 const createStyles = colors => ({
-  photo: { justifyContent: 'space-between' },
+  photo: { justifyContent: 'flex-end' },
   badges: {
+    position: 'absolute',
+    top: 0,
+    start: 0,
+    end: 0,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
     padding: SPACING.s + 2,
   },
   star: {
-    padding: SPACING.xs + 2,
+    width: 28,
+    height: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
     borderRadius: RADII.pill,
     backgroundColor: colors.superLikeFill,
   },
-  caption: { padding: SPACING.sm, paddingEnd: SPACING.xs, paddingTop: SPACING.xxl },
+  caption: { padding: SPACING.sm, paddingEnd: SPACING.s, paddingTop: SPACING.xs },
+  quotation: { marginBottom: SPACING.xs + 2 },
   actions: { flexDirection: 'row', gap: SPACING.s, marginTop: SPACING.s, marginBottom: SPACING.s },
   action: {
     flex: 1,

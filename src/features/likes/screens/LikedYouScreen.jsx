@@ -1,16 +1,19 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/EmptyState.jsx';
 import { QueryContent } from '../../../components/QueryContent.jsx';
 import { Screen } from '../../../components/Screen.jsx';
 import { ScreenHeader } from '../../../components/ScreenHeader.jsx';
+import { QUERY_KEYS } from '../../../services/queryKeys.js';
 import { useAccount } from '../../account/api.js';
 import { VisibilityNotice } from '../../profile/components/VisibilityNotice.jsx';
-import { useLikesQuery } from '../api.js';
+import { useLikeCount, useLikesQuery } from '../api.js';
 import { LikeGrid } from '../components/LikeGrid.jsx';
 import { LikesSkeleton } from '../components/LikesSkeleton.jsx';
 import { LockedLikes } from '../components/LockedLikes.jsx';
+import { SortButton } from '../components/SortButton.jsx';
 import { MAX_LIKE_COUNT } from '@wiama/common/limits.js';
 
 function formatLikeCount(t, likeCount) {
@@ -22,15 +25,18 @@ function formatLikeCount(t, likeCount) {
 export function LikedYouScreen({ navigation }) {
   const { t } = useTranslation();
   const isPremium = useAccount(account => account.user.isPremium);
-  const query = useLikesQuery();
-  const { refetch: reloadLikes } = query;
-  const likeCount = query.data?.likeCount ?? 0;
+  const queryClient = useQueryClient();
+  const [sort, setSort] = useState('newest');
+  const query = useLikesQuery(sort);
+  // The tab's count keeps the header in place while another order loads.
+  const tabLikeCount = useLikeCount();
+  const likeCount = query.data?.likeCount ?? tabLikeCount;
 
   // No socket event reports that a sender has paused or returned, so each visit reloads the likes.
   useFocusEffect(
     useCallback(() => {
-      reloadLikes();
-    }, [reloadLikes]),
+      queryClient.invalidateQueries({ queryKey: QUERY_KEYS.likes });
+    }, [queryClient]),
   );
 
   function renderLikes() {
@@ -49,7 +55,11 @@ export function LikedYouScreen({ navigation }) {
         </EmptyState>
       );
     }
-    return isPremium ? <LikeGrid query={query} /> : <LockedLikes likeCount={likeCount} />;
+    return isPremium ? (
+      <LikeGrid key={sort} query={query} />
+    ) : (
+      <LockedLikes likeCount={likeCount} />
+    );
   }
 
   return (
@@ -58,7 +68,9 @@ export function LikedYouScreen({ navigation }) {
         isRoot
         title={t('common.tabs.LikedYou')}
         subtitle={likeCount > 0 ? formatLikeCount(t, likeCount) : null}
-      />
+      >
+        {isPremium && likeCount > 0 && <SortButton sort={sort} onChange={setSort} />}
+      </ScreenHeader>
       <QueryContent query={query} skeleton={<LikesSkeleton />}>
         {renderLikes}
       </QueryContent>

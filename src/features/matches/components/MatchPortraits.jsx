@@ -13,7 +13,9 @@ import { RADII, SHADOWS } from '../../../constants/theme.js';
 const ENTRANCE_SPRING = { duration: 700, dampingRatio: 0.6 };
 const ENTRANCE_DISTANCE = 160;
 const TILT_DEGREES = 8;
-const HEIGHT_TO_WIDTH_RATIO = 1.05;
+// With less height, the portraits keep their size by standing nearly level.
+const MIN_HEIGHT_TO_WIDTH_RATIO = 0.86;
+const MAX_HEIGHT_TO_WIDTH_RATIO = 1.05;
 const MARK_TO_WIDTH_RATIO = 0.22;
 
 /** `direction` is -1 for the left portrait and 1 for the right one. */
@@ -42,12 +44,12 @@ export function MatchPortraits({ ownPhoto, otherPhoto }) {
   }, [progress]);
 
   function fitToLayout({ nativeEvent: { layout } }) {
-    setWidth(Math.min(layout.width, layout.height / HEIGHT_TO_WIDTH_RATIO));
+    setWidth(Math.min(layout.width, layout.height / MIN_HEIGHT_TO_WIDTH_RATIO));
   }
 
   return (
     <View onLayout={fitToLayout} style={styles.container}>
-      <View style={{ width, height: width * HEIGHT_TO_WIDTH_RATIO }}>
+      <View style={[styles.frame, { width, maxHeight: width * MAX_HEIGHT_TO_WIDTH_RATIO }]}>
         <Portrait photo={ownPhoto} direction={-1} progress={progress} style={styles.own} />
         <Portrait photo={otherPhoto} direction={1} progress={progress} style={styles.other} />
         <Animated.View style={[styles.mark, markStyle]}>
@@ -59,16 +61,17 @@ export function MatchPortraits({ ownPhoto, otherPhoto }) {
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1, minHeight: 200, alignItems: 'center', justifyContent: 'center' },
+  container: { flex: 1, minHeight: 140, alignItems: 'center', justifyContent: 'center' },
+  frame: { flex: 1 },
   portrait: {
     ...SHADOWS.card,
     position: 'absolute',
     width: '51%',
-    height: '70%',
+    aspectRatio: 0.7,
     borderRadius: RADII.card,
   },
-  own: { start: '4%', bottom: '3%' },
-  other: { end: '4%', top: '3%' },
+  own: { start: '2%', bottom: '3%' },
+  other: { end: '2%', top: '3%' },
   photo: { flex: 1, borderRadius: RADII.card },
-  mark: { position: 'absolute', top: '62%', start: '47%' },
+  mark: { position: 'absolute', top: '66%', start: '43%' },
 });

@@ -15,6 +15,10 @@ import { useProfile } from '../../publicProfile/api.js';
 import { useMemberScreenCloser } from '../../publicProfile/hooks/useMemberScreenCloser.js';
 import { MatchPortraits } from '../components/MatchPortraits.jsx';
 import { OtherMatchesButton } from '../components/OtherMatchesButton.jsx';
+import { SharedAnswers } from '../components/SharedAnswers.jsx';
+
+// The system shows the match's notification over the top of this screen.
+const NOTIFICATION_BANNER_HEIGHT = 100;
 
 /**
  * Offline, or until the other member's profile loads, it is shown without their name and photo.
@@ -65,7 +69,7 @@ export function MatchScreen({ navigation, route }) {
       backgroundColor="accentTint"
       background={<Lattice isFading color="accentBright" opacity={0.2} />}
     >
-      <ScrollBody footer={buttons}>
+      <ScrollBody footer={buttons} style={styles.body}>
         <MatchPortraits ownPhoto={ownPhoto} otherPhoto={profile?.photos[0]} />
         <View style={styles.texts}>
           <AppText role="heading" variant="largeTitle" color="accent" isCentered>
@@ -76,6 +80,7 @@ export function MatchScreen({ navigation, route }) {
               ? t('matches.message', { name: profile.firstName, context })
               : t('matches.messageWithoutName')}
           </AppText>
+          {profile && !offersUnmatch && <SharedAnswers profile={profile} />}
           <OtherMatchesButton
             matchId={matchId}
             onPress={() => navigation.popTo('Tabs', { screen: 'Chats' })}
@@ -91,5 +96,6 @@ export function MatchScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
+  body: { gap: SPACING.s, paddingTop: NOTIFICATION_BANNER_HEIGHT, paddingBottom: SPACING.s },
   texts: { flexGrow: 0.1, gap: SPACING.s },
 });

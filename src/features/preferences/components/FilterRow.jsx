@@ -1,38 +1,32 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { Icon } from '../../../components/Icon.jsx';
 import { Touchable } from '../../../components/Touchable.jsx';
-import { RADII, SPACING } from '../../../constants/theme.js';
-import { useTheme } from '../../../theme/useTheme.js';
+import { SIZES, SPACING } from '../../../constants/theme.js';
 
-export function LockedFilterRow({ label, onPress }) {
+export function LockedFilterRow({ iconName, label, onPress }) {
   const { t } = useTranslation();
-  const { styles } = useTheme(createStyles);
   return (
     <Touchable
       label={t('preferences.lockedFilter', { filter: label })}
       onPress={onPress}
-      style={[styles.row, styles.lockedRow]}
+      style={styles.row}
     >
+      <Icon name={iconName} size={20} color="textSecondary" />
       <AppText style={styles.texts}>{label}</AppText>
-      <Icon name="lock-closed" size={18} color="warning" />
+      <Icon name="lock-closed-outline" size={18} color="textSecondary" />
     </Touchable>
   );
 }
 
-/** An advanced filter, with the `selectedLabels` of its values under its name. */
-export function FilterRow({ label, selectedLabels, onPress }) {
-  const { t } = useTranslation();
-  const { styles } = useTheme(createStyles);
+/** A filter, with the `selectedLabels` of its values under its name, or else `emptyText`. */
+export function FilterRow({ iconName, label, selectedLabels, emptyText, onPress }) {
   const isSet = selectedLabels.length > 0;
-  const summary = isSet ? selectedLabels.join(', ') : t('preferences.anyValue');
+  const summary = isSet ? selectedLabels.join(', ') : emptyText;
   return (
-    <Touchable
-      label={`${label}, ${summary}`}
-      onPress={onPress}
-      style={[styles.row, isSet && styles.setRow]}
-    >
+    <Touchable label={`${label}, ${summary}`} onPress={onPress} style={styles.row}>
+      <Icon name={iconName} size={20} />
       <View style={styles.texts}>
         <AppText>{label}</AppText>
         {isSet && (
@@ -46,24 +40,18 @@ export function FilterRow({ label, selectedLabels, onPress }) {
           {summary}
         </AppText>
       )}
-      <Icon name="chevron-forward" size={18} color={isSet ? 'accent' : 'borderStrong'} />
+      <Icon name="chevron-forward" size={18} color="borderStrong" />
     </Touchable>
   );
 }
 
-const createStyles = colors => ({
+const styles = StyleSheet.create({
   row: {
-    minHeight: 50,
+    minHeight: SIZES.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.s,
-    paddingHorizontal: SPACING.m,
+    gap: SPACING.xs,
     paddingVertical: SPACING.s,
-    borderRadius: RADII.control,
-    borderWidth: 1,
-    borderColor: colors.border,
   },
-  lockedRow: { borderColor: colors.premiumBorder, backgroundColor: colors.premiumTint },
-  setRow: { borderColor: colors.accentBright, backgroundColor: colors.accentTint },
-  texts: { flex: 1 },
+  texts: { flex: 1, paddingStart: SPACING.s },
 });

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button.jsx';
 import { Notice } from '../../../components/Notice.jsx';
@@ -12,6 +12,7 @@ import { useAccount } from '../../account/api.js';
 import { useCandidateCount, useUpdatePreferences } from '../api.js';
 import { useFilterOptions } from '../hooks/useFilterOptions.js';
 import { AdvancedFilters } from './AdvancedFilters.jsx';
+import { ExclusionFiltersRow, ExclusionFiltersSheet } from './ExclusionFilters.jsx';
 import { RangeFields } from './RangeFields.jsx';
 import { MAX_CANDIDATE_COUNT } from '@wiama/common/limits.js';
 import {
@@ -33,17 +34,23 @@ export function FiltersSheet({ onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  const { user, preferences: savedPreferences } = useAccount();
+  const { user, profile, preferences: savedPreferences } = useAccount();
   const { getFilterOptions } = useFilterOptions();
   const updatePreferences = useUpdatePreferences();
   const [draft, setDraft] = useState(savedPreferences);
   const [openFilterName, setOpenFilterName] = useState(null);
+  const [areExclusionsOpen, setAreExclusionsOpen] = useState(false);
   // Premium can lapse while the sheet is open.
   const preferences = user.isPremium ? draft : { ...draft, ...CLEARED_ADVANCED_FILTERS };
   const candidateCount = useCandidateCount(preferences);
   const applyFilters = () => updatePreferences.mutate(preferences);
   useFormSubmission(updatePreferences, applyFilters);
   useOnSuccess(updatePreferences.isSuccess, onClose);
+
+  // The marriage plans editor, which can open above this sheet, also saves exclusionFilters.
+  useEffect(() => {
+    setDraft(values => ({ ...values, exclusionFilters: savedPreferences.exclusionFilters }));
+  }, [savedPreferences.exclusionFilters]);
 
   function openFilter(filterName) {
     if (user.isPremium) {
@@ -80,6 +87,11 @@ export function FiltersSheet({ onClose }) {
         }
       >
         <RangeFields value={preferences} onChange={setDraft} />
+        <ExclusionFiltersRow
+          value={preferences.exclusionFilters}
+          plans={profile.marriagePlans}
+          onPress={() => setAreExclusionsOpen(true)}
+        />
         <AdvancedFilters
           value={preferences}
           isLocked={!user.isPremium}
@@ -87,6 +99,14 @@ export function FiltersSheet({ onClose }) {
           onFilterPress={openFilter}
         />
       </BottomSheet>
+      {areExclusionsOpen && (
+        <ExclusionFiltersSheet
+          value={preferences.exclusionFilters}
+          plans={profile.marriagePlans}
+          onChange={exclusionFilters => setDraft({ ...preferences, exclusionFilters })}
+          onClose={() => setAreExclusionsOpen(false)}
+        />
+      )}
       {openFilterName && user.isPremium && (
         <PickerSheet
           title={t(`preferences.filters.${openFilterName}`)}

@@ -23,9 +23,15 @@ function AnswerCounter({ control, countAnswers }) {
 export function SectionEditor({ section }) {
   const { t } = useTranslation();
   const closeScreen = useScreenCloser();
-  const { Fields, fieldNames, hasCards, countAnswers } = PROFILE_SECTIONS[section];
+  const {
+    Fields,
+    fieldNames,
+    preferenceNames = [],
+    hasCards,
+    countAnswers,
+  } = PROFILE_SECTIONS[section];
   const gutter = hasCards ? SPACING.m : SPACING.l;
-  const profileForm = useProfileForm(fieldNames);
+  const profileForm = useProfileForm([...fieldNames, ...preferenceNames]);
   const hasUnsavedChanges = profileForm.form.formState.isDirty && !profileForm.isSaved;
   useOnSuccess(profileForm.isSaved, closeScreen);
 

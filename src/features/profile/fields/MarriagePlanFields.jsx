@@ -1,12 +1,18 @@
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { ChipGroup } from '../../../components/fields/ChipField.jsx';
 import { Field } from '../../../components/fields/Field.jsx';
+import { ListGroup } from '../../../components/lists/ListGroup.jsx';
 import { RowLayout } from '../../../components/lists/RowLayout.jsx';
-import { MARRIAGE_PLAN_ICON_NAMES } from '../../../constants/optionIcons.js';
-import { RADII, SPACING } from '../../../constants/theme.js';
-import { useTheme } from '../../../theme/useTheme.js';
+import {
+  EXCLUSION_FILTER_ICON_NAMES,
+  MARRIAGE_PLAN_ICON_NAMES,
+} from '../../../constants/optionIcons.js';
+import { SPACING } from '../../../constants/theme.js';
+import { ExclusionSwitch } from '../../preferences/components/ExclusionSwitch.jsx';
+import { findOppositeAnswer, listEffectiveFilters } from '../../preferences/exclusionFilters.js';
 import { FormField } from './ProfileForm.jsx';
 import {
   listAnsweredQuestions,
@@ -14,16 +20,15 @@ import {
   MARRIAGE_PLAN_QUESTIONS,
 } from '@wiama/common/marriagePlans.js';
 
-function QuestionCard({ question, answer, onChange }) {
+function Question({ question, answer, onChange }) {
   const { t } = useTranslation();
-  const { styles } = useTheme(createStyles);
   const label = t(`marriagePlans.${question}.question`);
   const options = MARRIAGE_PLAN_ANSWERS[question].map(value => ({
     value,
     label: t(`marriagePlans.${question}.choices.${value}`),
   }));
   return (
-    <View style={styles.card}>
+    <View style={styles.question}>
       <RowLayout
         iconName={MARRIAGE_PLAN_ICON_NAMES[question]}
         label={label}
@@ -36,11 +41,13 @@ function QuestionCard({ question, answer, onChange }) {
 
 function QuestionListField({ value: plans, errorCode, onChange }) {
   const { t } = useTranslation();
-  const { styles } = useTheme(createStyles);
+  const { field: filtersField } = useController({ name: 'exclusionFilters' });
+  const switchProps = { plans, value: filtersField.value, onChange: filtersField.onChange };
 
   function updateAnswer(question, answer) {
     const answers = { ...plans, [question]: answer };
     onChange(Object.fromEntries(listAnsweredQuestions(answers).map(key => [key, answers[key]])));
+    filtersField.onChange(listEffectiveFilters(filtersField.value, answers));
   }
 
   return (
@@ -50,13 +57,31 @@ function QuestionListField({ value: plans, errorCode, onChange }) {
           {t('profile.hints.marriagePlans')}
         </AppText>
         {MARRIAGE_PLAN_QUESTIONS.map(question => (
-          <QuestionCard
-            key={question}
-            question={question}
-            answer={plans[question]}
-            onChange={answer => updateAnswer(question, answer)}
-          />
+          <ListGroup key={question}>
+            <Question
+              question={question}
+              answer={plans[question]}
+              onChange={answer => updateAnswer(question, answer)}
+            />
+            {findOppositeAnswer(plans, question) && (
+              <ExclusionSwitch
+                name={question}
+                label={t('preferences.exclusions.switch')}
+                labelVariant="secondaryBold"
+                {...switchProps}
+              />
+            )}
+          </ListGroup>
         ))}
+        <ListGroup>
+          <ExclusionSwitch
+            name="smoking"
+            iconName={EXCLUSION_FILTER_ICON_NAMES.smoking}
+            label={t('preferences.exclusions.smokingSwitch')}
+            labelVariant="secondaryBold"
+            {...switchProps}
+          />
+        </ListGroup>
       </View>
     </Field>
   );
@@ -66,13 +91,7 @@ export function MarriagePlanFields() {
   return <FormField name="marriagePlans" component={QuestionListField} />;
 }
 
-const createStyles = colors => ({
+const styles = StyleSheet.create({
   cards: { gap: SPACING.sm },
-  card: {
-    gap: 2,
-    padding: SPACING.m,
-    paddingTop: SPACING.xs + 2,
-    borderRadius: RADII.group,
-    backgroundColor: colors.card,
-  },
+  question: { gap: 2, paddingTop: SPACING.xs + 2, paddingBottom: SPACING.m },
 });

@@ -6,7 +6,15 @@ import { useFormSubmission } from '../../../services/http/useFormSubmission.js';
 import { useAccount } from '../../account/api.js';
 import { useUpdateProfile } from '../api.js';
 import { useTodayDate } from './useTodayDate.js';
+import { preferenceChangesSchema } from '@wiama/common/schemas/preferences.js';
 import { profileSchema } from '@wiama/common/schemas/profile.js';
+
+// exclusionFilters is a preference, but it is edited with the marriage plans.
+const formSchema = profileSchema.concat(preferenceChangesSchema.pick(['exclusionFilters']));
+
+function selectSavedValues({ profile, preferences: { exclusionFilters } }) {
+  return { ...profile, exclusionFilters };
+}
 
 /**
  * Applies each change of `defaultValues` to the fields that the member has not edited.
@@ -25,11 +33,11 @@ function useDefaultValueSync({ getValues, resetField }, defaultValues) {
   });
 }
 
-/** Returns the fields of `enteredValues` that differ from `profile` or are in `sentChanges`. */
-function listChangedFields(enteredValues, profile, sentChanges = {}) {
+/** Returns the fields of `enteredValues` that differ from `savedValues` or are in `sentChanges`. */
+function listChangedFields(enteredValues, savedValues, sentChanges = {}) {
   // A request that failed may still have been applied, so its fields are sent again.
   const names = Object.keys(enteredValues).filter(
-    name => !isEqual(enteredValues[name], profile[name]) || name in sentChanges,
+    name => !isEqual(enteredValues[name], savedValues[name]) || name in sentChanges,
   );
   // Without it, the server would restore the seekingGender along with an approved gender.
   return names.includes('gender') ? [...names, 'seekingGender'] : names;
@@ -41,14 +49,14 @@ function listChangedFields(enteredValues, profile, sentChanges = {}) {
  * @param {object} [draftValues] Unsaved values that replace those of the profile.
  */
 export function useProfileForm(fieldNames, draftValues) {
-  const profile = useAccount(account => account.profile);
+  const savedValues = useAccount(selectSavedValues);
   const updateProfile = useUpdateProfile();
   const today = useTodayDate();
-  const initialValues = { ...profile, ...draftValues };
+  const initialValues = { ...savedValues, ...draftValues };
   const defaultValues = Object.fromEntries(fieldNames.map(name => [name, initialValues[name]]));
   const form = useForm({
     defaultValues,
-    resolver: yupResolver(profileSchema.pick(fieldNames)),
+    resolver: yupResolver(formSchema.pick(fieldNames)),
     context: { today },
   });
   useDefaultValueSync(form, defaultValues);
@@ -63,7 +71,7 @@ export function useProfileForm(fieldNames, draftValues) {
   }
 
   const submitForm = form.handleSubmit(castValues => {
-    const changedFields = listChangedFields(form.getValues(), profile, updateProfile.variables);
+    const changedFields = listChangedFields(form.getValues(), savedValues, updateProfile.variables);
     const changes = Object.fromEntries(changedFields.map(name => [name, castValues[name]]));
     updateProfile.mutate(changes, { onError: showServerErrors });
   });

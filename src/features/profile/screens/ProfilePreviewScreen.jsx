@@ -1,13 +1,18 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Notice } from '../../../components/Notice.jsx';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText.jsx';
 import { QueryContent } from '../../../components/QueryContent.jsx';
 import { Screen } from '../../../components/Screen.jsx';
 import { ScreenHeader } from '../../../components/ScreenHeader.jsx';
+import { SegmentedControl } from '../../../components/SegmentedControl.jsx';
+import { Touchable } from '../../../components/Touchable.jsx';
 import { SPACING } from '../../../constants/theme.js';
 import { useSocketEvent } from '../../../services/socket/useSocketEvent.js';
+import { useTheme } from '../../../theme/useTheme.js';
 import { useAccount } from '../../account/api.js';
 import { useProfile } from '../../publicProfile/api.js';
+import { ProfileCard } from '../../publicProfile/components/ProfileCard.jsx';
 import {
   PublicProfile,
   PublicProfileSkeleton,
@@ -17,6 +22,8 @@ import { useTodayDate } from '../hooks/useTodayDate.js';
 import { calculateAge } from '@wiama/common/age.js';
 import { MODERATED_FIELDS } from '@wiama/common/enums.js';
 import { SOCKET_EVENTS } from '@wiama/common/socketEvents.js';
+
+const TAB_NAMES = ['card', 'profile'];
 
 /**
  * Takes the moderated values from `ownProfile`, since `publicProfile` can predate an approval. Only
@@ -34,6 +41,8 @@ function createPreview(publicProfile, ownProfile, today) {
 
 export function ProfilePreviewScreen() {
   const { t } = useTranslation();
+  const { styles } = useTheme(createStyles);
+  const [tabName, setTabName] = useState('card');
   const account = useAccount();
   const profileQuery = useProfile(account.user.id);
   const visibility = findHiddenReason(account) ? 'hidden' : 'approved';
@@ -42,15 +51,31 @@ export function ProfilePreviewScreen() {
   useSocketEvent(SOCKET_EVENTS.accountChanged, () => profileQuery.refetch());
 
   function renderPreview(publicProfile) {
+    const profile = createPreview(publicProfile, account.profile, today);
     return (
       <>
-        <Notice
-          tone="neutral"
-          iconName="eye"
-          message={t(`profile.preview.${visibility}`)}
-          style={styles.notice}
-        />
-        <PublicProfile profile={createPreview(publicProfile, account.profile, today)} />
+        <View style={styles.introduction}>
+          <AppText variant="secondary" color="textSecondary">
+            {t(`profile.preview.${visibility}`)}
+          </AppText>
+          <SegmentedControl
+            options={TAB_NAMES.map(value => ({ value, label: t(`profile.preview.tabs.${value}`) }))}
+            value={tabName}
+            onChange={setTabName}
+            style={styles.tabs}
+          />
+        </View>
+        {tabName === 'card' ? (
+          <Touchable
+            label={t('discovery.card.openProfile')}
+            onPress={() => setTabName('profile')}
+            style={styles.card}
+          >
+            <ProfileCard profile={profile} />
+          </Touchable>
+        ) : (
+          <PublicProfile profile={profile} />
+        )}
       </>
     );
   }
@@ -65,6 +90,8 @@ export function ProfilePreviewScreen() {
   );
 }
 
-const styles = StyleSheet.create({
-  notice: { marginHorizontal: SPACING.m, marginBottom: SPACING.sm },
+const createStyles = colors => ({
+  introduction: { gap: SPACING.sm, paddingHorizontal: SPACING.m, paddingBottom: SPACING.sm },
+  tabs: { backgroundColor: colors.fill },
+  card: { flex: 1, marginHorizontal: SPACING.m, marginBottom: SPACING.m },
 });

@@ -4,27 +4,18 @@ import { AppText } from '../../../components/AppText.jsx';
 import { Icon } from '../../../components/Icon.jsx';
 import { RowLayout } from '../../../components/lists/RowLayout.jsx';
 import { RADII, SPACING } from '../../../constants/theme.js';
-import { useOptions } from '../../../i18n/useOptions.js';
 import { useTheme } from '../../../theme/useTheme.js';
-import { useAccount } from '../../account/api.js';
+import { useAnswers } from '../hooks/useAnswers.js';
+import { Section } from './Section.jsx';
 
-const BACKGROUND_ICON_NAMES = {
-  education: 'school-outline',
-  languages: 'language-outline',
-  origins: 'earth-outline',
-  familyStatus: 'people-outline',
-};
-
-function Section({ title, style, children }) {
-  return (
-    <View>
-      <AppText role="heading" variant="bodyBold">
-        {title}
-      </AppText>
-      <View style={style}>{children}</View>
-    </View>
-  );
-}
+// The first of a row's fields names it.
+const BACKGROUND_ROWS = [
+  { fields: ['education'], iconName: 'school-outline' },
+  { fields: ['languages'], iconName: 'language-outline' },
+  { fields: ['origins'], iconName: 'earth-outline' },
+  { fields: ['familyStatus', 'childrenStatus'], iconName: 'people-outline' },
+  { fields: ['heightCm'], iconName: 'resize-outline' },
+];
 
 /** `isShared` marks an answer that the viewer also gave. */
 function AnswerChip({ answer, isShared }) {
@@ -34,7 +25,7 @@ function AnswerChip({ answer, isShared }) {
     <View style={[styles.chip, isShared && styles.sharedChip]}>
       {isShared && <Icon name="checkmark" size={16} />}
       <AppText
-        variant="secondary"
+        variant="secondaryBold"
         color={isShared ? 'accent' : 'text'}
         aria-label={isShared ? t('discovery.fields.sharedAnswer', { answer }) : undefined}
         style={styles.answer}
@@ -45,81 +36,68 @@ function AnswerChip({ answer, isShared }) {
   );
 }
 
-/** Every answer of `profile` that its heading and bio do not show. */
-export function ProfileFields({ profile }) {
-  const { t } = useTranslation();
+/** A section with a chip for each answer of `profile` to `fields`. */
+export function AnswerSection({ title, profile, fields }) {
   const { styles } = useTheme(createStyles);
-  const { getOptionLabel } = useOptions();
-  const viewerProfile = useAccount(account => account.profile);
-  const isOwnProfile = viewerProfile.userId === profile.userId;
-
-  const isShared = (field, value) => !isOwnProfile && [viewerProfile[field]].flat().includes(value);
-  const formatField = field =>
-    [profile[field]]
-      .flat()
-      .map(value => getOptionLabel(field, value, profile.gender))
-      .join(', ');
-  const faithAnswers = {
-    practiceLevel: formatField('practiceLevel'),
-    prayer: t(`discovery.fields.prayer.${profile.prayer}`),
-    diet: t(`discovery.fields.diet.${profile.diet}`),
-    marriageTimeline: t(`discovery.fields.marriageTimeline.${profile.marriageTimeline}`),
-  };
-
+  const answers = useAnswers(profile, fields);
   return (
-    <>
-      <Section title={t('profile.sections.faith')} style={styles.chips}>
-        {Object.entries(faithAnswers).map(([field, answer]) => (
-          <AnswerChip key={field} answer={answer} isShared={isShared(field, profile[field])} />
+    <Section title={title}>
+      <View style={styles.chips}>
+        {answers.map(({ key, label, isShared }) => (
+          <AnswerChip key={key} answer={label} isShared={isShared} />
         ))}
-      </Section>
-      <Section title={t('discovery.sections.priorities')} style={styles.chips}>
-        {profile.priorities.map(priority => (
-          <AnswerChip
-            key={priority}
-            answer={getOptionLabel('priorities', priority)}
-            isShared={isShared('priorities', priority)}
-          />
-        ))}
-      </Section>
-      <Section title={t('profile.sections.background')}>
-        <RowLayout
-          iconName="briefcase-outline"
-          label={profile.profession}
-          description={t('profile.fields.profession')}
-        />
-        {Object.entries(BACKGROUND_ICON_NAMES).map(([field, iconName]) => (
-          <RowLayout
-            key={field}
-            iconName={iconName}
-            label={formatField(field) || t('profile.edit.noAnswer')}
-            description={t(`profile.fields.${field}`)}
-          />
-        ))}
-      </Section>
-    </>
+      </View>
+    </Section>
+  );
+}
+
+function BackgroundRow({ iconName, field, answer }) {
+  const { t } = useTranslation();
+  return (
+    <View accessible>
+      <RowLayout
+        iconName={iconName}
+        overline={t(`profile.fields.${field}`)}
+        label={answer}
+        labelVariant="bodyBold"
+      />
+    </View>
+  );
+}
+
+function OptionRow({ profile, fields, iconName }) {
+  const answer = useAnswers(profile, fields)
+    .map(({ label }) => label)
+    .join(', ');
+  return answer === '' ? null : (
+    <BackgroundRow iconName={iconName} field={fields[0]} answer={answer} />
+  );
+}
+
+export function BackgroundSection({ profile }) {
+  const { t } = useTranslation();
+  return (
+    <Section title={t('profile.sections.background')}>
+      <BackgroundRow iconName="briefcase-outline" field="profession" answer={profile.profession} />
+      {BACKGROUND_ROWS.map(row => (
+        <OptionRow key={row.iconName} profile={profile} {...row} />
+      ))}
+    </Section>
   );
 }
 
 const createStyles = colors => ({
-  chips: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: SPACING.s,
-    paddingTop: SPACING.sm,
-    paddingBottom: SPACING.xs,
-  },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.s, paddingTop: SPACING.s },
   chip: {
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
     paddingHorizontal: SPACING.sm,
-    paddingVertical: SPACING.s,
-    borderRadius: RADII.pill,
-    borderWidth: 1,
-    borderColor: colors.border,
+    paddingVertical: SPACING.xs + 2,
+    borderRadius: RADII.control,
+    backgroundColor: colors.fill,
   },
-  sharedChip: { borderColor: colors.accentTintStrong, backgroundColor: colors.accentTint },
+  sharedChip: { backgroundColor: colors.accentTint },
   answer: { flexShrink: 1 },
 });

@@ -1,43 +1,40 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../../components/AppText.jsx';
 import { Icon } from '../../../components/Icon.jsx';
 import { SPACING } from '../../../constants/theme.js';
+import { NameAndAge } from './NameAndAge.jsx';
 import { ScoreRing } from './ScoreRing.jsx';
 
-const MAX_SHORT_NAME_LENGTH = 9;
+const NAME_VARIANTS = [
+  { variant: 'title', maxLength: 8 },
+  { variant: 'smallTitle', maxLength: 11 },
+  { variant: 'quotation', maxLength: Infinity },
+];
 
-/** The name, age and score of `profile`. `children` render under the name. */
-export function ProfileHeading({ profile, isOnCard, children }) {
+/** The name, age and score of `profile`, in white. `children` render under the name. */
+export function ProfileHeading({ profile, nameRole, children }) {
   const { t } = useTranslation();
+  const { variant } = NAME_VARIANTS.find(({ maxLength }) => profile.firstName.length <= maxLength);
   return (
     <View style={styles.heading}>
       <View style={styles.texts}>
         <View style={styles.nameRow}>
-          <AppText
-            role={isOnCard ? undefined : 'heading'}
-            variant={profile.firstName.length > MAX_SHORT_NAME_LENGTH ? 'smallTitle' : 'title'}
-            color={isOnCard ? 'onDark' : 'text'}
-            style={styles.name}
-          >
-            {t('common.nameAndAge', { name: profile.firstName, age: profile.age })}
-          </AppText>
+          <NameAndAge profile={profile} variant={variant} role={nameRole} />
           {profile.isVerified && (
             <View accessible role="img" aria-label={t('discovery.verified')}>
-              <Icon name="shield-checkmark" color={isOnCard ? 'successOnDark' : 'success'} />
+              <Icon name="shield-checkmark" size={20} color="successOnDark" />
             </View>
           )}
         </View>
         {children}
       </View>
-      {profile.score !== null && <ScoreRing score={profile.score} isOnDark={isOnCard} />}
+      {profile.score !== null && <ScoreRing score={profile.score} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: SPACING.s },
   texts: { flex: 1 },
-  nameRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.s },
-  name: { flexShrink: 1 },
+  nameRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs + 2 },
 });

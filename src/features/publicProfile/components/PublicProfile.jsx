@@ -2,54 +2,66 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { AppText } from '../../../components/AppText.jsx';
-import { Badge } from '../../../components/Badge.jsx';
 import { MemberText } from '../../../components/MemberText.jsx';
 import { Skeleton, SkeletonBlock } from '../../../components/Skeleton.jsx';
 import { RADII, SPACING } from '../../../constants/theme.js';
 import { useTheme } from '../../../theme/useTheme.js';
-import { ProfileFields } from './ProfileFields.jsx';
-import { ProfileHeading } from './ProfileHeading.jsx';
-import { ProfilePhotos } from './ProfilePhotos.jsx';
+import { PlanComparison } from './PlanComparison.jsx';
+import { AnswerSection, BackgroundSection } from './ProfileFields.jsx';
+import { BLURRED_HERO_HEIGHT, ProfileHero } from './ProfileHero.jsx';
 import { ScoreBreakdown } from './ScoreBreakdown.jsx';
+import { SuperLikeBadge } from './SuperLikeBadge.jsx';
+
+// prettier-ignore
+const FAITH_FIELDS = [
+  'practiceLevel', 'prayer', 'diet', 'marriageTimeline', 'tradition', 'isConvert', 'headCovering',
+  'smoking',
+];
+
+function PromptAnswer({ prompt: { promptId, answer }, isHighlighted }) {
+  const { t } = useTranslation();
+  const { styles } = useTheme(createStyles);
+  return (
+    <View accessible style={[styles.prompt, isHighlighted && styles.highlightedPrompt]}>
+      <AppText variant="secondaryBold" color="accent">
+        {t(`profile.fields.prompts.${promptId}`)}
+      </AppText>
+      <MemberText variant="headline">{answer}</MemberText>
+    </View>
+  );
+}
 
 /**
  * A whole profile, as a scroll view that ends with `children`.
- * @param {React.ReactNode} [props.actions] Rendered between the photos and the text.
  * @param {object} [props.onScroll] A handler from useAnimatedScrollHandler.
  */
-export function PublicProfile({ profile, actions, onScroll, children }) {
+export function PublicProfile({ profile, onScroll, children }) {
   const { t } = useTranslation();
   const { styles } = useTheme(createStyles);
-  const details = [
-    profile.profession,
-    profile.city,
-    profile.distanceKm && t('discovery.distance', { distance: profile.distanceKm }),
-  ].filter(Boolean);
+  const [firstPrompt, secondPrompt, thirdPrompt] = profile.prompts;
 
   return (
     <Animated.ScrollView onScroll={onScroll}>
-      <ProfilePhotos profile={profile} />
-      <View style={styles.roundedEdge} />
-      {actions}
+      <ProfileHero profile={profile} />
       <View style={styles.body}>
-        {profile.hasSuperLikedViewer && (
-          <Badge
-            tone="superLike"
-            iconName="star"
-            label={t('discovery.sentSuperLike')}
-            style={styles.superLike}
-          />
-        )}
-        <ProfileHeading profile={profile}>
-          <AppText variant="secondary" color="textSecondary">
-            {details.join('\u00A0· ')}
-          </AppText>
-        </ProfileHeading>
+        {profile.hasSuperLikedViewer && <SuperLikeBadge />}
         {profile.bio !== '' && <MemberText>{profile.bio}</MemberText>}
-        {profile.scoreBreakdown && (
-          <ScoreBreakdown score={profile.score} scoreBreakdown={profile.scoreBreakdown} />
-        )}
-        <ProfileFields profile={profile} />
+        {firstPrompt && <PromptAnswer prompt={firstPrompt} isHighlighted />}
+        {profile.scoreBreakdown && <ScoreBreakdown profile={profile} />}
+        <PlanComparison profile={profile} />
+        {secondPrompt && <PromptAnswer prompt={secondPrompt} />}
+        <AnswerSection
+          title={t('discovery.sections.faith')}
+          profile={profile}
+          fields={FAITH_FIELDS}
+        />
+        <AnswerSection
+          title={t('discovery.sections.priorities')}
+          profile={profile}
+          fields={['priorities']}
+        />
+        {thirdPrompt && <PromptAnswer prompt={thirdPrompt} isHighlighted />}
+        <BackgroundSection profile={profile} />
         {children}
       </View>
     </Animated.ScrollView>
@@ -61,10 +73,9 @@ export function PublicProfileSkeleton() {
   return (
     <Skeleton>
       <SkeletonBlock style={styles.skeletonPhoto} />
-      <View style={styles.roundedEdge} />
       <View style={styles.body}>
-        <SkeletonBlock style={styles.skeletonName} />
         <SkeletonBlock style={styles.skeletonBio} />
+        <SkeletonBlock style={styles.skeletonPrompt} />
         <SkeletonBlock style={styles.skeletonBreakdown} />
       </View>
     </Skeleton>
@@ -72,17 +83,23 @@ export function PublicProfileSkeleton() {
 }
 
 const createStyles = colors => ({
-  roundedEdge: {
-    height: RADII.sheet,
-    marginTop: -RADII.sheet,
-    borderTopStartRadius: RADII.sheet,
-    borderTopEndRadius: RADII.sheet,
+  body: {
+    gap: SPACING.m,
+    marginTop: -RADII.card,
+    padding: SPACING.l,
+    borderTopStartRadius: RADII.card,
+    borderTopEndRadius: RADII.card,
     backgroundColor: colors.background,
   },
-  body: { gap: SPACING.m, paddingHorizontal: SPACING.l, paddingBottom: SPACING.l },
-  superLike: { alignSelf: 'flex-start', marginBottom: -SPACING.sm },
-  skeletonPhoto: { height: 270, borderRadius: 0 },
-  skeletonName: { width: '50%', height: 32 },
-  skeletonBio: { height: 56 },
-  skeletonBreakdown: { height: 210 },
+  prompt: {
+    gap: SPACING.xs + 2,
+    padding: SPACING.m,
+    borderRadius: RADII.group,
+    backgroundColor: colors.fillSubtle,
+  },
+  highlightedPrompt: { backgroundColor: colors.accentTint },
+  skeletonPhoto: { height: BLURRED_HERO_HEIGHT, borderRadius: 0 },
+  skeletonBio: { height: 44 },
+  skeletonPrompt: { height: 120 },
+  skeletonBreakdown: { height: 240 },
 });

@@ -3,27 +3,32 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { RADII, SPACING } from '../../../constants/theme.js';
 import { useTheme } from '../../../theme/useTheme.js';
-import { roundBreakdown } from '../compatibility.js';
+import { useAccount } from '../../account/api.js';
+import { countAdvancedFilters } from '../../preferences/countActiveFilters.js';
+import { explainScore, roundBreakdown } from '../compatibility.js';
 
 const MIN_COMPATIBLE_SCORE = 60;
 
-function BreakdownRow({ part, points, maxPoints }) {
+/** `note` replaces the bar. */
+function BreakdownRow({ part, points, maxPoints, note }) {
   const { t } = useTranslation();
   const { styles } = useTheme(createStyles);
   const partName = t(`discovery.breakdown.parts.${part}`);
+  const label = t('discovery.breakdown.row', { partName, points, maxPoints });
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={t('discovery.breakdown.row', { partName, points, maxPoints })}
-      style={styles.row}
-    >
+    <View accessible role="img" aria-label={note ? `${label}, ${note}` : label} style={styles.row}>
       <AppText variant="secondary" style={styles.partName}>
         {partName}
       </AppText>
-      <View style={styles.track}>
-        <View style={[styles.bar, { width: `${(100 * points) / maxPoints}%` }]} />
-      </View>
+      {note ? (
+        <AppText variant="secondary" color="textSecondary" style={styles.note}>
+          {note}
+        </AppText>
+      ) : (
+        <View style={styles.track}>
+          <View style={[styles.bar, { width: `${(100 * points) / maxPoints}%` }]} />
+        </View>
+      )}
       <AppText variant="secondary" color="textSecondary" style={styles.points}>
         {[points, maxPoints].join('/')}
       </AppText>
@@ -31,17 +36,25 @@ function BreakdownRow({ part, points, maxPoints }) {
   );
 }
 
-export function ScoreBreakdown({ score, scoreBreakdown }) {
+export function ScoreBreakdown({ profile }) {
   const { t } = useTranslation();
   const { styles } = useTheme(createStyles);
-  const titleKey = score >= MIN_COMPATIBLE_SCORE ? 'title' : 'lowScoreTitle';
+  const hasFilters = useAccount(countAdvancedFilters) > 0;
+  const titleKey = profile.score >= MIN_COMPATIBLE_SCORE ? 'title' : 'lowScoreTitle';
   return (
     <View style={styles.card}>
       <AppText role="heading" variant="bodyBold">
         {t(`discovery.breakdown.${titleKey}`)}
       </AppText>
-      {roundBreakdown(scoreBreakdown).map(entry => (
-        <BreakdownRow key={entry.part} {...entry} />
+      <AppText variant="secondary" color="textSecondary">
+        {explainScore(t, profile)}
+      </AppText>
+      {roundBreakdown(profile.scoreBreakdown).map(entry => (
+        <BreakdownRow
+          key={entry.part}
+          {...entry}
+          note={entry.part === 'preferences' && !hasFilters && t('discovery.breakdown.noFilters')}
+        />
       ))}
     </View>
   );
@@ -56,6 +69,7 @@ const createStyles = colors => ({
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.s },
   partName: { minWidth: 88 },
+  note: { flex: 1 },
   track: { flex: 1, height: 6, borderRadius: RADII.pill, backgroundColor: colors.border },
   bar: { flex: 1, borderRadius: RADII.pill, backgroundColor: colors.accentBright },
   points: { minWidth: 44, textAlign: 'right', fontVariant: ['tabular-nums'] },

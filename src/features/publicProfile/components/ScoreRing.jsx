@@ -4,47 +4,38 @@ import { Circle, Svg } from 'react-native-svg';
 import { AppText } from '../../../components/AppText.jsx';
 import { useTheme } from '../../../theme/useTheme.js';
 
-const STROKE_WIDTH = 4.5;
-const MIN_SIZE_FOR_LARGE_TEXT = 60;
+export const SCORE_RING_SIZE = 62;
 
-/** The compatibility `score`, from 0 to 100, as a ring around its percentage. */
-export function ScoreRing({ score, size = 66, isOnDark }) {
+const STROKE_WIDTH = 4;
+const CENTER = SCORE_RING_SIZE / 2;
+const RADIUS = CENTER - STROKE_WIDTH / 2;
+const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
+const CIRCLE_PROPS = { cx: CENTER, cy: CENTER, r: RADIUS, fill: 'none', strokeWidth: STROKE_WIDTH };
+
+/** The compatibility `score`, from 0 to 100, as a white ring around its percentage. */
+export function ScoreRing({ score }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const center = size / 2;
-  const radius = center - STROKE_WIDTH / 2;
-  const circumference = 2 * Math.PI * radius;
-  const circleProps = {
-    cx: center,
-    cy: center,
-    r: radius,
-    fill: 'none',
-    strokeWidth: STROKE_WIDTH,
-  };
-
   return (
     <View
       accessible
       role="img"
       aria-label={t('discovery.compatible', { score })}
-      style={[styles.ring, { width: size, height: size }]}
+      style={styles.ring}
     >
-      <Svg width={size} height={size} style={StyleSheet.absoluteFill}>
+      <Svg width={SCORE_RING_SIZE} height={SCORE_RING_SIZE} style={StyleSheet.absoluteFill}>
+        <Circle {...CIRCLE_PROPS} stroke={colors.lightOverlay} />
         <Circle
-          {...circleProps}
-          stroke={isOnDark ? colors.lightOverlay : colors.accentTintStrong}
-        />
-        <Circle
-          {...circleProps}
-          stroke={isOnDark ? colors.onDark : colors.accentBright}
+          {...CIRCLE_PROPS}
+          stroke={colors.onDark}
           strokeLinecap="round"
-          strokeDasharray={[(circumference * score) / 100, circumference]}
-          transform={`rotate(-90 ${center} ${center})`}
+          strokeDasharray={[(CIRCUMFERENCE * score) / 100, CIRCUMFERENCE]}
+          transform={`rotate(-90 ${CENTER} ${CENTER})`}
         />
       </Svg>
       <AppText
-        variant={size >= MIN_SIZE_FOR_LARGE_TEXT ? 'bodyBold' : 'captionBold'}
-        color={isOnDark ? 'onDark' : 'accent'}
+        variant={score === 100 ? 'secondaryBold' : 'bodyBold'}
+        color="onDark"
         maxFontSizeMultiplier={1}
       >
         {t('discovery.percentage', { score })}
@@ -54,5 +45,10 @@ export function ScoreRing({ score, size = 66, isOnDark }) {
 }
 
 const styles = StyleSheet.create({
-  ring: { alignItems: 'center', justifyContent: 'center' },
+  ring: {
+    width: SCORE_RING_SIZE,
+    height: SCORE_RING_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 });

@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { AppText } from '../../../components/AppText.jsx';
+import { Icon } from '../../../components/Icon.jsx';
+import { RadioRow } from '../../../components/lists/RadioRow.jsx';
+import { BottomSheet } from '../../../components/sheets/BottomSheet.jsx';
+import { Touchable } from '../../../components/Touchable.jsx';
+import { RADII, SIZES, SPACING } from '../../../constants/theme.js';
+import { useTheme } from '../../../theme/useTheme.js';
+import { LIKE_SORT_ORDERS } from '@wiama/common/enums.js';
+
+const ICON_NAMES = { newest: 'time-outline', score: 'heart-outline' };
+// Larger text would leave no room for the screen's title.
+const MAX_FONT_SCALE = 1.3;
+
+/** Shows `sort`, one of LIKE_SORT_ORDERS, and opens the sheet that changes it. */
+export function SortButton({ sort, onChange }) {
+  const { t } = useTranslation();
+  const { styles } = useTheme(createStyles);
+  const [isOpen, setIsOpen] = useState(false);
+  const order = t(`likes.sort.${sort}`);
+
+  function selectSort(value) {
+    onChange(value);
+    setIsOpen(false);
+  }
+
+  return (
+    <>
+      <Touchable
+        label={t('likes.sort.label', { order })}
+        onPress={() => setIsOpen(true)}
+        style={styles.button}
+      >
+        <Icon name="swap-vertical" size={16} />
+        <AppText variant="secondaryBold" color="accent" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {order}
+        </AppText>
+      </Touchable>
+      {isOpen && (
+        <BottomSheet title={t('likes.sort.title')} onClose={() => setIsOpen(false)}>
+          <AppText color="textSecondary">{t('likes.sort.description')}</AppText>
+          <View role="radiogroup">
+            {LIKE_SORT_ORDERS.map(value => (
+              <RadioRow
+                key={value}
+                iconName={ICON_NAMES[value]}
+                label={t(`likes.sort.${value}`)}
+                isSelected={value === sort}
+                onPress={() => selectSort(value)}
+              />
+            ))}
+          </View>
+        </BottomSheet>
+      )}
+    </>
+  );
+}
+
+const createStyles = colors => ({
+  button: {
+    minHeight: SIZES.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.accentTint,
+  },
+});

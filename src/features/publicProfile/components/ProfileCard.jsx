@@ -1,0 +1,153 @@
+import { memo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { AppText } from '../../../components/AppText.jsx';
+import { Badge } from '../../../components/Badge.jsx';
+import { Icon } from '../../../components/Icon.jsx';
+import { MemberPhoto } from '../../../components/MemberPhoto.jsx';
+import { RADII, SPACING } from '../../../constants/theme.js';
+import { useTheme } from '../../../theme/useTheme.js';
+import { useAccount } from '../../account/api.js';
+import { CARD_GAP, CHIP_GAP, getCardLayout } from '../cardLayout.js';
+import { summarizePlans } from '../compatibility.js';
+import { useAnswers } from '../hooks/useAnswers.js';
+import { BlurBadge } from './BlurBadge.jsx';
+import { CardQuotation } from './CardQuotation.jsx';
+import { ProfileHeading } from './ProfileHeading.jsx';
+import { SuperLikeBadge } from './SuperLikeBadge.jsx';
+import { TintedCaption } from './TintedCaption.jsx';
+import { listAnsweredQuestions } from '@wiama/common/marriagePlans.js';
+
+const CHIP_FIELDS = ['practiceLevel', 'marriageTimeline', 'familyStatus', 'prayer'];
+// The characters of a profession and a city that fit one line of the narrowest card.
+const MAX_DETAILS_LENGTH = 26;
+// The card's share of the window, used until the first layout.
+const ESTIMATED_HEIGHT_RATIO = 0.6;
+
+/** Wraps badges of `badgeHeight`, and clips those beyond `rowCount` rows. */
+function BadgeRows({ rowCount, badgeHeight, style, children }) {
+  const { styles } = useTheme(createStyles);
+  const maxHeight = rowCount * (badgeHeight + CHIP_GAP) - CHIP_GAP;
+  return <View style={[styles.badges, { maxHeight }, style]}>{children}</View>;
+}
+
+/** In a line that may be truncated, the city comes first. */
+function formatDetails({ profession, city }, fontScale) {
+  const fitsOneLine = (profession.length + city.length) * fontScale <= MAX_DETAILS_LENGTH;
+  return (fitsOneLine ? [profession, city] : [city, profession]).join(' · ');
+}
+
+function describePlans(t, viewerProfile, { userId, marriagePlans }) {
+  if (viewerProfile.userId === userId || listAnsweredQuestions(marriagePlans).length === 0) {
+    return null;
+  }
+  const summary = summarizePlans(t, viewerProfile.marriagePlans, marriagePlans);
+  return summary ? t('discovery.card.plans', { summary }) : t('discovery.card.comparePlans');
+}
+
+function PlansRow({ profile }) {
+  const { t } = useTranslation();
+  const { styles } = useTheme(createStyles);
+  const viewerProfile = useAccount(account => account.profile);
+  const description = describePlans(t, viewerProfile, profile);
+  return (
+    <View style={styles.plans}>
+      <Icon name={description ? 'home' : 'person'} size={16} color="onDark" />
+      <AppText variant="secondaryBold" color="onDark" numberOfLines={1} style={styles.plansText}>
+        {description ?? t('discovery.card.openProfile')}
+      </AppText>
+      <Icon name="chevron-forward" size={16} color="onDark" />
+    </View>
+  );
+}
+
+/** A Discover card, which fills its parent and shows as much of `profile` as fits. */
+export const ProfileCard = memo(function ProfileCard({ profile }) {
+  const { t } = useTranslation();
+  const { styles } = useTheme(createStyles);
+  const { height: windowHeight, fontScale } = useWindowDimensions();
+  const [height, setHeight] = useState(windowHeight * ESTIMATED_HEIGHT_RATIO);
+  const answers = useAnswers(profile, CHIP_FIELDS);
+  const { quotationVariant, quotationLineCount, chipRowCount, hasPlans, badgeHeight } =
+    getCardLayout({ height, fontScale, hasSuperLike: profile.hasSuperLikedViewer });
+  const badgeStyle = [styles.badge, { height: badgeHeight }];
+
+  function storeHeight({ nativeEvent: { layout } }) {
+    // A hidden screen can report a height of 0.
+    if (layout.height > 0) {
+      setHeight(layout.height);
+    }
+  }
+
+  return (
+    <MemberPhoto photo={profile.photos[0]} style={styles.photo}>
+      <View onLayout={storeHeight} style={styles.content}>
+        <TintedCaption userId={profile.userId} fadeRatio={0.5} style={styles.caption}>
+          {profile.hasSuperLikedViewer && <SuperLikeBadge />}
+          {quotationLineCount > 0 && (
+            <CardQuotation
+              profile={profile}
+              variant={quotationVariant}
+              lineCount={quotationLineCount}
+            />
+          )}
+          <ProfileHeading profile={profile}>
+            <AppText color="onDark" numberOfLines={1}>
+              {formatDetails(profile, fontScale)}
+            </AppText>
+          </ProfileHeading>
+          {chipRowCount > 0 && (
+            <BadgeRows rowCount={chipRowCount} badgeHeight={badgeHeight}>
+              {answers.map(({ key, label, isShared }) => (
+                <Badge
+                  key={key}
+                  label={label}
+                  iconName={isShared && 'checkmark'}
+                  tone={isShared ? 'light' : 'lightOverlay'}
+                  numberOfLines={1}
+                  style={badgeStyle}
+                />
+              ))}
+            </BadgeRows>
+          )}
+          {hasPlans && <PlansRow profile={profile} />}
+        </TintedCaption>
+        <BadgeRows rowCount={1} badgeHeight={badgeHeight} style={styles.topBadges}>
+          {profile.distanceKm !== null && (
+            <Badge
+              tone="darkOverlay"
+              iconName="location"
+              label={t('discovery.distanceBadge', { distance: profile.distanceKm })}
+              style={badgeStyle}
+            />
+          )}
+          <BlurBadge />
+        </BadgeRows>
+      </View>
+    </MemberPhoto>
+  );
+});
+
+const createStyles = colors => ({
+  photo: { flex: 1, borderRadius: RADII.card },
+  content: { flex: 1, justifyContent: 'flex-end' },
+  caption: { gap: CARD_GAP, padding: SPACING.m, paddingTop: 0 },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: CHIP_GAP, overflow: 'hidden' },
+  badge: { maxWidth: '100%', paddingVertical: 0 },
+  topBadges: {
+    position: 'absolute',
+    top: SPACING.m,
+    start: SPACING.m,
+    end: SPACING.m,
+    justifyContent: 'space-between',
+  },
+  plans: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.s,
+    paddingTop: CARD_GAP - 1,
+    borderTopWidth: 1,
+    borderColor: colors.lightOverlay,
+  },
+  plansText: { flex: 1 },
+});
