@@ -14,9 +14,12 @@ export function usePackagesQuery() {
   });
 }
 
+export function sendReceipt(httpClient, receipt) {
+  return httpClient.put('/me/subscription', { receipt });
+}
+
 /** Returns `uploadReceipt(receipt)`, which caches and resolves to the updated account. */
 export function useReceiptUploader() {
-  const sendReceipt = (httpClient, receipt) => httpClient.put('/me/subscription', { receipt });
   return useAccountMutation(sendReceipt, { showsErrors: false }).mutateAsync;
 }
 

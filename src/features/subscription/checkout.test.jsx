@@ -20,6 +20,14 @@ async function pressUnlockButton() {
   await pressControl('See who liked you');
 }
 
+/** Makes the server store `account` when it receives a receipt. */
+function acceptUploads({ api }, account = createPremiumAccount()) {
+  api.setResponse(UPLOAD_ROUTE, () => {
+    api.setResponse('GET /me', account);
+    return account;
+  });
+}
+
 async function openPaywall({ uploadResponse = createPremiumAccount(), services } = {}) {
   const app = await renderApp({
     services,
@@ -68,15 +76,6 @@ describe('Buy', () => {
     expect(purchase).toHaveBeenCalledTimes(1);
   });
 
-  it('shows the price and renewal terms of the chosen package', async () => {
-    await openPaywall();
-
-    await pressControl('1 month, €14.99, billed monthly', 'radio');
-
-    expect(await screen.findByRole('button', { name: 'Buy for €14.99' })).toBeEnabled();
-    expect(screen.getByText('Renews at €14.99 every month until you cancel.')).toBeOnTheScreen();
-  });
-
   it.each([
     ['cancelled', /^Purchase cancelled/],
     ['failed', /^The purchase didn’t go through/],
@@ -116,16 +115,6 @@ describe('Buy', () => {
 
     expect(await screen.findByRole('button', { name: 'Close', disabled: true })).toBeDisabled();
   });
-
-  it('appears on Retry after the packages fail to load', async () => {
-    const subscriptions = createFakeSubscriptions();
-    jest.spyOn(subscriptions, 'getPackages').mockRejectedValueOnce(new Error('Scripted failure'));
-    await openPaywall({ services: { subscriptions } });
-
-    await pressControl('Retry');
-
-    expect(await screen.findByRole('button', { name: BUY_LABEL })).toBeEnabled();
-  });
 });
 
 describe('Restore', () => {
@@ -164,7 +153,7 @@ describe('a failed receipt upload', () => {
     const app = await purchaseWithFailingUpload();
     await waitFor(() => expect(app.api.getRequests(UPLOAD_ROUTE).length).toBeGreaterThan(1));
 
-    app.api.setResponse(UPLOAD_ROUTE, createPremiumAccount());
+    acceptUploads(app);
 
     expect(await screen.findByText(WELCOME_TEXT)).toBeOnTheScreen();
   });
@@ -197,29 +186,47 @@ describe('a change in the store', () => {
   it('closes the Paywall when a deferred purchase is approved', async () => {
     const app = await openPaywall();
     await screen.findByRole('button', { name: BUY_LABEL });
+    acceptUploads(app);
 
     await app.services.subscriptions.grantPremium();
 
     expect(await screen.findByText(WELCOME_TEXT)).toBeOnTheScreen();
   });
 
-  it('is uploaded after a pending save of the account', async () => {
+  async function pauseProfileDuringUpload() {
     const { script, sendResponse } = createDelayedResponse();
-    const uploadReceipt = jest.fn(() => createPremiumAccount());
-    const app = await renderApp({ responses: { 'PATCH /me': script } });
+    const app = await renderApp({
+      responses: {
+        [UPLOAD_ROUTE]: script,
+        'PATCH /me': createAccount({ user: { isPaused: true } }),
+      },
+    });
     await pressControl('Profile', 'tab');
     await pressControl('Settings');
-    await pressControl('New messages', 'switch');
+    await app.waitForSocket();
     await app.services.subscriptions.grantPremium();
-    // A round trip, during which an unordered upload would reach the server.
-    await pressControl('Export my data');
-    await screen.findByText('Request my export');
-    app.api.setResponse(UPLOAD_ROUTE, uploadReceipt);
+    await waitFor(() => expect(app.api.getRequests(UPLOAD_ROUTE)).toHaveLength(1));
+    await pressControl('Pause my profile, Off');
+    await pressControl('Pause profile');
+    return { ...app, finishUpload: sendResponse };
+  }
 
-    sendResponse(createAccount());
+  it('does not delay a save of the account while the store hangs', async () => {
+    await pauseProfileDuringUpload();
 
-    await waitFor(() => expect(uploadReceipt).toHaveBeenCalled());
-    expect(app.api.getRequests(UPLOAD_ROUTE)).toHaveLength(1);
+    expect(await screen.findByRole('button', { name: 'Pause my profile, On' })).toBeOnTheScreen();
+  });
+
+  it('does not replace a later save with the response to its upload', async () => {
+    const app = await pauseProfileDuringUpload();
+    await screen.findByRole('button', { name: 'Pause my profile, On' });
+    const reloadAccount = jest.fn(withholdResponse);
+    app.api.setResponse('GET /me', reloadAccount);
+
+    app.finishUpload(createPremiumAccount());
+
+    await waitFor(() => expect(reloadAccount).toHaveBeenCalled());
+    expect(screen.getByRole('button', { name: 'Pause my profile, On' })).toBeOnTheScreen();
   });
 
   it('locks Liked you again after a lapse', async () => {
@@ -228,7 +235,7 @@ describe('a change in the store', () => {
       responses: { 'GET /likes': createLikesPage([], { likeCount: 1 }) },
     });
     await pressControl(/^Liked you/, 'tab');
-    app.api.setResponse(UPLOAD_ROUTE, createAccount());
+    acceptUploads(app, createAccount());
 
     await app.services.subscriptions.lapsePremium();
 

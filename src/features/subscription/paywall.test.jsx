@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { createFakeSubscriptions } from '../../../dev/fakeSubscriptions.js';
 import { createAccount } from '../../../test/fixtures/account.js';
 import { createDiscoveryPage, createProfile } from '../../../test/fixtures/discovery.js';
 import { createLikesPage } from '../../../test/fixtures/likes.js';
@@ -27,6 +28,29 @@ describe('the hero', () => {
     await openFromProfile();
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+});
+
+describe('the packages', () => {
+  it('show the price and renewal terms of the chosen one', async () => {
+    await renderApp();
+    await openFromProfile();
+
+    await pressControl('1 month, €14.99, billed monthly', 'radio');
+
+    expect(await screen.findByRole('button', { name: 'Buy for €14.99' })).toBeEnabled();
+    expect(screen.getByText('Renews at €14.99 every month until you cancel.')).toBeOnTheScreen();
+  });
+
+  it('appear on Retry after they fail to load', async () => {
+    const subscriptions = createFakeSubscriptions();
+    jest.spyOn(subscriptions, 'getPackages').mockRejectedValueOnce(new Error('Scripted failure'));
+    await renderApp({ services: { subscriptions } });
+    await openFromProfile();
+
+    await pressControl('Retry');
+
+    expect(await screen.findByRole('button', { name: 'Buy for €53.94' })).toBeEnabled();
   });
 });
 

@@ -1,11 +1,11 @@
-import { useIsMutating } from '@tanstack/react-query';
+import { useIsMutating, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { createRetryingTask } from '../../../services/createRetryingTask.js';
 import { useIsForeground, useIsOnline } from '../../../services/deviceStatus.js';
 import { reportUnexpectedError } from '../../../services/http/RequestError.js';
 import { useServices } from '../../../services/ServicesProvider.jsx';
-import { useAccount } from '../../account/api.js';
-import { CHECKOUT_MUTATION_KEY, isUploadRetryable, useReceiptUploader } from '../api.js';
+import { reloadAccount, useAccount } from '../../account/api.js';
+import { CHECKOUT_MUTATION_KEY, isUploadRetryable, sendReceipt } from '../api.js';
 import { needsReceiptUpload } from '../entitlement.js';
 
 const RETRY_DELAY_MS = 1000;
@@ -16,8 +16,8 @@ const RETRY_DELAY_MS = 1000;
  */
 export function useSubscriptionSync() {
   const user = useAccount(account => account.user);
-  const { crashReporter, subscriptions } = useServices();
-  const uploadReceipt = useReceiptUploader();
+  const { crashReporter, httpClient, subscriptions } = useServices();
+  const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const isForeground = useIsForeground();
   const isCheckingOut = useIsMutating({ mutationKey: CHECKOUT_MUTATION_KEY }) > 0;
@@ -26,7 +26,9 @@ export function useSubscriptionSync() {
   const syncReceipt = useEffectEvent(async () => {
     const entitlement = await subscriptions.entitlement();
     if (needsReceiptUpload(entitlement, user)) {
-      await uploadReceipt(entitlement.receipt);
+      // As an account mutation, it would delay the member's saves while the store does not respond.
+      await sendReceipt(httpClient, entitlement.receipt);
+      await reloadAccount(queryClient);
     }
   });
 
