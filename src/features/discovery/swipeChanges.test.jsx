@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { registerCleanup } from '../../../test/cleanups.js';
 import { createErrorBody } from '../../../test/createFakeApi.js';
 import { createAccount } from '../../../test/fixtures/account.js';
+import { createMatch } from '../../../test/fixtures/chat.js';
 import {
   createDiscoveryPage,
   createQuota,
@@ -108,6 +109,20 @@ describe('a failed like', () => {
     await pressControl('Pass');
 
     expect(await screen.findByRole('button', { name: 'Unmatch' })).toBeOnTheScreen();
+  });
+
+  it('does not return once the socket has reported its match', async () => {
+    const app = await sendPendingLike();
+    await app.waitForSocket();
+    app.sockets.emitEvent('match:new', { match: createMatch({ member: { userId: 'salma' } }) });
+    await screen.findByRole('tab', { name: 'Chats, 1 new' });
+    app.respondAfter(15_000, createErrorBody('service_unavailable'));
+    app.restoreClock();
+
+    await pressControl('Like');
+
+    expect(await screen.findByText('No more profiles')).toBeOnTheScreen();
+    expect(screen.queryByText(/^We couldn’t confirm/)).toBeNull();
   });
 
   it('is sent again by Retry', async () => {

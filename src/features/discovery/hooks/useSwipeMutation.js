@@ -47,6 +47,20 @@ export function useSwipeMutation(onSaved) {
     return { wasSwiped: state.swipedUserIds.has(userId), startedAt: Date.now() };
   }
 
+  /** Resolves to null for a like whose response is lost after match:new has applied its result. */
+  async function sendSwipe(swipe) {
+    const { userId } = swipe.profile;
+    try {
+      return await getState().enqueueRequest(userId, () => saveSwipe(httpClient, swipe));
+    } catch (error) {
+      const isMatchedLike = swipe.action !== 'pass' && getState().matchedUserIds.has(userId);
+      if (error.isTransient && isMatchedLike) {
+        return null;
+      }
+      throw error;
+    }
+  }
+
   function applyResult({ action, match, quota, photos }, swipe) {
     const { userId } = swipe.profile;
     getState().settleSwipe(swipe, quota);
@@ -92,12 +106,12 @@ export function useSwipeMutation(onSaved) {
   }
 
   return useApiMutation({
-    mutationFn: swipe =>
-      getState().enqueueRequest(swipe.profile.userId, () => saveSwipe(httpClient, swipe)),
+    mutationFn: sendSwipe,
     handledErrorCodes: QUOTA_ERROR_CODES,
     describeFailure: ({ profile }) => t('discovery.swipeFailed', { name: profile.firstName }),
     onMutate: hideProfile,
-    onSuccess: applyResult,
+    onSuccess: (result, swipe) =>
+      result ? applyResult(result, swipe) : getState().settleSwipe(swipe),
     onError(error, swipe, snapshot) {
       getState().settleSwipe(swipe);
       reloadAccount(queryClient);

@@ -43,7 +43,7 @@ function useIncomingLikeSync() {
 export function useSwipeSync() {
   const queryClient = useQueryClient();
   const swipeStore = useSwipeStore();
-  const { markSwiped, removeReturnedCard, settleSwipe } = swipeStore.getState();
+  const { markMatched, markSwiped, settleSwipe } = swipeStore.getState();
 
   useIncomingLikeSync();
   useMemberRemovalListener(useProfileRemover());
@@ -60,7 +60,7 @@ export function useSwipeSync() {
   useSocketEvent(SOCKET_EVENTS.matchNew, ({ match }) => {
     const { userId } = match.member;
     markSwiped(userId);
-    removeReturnedCard(userId);
+    markMatched(userId);
     applyStoredSwipe(queryClient, { userId, action: 'like' });
   });
 }

@@ -11,6 +11,8 @@ export function createCardSlice(set) {
   return {
     // Lists filter by it, so a page that was computed before a swipe cannot restore that profile.
     swipedUserIds: new Set(),
+    // The members whose match the socket has reported.
+    matchedUserIds: new Set(),
     // The `{profile, action, isUnconfirmed}` of each card that Undo or a failure has brought back.
     returnedCards: [],
     // The card that the member is reading. It stays on top whatever else enters the stack.
@@ -24,6 +26,12 @@ export function createCardSlice(set) {
 
     markSwiped(userId) {
       set(({ swipedUserIds }) => ({ swipedUserIds: new Set(swipedUserIds).add(userId) }));
+    },
+    markMatched(userId) {
+      set(({ matchedUserIds, returnedCards }) => ({
+        matchedUserIds: new Set(matchedUserIds).add(userId),
+        returnedCards: omitCard(returnedCards, userId),
+      }));
     },
     unmarkSwiped(userId) {
       set(({ swipedUserIds }) => ({
