@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
+import { addDays } from 'date-fns';
+import { registerCleanup } from '../../../test/cleanups.js';
 import { createErrorBody } from '../../../test/createFakeApi.js';
 import { createAccount, createSessionResponse, USER_ID } from '../../../test/fixtures/account.js';
 import {
@@ -73,6 +75,31 @@ describe('the Chats list', () => {
     await renderChatList({ messages: [createMessage({ flagged: true, labels: [label] })] });
 
     expect(await screen.findByLabelText(expectedLabel)).toBeOnTheScreen();
+  });
+
+  it('previews a refused message as not sent, also in an unavailable chat', async () => {
+    const app = await renderChat();
+    app.api.setResponse('GET /matches', createMatchPage([createMatch({ isAvailable: false })]));
+    app.sockets.setAck('message:send', createErrorBody('not_found'));
+    await sendText('Are you there?');
+    await screen.findByRole('button', { name: 'Unmatch, report or block' });
+
+    await pressControl('Back');
+
+    expect(await screen.findByLabelText(/^Salma, Not sent: Are you there\?/)).toBeOnTheScreen();
+  });
+
+  it("labels today's message Yesterday after midnight", async () => {
+    const now = new Date();
+    const messages = [createMessage({ createdAt: now.toISOString() })];
+    const app = await renderChatList({ messages });
+    await screen.findByText('Message 1');
+    const clock = jest.spyOn(Date, 'now').mockReturnValue(addDays(now, 1).getTime());
+    registerCleanup(() => clock.mockRestore());
+
+    app.setAppState('active');
+
+    expect(await screen.findByText('Yesterday')).toBeOnTheScreen();
   });
 
   it('shows who is typing', async () => {

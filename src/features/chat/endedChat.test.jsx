@@ -16,6 +16,7 @@ import {
   renderChatList,
   sendText,
 } from '../../../test/renderChat.js';
+import { openPhotoViewer, renderPrivateApp } from '../../../test/renderPrivateApp.js';
 
 const UNMATCH_ROUTE = `DELETE /matches/${MATCH_ID}`;
 
@@ -96,6 +97,18 @@ describe('a report of a member who unmatches', () => {
     });
     await pressControl('Salma, view profile');
     await pressControl('Report Salma');
+    await screen.findByRole('button', { name: 'Scam' });
+
+    emitMatchEnd(app);
+    await screen.findByText('This chat has ended', { includeHiddenElements: true });
+
+    await expectReportToSucceed(app);
+  });
+
+  it('can be finished in the photo viewer', async () => {
+    const app = await renderPrivateApp({ responses });
+    await openPhotoViewer(app);
+    await pressControl('Report this photo');
     await screen.findByRole('button', { name: 'Scam' });
 
     emitMatchEnd(app);

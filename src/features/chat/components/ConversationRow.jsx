@@ -16,7 +16,6 @@ import { MemberAvatar } from './MemberAvatar.jsx';
 const OWN_PREVIEW_KEYS = {
   sent: 'chat.list.ownPreview',
   pending: 'chat.list.pendingPreview',
-  failed: 'chat.list.failedPreview',
 };
 
 function usePreview(chat, lastMessage) {
@@ -24,8 +23,8 @@ function usePreview(chat, lastMessage) {
   const isTyping = useIsTyping(chat.id);
   const color = chat.unreadCount > 0 ? 'text' : 'textSecondary';
 
-  if (chat.hasEnded) {
-    return { text: t(OWN_PREVIEW_KEYS.failed, { text: lastMessage.body }), color: 'destructive' };
+  if (chat.hasEnded || lastMessage.status === 'failed') {
+    return { text: t('chat.list.failedPreview', { text: lastMessage.body }), color: 'destructive' };
   }
   if (chat.isUnavailable) {
     return { text: t('chat.unavailable.title'), color: 'textSecondary' };
@@ -40,10 +39,7 @@ function usePreview(chat, lastMessage) {
     return { text: t('chat.message.removed'), color };
   }
   if (lastMessage.isOwn) {
-    return {
-      text: t(OWN_PREVIEW_KEYS[lastMessage.status], { text: lastMessage.body }),
-      color: lastMessage.status === 'failed' ? 'destructive' : color,
-    };
+    return { text: t(OWN_PREVIEW_KEYS[lastMessage.status], { text: lastMessage.body }), color };
   }
   if (lastMessage.labels.includes('blocklisted_term')) {
     return { text: t('chat.list.offensivePreview'), color: 'warning', hasWarning: true };
