@@ -1,6 +1,9 @@
+import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
+import { useIsOnline } from '../../services/deviceStatus.js';
 import { useScreenLock } from '../../services/screenLock.jsx';
 import { useTheme } from '../../theme/useTheme.js';
+import { Notice } from '../Notice.jsx';
 import { Touchable } from '../Touchable.jsx';
 import { RowLayout } from './RowLayout.jsx';
 
@@ -23,16 +26,21 @@ const ICON_NAMES_BY_REASON = {
  * @param {string} [props.pendingReason] The reason being submitted. It locks the screen.
  */
 export function ReasonList({ options, pendingReason, onSelect }) {
+  const { t } = useTranslation();
   const { colors } = useTheme();
+  const isOnline = useIsOnline();
   useScreenLock(Boolean(pendingReason));
   return (
     <View>
+      {!isOnline && (
+        <Notice tone="neutral" iconName="cloud-offline" message={t('common.offlineAction')} />
+      )}
       {options.map(({ value, label }) => (
         <Touchable
           key={value}
           label={label}
           aria-busy={value === pendingReason}
-          isDisabled={Boolean(pendingReason)}
+          isDisabled={Boolean(pendingReason) || !isOnline}
           onPress={() => onSelect(value)}
         >
           <RowLayout iconName={ICON_NAMES_BY_REASON[value]} label={label}>

@@ -44,11 +44,17 @@ export function useAccountMutation(sendRequest, options) {
 
   async function sendAndCacheAccount(variables) {
     const previousAccount = queryClient.getQueryData(QUERY_KEYS.account);
-    const { data: account } = await sendRequest(httpClient, variables);
-    // A change that was cached during the request can be newer than the response.
-    const hasConcurrentChange = queryClient.getQueryData(QUERY_KEYS.account) !== previousAccount;
+    const { data: account } = await sendRequest(httpClient, variables).catch(error => {
+      // The server may have stored a change whose response was lost.
+      if (error.isTransient) {
+        reloadAccount(queryClient);
+      }
+      throw error;
+    });
+    const { data: cachedAccount, fetchStatus } = queryClient.getQueryState(QUERY_KEYS.account);
     queryClient.setQueryData(QUERY_KEYS.account, account);
-    if (hasConcurrentChange) {
+    // A change or reload that overlaps the request can be newer or older than the response.
+    if (cachedAccount !== previousAccount || fetchStatus === 'fetching') {
       reloadAccount(queryClient);
     }
     return account;

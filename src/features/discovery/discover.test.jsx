@@ -154,6 +154,21 @@ describe('Discover', () => {
     expect(await findTopCard('Maryam')).toBeOnTheScreen();
   });
 
+  it('replaces its cards after filters are saved without a response', async () => {
+    const app = await renderDiscover();
+    await app.waitForSocket();
+    app.api.setResponse('PATCH /me/preferences', () => {
+      app.api.setResponse('GET /me', createAccount({ preferences: { maxDistanceKm: 5 } }));
+      app.api.setResponse('GET /discovery', createDiscoveryPage([MARYAM]));
+      return createErrorBody('service_unavailable');
+    });
+    await pressControl(/^Filters/);
+
+    await pressControl(/^Show/);
+
+    expect(await screen.findByTestId('card-maryam', { includeHiddenElements: true })).toBeTruthy();
+  });
+
   it.each([
     ['likes:changed', sockets => sockets.emitEvent('likes:changed', {})],
     ['a reconnection', sockets => sockets.dropConnections()],

@@ -1,20 +1,14 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import { useDebounce } from 'use-debounce';
 import { shallow } from 'zustand/shallow';
 import { useServices } from '../../services/ServicesProvider.jsx';
-import { reloadAccount, useAccountMutation } from '../account/api.js';
+import { useAccountMutation } from '../account/api.js';
 
 const COUNT_DEBOUNCE_MS = 400;
 
 /** The mutation of PATCH /me/preferences. */
 export function useUpdatePreferences() {
-  const queryClient = useQueryClient();
-  return useAccountMutation((httpClient, changes) => httpClient.patch('/me/preferences', changes), {
-    // The server may have stored a change whose response was lost.
-    onError() {
-      reloadAccount(queryClient);
-    },
-  });
+  return useAccountMutation((httpClient, changes) => httpClient.patch('/me/preferences', changes));
 }
 
 /** Resolves to the number of candidates with the preference `changes`, which are not saved. */

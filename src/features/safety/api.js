@@ -58,13 +58,19 @@ export function useBlockMember({ onSuccess }) {
 export function useUnblockMember({ onSuccess }) {
   const { httpClient } = useServices();
   const queryClient = useQueryClient();
+
+  function reloadLists() {
+    queryClient.invalidateQueries({ queryKey: QUERY_KEYS.discovery });
+    queryClient.invalidateQueries({ queryKey: QUERY_KEYS.likes });
+    return queryClient.invalidateQueries({ queryKey: QUERY_KEYS.blocks });
+  }
+
   return useApiMutation({
     mutationFn: blockedId => httpClient.delete(`/blocks/${blockedId}`),
-    async onSuccess() {
-      queryClient.invalidateQueries({ queryKey: QUERY_KEYS.discovery });
-      queryClient.invalidateQueries({ queryKey: QUERY_KEYS.likes });
-      await queryClient.invalidateQueries({ queryKey: QUERY_KEYS.blocks });
-      onSuccess();
+    onSuccess: () => reloadLists().then(onSuccess),
+    onError() {
+      // The response may have been lost, and no socket event reports an unblock.
+      reloadLists();
     },
   });
 }

@@ -68,6 +68,14 @@ describe('Report sheet', () => {
     expect(await screen.findByText('No more profiles')).toBeOnTheScreen();
   });
 
+  it('disables its reasons offline', async () => {
+    const app = await openProfileSheet('Report Salma');
+
+    app.setOnline(false);
+
+    expect(await screen.findByRole('button', { name: 'Scam' })).toBeDisabled();
+  });
+
   it('sends the report on Retry after a failure', async () => {
     const app = await openProfileSheet('Report Salma', {
       'POST /reports': createErrorBody('internal_error'),
@@ -131,6 +139,21 @@ describe('Blocked members', () => {
     app.api.setResponse('GET /blocks', { blocks: [], nextCursor: null });
 
     await pressControl('Unblock');
+
+    expect(await screen.findByText('You haven’t blocked anyone')).toBeOnTheScreen();
+  });
+
+  it('removes a member whose unblock succeeded without a response', async () => {
+    const app = await openSettingsRow('Blocked members', {
+      'GET /blocks': { blocks: [createBlock()], nextCursor: null },
+      'DELETE /blocks/salma': createErrorBody('service_unavailable'),
+    });
+    await pressControl('Unblock Salma');
+    app.api.setResponse('GET /blocks', { blocks: [], nextCursor: null });
+    await pressControl('Unblock');
+    await screen.findByText('Retry');
+
+    await pressControl('Cancel');
 
     expect(await screen.findByText('You haven’t blocked anyone')).toBeOnTheScreen();
   });

@@ -173,6 +173,22 @@ describe('a save that is queued at sign-out', () => {
 });
 
 describe('the cached account', () => {
+  it('is reloaded after a save whose response is lost', async () => {
+    const app = await openSettings();
+    await app.waitForSocket();
+    app.api.setResponse('PATCH /me', () => {
+      app.api.setResponse('GET /me', createAccount({ user: { isPaused: true } }));
+      return SERVER_ERROR;
+    });
+    await pressControl('Pause my profile, Off');
+    await pressControl('Pause profile');
+    await screen.findByText('Retry');
+
+    await pressControl('Cancel');
+
+    expect(await screen.findByRole('button', { name: 'Pause my profile, On' })).toBeOnTheScreen();
+  });
+
   it('is reloaded when a late response replaces a newer change', async () => {
     const { script, sendResponse } = createDelayedResponse();
     const app = await openSettings({ 'PATCH /me': script });

@@ -9,6 +9,7 @@ import { Screen } from '../../../components/Screen.jsx';
 import { ScrollBody } from '../../../components/ScrollBody.jsx';
 import { LeaveConfirmation } from '../../../components/sheets/LeaveConfirmation.jsx';
 import { SPACING } from '../../../constants/theme.js';
+import { useIsOnline } from '../../../services/deviceStatus.js';
 import { useFormSubmission } from '../../../services/http/useFormSubmission.js';
 import { useOnSuccess } from '../../../services/http/useOnSuccess.js';
 import { showToast } from '../../../services/toasts.js';
@@ -22,6 +23,7 @@ import { cleanText } from '@wiama/common/text.js';
 export function ReportSentScreen({ route }) {
   const { t } = useTranslation();
   const { reportId, name } = route.params;
+  const isOnline = useIsOnline();
   const addNote = useAddReportNote(reportId);
   const form = useForm({ resolver: yupResolver(reportNoteSchema), defaultValues: { note: '' } });
   const { field, fieldState } = useController({ control: form.control, name: 'note' });
@@ -45,6 +47,7 @@ export function ReportSentScreen({ route }) {
           <Button
             label={t(hasNote ? 'safety.reportSent.sendNote' : 'common.done')}
             isLoading={addNote.isPending}
+            isDisabled={hasNote && !isOnline}
             onPress={hasNote ? submitNote : closeScreen}
           />
         }
