@@ -156,9 +156,9 @@ export const discoveryScenes = {
     const man = await createMan(server);
     await createMatch(server, man, await createSalma(server, locale));
     const page = await openApp(man);
+    await failRequests(page, '**/profiles/*');
     await openChat(page, t, 'Salma');
 
-    await failRequests(page, '**/profiles/*');
     await pressButton(page, /^Salma/);
     await captureLoadFailures(page, 'profile-detail');
     await getButton(page, t('matches.sendMessage')).waitFor();

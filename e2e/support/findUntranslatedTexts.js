@@ -12,7 +12,7 @@ const SHARED_WORDS = `
   photos place png pose position possible premium profession protection public question religion
   respect restriction salam score selfie selfies silence simple situation six social suspension
   suspensions version village visible wali webp wiama zip
-  admire cm conversion correction islam la niqab non part ramadan questions sort
+  admire cm conversion correction islam la niqab non part ramadan questions sort insee la poste
   bambara bengali hindi kabyle kazakh malayalam mandinka oromo sindhi somali swahili tagalog
   tamazight wolof yoruba côte ivoire iran laos palestine`;
 const ENGLISH_DATE_WORDS = `

@@ -188,7 +188,7 @@ describe('the Match screen', () => {
     await openMatchScreen();
 
     expect(await screen.findByLabelText(/^What you share/)).toHaveAccessibleName(
-      'What you share: Marriage within a year, Same practice, Family, Same prayer habits',
+      'What you share: Same practice, Same timeline, Family, Same prayer habits',
     );
   });
 

@@ -13,7 +13,7 @@ import { RADII, SHADOWS } from '../../../constants/theme.js';
 const ENTRANCE_SPRING = { duration: 700, dampingRatio: 0.6 };
 const ENTRANCE_DISTANCE = 160;
 const TILT_DEGREES = 8;
-// With less height, the portraits keep their size by standing nearly level.
+// A short container reduces the portraits' vertical offset before their size.
 const MIN_HEIGHT_TO_WIDTH_RATIO = 0.86;
 const MAX_HEIGHT_TO_WIDTH_RATIO = 1.05;
 const MARK_TO_WIDTH_RATIO = 0.22;
@@ -70,8 +70,8 @@ const styles = StyleSheet.create({
     aspectRatio: 0.7,
     borderRadius: RADII.card,
   },
-  own: { start: '2%', bottom: '3%' },
-  other: { end: '2%', top: '3%' },
+  own: { start: '3%', bottom: '3%' },
+  other: { end: '3%', top: '3%' },
   photo: { flex: 1, borderRadius: RADII.card },
   mark: { position: 'absolute', top: '66%', start: '43%' },
 });

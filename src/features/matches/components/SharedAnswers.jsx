@@ -17,10 +17,6 @@ function listSharedAnswers(t, ownProfile, profile) {
   const { agreedQuestions } = compareMarriagePlans(ownProfile.marriagePlans, profile.marriagePlans);
   const priorities = profile.priorities.filter(value => ownProfile.priorities.includes(value));
   return [
-    isShared('marriageTimeline') && {
-      iconName: 'calendar-outline',
-      label: t(`discovery.fields.marriageTimeline.${profile.marriageTimeline}`),
-    },
     isShared('practiceLevel') && {
       iconName: 'sparkles-outline',
       label: t('matches.shared.practice'),
@@ -28,6 +24,10 @@ function listSharedAnswers(t, ownProfile, profile) {
     agreedQuestions.length > 0 && {
       iconName: 'checkmark-done',
       label: t('matches.shared.plans', { count: agreedQuestions.length }),
+    },
+    isShared('marriageTimeline') && {
+      iconName: 'calendar-outline',
+      label: t('matches.shared.timeline'),
     },
     ...priorities.map(priority => ({
       iconName: OPTION_ICON_NAMES.priorities[priority],

@@ -8,14 +8,14 @@ import { useTheme } from '../../../theme/useTheme.js';
 import { useAnswers } from '../hooks/useAnswers.js';
 import { Section } from './Section.jsx';
 
-// The first of a row's fields names it.
-const BACKGROUND_ROWS = [
-  { fields: ['education'], iconName: 'school-outline' },
-  { fields: ['languages'], iconName: 'language-outline' },
-  { fields: ['origins'], iconName: 'earth-outline' },
-  { fields: ['familyStatus', 'childrenStatus'], iconName: 'people-outline' },
-  { fields: ['heightCm'], iconName: 'resize-outline' },
-];
+const BACKGROUND_ICON_NAMES = {
+  education: 'school-outline',
+  languages: 'language-outline',
+  origins: 'earth-outline',
+  familyStatus: 'people-outline',
+  childrenStatus: 'happy-outline',
+  heightCm: 'resize-outline',
+};
 
 /** `isShared` marks an answer that the viewer also gave. */
 function AnswerChip({ answer, isShared }) {
@@ -65,13 +65,11 @@ function BackgroundRow({ iconName, field, answer }) {
   );
 }
 
-function OptionRow({ profile, fields, iconName }) {
-  const answer = useAnswers(profile, fields)
+function OptionRow({ profile, field, iconName }) {
+  const answer = useAnswers(profile, [field])
     .map(({ label }) => label)
     .join(', ');
-  return answer === '' ? null : (
-    <BackgroundRow iconName={iconName} field={fields[0]} answer={answer} />
-  );
+  return answer === '' ? null : <BackgroundRow iconName={iconName} field={field} answer={answer} />;
 }
 
 export function BackgroundSection({ profile }) {
@@ -79,8 +77,8 @@ export function BackgroundSection({ profile }) {
   return (
     <Section title={t('profile.sections.background')}>
       <BackgroundRow iconName="briefcase-outline" field="profession" answer={profile.profession} />
-      {BACKGROUND_ROWS.map(row => (
-        <OptionRow key={row.iconName} profile={profile} {...row} />
+      {Object.entries(BACKGROUND_ICON_NAMES).map(([field, iconName]) => (
+        <OptionRow key={field} profile={profile} field={field} iconName={iconName} />
       ))}
     </Section>
   );
