@@ -12,16 +12,32 @@ function isGranted({ authorizationStatus }) {
   return GRANTED_STATUSES.includes(authorizationStatus);
 }
 
+/**
+ * Creates the Android channel, or updates its name, and resolves to its id. Version 1.0.0 created a
+ * silent channel as `id`. Android keeps a channel's sound, even through deletion, so a channel with
+ * another id replaces that one and takes the importance that the member gave it.
+ */
+async function createChannel({ id, name }) {
+  const channelId = `${id}-v2`;
+  const silentChannel = await notifee.getChannel(id);
+  const importance = silentChannel?.importance ?? AndroidImportance.HIGH;
+  await notifee.createChannel({ id: channelId, name, importance, sound: 'default' });
+  if (silentChannel) {
+    await notifee.deleteChannel(id);
+  }
+  return channelId;
+}
+
 async function displayNotification({ id, title, body, channel, data }) {
-  // Creating an existing channel updates its name, which follows the app's language.
-  await notifee.createChannel({ ...channel, importance: AndroidImportance.HIGH });
+  const channelId = await createChannel(channel);
   await notifee.displayNotification({
     id,
     title,
     body,
     data,
+    ios: { sound: 'default' },
     android: {
-      channelId: channel.id,
+      channelId,
       // SECRET keeps the notification off a secured lock screen.
       visibility: AndroidVisibility.SECRET,
       smallIcon: 'ic_notification',

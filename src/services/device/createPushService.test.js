@@ -9,7 +9,9 @@ const nativeModule = {
   cancelDisplayedNotification: jest.fn(async () => {}),
   cancelDisplayedNotifications: jest.fn(async () => {}),
   createChannel: jest.fn(async () => {}),
+  deleteChannel: jest.fn(async () => {}),
   displayNotification: jest.fn(async () => {}),
+  getChannel: jest.fn(async () => null),
   getInitialNotification: jest.fn(),
   getNotificationSettings: jest.fn(),
   requestPermission: jest.fn(),
@@ -60,7 +62,7 @@ describe('display', () => {
   it('shows a banner that can be pressed while the app is in the foreground', async () => {
     const expectedOptions = Platform.select({
       ios: { foregroundPresentationOptions: { banner: true } },
-      android: { channelId: 'messages', pressAction: { id: 'default' } },
+      android: { channelId: 'messages-v2', pressAction: { id: 'default' } },
     });
 
     await createPushService().displayNotification(NOTIFICATION);
@@ -69,12 +71,38 @@ describe('display', () => {
     expect(displayedNotification[Platform.OS]).toMatchObject(expectedOptions);
   });
 
+  it('plays the default sound', async () => {
+    await createPushService().displayNotification(NOTIFICATION);
+
+    const { sound } =
+      Platform.OS === 'android'
+        ? nativeModule.createChannel.mock.calls[0][0]
+        : nativeModule.displayNotification.mock.calls[0][0].ios;
+    expect(sound).toBe('default');
+  });
+
   if (Platform.OS === 'android') {
+    it('deletes the silent channel that 1.0.0 created', async () => {
+      nativeModule.getChannel.mockResolvedValueOnce({ id: 'messages', importance: 4 });
+
+      await createPushService().displayNotification(NOTIFICATION);
+
+      expect(nativeModule.deleteChannel.mock.calls).toEqual([['messages']]);
+    });
+
+    it('keeps a channel blocked that the member blocked in 1.0.0', async () => {
+      nativeModule.getChannel.mockResolvedValueOnce({ id: 'messages', importance: 0 });
+
+      await createPushService().displayNotification(NOTIFICATION);
+
+      expect(nativeModule.createChannel.mock.calls[0][0].importance).toBe(0);
+    });
+
     it('creates the channel with its translated name', async () => {
       await createPushService().displayNotification(NOTIFICATION);
 
       expect(nativeModule.createChannel.mock.calls).toMatchObject([
-        [{ id: 'messages', name: 'Messages', importance: 4 }],
+        [{ id: 'messages-v2', name: 'Messages', importance: 4 }],
       ]);
     });
 
