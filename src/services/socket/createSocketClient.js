@@ -9,7 +9,10 @@ export function createSocketClient(apiUrl, session) {
   let isMaintained = false;
   let reconnectionTimer;
 
-  const socket = io(apiUrl, {
+  // Socket.IO would read the path of apiUrl as a namespace.
+  const { origin, pathname } = new URL(`${apiUrl}/socket.io`);
+  const socket = io(origin, {
+    path: pathname,
     autoConnect: false,
     forceNew: true,
     transports: ['websocket'],

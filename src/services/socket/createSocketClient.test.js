@@ -1,5 +1,8 @@
+import { once } from 'node:events';
+import http from 'node:http';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { waitFor } from '@testing-library/react-native';
+import { Server } from 'socket.io';
 import { registerCleanup } from '../../../test/cleanups.js';
 import { createErrorBody } from '../../../test/createFakeApi.js';
 import { createMemoryKeychain } from '../../../test/createMemoryKeychain.js';
@@ -69,6 +72,21 @@ describe.each([
     setAvailability(true);
 
     expect(socket.active).toBe(false);
+  });
+});
+
+describe('the socket of an API address with a path', () => {
+  it('connects to the main namespace under that path', async () => {
+    const httpServer = http.createServer();
+    const socketServer = new Server(httpServer, { path: '/api/v1/socket.io' });
+    await once(httpServer.listen(0, '127.0.0.1'), 'listening');
+    registerCleanup(() => socketServer.close());
+    const apiUrl = `http://127.0.0.1:${httpServer.address().port}/api/v1`;
+    const client = createSocketClient(apiUrl, { getCredentials: () => CREDENTIALS });
+
+    registerCleanup(client.maintainConnection());
+
+    await waitFor(() => expect(socketServer.sockets.sockets.size).toBe(1));
   });
 });
 
