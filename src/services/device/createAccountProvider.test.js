@@ -1,5 +1,8 @@
 import { createHash } from 'node:crypto';
+import { waitFor } from '@testing-library/react-native';
 import { openAuthSessionAsync } from 'expo-web-browser';
+import { DeviceEventEmitter, Linking } from 'react-native';
+import { registerCleanup } from '../../../test/cleanups.js';
 import { createAccountProvider } from './createAccountProvider.js';
 
 // expo-auth-session itself runs unmocked, above its two native dependencies.
@@ -23,10 +26,18 @@ const TOKEN_URL = `${ISSUER}/token`;
 const { requestIdentity } = createAccountProvider({ issuer: ISSUER, clientId: 'wiama' });
 let responseBodies;
 
+/** Returns the redirect that answers the latest authorization request. */
+function createRedirectUrl(params) {
+  const { redirect_uri: redirectUri, state } = getAuthorizationParams();
+  return `${redirectUri}?${new URLSearchParams({ state, ...params })}`;
+}
+
 function redirectWithParams(params) {
-  openAuthSessionAsync.mockImplementation(async (authorizationUrl, redirectUri) => {
-    const state = new URL(authorizationUrl).searchParams.get('state');
-    return { type: 'success', url: `${redirectUri}?${new URLSearchParams({ state, ...params })}` };
+  openAuthSessionAsync.mockImplementation(async () => {
+    const url = createRedirectUrl(params);
+    // On Android, expo-web-browser reads the redirect from this event, which every listener gets.
+    DeviceEventEmitter.emit('url', { url });
+    return { type: 'success', url };
   });
 }
 
@@ -171,5 +182,78 @@ describe('requestIdentity', () => {
     jest.advanceTimersByTime(15_000);
 
     await expect(identity).rejects.toMatchObject({ code: 'timeout' });
+  });
+});
+
+describe('a late redirect', () => {
+  function launchProvider(initialUrl = null) {
+    Linking.addEventListener.mockImplementation((eventName, listener) =>
+      DeviceEventEmitter.addListener(eventName, listener),
+    );
+    Linking.getInitialURL.mockResolvedValue(initialUrl);
+    const provider = createAccountProvider({ issuer: ISSUER, clientId: 'wiama' });
+    const handleRedirect = jest.fn();
+    registerCleanup(provider.subscribeToLateRedirects(handleRedirect, jest.fn()));
+    return { provider, handleRedirect };
+  }
+
+  /** Android reports `dismiss` when the app becomes active, although the page is still open. */
+  async function returnThroughAppIcon(provider) {
+    openAuthSessionAsync.mockResolvedValue({ type: 'dismiss' });
+    await provider.requestIdentity();
+    return createRedirectUrl({ code: 'late-code' });
+  }
+
+  it('is reported after a dismissal', async () => {
+    const { provider, handleRedirect } = launchProvider();
+    const url = await returnThroughAppIcon(provider);
+
+    DeviceEventEmitter.emit('url', { url });
+
+    await waitFor(() => expect(handleRedirect.mock.calls).toEqual([[url]]));
+  });
+
+  it('is reported when it launches an app that the system had terminated', async () => {
+    const url = await returnThroughAppIcon(launchProvider().provider);
+
+    const { handleRedirect } = launchProvider(url);
+
+    await waitFor(() => expect(handleRedirect.mock.calls).toEqual([[url]]));
+  });
+
+  it('is not reported with another state', async () => {
+    const { provider, handleRedirect } = launchProvider();
+    const url = await returnThroughAppIcon(provider);
+
+    DeviceEventEmitter.emit('url', { url: createRedirectUrl({ code: 'code', state: 'other' }) });
+    DeviceEventEmitter.emit('url', { url });
+
+    await waitFor(() => expect(handleRedirect.mock.calls).toEqual([[url]]));
+  });
+
+  it('is not reported for a redirect that requestIdentity receives', async () => {
+    const { provider, handleRedirect } = launchProvider();
+
+    await provider.requestIdentity();
+
+    expect(handleRedirect).not.toHaveBeenCalled();
+  });
+
+  it('resolves to the identity token and the nonce of its request', async () => {
+    const { provider } = launchProvider();
+    const url = await returnThroughAppIcon(provider);
+
+    expect(await provider.completeRedirect(url)).toEqual({
+      identityToken: 'identity-token',
+      nonce: getAuthorizationParams().nonce,
+    });
+  });
+
+  it('resolves to null when it was already completed', async () => {
+    const { provider } = launchProvider();
+    const url = await returnThroughAppIcon(provider);
+    await provider.completeRedirect(url);
+
+    expect(await provider.completeRedirect(url)).toBeNull();
   });
 });
