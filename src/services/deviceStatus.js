@@ -23,6 +23,20 @@ export function trackDeviceStatus(network) {
   };
 }
 
+/** Resolves once the app is open. The system can also start it for the background task alone. */
+export function waitForForeground() {
+  return new Promise(resolve => {
+    const unsubscribe = subscribeToAppState(checkAppState);
+    function checkAppState() {
+      if (AppState.currentState !== 'background') {
+        unsubscribe();
+        resolve();
+      }
+    }
+    checkAppState();
+  });
+}
+
 export function useIsOnline() {
   return useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
 }

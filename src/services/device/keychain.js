@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { AppState } from 'react-native';
 import {
   ACCESSIBLE,
   getGenericPassword,
@@ -13,7 +14,10 @@ const HAS_CREDENTIALS_KEY = 'keychain:hasCredentials';
 
 async function readCredentials() {
   if (!(await AsyncStorage.getItem(HAS_CREDENTIALS_KEY))) {
-    await resetGenericPassword({ service: SERVICE });
+    // A background task can run while the phone's storage is locked, so it deletes nothing.
+    if (AppState.currentState !== 'background') {
+      await resetGenericPassword({ service: SERVICE });
+    }
     return null;
   }
   const entry = await getGenericPassword({ service: SERVICE });

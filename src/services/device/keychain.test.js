@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { resetGenericPassword, setGenericPassword } from 'react-native-keychain';
+import { fakeAppState } from '../../../test/fakeAppState.js';
 import { keychain } from './keychain.js';
 
 const mockEntries = new Map();
@@ -53,6 +54,16 @@ describe('keychain', () => {
 
     expect(await readCredentials()).toBeNull();
     expect(mockEntries.size).toBe(0);
+  });
+
+  it('keeps the entry when its flag reads as missing in the background', async () => {
+    await writeCredentials(CREDENTIALS);
+    fakeAppState.setAppState('background');
+    AsyncStorage.getItem.mockResolvedValueOnce(null);
+
+    await readCredentials();
+
+    expect(await readCredentials()).toEqual(CREDENTIALS);
   });
 
   it('removes the entry when the credentials are cleared', async () => {

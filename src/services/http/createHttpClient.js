@@ -21,8 +21,9 @@ export function createAnonymousHttpClient(apiUrl, appVersion) {
  * Creates the client of the account that is signed in to `session`. After a 401 it refreshes the
  * tokens and repeats the request once. At sign-out it aborts its requests and refuses later ones,
  * so none is sent with the next member's token. It rejects with a RequestError.
+ * @param {object} [refreshOptions] The options of `session.refreshCredentials`.
  */
-export function createHttpClient(apiUrl, session) {
+export function createHttpClient(apiUrl, session, refreshOptions) {
   const client = createAxiosInstance(apiUrl);
   const signOutSignal = session.getSignOutSignal();
 
@@ -50,7 +51,9 @@ export function createHttpClient(apiUrl, session) {
     if (response?.status !== 401 || request.isRetry) {
       throw convertAxiosError(error);
     }
-    await session.refreshCredentials(request.sentCredentials).finally(throwIfSignedOut);
+    await session
+      .refreshCredentials(request.sentCredentials, refreshOptions)
+      .finally(throwIfSignedOut);
     return client.request({ ...request, isRetry: true });
   });
 

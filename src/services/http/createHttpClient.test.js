@@ -47,6 +47,18 @@ describe('HTTP client', () => {
     expect(await keychain.readCredentials()).toEqual({ ...CREDENTIALS, ...ROTATED_TOKENS });
   });
 
+  it('keeps the stored refresh token in use when the keychain refuses its successor', async () => {
+    const { httpClient, keychain, session } = await createClientWithExpiredToken();
+    jest.spyOn(keychain, 'writeCredentials').mockRejectedValue(new Error('The keychain is locked'));
+
+    await httpClient.get('/me');
+
+    expect(session.getCredentials()).toMatchObject({
+      accessToken: 'access-token-2',
+      refreshToken: 'refresh-token-1',
+    });
+  });
+
   it('repeats the request body after the refresh', async () => {
     const { api, httpClient } = await createClientWithExpiredToken({
       'PATCH /me': acceptRotatedToken,

@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
+import { focusManager, MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { createContext, useContext, useEffect, useState } from 'react';
 import { createHttpClient } from '../http/createHttpClient.js';
@@ -22,7 +22,12 @@ function createQueryClient(crashReporter) {
     queryCache: new QueryCache({ onError }),
     mutationCache: new MutationCache({ onError }),
     defaultOptions: {
-      queries: { retry: false, staleTime: STALE_TIME_MS },
+      queries: {
+        retry: false,
+        staleTime: STALE_TIME_MS,
+        // The server would count a request from the background as opening the app.
+        refetchOnReconnect: () => focusManager.isFocused(),
+      },
       // Offline, a write fails at once. By default it would wait, and run unexpectedly later.
       mutations: { networkMode: 'always' },
     },

@@ -21,9 +21,16 @@ export function createSession({ application, config, keychain, crashReporter }) 
   const signOutListeners = new Set();
   let signOutController = new AbortController();
   let pendingRefresh = null;
+  // Once true, `store` is at least as recent as the keychain.
+  let hasStarted = false;
 
   function getCredentials() {
     return store.getState().credentials;
+  }
+
+  function startSession(credentials) {
+    hasStarted = true;
+    store.setState({ credentials, hasExpired: false });
   }
 
   async function clearSession({ hasExpired }) {
@@ -58,25 +65,42 @@ export function createSession({ application, config, keychain, crashReporter }) 
     }
   }
 
-  async function rotateTokens(credentials) {
+  /** Stores `tokens` in the keychain, and resolves to the credentials to continue with. */
+  async function storeTokens(credentials, tokens) {
     try {
-      const { accessToken, refreshToken } = credentials;
-      const { data: tokens } = await anonymousClient.post('/auth/refresh', {
-        accessToken,
-        refreshToken,
-      });
-      // The member can sign out while the request is in flight.
-      if (getCredentials() === credentials) {
-        store.setState({ credentials: { ...credentials, ...tokens } });
-        await keychain.writeCredentials(getCredentials());
-      }
+      await keychain.writeCredentials({ ...credentials, ...tokens });
+      return { ...credentials, ...tokens };
     } catch (error) {
-      if (getCredentials() === credentials) {
+      crashReporter.recordError(error);
+      // The stored refresh token stays valid only until its successor is used.
+      return { ...credentials, accessToken: tokens.accessToken };
+    }
+  }
+
+  async function rotateTokens(credentials) {
+    const { accessToken, refreshToken } = credentials;
+    const { data } = await anonymousClient.post('/auth/refresh', { accessToken, refreshToken });
+    // The member can sign out during the request, and during the write.
+    if (getCredentials() !== credentials) {
+      return;
+    }
+    const nextCredentials = await storeTokens(credentials, data);
+    if (getCredentials() === credentials) {
+      store.setState({ credentials: nextCredentials });
+    }
+  }
+
+  async function awaitSharedRefresh(credentials, canEndSession) {
+    pendingRefresh ??= rotateTokens(credentials).finally(() => {
+      pendingRefresh = null;
+    });
+    try {
+      await pendingRefresh;
+    } catch (error) {
+      if (canEndSession && getCredentials() === credentials) {
         await handleRefreshError(error);
       }
       throw error;
-    } finally {
-      pendingRefresh = null;
     }
   }
 
@@ -90,8 +114,15 @@ export function createSession({ application, config, keychain, crashReporter }) 
     setDroppedMessageCount: droppedMessageCount => store.setState({ droppedMessageCount }),
     setUpdateRequired: isUpdateRequired => store.setState({ isUpdateRequired }),
 
+    /** Loads the stored credentials. The interface and the background task both call it. */
     async restoreSession() {
-      store.setState({ credentials: await keychain.readCredentials() });
+      if (hasStarted) {
+        return;
+      }
+      const credentials = await keychain.readCredentials();
+      if (credentials && !hasStarted) {
+        startSession(credentials);
+      }
     },
 
     async signIn({ identityToken, nonce }) {
@@ -99,7 +130,7 @@ export function createSession({ application, config, keychain, crashReporter }) 
       const { user, accessToken, refreshToken } = data;
       const credentials = { userId: user.id, accessToken, refreshToken };
       await keychain.writeCredentials(credentials);
-      store.setState({ credentials, hasExpired: false });
+      startSession(credentials);
     },
 
     /** Clears the phone first, so that signing out also works offline. */
@@ -116,12 +147,12 @@ export function createSession({ application, config, keychain, crashReporter }) 
     /**
      * Replaces `staleCredentials`, which the server refused. Concurrent callers share one request.
      * Rejects if that account is no longer signed in, so a call is never repeated as another member.
+     * A refusal of the refresh token ends the session only if a caller has `canEndSession`.
      */
-    async refreshCredentials(staleCredentials) {
+    async refreshCredentials(staleCredentials, { canEndSession = true } = {}) {
       const credentials = getCredentials();
       if (credentials && credentials.accessToken === staleCredentials?.accessToken) {
-        pendingRefresh ??= rotateTokens(credentials);
-        await pendingRefresh;
+        await awaitSharedRefresh(credentials, canEndSession);
       }
       if (!staleCredentials || getCredentials()?.userId !== staleCredentials.userId) {
         throw new SignedOutError();

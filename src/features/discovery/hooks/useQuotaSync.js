@@ -1,4 +1,4 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { focusManager, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { reloadAccount, useAccount } from '../../account/api.js';
 import { useSwipeStore } from '../store/swipeStore.js';
@@ -19,7 +19,8 @@ export function useQuotaSync() {
   // The check repeats, because the phone's clock can reach midnight before the server's.
   useEffect(() => {
     const timer = setInterval(() => {
-      if (Date.now() >= Date.parse(resetsAt)) {
+      // On iOS, timers also run during the background task.
+      if (focusManager.isFocused() && Date.now() >= Date.parse(resetsAt)) {
         reloadAccount(queryClient);
       }
     }, CHECK_INTERVAL_MS);
