@@ -57,6 +57,8 @@ export const ADVANCED_FILTERS = [
   'educations',
 ];
 
+export const PHOTO_ACCESS_MODES = ['on_match', 'manual'];
+
 export const SWIPE_ACTIONS = ['like', 'pass', 'superlike'];
 export const LIKE_SORT_ORDERS = ['newest', 'score'];
 export const REACTION_EMOJIS = ['❤️', '🤲', '😊', '😂', '👍', '😢'];

@@ -1,5 +1,5 @@
 import { object } from 'yup';
-import { LOCALES } from '../enums.js';
+import { LOCALES, PHOTO_ACCESS_MODES } from '../enums.js';
 import { createBooleanSchema, createEnumSchema } from './fields.js';
 import { timeZoneSchema } from './timeZone.js';
 
@@ -7,6 +7,8 @@ export const accountChangesSchema = object({
   locale: createEnumSchema(LOCALES),
   timeZone: timeZoneSchema,
   isPaused: createBooleanSchema(),
+  isIncognito: createBooleanSchema(),
+  photoAccessMode: createEnumSchema(PHOTO_ACCESS_MODES),
   requiresFemaleModerator: createBooleanSchema(),
   notifications: object({
     matches: createBooleanSchema(),

@@ -10,9 +10,20 @@ const RANDOM_SEED = 7;
 const FAMILY_STATUS_SAMPLE = [...Array(8).fill('never_married'), 'divorced', 'with_children'];
 // A woman and a man have only a bio, and two others not even that, so every card layout occurs.
 const SPARSE_ANSWERS_BY_MEMBER_INDEX = { 30: {}, 31: {}, 40: { bio: '' }, 41: { bio: '' } };
+// In the first region, this woman and this man like the test logins, who can therefore see them.
+const PRIVATE_MEMBER_INDEXES = [18, 19];
 
 export function getBirthDate(age, now) {
   return formatLocalDate(subDays(now, Math.round(age * 365.25)), 'UTC');
+}
+
+function getPrivacyControls(memberIndex, gender) {
+  const isPrivate = PRIVATE_MEMBER_INDEXES.includes(memberIndex);
+  return {
+    isIncognito: isPrivate,
+    photoAccessMode: isPrivate ? 'manual' : 'on_match',
+    requiresFemaleModerator: isPrivate && gender === 'female',
+  };
 }
 
 function generateProfile({ random, region, gender, pickFirstName, now }) {
@@ -63,7 +74,11 @@ export function generateMembers(now) {
         SPARSE_ANSWERS_BY_MEMBER_INDEX[memberIndex] ?? generateAnswers(profile, region.locale);
       return {
         subject: `seed-${regionIndex}-${memberIndex}`,
-        user: { locale: region.locale, timeZone: region.timeZone },
+        user: {
+          locale: region.locale,
+          timeZone: region.timeZone,
+          ...getPrivacyControls(memberIndex, gender),
+        },
         profile: { ...profile, ...answers },
         photoCount: memberIndex < 12 && regionIndex === 0 ? 3 : 1,
       };

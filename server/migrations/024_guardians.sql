@@ -76,6 +76,7 @@ BEGIN
       SELECT FROM active_chat_shares
       WHERE guardian_id = guardian_user_id AND other_user_id = member_user_id
     )
+    AND NOT (SELECT is_incognito FROM users WHERE id = member_user_id)
     AND NOT EXISTS (
       SELECT FROM hidden_pairs WHERE viewer_id = guardian_user_id AND user_id = member_user_id
     );

@@ -1,11 +1,14 @@
 -- The end of this file fills and indexes search_profiles again.
 TRUNCATE search_profiles;
 DROP INDEX search_profiles_location;
-ALTER TABLE search_profiles ADD COLUMN answer_mask smallint;
+DROP VIEW discoverable_profiles;
+DROP FUNCTION build_search_profile;
+ALTER TABLE search_profiles ADD COLUMN answer_mask smallint, ADD COLUMN is_incognito boolean;
 
 -- Also serves the members who are not discoverable, such as a paused match or an unverified viewer.
-CREATE OR REPLACE FUNCTION build_search_profile(profile profiles, preference preferences)
-RETURNS search_profiles
+CREATE FUNCTION build_search_profile(
+  profile profiles, preference preferences, is_incognito boolean DEFAULT NULL
+) RETURNS search_profiles
 LANGUAGE sql IMMUTABLE AS $$
   SELECT ROW(
     profile.user_id,
@@ -26,7 +29,8 @@ LANGUAGE sql IMMUTABLE AS $$
     profile.education,
     profile.origins,
     profile.languages,
-    build_answer_mask(profile.marriage_plans, profile.smoking)
+    build_answer_mask(profile.marriage_plans, profile.smoking),
+    is_incognito
   )::search_profiles
 $$;
 
@@ -51,7 +55,7 @@ $$;
 
 -- The members who have passed every check. Only they can enter a new match.
 CREATE VIEW approved_members AS
-SELECT users.id AS user_id, users.is_paused, users.is_idle
+SELECT users.id AS user_id, users.is_paused, users.is_idle, users.is_incognito
 FROM users
 JOIN profiles profile ON profile.user_id = users.id
 WHERE users.status = 'active'
@@ -60,12 +64,31 @@ WHERE users.status = 'active'
   AND EXISTS (SELECT FROM photos WHERE photos.user_id = users.id AND photos.moderation = 'approved');
 
 -- The members who may be shown to others.
-CREATE OR REPLACE VIEW discoverable_profiles AS
-SELECT (build_search_profile(profile, preference)).*
+CREATE VIEW discoverable_profiles AS
+SELECT (build_search_profile(profile, preference, member.is_incognito)).*
 FROM approved_members member
 JOIN profiles profile USING (user_id)
 JOIN preferences preference USING (user_id)
 WHERE NOT member.is_paused AND NOT member.is_idle;
+
+-- The members whom the viewer may find in Discover and Liked you, count, open and swipe on.
+CREATE OR REPLACE FUNCTION get_listed_profiles(viewer_user_id uuid) RETURNS SETOF search_profiles
+LANGUAGE sql STABLE AS $$
+  SELECT candidate.*
+  FROM search_profiles candidate
+  WHERE EXISTS (SELECT FROM eligible_viewers WHERE user_id = viewer_user_id)
+    AND candidate.user_id <> viewer_user_id
+    AND NOT EXISTS (
+      SELECT FROM hidden_pairs pair
+      WHERE pair.viewer_id = viewer_user_id AND pair.user_id = candidate.user_id
+    )
+    -- IN hashes the viewer's incoming likes once. EXISTS can be planned as one lookup for each
+    -- incognito candidate.
+    AND (NOT candidate.is_incognito OR candidate.user_id IN (
+      SELECT from_user FROM swipes
+      WHERE to_user = viewer_user_id AND action IN ('like', 'superlike') AND NOT was_matched
+    ))
+$$;
 
 DROP FUNCTION get_incoming_likes;
 
@@ -94,7 +117,7 @@ INSERT INTO search_profiles SELECT * FROM discoverable_profiles;
 CREATE INDEX search_profiles_location ON search_profiles
   (is_female, seeks_female, unit_z, birth_date, age_min, age_max, unit_y, unit_x)
   INCLUDE (user_id, practice_level, answer_mask, priority_mask, timeline_index, prayer_index,
-           diet_index, family_status, education, origins, languages);
+           diet_index, is_incognito, family_status, education, origins, languages);
 
 -- What the viewer may see of a member: 'owner', 'match', 'listed', 'guardian', or null for nothing.
 -- Every photo request calls it, so it is in PL/pgSQL, which keeps its plan for the connection.

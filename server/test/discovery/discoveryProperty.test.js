@@ -54,6 +54,7 @@ function createMemberArbitrary({ latitudes, longitudes }) {
       user: fc.record({
         status: preferValue('active', 20, fc.constantFrom('suspended', 'deleted')),
         isPaused: preferValue(false, 20, fc.constant(true)),
+        isIncognito: preferValue(false, 8, fc.constant(true)),
       }),
       profile: fc.record({
         verification: preferValue('verified', 15, fc.constantFrom('none', 'pending', 'rejected')),
@@ -99,7 +100,7 @@ function createMemberArbitrary({ latitudes, longitudes }) {
 const relationsArbitrary = fc.uniqueArray(
   fc
     .record({
-      type: fc.constantFrom('swipe', 'block'),
+      type: fc.constantFrom('like', 'block'),
       fromIndex: fc.nat(MEMBER_COUNT - 1),
       toIndex: fc.nat(MEMBER_COUNT - 1),
     })
@@ -120,7 +121,7 @@ async function insertPopulation(memberAttributes, indexedRelations) {
     from: members[fromIndex],
     to: members[toIndex],
   }));
-  const factoryByType = { swipe: createSwipe, block: createBlock };
+  const factoryByType = { like: createSwipe, block: createBlock };
   await Promise.all(relations.map(({ type, from, to }) => factoryByType[type](server, from, to)));
   return { members, relations };
 }

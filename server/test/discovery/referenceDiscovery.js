@@ -80,11 +80,12 @@ function isCandidate(viewer, member, { relations, today }) {
   return (
     member !== viewer &&
     isDiscoverable(member) &&
+    (!member.user.isIncognito || hasRelation('like', member, viewer)) &&
     isSeeking(viewer, member, today) &&
     isSeeking(member, viewer, today) &&
     computeHaversineMeters(viewer.profile, member.profile) <= preferences.maxDistanceKm * 1000 &&
     (preferences.useSoftFilters || evaluateFilters(preferences, member.profile).every(Boolean)) &&
-    !hasRelation('swipe', viewer, member) &&
+    !hasRelation('like', viewer, member) &&
     !hasRelation('block', viewer, member) &&
     !hasRelation('block', member, viewer)
   );
@@ -92,7 +93,7 @@ function isCandidate(viewer, member, { relations, today }) {
 
 /**
  * Returns `{userId, age, distanceKm, score}` for each candidate of `viewer`, in order.
- * Each of `relations` is `{type: 'swipe' | 'block', from, to}`, between two of `members`.
+ * Each of `relations` is `{type: 'like' | 'block', from, to}`, between two of `members`.
  */
 export function listExpectedCandidates(viewer, { members, relations, today }) {
   return members

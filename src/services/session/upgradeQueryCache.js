@@ -11,6 +11,8 @@ const ADDED_ACCOUNT_FIELDS = {
   photos: { clientId: null },
   user: {
     supportId: null,
+    isIncognito: false,
+    photoAccessMode: 'on_match',
     isGuardian: false,
     notifications: { likes: true },
     requiresFemaleModerator: false,

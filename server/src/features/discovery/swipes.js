@@ -32,14 +32,17 @@ async function storeSwipe(context, transaction, { user, swipe, storedSwipe }) {
   const quota = isWithdrawal
     ? await getQuota(context, user, transaction)
     : await consumeQuota(context, transaction, user, action);
+  // Storing the pass hides an incognito sender, so her withdrawal is delivered first.
+  if (isWithdrawal) {
+    await deliverSwipe(context, transaction, swipe);
+  }
   await upsertSwipe(transaction, { ...swipe, now: context.clock.now() });
   transaction.runAfterCommit(() => {
     const payload = { userId: toUser, action, quota };
     context.realtime.emitToUsers([user.id], SOCKET_EVENTS.swipeChanged, payload);
   });
 
-  const affectsRecipient = action !== 'pass' || isWithdrawal;
-  const match = affectsRecipient ? await deliverSwipe(context, transaction, swipe) : null;
+  const match = action === 'pass' ? null : await deliverSwipe(context, transaction, swipe);
   return { action, match, quota };
 }
 

@@ -52,10 +52,14 @@ export function findMatchRow(client, { userId, otherUserId }) {
   );
 }
 
+/** Each side's photo grant starts from that member's photoAccessMode. */
 export function insertMatch(transaction, { userId, otherUserId, createdAt }) {
   return transaction.queryRow(
-    `INSERT INTO matches (user_a, user_b, created_at)
-     VALUES (least($1::uuid, $2::uuid), greatest($1::uuid, $2::uuid), $3)
+    `INSERT INTO matches (user_a, user_b, user_a_grants_photos, user_b_grants_photos, created_at)
+     SELECT user_a.id, user_b.id,
+            user_a.photo_access_mode = 'on_match', user_b.photo_access_mode = 'on_match', $3
+     FROM users user_a, users user_b
+     WHERE user_a.id = least($1::uuid, $2::uuid) AND user_b.id = greatest($1::uuid, $2::uuid)
      RETURNING id`,
     [userId, otherUserId, createdAt],
   );

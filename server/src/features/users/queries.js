@@ -2,7 +2,8 @@
 export const USER_COLUMNS = `
   users.id, users.role, users.status, users.locale, users.time_zone, users.is_paused,
   users.is_premium, users.premium_until, users.suspension_reason, users.suspension_note,
-  users.requires_female_moderator, users.support_id, users.is_guardian, users.created_at,
+  users.is_incognito, users.photo_access_mode, users.requires_female_moderator,
+  users.support_id, users.is_guardian, users.created_at,
   json_build_object('matches', users.notifies_matches, 'messages', users.notifies_messages,
     'likes', users.notifies_likes) AS notifications`;
 
@@ -25,7 +26,9 @@ export async function updateUser(client, userId, changes) {
          notifies_matches = coalesce($5, notifies_matches),
          notifies_messages = coalesce($6, notifies_messages),
          requires_female_moderator = coalesce($7, requires_female_moderator),
-         notifies_likes = coalesce($8, notifies_likes)
+         notifies_likes = coalesce($8, notifies_likes),
+         is_incognito = coalesce($9, is_incognito),
+         photo_access_mode = coalesce($10, photo_access_mode)
      WHERE id = $1`,
     [
       userId,
@@ -36,6 +39,8 @@ export async function updateUser(client, userId, changes) {
       changes.notifications.messages,
       changes.requiresFemaleModerator,
       changes.notifications.likes,
+      changes.isIncognito,
+      changes.photoAccessMode,
     ],
   );
 }

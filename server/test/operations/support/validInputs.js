@@ -62,7 +62,7 @@ export function listRouteInputs({ member, partner, matchId, messageId }) {
       {
         body: { locale: 'fr', timeZone: 'UTC', isPaused: false, notifications: { matches: true } },
       },
-      { body: { requiresFemaleModerator: true } },
+      { body: { isIncognito: true, photoAccessMode: 'manual', requiresFemaleModerator: true } },
     ],
     'DELETE /me': [{}],
     'POST /me/export': [{}],
