@@ -29,9 +29,9 @@ async function stubSqlFunction(test, functionName, result) {
   test.after(() => database.executeStatement(original));
 }
 
-async function fetchPhoto(viewer, owner) {
+async function fetchPhoto(viewer, owner, params) {
   const path = `/photos/${owner.photoIds[0]}`;
-  return (await viewer.http.get(path, { responseType: 'arraybuffer' })).data;
+  return (await viewer.http.get(path, { params, responseType: 'arraybuffer' })).data;
 }
 
 async function postMutualLike(woman) {
@@ -39,6 +39,24 @@ async function postMutualLike(woman) {
   await createSwipe(server, woman, man);
   return (await postSwipe(man, woman)).data;
 }
+
+describe('GET /photos/:id', () => {
+  it('returns the blurred rendition to a match who requests it', async () => {
+    const { man, woman } = await createMatchedPair(server);
+
+    const content = await fetchPhoto(man, woman, { rendition: 'blurred' });
+
+    assert.deepEqual(content, FIXTURE_RENDITIONS.blurred);
+  });
+
+  it('sends a clear photo with Cache-Control: no-store', async () => {
+    const { man, woman } = await createMatchedPair(server);
+
+    const response = await man.http.get(`/photos/${woman.photoIds[0]}`);
+
+    assert.equal(response.headers['cache-control'], 'no-store');
+  });
+});
 
 describe('the photos of POST /swipes', () => {
   it('are the approved ones, clear, after a match', async () => {
