@@ -28,6 +28,7 @@ const FEATURE_ORDER_BY_DIRECTORY = {
     'subscription',
     'chat',
     'matches',
+    'privacy',
     'settings',
     'onboarding',
     'moderation',

@@ -15,6 +15,7 @@ export function createFakePush() {
   const handlers = { message: null, press: null };
   let permission = 'granted';
   let token = null;
+  let unhandledPressData = null;
   let latestMatchId = UNKNOWN_MATCH_ID;
 
   function setHandler(eventName, handler) {
@@ -64,13 +65,18 @@ export function createFakePush() {
     clearNotification: async id => store.setState({ notifications: getNotificationsWithout(id) }),
     clearAllNotifications: async () => store.setState({ notifications: [] }),
     onNotificationPress: handler => setHandler('press', handler),
-    takeUnhandledPress: async () => null,
+    async takeUnhandledPress() {
+      const pressData = unhandledPressData;
+      unhandledPressData = null;
+      return pressData;
+    },
 
     store,
     emitMessage,
     setPermission,
     pressNotification({ id, data }) {
       store.setState({ notifications: getNotificationsWithout(id) });
+      unhandledPressData = handlers.press ? null : data;
       handlers.press?.(data);
     },
     controls: {

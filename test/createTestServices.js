@@ -28,6 +28,7 @@ export function createTestServices({ apiUrl, credentials, isOnline }) {
       requestIdentity: jest.fn(async () => ({ identityToken: 'identity-token', nonce: 'nonce' })),
     },
     application: { version: '1.1.0', openStorePage: jest.fn(async () => {}) },
+    authenticator: { authenticateOwner: jest.fn(async () => 'authenticated') },
     clipboard: { copyText: jest.fn(async () => {}) },
     crashReporter: { recordError: jest.fn() },
     createDatabaseAdapter: createTestDatabaseFactory(),

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createAccount } from './fixtures/account.js';
 import {
   createMatch,
@@ -27,9 +27,9 @@ const RESPONSES = {
     photos: [MATCH.member.photo],
   }),
   'GET /moderation/counts': QUEUE_COUNTS,
-  'GET /moderation/photos': { items: [createQueueItem('photos')], nextCursor: null },
-  'GET /moderation/selfies': { items: [createQueueItem('selfies')], nextCursor: null },
-  'GET /moderation/reports': { items: [createQueueItem('reports')], nextCursor: null },
+  'POST /moderation/photos/claim': { items: [createQueueItem('photos')] },
+  'POST /moderation/selfies/claim': { items: [createQueueItem('selfies')] },
+  'POST /moderation/reports/claim': { items: [createQueueItem('reports')] },
 };
 
 /** Renders the app of a moderator who has a match, a message and an item in three queues. */
@@ -48,6 +48,10 @@ export function countPrivateElements() {
   return listPhotos('clear').length + messages.length;
 }
 
+export function waitForPrivateContent() {
+  return waitFor(() => expect(countPrivateElements()).toBeGreaterThan(0));
+}
+
 export async function openChats() {
   await pressControl(/^Chats/, 'tab');
   await screen.findByRole('heading', { name: 'Chats' });
@@ -56,6 +60,12 @@ export async function openChats() {
 export async function openMyProfile() {
   await pressControl('Profile', 'tab');
   await screen.findByRole('button', { name: 'Moderation' });
+}
+
+export async function openPrivacy() {
+  await pressControl('Profile', 'tab');
+  await pressControl(/^Privacy/);
+  await screen.findByRole('heading', { name: 'Who can find me' });
 }
 
 export async function openMatch(app) {

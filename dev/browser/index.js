@@ -9,11 +9,13 @@ import { FakeNotificationBanner } from '../FakeNotificationBanner.jsx';
 import { createFakePush } from '../fakePush.js';
 import { createFakeSubscriptions } from '../fakeSubscriptions.js';
 import { browserApplication } from './browserApplication.js';
+import { BrowserAuthenticationPrompt } from './BrowserAuthenticationPrompt.jsx';
 import { browserFileDownload } from './browserFileDownload.js';
 import { BrowserGradient } from './BrowserGradient.jsx';
 import { browserKeychain } from './browserKeychain.js';
 import { browserNetwork } from './browserNetwork.js';
 import { cancelClickAfterDrag } from './cancelClickAfterDrag.js';
+import { createBrowserAuthenticator } from './createBrowserAuthenticator.js';
 import { createBrowserCamera } from './createBrowserCamera.jsx';
 import { createBrowserDatabaseAdapter } from './createBrowserDatabaseAdapter.js';
 import { createBrowserImagePicker } from './createBrowserImagePicker.js';
@@ -32,6 +34,7 @@ const services = {
   },
   accountProvider: createFakeAccountProvider(),
   application: browserApplication,
+  authenticator: createBrowserAuthenticator(),
   ...createBrowserCamera(),
   clipboard: { copyText: text => navigator.clipboard.writeText(text) },
   crashReporter: consoleCrashReporter,
@@ -60,5 +63,6 @@ registerRootComponent(() =>
     DevelopmentApp,
     { services },
     createElement(FakeNotificationBanner, { push: services.push }),
+    createElement(BrowserAuthenticationPrompt, { authenticator: services.authenticator }),
   ),
 );

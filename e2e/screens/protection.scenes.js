@@ -17,7 +17,10 @@ export const protectionScenes = {
 
     await pressButton(page, t('common.retry'));
     await openChat(page, t, 'Salma');
-    await waitForText(page, t('protection.active'));
+    await pressButton(page, t('protection.active'));
+    await captureScreen(page, 'protection-explanation', t('protection.explanation.title'));
+
+    await pressButton(page, t('protection.explanation.dismiss'));
     await runSimulation(page, 'Attempt a screenshot');
     await captureScreen(page, 'protection-screenshot-attempt', t('protection.screenshotBlocked'));
   },

@@ -6,7 +6,7 @@ import { Icon } from './Icon.jsx';
 import { TONES } from './tones.js';
 
 /** A small pill of status text in one of TONES. */
-export function Badge({ label, iconName, tone = 'accent', numberOfLines, style }) {
+export function Badge({ label, iconName, endIconName, tone = 'accent', numberOfLines, style }) {
   const { colors } = useTheme();
   const { backgroundColor, color } = TONES[tone];
   return (
@@ -20,6 +20,7 @@ export function Badge({ label, iconName, tone = 'accent', numberOfLines, style }
       >
         {label}
       </AppText>
+      {endIconName && <Icon name={endIconName} size={14} color={color} />}
     </View>
   );
 }

@@ -2,19 +2,22 @@ import { useTranslation } from 'react-i18next';
 import { useScreenProtection } from '../services/protection/useScreenProtection.js';
 import { EmptyState } from './EmptyState.jsx';
 
-/** Renders `children` once screenshot protection is confirmed, and `skeleton` until then. */
-export function ProtectedContent({ skeleton, children }) {
+export function ProtectionFailure() {
   const { t } = useTranslation();
-  const { isProtected, hasFailed } = useScreenProtection();
+  return (
+    <EmptyState
+      iconName="eye-off-outline"
+      title={t('protection.hiddenTitle')}
+      message={t('protection.hiddenMessage')}
+    />
+  );
+}
 
+/** Mounts `children` while screenshot protection is confirmed, and `skeleton` otherwise. */
+export function ProtectedContent({ skeleton, children }) {
+  const { isProtected, hasFailed } = useScreenProtection();
   if (hasFailed) {
-    return (
-      <EmptyState
-        iconName="eye-off-outline"
-        title={t('protection.hiddenTitle')}
-        message={t('protection.hiddenMessage')}
-      />
-    );
+    return <ProtectionFailure />;
   }
   return isProtected ? children : skeleton;
 }

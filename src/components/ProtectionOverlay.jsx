@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { useIsAppLocked, useIsAppLockEnabled } from '../services/appLock/useAppLock.js';
 import { useIsForeground } from '../services/deviceStatus.js';
 import { useServices } from '../services/ServicesProvider.jsx';
 import { showToast } from '../services/toasts.js';
@@ -13,6 +14,13 @@ export function ProtectionOverlay() {
   const { screenCapture, screenProtection } = useServices();
   const status = useStore(screenProtection.store, state => state.status);
   const isForeground = useIsForeground();
+  const isAppLockEnabled = useIsAppLockEnabled();
+  const isAppLocked = useIsAppLocked();
+
+  useEffect(() => {
+    const needsBlock = isAppLockEnabled && screenCapture.needsBlockForAppSwitcher;
+    return needsBlock ? screenProtection.acquireProtection() : undefined;
+  }, [isAppLockEnabled, screenCapture, screenProtection]);
 
   useEffect(() => {
     if (status !== 'active') {
@@ -30,7 +38,10 @@ export function ProtectionOverlay() {
     }
   }, [isForeground, screenProtection]);
 
-  if (status === 'active' && !isForeground) {
+  if (isAppLocked) {
+    return null;
+  }
+  if (!isForeground && (status === 'active' || isAppLockEnabled)) {
     return <BrandCover />;
   }
   if (status === 'failed') {

@@ -1,12 +1,15 @@
 import { useEffect } from 'react';
+import { useIsAppLocked } from '../services/appLock/useAppLock.js';
 import { hideToast, useToastStore } from '../services/toasts.js';
 import { Toast } from './Toast.jsx';
 
 const TOAST_DURATION_MS = 4000;
 const ACTION_TOAST_DURATION_MS = 10_000;
 
+/** A toast can name a member, so it waits while the app is locked. */
 export function ToastHost() {
-  const toast = useToastStore(state => state.toast);
+  const isAppLocked = useIsAppLocked();
+  const toast = useToastStore(state => (isAppLocked ? null : state.toast));
 
   useEffect(() => {
     if (!toast) {

@@ -11,6 +11,8 @@ import { ReportChatScreen } from '../features/moderation/screens/ReportChatScree
 import { SuspendedMembersScreen } from '../features/moderation/screens/SuspendedMembersScreen.jsx';
 import { NotificationRouter } from '../features/notifications/NotificationRouter.jsx';
 import { EditPhotosScreen } from '../features/photos/screens/EditPhotosScreen.jsx';
+import { PhotoAudienceScreen } from '../features/privacy/screens/PhotoAudienceScreen.jsx';
+import { PrivacyScreen } from '../features/privacy/screens/PrivacyScreen.jsx';
 import { EditProfileScreen } from '../features/profile/screens/EditProfileScreen.jsx';
 import { EditProfileSectionScreen } from '../features/profile/screens/EditProfileSectionScreen.jsx';
 import { ProfilePreviewScreen } from '../features/profile/screens/ProfilePreviewScreen.jsx';
@@ -58,6 +60,8 @@ export function MemberNavigator() {
       <Stack.Screen name="EditPhotos" component={EditPhotosScreen} />
       <Stack.Screen name="ProfilePreview" component={ProfilePreviewScreen} />
       <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      <Stack.Screen name="PhotoAudience" component={PhotoAudienceScreen} />
       <Stack.Screen name="BlockedMembers" component={BlockedMembersScreen} />
       <Stack.Screen name="OwnDecisions" component={OwnDecisionsScreen} />
       <Stack.Screen name="PastMatches" component={PastMatchesScreen} />

@@ -7,19 +7,22 @@ import { ChatProvider } from '../features/chat/ChatProvider.jsx';
 import { NotificationProvider } from '../features/notifications/NotificationProvider.jsx';
 import { OnboardingScreen } from '../features/onboarding/screens/OnboardingScreen.jsx';
 import { useUploadCancellationSync } from '../features/photos/hooks/useUploadCancellations.js';
+import { PrivacyScreen } from '../features/privacy/screens/PrivacyScreen.jsx';
 import { DataExportScreen } from '../features/settings/screens/DataExportScreen.jsx';
 import { DeleteAccountScreen } from '../features/settings/screens/DeleteAccountScreen.jsx';
 import { SuspendedScreen } from '../features/settings/screens/SuspendedScreen.jsx';
 import { UpdateRequiredScreen } from '../features/settings/screens/UpdateRequiredScreen.jsx';
 import { useSession } from '../services/session/useSession.js';
+import { AppLockLayout } from './AppLockLayout.jsx';
 import { MemberNavigator } from './MemberNavigator.jsx';
 import { Stack, StackContainer } from './StackContainer.jsx';
 
 /** One screen instead of the tabs, plus export and deletion, which every member can reach. */
-function RestrictedStack({ name, component }) {
+function RestrictedStack({ name, component, children }) {
   return (
     <StackContainer initialRouteNames={[name]}>
       <Stack.Screen name={name} component={component} />
+      {children}
       <Stack.Screen name="DataExport" component={DataExportScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     </StackContainer>
@@ -33,7 +36,11 @@ function AccountStatusNavigator() {
   useUploadCancellationSync();
 
   if (status === 'onboarding') {
-    return <RestrictedStack key={status} name="Onboarding" component={OnboardingScreen} />;
+    return (
+      <RestrictedStack key={status} name="Onboarding" component={OnboardingScreen}>
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      </RestrictedStack>
+    );
   }
   if (status === 'suspended') {
     return <RestrictedStack key={status} name="Suspended" component={SuspendedScreen} />;
@@ -61,11 +68,13 @@ function AccountNavigator() {
 export function SignedInNavigator() {
   usePhotoPrivacy();
 
-  // The providers wrap every status, because they clear their data at any sign-out.
+  // The providers wrap every status and the lock, because they clear their data at any sign-out.
   return (
     <ChatProvider>
       <NotificationProvider>
-        <AccountNavigator />
+        <AppLockLayout>
+          <AccountNavigator />
+        </AppLockLayout>
       </NotificationProvider>
     </ChatProvider>
   );

@@ -2,7 +2,9 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { LegalDocumentScreen } from '../features/settings/screens/LegalDocumentScreen.jsx';
+import { useIsAppLocked } from '../services/appLock/useAppLock.js';
 import { useTheme } from '../theme/useTheme.js';
+import { ProtectedScreen } from './ProtectedScreen.jsx';
 import { ScreenLayout } from './ScreenLayout.jsx';
 
 export const Stack = createNativeStackNavigator();
@@ -21,8 +23,12 @@ function useNavigationTheme() {
   }, [colors, isDark]);
 }
 
-function renderScreenLayout({ children }) {
-  return <ScreenLayout>{children}</ScreenLayout>;
+function renderScreenLayout({ route, children }) {
+  return (
+    <ScreenLayout>
+      <ProtectedScreen route={route}>{children}</ProtectedScreen>
+    </ScreenLayout>
+  );
 }
 
 /**
@@ -30,9 +36,11 @@ function renderScreenLayout({ children }) {
  * modal `presentation`, because iOS draws those outside the app switcher's protection.
  * @param {string[]} props.initialRouteNames The screens on the stack at first, bottom to top.
  * @param {React.ReactNode} [props.listeners] Components that navigate but belong to no screen.
+ *   They are unmounted while the app is locked.
  */
 export function StackContainer({ initialRouteNames, listeners, children }) {
   const navigationTheme = useNavigationTheme();
+  const isAppLocked = useIsAppLocked();
   const initialState = { routes: initialRouteNames.map(name => ({ name })) };
   return (
     <NavigationContainer theme={navigationTheme} initialState={initialState}>
@@ -40,7 +48,7 @@ export function StackContainer({ initialRouteNames, listeners, children }) {
         {children}
         <Stack.Screen name="LegalDocument" component={LegalDocumentScreen} />
       </Stack.Navigator>
-      {listeners}
+      {!isAppLocked && listeners}
     </NavigationContainer>
   );
 }

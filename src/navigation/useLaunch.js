@@ -18,7 +18,7 @@ const FONT_FILES = {
 
 /** Loads the fonts, the phone's settings and the sign-in. Returns true once all have settled. */
 export function useLaunch() {
-  const { crashReporter, nativeAppearance, session } = useServices();
+  const { appLock, crashReporter, nativeAppearance, session } = useServices();
   const [isLaunched, setIsLaunched] = useState(false);
 
   useEffect(() => {
@@ -26,13 +26,14 @@ export function useLaunch() {
       loadFonts(FONT_FILES),
       restoreLocale(),
       restoreAppearance(nativeAppearance),
+      appLock.restoreAppLock(),
       session.restoreSession(),
     ];
     // The app is usable without any one of them, so a failure is reported and launch continues.
     Promise.all(tasks.map(task => task.catch(crashReporter.recordError))).then(() => {
       setIsLaunched(true);
     });
-  }, [crashReporter, nativeAppearance, session]);
+  }, [appLock, crashReporter, nativeAppearance, session]);
 
   return isLaunched;
 }

@@ -1,4 +1,5 @@
 import { createContext, useContext, useEffect, useState } from 'react';
+import { createAppLock } from './appLock/createAppLock.js';
 import { trackDeviceStatus } from './deviceStatus.js';
 import { createScreenProtection } from './protection/createScreenProtection.js';
 import { createSession } from './session/createSession.js';
@@ -6,9 +7,11 @@ import { createSession } from './session/createSession.js';
 export const ServicesContext = createContext(null);
 
 function addAppServices(services) {
+  const session = createSession(services);
   return {
     ...services,
-    session: createSession(services),
+    session,
+    appLock: createAppLock(session),
     screenProtection: createScreenProtection(services),
   };
 }
@@ -16,12 +19,13 @@ function addAppServices(services) {
 export function ServicesProvider({ services, children }) {
   const [allServices] = useState(() => addAppServices(services));
   useEffect(() => trackDeviceStatus(services.network), [services]);
+  useEffect(() => allServices.appLock.trackAppState(), [allServices]);
   return <ServicesContext value={allServices}>{children}</ServicesContext>;
 }
 
 /**
- * Returns the services passed to App, plus `session` and `screenProtection`. AccountScope adds the
- * `httpClient` of its account.
+ * Returns the services passed to App, plus `session`, `appLock` and `screenProtection`.
+ * AccountScope adds the `httpClient` of its account.
  */
 export function useServices() {
   return useContext(ServicesContext);

@@ -4,21 +4,26 @@ import { useTheme } from '../../theme/useTheme.js';
 import { AppText } from '../AppText.jsx';
 import { Gradient } from '../Gradient.jsx';
 import { Icon } from '../Icon.jsx';
+import { MemberPhoto } from '../MemberPhoto.jsx';
 import { Touchable } from '../Touchable.jsx';
 
 /**
- * A card for a member whose photos the viewer may not see.
+ * A card for a member, with a neutral avatar unless `photo` is given.
  * @param {string[]} props.details The lines under the name. Empty ones are left out.
  * @param {{label: string, onPress: Function}} [props.action] A button at the end of the row.
  */
-export function MemberRow({ name, details, action, children }) {
+export function MemberRow({ name, photo, details, action, children }) {
   const { styles } = useTheme(createStyles);
   return (
     <View style={styles.row}>
-      <View style={styles.avatar}>
-        <Gradient />
-        <Icon name="person" size={20} color="onDark" />
-      </View>
+      {photo ? (
+        <MemberPhoto photo={photo} style={styles.avatar} />
+      ) : (
+        <View style={styles.avatar}>
+          <Gradient />
+          <Icon name="person" size={20} color="onDark" />
+        </View>
+      )}
       <View style={styles.texts}>
         <AppText variant="bodyBold">{name}</AppText>
         {details.filter(Boolean).map((detail, lineIndex) => (

@@ -13,6 +13,7 @@ export { default as onboarding } from './onboarding.json';
 export { default as options } from './options.json';
 export { default as photos } from './photos.json';
 export { default as preferences } from './preferences.json';
+export { default as privacy } from './privacy.json';
 export { default as profile } from './profile.json';
 export { default as protection } from './protection.json';
 export { default as safety } from './safety.json';

@@ -1,5 +1,6 @@
 import { Appearance } from 'react-native';
 import LinearGradient from 'react-native-linear-gradient';
+import { authenticator } from './authenticator.js';
 import { camera } from './camera.jsx';
 import { clipboard } from './clipboard.js';
 import { crashReporter } from './crashReporter.js';
@@ -27,6 +28,7 @@ export function createDeviceServices(config) {
   return {
     config,
     application: createApplication(config),
+    authenticator,
     camera,
     clipboard,
     crashReporter,

@@ -11,6 +11,9 @@ const MAX_BLUR_INTENSITY = 1;
 
 // On Android, FLAG_SECURE also blanks the app switcher, and the two app switcher calls throw.
 export const screenCapture = {
+  /** Android takes the app switcher's image before JavaScript can draw a cover. */
+  needsBlockForAppSwitcher: Platform.OS === 'android',
+
   async preventCapture(key) {
     await preventScreenCaptureAsync(key);
     if (Platform.OS === 'ios') {

@@ -1,7 +1,10 @@
 import { createStore } from 'zustand/vanilla';
 
-// React unmounts a popped screen before its native exit animation ends.
-const RELEASE_DELAY_MS = 1000;
+// A screen loses the focus, or is unmounted, before its native exit animation ends.
+const HIDE_DELAY_MS = 1000;
+// A covered screen removes its private content when the status changes, and a back gesture can
+// reveal it before the UI thread has applied that commit.
+const RELEASE_DELAY_MS = 250;
 
 let instanceCount = 0;
 
@@ -35,12 +38,16 @@ export function createScreenProtection({ screenCapture, crashReporter }) {
     });
   }
 
-  function disableProtection() {
-    latestRequestId += 1;
-    store.setState({ status: 'off' });
+  function allowCapture() {
     nativeCalls = nativeCalls
       .then(() => screenCapture.allowCapture(key))
       .catch(crashReporter.recordError);
+  }
+
+  function disableProtection() {
+    latestRequestId += 1;
+    releaseTimer = setTimeout(allowCapture, RELEASE_DELAY_MS);
+    store.setState({ status: 'off' });
   }
 
   return {
@@ -56,7 +63,7 @@ export function createScreenProtection({ screenCapture, crashReporter }) {
       return () => {
         referenceCount -= 1;
         if (referenceCount === 0) {
-          releaseTimer = setTimeout(disableProtection, RELEASE_DELAY_MS);
+          releaseTimer = setTimeout(disableProtection, HIDE_DELAY_MS);
         }
       };
     },

@@ -59,6 +59,16 @@ describe('createScreenProtection', () => {
     await fc.assert(property, { seed: 5 });
   });
 
+  it('reports off before it asks the system to allow capture', async () => {
+    const screenCapture = { preventCapture: async () => {}, allowCapture: jest.fn() };
+    const protection = createScreenProtection({ screenCapture, crashReporter: {} });
+
+    await runSteps(protection, ['acquire', 0, 'release', 1200]);
+
+    expect(protection.store.getState().status).toBe('off');
+    expect(screenCapture.allowCapture).not.toHaveBeenCalled();
+  });
+
   it('settles with capture blocked if and only if a request remains', async () => {
     const property = fc.asyncProperty(stepsArbitrary, async steps => {
       const { system, protection } = createSlowProtection();

@@ -1,8 +1,8 @@
 import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Badge } from '../../../components/Badge.jsx';
+import { ProtectionNotice } from '../../../components/ProtectionNotice.jsx';
 import { SPACING } from '../../../constants/theme.js';
+import { useIsForeground } from '../../../services/deviceStatus.js';
 import { useServices } from '../../../services/ServicesProvider.jsx';
 import { useChatClient } from '../ChatProvider.jsx';
 import { useMessageWindow } from '../hooks/useMessageWindow.js';
@@ -16,19 +16,20 @@ import { UnavailableNotice } from './UnavailableNotice.jsx';
 
 /** The messages and the composer of `chat`. Its parent must be ProtectedContent. */
 export function Conversation({ chat, onOpenSheet }) {
-  const { t } = useTranslation();
   const { crashReporter } = useServices();
   const { markChatOpened } = useChatClient();
+  const isForeground = useIsForeground();
   const messageWindow = useMessageWindow(chat);
   const isEmpty = messageWindow?.messages.length === 0 && !messageWindow.hasOlder;
   const composerRef = useRef(null);
   const listRef = useRef(null);
 
+  // A pressed notification can open the chat just before the app returns and locks.
   useEffect(() => {
-    if (chat.isNew) {
+    if (chat.isNew && isForeground) {
       markChatOpened(chat.id).catch(crashReporter.recordError);
     }
-  }, [chat.id, chat.isNew, crashReporter, markChatOpened]);
+  }, [chat.id, chat.isNew, crashReporter, isForeground, markChatOpened]);
 
   return (
     <>
@@ -36,12 +37,7 @@ export function Conversation({ chat, onOpenSheet }) {
         <HiddenPhotosStrip member={chat.member} onReveal={() => onOpenSheet({ name: 'reveal' })} />
       )}
       <ConnectionNotice style={styles.connectionNotice} />
-      <Badge
-        tone="neutral"
-        iconName="lock-closed"
-        label={t('protection.active')}
-        style={styles.protectionBadge}
-      />
+      <ProtectionNotice />
       {!messageWindow && <ChatSkeleton />}
       {isEmpty && !chat.isUnavailable && (
         <OpeningQuestions
@@ -73,5 +69,4 @@ export function Conversation({ chat, onOpenSheet }) {
 
 const styles = StyleSheet.create({
   connectionNotice: { marginHorizontal: SPACING.m, marginTop: SPACING.s },
-  protectionBadge: { alignSelf: 'center', margin: SPACING.s },
 });

@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { NextPageStatus } from '../../../components/lists/NextPageStatus.jsx';
-import { ProtectedContent } from '../../../components/ProtectedContent.jsx';
 import { QueryContent } from '../../../components/QueryContent.jsx';
 import { Screen } from '../../../components/Screen.jsx';
 import { ScreenHeader } from '../../../components/ScreenHeader.jsx';
@@ -65,11 +64,9 @@ export function ReportChatScreen({ route }) {
         subtitle={t('chatSubtitle', { name: targetName, count: messageCount })}
       />
       <View style={styles.divider} />
-      <ProtectedContent skeleton={<ChatSkeleton />}>
-        <QueryContent query={query} skeleton={<ChatSkeleton />}>
-          {renderList}
-        </QueryContent>
-      </ProtectedContent>
+      <QueryContent query={query} skeleton={<ChatSkeleton />}>
+        {renderList}
+      </QueryContent>
     </Screen>
   );
 }

@@ -31,6 +31,12 @@ export function ProfileMenu({ user, revisionStatus }) {
           onPress={() => navigation.navigate('ProfilePreview')}
         />
         <ListRow
+          iconName="lock-closed-outline"
+          label={t('privacy.title')}
+          value={user.isIncognito && t('privacy.incognito')}
+          onPress={() => navigation.navigate('Privacy')}
+        />
+        <ListRow
           iconName="scan-outline"
           label={t('verification.menuLabel')}
           onPress={() => navigation.navigate('Selfie')}

@@ -39,6 +39,11 @@ export function SettingsScreen({ navigation }) {
         </ListGroup>
 
         <ListGroup title={t('settings.safety.title')}>
+          <ListRow
+            iconName="lock-closed-outline"
+            label={t('privacy.title')}
+            onPress={() => navigation.navigate('Privacy')}
+          />
           <PauseRow isPaused={isPaused} />
           <ListRow
             iconName="ban-outline"

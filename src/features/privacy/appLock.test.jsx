@@ -1,0 +1,272 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { createSessionResponse } from '../../../test/fixtures/account.js';
+import { createMessage, MATCH_ID, MATCHED_USER_ID } from '../../../test/fixtures/chat.js';
+import { createNotification } from '../../../test/fixtures/notifications.js';
+import { pressControl } from '../../../test/renderApp.jsx';
+import {
+  countPrivateElements,
+  openChat,
+  openPrivacy,
+  renderPrivateApp,
+} from '../../../test/renderPrivateApp.js';
+import { isAppLockEnabled, storeAppLockEnabled } from '../../services/appLock/appLockSetting.js';
+import { showToast } from '../../services/toasts.js';
+
+const EVERY_ELEMENT = { includeHiddenElements: true };
+
+const waitForLockScreen = () => screen.findByRole('button', { name: 'Unlock', disabled: false });
+
+/** Launches the app with App lock on. Each prompt resolves to `result`, until a test changes it. */
+async function renderLockedApp({ result = 'cancelled', services, ...options } = {}) {
+  await storeAppLockEnabled(true);
+  const authenticator = { authenticateOwner: jest.fn(async () => result) };
+  const app = await renderPrivateApp({ ...options, services: { ...services, authenticator } });
+  await waitFor(() => expect(authenticator.authenticateOwner).toHaveBeenCalledTimes(1));
+  return app;
+}
+
+async function unlockApp(app) {
+  await waitForLockScreen();
+  app.services.authenticator.authenticateOwner.mockResolvedValueOnce('authenticated');
+  await pressControl('Unlock');
+  await waitFor(() => expect(screen.queryAllByText('Wiama is locked')).toHaveLength(0));
+}
+
+async function renderUnlockedApp(options) {
+  const app = await renderLockedApp(options);
+  await unlockApp(app);
+  await screen.findByRole('tab', { name: 'Discover' });
+  return app;
+}
+
+function leaveApp(app, elapsedMs, appState = 'background') {
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() - elapsedMs);
+  app.setAppState(appState);
+  clock.mockRestore();
+}
+
+async function lockApp(app) {
+  // The socket stays open while the app is inactive.
+  leaveApp(app, 30_000, 'inactive');
+  app.setAppState('active');
+  await waitFor(() =>
+    expect(app.services.authenticator.authenticateOwner).toHaveBeenCalledTimes(3),
+  );
+  await waitForLockScreen();
+}
+
+/** Events arrive in order, so the reload after a later one shows that the app has received them. */
+async function waitForEarlierEvents({ api, sockets }) {
+  const requestCount = api.getRequests('GET /me').length;
+  sockets.emitEvent('account:changed', {});
+  await waitFor(() => expect(api.getRequests('GET /me').length).toBeGreaterThan(requestCount));
+}
+
+describe('a launch with App lock on', () => {
+  it('mounts no screen of the account before the owner is authenticated', async () => {
+    const app = await renderLockedApp();
+
+    await app.waitForSocket();
+
+    expect(screen.queryAllByRole('tab', EVERY_ELEMENT)).toHaveLength(0);
+    expect(app.api.getRequests('GET /me')).toHaveLength(0);
+  });
+
+  it('opens without a press when the first prompt succeeds', async () => {
+    await renderLockedApp({ result: 'authenticated' });
+
+    expect(await screen.findByRole('tab', { name: 'Discover' })).toBeVisible();
+  });
+
+  it('does not prompt again when a cancelled prompt returns the app to the foreground', async () => {
+    const app = await renderLockedApp();
+    app.setAppState('inactive');
+
+    app.setAppState('active');
+
+    await waitForLockScreen();
+    expect(app.services.authenticator.authenticateOwner).toHaveBeenCalledTimes(1);
+  });
+
+  it('says so when authentication fails', async () => {
+    await renderLockedApp({ result: 'failed' });
+
+    expect(await screen.findByText(/couldn’t confirm that it’s you/)).toBeVisible();
+  });
+
+  it('offers to turn the lock off on a phone without a passcode', async () => {
+    await renderLockedApp({ result: 'no_passcode' });
+
+    await pressControl('Turn off the lock');
+
+    await screen.findByRole('tab', { name: 'Discover' });
+    expect(await isAppLockEnabled()).toBe(false);
+  });
+
+  it('is locked again after a sign-out and a new sign-in', async () => {
+    await renderLockedApp({ responses: { 'POST /auth/session': createSessionResponse() } });
+    await pressControl('Sign out');
+    await screen.findByText('Sign out?');
+    await pressControl('Sign out');
+
+    await pressControl('Sign in');
+    await pressControl('Continue with my account');
+
+    expect(await waitForLockScreen()).toBeVisible();
+  });
+});
+
+describe('a return to the app', () => {
+  it.each([
+    ['stays open after 25 seconds', 25_000, 0],
+    ['locks after 30 seconds', 30_000, 1],
+    ['locks if the clock was set back', -60_000, 1],
+  ])('%s', async (_behaviour, elapsedMs, expectedCount) => {
+    const app = await renderUnlockedApp();
+    leaveApp(app, elapsedMs);
+
+    app.setAppState('active');
+
+    expect(screen.queryAllByText('Wiama is locked')).toHaveLength(expectedCount);
+  });
+
+  it('does not count the time spent in the prompt', async () => {
+    const app = await renderLockedApp();
+    leaveApp(app, 60_000, 'inactive');
+    await unlockApp(app);
+
+    app.setAppState('active');
+
+    expect(screen.queryAllByText('Wiama is locked')).toHaveLength(0);
+  });
+});
+
+describe('the app switcher with App lock on', () => {
+  it('shows a cover over a screen that is not protected', async () => {
+    const app = await renderUnlockedApp();
+
+    app.setAppState('inactive');
+
+    expect(screen.getByTestId('brand-cover')).toBeOnTheScreen();
+  });
+
+  it('is blocked in advance where a cover would be drawn too late', async () => {
+    const screenCapture = {
+      needsBlockForAppSwitcher: true,
+      preventCapture: jest.fn(async () => {}),
+      allowCapture: async () => {},
+      subscribeToScreenshots: () => () => {},
+    };
+
+    await renderUnlockedApp({ services: { screenCapture } });
+
+    expect(screenCapture.preventCapture).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('a locked app', () => {
+  it('holds no message or clear photo, and hides the rest of the screen', async () => {
+    const app = await renderUnlockedApp();
+    await openChat(app);
+
+    await lockApp(app);
+
+    expect(countPrivateElements()).toBe(0);
+    expect(screen.getByText('Salma', EVERY_ELEMENT)).not.toBeVisible();
+  });
+
+  it('marks a message read only after it is unlocked', async () => {
+    const app = await renderUnlockedApp();
+    await openChat(app);
+    await screen.findByText('A private message');
+    await lockApp(app);
+    const message = createMessage({ sequence: 2 });
+
+    app.sockets.emitEvent('message:new', message);
+
+    await screen.findByLabelText('Chats, 1 new', EVERY_ELEMENT);
+    expect(app.sockets.getPayloads('message:read')).toHaveLength(0);
+    await unlockApp(app);
+    const viewableItems = [{ item: message }];
+    fireEvent(await screen.findByTestId('message-list'), 'viewableItemsChanged', { viewableItems });
+    await waitFor(() => expect(app.sockets.getPayloads('message:read')).toHaveLength(1));
+  });
+
+  it('keeps a draft', async () => {
+    const app = await renderUnlockedApp();
+    await openChat(app);
+    fireEvent.changeText(await screen.findByPlaceholderText('Your message'), 'Half a sentence');
+
+    await lockApp(app);
+
+    await unlockApp(app);
+    expect(await screen.findByDisplayValue('Half a sentence')).toBeVisible();
+  });
+
+  it('opens the chat of a pressed notification only after it is unlocked', async () => {
+    const app = await renderUnlockedApp();
+    await lockApp(app);
+    const notification = { id: MATCH_ID, data: { type: 'message', matchId: MATCH_ID } };
+
+    await act(async () => app.services.push.pressNotification(notification));
+
+    expect(screen.queryAllByLabelText('Back', EVERY_ELEMENT)).toHaveLength(0);
+    await unlockApp(app);
+    expect(await screen.findByText('A private message')).toBeOnTheScreen();
+  });
+
+  it('shows a new match and marks it seen only after it is unlocked', async () => {
+    const app = await renderUnlockedApp();
+    await app.waitForSocket();
+    await lockApp(app);
+    const match = createNotification({ type: 'match', matchId: MATCH_ID, userId: MATCHED_USER_ID });
+
+    app.sockets.emitEvent('notification:new', match);
+
+    await waitForEarlierEvents(app);
+    expect(app.api.getRequests(`PUT /notifications/${match.id}/seen`)).toHaveLength(0);
+    await unlockApp(app);
+    expect(await screen.findByText('It’s a match')).toBeOnTheScreen();
+  });
+
+  it('shows and announces a toast only after it is unlocked', async () => {
+    const app = await renderLockedApp();
+
+    act(() => showToast('Salma can now see your photos.'));
+
+    expect(screen.queryAllByText(/Salma/, EVERY_ELEMENT)).toHaveLength(0);
+    expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
+    await unlockApp(app);
+    expect(screen.getByText('Salma can now see your photos.')).toBeOnTheScreen();
+  });
+});
+
+describe('the App lock switch', () => {
+  async function pressSwitch(app, result) {
+    await openPrivacy();
+    app.services.authenticator.authenticateOwner.mockResolvedValueOnce(result);
+    await pressControl('Lock the app', 'switch');
+  }
+
+  it('stores the setting after the owner is authenticated', async () => {
+    await pressSwitch(await renderPrivateApp(), 'authenticated');
+
+    await screen.findByRole('switch', { name: 'Lock the app', checked: true });
+    expect(await isAppLockEnabled()).toBe(true);
+  });
+
+  it('asks for a passcode on a phone without one', async () => {
+    await pressSwitch(await renderPrivateApp(), 'no_passcode');
+
+    await screen.findByText('First set a passcode in your phone’s settings.');
+    expect(await isAppLockEnabled()).toBe(false);
+  });
+
+  it('stays on when authentication fails', async () => {
+    await pressSwitch(await renderUnlockedApp(), 'failed');
+
+    await screen.findByText(/couldn’t confirm that it’s you/);
+    expect(await isAppLockEnabled()).toBe(true);
+  });
+});

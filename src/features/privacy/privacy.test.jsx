@@ -1,0 +1,148 @@
+import { screen } from '@testing-library/react-native';
+import { createErrorBody, withholdResponse } from '../../../test/createFakeApi.js';
+import { createAccount } from '../../../test/fixtures/account.js';
+import {
+  createMatch,
+  createMatchPage,
+  MATCH_ID,
+  MATCHED_USER_ID,
+} from '../../../test/fixtures/chat.js';
+import { waitForRequestBody } from '../../../test/formActions.js';
+import { pressControl, renderApp } from '../../../test/renderApp.jsx';
+import { openPrivacy } from '../../../test/renderPrivateApp.js';
+
+const WOMAN = { gender: 'female', seekingGender: 'male' };
+
+async function renderPrivacy({ user, profile = WOMAN, responses } = {}) {
+  const app = await renderApp({
+    account: createAccount({ user, profile }),
+    responses: {
+      'PATCH /me': ({ body }) => createAccount({ user: { ...user, ...body }, profile }),
+      ...responses,
+    },
+  });
+  await openPrivacy();
+  return app;
+}
+
+describe('Privacy', () => {
+  it.each([
+    ['Only people I like', 'radio', { isIncognito: true }],
+    ['When I choose', 'radio', { photoAccessMode: 'manual' }],
+    ['Women moderators only', 'switch', { requiresFemaleModerator: true }],
+  ])('saves "%s"', async (name, role, expectedBody) => {
+    const app = await renderPrivacy();
+
+    await pressControl(name, role);
+
+    expect(await waitForRequestBody(app, 'PATCH /me')).toEqual(expectedBody);
+    expect(await screen.findByRole(role, { name, disabled: false })).toBeChecked();
+  });
+
+  it('cannot be left while a choice is being saved', async () => {
+    await renderPrivacy({ responses: { 'PATCH /me': withholdResponse } });
+
+    await pressControl('Only people I like', 'radio');
+
+    expect(await screen.findByRole('button', { name: 'Back', disabled: true })).toBeOnTheScreen();
+  });
+
+  it('returns to the stored choice and offers Retry when saving fails', async () => {
+    await renderPrivacy({ responses: { 'PATCH /me': createErrorBody('internal_error') } });
+
+    await pressControl('Only people I like', 'radio');
+
+    await screen.findByRole('button', { name: 'Retry' });
+    expect(
+      await screen.findByRole('radio', { name: 'Members near me', disabled: false }),
+    ).toBeChecked();
+  });
+
+  it('leaves incognito only after a confirmation', async () => {
+    const app = await renderPrivacy({ user: { isIncognito: true } });
+    await pressControl('Members near me', 'radio');
+    await screen.findByText('Appear in Discover?');
+    expect(app.api.getRequests('PATCH /me')).toHaveLength(0);
+
+    await pressControl('Show my profile');
+
+    expect(await waitForRequestBody(app, 'PATCH /me')).toEqual({ isIncognito: false });
+  });
+
+  it('does not offer women moderators to a man', async () => {
+    await renderPrivacy({ profile: { gender: 'male' } });
+
+    expect(screen.queryByText('Women moderators only')).not.toBeOnTheScreen();
+  });
+
+  it("opens from onboarding's photo step", async () => {
+    const profile = { ...WOMAN, lat: null, lng: null, city: null };
+    await renderApp({
+      account: createAccount({ user: { status: 'onboarding' }, profile, photos: [] }),
+    });
+
+    await pressControl(/^Choose who sees you/);
+
+    expect(await screen.findByRole('switch', { name: 'Women moderators only' })).toBeOnTheScreen();
+  });
+});
+
+describe('Who sees my photos now', () => {
+  const ACCESS_ROUTE = `PUT /matches/${MATCH_ID}/photo-access`;
+  const createOtherMatch = (firstName, fields) =>
+    createMatch({ id: firstName, member: { userId: firstName, firstName }, ...fields });
+  const responses = {
+    'GET /matches': createMatchPage([
+      createMatch(),
+      createOtherMatch('Amina', { isPhotoAccessGranted: false }),
+      createOtherMatch('Nora', { isAvailable: false }),
+    ]),
+  };
+
+  async function openHideSheet() {
+    const app = await renderPrivacy({ responses });
+    await pressControl(/^Who sees my photos now/);
+    await pressControl('Hide Salma');
+    await screen.findByText('Hide your photos from Salma?');
+    return app;
+  }
+
+  it('counts the available matches who have a grant', async () => {
+    await renderPrivacy({ responses });
+
+    expect(
+      await screen.findByRole('button', { name: 'Who sees my photos now, 1 match' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('hides the photos from one match', async () => {
+    const app = await openHideSheet();
+    const match = createMatch({ isPhotoAccessGranted: false });
+    app.api.setResponse(ACCESS_ROUTE, () => {
+      app.api.setResponse('GET /matches', createMatchPage([match]));
+      return match;
+    });
+
+    await pressControl('Hide');
+
+    expect(await waitForRequestBody(app, ACCESS_ROUTE)).toEqual({ isGranted: false });
+    expect(await screen.findByText('No member sees your photos clearly')).toBeOnTheScreen();
+  });
+
+  it('closes the sheet of a match that ends', async () => {
+    const app = await openHideSheet();
+    await app.waitForSocket();
+
+    app.sockets.emitEvent('match:ended', { matchId: MATCH_ID, userId: MATCHED_USER_ID });
+
+    expect(await screen.findByRole('button', { name: 'Reveal Amina' })).toBeOnTheScreen();
+  });
+
+  it('does not say "nobody" when the matches could not be loaded', async () => {
+    await renderPrivacy({ responses: { 'GET /matches': createErrorBody('internal_error') } });
+
+    await pressControl('Who sees my photos now');
+
+    expect(await screen.findByText('We couldn’t load this')).toBeOnTheScreen();
+  });
+});
