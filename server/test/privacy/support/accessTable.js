@@ -52,7 +52,12 @@ function describeMatch(photo) {
   };
 }
 
-const SHARED_CHAT = { 'GET /guardian/chats': ['name'] };
+function describeSharedChat(disclosures) {
+  return {
+    'GET /guardian/chats': disclosures,
+    'GET /guardian/chats/:matchId/messages': disclosures,
+  };
+}
 
 const TEXT_ITEMS = ['birthDate', 'name', 'profile'];
 const TEXT_REVIEW = {
@@ -176,13 +181,13 @@ export const ACCESS_TABLE = [
   [
     'her guardian',
     [steps.addNewAccount, steps.shareChatOf('owner')],
-    { ...SHARED_CHAT, 'GET /me': ['name'], 'GET /guardian/chats/:matchId/messages': ['name'] },
+    { ...describeSharedChat(['name']), 'GET /me': ['name'] },
   ],
   [
     "her match's guardian",
     [steps.addNewAccount, steps.shareChatOf('partner')],
     {
-      'GET /guardian/chats': ['name', 'profile'],
+      ...describeSharedChat(CARD),
       'GET /profiles/:userId': CARD,
       'GET /photos/:id': ['blurredPhoto'],
     },
@@ -190,7 +195,7 @@ export const ACCESS_TABLE = [
   [
     "her match's guardian while she is incognito",
     [steps.addNewAccount, steps.shareChatOf('partner')],
-    SHARED_CHAT,
+    describeSharedChat(['name']),
     INCOGNITO,
   ],
   [
