@@ -9,6 +9,7 @@ import { notificationsScenes } from './notifications.scenes.js';
 import { onboardingScenes } from './onboarding.scenes.js';
 import { photosScenes } from './photos.scenes.js';
 import { premiumScenes } from './premium.scenes.js';
+import { privacyScenes } from './privacy.scenes.js';
 import { profileScenes } from './profile.scenes.js';
 import { protectionScenes } from './protection.scenes.js';
 import { safetyScenes } from './safety.scenes.js';
@@ -27,6 +28,7 @@ const SCENE_GROUPS = [
   onboardingScenes,
   photosScenes,
   premiumScenes,
+  privacyScenes,
   profileScenes,
   protectionScenes,
   safetyScenes,

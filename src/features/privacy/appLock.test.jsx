@@ -5,56 +5,23 @@ import { createMessage, MATCH_ID, MATCHED_USER_ID } from '../../../test/fixtures
 import { createNotification } from '../../../test/fixtures/notifications.js';
 import { pressControl } from '../../../test/renderApp.jsx';
 import {
+  leaveApp,
+  lockApp,
+  renderLockedApp,
+  renderUnlockedApp,
+  unlockApp,
+  waitForLockScreen,
+} from '../../../test/renderLockedApp.js';
+import {
   countPrivateElements,
   openChat,
   openPrivacy,
   renderPrivateApp,
 } from '../../../test/renderPrivateApp.js';
-import { isAppLockEnabled, storeAppLockEnabled } from '../../services/appLock/appLockSetting.js';
+import { isAppLockEnabled } from '../../services/appLock/appLockSetting.js';
 import { showToast } from '../../services/toasts.js';
 
 const EVERY_ELEMENT = { includeHiddenElements: true };
-
-const waitForLockScreen = () => screen.findByRole('button', { name: 'Unlock', disabled: false });
-
-/** Launches the app with App lock on. Each prompt resolves to `result`, until a test changes it. */
-async function renderLockedApp({ result = 'cancelled', services, ...options } = {}) {
-  await storeAppLockEnabled(true);
-  const authenticator = { authenticateOwner: jest.fn(async () => result) };
-  const app = await renderPrivateApp({ ...options, services: { ...services, authenticator } });
-  await waitFor(() => expect(authenticator.authenticateOwner).toHaveBeenCalledTimes(1));
-  return app;
-}
-
-async function unlockApp(app) {
-  await waitForLockScreen();
-  app.services.authenticator.authenticateOwner.mockResolvedValueOnce('authenticated');
-  await pressControl('Unlock');
-  await waitFor(() => expect(screen.queryAllByText('Wiama is locked')).toHaveLength(0));
-}
-
-async function renderUnlockedApp(options) {
-  const app = await renderLockedApp(options);
-  await unlockApp(app);
-  await screen.findByRole('tab', { name: 'Discover' });
-  return app;
-}
-
-function leaveApp(app, elapsedMs, appState = 'background') {
-  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() - elapsedMs);
-  app.setAppState(appState);
-  clock.mockRestore();
-}
-
-async function lockApp(app) {
-  // The socket stays open while the app is inactive.
-  leaveApp(app, 30_000, 'inactive');
-  app.setAppState('active');
-  await waitFor(() =>
-    expect(app.services.authenticator.authenticateOwner).toHaveBeenCalledTimes(3),
-  );
-  await waitForLockScreen();
-}
 
 /** Events arrive in order, so the reload after a later one shows that the app has received them. */
 async function waitForEarlierEvents({ api, sockets }) {

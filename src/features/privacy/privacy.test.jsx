@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createErrorBody, withholdResponse } from '../../../test/createFakeApi.js';
 import { createAccount } from '../../../test/fixtures/account.js';
 import {
@@ -7,9 +7,16 @@ import {
   MATCH_ID,
   MATCHED_USER_ID,
 } from '../../../test/fixtures/chat.js';
+import { createProfile } from '../../../test/fixtures/discovery.js';
 import { waitForRequestBody } from '../../../test/formActions.js';
 import { pressControl, renderApp } from '../../../test/renderApp.jsx';
-import { openPrivacy } from '../../../test/renderPrivateApp.js';
+import {
+  listPhotos,
+  openMatch,
+  openMatchedProfile,
+  openPrivacy,
+  renderPrivateApp,
+} from '../../../test/renderPrivateApp.js';
 
 const WOMAN = { gender: 'female', seekingGender: 'male' };
 
@@ -144,5 +151,37 @@ describe('Who sees my photos now', () => {
     await pressControl('Who sees my photos now');
 
     expect(await screen.findByText('We couldn’t load this')).toBeOnTheScreen();
+  });
+});
+
+describe('a match', () => {
+  function renderWithMatch(isPhotoAccessGranted, isClear) {
+    const photo = { ...createMatch().member.photo, isClear };
+    const profile = createProfile({ userId: MATCHED_USER_ID, matchId: MATCH_ID, photos: [photo] });
+    return renderPrivateApp({
+      responses: {
+        'GET /matches': createMatchPage([createMatch({ isPhotoAccessGranted, member: { photo } })]),
+        [`GET /profiles/${MATCHED_USER_ID}`]: profile,
+      },
+    });
+  }
+
+  it.each([
+    ['You can now see each other’s photos.', true, true, 2],
+    ['You can see her photos. Yours stay blurred until you reveal them.', false, true, 1],
+    ['Salma can see your photos, and will choose when to reveal hers.', true, false, 1],
+    ['Photos stay blurred on both sides. You each choose when to reveal yours.', false, false, 0],
+  ])('is announced with "%s"', async (expectedText, isGranted, isClear, expectedClearCount) => {
+    await openMatch(await renderWithMatch(isGranted, isClear));
+
+    await screen.findByText(expectedText);
+
+    await waitFor(() => expect(listPhotos('clear')).toHaveLength(expectedClearCount));
+  });
+
+  it('explains blurred photos on her profile', async () => {
+    await openMatchedProfile(await renderWithMatch(true, false));
+
+    expect(screen.getByText('Salma chooses when to reveal these photos to you.')).toBeOnTheScreen();
   });
 });

@@ -93,6 +93,13 @@ export function ProfileDetailScreen({ route }) {
               {matchId === null && (
                 <Notice tone="neutral" iconName="eye-off" message={t('discovery.blurNotice')} />
               )}
+              {matchId !== null && profile.photos[0]?.isClear === false && (
+                <Notice
+                  tone="neutral"
+                  iconName="eye-off"
+                  message={t('discovery.hiddenPhotosNotice', { name: profile.firstName })}
+                />
+              )}
             </PublicProfile>
             <View style={styles.footer}>
               <ProfileActions

@@ -24,7 +24,7 @@ function formatLikeCount(t, likeCount) {
 
 export function LikedYouScreen({ navigation }) {
   const { t } = useTranslation();
-  const isPremium = useAccount(account => account.user.isPremium);
+  const { isIncognito, isPremium } = useAccount(account => account.user);
   const queryClient = useQueryClient();
   const [sort, setSort] = useState('newest');
   const query = useLikesQuery(sort);
@@ -45,7 +45,7 @@ export function LikedYouScreen({ navigation }) {
         <EmptyState
           iconName="heart-outline"
           title={t('likes.empty.title')}
-          message={t('likes.empty.message')}
+          message={t(isIncognito ? 'likes.empty.incognitoMessage' : 'likes.empty.message')}
           action={{
             label: t('likes.empty.action'),
             onPress: () => navigation.navigate('Discover'),

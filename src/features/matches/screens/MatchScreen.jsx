@@ -11,10 +11,12 @@ import { SPACING } from '../../../constants/theme.js';
 import { useServices } from '../../../services/ServicesProvider.jsx';
 import { useAccount } from '../../account/api.js';
 import { UnmatchSheet } from '../../chat/components/UnmatchSheet.jsx';
+import { useChat } from '../../chat/hooks/useChat.js';
 import { useProfile } from '../../publicProfile/api.js';
 import { useMemberScreenCloser } from '../../publicProfile/hooks/useMemberScreenCloser.js';
 import { MatchPortraits } from '../components/MatchPortraits.jsx';
 import { OtherMatchesButton } from '../components/OtherMatchesButton.jsx';
+import { PhotoAccessSummary } from '../components/PhotoAccessSummary.jsx';
 import { SharedAnswers } from '../components/SharedAnswers.jsx';
 
 // The system shows the match's notification over the top of this screen.
@@ -32,6 +34,9 @@ export function MatchScreen({ navigation, route }) {
   const ownPhoto = useAccount(account =>
     account.photos.find(photo => photo.moderation === 'approved'),
   );
+  const { data: chat } = useChat(matchId);
+  // The own portrait is drawn as the other member sees it, and blurred until that is known.
+  const isOwnPhotoClear = chat?.hidesOwnPhotos === false;
   const closeScreen = useMemberScreenCloser(userId);
   const [isUnmatchOpen, setIsUnmatchOpen] = useState(false);
   const context = offersUnmatch ? 'withdrawal' : undefined;
@@ -70,16 +75,22 @@ export function MatchScreen({ navigation, route }) {
       background={<Lattice isFading color="accentBright" opacity={0.2} />}
     >
       <ScrollBody footer={buttons} style={styles.body}>
-        <MatchPortraits ownPhoto={ownPhoto} otherPhoto={profile?.photos[0]} />
+        <MatchPortraits
+          ownPhoto={ownPhoto && { ...ownPhoto, isClear: isOwnPhotoClear }}
+          otherPhoto={profile?.photos[0]}
+        />
         <View style={styles.texts}>
           <AppText role="heading" variant="largeTitle" color="accent" isCentered>
             {t('matches.title')}
           </AppText>
-          <AppText color="textSecondary" isCentered>
-            {profile
-              ? t('matches.message', { name: profile.firstName, context })
-              : t('matches.messageWithoutName')}
-          </AppText>
+          <View>
+            <AppText color="textSecondary" isCentered>
+              {profile
+                ? t('matches.message', { name: profile.firstName, context })
+                : t('matches.messageWithoutName')}
+            </AppText>
+            {chat && <PhotoAccessSummary chat={chat} />}
+          </View>
           {profile && !offersUnmatch && <SharedAnswers profile={profile} />}
           <OtherMatchesButton
             matchId={matchId}

@@ -13,13 +13,14 @@ export function BlurPreview() {
   const { t } = useTranslation();
   const { styles } = useTheme(createStyles);
   const photo = useAccount(({ photos }) => findMainPhoto(photos) ?? photos[0]);
+  const photoAccessMode = useAccount(account => account.user.photoAccessMode);
   return (
     <View style={styles.card}>
       <MemberPhoto photo={{ ...photo, isClear: false }} style={styles.photo} />
       <View style={styles.texts}>
         <AppText variant="bodyBold">{t('photos.blurPreview.title')}</AppText>
         <AppText variant="secondary" color="textSecondary">
-          {t('photos.blurPreview.message')}
+          {t('photos.blurPreview.message', { context: photoAccessMode })}
         </AppText>
       </View>
     </View>

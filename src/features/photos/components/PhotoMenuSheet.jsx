@@ -6,6 +6,7 @@ import { Notice } from '../../../components/Notice.jsx';
 import { MenuSheet } from '../../../components/sheets/MenuSheet.jsx';
 import { SPACING } from '../../../constants/theme.js';
 import { useIsOnline } from '../../../services/deviceStatus.js';
+import { useAccount } from '../../account/api.js';
 import { getPhotoStatus, movePhotoId } from '../photoRules.js';
 import { TILE_STYLE } from './tileStyle.js';
 
@@ -13,6 +14,7 @@ import { TILE_STYLE } from './tileStyle.js';
 export function PhotoMenuSheet({ photo, photos, onReorder, onRemove, onClose }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const photoAccessMode = useAccount(account => account.user.photoAccessMode);
   const photoIndex = photos.indexOf(photo);
   const status = getPhotoStatus(photo, photos);
 
@@ -49,7 +51,7 @@ export function PhotoMenuSheet({ photo, photos, onReorder, onRemove, onClose }) 
       <View style={styles.summary}>
         <MemberPhoto photo={photo} style={styles.thumbnail} />
         <AppText color="textSecondary" style={styles.description}>
-          {t(`photos.statusDescription.${status}`)}
+          {t(`photos.statusDescription.${status}`, { context: photoAccessMode })}
         </AppText>
       </View>
       {!isOnline && (

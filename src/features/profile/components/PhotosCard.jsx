@@ -5,6 +5,7 @@ import { AppText } from '../../../components/AppText.jsx';
 import { Notice } from '../../../components/Notice.jsx';
 import { Touchable } from '../../../components/Touchable.jsx';
 import { SPACING } from '../../../constants/theme.js';
+import { useAccount } from '../../account/api.js';
 import { AddPhotoTile } from '../../photos/components/AddPhotoTile.jsx';
 import { OwnPhotoTile } from '../../photos/components/OwnPhotoTile.jsx';
 import { getPhotoStatus } from '../../photos/photoRules.js';
@@ -16,6 +17,7 @@ const COLUMN_COUNT = 3;
 export function PhotosCard({ photos }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const photoAccessMode = useAccount(account => account.user.photoAccessMode);
   const openEditor = () => navigation.navigate('EditPhotos');
 
   function renderPhoto(photo, photoIndex) {
@@ -52,7 +54,7 @@ export function PhotosCard({ photos }) {
       </View>
       {photos.map(renderRejection)}
       <AppText variant="secondary" color="textSecondary">
-        {t('profile.photosNote')}
+        {t('profile.photosNote', { context: photoAccessMode })}
       </AppText>
     </EditableCard>
   );
