@@ -27,6 +27,7 @@ const FEATURE_ORDER_BY_DIRECTORY = {
     'likes',
     'subscription',
     'chat',
+    'guardian',
     'matches',
     'privacy',
     'settings',

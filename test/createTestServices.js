@@ -48,6 +48,7 @@ export function createTestServices({ apiUrl, credentials, isOnline }) {
       allowCapture: jest.fn(async () => {}),
       subscribeToScreenshots: jest.fn(() => () => {}),
     },
+    shareSheet: { shareText: jest.fn(async () => {}) },
     subscriptions: createFakeSubscriptions(),
   };
 }

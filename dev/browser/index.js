@@ -14,6 +14,7 @@ import { browserFileDownload } from './browserFileDownload.js';
 import { BrowserGradient } from './BrowserGradient.jsx';
 import { browserKeychain } from './browserKeychain.js';
 import { browserNetwork } from './browserNetwork.js';
+import { browserShareSheet } from './browserShareSheet.js';
 import { cancelClickAfterDrag } from './cancelClickAfterDrag.js';
 import { createBrowserAuthenticator } from './createBrowserAuthenticator.js';
 import { createBrowserCamera } from './createBrowserCamera.jsx';
@@ -50,6 +51,7 @@ const services = {
   permissions: createBrowserPermissions(),
   push: createFakePush(),
   screenCapture: createBrowserScreenCapture(),
+  shareSheet: browserShareSheet,
   subscriptions: createFakeSubscriptions(),
 };
 

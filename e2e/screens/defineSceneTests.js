@@ -3,6 +3,7 @@ import { goOffline, goOnline, waitForText } from '../support/pageActions.js';
 import { authScenes } from './auth.scenes.js';
 import { chatScenes } from './chat.scenes.js';
 import { discoveryScenes } from './discovery.scenes.js';
+import { guardianScenes } from './guardian.scenes.js';
 import { marriagePlansScenes } from './marriagePlans.scenes.js';
 import { moderationScenes } from './moderation.scenes.js';
 import { notificationsScenes } from './notifications.scenes.js';
@@ -23,6 +24,7 @@ const SCENE_GROUPS = [
   chatScenes,
   discoveryScenes,
   marriagePlansScenes,
+  guardianScenes,
   moderationScenes,
   notificationsScenes,
   onboardingScenes,

@@ -17,6 +17,8 @@ export class Chat extends Model {
   // These two negate the match's fields, since a migrated row starts with false.
   @field('is_unavailable') isUnavailable;
   @field('hides_own_photos') hidesOwnPhotos;
+  // `{memberId, relationship, firstSequence}` for each guardian who can read the chat.
+  @json('guardians', sanitizeList, JSON_OPTIONS) guardians;
   @json('last_message', sanitizeObject, JSON_OPTIONS) lastMessage;
   @field('unread_count') unreadCount;
   // No message up to this sequence is unread.

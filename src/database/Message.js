@@ -19,6 +19,10 @@ export class Message extends Model {
   // Null means 'text'. A message of an unknown type shows its body.
   @field('type') type;
   @field('body') body;
+  // The `{relationship}` of a notice, with `phoneNumber` in a contact card.
+  @json('guardian', sanitizeObject, JSON_OPTIONS) guardian;
+  // A guardian whose notice follows this sequence does not get the message.
+  @field('last_seen_sequence') lastSeenSequence;
   // The quoted message: `{serverId, sequence, isOwn, isRemoved, body}`.
   @json('reply_to', sanitizeObject, JSON_OPTIONS) replyTo;
   // The numbers and links that the server found, or null if they have not been fetched.

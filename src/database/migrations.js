@@ -19,6 +19,7 @@ export const migrations = schemaMigrations({
             { name: 'is_unavailable', type: 'boolean' },
             { name: 'hides_own_photos', type: 'boolean' },
             { name: 'draft_reply_id', type: 'string', isOptional: true },
+            { name: 'guardians', type: 'string', isOptional: true },
           ],
         }),
         addColumns({
@@ -27,6 +28,8 @@ export const migrations = schemaMigrations({
             { name: 'type', type: 'string', isOptional: true },
             { name: 'reply_to', type: 'string', isOptional: true },
             { name: 'contact_details', type: 'string', isOptional: true },
+            { name: 'guardian', type: 'string', isOptional: true },
+            { name: 'last_seen_sequence', type: 'number', isOptional: true },
           ],
         }),
         createTable({

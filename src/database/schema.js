@@ -24,6 +24,7 @@ export const schema = appSchema({
         { name: 'is_unavailable', type: 'boolean' },
         { name: 'hides_own_photos', type: 'boolean' },
         { name: 'draft_reply_id', type: 'string', isOptional: true },
+        { name: 'guardians', type: 'string', isOptional: true },
       ],
     }),
     tableSchema({
@@ -46,6 +47,8 @@ export const schema = appSchema({
         { name: 'type', type: 'string', isOptional: true },
         { name: 'reply_to', type: 'string', isOptional: true },
         { name: 'contact_details', type: 'string', isOptional: true },
+        { name: 'guardian', type: 'string', isOptional: true },
+        { name: 'last_seen_sequence', type: 'number', isOptional: true },
       ],
     }),
     tableSchema({

@@ -4,6 +4,9 @@ import { useQuotaSync } from '../features/discovery/hooks/useQuotaSync.js';
 import { useSwipeSync } from '../features/discovery/hooks/useSwipeSync.js';
 import { ProfileDetailScreen } from '../features/discovery/screens/ProfileDetailScreen.jsx';
 import { SwipeHistoryScreen } from '../features/discovery/screens/SwipeHistoryScreen.jsx';
+import { GuardianAccessScreen } from '../features/guardian/screens/GuardianAccessScreen.jsx';
+import { GuardianDetailsScreen } from '../features/guardian/screens/GuardianDetailsScreen.jsx';
+import { GuardianScreen } from '../features/guardian/screens/GuardianScreen.jsx';
 import { MatchScreen } from '../features/matches/screens/MatchScreen.jsx';
 import { ModerationScreen } from '../features/moderation/screens/ModerationScreen.jsx';
 import { OwnDecisionsScreen } from '../features/moderation/screens/OwnDecisionsScreen.jsx';
@@ -26,6 +29,7 @@ import { SettingsScreen } from '../features/settings/screens/SettingsScreen.jsx'
 import { useSubscriptionSync } from '../features/subscription/hooks/useSubscriptionSync.js';
 import { PaywallScreen } from '../features/subscription/screens/PaywallScreen.jsx';
 import { SelfieScreen } from '../features/verification/screens/SelfieScreen.jsx';
+import { FAMILY_SCREENS } from './familyScreens.jsx';
 import { Stack, StackContainer } from './StackContainer.jsx';
 import { TabNavigator } from './TabNavigator.jsx';
 
@@ -59,6 +63,10 @@ export function MemberNavigator() {
       <Stack.Screen name="EditProfileSection" component={EditProfileSectionScreen} />
       <Stack.Screen name="EditPhotos" component={EditPhotosScreen} />
       <Stack.Screen name="ProfilePreview" component={ProfilePreviewScreen} />
+      <Stack.Screen name="Guardian" component={GuardianScreen} />
+      <Stack.Screen name="GuardianDetails" component={GuardianDetailsScreen} />
+      <Stack.Screen name="GuardianAccess" component={GuardianAccessScreen} />
+      {FAMILY_SCREENS}
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
       <Stack.Screen name="PhotoAudience" component={PhotoAudienceScreen} />

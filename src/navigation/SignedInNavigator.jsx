@@ -5,9 +5,7 @@ import { usePhotoPrivacy } from '../features/account/hooks/usePhotoPrivacy.js';
 import { AccountLoadingScreen } from '../features/account/screens/AccountLoadingScreen.jsx';
 import { ChatProvider } from '../features/chat/ChatProvider.jsx';
 import { NotificationProvider } from '../features/notifications/NotificationProvider.jsx';
-import { OnboardingScreen } from '../features/onboarding/screens/OnboardingScreen.jsx';
 import { useUploadCancellationSync } from '../features/photos/hooks/useUploadCancellations.js';
-import { PrivacyScreen } from '../features/privacy/screens/PrivacyScreen.jsx';
 import { DataExportScreen } from '../features/settings/screens/DataExportScreen.jsx';
 import { DeleteAccountScreen } from '../features/settings/screens/DeleteAccountScreen.jsx';
 import { SuspendedScreen } from '../features/settings/screens/SuspendedScreen.jsx';
@@ -15,14 +13,14 @@ import { UpdateRequiredScreen } from '../features/settings/screens/UpdateRequire
 import { useSession } from '../services/session/useSession.js';
 import { AppLockLayout } from './AppLockLayout.jsx';
 import { MemberNavigator } from './MemberNavigator.jsx';
+import { OnboardingNavigator } from './OnboardingNavigator.jsx';
 import { Stack, StackContainer } from './StackContainer.jsx';
 
 /** One screen instead of the tabs, plus export and deletion, which every member can reach. */
-function RestrictedStack({ name, component, children }) {
+function RestrictedStack({ name, component }) {
   return (
     <StackContainer initialRouteNames={[name]}>
       <Stack.Screen name={name} component={component} />
-      {children}
       <Stack.Screen name="DataExport" component={DataExportScreen} />
       <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
     </StackContainer>
@@ -36,14 +34,10 @@ function AccountStatusNavigator() {
   useUploadCancellationSync();
 
   if (status === 'onboarding') {
-    return (
-      <RestrictedStack key={status} name="Onboarding" component={OnboardingScreen}>
-        <Stack.Screen name="Privacy" component={PrivacyScreen} />
-      </RestrictedStack>
-    );
+    return <OnboardingNavigator />;
   }
   if (status === 'suspended') {
-    return <RestrictedStack key={status} name="Suspended" component={SuspendedScreen} />;
+    return <RestrictedStack name="Suspended" component={SuspendedScreen} />;
   }
   return <MemberNavigator />;
 }

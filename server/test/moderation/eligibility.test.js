@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
-import { updateUserRole } from '../../src/features/moderation/queries.js';
+import { updateUserRole } from '../../src/admin/queries.js';
 import { deleteExpiredRows } from '../../src/features/settings/cleanupService.js';
 import { purgeDeletedAccounts } from '../../src/features/settings/deletionService.js';
 import { getAccount } from '../support/clients.js';

@@ -17,11 +17,16 @@ export function useAccountQuery(select) {
 }
 
 /**
- * Returns `{user, profile, preferences, photos, selfie, quota}`, or the part that `select` returns.
+ * Returns the body of GET /me, or the part that `select` returns.
  * Signed-in screens mount only after it has loaded.
  */
 export function useAccount(select) {
   return useAccountQuery(select).data;
+}
+
+/** True for a guardian who has not completed onboarding, and so has no profile. */
+export function useIsGuardianOnly() {
+  return useAccount(({ user }) => user.isGuardian && user.status === 'onboarding');
 }
 
 export function reloadAccount(queryClient) {

@@ -23,17 +23,34 @@ export function useHistoryRequest(matchId, beforeSequence) {
   return { isOffline: !isOnline, isError, retryRequest: () => mutate(beforeSequence) };
 }
 
-/** Its variables are `{isGranted}`. */
-export function useSetPhotoAccess(matchId, { onSuccess }) {
+/** The mutation of a route that responds with a match, which it stores before `onSuccess`. */
+function useMatchMutation(sendRequest, { onSuccess }) {
   const { httpClient } = useServices();
   const { synchronizer } = useChatClient();
   return useApiMutation({
-    mutationFn: fields => httpClient.put(`/matches/${matchId}/photo-access`, fields),
+    mutationFn: variables => sendRequest(httpClient, variables),
     async onSuccess({ data: match }) {
       await synchronizer.receiveMatchUpdate(match);
       onSuccess();
     },
   });
+}
+
+/** Its variables are `{isGranted}`. */
+export function useSetPhotoAccess(matchId, options) {
+  return useMatchMutation(
+    (httpClient, fields) => httpClient.put(`/matches/${matchId}/photo-access`, fields),
+    options,
+  );
+}
+
+/** Its variables are `{isAdded}`. */
+export function useSetGuardianAccess(matchId, options) {
+  const path = `/matches/${matchId}/guardian`;
+  return useMatchMutation(
+    (httpClient, { isAdded }) => (isAdded ? httpClient.put(path) : httpClient.delete(path)),
+    options,
+  );
 }
 
 /** Its variables are `{unmatchMessageId}`. */

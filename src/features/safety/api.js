@@ -26,14 +26,16 @@ export function usePastMatches() {
 }
 
 /** `onSuccess(report)` runs even if the socket's member:hidden has already closed the screen. */
-export function useReportMember({ onSuccess }) {
+export function useReportMember({ hidesMember, onSuccess }) {
   const { httpClient } = useServices();
   const queryClient = useQueryClient();
   return useApiMutation({
     mutationFn: async fields => (await httpClient.post('/reports', fields)).data,
     onSuccess(report, { targetUserId }) {
-      emitMemberRemoval(targetUserId);
-      queryClient.invalidateQueries({ queryKey: PAST_MATCHES_KEY });
+      if (hidesMember) {
+        emitMemberRemoval(targetUserId);
+        queryClient.invalidateQueries({ queryKey: PAST_MATCHES_KEY });
+      }
       onSuccess(report);
     },
   });

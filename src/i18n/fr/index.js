@@ -3,6 +3,7 @@ export { default as chat } from './chat.json';
 export { default as common } from './common.json';
 export { default as discovery } from './discovery.json';
 export { default as errors } from './errors.json';
+export { default as guardian } from './guardian.json';
 export { default as legal } from './legal.json';
 export { default as likes } from './likes.json';
 export { default as marriagePlans } from './marriagePlans.json';

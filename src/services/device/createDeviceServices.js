@@ -16,6 +16,7 @@ import { keychain } from './keychain.js';
 import { location } from './location.js';
 import { permissions } from './permissions.js';
 import { screenCapture } from './screenCapture.js';
+import { shareSheet } from './shareSheet.js';
 import { deleteOrphanedFiles } from './temporaryFiles.js';
 import { unavailableSubscriptions } from './unavailableSubscriptions.js';
 
@@ -45,6 +46,7 @@ export function createDeviceServices(config) {
     permissions,
     push: createPushService(),
     screenCapture,
+    shareSheet,
     subscriptions: unavailableSubscriptions,
   };
 }

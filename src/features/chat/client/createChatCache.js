@@ -1,5 +1,6 @@
 import { Q } from '@nozbe/watermelondb';
 import { findRecord, prepareChanges } from '../../../database/records.js';
+import { isGuardianNotice } from '../guardianDisplay.js';
 import { deleteChat, endChat } from './endedChats.js';
 import { createQuotation, limitUnreadCount, queryUnsentMessages } from './localChanges.js';
 
@@ -8,6 +9,7 @@ function getUnversionedFields(match) {
   return {
     member: match.member,
     sharedPriorities: match.sharedPriorities,
+    guardians: match.guardians,
     isUnavailable: !match.isAvailable,
     hidesOwnPhotos: !match.isPhotoAccessGranted,
   };
@@ -37,6 +39,8 @@ export function createChatCache(database, userId) {
       status: 'sent',
       version: message.version,
       type: message.type,
+      guardian: message.guardian,
+      lastSeenSequence: message.lastSeenSequence,
       replyTo: message.replyTo && convertQuotation(message.replyTo),
       labels: message.labels,
       contactDetails: message.contactDetails,
@@ -88,7 +92,8 @@ export function createChatCache(database, userId) {
     Object.assign(chat, changes);
     Object.assign(chat, summarizeMessages(chat, messages));
     chat.unreadCount = limitUnreadCount(chat, chat.readSequence);
-    chat.isNew &&= chat.readSequence === 0 && !chat.lastMessage?.isOwn;
+    const hasWritten = chat.lastMessage?.isOwn && !isGuardianNotice(chat.lastMessage);
+    chat.isNew &&= chat.readSequence === 0 && !hasWritten;
   }
 
   /**

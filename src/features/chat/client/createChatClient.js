@@ -6,6 +6,7 @@ import { createSynchronizer } from './createSynchronizer.js';
 import { createTypingTracker } from './createTypingTracker.js';
 import {
   deleteFailedMessage,
+  enqueueContactCard,
   enqueueMessage,
   enqueueReaction,
   enqueueReadReceipt,
@@ -119,6 +120,8 @@ export function createChatClient(options) {
     stopClient,
 
     sendMessage: (matchId, body) => flushAfterWrite(enqueueMessage(database, matchId, body)),
+    sendContactCard: (matchId, guardian) =>
+      flushAfterWrite(enqueueContactCard(database, matchId, guardian)),
     retryMessage: recordId => flushAfterWrite(requeueMessage(database, recordId)),
     setReaction: (recordId, emoji) => flushAfterWrite(enqueueReaction(database, recordId, emoji)),
     markChatRead,

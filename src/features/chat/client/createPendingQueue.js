@@ -28,8 +28,16 @@ export function createPendingQueue({ database, transport, synchronizer, taskOpti
     }
   }
 
-  async function sendMessage({ id, matchId, body, clientId, replyTo }) {
-    const payload = { matchId, body, clientId, replyToId: replyTo?.serverId };
+  async function sendMessage({ id, matchId, type, body, clientId, replyTo, lastSeenSequence }) {
+    const payload = {
+      matchId,
+      type: type ?? 'text',
+      body,
+      clientId,
+      replyToId: replyTo?.serverId,
+      // Null in a message that 1.0.0 queued.
+      lastSeenSequence: lastSeenSequence ?? 0,
+    };
     const { ack: message, refusal } = await deliverEvent(SOCKET_EVENTS.messageSend, payload);
     if (message) {
       await synchronizer.receiveNewMessage(message);

@@ -33,35 +33,69 @@ export function writeRecord(collection, id, callback) {
   });
 }
 
+/**
+ * The last sequence of `chat` up to which the phone has missed no event, and so no guardian's
+ * notice. A message that arrived past a version gap does not count.
+ */
+async function getLastSeenSequence(chat) {
+  const [message] = await chat.database
+    .get('messages')
+    .query(
+      Q.where('match_id', chat.id),
+      Q.where('sequence', Q.notEq(null)),
+      Q.where('version', Q.lte(chat.version)),
+      Q.sortBy('sequence', Q.desc),
+      Q.take(1),
+    )
+    .fetch();
+  return message?.sequence ?? 0;
+}
+
+async function getQueueFields(chat) {
+  return {
+    status: 'pending',
+    queueIndex: await getNextQueueIndex(chat.database),
+    lastSeenSequence: await getLastSeenSequence(chat),
+  };
+}
+
+function preparePendingMessage(chat, values) {
+  return chat.database.get('messages').prepareCreate(record => {
+    // WatermelonDB gives each record a random id.
+    Object.assign(record, { ...values, matchId: chat.id, clientId: record.id, isOwn: true });
+  });
+}
+
 /** Queues `body`, with the draft's quotation, and clears the draft, in one transaction. */
 export function enqueueMessage(database, matchId, body) {
   return writeRecord(database.get('chats'), matchId, async chat => {
-    const messageCollection = database.get('messages');
-    const queueIndex = await getNextQueueIndex(database);
-    const quotedMessage = chat.draftReplyId && (await messageCollection.find(chat.draftReplyId));
-    const message = messageCollection.prepareCreate(record => {
-      // WatermelonDB gives each record a random id.
-      const clientId = record.id;
-      Object.assign(record, {
-        matchId,
-        clientId,
-        body,
-        replyTo: quotedMessage && createQuotation(quotedMessage),
-        queueIndex,
-        isOwn: true,
-        status: 'pending',
-      });
-    });
+    const quotedMessage =
+      chat.draftReplyId && (await database.get('messages').find(chat.draftReplyId));
+    const replyTo = quotedMessage && createQuotation(quotedMessage);
+    const message = preparePendingMessage(chat, { ...(await getQueueFields(chat)), body, replyTo });
     await database.batch(message, prepareChanges(chat, { draft: '', draftReplyId: null }));
+  });
+}
+
+/** Queues a contact card. The server replaces its content with the details that it has saved. */
+export function enqueueContactCard(database, matchId, { relationship, phoneNumber }) {
+  return writeRecord(database.get('chats'), matchId, async chat => {
+    const message = preparePendingMessage(chat, {
+      ...(await getQueueFields(chat)),
+      type: 'guardian_contact',
+      body: phoneNumber,
+      guardian: { relationship, phoneNumber },
+    });
+    await database.batch(message);
   });
 }
 
 /** Moves a failed message to the end of the pending queue. It keeps its clientId. */
 export function requeueMessage(database, recordId) {
   return writeRecord(database.get('messages'), recordId, async message => {
-    if (message.status === 'failed') {
-      const queueIndex = await getNextQueueIndex(database);
-      await updateRecord(message, { status: 'pending', queueIndex });
+    const chat = await findRecord(database.get('chats'), message.matchId);
+    if (chat && message.status === 'failed') {
+      await updateRecord(message, await getQueueFields(chat));
     }
   });
 }

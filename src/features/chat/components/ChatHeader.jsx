@@ -47,13 +47,22 @@ function UnavailableMember({ member }) {
   );
 }
 
+/** The back button, followed by any `children` above a divider. */
+export function ChatHeaderBar({ children }) {
+  const { styles } = useTheme(createStyles);
+  return (
+    <View style={[styles.header, children && styles.divider]}>
+      <BackButton />
+      {children}
+    </View>
+  );
+}
+
 /** Without a `chat`, which is loading or has ended, it holds only the back button. */
 export function ChatHeader({ chat, onOpenProfile, onOpenMenu }) {
   const { t } = useTranslation();
-  const { styles } = useTheme(createStyles);
   return (
-    <View style={[styles.header, chat && styles.divider]}>
-      <BackButton />
+    <ChatHeaderBar>
       {chat && (
         <>
           {chat.isUnavailable ? (
@@ -64,7 +73,7 @@ export function ChatHeader({ chat, onOpenProfile, onOpenMenu }) {
           <IconButton iconName="ellipsis-vertical" label={t('chat.menu')} onPress={onOpenMenu} />
         </>
       )}
-    </View>
+    </ChatHeaderBar>
   );
 }
 

@@ -3,14 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { MenuSheet } from '../../../components/sheets/MenuSheet.jsx';
 import { BlockSheet } from '../../safety/components/BlockSheet.jsx';
 import { ReportSheet } from '../../safety/components/ReportSheet.jsx';
+import { useGuardianMenuItems } from '../hooks/useGuardianMenuItems.js';
 import { useRecord } from '../hooks/useRecord.js';
+import { ContactCardSheet } from './ContactCardSheet.jsx';
 import { ContactSheet } from './ContactSheet.jsx';
+import { GuardianAccessSheet } from './GuardianAccessSheet.jsx';
+import { GuardianInfoSheet } from './GuardianInfoSheet.jsx';
 import { MessageSheet } from './MessageSheet.jsx';
 import { PhotoAccessSheet } from './PhotoAccessSheet.jsx';
 import { UnmatchSheet } from './UnmatchSheet.jsx';
 
 function ChatMenuSheet({ chat, onOpenProfile, onOpenSheet, onClose }) {
   const { t } = useTranslation();
+  const guardianItems = useGuardianMenuItems(chat, { onOpenSheet, onClose });
   const photoAction = chat.hidesOwnPhotos ? 'reveal' : 'hide';
   const availableItems = [
     { iconName: 'person-outline', label: t('chat.viewProfile'), onPress: onOpenProfile },
@@ -19,6 +24,7 @@ function ChatMenuSheet({ chat, onOpenProfile, onOpenSheet, onClose }) {
       label: t(`chat.photoAccess.${photoAction}.action`),
       onPress: () => onOpenSheet(photoAction),
     },
+    ...guardianItems,
   ];
   const items = [
     ...(chat.isUnavailable ? [] : availableItems),
@@ -57,8 +63,7 @@ function MessageObserver({ recordId, onClose, children: renderSheet }) {
 
 /**
  * The sheet that is open over the chat with `member`. `chat` is null once the match has ended.
- * @param {object} props.sheet `{name, message?, contactDetail?}`. `name` is 'menu', 'message',
- *   'contact', 'reveal', 'hide', 'unmatch', 'report' or 'block'.
+ * @param {object} props.sheet `{name, message?, contactDetail?}`. `name` is 'menu' or a case below.
  * @param {Function} props.onChange Called with the next sheet, or with null to close.
  */
 export function ChatSheet({ matchId, chat, member, sheet, onChange, onOpenProfile }) {
@@ -101,6 +106,29 @@ export function ChatSheet({ matchId, chat, member, sheet, onChange, onOpenProfil
           />
         )
       );
+    case 'guardianInfo':
+      return (
+        chat && (
+          <GuardianInfoSheet
+            chat={chat}
+            onRemove={() => openSheet('removeGuardian')}
+            onClose={closeSheet}
+          />
+        )
+      );
+    case 'addGuardian':
+    case 'removeGuardian':
+      return (
+        chat && (
+          <GuardianAccessSheet
+            chat={chat}
+            isAdded={sheet.name === 'addGuardian'}
+            onClose={closeSheet}
+          />
+        )
+      );
+    case 'contactCard':
+      return chat && <ContactCardSheet chat={chat} onClose={closeSheet} />;
     case 'unmatch':
       return <UnmatchSheet matchId={matchId} member={member} onClose={closeSheet} />;
     case 'report':

@@ -8,6 +8,7 @@ import { Touchable } from '../../../components/Touchable.jsx';
 import { RADII, SIZES, SPACING, TEXT_STYLES } from '../../../constants/theme.js';
 import { useTheme } from '../../../theme/useTheme.js';
 import { useComposer } from '../hooks/useComposer.js';
+import { ContactCardOffer } from './ContactCardOffer.jsx';
 import { DraftReply } from './DraftReply.jsx';
 import { MAX_MESSAGE_LENGTH } from '@wiama/common/limits.js';
 import { cleanText, countCodePoints } from '@wiama/common/text.js';
@@ -67,6 +68,7 @@ export function Composer({ ref, chat, onSend }) {
 
   return (
     <View style={styles.composer}>
+      <ContactCardOffer chat={chat} text={text} onChangeText={changeText} />
       {draftReplyId && <DraftReply chat={chat} />}
       {length >= MIN_COUNTED_LENGTH && <LengthCounter length={length} />}
       <View style={styles.row}>

@@ -5,12 +5,15 @@ import { SPACING } from '../../../constants/theme.js';
 import { useIsForeground } from '../../../services/deviceStatus.js';
 import { useServices } from '../../../services/ServicesProvider.jsx';
 import { useChatClient } from '../ChatProvider.jsx';
+import { hasConversationStarted, isGuardianNotice } from '../guardianDisplay.js';
 import { useMessageWindow } from '../hooks/useMessageWindow.js';
 import { ChatSkeleton } from './ChatSkeleton.jsx';
 import { Composer } from './Composer.jsx';
 import { ConnectionNotice } from './ConnectionNotice.jsx';
+import { GuardianStrip } from './GuardianStrip.jsx';
 import { HiddenPhotosStrip } from './HiddenPhotosStrip.jsx';
 import { MessageList } from './MessageList.jsx';
+import { OpeningNotices } from './OpeningNotices.jsx';
 import { OpeningQuestions } from './OpeningQuestions.jsx';
 import { UnavailableNotice } from './UnavailableNotice.jsx';
 
@@ -20,7 +23,7 @@ export function Conversation({ chat, onOpenSheet }) {
   const { markChatOpened } = useChatClient();
   const isForeground = useIsForeground();
   const messageWindow = useMessageWindow(chat);
-  const isEmpty = messageWindow?.messages.length === 0 && !messageWindow.hasOlder;
+  const isEmpty = !hasConversationStarted(chat) && messageWindow?.messages.every(isGuardianNotice);
   const composerRef = useRef(null);
   const listRef = useRef(null);
 
@@ -33,6 +36,9 @@ export function Conversation({ chat, onOpenSheet }) {
 
   return (
     <>
+      {chat.guardians.length > 0 && (
+        <GuardianStrip chat={chat} onPress={() => onOpenSheet({ name: 'guardianInfo' })} />
+      )}
       {chat.hidesOwnPhotos && !chat.isUnavailable && (
         <HiddenPhotosStrip member={chat.member} onReveal={() => onOpenSheet({ name: 'reveal' })} />
       )}
@@ -43,7 +49,9 @@ export function Conversation({ chat, onOpenSheet }) {
         <OpeningQuestions
           chat={chat}
           onSelectQuestion={question => composerRef.current.fillText(question)}
-        />
+        >
+          <OpeningNotices chat={chat} messageWindow={messageWindow} />
+        </OpeningQuestions>
       )}
       {messageWindow && !isEmpty && (
         <MessageList

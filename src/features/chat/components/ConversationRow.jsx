@@ -9,6 +9,7 @@ import { Touchable } from '../../../components/Touchable.jsx';
 import { SPACING } from '../../../constants/theme.js';
 import { useTheme } from '../../../theme/useTheme.js';
 import { formatPreviewTime } from '../formatChatDates.js';
+import { describeGuardianMessage, isContactCard, isGuardianNotice } from '../guardianDisplay.js';
 import { useIsTyping } from '../hooks/useIsTyping.js';
 import { getWarningLabel } from '../messageDisplay.js';
 import { MemberAvatar } from './MemberAvatar.jsx';
@@ -37,6 +38,12 @@ function usePreview(chat, lastMessage) {
   }
   if (lastMessage.isRemoved) {
     return { text: t('chat.message.removed'), color };
+  }
+  if (
+    lastMessage.status === 'sent' &&
+    (isGuardianNotice(lastMessage) || isContactCard(lastMessage))
+  ) {
+    return { text: describeGuardianMessage(t, lastMessage, chat.member.firstName), color };
   }
   if (lastMessage.isOwn) {
     return { text: t(OWN_PREVIEW_KEYS[lastMessage.status], { text: lastMessage.body }), color };

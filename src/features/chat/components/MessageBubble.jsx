@@ -4,6 +4,8 @@ import { AppText } from '../../../components/AppText.jsx';
 import { MemberText } from '../../../components/MemberText.jsx';
 import { RADII, SIZES, SPACING } from '../../../constants/theme.js';
 import { useTheme } from '../../../theme/useTheme.js';
+import { isContactCard } from '../guardianDisplay.js';
+import { ContactCard } from './ContactCard.jsx';
 import { Quotation } from './Quotation.jsx';
 
 /** Draws a message's text and quotation. Its parent must be inside ProtectedContent. */
@@ -11,6 +13,9 @@ export function MessageBubble({ message, memberName, maxLineCount, onShowQuotati
   const { t } = useTranslation();
   const { styles } = useTheme(createStyles);
   const { body, isOwn, isRemoved, replyTo } = message;
+  if (isContactCard(message)) {
+    return <ContactCard guardian={message.guardian} senderName={isOwn ? undefined : memberName} />;
+  }
   return (
     <View
       style={[styles.bubble, isOwn ? styles.own : styles.received, isRemoved && styles.removed]}

@@ -23,7 +23,7 @@ export function MessageFooter({ isOwn, status, time, emojis }) {
         <AppText variant="caption" color={status === 'failed' ? 'destructive' : 'textSecondary'}>
           {isUnsent ? t(`chat.message.status.${status}`) : time}
         </AppText>
-        {isOwn && <Icon size={15} {...STATUS_ICONS[status]} />}
+        {isOwn && status && <Icon size={15} {...STATUS_ICONS[status]} />}
       </View>
       {emojis.length > 0 && (
         <View style={styles.reactions}>

@@ -1,49 +1,32 @@
 import { isSameDay } from 'date-fns/isSameDay';
 import { useImperativeHandle } from 'react';
-import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
-import { CountBadge } from '../../../components/CountBadge.jsx';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { Gradient } from '../../../components/Gradient.jsx';
-import { IconButton } from '../../../components/IconButton.jsx';
-import { RADII, SHADOWS, SPACING } from '../../../constants/theme.js';
+import { SPACING } from '../../../constants/theme.js';
 import { useToday } from '../../../services/useToday.js';
 import { useTheme } from '../../../theme/useTheme.js';
+import { isWithheldFromGuardian } from '../guardianDisplay.js';
 import { useListViewport } from '../hooks/useListViewport.js';
 import { useQuotationHighlight } from '../hooks/useQuotationHighlight.js';
 import { useReadReceipts } from '../hooks/useReadReceipts.js';
 import { findFirstReceived } from '../messageDisplay.js';
 import { ChatStart, PageStatus } from './HistoryStatus.jsx';
+import { LatestMessageButton } from './LatestMessageButton.jsx';
 import { MessageRow } from './MessageRow.jsx';
-
-function LatestMessageButton({ unreadCount, onPress }) {
-  const { t } = useTranslation();
-  const { styles } = useTheme(createStyles);
-  const unreadLabel = unreadCount > 0 && t('chat.list.unreadCount', { count: unreadCount });
-  return (
-    <IconButton
-      iconName="chevron-down"
-      label={[t('chat.history.scrollToLatest'), unreadLabel].filter(Boolean).join(', ')}
-      onPress={onPress}
-      style={styles.latestButton}
-    >
-      <CountBadge count={unreadCount} style={styles.badge} />
-    </IconButton>
-  );
-}
 
 /**
  * The list is inverted, so an older page is appended and moves nothing that is on screen. It opens
  * at the window's anchor, so its `key` must be `messageWindow.listKey`. `ref` has `scrollToLatest`.
  */
 export function MessageList({ ref, chat, messageWindow, onOpenSheet }) {
-  const { colors, styles } = useTheme(createStyles);
+  const { colors } = useTheme();
   const { anchor, messages, hasOlder, hasNewer, historyRequest } = messageWindow;
   const today = useToday();
   const firstUnread = anchor?.type === 'unread' && findFirstReceived(messages, anchor.sequence);
   const targetSequence = (firstUnread || anchor)?.sequence;
   const targetIndex = messages.findIndex(message => message.sequence === targetSequence);
   const viewport = useListViewport(messageWindow, targetIndex);
-  const { scrollToLatest, scrollZone, visibleRange } = viewport;
+  const { scrollToLatest, visibleRange } = viewport;
   const { highlightedSequence, showQuotation } = useQuotationHighlight(messageWindow, visibleRange);
   useReadReceipts(chat, messageWindow, viewport);
   useImperativeHandle(ref, () => ({ scrollToLatest }));
@@ -60,6 +43,7 @@ export function MessageList({ ref, chat, messageWindow, onOpenSheet }) {
         isFirstOfDay={isFirstOfDay}
         isFirstUnread={message === firstUnread}
         isHighlighted={message.sequence === highlightedSequence}
+        isWithheld={isWithheldFromGuardian(message, chat.guardians)}
         today={today}
         isRead={isDelivered && message.sequence <= chat.memberReadSequence}
         onOpenSheet={onOpenSheet}
@@ -99,28 +83,13 @@ export function MessageList({ ref, chat, messageWindow, onOpenSheet }) {
         colors={[colors.background, colors.backgroundTransparent]}
         style={styles.topFade}
       />
-      {(scrollZone === 'history' || (scrollZone === 'nearEnd' && chat.unreadCount > 0)) && (
-        <LatestMessageButton unreadCount={chat.unreadCount} onPress={scrollToLatest} />
-      )}
+      <LatestMessageButton viewport={viewport} unreadCount={chat.unreadCount} />
     </View>
   );
 }
 
-const createStyles = colors => ({
+const styles = StyleSheet.create({
   container: { flex: 1 },
   hiddenList: { opacity: 0 },
   topFade: { height: SPACING.m },
-  latestButton: {
-    ...SHADOWS.control,
-    position: 'absolute',
-    end: SPACING.m,
-    bottom: SPACING.s,
-    borderRadius: RADII.pill,
-  },
-  badge: {
-    position: 'absolute',
-    top: -SPACING.s,
-    borderWidth: 1.5,
-    borderColor: colors.background,
-  },
 });

@@ -4,45 +4,33 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { SPACING } from '../../../constants/theme.js';
 import { useTheme } from '../../../theme/useTheme.js';
-import { formatDaySeparator } from '../formatChatDates.js';
+import { describeGuardianMessage, isGuardianNotice } from '../guardianDisplay.js';
 import { FailedMessageActions } from './FailedMessageActions.jsx';
+import { GuardianNotice } from './GuardianNotice.jsx';
+import { DaySeparator, UnreadDivider } from './MessageDividers.jsx';
 import { MessageWarning } from './MessageWarning.jsx';
 import { SelectableMessage } from './SelectableMessage.jsx';
 
-function UnreadDivider() {
+export const MessageRow = memo(function MessageRow(props) {
+  const { isFirstOfDay, isFirstUnread, isHighlighted, isWithheld, today, ...messageProps } = props;
   const { t } = useTranslation();
   const { styles } = useTheme(createStyles);
-  return (
-    <View style={styles.divider}>
-      <View style={styles.dividerLine} />
-      <AppText role="heading" variant="captionBold" color="accent">
-        {t('chat.history.unread')}
-      </AppText>
-      <View style={styles.dividerLine} />
-    </View>
-  );
-}
-
-export const MessageRow = memo(function MessageRow(props) {
-  const { isFirstOfDay, isFirstUnread, isHighlighted, today, ...messageProps } = props;
-  const { styles } = useTheme(createStyles);
-  const { message, onOpenSheet } = messageProps;
+  const { message, memberName, onOpenSheet } = messageProps;
   return (
     <View>
-      {isFirstOfDay && (
-        <AppText
-          role="heading"
-          variant="captionBold"
-          color="textSecondary"
-          isCentered
-          style={styles.daySeparator}
-        >
-          {formatDaySeparator(message.createdAt, today)}
-        </AppText>
-      )}
+      {isFirstOfDay && <DaySeparator time={message.createdAt} today={today} />}
       {isFirstUnread && <UnreadDivider />}
       <View style={[styles.content, isHighlighted && styles.highlightedContent]}>
-        <SelectableMessage {...messageProps} />
+        {isGuardianNotice(message) ? (
+          <GuardianNotice text={describeGuardianMessage(t, message, memberName)} />
+        ) : (
+          <SelectableMessage {...messageProps} />
+        )}
+        {isWithheld && (
+          <AppText variant="caption" color="textSecondary" style={message.isOwn && styles.ownNote}>
+            {t('guardian.messages.withheld')}
+          </AppText>
+        )}
         <MessageWarning message={message} onOpenSheet={onOpenSheet} />
         {message.status === 'failed' && <FailedMessageActions recordId={message.id} />}
       </View>
@@ -53,13 +41,5 @@ export const MessageRow = memo(function MessageRow(props) {
 const createStyles = colors => ({
   content: { paddingHorizontal: SPACING.m, paddingVertical: SPACING.xs },
   highlightedContent: { backgroundColor: colors.accentTintStrong },
-  daySeparator: { marginTop: SPACING.sm, marginBottom: SPACING.xs },
-  divider: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.m,
-    paddingVertical: SPACING.s,
-  },
-  dividerLine: { flex: 1, height: 1, backgroundColor: colors.accentDisabled },
+  ownNote: { alignSelf: 'flex-end' },
 });

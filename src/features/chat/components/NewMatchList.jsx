@@ -15,14 +15,14 @@ export function NewMatchList({ chats, onOpenChat }) {
       data={chats}
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.list}
-      renderItem={({ item: { id, member, isNew } }) => (
+      renderItem={({ item: { id, member, isNew, unreadCount } }) => (
         <Touchable
           label={t('chat.list.newMatchLabel', { name: member.firstName })}
           onPress={() => onOpenChat(id)}
           style={styles.match}
         >
           <RingedAvatar member={member} size={60} />
-          {isNew && <View style={styles.unopenedDot} />}
+          {(isNew || unreadCount > 0) && <View style={styles.unopenedDot} />}
           <AppText variant="secondaryBold" numberOfLines={1} isCentered style={styles.name}>
             {member.firstName}
           </AppText>

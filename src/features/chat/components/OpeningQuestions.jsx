@@ -27,14 +27,15 @@ function useQuestionKeys({ member, sharedPriorities }) {
   ].slice(0, QUESTION_COUNT);
 }
 
-/** Fills an empty chat with three questions about marriage. */
-export function OpeningQuestions({ chat, onSelectQuestion }) {
+/** Fills an empty chat with three questions about marriage, under `children`. */
+export function OpeningQuestions({ chat, onSelectQuestion, children }) {
   const { t } = useTranslation();
   const { styles } = useTheme(createStyles);
   const questions = useQuestionKeys(chat).map(key => t(key));
 
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      {children}
       <View style={styles.introduction}>
         <RingedAvatar member={chat.member} size={72} />
         <AppText role="heading" variant="headline" isCentered>

@@ -5,6 +5,7 @@ import Animated from 'react-native-reanimated';
 import { useServices } from '../../../services/ServicesProvider.jsx';
 import { useAccountScope } from '../../../services/session/AccountScope.jsx';
 import { formatClockTime } from '../formatChatDates.js';
+import { describeGuardianMessage, isContactCard } from '../guardianDisplay.js';
 import { useLongPress } from '../hooks/useLongPress.js';
 import { useReplyStarter } from '../hooks/useReplyStarter.js';
 import { getMessageText, listEmojis, MAX_BUBBLE_WIDTH } from '../messageDisplay.js';
@@ -50,7 +51,10 @@ export function SelectableMessage(props) {
   const emojis = listEmojis(message, userId);
   const labelParts = [
     isOwn ? t('chat.message.you') : memberName,
-    getMessageText(message, t),
+    // The body of a card is in its recipient's language.
+    isOwn && isContactCard(message)
+      ? describeGuardianMessage(t, message)
+      : getMessageText(message, t),
     hasQuotation && t('chat.reply.label', { text: getMessageText(replyTo, t) }),
     time,
     isOwn && t(`chat.message.status.${status}`),

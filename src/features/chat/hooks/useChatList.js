@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useRecords } from '../../../database/useRecords.js';
 import { useChatClient } from '../ChatProvider.jsx';
+import { hasConversationStarted } from '../guardianDisplay.js';
 import { useUnsentMessages } from './useUnsentMessages.js';
 
 const ENDED_CHAT_FIELDS = { hasEnded: true, unreadCount: 0 };
@@ -12,10 +13,9 @@ function groupChats(activeChats, endedChats, unsentMessages) {
   const newMatches = [];
   const conversations = [];
   for (const chat of chatsById.values()) {
-    const lastMessage =
-      unsentMessages.find(message => message.matchId === chat.id) ?? chat.lastMessage;
-    if (lastMessage) {
-      conversations.push({ chat, lastMessage });
+    const unsentMessage = unsentMessages.find(message => message.matchId === chat.id);
+    if (unsentMessage || hasConversationStarted(chat)) {
+      conversations.push({ chat, lastMessage: unsentMessage ?? chat.lastMessage });
     } else if (!chat.hasEnded) {
       newMatches.push(chat);
     }

@@ -31,13 +31,15 @@ function EmptyChatList({ onDiscover }) {
   );
 }
 
-export function ChatsScreen({ navigation }) {
+export function ChatsScreen({ navigation, headerButton }) {
   const { t } = useTranslation();
   const chatList = useChatList();
 
   return (
     <Screen edges={['top']}>
-      <ScreenHeader isRoot title={t('common.tabs.Chats')} />
+      <ScreenHeader isRoot title={t('common.tabs.Chats')}>
+        {headerButton}
+      </ScreenHeader>
       {!chatList && <ListSkeleton />}
       {chatList?.isEmpty && (
         <>

@@ -17,6 +17,7 @@ function describeProfile(t, profile, viewerPlans) {
     t('common.nameAndAge', { name: profile.firstName, age: profile.age }),
     profile.hasSuperLikedViewer && t('discovery.sentSuperLike'),
     t('discovery.compatible', { score: profile.score }),
+    profile.isGuardianInvolved && t('guardian.involved'),
     profile.profession,
     profile.city,
     t('discovery.distance', { distance: profile.distanceKm }),

@@ -12,6 +12,7 @@ import { useServices } from '../../../services/ServicesProvider.jsx';
 import { useAccount } from '../../account/api.js';
 import { UnmatchSheet } from '../../chat/components/UnmatchSheet.jsx';
 import { useChat } from '../../chat/hooks/useChat.js';
+import { MatchGuardians } from '../../guardian/components/MatchGuardians.jsx';
 import { useProfile } from '../../publicProfile/api.js';
 import { useMemberScreenCloser } from '../../publicProfile/hooks/useMemberScreenCloser.js';
 import { MatchPortraits } from '../components/MatchPortraits.jsx';
@@ -53,6 +54,7 @@ export function MatchScreen({ navigation, route }) {
 
   const buttons = (
     <>
+      {!offersUnmatch && <MatchGuardians matchId={matchId} />}
       <Button
         label={t('matches.sendMessage')}
         onPress={() => navigation.replace('Chat', { matchId })}

@@ -52,6 +52,18 @@ function ReportSummary({ item }) {
   );
 }
 
+function GuardianNumberDetails({ item: { snapshot } }) {
+  const { t } = useTranslation(undefined, { keyPrefix: 'moderation.report.guardianNumber' });
+  return (
+    <>
+      <Notice tone="neutral" iconName="people" title={t('title')} message={t('message')} />
+      {snapshot.messages.map(({ id, body }) => (
+        <QuotedText key={id} label={t('card')} text={body} />
+      ))}
+    </>
+  );
+}
+
 function ChatExcerpt({ item: { id, messageCount, refId, reportedMessageCount, snapshot } }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'moderation.report' });
   const navigation = useNavigation();
@@ -91,6 +103,9 @@ function ChatExcerpt({ item: { id, messageCount, refId, reportedMessageCount, sn
 export function ReportDetails({ item }) {
   const { t } = useTranslation();
   const { photos, profile } = item.snapshot;
+  if (item.source === 'guardian_contact') {
+    return <GuardianNumberDetails item={item} />;
+  }
   return (
     <>
       <ReportSummary item={item} />

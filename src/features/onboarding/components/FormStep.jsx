@@ -1,16 +1,17 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../../components/AppText.jsx';
+import { AgreementField } from '../../../components/fields/AgreementField.jsx';
 import { LegalLinks } from '../../../components/LegalLinks.jsx';
 import { useOnSuccess } from '../../../services/http/useOnSuccess.js';
 import { useAccount } from '../../account/api.js';
+import { GuardianEntry } from '../../guardian/components/GuardianEntry.jsx';
 import { FormField, ProfileForm } from '../../profile/fields/ProfileForm.jsx';
 import { PromptListField } from '../../profile/fields/PromptListField.jsx';
 import { useProfileForm } from '../../profile/hooks/useProfileForm.js';
 import { PROFILE_SECTIONS } from '../../profile/profileSections.js';
 import { createFormDraft, getUnsavedValues } from '../formDraft.js';
 import { FIELD_NAMES_BY_STEP } from '../stepRules.js';
-import { AgreementField } from './AgreementField.jsx';
 import { StepTitle } from './StepTitle.jsx';
 
 /** The step of one of PROFILE_SECTIONS, followed by an agreement or by one prompt. */
@@ -36,6 +37,7 @@ export function FormStep({ stepName, draftValues, onDraftChange, onSaved }) {
 
   return (
     <ProfileForm profileForm={profileForm} submitLabel={t('common.continue')}>
+      {stepName === 'identity' && <GuardianEntry />}
       <StepTitle stepName={stepName} />
       <Fields />
       {stepName === 'identity' && (

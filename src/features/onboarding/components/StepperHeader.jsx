@@ -4,16 +4,18 @@ import { AppText } from '../../../components/AppText.jsx';
 import { BackButton } from '../../../components/BackButton.jsx';
 import { RADII, SPACING } from '../../../constants/theme.js';
 import { useTheme } from '../../../theme/useTheme.js';
+import { useIsGuardianOnly } from '../../account/api.js';
 import { STEP_NAMES } from '../stepRules.js';
 import { AccountMenu } from './AccountMenu.jsx';
 
 export function StepperHeader({ stepIndex, onBack }) {
   const { t } = useTranslation();
   const { styles } = useTheme(createStyles);
+  const isGuardianOnly = useIsGuardianOnly();
   const position = { current: stepIndex + 1, total: STEP_NAMES.length };
   return (
     <View style={styles.header}>
-      {stepIndex > 0 && <BackButton onPress={onBack} />}
+      {stepIndex > 0 ? <BackButton onPress={onBack} /> : isGuardianOnly && <BackButton />}
       <View
         accessible
         role="progressbar"

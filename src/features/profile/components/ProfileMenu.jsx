@@ -37,6 +37,11 @@ export function ProfileMenu({ user, revisionStatus }) {
           onPress={() => navigation.navigate('Privacy')}
         />
         <ListRow
+          iconName="people-outline"
+          label={t('guardian.title')}
+          onPress={() => navigation.navigate('Guardian')}
+        />
+        <ListRow
           iconName="scan-outline"
           label={t('verification.menuLabel')}
           onPress={() => navigation.navigate('Selfie')}

@@ -57,11 +57,11 @@ function Invitation({ label }) {
 }
 
 /** The marriage plans of `profile` beside the viewer's, starting with those to discuss. */
-export function PlanComparison({ profile: { userId, marriagePlans: plans } }) {
+export function PlanComparison({ profile: { userId, marriagePlans: plans }, isGuardianView }) {
   const { t } = useTranslation();
   const viewerProfile = useAccount(account => account.profile);
-  const isOwnProfile = viewerProfile.userId === userId;
-  const viewerPlans = isOwnProfile ? {} : viewerProfile.marriagePlans;
+  const isCompared = viewerProfile.userId !== userId && !isGuardianView;
+  const viewerPlans = isCompared ? viewerProfile.marriagePlans : {};
   const viewerQuestions = listAnsweredQuestions(viewerPlans);
   const { agreedQuestions, questionsToDiscuss } = compareMarriagePlans(viewerPlans, plans);
   const otherQuestions = listAnsweredQuestions(plans).filter(
@@ -72,8 +72,7 @@ export function PlanComparison({ profile: { userId, marriagePlans: plans } }) {
     ...agreedQuestions.map(question => ({ question, status: 'agreed' })),
     ...otherQuestions.map(question => ({ question })),
   ];
-  const hasInvitation =
-    !isOwnProfile && (viewerQuestions.length === 0 || otherQuestions.length > 0);
+  const hasInvitation = isCompared && (viewerQuestions.length === 0 || otherQuestions.length > 0);
 
   if (rows.length === 0 && !hasInvitation) {
     return null;

@@ -13,6 +13,7 @@ import { summarizePlans } from '../compatibility.js';
 import { useAnswers } from '../hooks/useAnswers.js';
 import { BlurBadge } from './BlurBadge.jsx';
 import { CardQuotation } from './CardQuotation.jsx';
+import { GuardianBadge } from './GuardianBadge.jsx';
 import { ProfileHeading } from './ProfileHeading.jsx';
 import { SuperLikeBadge } from './SuperLikeBadge.jsx';
 import { TintedCaption } from './TintedCaption.jsx';
@@ -98,6 +99,7 @@ export const ProfileCard = memo(function ProfileCard({ profile }) {
           </ProfileHeading>
           {chipRowCount > 0 && (
             <BadgeRows rowCount={chipRowCount} badgeHeight={badgeHeight}>
+              {profile.isGuardianInvolved && <GuardianBadge style={badgeStyle} />}
               {answers.map(({ key, label, isShared }) => (
                 <Badge
                   key={key}

@@ -44,8 +44,8 @@ function ShadedCaption({ style, children }) {
   );
 }
 
-/** The photos at the top of a profile, under its heading. Each one opens the photo viewer. */
-export function ProfileHero({ profile }) {
+/** The photos at the top of a profile, under its heading. With `hasViewer`, each opens the viewer. */
+export function ProfileHero({ profile, hasViewer }) {
   const { t } = useTranslation();
   const { styles } = useTheme(createStyles);
   const navigation = useNavigation();
@@ -69,8 +69,8 @@ export function ProfileHero({ profile }) {
   return (
     <View style={[styles.hero, { minHeight: getHeroHeight(profile) }]}>
       <View style={StyleSheet.absoluteFill}>
-        {photos.length === 0 ? (
-          <MemberPhoto style={styles.fill} />
+        {photos.length === 0 || !hasViewer ? (
+          <MemberPhoto photo={photos[0]} style={styles.fill} />
         ) : (
           <PhotoPager
             photos={photos}
@@ -86,7 +86,7 @@ export function ProfileHero({ profile }) {
             {[profession, city, distance].filter(Boolean).join('\u00A0· ')}
           </AppText>
         </ProfileHeading>
-        <PageDots photos={photos} currentIndex={currentIndex} />
+        <PageDots photos={hasViewer ? photos : []} currentIndex={currentIndex} />
       </Caption>
     </View>
   );

@@ -6,6 +6,7 @@ import { MemberText } from '../../../components/MemberText.jsx';
 import { Skeleton, SkeletonBlock } from '../../../components/Skeleton.jsx';
 import { RADII, SPACING } from '../../../constants/theme.js';
 import { useTheme } from '../../../theme/useTheme.js';
+import { GuardianBadge } from './GuardianBadge.jsx';
 import { PlanComparison } from './PlanComparison.jsx';
 import { AnswerSection, BackgroundSection } from './ProfileFields.jsx';
 import { BLURRED_HERO_HEIGHT, ProfileHero } from './ProfileHero.jsx';
@@ -34,21 +35,23 @@ function PromptAnswer({ prompt: { promptId, answer }, isHighlighted }) {
 /**
  * A whole profile, as a scroll view that ends with `children`.
  * @param {object} [props.onScroll] A handler from useAnimatedScrollHandler.
+ * @param {boolean} [props.isGuardianView] Omits the photo viewer and the comparison of plans.
  */
-export function PublicProfile({ profile, onScroll, children }) {
+export function PublicProfile({ profile, isGuardianView, onScroll, children }) {
   const { t } = useTranslation();
   const { styles } = useTheme(createStyles);
   const [firstPrompt, secondPrompt, thirdPrompt] = profile.prompts;
 
   return (
     <Animated.ScrollView onScroll={onScroll}>
-      <ProfileHero profile={profile} />
+      <ProfileHero profile={profile} hasViewer={!isGuardianView} />
       <View style={styles.body}>
         {profile.hasSuperLikedViewer && <SuperLikeBadge />}
+        {profile.isGuardianInvolved && <GuardianBadge style={styles.guardianBadge} />}
         {profile.bio !== '' && <MemberText>{profile.bio}</MemberText>}
         {firstPrompt && <PromptAnswer prompt={firstPrompt} isHighlighted />}
         {profile.scoreBreakdown && <ScoreBreakdown profile={profile} />}
-        <PlanComparison profile={profile} />
+        <PlanComparison profile={profile} isGuardianView={isGuardianView} />
         {secondPrompt && <PromptAnswer prompt={secondPrompt} />}
         <AnswerSection
           title={t('discovery.sections.faith')}
@@ -91,6 +94,7 @@ const createStyles = colors => ({
     borderTopEndRadius: RADII.card,
     backgroundColor: colors.background,
   },
+  guardianBadge: { alignSelf: 'flex-start' },
   prompt: {
     gap: SPACING.xs + 2,
     padding: SPACING.m,

@@ -9,15 +9,17 @@ import { REPORT_REASONS } from '@wiama/common/enums.js';
 /**
  * Reports `member`, `{userId, firstName, gender}`, with one tap on a reason.
  * @param {string} props.context 'profile', or 'photo' or 'message' with its id as `refId`.
+ * @param {boolean} [props.isFromGuardian] The message is in a shared chat, so nobody is hidden.
  */
-export function ReportSheet({ member, context, refId, onClose }) {
+export function ReportSheet({ member, context, refId, isFromGuardian, onClose }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { userId: targetUserId, firstName: name, gender } = member;
   const reportMember = useReportMember({
+    hidesMember: !isFromGuardian,
     onSuccess(report) {
       onClose();
-      navigation.navigate('ReportSent', { reportId: report.id, name });
+      navigation.navigate('ReportSent', { reportId: report.id, name, isFromGuardian });
     },
   });
 
@@ -26,7 +28,7 @@ export function ReportSheet({ member, context, refId, onClose }) {
       <Notice
         tone="neutral"
         iconName="lock-closed"
-        message={t('safety.report.effect', { name, context: gender })}
+        message={t('safety.report.effect', { name, context: isFromGuardian ? 'guardian' : gender })}
       />
       <ReasonList
         options={REPORT_REASONS.map(value => ({

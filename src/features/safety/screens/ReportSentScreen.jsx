@@ -22,7 +22,7 @@ import { cleanText } from '@wiama/common/text.js';
 
 export function ReportSentScreen({ route }) {
   const { t } = useTranslation();
-  const { reportId, name } = route.params;
+  const { reportId, name, isFromGuardian } = route.params;
   const isOnline = useIsOnline();
   const addNote = useAddReportNote(reportId);
   const form = useForm({ resolver: yupResolver(reportNoteSchema), defaultValues: { note: '' } });
@@ -55,7 +55,10 @@ export function ReportSentScreen({ route }) {
         <StatusHeading
           iconName="shield-checkmark"
           title={t('safety.reportSent.title')}
-          message={t('safety.reportSent.message', { name })}
+          message={t('safety.reportSent.message', {
+            name,
+            context: isFromGuardian ? 'guardian' : undefined,
+          })}
         />
         <TextField
           multiline

@@ -9,6 +9,7 @@ import { SPACING } from '../../../constants/theme.js';
 import { formatDate } from '../../../i18n/i18n.js';
 import { useIsOnline } from '../../../services/deviceStatus.js';
 import { useScreenLock } from '../../../services/screenLock.jsx';
+import { useIsGuardianOnly } from '../../account/api.js';
 import { useDownloadExport, useRequestExport } from '../api.js';
 import { SummaryCard } from './SummaryCard.jsx';
 import { EXPORT_RETENTION_DAYS } from '@wiama/common/limits.js';
@@ -19,6 +20,13 @@ const CARD_PROPS_BY_STATUS = {
   ready: { iconName: 'checkmark', tone: 'success' },
   expired: { iconName: 'time-outline', tone: 'warning' },
 };
+const MEMBER_CONTENTS = {
+  profile: 'person-outline',
+  photos: 'images-outline',
+  messages: 'chatbubble-outline',
+  activity: 'heart-outline',
+};
+const GUARDIAN_CONTENTS = { guardianships: 'people-outline' };
 const EXPIRY_FORMAT = { day: 'numeric', month: 'long', hour: '2-digit', minute: '2-digit' };
 
 function ExportActions({ status }) {
@@ -53,6 +61,7 @@ function ExportActions({ status }) {
 /** The status, contents and actions of `dataExport`, which is null before the first request. */
 export function ExportDetails({ dataExport }) {
   const { t } = useTranslation();
+  const iconNamesByContent = useIsGuardianOnly() ? GUARDIAN_CONTENTS : MEMBER_CONTENTS;
   const { status, expiresAt } = dataExport ?? { status: 'none' };
   const expiryTime = expiresAt && formatDate(expiresAt, EXPIRY_FORMAT);
   const title = t(`settings.export.${status}.title`);
@@ -78,10 +87,13 @@ export function ExportDetails({ dataExport }) {
         title={t('settings.export.contents.title')}
         footnote={t('settings.export.contents.footnote')}
       >
-        <RowLayout iconName="person-outline" label={t('settings.export.contents.profile')} />
-        <RowLayout iconName="images-outline" label={t('settings.export.contents.photos')} />
-        <RowLayout iconName="chatbubble-outline" label={t('settings.export.contents.messages')} />
-        <RowLayout iconName="heart-outline" label={t('settings.export.contents.activity')} />
+        {Object.entries(iconNamesByContent).map(([content, iconName]) => (
+          <RowLayout
+            key={content}
+            iconName={iconName}
+            label={t(`settings.export.contents.${content}`)}
+          />
+        ))}
       </ListGroup>
     </ScrollBody>
   );

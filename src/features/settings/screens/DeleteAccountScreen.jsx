@@ -12,7 +12,7 @@ import { ScrollBody } from '../../../components/ScrollBody.jsx';
 import { SPACING } from '../../../constants/theme.js';
 import { useIsOnline } from '../../../services/deviceStatus.js';
 import { useFormSubmission } from '../../../services/http/useFormSubmission.js';
-import { useAccount } from '../../account/api.js';
+import { useAccount, useIsGuardianOnly } from '../../account/api.js';
 import { useDeleteAccount } from '../api.js';
 import { isSamePhrase } from '../isSamePhrase.js';
 
@@ -20,6 +20,7 @@ export function DeleteAccountScreen() {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const status = useAccount(account => account.user.status);
+  const isGuardianOnly = useIsGuardianOnly();
   const deleteAccount = useDeleteAccount();
   const [typedPhrase, setTypedPhrase] = useState('');
   const [isTouched, setIsTouched] = useState(false);
@@ -45,10 +46,17 @@ export function DeleteAccountScreen() {
       >
         <AppText color="textSecondary">{t(`settings.deletion.introduction.${status}`)}</AppText>
         <View>
-          <RowLayout iconName="eye-off-outline" label={t('settings.deletion.hidden')} />
+          <RowLayout
+            iconName="eye-off-outline"
+            label={t('settings.deletion.hidden', {
+              context: isGuardianOnly ? 'guardian' : undefined,
+            })}
+          />
           <RowLayout iconName="trash-outline" label={t('settings.deletion.purged')} />
         </View>
-        <Notice iconName="card" message={t('settings.deletion.subscription')} />
+        {!isGuardianOnly && (
+          <Notice iconName="card" message={t('settings.deletion.subscription')} />
+        )}
         <TextField
           label={t('settings.deletion.prompt', { phrase })}
           errorCode={isTouched && typedPhrase && !isConfirmed ? 'invalid' : undefined}

@@ -6,19 +6,18 @@ import { ScreenHeader } from '../../../components/ScreenHeader.jsx';
 import { ScrollBody } from '../../../components/ScrollBody.jsx';
 import { SPACING } from '../../../constants/theme.js';
 import { useAccount } from '../../account/api.js';
+import { FamilySettings } from '../../guardian/components/FamilySettings.jsx';
 import { NotificationPrompt } from '../../notifications/components/NotificationPrompt.jsx';
 import { PauseRow } from '../../profile/components/PauseRow.jsx';
 import { AccountActions } from '../components/AccountActions.jsx';
 import { AppearanceRow } from '../components/AppearanceRow.jsx';
 import { LanguageRow } from '../components/LanguageRow.jsx';
 import { NotificationSwitchRow } from '../components/NotificationSwitchRow.jsx';
-import { SupportIdRow } from '../components/SupportIdRow.jsx';
-import { SupportRow } from '../components/SupportRow.jsx';
-import { ICON_NAME_BY_DOCUMENT } from '../legalDocuments.js';
+import { SupportGroup } from '../components/SupportGroup.jsx';
 
 export function SettingsScreen({ navigation }) {
   const { t } = useTranslation();
-  const { isPaused, supportId } = useAccount(account => account.user);
+  const isPaused = useAccount(account => account.user.isPaused);
 
   return (
     <Screen backgroundColor="groupedBackground">
@@ -62,19 +61,8 @@ export function SettingsScreen({ navigation }) {
           />
         </ListGroup>
 
-        <ListGroup title={t('settings.support.title')}>
-          {Object.entries(ICON_NAME_BY_DOCUMENT).map(([document, iconName]) => (
-            <ListRow
-              key={document}
-              iconName={iconName}
-              label={t(`legal.${document}.title`)}
-              onPress={() => navigation.navigate('LegalDocument', { document })}
-            />
-          ))}
-          <SupportRow supportId={supportId} />
-          {Boolean(supportId) && <SupportIdRow supportId={supportId} />}
-        </ListGroup>
-
+        <FamilySettings />
+        <SupportGroup />
         <AccountActions title={t('settings.account')} />
       </ScrollBody>
     </Screen>

@@ -1,8 +1,8 @@
 import { View } from 'react-native';
-import { CheckboxRow } from '../../../components/fields/CheckboxRow.jsx';
-import { Field } from '../../../components/fields/Field.jsx';
-import { RADII, SPACING } from '../../../constants/theme.js';
-import { useTheme } from '../../../theme/useTheme.js';
+import { RADII, SPACING } from '../../constants/theme.js';
+import { useTheme } from '../../theme/useTheme.js';
+import { CheckboxRow } from './CheckboxRow.jsx';
+import { Field } from './Field.jsx';
 
 /** A statement that the member must tick. `children` follow it, for links or a note. */
 export function AgreementField({ label, value, errorCode, onChange, children }) {

@@ -1,0 +1,100 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { EmptyState } from '../../../components/EmptyState.jsx';
+import { MemberText } from '../../../components/MemberText.jsx';
+import { Notice } from '../../../components/Notice.jsx';
+import { ProtectedContent } from '../../../components/ProtectedContent.jsx';
+import { QueryContent } from '../../../components/QueryContent.jsx';
+import { Screen } from '../../../components/Screen.jsx';
+import { MenuSheet } from '../../../components/sheets/MenuSheet.jsx';
+import { SPACING } from '../../../constants/theme.js';
+import { ChatSkeleton } from '../../chat/components/ChatSkeleton.jsx';
+import { ReportSheet } from '../../safety/components/ReportSheet.jsx';
+import { SharedChatHeader } from '../components/SharedChatHeader.jsx';
+import { SharedMessageList } from '../components/SharedMessageList.jsx';
+import { useSharedChat } from '../sharedChatApi.js';
+
+function SharedConversation({ query, onReport }) {
+  const { t } = useTranslation();
+  const [selection, setSelection] = useState(null);
+  const reportItem = {
+    iconName: 'flag-outline',
+    label: t('chat.message.report'),
+    isDestructive: true,
+    onPress() {
+      setSelection(null);
+      onReport({ member: selection.sender, refId: selection.message.id });
+    },
+  };
+
+  return (
+    <>
+      <SharedMessageList query={query} onSelectMessage={setSelection} />
+      {query.isRefetchError ? (
+        <Notice
+          iconName="cloud-offline-outline"
+          message={t('guardian.chat.stale')}
+          action={{ label: t('common.retry'), onPress: () => query.refetch() }}
+          style={styles.footer}
+        />
+      ) : (
+        <Notice
+          tone="neutral"
+          iconName="eye-outline"
+          message={t('guardian.chat.readOnly')}
+          style={styles.footer}
+        />
+      )}
+      {selection && (
+        <MenuSheet
+          title={selection.sender.firstName}
+          items={[reportItem]}
+          onClose={() => setSelection(null)}
+        >
+          <MemberText color="textSecondary" numberOfLines={4}>
+            {selection.message.body}
+          </MemberText>
+        </MenuSheet>
+      )}
+    </>
+  );
+}
+
+/** A chat as its guardian reads it. A report in progress outlives his access. */
+export function GuardianChatScreen({ navigation, route }) {
+  const { t } = useTranslation(undefined, { keyPrefix: 'guardian.chat.ended' });
+  const query = useSharedChat(route.params.matchId);
+  const [report, setReport] = useState(null);
+
+  function renderChat(data) {
+    return data ? (
+      <ProtectedContent skeleton={<ChatSkeleton />}>
+        <SharedConversation query={query} onReport={setReport} />
+      </ProtectedContent>
+    ) : (
+      <EmptyState
+        iconName="chatbubbles-outline"
+        title={t('title')}
+        message={t('message')}
+        action={{ label: t('action'), onPress: () => navigation.popTo('Family') }}
+      />
+    );
+  }
+
+  return (
+    <Screen>
+      <SharedChatHeader chat={query.data?.chat} />
+      <QueryContent query={query} skeleton={<ChatSkeleton />}>
+        {renderChat}
+      </QueryContent>
+      {report && (
+        <ReportSheet {...report} context="message" isFromGuardian onClose={() => setReport(null)} />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { marginHorizontal: SPACING.m, marginVertical: SPACING.s },
+});

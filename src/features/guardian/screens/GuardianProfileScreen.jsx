@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { ProtectedContent } from '../../../components/ProtectedContent.jsx';
+import { Screen } from '../../../components/Screen.jsx';
+import { ScreenHeader } from '../../../components/ScreenHeader.jsx';
+import { useSocketEvent } from '../../../services/socket/useSocketEvent.js';
+import { useProfile } from '../../publicProfile/api.js';
+import { ProfileQueryContent } from '../../publicProfile/components/ProfileQueryContent.jsx';
+import {
+  PublicProfile,
+  PublicProfileSkeleton,
+} from '../../publicProfile/components/PublicProfile.jsx';
+import { SOCKET_EVENTS } from '@wiama/common/socketEvents.js';
+
+/** The other member of a shared chat, as the guardian sees them. */
+export function GuardianProfileScreen({ route }) {
+  const { t } = useTranslation();
+  const query = useProfile(route.params.userId);
+  useSocketEvent('connect', () => query.refetch());
+  useSocketEvent(SOCKET_EVENTS.guardianChanged, () => query.refetch());
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('guardian.profile.title')} subtitle={t('guardian.profile.subtitle')} />
+      <ProtectedContent skeleton={<PublicProfileSkeleton />}>
+        <ProfileQueryContent query={query} skeleton={<PublicProfileSkeleton />}>
+          {profile => <PublicProfile profile={profile} isGuardianView />}
+        </ProfileQueryContent>
+      </ProtectedContent>
+    </Screen>
+  );
+}
