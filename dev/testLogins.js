@@ -16,6 +16,11 @@ export const TEST_LOGINS = [
     description: { en: 'Premium member', fr: 'Membre Premium' },
   },
   {
+    subject: 'guardian',
+    name: 'Ahmed',
+    description: { en: 'Wali, reads a chat of Maryam’s', fr: 'Wali, lit une discussion de Maryam' },
+  },
+  {
     subject: 'moderator',
     name: 'Khadija',
     description: { en: 'Moderator', fr: 'Modératrice' },

@@ -4,6 +4,7 @@ import { generateMembers } from './generateMembers.js';
 import { insertMember } from './insertMember.js';
 import { describeLoginMembers } from './loginMembers.js';
 import { seedActivity } from './seedActivity.js';
+import { seedGuardian } from './seedGuardian.js';
 import { APPLICANT_COUNT, seedDecisions, seedModerationQueue } from './seedModerationQueue.js';
 
 async function seedMember(context, member) {
@@ -34,6 +35,7 @@ export async function seedDatabase(context) {
     );
     await seedDecisions(context, userId);
   }
+  await seedGuardian(context);
 
   const [reporterId, targetUserId] = members.slice(-2).map(member => member.userId);
   await seedModerationQueue(context, { applicants, reporterId, targetUserId });

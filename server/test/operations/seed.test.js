@@ -5,6 +5,7 @@ import { generateMembers } from '../../../dev/seed/generateMembers.js';
 import { seedDatabase } from '../../../dev/seed/seedDatabase.js';
 import { fetchAllProfiles } from '../support/discoveryRequests.js';
 import { signInMember } from '../support/factories.js';
+import { getSharedChats } from '../support/guardian.js';
 import { startTestServer } from '../support/startTestServer.js';
 
 const server = await startTestServer();
@@ -51,6 +52,12 @@ describe('development seed', () => {
     });
   }
 
+  it('gives dev:guardian a shared chat with unread messages', async () => {
+    const [{ member, unreadCount }] = await getSharedChats(await signInMember(server, 'guardian'));
+
+    assert.deepEqual([member.firstName, unreadCount], ['Maryam', 4]);
+  });
+
   it('generates only prompts and plans that the API accepts', () => {
     const schema = profileSchema.pick(['prompts', 'marriagePlans']);
 
@@ -64,6 +71,6 @@ describe('development seed', () => {
   it('adds no member on a second run', async () => {
     await seedDatabase(server.context);
 
-    assert.deepEqual(await server.database.queryRow('SELECT count(*) FROM users'), { count: 148 });
+    assert.deepEqual(await server.database.queryRow('SELECT count(*) FROM users'), { count: 149 });
   });
 });
