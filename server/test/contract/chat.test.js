@@ -10,9 +10,12 @@ import {
   PHONE_NUMBER,
   UNMATCH_MESSAGE,
 } from '../../../test/fixtures/chat.js';
+import { CHAT_GUARDIAN, createGuardian, createSharedPage, GUARDIANSHIP, INVITATION } from '../../../test/fixtures/guardian.js';
 import { assertSameShape } from '../support/assertSameShape.js';
 import { addMessage, addReply, createConnectedPair, getMessagePage } from '../support/chat.js';
+import { getAccount } from '../support/clients.js';
 import { createMatchedPair } from '../support/factories.js';
+import { createSharedChat, FATHER, requestSharedMessages, shareChat } from '../support/guardian.js';
 import { startTestServer } from '../support/startTestServer.js';
 
 const server = await startTestServer();
@@ -90,5 +93,34 @@ describe('chat fixtures', () => {
     const ack = await manSocket.emitWithAck('reaction:set', { messageId, emoji: '👍' });
 
     assertSameShape(createReaction(createMessage(), { userId: man.userId, emoji: '👍' }), ack);
+  });
+});
+
+describe('guardian fixtures', async () => {
+  const family = await createSharedChat(server);
+
+  it('match GET /me of the member and of the guardian', async () => {
+    assertSameShape(createGuardian(), (await getAccount(family.woman)).guardian);
+    assertSameShape([GUARDIANSHIP], (await getAccount(family.guardian)).guardianships);
+  });
+
+  it('match POST /me/guardian/invitation', async () => {
+    await man.http.put('/me/guardian', FATHER);
+
+    assertSameShape(INVITATION, (await man.http.post('/me/guardian/invitation')).data);
+  });
+
+  it("match a match's guardians", async () => {
+    const response = await shareChat(family.woman, family.matchId);
+
+    assertSameShape([CHAT_GUARDIAN], response.data.guardians);
+  });
+
+  it('match GET /guardian/chats/:matchId/messages', async () => {
+    await addMessage(server, family.man, family.matchId);
+
+    const { data } = await requestSharedMessages(family.guardian, family.matchId);
+
+    assertSameShape(createSharedPage([2]), { ...data, messages: data.messages.slice(1) });
   });
 });
