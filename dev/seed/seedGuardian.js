@@ -4,7 +4,10 @@ import { signIn } from '../../server/src/features/auth/service.js';
 import { sendMessage } from '../../server/src/features/chat/service.js';
 import { saveGuardian } from '../../server/src/features/guardian/details.js';
 import { confirmGuardianship } from '../../server/src/features/guardian/guardianships.js';
-import { acceptInvitation, createInvitation } from '../../server/src/features/guardian/invitations.js';
+import {
+  acceptInvitation,
+  createInvitation,
+} from '../../server/src/features/guardian/invitations.js';
 import { addGuardianToChat } from '../../server/src/features/guardian/shares.js';
 import { listMatches } from '../../server/src/features/matches/service.js';
 
@@ -34,9 +37,16 @@ export async function seedGuardian(context) {
   await connectMember(context, guardian.id, 'moderator', { relationship: 'uncle' });
 
   const { matches } = await listMatches(context, memberId, null);
-  const { id: matchId, member: otherMember, lastMessage } = matches.find(match => match.lastMessage);
+  const {
+    id: matchId,
+    member: otherMember,
+    lastMessage,
+  } = matches.find(match => match.lastMessage);
   const createPastContext = laterMessageCount => {
-    const time = subMinutes(context.clock.now(), (laterMessageCount + 1) * MESSAGE_INTERVAL_MINUTES);
+    const time = subMinutes(
+      context.clock.now(),
+      (laterMessageCount + 1) * MESSAGE_INTERVAL_MINUTES,
+    );
     return { ...context, clock: { now: () => time } };
   };
 

@@ -36,8 +36,11 @@ const TEXTS = {
 
 const pressRow = (page, label) => pressControl(page.getByRole('button', { name: label }));
 
-async function createYusuf(server) {
-  return createMan(server, { photos: await createPortraitPhotos('yusuf-ziani', 'male') });
+async function createYusuf(server, locale) {
+  return createMan(server, {
+    user: { locale },
+    photos: await createPortraitPhotos('yusuf-ziani', 'male'),
+  });
 }
 
 async function openWithoutBanners(openApp, account) {
@@ -71,7 +74,7 @@ export const guardianScenes = {
     await pressButton(page, t('common.cancel'));
     await pressButton(page, t('common.back'));
 
-    await likeMutually(woman, await createYusuf(server));
+    await likeMutually(woman, await createYusuf(server, locale));
     await captureScreen(page, 'wali-match', t('guardian.access.add.action'));
     await pressButton(page, t('guardian.access.add.action'));
     await captureScreen(page, 'wali-add', t('guardian.access.add.confirm'));
@@ -101,7 +104,10 @@ export const guardianScenes = {
   },
 
   async 'Wali, for her match'({ server, openApp, locale, t, captureScreen }) {
-    const [woman, man] = await Promise.all([createSalma(server, locale), createYusuf(server)]);
+    const [woman, man] = await Promise.all([
+      createSalma(server, locale),
+      createYusuf(server, locale),
+    ]);
     await connectGuardian(woman, await signInMember(server), { isAddedToNewMatches: true });
     const page = await openWithoutBanners(openApp, man);
     await captureScreen(page, 'wali-involved', t('guardian.involved'));
@@ -127,7 +133,10 @@ export const guardianScenes = {
   },
 
   async 'Wali, for the guardian'({ server, openApp, locale, t, captureScreen }) {
-    const [woman, man] = await Promise.all([createSalma(server, locale), createYusuf(server)]);
+    const [woman, man] = await Promise.all([
+      createSalma(server, locale),
+      createYusuf(server, locale),
+    ]);
     const guardian = await signInMember(server);
     const page = await openWithoutBanners(openApp, guardian);
     await pressRow(page, t('guardian.entry.title'));

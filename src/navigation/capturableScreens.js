@@ -14,6 +14,8 @@ export const CAPTURABLE_SCREEN_NAMES = [
   'EditPhotos',
   'EditProfile',
   'EditProfileSection',
+  'GuardianCode',
+  'GuardianDetails',
   'LegalDocument',
   'LikedYou',
   'Match',

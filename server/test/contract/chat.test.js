@@ -10,7 +10,13 @@ import {
   PHONE_NUMBER,
   UNMATCH_MESSAGE,
 } from '../../../test/fixtures/chat.js';
-import { CHAT_GUARDIAN, createGuardian, createSharedPage, GUARDIANSHIP, INVITATION } from '../../../test/fixtures/guardian.js';
+import {
+  CHAT_GUARDIAN,
+  createGuardian,
+  createSharedPage,
+  GUARDIANSHIP,
+  INVITATION,
+} from '../../../test/fixtures/guardian.js';
 import { assertSameShape } from '../support/assertSameShape.js';
 import { addMessage, addReply, createConnectedPair, getMessagePage } from '../support/chat.js';
 import { getAccount } from '../support/clients.js';

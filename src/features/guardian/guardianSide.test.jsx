@@ -3,7 +3,13 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createErrorBody } from '../../../test/createFakeApi.js';
 import { createAccount } from '../../../test/fixtures/account.js';
 import { MATCH_ID } from '../../../test/fixtures/chat.js';
-import { createSharedPage, GUARDIANSHIP, GUARDIANSHIP_ID, SHARED_CHAT, SUITOR_ID } from '../../../test/fixtures/guardian.js';
+import {
+  createSharedPage,
+  GUARDIANSHIP,
+  GUARDIANSHIP_ID,
+  SHARED_CHAT,
+  SUITOR_ID,
+} from '../../../test/fixtures/guardian.js';
 import { pressControl, renderApp } from '../../../test/renderApp.jsx';
 import { countStoredRecords } from '../../../test/renderChat.js';
 import { i18n } from '../../i18n/i18n.js';
@@ -46,7 +52,11 @@ describe('The code form', () => {
   it('keeps only the code of a pasted invitation', async () => {
     await renderFamily();
     await pressControl('Enter an invitation code');
-    const text = i18n.t('guardian.invitation.text', { code: 'ABCDE-23456', day: 'Friday', time: '18:30' });
+    const text = i18n.t('guardian.invitation.text', {
+      code: 'ABCDE-23456',
+      day: 'Friday',
+      time: '18:30',
+    });
 
     fireEvent.changeText(await screen.findByLabelText(/^Code/), text);
 
@@ -83,7 +93,9 @@ describe('Family', () => {
 
   it('stays the first screen after he leaves his last member', async () => {
     const account = createGuardianAccount({ guardianships: [] });
-    const app = await renderFamily({ responses: { [`DELETE /guardianships/${GUARDIANSHIP_ID}`]: account } });
+    const app = await renderFamily({
+      responses: { [`DELETE /guardianships/${GUARDIANSHIP_ID}`]: account },
+    });
     await pressControl('Settings');
     await pressControl('Stop being Salma’s wali');
     app.api.setResponse('GET /me', account);
@@ -144,6 +156,9 @@ describe('A shared chat', () => {
     await pressControl('Harassment');
 
     await screen.findByText(/^A moderator will review it/);
-    expect(app.api.getRequests('POST /reports')[0].body).toMatchObject({ targetUserId: SUITOR_ID, refId: 'message-1' });
+    expect(app.api.getRequests('POST /reports')[0].body).toMatchObject({
+      targetUserId: SUITOR_ID,
+      refId: 'message-1',
+    });
   });
 });

@@ -3,7 +3,12 @@ import { Linking } from 'react-native';
 import { createErrorBody, withholdResponse } from '../../../test/createFakeApi.js';
 import { createAccount } from '../../../test/fixtures/account.js';
 import { createMessage } from '../../../test/fixtures/chat.js';
-import { CHAT_GUARDIAN, createGuardian, GUARDIANSHIP_ID, INVITATION } from '../../../test/fixtures/guardian.js';
+import {
+  CHAT_GUARDIAN,
+  createGuardian,
+  GUARDIANSHIP_ID,
+  INVITATION,
+} from '../../../test/fixtures/guardian.js';
 import { pressControl, renderApp } from '../../../test/renderApp.jsx';
 import { MESSAGES_ROUTE, renderChat, sendText, typeText } from '../../../test/renderChat.js';
 import { i18n } from '../../i18n/i18n.js';
@@ -31,7 +36,10 @@ describe('translateGuardianText', () => {
     ['sister', undefined, 'Votre sœur'],
     ['grandfather', 'Salma', 'Le wali de Salma'],
   ])('names the %s of %s in French', (relationship, memberName, expectedText) => {
-    const text = translateGuardianText(i18n.getFixedT('fr'), 'guardian.name', { relationship, memberName });
+    const text = translateGuardianText(i18n.getFixedT('fr'), 'guardian.name', {
+      relationship,
+      memberName,
+    });
 
     expect(text).toBe(expectedText);
   });
@@ -55,7 +63,12 @@ describe('My wali', () => {
     await screen.findByText('Not connected');
     const invitedGuardian = { ...guardian, invitationExpiresAt: INVITATION.expiresAt };
     app.api.setResponse('GET /me', () =>
-      createAccount({ guardian: app.api.getRequests('POST /me/guardian/invitation').length > 0 ? invitedGuardian : guardian }),
+      createAccount({
+        guardian:
+          app.api.getRequests('POST /me/guardian/invitation').length > 0
+            ? invitedGuardian
+            : guardian,
+      }),
     );
     await pressControl('Create an invitation');
     await screen.findByText('ABCDE-23456');
@@ -65,7 +78,9 @@ describe('My wali', () => {
 
     await pressControl('Send the invitation');
 
-    expect(app.services.shareSheet.shareText).toHaveBeenCalledWith(expect.stringMatching(/ABCDE-23456$/));
+    expect(app.services.shareSheet.shareText).toHaveBeenCalledWith(
+      expect.stringMatching(/ABCDE-23456$/),
+    );
   });
 
   it('confirms the request that is on screen', async () => {
@@ -84,7 +99,9 @@ describe('A chat with a guardian', () => {
   it('keeps its opening questions under a lone notice, which it marks as read', async () => {
     const lastMessage = createMessage(NOTICE_FIELDS);
 
-    const app = await renderChat({ match: { lastMessage, unreadCount: 1, guardians: [CHAT_GUARDIAN] } });
+    const app = await renderChat({
+      match: { lastMessage, unreadCount: 1, guardians: [CHAT_GUARDIAN] },
+    });
 
     expect(await screen.findByText(/^Salma’s father has joined/)).toBeOnTheScreen();
     expect(screen.getByText(i18n.t('chat.openers.message'))).toBeOnTheScreen();
@@ -155,7 +172,10 @@ describe('The contact card', () => {
 
   it('calls its number', async () => {
     const { relationship, phoneNumber } = createGuardian();
-    const card = createMessage({ type: 'guardian_contact', guardian: { relationship, phoneNumber } });
+    const card = createMessage({
+      type: 'guardian_contact',
+      guardian: { relationship, phoneNumber },
+    });
     const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValueOnce();
     await renderChat({ messages: [card] });
 

@@ -31,9 +31,9 @@ export function ContactCardOffer({ chat, text, onChangeText }) {
   }
 
   function acceptOffer() {
-    // Without a saved number, the sheet appears once the form has saved one.
-    setIsSheetOpen(true);
-    if (!savedNumber) {
+    if (savedNumber) {
+      setIsSheetOpen(true);
+    } else {
       navigation.navigate('GuardianDetails', { phoneNumber: typedNumber });
     }
   }

@@ -6,17 +6,12 @@ import { Button } from '../../../components/Button.jsx';
 import { useAccount } from '../../account/api.js';
 import { GuardianAccessSheet } from '../../chat/components/GuardianAccessSheet.jsx';
 import { describeReaders, findOwnGuardian } from '../../chat/guardianDisplay.js';
-import { useRecord } from '../../chat/hooks/useRecord.js';
 
 /** For the Match screen: says which guardians can read the chat, and offers to add the member's. */
-export function MatchGuardians({ matchId }) {
+export function MatchGuardians({ chat }) {
   const { t } = useTranslation();
-  const chat = useRecord('chats', matchId);
   const hasGuardian = useAccount(account => Boolean(account.guardian?.guardianship?.isConfirmed));
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  if (!chat) {
-    return null;
-  }
   return (
     <>
       {chat.guardians.length > 0 && (

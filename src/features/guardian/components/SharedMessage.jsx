@@ -66,6 +66,7 @@ export function SharedMessage({ chat, message, onSelect }) {
   const { styles } = useTheme(createStyles);
   const sender = findSender(chat, message);
   const isFromMember = sender === chat.member;
+  const selectMessage = () => onSelect({ message, sender });
 
   if (isGuardianNotice(message)) {
     const date = formatDate(message.createdAt, { day: 'numeric', month: 'long' });
@@ -79,14 +80,15 @@ export function SharedMessage({ chat, message, onSelect }) {
     <View style={styles.row}>
       <View style={[styles.message, isFromMember && styles.memberMessage]}>
         {isContactCard(message) ? (
-          <ContactCard guardian={message.guardian} senderName={sender.firstName} />
+          <Touchable
+            label={describeGuardianMessage(t, message, sender.firstName)}
+            onPress={selectMessage}
+            onLongPress={selectMessage}
+          >
+            <ContactCard guardian={message.guardian} senderName={sender.firstName} />
+          </Touchable>
         ) : (
-          <SharedBubble
-            chat={chat}
-            message={message}
-            sender={sender}
-            onPress={() => onSelect({ message, sender })}
-          />
+          <SharedBubble chat={chat} message={message} sender={sender} onPress={selectMessage} />
         )}
         <MessageFooter
           isOwn={isFromMember}

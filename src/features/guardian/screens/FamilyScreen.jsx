@@ -5,7 +5,6 @@ import { Button } from '../../../components/Button.jsx';
 import { EmptyState } from '../../../components/EmptyState.jsx';
 import { IconButton } from '../../../components/IconButton.jsx';
 import { Notice } from '../../../components/Notice.jsx';
-import { ProtectedContent } from '../../../components/ProtectedContent.jsx';
 import { QueryContent } from '../../../components/QueryContent.jsx';
 import { Screen } from '../../../components/Screen.jsx';
 import { ScreenHeader } from '../../../components/ScreenHeader.jsx';
@@ -86,17 +85,15 @@ export function FamilyScreen({ navigation }) {
           />
         )}
       </ScreenHeader>
-      <ProtectedContent skeleton={<ListSkeleton />}>
-        {members.length > 0 ? (
-          <MemberList members={members} isAwaitingConfirmation={isAwaitingConfirmation} />
-        ) : (
-          <EmptyState
-            iconName={isAwaitingConfirmation ? 'time-outline' : 'people-outline'}
-            title={t(`guardian.family.${emptyState}.title`)}
-            message={t(`guardian.family.${emptyState}.message`)}
-          />
-        )}
-      </ProtectedContent>
+      {members.length > 0 ? (
+        <MemberList members={members} isAwaitingConfirmation={isAwaitingConfirmation} />
+      ) : (
+        <EmptyState
+          iconName={isAwaitingConfirmation ? 'time-outline' : 'people-outline'}
+          title={t(`guardian.family.${emptyState}.title`)}
+          message={t(`guardian.family.${emptyState}.message`)}
+        />
+      )}
       <Button
         variant="secondary"
         iconName="add"

@@ -4,7 +4,6 @@ import { FlatList, StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { EmptyState } from '../../../components/EmptyState.jsx';
 import { MemberRow } from '../../../components/lists/MemberRow.jsx';
-import { ProtectedContent } from '../../../components/ProtectedContent.jsx';
 import { Screen } from '../../../components/Screen.jsx';
 import { ScreenHeader } from '../../../components/ScreenHeader.jsx';
 import { ListSkeleton } from '../../../components/Skeleton.jsx';
@@ -22,6 +21,7 @@ function ChatAccessList({ chats }) {
     return (
       <MemberRow
         name={chat.member.firstName}
+        photo={chat.member.photo}
         details={[t(isShared ? 'shared' : 'private')]}
         action={{
           label: t(isShared ? 'remove.confirm' : 'add.confirm'),
@@ -64,9 +64,7 @@ export function GuardianAccessScreen() {
   return (
     <Screen backgroundColor="groupedBackground">
       <ScreenHeader title={t('guardian.access.title')} />
-      <ProtectedContent skeleton={<ListSkeleton />}>
-        {chats ? <ChatAccessList chats={chats} /> : <ListSkeleton />}
-      </ProtectedContent>
+      {chats ? <ChatAccessList chats={chats} /> : <ListSkeleton />}
     </Screen>
   );
 }

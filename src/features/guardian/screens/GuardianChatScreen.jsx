@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState.jsx';
 import { MemberText } from '../../../components/MemberText.jsx';
 import { Notice } from '../../../components/Notice.jsx';
-import { ProtectedContent } from '../../../components/ProtectedContent.jsx';
+import { ProtectionNotice } from '../../../components/ProtectionNotice.jsx';
 import { QueryContent } from '../../../components/QueryContent.jsx';
 import { Screen } from '../../../components/Screen.jsx';
 import { MenuSheet } from '../../../components/sheets/MenuSheet.jsx';
@@ -30,6 +30,7 @@ function SharedConversation({ query, onReport }) {
 
   return (
     <>
+      <ProtectionNotice />
       <SharedMessageList query={query} onSelectMessage={setSelection} />
       {query.isRefetchError ? (
         <Notice
@@ -69,9 +70,7 @@ export function GuardianChatScreen({ navigation, route }) {
 
   function renderChat(data) {
     return data ? (
-      <ProtectedContent skeleton={<ChatSkeleton />}>
-        <SharedConversation query={query} onReport={setReport} />
-      </ProtectedContent>
+      <SharedConversation query={query} onReport={setReport} />
     ) : (
       <EmptyState
         iconName="chatbubbles-outline"

@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { ProtectedContent } from '../../../components/ProtectedContent.jsx';
 import { Screen } from '../../../components/Screen.jsx';
 import { ScreenHeader } from '../../../components/ScreenHeader.jsx';
 import { useSocketEvent } from '../../../services/socket/useSocketEvent.js';
@@ -21,11 +20,9 @@ export function GuardianProfileScreen({ route }) {
   return (
     <Screen>
       <ScreenHeader title={t('guardian.profile.title')} subtitle={t('guardian.profile.subtitle')} />
-      <ProtectedContent skeleton={<PublicProfileSkeleton />}>
-        <ProfileQueryContent query={query} skeleton={<PublicProfileSkeleton />}>
-          {profile => <PublicProfile profile={profile} isGuardianView />}
-        </ProfileQueryContent>
-      </ProtectedContent>
+      <ProfileQueryContent query={query} skeleton={<PublicProfileSkeleton />}>
+        {profile => <PublicProfile profile={profile} isGuardianView />}
+      </ProfileQueryContent>
     </Screen>
   );
 }

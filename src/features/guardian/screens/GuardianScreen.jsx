@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button.jsx';
 import { ListGroup } from '../../../components/lists/ListGroup.jsx';
 import { ListRow } from '../../../components/lists/ListRow.jsx';
-import { ProtectedContent } from '../../../components/ProtectedContent.jsx';
 import { Screen } from '../../../components/Screen.jsx';
 import { ScreenHeader } from '../../../components/ScreenHeader.jsx';
 import { ScrollBody } from '../../../components/ScrollBody.jsx';
@@ -89,13 +88,11 @@ export function GuardianScreen({ navigation }) {
   return (
     <Screen backgroundColor="groupedBackground">
       <ScreenHeader title={t('guardian.title')} />
-      <ProtectedContent>
-        {guardian ? (
-          <SavedGuardian guardian={guardian} onEdit={openDetails} />
-        ) : (
-          <Introduction onStart={openDetails} />
-        )}
-      </ProtectedContent>
+      {guardian ? (
+        <SavedGuardian guardian={guardian} onEdit={openDetails} />
+      ) : (
+        <Introduction onStart={openDetails} />
+      )}
     </Screen>
   );
 }

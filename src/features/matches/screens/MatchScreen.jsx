@@ -54,7 +54,7 @@ export function MatchScreen({ navigation, route }) {
 
   const buttons = (
     <>
-      {!offersUnmatch && <MatchGuardians matchId={matchId} />}
+      {chat && !offersUnmatch && <MatchGuardians chat={chat} />}
       <Button
         label={t('matches.sendMessage')}
         onPress={() => navigation.replace('Chat', { matchId })}

@@ -8,7 +8,7 @@ const PHOTO_ALPHA = '14';
 const FADE_ALPHAS = ['00', '1A', '59', 'B3'];
 const CAPTION_ALPHA = 'F5';
 
-function getTint(userId) {
+export function getTint(userId) {
   const checksum = [...userId].reduce((sum, character) => sum + character.charCodeAt(0), 0);
   return CARD_TINTS[checksum % CARD_TINTS.length];
 }

@@ -7,6 +7,7 @@ import { ScrollBody } from '../../../components/ScrollBody.jsx';
 import { SPACING } from '../../../constants/theme.js';
 import { FamilySettings } from '../../guardian/components/FamilySettings.jsx';
 import { NotificationPrompt } from '../../notifications/components/NotificationPrompt.jsx';
+import { AppLockRow } from '../../privacy/components/AppLockRow.jsx';
 import { AccountActions } from '../components/AccountActions.jsx';
 import { AppearanceRow } from '../components/AppearanceRow.jsx';
 import { LanguageRow } from '../components/LanguageRow.jsx';
@@ -29,6 +30,9 @@ export function GuardianSettingsScreen({ navigation }) {
           <NotificationSwitchRow category="messages" iconName="chatbubble-outline" />
         </ListGroup>
         <FamilySettings />
+        <ListGroup title={t('settings.safety.title')}>
+          <AppLockRow />
+        </ListGroup>
         <SupportGroup />
         <AccountActions title={t('settings.account')}>
           <ListRow
