@@ -76,7 +76,9 @@ export const privacyScenes = {
     await openPrivacy(page, t);
     await pressControl(page.getByRole('switch', { name: t('privacy.appLock.label') }));
     await pressButton(page, recognitionLabel);
-    await captureScreen(page, 'app-lock-enabled', t('privacy.appLock.enabled', { seconds: 30 }));
+    await waitForText(page, t('privacy.appLock.enabled', { seconds: 30 }));
+    await page.getByText(t('privacy.audience.label')).scrollIntoViewIfNeeded();
+    await captureScreen(page, 'app-lock-enabled');
 
     await runSimulation(page, 'Leave the app for a minute');
     await pressButton(page, t('common.cancel'));

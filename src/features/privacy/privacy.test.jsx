@@ -94,6 +94,27 @@ describe('Privacy', () => {
   });
 });
 
+describe('an incognito member', () => {
+  const account = createAccount({ user: { isIncognito: true } });
+
+  it('is told why Liked you is empty', async () => {
+    await renderApp({ account });
+
+    await pressControl('Liked you', 'tab');
+
+    expect(await screen.findByText(/only the people you like can find you/)).toBeOnTheScreen();
+  });
+
+  it('is warned on the Paywall that no like can arrive', async () => {
+    await renderApp({ account });
+    await pressControl('Profile', 'tab');
+
+    await pressControl(/Premium/);
+
+    expect(await screen.findByText(/nobody new can like you first/)).toBeOnTheScreen();
+  });
+});
+
 describe('Who sees my photos now', () => {
   const ACCESS_ROUTE = `PUT /matches/${MATCH_ID}/photo-access`;
   const createOtherMatch = (firstName, fields) =>

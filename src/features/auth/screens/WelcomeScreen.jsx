@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
+import { BrandBackground } from '../../../components/BrandBackground.jsx';
 import { BrandMark } from '../../../components/BrandMark.jsx';
 import { Button } from '../../../components/Button.jsx';
-import { Gradient } from '../../../components/Gradient.jsx';
 import { Icon } from '../../../components/Icon.jsx';
-import { Lattice } from '../../../components/Lattice.jsx';
 import { LegalLinks } from '../../../components/LegalLinks.jsx';
 import { LocaleToggle } from '../../../components/LocaleToggle.jsx';
 import { Screen } from '../../../components/Screen.jsx';
@@ -22,15 +21,7 @@ export function WelcomeScreen({ navigation }) {
   const { t } = useTranslation();
 
   return (
-    <Screen
-      isDark
-      background={
-        <>
-          <Gradient />
-          <Lattice opacity={0.2} isFading />
-        </>
-      }
-    >
+    <Screen isDark background={<BrandBackground />}>
       <ScrollBody style={styles.body}>
         <LocaleToggle variant="onDark" style={styles.localeToggle} />
         <View style={styles.brand}>

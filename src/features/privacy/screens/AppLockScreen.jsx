@@ -2,10 +2,9 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
+import { BrandBackground } from '../../../components/BrandBackground.jsx';
 import { BrandMark } from '../../../components/BrandMark.jsx';
 import { Button } from '../../../components/Button.jsx';
-import { Gradient } from '../../../components/Gradient.jsx';
-import { Lattice } from '../../../components/Lattice.jsx';
 import { Screen } from '../../../components/Screen.jsx';
 import { ScrollBody } from '../../../components/ScrollBody.jsx';
 import { useBackButton } from '../../../components/useBackButton.js';
@@ -25,15 +24,7 @@ export function AppLockScreen() {
   }, []);
 
   return (
-    <Screen
-      isDark
-      background={
-        <>
-          <Gradient />
-          <Lattice opacity={0.2} isFading />
-        </>
-      }
-    >
+    <Screen isDark background={<BrandBackground />}>
       <ScrollBody style={styles.body}>
         <View style={styles.heading}>
           <BrandMark size={108} style={styles.mark} />

@@ -77,8 +77,10 @@ function HiddenProfileNotice({ hiddenReason }) {
 
 /** The Paywall of a free member: the benefits, the packages and the Buy button. */
 export function PremiumOffer({ reason }) {
+  const { t } = useTranslation();
   const headline = useHeadline(reason);
   const hiddenReason = useAccount(findHiddenReason);
+  const isIncognito = useAccount(account => account.user.isIncognito);
   const checkout = useCheckout();
   const packagesQuery = usePackagesQuery();
   const [selectedPackageId, setSelectedPackageId] = useState(null);
@@ -93,10 +95,13 @@ export function PremiumOffer({ reason }) {
       footer={<OfferFooter checkout={checkout} selectedPackage={selectedPackage} />}
     >
       {hiddenReason && <HiddenProfileNotice hiddenReason={hiddenReason} />}
+      {!hiddenReason && isIncognito && (
+        <Notice iconName="eye-off" message={t('subscription.incognitoProfile')} />
+      )}
       <PlanTiles
         plan="premium"
         highlightedFeature={reason}
-        isAlwaysCompact={Boolean(hiddenReason)}
+        isAlwaysCompact={Boolean(hiddenReason) || isIncognito}
       />
       <PackageList
         query={packagesQuery}
