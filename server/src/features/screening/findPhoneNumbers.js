@@ -38,7 +38,7 @@ const UNPREFIXED_PATTERN = /^[1-9](?:[ ._-]?\d){7,13}(?![ ._-]?\d)/;
 const UNIT_PATTERN =
   /^ ?(?:[$£€%]|(?:euros?|dollars?|pounds|dh|dirhams?|da|dinars?|f?cfa|francs|centimes|rupees|km|ans|years)\b)/;
 const PHONE_CUE_PATTERN =
-  /\b(?:num|numero|number|nummer|tel|telephone|phone|portable|mobile|gsm|cell|fixe|r?appel\w*|joindre|joignable|call|text|sms|contact\w*|wh?at?sapp?|viber|ra9mi?)\b|رقم|اتصل|هاتف|واتس/;
+  /\b(?:num|nume?ro|n[iu]miro|noumrou|nemra|number|nummer|tel|telephone|phone|portable|mobile|gsm|cell|fixe|r?appel\w*|joindre|joignable|call|text|sms|contact\w*|wh?at?sapp?|viber|ra9mi?)\b|رقم|اتصل|هاتف|واتس/;
 
 function getDigits(text) {
   return text.replace(/\D/g, '');

@@ -1,6 +1,10 @@
 import { createPhraseFinder } from './createPhraseFinder.js';
+import { normalizeText } from './normalizeText.js';
 import { readTerms } from './readTerms.js';
 import { splitIntoTokens } from './splitIntoTokens.js';
+
+// Members use these as a full stop: "thank you 😊 stupid autocorrect".
+const CLAUSE_BREAK_PATTERN = /[\n\p{Extended_Pictographic}]+/gu;
 
 const LANGUAGES = ['french', 'english', 'arabic'].map(readTerms);
 const RULES = LANGUAGES.flatMap(({ offensive, money }) => [
@@ -50,9 +54,9 @@ function isRuleMet({ phrases, followedBy, isWholeClause }, matches, tokens) {
   return matches.some(({ list, start }) => list === followedBy && nextIndexes.has(start));
 }
 
-/** Returns `blocklisted_term` or `money_request` for each rule that `normalizedText` meets. */
-export function findTermLabels(normalizedText) {
-  const tokens = splitIntoTokens(normalizedText);
+/** Returns `blocklisted_term` or `money_request` for each rule that `text` meets. */
+export function findTermLabels(text) {
+  const tokens = splitIntoTokens(normalizeText(text.replace(CLAUSE_BREAK_PATTERN, '.')));
   const matches = removeExceptedMatches(findPhrases(tokens));
   return RULES.filter(rule => isRuleMet(rule, matches, tokens)).map(rule => rule.label);
 }

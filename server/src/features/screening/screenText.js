@@ -10,7 +10,7 @@ const IBAN_PATTERN = /\b[a-z]{2}\d\d ?[a-z\d]{4}(?: ?\d{4}){2}/;
 export function screenText(text) {
   const normalizedText = normalizeText(text);
   const labels = [
-    ...findTermLabels(normalizedText),
+    ...findTermLabels(text),
     IBAN_PATTERN.test(normalizedText) && 'money_request',
     findLinks(text).length > 0 && 'link',
     findPhoneNumbers(normalizedText).length > 0 && 'phone_number',
