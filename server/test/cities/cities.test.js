@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
 import { createSearchKey } from '@wiama/common/text.js';
-import { importCities } from '../../src/features/cities/importCities.js';
+import { createProductionServer } from '../../src/createProductionServer.js';
+import { ALIASES_BY_CITY } from '../../src/features/cities/sources/cityAliases.js';
 import { readGeoNamesCities } from '../../src/features/cities/sources/readGeoNamesCities.js';
 import { createMan, createMatch, createWoman } from '../support/factories.js';
 import { startUpgradedServer } from '../support/startUpgradedServer.js';
@@ -10,9 +11,14 @@ import { SEARCH_CASES } from './searchCases.js';
 // The database of 1.0.0 already holds cities, which the upgrade must replace.
 const server = await startUpgradedServer();
 after(() => server.close());
-await Promise.all([importCities(server.database), importCities(server.database)]);
+await Promise.all([runProductionStartup(), runProductionStartup()]);
 const memberInFrance = await createWoman(server, { user: { locale: 'en' } });
 const frenchSpeaker = await createMan(server, { user: { locale: 'fr' } });
+
+async function runProductionStartup() {
+  const productionServer = await createProductionServer(server.context.config);
+  await productionServer.close();
+}
 
 async function searchCities(query, member = memberInFrance) {
   return (await member.http.get('/cities', { params: { query } })).data.cities;
@@ -24,10 +30,10 @@ async function saveLocation(location) {
 }
 
 describe('importCities', () => {
-  it('stores each city once for two concurrent callers', async () => {
+  it('stores each city once when two servers start together', async () => {
     const { count } = await server.database.queryRow('SELECT count(*) FROM cities');
 
-    assert.equal(count, 192_585);
+    assert.equal(count, 192_594);
   });
 });
 
@@ -39,6 +45,22 @@ describe('GET /cities', () => {
       assert.deepEqual([city.name, city.countryCode], [expectedName, expectedCountryCode]);
     });
   }
+
+  it('finds each city by each of its aliases', async () => {
+    const rows = await server.database.queryRows(
+      `SELECT city.country_code || ' ' || city.name AS city_key, search_key
+       FROM city_names JOIN cities city ON city.id = city_id
+       WHERE search_key = ANY ($1)`,
+      [Object.values(ALIASES_BY_CITY).flat().map(createSearchKey)],
+    );
+
+    const missingAliases = Object.entries(ALIASES_BY_CITY).flatMap(([cityKey, aliases]) => {
+      const searchKeys = rows.filter(row => row.cityKey === cityKey).map(row => row.searchKey);
+      return aliases.filter(alias => !searchKeys.includes(createSearchKey(alias)));
+    });
+
+    assert.deepEqual(missingAliases, []);
+  });
 
   it('lists only the cities of a named country', async () => {
     const cities = await searchCities('Saint, Belgique');
@@ -120,7 +142,7 @@ describe('the location of a profile', () => {
     ['France', 46.333, 6.058, 'Annemasse'],
     ['Algeria', 35.082, -2.204, 'Nedroma'],
     ['Germany', 48.573, 7.815, 'Kehl'],
-    ['Morocco', 35.87, -5.36, 'Fnidek'],
+    ['Morocco', 35.87, -5.36, 'Fnideq'],
   ]) {
     it(`shows a town in ${country} for a position on its side of a border`, async () => {
       assert.equal((await saveLocation({ lat, lng })).city, expectedCity);

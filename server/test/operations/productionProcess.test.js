@@ -5,11 +5,13 @@ import { text as readText } from 'node:stream/consumers';
 import { after, describe, it } from 'node:test';
 import { connectSocket, createHttpClient, waitForEvent, waitUntil } from '../support/clients.js';
 import { createMatchedPair, createWoman } from '../support/factories.js';
+import { insertTestCities } from '../support/insertTestCities.js';
 import { spawnEntryPoint } from '../support/spawnEntryPoint.js';
 import { startTestServer } from '../support/startTestServer.js';
 
 // The test server and the production processes share one database, as several servers do.
 const server = await startTestServer();
+await insertTestCities(server);
 const childProcesses = [];
 
 function startProcess(fileName, settingOverrides) {

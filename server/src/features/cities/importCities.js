@@ -7,15 +7,20 @@ import {
   lockCities,
   vacuumCities,
 } from './importQueries.js';
+import { ALIASES_BY_CITY } from './sources/cityAliases.js';
 import { readCities } from './sources/readCities.js';
 
 const BATCH_SIZE = 10_000;
 // Some places have a population of 0.
 const MIN_WEIGHT = 1000;
-const SHOWN_NAME_WEIGHT_FACTOR = 20;
+const MAIN_NAME_WEIGHT_FACTOR = 20;
 // From this size, a later word of the name finds the city too: "Ascq", "Bel Abbès".
 const MIN_SUFFIX_POPULATION = 20_000;
 const ARTICLE_PATTERN = /^(?:(?:les?|la|the|el|al)[ -]|l['’]|ال)/i;
+
+function getCityKey({ countryCode, name }) {
+  return `${countryCode} ${name}`;
+}
 
 function listSearchKeys(names) {
   const spellings = new Set([...names, ...names.map(name => name.replace(ARTICLE_PATTERN, ''))]);
@@ -25,9 +30,10 @@ function listSearchKeys(names) {
 function listCityNames(city, translatedNames = []) {
   const { id, name, alternateNames, countryCode, regionCode, population } = city;
   const weight = Math.max(population, MIN_WEIGHT);
-  const shownKeys = listSearchKeys([name, ...translatedNames]);
+  const aliases = ALIASES_BY_CITY[getCityKey(city)] ?? [];
+  const mainKeys = listSearchKeys([name, ...translatedNames, ...aliases]);
   const searchKeys = new Set([
-    ...shownKeys,
+    ...mainKeys,
     ...listSearchKeys(alternateNames.filter(alternateName => alternateName !== name)),
     ...(population >= MIN_SUFFIX_POPULATION ? listSuffixKeys(name) : []),
   ]);
@@ -36,20 +42,21 @@ function listCityNames(city, translatedNames = []) {
     cityId: id,
     countryCode,
     regionCode,
-    weight: shownKeys.includes(searchKey) ? weight * SHOWN_NAME_WEIGHT_FACTOR : weight,
+    weight: mainKeys.includes(searchKey) ? weight * MAIN_NAME_WEIGHT_FACTOR : weight,
   }));
 }
 
 /** Stores `cities`, as readCities returns them, with the search keys of their names. */
 export async function storeCities(client, cities) {
-  const getKey = ({ countryCode, name }) => `${countryCode} ${name}`;
   const translations = await findCityTranslations(client);
-  const translatedNamesByKey = new Map(translations.map(row => [getKey(row), row.translatedNames]));
+  const translatedNamesByKey = new Map(
+    translations.map(row => [getCityKey(row), row.translatedNames]),
+  );
 
   await insertCities(client, cities);
   await insertCityNames(
     client,
-    cities.flatMap(city => listCityNames(city, translatedNamesByKey.get(getKey(city)))),
+    cities.flatMap(city => listCityNames(city, translatedNamesByKey.get(getCityKey(city)))),
   );
 }
 

@@ -16,6 +16,13 @@ const MAX_WORD_COUNT = 12;
 const MIN_QUALIFIED_NAME_LENGTH = 3;
 // A French department, alone or at the start of a postcode.
 const DEPARTMENT_PATTERN = /^(?:97\d(?=(?:\d\d)?$)|\d[\dab](?=(?:\d{3})?$))/;
+// "près de Lille", "Ville Saint-Laurent", "South West London", and "El Hoceima" for "Al Hoceïma".
+// prettier-ignore
+const LEADING_WORDS = [
+  'a', 'banlieue', 'centre', 'd', 'de', 'du', 'est', 'grand', 'nord', 'ouest', 'pres', 'region',
+  'sud', 'ville', 'wilaya', 'central', 'city', 'downtown', 'east', 'greater', 'in', 'near', 'north',
+  'of', 'south', 'west', 'al', 'el',
+];
 
 let areaCodes;
 
@@ -36,6 +43,8 @@ function loadAreaCodes() {
     countryCodesByKey: groupCodesByKey([
       ...COUNTRY_CODES.flatMap(code => listCountryNames(code).map(name => [name, code])),
       ...Object.keys(OVERSEAS_DEPARTMENTS).map(code => ['France', code]),
+      // Moroccan addresses include the towns that GeoNames lists under Western Sahara.
+      ...listCountryNames('MA').map(name => [name, 'EH']),
     ]),
     regionCodesByKey: groupCodesByKey(readRegionNames()),
   };
@@ -49,7 +58,6 @@ function listPhraseKeys(words) {
 }
 
 function parseQualifier(words, numbers) {
-  areaCodes ??= loadAreaCodes();
   const keys = listPhraseKeys(words);
   const departments = numbers.flatMap(number => number.match(DEPARTMENT_PATTERN) ?? []);
   const countryCodes = keys.flatMap(key => areaCodes.countryCodesByKey.get(key) ?? []);
@@ -62,12 +70,24 @@ function parseQualifier(words, numbers) {
   return { countryCodes, regionCodes, isPrefix };
 }
 
+/** Returns the `[start, end]` of each run of `words` that can be the name, by decreasing `end`. */
+function listNameRanges(words) {
+  const leadingWordCount = words.findIndex(
+    word => !LEADING_WORDS.includes(word) && !areaCodes.countryCodesByKey.has(word),
+  );
+  const starts = leadingWordCount > 0 ? [0, leadingWordCount] : [0];
+  return words
+    .flatMap((_word, index) => starts.map(start => [start, words.length - index]))
+    .filter(([start, end]) => start < end);
+}
+
 /**
  * Returns the interpretations of `query`, most literal first: all of it as a name, then ever fewer
  * words as the name and the rest as a country, region or postcode. Each is
  * `{searchKey, isPrefix, countryCodes, regionCodes}`.
  */
 export function parseCityQuery(query) {
+  areaCodes ??= loadAreaCodes();
   const allWords = listSearchWords(query);
   const searchKey = allWords.join('');
   if (searchKey.length < MIN_CITY_QUERY_LENGTH) {
@@ -79,13 +99,11 @@ export function parseCityQuery(query) {
   const parts = allWords.flatMap(word => word.split(/(?<=\D{3})(?=\d)/)).slice(0, MAX_WORD_COUNT);
   const numbers = parts.filter(part => /\d/.test(part));
   const words = parts.filter(part => !/\d/.test(part));
-  for (let wordCount = words.length; wordCount > 0; wordCount -= 1) {
-    const nameKey = words.slice(0, wordCount).join('');
+  for (const [start, end] of listNameRanges(words)) {
+    const nameKey = words.slice(start, end).join('');
     if (nameKey !== searchKey && nameKey.length >= MIN_QUALIFIED_NAME_LENGTH) {
-      interpretations.push({
-        searchKey: nameKey,
-        ...parseQualifier(words.slice(wordCount), numbers),
-      });
+      const otherWords = words.toSpliced(start, end - start);
+      interpretations.push({ searchKey: nameKey, ...parseQualifier(otherWords, numbers) });
     }
   }
   return interpretations;

@@ -39,7 +39,9 @@ function omitMovedCities(cities, knownCities) {
     knownCities.flatMap(knownCity =>
       [knownCity.name, ...knownCity.alternateNames]
         .flatMap(name => citiesByName.get(name) ?? [])
-        .filter(city => areNeighbors(city, knownCity)),
+        .filter(
+          city => city.countryCode === knownCity.countryCode && areNeighbors(city, knownCity),
+        ),
     ),
   );
   return cities.filter(city => !movedCities.has(city));

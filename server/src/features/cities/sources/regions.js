@@ -3,6 +3,20 @@ import { readPackageData } from './readPackageData.js';
 /** The French departments that GeoNames lists as countries. */
 export const OVERSEAS_DEPARTMENTS = { GP: '971', MQ: '972', GF: '973', RE: '974', YT: '976' };
 
+// GeoNames numbers Canada's provinces, and names them in English only.
+const ALIASES_BY_PROVINCE = {
+  'CA.01': ['AB'],
+  'CA.02': ['BC', 'Colombie-Britannique'],
+  'CA.03': ['MB'],
+  'CA.04': ['NB', 'Nouveau-Brunswick'],
+  'CA.05': ['NL', 'Newfoundland', 'Terre-Neuve'],
+  'CA.07': ['NS', 'Nouvelle-Écosse'],
+  'CA.08': ['ON'],
+  'CA.09': ['PE', 'PEI', 'Île-du-Prince-Édouard'],
+  'CA.10': ['QC'],
+  'CA.11': ['SK'],
+};
+
 export function getDepartmentRegionCode(department) {
   return `FR.${department}`;
 }
@@ -23,6 +37,9 @@ export function readRegionNames() {
     ...subdivisions
       .filter(({ code }) => code.startsWith('US.'))
       .map(({ code }) => [code.slice(3), code]),
+    ...Object.entries(ALIASES_BY_PROVINCE).flatMap(([code, aliases]) =>
+      aliases.map(alias => [alias, code]),
+    ),
     ...departments.flatMap(department =>
       [department, ...frenchRegions.filter(region => region.code === department.region)].map(
         area => [area.nom, getDepartmentRegionCode(department.code)],
