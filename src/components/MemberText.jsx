@@ -1,19 +1,16 @@
 import { StyleSheet, View } from 'react-native';
+import { getTextDirection, isolateText } from '../i18n/textDirection.js';
 import { AppText } from './AppText.jsx';
 
-// The first letter is in the Hebrew, Arabic, Syriac, Thaana or N'Ko blocks.
-const RIGHT_TO_LEFT_PATTERN = /^\P{L}*(?=\p{L})[\u0590-\u08FF\uFB1D-\uFDFF\uFE70-\uFEFF]/u;
 const LETTER_OR_DIGIT_PATTERN = /[\p{L}\d]/u;
 // A blank line stays with the paragraph after it.
 const PARAGRAPH_PATTERN = /\n*[^\n]+\n?/g;
-const FIRST_STRONG_ISOLATE = '\u2068';
-const POP_DIRECTIONAL_ISOLATE = '\u2069';
 
 /** Groups consecutive paragraphs of one direction. A line of emoji continues the previous block. */
 function listBlocks(text) {
   const blocks = [];
   for (const paragraph of text.match(PARAGRAPH_PATTERN) ?? []) {
-    const direction = RIGHT_TO_LEFT_PATTERN.test(paragraph) ? 'rtl' : 'ltr';
+    const direction = getTextDirection(paragraph);
     const block = blocks.at(-1);
     if (block && (block.direction === direction || !LETTER_OR_DIGIT_PATTERN.test(paragraph))) {
       block.text += paragraph;
@@ -25,7 +22,7 @@ function listBlocks(text) {
 }
 
 function isolateParagraphs(text) {
-  return text.replace(/[^\n]+/g, `${FIRST_STRONG_ISOLATE}$&${POP_DIRECTIONAL_ISOLATE}`);
+  return text.replace(/[^\n]+/g, isolateText);
 }
 
 function getDirectionStyle(block) {

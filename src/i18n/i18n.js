@@ -6,6 +6,7 @@ import { initReactI18next } from 'react-i18next';
 import { findBestLanguageTag, getCountry } from 'react-native-localize';
 import * as englishTranslations from './en/index.js';
 import * as frenchTranslations from './fr/index.js';
+import { isolateVariable } from './textDirection.js';
 import { LOCALES } from '@wiama/common/enums.js';
 
 const LOCALE_STORAGE_KEY = 'settings:locale';
@@ -43,8 +44,8 @@ i18n.use(initReactI18next).init({
   initAsync: false,
   parseMissingKeyHandler: (key, defaultValue, options) =>
     defaultValue ?? translateMissingKey(key, options),
-  // React Native renders strings as text, so HTML escaping would corrupt names such as N'Déye.
-  interpolation: { escapeValue: false },
+  // This replaces HTML escaping, which would corrupt names such as N'Déye.
+  interpolation: { escape: isolateVariable },
 });
 
 /**

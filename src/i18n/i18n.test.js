@@ -28,6 +28,16 @@ describe('formatDate', () => {
   });
 });
 
+describe('a variable of a translation', () => {
+  it.each([
+    ['isolates an Arabic name', 'سلمى', '\u200E\u2068سلمى\u2069, 28'],
+    ['isolates a name in two scripts', 'Salma سلمى', '\u200E\u2068Salma سلمى\u2069, 28'],
+    ['leaves a Latin name unchanged', "N'Déye <$&>", "N'Déye <$&>, 28"],
+  ])('%s', (_title, name, expectedText) => {
+    expect(i18n.t('common.nameAndAge', { name, age: 28 })).toBe(expectedText);
+  });
+});
+
 describe('useOptions', () => {
   it.each([
     ['DE', 'fr', 'Allemagne'],
