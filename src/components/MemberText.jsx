@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { getTextDirection, isolateText } from '../i18n/textDirection.js';
+import { getTextDirection, isolateParagraphs } from '../i18n/textDirection.js';
 import { AppText } from './AppText.jsx';
 
 const LETTER_OR_DIGIT_PATTERN = /[\p{L}\d]/u;
@@ -21,15 +21,14 @@ function listBlocks(text) {
   return blocks;
 }
 
-function isolateParagraphs(text) {
-  return text.replace(/[^\n]+/g, isolateText);
-}
-
 function getDirectionStyle(block) {
   return block?.direction === 'rtl' ? styles.rightToLeft : styles.leftToRight;
 }
 
-/** Text that a member wrote. The first letter of each paragraph sets that paragraph's direction. */
+/**
+ * Text that a member wrote. The first letter of each paragraph sets that paragraph's direction.
+ * A `numberOfLines` of 1 joins the paragraphs.
+ */
 export function MemberText({ children: text, style, ...props }) {
   const blocks = listBlocks(text ?? '');
   const hasBothDirections = blocks.length > 1;
@@ -47,9 +46,10 @@ export function MemberText({ children: text, style, ...props }) {
     );
   }
   // numberOfLines cannot span several Texts, so an excerpt keeps its word order with isolates.
+  const content = hasBothDirections ? isolateParagraphs(text) : text;
   return (
     <AppText style={[getDirectionStyle(blocks[0]), style]} {...props}>
-      {hasBothDirections ? isolateParagraphs(text) : text}
+      {props.numberOfLines === 1 ? content?.replace(/\n+/g, ' ') : content}
     </AppText>
   );
 }

@@ -49,4 +49,12 @@ describe('MemberText', () => {
       2,
     );
   });
+
+  it('joins the isolated paragraphs when numberOfLines is 1', () => {
+    renderText(MIXED_TEXT, { numberOfLines: 1 });
+
+    expect(screen.getByText(/enfants/).props.children).toBe(
+      '\u2068بسم الله\u2069 \u20682 enfants, divorcée.\u2069',
+    );
+  });
 });

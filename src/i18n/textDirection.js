@@ -10,9 +10,9 @@ export function getTextDirection(text) {
   return RIGHT_TO_LEFT_LETTER_PATTERN.test(firstLetter) ? 'rtl' : 'ltr';
 }
 
-/** Makes the word order of `text` independent of the text around it. */
-export function isolateText(text) {
-  return `${FIRST_STRONG_ISOLATE}${text}${POP_DIRECTIONAL_ISOLATE}`;
+/** Makes the word order of each paragraph of `text` independent of the text around it. */
+export function isolateParagraphs(text) {
+  return text.replace(/[^\n]+/g, `${FIRST_STRONG_ISOLATE}$&${POP_DIRECTIONAL_ISOLATE}`);
 }
 
 /**
@@ -20,5 +20,7 @@ export function isolateText(text) {
  * starts. The mark is for renderers that read the paragraph's direction from inside an isolate.
  */
 export function isolateVariable(value) {
-  return RIGHT_TO_LEFT_LETTER_PATTERN.test(value) ? LEFT_TO_RIGHT_MARK + isolateText(value) : value;
+  return RIGHT_TO_LEFT_LETTER_PATTERN.test(value)
+    ? LEFT_TO_RIGHT_MARK + isolateParagraphs(value)
+    : value;
 }

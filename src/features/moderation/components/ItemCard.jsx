@@ -103,7 +103,7 @@ const createStyles = colors => ({
     paddingHorizontal: SPACING.m,
     paddingVertical: SPACING.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   details: {
     flexGrow: 1,
     gap: SPACING.sm,
