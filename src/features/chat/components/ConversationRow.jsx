@@ -92,7 +92,7 @@ export const ConversationRow = memo(function ConversationRow(props) {
             numberOfLines={1}
             style={styles.text}
           >
-            {preview.text.replace(/\s*\n\s*/g, ' ')}
+            {preview.text}
           </MemberText>
           <CountBadge count={unreadCount} />
         </View>
