@@ -75,6 +75,22 @@ test('a double tap on Like does not like the next card', async ({ server, openAp
   expect(swipeRequests).toHaveLength(1);
 });
 
+test('a double tap on Cancel does not press the Like button under the sheet', async ({
+  server,
+  openApp,
+}) => {
+  await createWoman(server);
+  const page = await openApp(await createMan(server));
+  await pressButton(page, /^Salma, /);
+  await pressButton(page, 'Block Salma');
+  await getButton(page, 'Cancel').hover();
+  const swipeRequests = recordPostRequests(page, '/swipes');
+
+  await doubleTapButton(page, 'Cancel');
+
+  expect(swipeRequests).toEqual([]);
+});
+
 test('a double tap in Liked you does not answer the next tile', async ({ server, openApp, t }) => {
   const man = await createMan(server, { user: PREMIUM_USER });
   await createSwipe(server, await createWoman(server), man, 'superlike');

@@ -1,6 +1,7 @@
 import { PortalProvider } from '@gorhom/portal';
-import { createContext, useContext, useEffect, useId, useState } from 'react';
+import { createContext, useContext, useId, useLayoutEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { DoubleTapGuard } from '../DoubleTapGuard.jsx';
 
 const OpenSheetsContext = createContext(null);
 
@@ -10,11 +11,19 @@ const OpenSheetsContext = createContext(null);
  */
 export function SheetHost({ children }) {
   const [sheetIds, setSheetIds] = useState([]);
+  const [hasOpenedSheet, setHasOpenedSheet] = useState(false);
+  const isSheetOpen = sheetIds.length > 0;
+  if (isSheetOpen && !hasOpenedSheet) {
+    setHasOpenedSheet(true);
+  }
+
   return (
     <OpenSheetsContext value={{ sheetIds, setSheetIds }}>
       <PortalProvider>
-        <View collapsable={false} aria-hidden={sheetIds.length > 0} style={styles.screen}>
+        <View collapsable={false} aria-hidden={isSheetOpen} style={styles.screen}>
           {children}
+          {/* A double tap on Cancel would press the button that the sheet covered, such as Like. */}
+          {hasOpenedSheet && !isSheetOpen && <DoubleTapGuard />}
         </View>
       </PortalProvider>
     </OpenSheetsContext>
@@ -25,7 +34,7 @@ export function SheetHost({ children }) {
 export function useSheetRegistration() {
   const { sheetIds, setSheetIds } = useContext(OpenSheetsContext);
   const sheetId = useId();
-  useEffect(() => {
+  useLayoutEffect(() => {
     setSheetIds(ids => [...ids, sheetId]);
     return () => setSheetIds(ids => ids.filter(id => id !== sheetId));
   }, [setSheetIds, sheetId]);
