@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
-import { addDays } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
 import { registerCleanup } from '../../../test/cleanups.js';
 import { createErrorBody } from '../../../test/createFakeApi.js';
 import { createAccount, createSessionResponse, USER_ID } from '../../../test/fixtures/account.js';

@@ -16,7 +16,11 @@ import {
   renderChatList,
   sendText,
 } from '../../../test/renderChat.js';
-import { openPhotoViewer, renderPrivateApp } from '../../../test/renderPrivateApp.js';
+import {
+  openMatchedProfile,
+  openPhotoViewer,
+  renderPrivateApp,
+} from '../../../test/renderPrivateApp.js';
 
 const UNMATCH_ROUTE = `DELETE /matches/${MATCH_ID}`;
 
@@ -124,6 +128,21 @@ describe('a report of a member who unmatches', () => {
     await pressControl('Report');
 
     await expectReportToSucceed(app);
+  });
+});
+
+describe('a block of a member who unmatches', () => {
+  it('can be finished on their profile', async () => {
+    const app = await renderPrivateApp({ responses: { 'POST /blocks': {} } });
+    await openMatchedProfile(app);
+    await pressControl('Block Salma');
+    await screen.findByRole('button', { name: 'Cancel' });
+    emitMatchEnd(app);
+    await screen.findByText('This chat has ended', { includeHiddenElements: true });
+
+    await pressControl('Block');
+
+    await waitFor(() => expect(app.api.getRequests('POST /blocks')).toHaveLength(1));
   });
 });
 

@@ -58,11 +58,11 @@ export function ProfileDetailScreen({ route }) {
   const query = useProfile(userId);
   const profile = query.data;
   const { swipeProfile } = useSwipe();
-  // A copy, because `profile` is dropped if the match ends during the report.
-  const [reportedMember, setReportedMember] = useState(null);
-  const closeScreen = useMemberScreenCloser(userId, { isReporting: reportedMember !== null });
-  const [openSheetName, setOpenSheetName] = useState(null);
-  const closeSheet = () => setOpenSheetName(null);
+  const [sheet, setSheet] = useState(null);
+  // The sheet keeps a copy, because `profile` is dropped if the match ends while it is open.
+  const openSheet = name => setSheet({ name, member: profile });
+  const closeSheet = () => setSheet(null);
+  const closeScreen = useMemberScreenCloser(userId, { hasOpenSheet: sheet !== null });
   const scrollOffset = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler(event => scrollOffset.set(event.contentOffset.y));
 
@@ -83,8 +83,8 @@ export function ProfileDetailScreen({ route }) {
       <ProfileDetailHeader
         profile={profile}
         scrollOffset={scrollOffset}
-        onReport={() => setReportedMember(profile)}
-        onBlock={() => setOpenSheetName('block')}
+        onReport={() => openSheet('report')}
+        onBlock={() => openSheet('block')}
       />
       <ProfileQueryContent query={query} skeleton={<PublicProfileSkeleton />}>
         {({ matchId }) => (
@@ -105,22 +105,18 @@ export function ProfileDetailScreen({ route }) {
               <ProfileActions
                 profile={profile}
                 onSwipe={swipeAndClose}
-                onWithdraw={() => setOpenSheetName('withdrawal')}
+                onWithdraw={() => openSheet('withdrawal')}
               />
             </View>
           </>
         )}
       </ProfileQueryContent>
-      {reportedMember && (
-        <ReportSheet
-          member={reportedMember}
-          context="profile"
-          onClose={() => setReportedMember(null)}
-        />
+      {sheet?.name === 'report' && (
+        <ReportSheet member={sheet.member} context="profile" onClose={closeSheet} />
       )}
-      {profile && openSheetName === 'block' && <BlockSheet member={profile} onClose={closeSheet} />}
-      {profile && openSheetName === 'withdrawal' && (
-        <WithdrawLikeSheet profile={profile} onClose={closeSheet} />
+      {sheet?.name === 'block' && <BlockSheet member={sheet.member} onClose={closeSheet} />}
+      {sheet?.name === 'withdrawal' && (
+        <WithdrawLikeSheet profile={sheet.member} onClose={closeSheet} />
       )}
       <DoubleTapGuard />
     </Screen>

@@ -3,12 +3,12 @@ import { useScreenCloser } from '../../../services/useScreenCloser.js';
 
 /**
  * Returns the screen's close function, and calls it after an unmatch, block or report of `userId`.
- * While `isReporting`, the other member cannot close the screen, and the report with it.
+ * While `hasOpenSheet`, the other member cannot close the screen, and a report or block with it.
  */
-export function useMemberScreenCloser(userId, { isReporting = false } = {}) {
+export function useMemberScreenCloser(userId, { hasOpenSheet = false } = {}) {
   const closeScreen = useScreenCloser();
   useMemberRemovalListener((removedUserId, { isOwnAction }) => {
-    if (removedUserId === userId && (isOwnAction || !isReporting)) {
+    if (removedUserId === userId && (isOwnAction || !hasOpenSheet)) {
       closeScreen();
     }
   });

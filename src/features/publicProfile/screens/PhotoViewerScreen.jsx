@@ -44,7 +44,7 @@ function MemberPhotos({ userId, photoIndex, onReport }) {
 export function PhotoViewerScreen({ route }) {
   const { userId, photoIndex } = route.params;
   const [report, setReport] = useState(null);
-  useMemberScreenCloser(userId, { isReporting: report !== null });
+  useMemberScreenCloser(userId, { hasOpenSheet: report !== null });
   return (
     <>
       <MemberPhotos userId={userId} photoIndex={photoIndex} onReport={setReport} />
