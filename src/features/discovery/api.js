@@ -10,11 +10,17 @@ export const SWIPE_HISTORY_KEY = ['swipeHistory'];
 
 const SUGGESTED_DISTANCES_KM = [25, 50, 100, 250, MAX_DISTANCE_KM];
 const MAX_SUGGESTION_COUNT = 3;
+const SCORED_FIELDS = ['practiceLevel', 'priorities', 'marriageTimeline', 'prayer', 'diet'];
+const SEARCH_FIELDS = ['lat', 'lng', 'birthDate', 'gender', 'seekingGender', ...SCORED_FIELDS];
 
 function selectSearchCriteria({ preferences, profile }) {
-  const { lat, lng, seekingGender, marriagePlans } = profile;
+  const { marriagePlans, unpublishedFields } = profile;
+  // An edit that awaits review changes the results only when it is approved.
+  const answers = SEARCH_FIELDS.map(field =>
+    unpublishedFields.includes(field) ? null : profile[field],
+  );
   const exclusionAnswers = preferences.exclusionFilters.map(question => marriagePlans[question]);
-  return { preferences, lat, lng, seekingGender, exclusionAnswers };
+  return { preferences, answers, exclusionAnswers };
 }
 
 /** The query of GET /discovery. It never goes stale, so no refetch reorders the cards. */

@@ -143,10 +143,14 @@ describe('Discover', () => {
     expect(screen.getByText('20 left today')).toBeOnTheScreen();
   });
 
-  it('replaces its cards after the filters change on another phone', async () => {
-    const app = await renderDiscover();
+  it.each([
+    ['the filters change on another phone', {}, { preferences: { maxDistanceKm: 5 } }],
+    ['a scored answer changes on another phone', {}, { profile: { practiceLevel: 1 } }],
+    ['a change of gender is approved', { profile: { unpublishedFields: ['gender'] } }, {}],
+  ])('replaces its cards after %s', async (_cause, initialOverrides, changedOverrides) => {
+    const app = await renderDiscover({ account: createAccount(initialOverrides) });
     await app.waitForSocket();
-    app.api.setResponse('GET /me', createAccount({ preferences: { maxDistanceKm: 5 } }));
+    app.api.setResponse('GET /me', createAccount(changedOverrides));
     app.api.setResponse('GET /discovery', createDiscoveryPage([MARYAM]));
 
     app.sockets.emitEvent('account:changed', {});

@@ -3,8 +3,8 @@ import { QUERY_KEYS } from '../../services/queryKeys.js';
 import { useServices } from '../../services/ServicesProvider.jsx';
 import { useAccountMutation } from '../account/api.js';
 
-// Candidates, scores and distances all depend on the member's own profile.
-const DEPENDENT_QUERY_KEYS = [QUERY_KEYS.discovery, QUERY_KEYS.likes, QUERY_KEYS.profiles];
+// Scores and distances depend on the member's own profile. Discover has it in its query key.
+const DEPENDENT_QUERY_KEYS = [QUERY_KEYS.likes, QUERY_KEYS.profiles];
 
 async function saveProfile(httpClient, { exclusionFilters, ...changes }) {
   const response = await httpClient.patch('/me/profile', changes);
