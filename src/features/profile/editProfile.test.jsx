@@ -165,6 +165,19 @@ describe('Edit profile', () => {
     expect(await saveSection(app)).toEqual({ bio: 'Happiest outdoors.' });
   });
 
+  it('does not offer to discard text that was saved without a response', async () => {
+    const app = await editBio('New bio ', createErrorBody('service_unavailable'));
+    await pressControl('Save');
+    await screen.findByRole('button', { name: 'Retry' });
+    const profile = { bio: 'New bio', profession: 'Nurse' };
+    await emitAccountChange(app, createAccount({ profile }));
+    await screen.findByDisplayValue('Nurse');
+
+    await pressControl('Back');
+
+    expect(await screen.findByRole('heading', { name: 'Edit profile' })).toBeOnTheScreen();
+  });
+
   it('restores the approved text after a confirmation', async () => {
     await openMyProfile(
       { profile: REJECTED_EDIT },

@@ -16,16 +16,22 @@ function selectSavedValues({ profile, preferences: { exclusionFilters } }) {
   return { ...profile, exclusionFilters };
 }
 
+function isSavedAs(name, enteredValue, savedValue) {
+  return isEqual(formSchema.fields[name].cast(enteredValue, { assert: false }), savedValue);
+}
+
 /**
- * Applies each change of `defaultValues` to the fields that the member has not edited.
- * react-hook-form's keepDirtyValues would instead merge two arrays by index.
+ * Applies each change of `defaultValues` to the fields without an unsaved edit. An edit can be saved
+ * although its response was lost. react-hook-form's keepDirtyValues would merge two arrays by index.
  */
 function useDefaultValueSync({ getValues, resetField }, defaultValues) {
   const previousValuesRef = useRef(defaultValues);
   useEffect(() => {
     for (const [name, defaultValue] of Object.entries(defaultValues)) {
       const previousValue = previousValuesRef.current[name];
-      if (!isEqual(defaultValue, previousValue) && isEqual(getValues(name), previousValue)) {
+      const value = getValues(name);
+      const hasChanged = !isEqual(defaultValue, previousValue);
+      if (hasChanged && (isEqual(value, previousValue) || isSavedAs(name, value, defaultValue))) {
         resetField(name, { defaultValue });
       }
     }
