@@ -8,7 +8,7 @@ import { RootNavigator } from './src/navigation/RootNavigator.jsx';
 import { ServicesProvider } from './src/services/ServicesProvider.jsx';
 import { ThemeProvider } from './src/theme/ThemeProvider.jsx';
 
-/** The root component. `services` holds the settings and every device adapter. */
+/** The root component. `services` is the result of startAppServices. */
 export function App({ services }) {
   return (
     <ServicesProvider services={services}>

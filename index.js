@@ -5,13 +5,14 @@ import { readAppConfig } from './src/readAppConfig.js';
 import { reportUncaughtErrors } from './src/services/device/crashReporter.js';
 import { createAccountProvider } from './src/services/device/createAccountProvider.js';
 import { createDeviceServices } from './src/services/device/createDeviceServices.js';
+import { startAppServices } from './src/startAppServices.js';
 
 reportUncaughtErrors();
 
 const config = readAppConfig();
-const services = {
+const services = startAppServices({
   ...createDeviceServices(config),
   accountProvider: createAccountProvider(config.oidc),
-};
+});
 
 registerRootComponent(() => createElement(App, { services }));

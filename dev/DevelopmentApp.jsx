@@ -5,10 +5,10 @@ import { StandInMenu } from './StandInMenu.jsx';
 import { TestLoginPicker } from './TestLoginPicker.jsx';
 
 /** The app, with the development tools and `children` drawn above it. */
-export function DevelopmentApp({ services, children }) {
+export function DevelopmentApp({ services, isAppClosed = false, children }) {
   return (
     <View style={styles.container}>
-      <App services={services} />
+      {!isAppClosed && <App services={services} />}
       <ThemeProvider>
         {children}
         <StandInMenu services={services} />

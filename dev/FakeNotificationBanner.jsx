@@ -43,7 +43,7 @@ function Banner({ notification, onPress }) {
 }
 
 /** Draws each notification that the fake `push` displays, for a few seconds, as a phone would. */
-export function FakeNotificationBanner({ push }) {
+export function FakeNotificationBanner({ push, onPress }) {
   const { styles } = useTheme(createStyles);
   const notifications = useStore(push.store, state => state.notifications);
   return (
@@ -53,7 +53,7 @@ export function FakeNotificationBanner({ push }) {
           <Banner
             key={notification.id}
             notification={notification}
-            onPress={() => push.pressNotification(notification)}
+            onPress={() => onPress(notification)}
           />
         ))}
       </SafeAreaView>

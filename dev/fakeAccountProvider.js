@@ -2,13 +2,16 @@ import { createStore } from 'zustand/vanilla';
 
 /** Creates an account provider whose requests are answered in TestLoginPicker. */
 export function createFakeAccountProvider() {
-  const store = createStore(() => ({ pendingRequest: null }));
+  const store = createStore(() => ({ pendingRequest: null, identity: null }));
   return {
     store,
-    requestIdentity() {
-      return new Promise(resolve => {
-        store.setState({ pendingRequest: { resolve } });
-      }).finally(() => store.setState({ pendingRequest: null }));
+    async requestIdentity() {
+      const identity = await new Promise(resolve => {
+        store.setState({ pendingRequest: { resolve }, identity: null });
+      });
+      store.setState({ pendingRequest: null, identity });
+      return identity;
     },
+    subscribeToLateRedirects: () => () => {},
   };
 }

@@ -11,9 +11,8 @@ function createRandomId() {
  * FakeNotificationBanner draws. The permission starts granted.
  */
 export function createFakePush() {
-  const store = createStore(() => ({ notifications: [] }));
+  const store = createStore(() => ({ notifications: [], permission: 'granted' }));
   const handlers = { message: null, press: null };
-  let permission = 'granted';
   let token = null;
   let unhandledPressData = null;
   let latestMatchId = UNKNOWN_MATCH_ID;
@@ -33,9 +32,13 @@ export function createFakePush() {
     handlers.message?.({ id: createRandomId(), matchId: null, reason: null, ...payload });
   }
 
-  /** `value` is 'granted', 'denied', or 'undetermined', which the next request grants. */
-  function setPermission(value) {
-    permission = value;
+  /** `permission` is 'granted', 'denied', or 'undetermined', which the next request grants. */
+  function setPermission(permission) {
+    store.setState({ permission });
+  }
+
+  async function hasPermission() {
+    return store.getState().permission === 'granted';
   }
 
   return {
@@ -48,12 +51,12 @@ export function createFakePush() {
     },
     onMessage: handler => setHandler('message', handler),
 
-    hasPermission: async () => permission === 'granted',
-    async requestPermission() {
-      if (permission === 'undetermined') {
-        permission = 'granted';
+    hasPermission,
+    requestPermission() {
+      if (store.getState().permission === 'undetermined') {
+        setPermission('granted');
       }
-      return permission === 'granted';
+      return hasPermission();
     },
 
     async displayNotification(notification) {

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { createFakeBackgroundFetch } from '../dev/fakeBackgroundFetch.js';
 import { createFakePush } from '../dev/fakePush.js';
 import { createFakeSubscriptions } from '../dev/fakeSubscriptions.js';
 import { createMemoryKeychain } from './createMemoryKeychain.js';
@@ -26,9 +27,11 @@ export function createTestServices({ apiUrl, credentials, isOnline }) {
     config: { apiUrl, supportEmail: 'support@wiama.example' },
     accountProvider: {
       requestIdentity: jest.fn(async () => ({ identityToken: 'identity-token', nonce: 'nonce' })),
+      subscribeToLateRedirects: () => () => {},
     },
     application: { version: '1.1.0', openStorePage: jest.fn(async () => {}) },
     authenticator: { authenticateOwner: jest.fn(async () => 'authenticated') },
+    backgroundFetch: createFakeBackgroundFetch(),
     clipboard: { copyText: jest.fn(async () => {}) },
     crashReporter: { recordError: jest.fn() },
     createDatabaseAdapter: createTestDatabaseFactory(),

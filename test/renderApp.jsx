@@ -3,6 +3,7 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { Profiler } from 'react';
 import { App } from '../App.jsx';
 import { hideToast } from '../src/services/toasts.js';
+import { startAppServices } from '../src/startAppServices.js';
 import { registerCleanup } from './cleanups.js';
 import { createTestServices } from './createTestServices.js';
 import { fakeAppState } from './fakeAppState.js';
@@ -24,7 +25,7 @@ const DEFAULT_RESPONSES = {
 async function launchApp(services, onCommit = () => {}) {
   render(
     <Profiler id="app" onRender={onCommit}>
-      <App services={services} />
+      <App services={startAppServices(services)} />
     </Profiler>,
   );
   await waitFor(() => expect(screen.queryAllByTestId('brand-cover').length).toBe(0));

@@ -1,15 +1,13 @@
 import './preview.css';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
+import { startAppServices } from '../../src/startAppServices.js';
 import { consoleCrashReporter } from '../consoleCrashReporter.js';
-import { DevelopmentApp } from '../DevelopmentApp.jsx';
 import { DEVELOPMENT_APP_CONFIG } from '../developmentAppConfig.js';
 import { createFakeAccountProvider } from '../fakeAccountProvider.js';
-import { FakeNotificationBanner } from '../FakeNotificationBanner.jsx';
-import { createFakePush } from '../fakePush.js';
+import { createFakeBackgroundFetch } from '../fakeBackgroundFetch.js';
 import { createFakeSubscriptions } from '../fakeSubscriptions.js';
 import { browserApplication } from './browserApplication.js';
-import { BrowserAuthenticationPrompt } from './BrowserAuthenticationPrompt.jsx';
 import { browserFileDownload } from './browserFileDownload.js';
 import { BrowserGradient } from './BrowserGradient.jsx';
 import { browserKeychain } from './browserKeychain.js';
@@ -22,20 +20,24 @@ import { createBrowserDatabaseAdapter } from './createBrowserDatabaseAdapter.js'
 import { createBrowserImagePicker } from './createBrowserImagePicker.js';
 import { createBrowserLocation } from './createBrowserLocation.js';
 import { createBrowserPermissions } from './createBrowserPermissions.js';
+import { createBrowserPush } from './createBrowserPush.js';
 import { createBrowserScreenCapture } from './createBrowserScreenCapture.js';
 import { mapEscapeToBackButton } from './mapEscapeToBackButton.js';
 import { matchNativeListLayout } from './matchNativeListLayout.js';
+import { PreviewApp } from './PreviewApp.jsx';
 import { reportMissingTranslations } from './reportMissingTranslations.js';
 
-const services = {
+const accountProvider = createFakeAccountProvider();
+const services = startAppServices({
   config: {
     ...DEVELOPMENT_APP_CONFIG,
     // Each end-to-end test runs its own server, and stores its address here.
     apiUrl: sessionStorage.getItem('apiUrl') ?? DEVELOPMENT_APP_CONFIG.apiUrl,
   },
-  accountProvider: createFakeAccountProvider(),
+  accountProvider,
   application: browserApplication,
   authenticator: createBrowserAuthenticator(),
+  backgroundFetch: createFakeBackgroundFetch(),
   ...createBrowserCamera(),
   clipboard: { copyText: text => navigator.clipboard.writeText(text) },
   crashReporter: consoleCrashReporter,
@@ -49,22 +51,15 @@ const services = {
   nativeAppearance: { setColorScheme() {} },
   network: browserNetwork,
   permissions: createBrowserPermissions(),
-  push: createFakePush(),
+  push: createBrowserPush(accountProvider),
   screenCapture: createBrowserScreenCapture(),
   shareSheet: browserShareSheet,
   subscriptions: createFakeSubscriptions(),
-};
+});
 
 cancelClickAfterDrag();
 mapEscapeToBackButton();
 matchNativeListLayout();
 reportMissingTranslations();
 
-registerRootComponent(() =>
-  createElement(
-    DevelopmentApp,
-    { services },
-    createElement(FakeNotificationBanner, { push: services.push }),
-    createElement(BrowserAuthenticationPrompt, { authenticator: services.authenticator }),
-  ),
-);
+registerRootComponent(() => createElement(PreviewApp, { services }));

@@ -9,7 +9,7 @@ import {
 } from '../../server/test/support/factories.js';
 import { locateMessage } from '../support/chatActions.js';
 import { test } from '../support/fixtures.js';
-import { pressButton } from '../support/pageActions.js';
+import { pressButton, runSimulation } from '../support/pageActions.js';
 
 test('a match made while the app was closed is shown once', async ({ server, openApp }) => {
   const [woman, man] = [await createWoman(server), await createMan(server)];
@@ -34,4 +34,25 @@ test('a message banner opens its chat', async ({ server, openApp }) => {
 
   await expect(page.getByRole('textbox', { name: 'Your message' })).toBeVisible();
   await expect(locateMessage(page, 'Salam Salma')).toBeVisible();
+});
+
+test('the background check displays a message, whose banner launches the app', async ({
+  server,
+  openApp,
+}) => {
+  const { woman, man, matchId } = await createMatchedPair(server);
+  const page = await openApp(woman);
+  await page.getByRole('tab', { name: 'Discover' }).waitFor();
+  await runSimulation(page, 'Close the app');
+  await addMessage(server, man, matchId, 'Salam Salma');
+  // The access token has expired by then.
+  server.clock.advanceTime({ minutes: 20 });
+
+  await runSimulation(page, 'Run the background check');
+  await pressButton(page, 'New message, Open the chat to read it.');
+
+  await expect(locateMessage(page, 'Salam Salma')).toBeVisible();
+  await expect
+    .poll(async () => (await woman.http.get('/notifications')).data)
+    .toEqual({ notifications: [] });
 });

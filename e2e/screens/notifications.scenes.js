@@ -1,4 +1,5 @@
 import { createPortraitPhotos } from '../../dev/seed/createPortraitPhotos.js';
+import { postSwipe } from '../../server/test/support/discoveryRequests.js';
 import { createMan, createMatch, createWoman } from '../../server/test/support/factories.js';
 import { openTab } from '../support/navigation.js';
 import { pressButton, runSimulation, waitForText } from '../support/pageActions.js';
@@ -27,11 +28,13 @@ export const notificationsScenes = {
     await page.getByRole('alert').waitFor();
     await captureScreen(page, 'notification-toast');
 
-    // A reload restores the fake's permission.
+    await runSimulation(page, 'Reset the notification permission');
     await page.reload();
     await openTab(page, t, 'Chats');
+    await pressButton(page, t('notifications.prompt.enable'));
+    await postSwipe(await createMan(server), woman);
     await runSimulation(page, 'Push a photo rejection');
-    await page.getByTestId('notification-banner').waitFor();
+    await page.getByTestId('notification-banner').nth(1).waitFor();
     await captureScreen(page, 'notification-banner');
   },
 };

@@ -1,4 +1,5 @@
 import { test as baseTest, expect } from '@playwright/test';
+import { findUser } from '../../server/src/features/users/queries.js';
 import { startTestServer } from '../../server/test/support/startTestServer.js';
 import { createTranslator } from './translations.js';
 
@@ -12,10 +13,11 @@ const PHONES = {
 };
 
 // Runs in the page before the app. A reload keeps what the app has stored since.
-function initializeSessionStorage({ apiUrl, credentials }) {
+function initializeSessionStorage({ apiUrl, credentials, notificationPermission }) {
   if (!sessionStorage.getItem('apiUrl')) {
     sessionStorage.setItem('apiUrl', apiUrl);
     sessionStorage.setItem('credentials', JSON.stringify(credentials));
+    sessionStorage.setItem('notificationPermission', notificationPermission);
   }
 }
 
@@ -33,6 +35,11 @@ function shiftPageClock(offsetMs) {
 
 async function getCredentials({ userId, refreshToken, getAccessToken }) {
   return { userId, refreshToken, accessToken: await getAccessToken() };
+}
+
+async function getNotificationPermission({ database }, member) {
+  const user = member && (await findUser(database, member.userId));
+  return user?.status === 'onboarding' ? 'undetermined' : 'granted';
 }
 
 export const test = baseTest.extend({
@@ -81,6 +88,7 @@ export const test = baseTest.extend({
       await page.addInitScript(initializeSessionStorage, {
         apiUrl: server.url,
         credentials: member ? await getCredentials(member) : null,
+        notificationPermission: await getNotificationPermission(server, member),
       });
       await page.goto(process.env.PREVIEW_URL);
       return page;

@@ -6,6 +6,7 @@ import { loadAsync as loadFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 import { FONTS } from '../constants/theme.js';
 import { restoreLocale } from '../i18n/i18n.js';
+import { waitForForeground } from '../services/deviceStatus.js';
 import { useServices } from '../services/ServicesProvider.jsx';
 import { restoreAppearance } from '../theme/appearance.js';
 
@@ -22,17 +23,21 @@ export function useLaunch() {
   const [isLaunched, setIsLaunched] = useState(false);
 
   useEffect(() => {
-    const tasks = [
-      loadFonts(FONT_FILES),
-      restoreLocale(),
-      restoreAppearance(nativeAppearance),
-      appLock.restoreAppLock(),
-      session.restoreSession(),
-    ];
-    // The app is usable without any one of them, so a failure is reported and launch continues.
-    Promise.all(tasks.map(task => task.catch(crashReporter.recordError))).then(() => {
+    async function launchApp() {
+      // iOS can mount the app for the background task, where no screen may send a request.
+      await waitForForeground();
+      const tasks = [
+        loadFonts(FONT_FILES),
+        restoreLocale(),
+        restoreAppearance(nativeAppearance),
+        appLock.restoreAppLock(),
+        session.restoreSession(),
+      ];
+      // The app is usable without any one of them, so a failure is reported and launch continues.
+      await Promise.all(tasks.map(task => task.catch(crashReporter.recordError)));
       setIsLaunched(true);
-    });
+    }
+    launchApp();
   }, [appLock, crashReporter, nativeAppearance, session]);
 
   return isLaunched;

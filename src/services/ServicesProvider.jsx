@@ -2,16 +2,13 @@ import { createContext, useContext, useEffect, useState } from 'react';
 import { createAppLock } from './appLock/createAppLock.js';
 import { trackDeviceStatus } from './deviceStatus.js';
 import { createScreenProtection } from './protection/createScreenProtection.js';
-import { createSession } from './session/createSession.js';
 
 export const ServicesContext = createContext(null);
 
 function addAppServices(services) {
-  const session = createSession(services);
   return {
     ...services,
-    session,
-    appLock: createAppLock(session),
+    appLock: createAppLock(services.session),
     screenProtection: createScreenProtection(services),
   };
 }
@@ -24,7 +21,7 @@ export function ServicesProvider({ services, children }) {
 }
 
 /**
- * Returns the services passed to App, plus `session`, `appLock` and `screenProtection`.
+ * Returns the services passed to App, plus `appLock` and `screenProtection`.
  * AccountScope adds the `httpClient` of its account.
  */
 export function useServices() {

@@ -72,6 +72,24 @@ describe('Sign-in', () => {
 });
 
 describe('launch', () => {
+  it('completes a late sign-in redirect', async () => {
+    const accountProvider = {
+      subscribeToLateRedirects(onRedirect) {
+        const timer = setTimeout(onRedirect, 0, 'com.wiama.app://oauth/callback?code=late');
+        return () => clearTimeout(timer);
+      },
+      completeRedirect: async () => ({ identityToken: 'identity-token', nonce: 'nonce' }),
+    };
+
+    await renderApp({
+      isSignedIn: false,
+      services: { accountProvider },
+      responses: { 'POST /auth/session': createSessionResponse() },
+    });
+
+    expect(await screen.findByRole('tab', { name: 'Discover' })).toBeSelected();
+  });
+
   it('restores the sign-in from the keychain', async () => {
     await renderApp();
 

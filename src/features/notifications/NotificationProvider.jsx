@@ -1,5 +1,6 @@
 import { createContext, useContext, useEffect, useState } from 'react';
 import { useServices } from '../../services/ServicesProvider.jsx';
+import { useAccountScope } from '../../services/session/AccountScope.jsx';
 import { useSocketEvent } from '../../services/socket/useSocketEvent.js';
 import { createNotificationStore } from './store/createNotificationStore.js';
 import { isKnownNotificationType } from '@wiama/common/notificationTexts.js';
@@ -9,10 +10,12 @@ const NotificationStoreContext = createContext(null);
 
 /**
  * Queues the socket's notifications for NotificationRouter, which mounts later, once the account
- * has loaded. It clears an ended match's notification, and at sign-out all of them and the token.
+ * has loaded. It clears the notification of a chat that has ended or was read on any phone, and at
+ * sign-out all of them and the token.
  */
 export function NotificationProvider({ children }) {
   const { crashReporter, push, session } = useServices();
+  const { userId } = useAccountScope();
   const [store] = useState(createNotificationStore);
 
   useSocketEvent(SOCKET_EVENTS.notificationNew, notification => {
@@ -23,6 +26,11 @@ export function NotificationProvider({ children }) {
   });
   useSocketEvent(SOCKET_EVENTS.matchEnded, ({ matchId }) => {
     push.clearNotification(matchId).catch(crashReporter.recordError);
+  });
+  useSocketEvent(SOCKET_EVENTS.messageRead, ({ matchId, readerId, unreadCount }) => {
+    if (readerId === userId && unreadCount === 0) {
+      push.clearNotification(matchId).catch(crashReporter.recordError);
+    }
   });
   useEffect(
     () =>

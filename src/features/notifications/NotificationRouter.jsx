@@ -1,3 +1,4 @@
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useServices } from '../../services/ServicesProvider.jsx';
 import { useNotificationDisplay } from './hooks/useNotificationDisplay.js';
@@ -6,22 +7,31 @@ import { usePendingNotifications } from './hooks/usePendingNotifications.js';
 import { usePushRegistration } from './hooks/usePushRegistration.js';
 import { useTopRoute } from './hooks/useTopRoute.js';
 import { useNotificationStore } from './NotificationProvider.jsx';
+import { isChatScreen, LIKE_DISPLAY_ID } from './notificationTypes.js';
 
 /** Connects notifications to navigation. It mounts beside the member's stack and draws nothing. */
 export function NotificationRouter() {
   const { crashReporter, push } = useServices();
   const store = useNotificationStore();
   const topRoute = useTopRoute();
-  const openMatchId = topRoute?.name === 'Chat' ? topRoute.params.matchId : null;
-  const displayNotification = useNotificationDisplay(openMatchId);
+  const openMatchId = isChatScreen(topRoute?.name) ? topRoute.params.matchId : null;
+  const isLikedYouOpen = topRoute && getFocusedRouteNameFromRoute(topRoute) === 'LikedYou';
+  // The display id of the notifications whose subject is on screen.
+  const openDisplayId = isLikedYouOpen ? LIKE_DISPLAY_ID : openMatchId;
+  const displayNotification = useNotificationDisplay(openDisplayId);
   const openNotification = useNotificationOpener();
 
   useEffect(() => {
     if (openMatchId) {
       store.getState().markMatchShown(openMatchId);
-      push.clearNotification(openMatchId).catch(crashReporter.recordError);
     }
-  }, [crashReporter, openMatchId, push, store]);
+  }, [openMatchId, store]);
+
+  useEffect(() => {
+    if (openDisplayId) {
+      push.clearNotification(openDisplayId).catch(crashReporter.recordError);
+    }
+  }, [crashReporter, openDisplayId, push]);
 
   useEffect(() => {
     push

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createFakePush } from '../../../dev/fakePush.js';
+import { createAccount } from '../../../test/fixtures/account.js';
 import { createMatch, createMatchPage } from '../../../test/fixtures/chat.js';
 import { pressControl, renderApp } from '../../../test/renderApp.jsx';
 
@@ -26,6 +27,23 @@ describe('NotificationPrompt', () => {
 
     await waitFor(() => expect(screen.queryAllByText(PROMPT_TITLE).length).toBe(0));
     expect(await push.hasPermission()).toBe(true);
+  });
+
+  it('is offered on the last onboarding step', async () => {
+    const push = createFakePush();
+    push.setPermission('undetermined');
+    const account = createAccount({ user: { status: 'onboarding' } });
+    await renderApp({ account, services: { push } });
+
+    await pressControl('Turn on');
+
+    await waitFor(async () => expect(await push.hasPermission()).toBe(true));
+  });
+
+  it('says that alerts can be delayed', async () => {
+    await openChats('undetermined');
+
+    expect(screen.getByText(/can be delayed while Wiama is closed/)).toBeOnTheScreen();
   });
 
   it('links to the system settings after a refusal', async () => {

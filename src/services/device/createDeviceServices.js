@@ -1,6 +1,7 @@
 import { Appearance } from 'react-native';
 import LinearGradient from 'react-native-linear-gradient';
 import { authenticator } from './authenticator.js';
+import { backgroundFetch } from './backgroundFetch.js';
 import { camera } from './camera.jsx';
 import { clipboard } from './clipboard.js';
 import { crashReporter } from './crashReporter.js';
@@ -30,6 +31,7 @@ export function createDeviceServices(config) {
     config,
     application: createApplication(config),
     authenticator,
+    backgroundFetch,
     camera,
     clipboard,
     crashReporter,

@@ -11,6 +11,8 @@
   <uses-permission android:name="android.permission.USE_FINGERPRINT" />
   <uses-permission android:name="android.permission.VIBRATE" />
   <uses-permission android:name="android.permission.WAKE_LOCK" />
+  <!-- Keeps the background check scheduled after a reboot. -->
+  <uses-permission android:name="android.permission.RECEIVE_BOOT_COMPLETED" />
   <!-- Without it, expo-screen-capture crashes at launch on Android 14 and later. -->
   <uses-permission android:name="android.permission.DETECT_SCREEN_CAPTURE" />
   <!-- Saves the data export to Downloads on Android 8 and 9. -->

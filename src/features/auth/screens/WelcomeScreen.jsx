@@ -10,6 +10,7 @@ import { LocaleToggle } from '../../../components/LocaleToggle.jsx';
 import { Screen } from '../../../components/Screen.jsx';
 import { ScrollBody } from '../../../components/ScrollBody.jsx';
 import { SPACING } from '../../../constants/theme.js';
+import { useLateRedirectListener } from '../hooks/useLateRedirectListener.js';
 
 const HIGHLIGHTS = [
   { iconName: 'shield-checkmark', textKey: 'auth.welcome.verified' },
@@ -19,6 +20,7 @@ const HIGHLIGHTS = [
 
 export function WelcomeScreen({ navigation }) {
   const { t } = useTranslation();
+  useLateRedirectListener(() => navigation.navigate('SignIn'));
 
   return (
     <Screen isDark background={<BrandBackground />}>

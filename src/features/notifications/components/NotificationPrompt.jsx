@@ -12,7 +12,11 @@ import { usePromptDismissal } from '../hooks/usePromptDismissal.js';
  * Explains notifications before the system asks for the permission, and links to the system
  * settings after a refusal. It draws nothing once the permission is granted.
  */
-export function NotificationPrompt({ isDismissible = true, style }) {
+export function NotificationPrompt({
+  titleKey = 'notifications.prompt.title',
+  isDismissible = true,
+  style,
+}) {
   const { t } = useTranslation();
   const { styles } = useTheme(createStyles);
   const { crashReporter, permissions } = useServices();
@@ -37,7 +41,7 @@ export function NotificationPrompt({ isDismissible = true, style }) {
     <View style={[styles.card, style]}>
       <RowLayout
         iconName={wasRefused ? 'notifications-off' : 'notifications'}
-        label={t(wasRefused ? 'notifications.prompt.refusedTitle' : 'notifications.prompt.title')}
+        label={t(wasRefused ? 'notifications.prompt.refusedTitle' : titleKey)}
         labelVariant="bodyBold"
         description={t(
           wasRefused ? 'notifications.prompt.refusedMessage' : 'notifications.prompt.message',

@@ -1,23 +1,13 @@
-import { useCallback, useRef } from 'react';
+import { useCallback } from 'react';
 import { i18n } from '../../../i18n/i18n.js';
 import { useServices } from '../../../services/ServicesProvider.jsx';
+import { useAccountScope } from '../../../services/session/AccountScope.jsx';
 import { showToast } from '../../../services/toasts.js';
+import { runDisplayOnce } from '../displayHistory.js';
+import { displaySystemNotification } from '../displaySystemNotification.js';
+import { getDisplayId, NOTIFICATION_TYPES } from '../notificationTypes.js';
 import { useNotificationOpener } from './useNotificationOpener.js';
 import { getNotificationText, isKnownNotificationType } from '@wiama/common/notificationTexts.js';
-
-const CHANNEL_ID_BY_TYPE = { match: 'matches', message: 'messages' };
-
-function formatDisplayedNotification({ id, type, matchId, reason }) {
-  const channelId = CHANNEL_ID_BY_TYPE[type] ?? 'account';
-  return {
-    // The notifications of one chat share an id, so each replaces the last.
-    id: matchId ?? id,
-    ...getNotificationText({ type, reason }, i18n.language),
-    channel: { id: channelId, name: i18n.t(`notifications.channels.${channelId}`) },
-    // Notifee refuses a null value in `data`.
-    data: matchId ? { type, matchId } : { type },
-  };
-}
 
 function showNotificationToast(notification, onPress) {
   showToast(i18n.t('notifications.toast', getNotificationText(notification, i18n.language)), {
@@ -27,33 +17,29 @@ function showNotificationToast(notification, onPress) {
 }
 
 /**
- * Returns a function that displays a notification of a known type, unless it is about the chat
- * `openMatchId` or was displayed before: the socket and a remote push can both deliver it.
+ * Returns a function that displays a notification of a known type once, unless its display id is
+ * `openDisplayId`.
  */
-export function useNotificationDisplay(openMatchId) {
+export function useNotificationDisplay(openDisplayId) {
   const { crashReporter, push } = useServices();
+  const { accountStorage } = useAccountScope();
   const openNotification = useNotificationOpener();
-  const handledIds = useRef(new Set());
 
   return useCallback(
-    async notification => {
-      const isRepeated = handledIds.current.has(notification.id);
-      handledIds.current.add(notification.id);
-      const isAboutOpenChat = openMatchId && notification.matchId === openMatchId;
-      if (isRepeated || isAboutOpenChat || !isKnownNotificationType(notification.type)) {
+    notification => {
+      const { type } = notification;
+      if (!isKnownNotificationType(type) || getDisplayId(notification) === openDisplayId) {
         return;
       }
-      try {
+      runDisplayOnce(accountStorage, notification, async () => {
         if (await push.hasPermission()) {
-          await push.displayNotification(formatDisplayedNotification(notification));
-        } else if (!notification.matchId) {
-          // Matches and messages have their own screen and badge. A decision would go unnoticed.
+          await displaySystemNotification(push, notification);
+        } else if (NOTIFICATION_TYPES[type].channelId === 'account') {
+          // The other types have a screen or a badge. A decision would go unnoticed.
           showNotificationToast(notification, () => openNotification(notification));
         }
-      } catch (error) {
-        crashReporter.recordError(error);
-      }
+      }).catch(crashReporter.recordError);
     },
-    [crashReporter, openMatchId, openNotification, push],
+    [accountStorage, crashReporter, openDisplayId, openNotification, push],
   );
 }

@@ -1,14 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-
-const SCREEN_BY_TYPE = {
-  message_removed: 'OwnDecisions',
-  photo_rejected: 'EditPhotos',
-  profile_rejected: 'EditProfile',
-  profile_approved: 'ProfilePreview',
-  selfie_rejected: 'Selfie',
-  selfie_verified: 'ProfilePreview',
-};
+import { NOTIFICATION_TYPES } from '../notificationTypes.js';
+import { isKnownNotificationType } from '@wiama/common/notificationTexts.js';
 
 /** Returns `openNotification({type, matchId})`, which opens the screen that it concerns. */
 export function useNotificationOpener() {
@@ -16,15 +9,16 @@ export function useNotificationOpener() {
 
   return useCallback(
     ({ type, matchId }) => {
+      if (!isKnownNotificationType(type)) {
+        return;
+      }
       // Going back from the opened screen must not return to the Match screen.
       if (navigation.getCurrentRoute().name === 'Match') {
         navigation.dispatch(StackActions.pop());
       }
-      if (matchId) {
-        navigation.navigate('Chat', { matchId }, { pop: true });
-      } else if (SCREEN_BY_TYPE[type]) {
-        navigation.navigate(SCREEN_BY_TYPE[type], undefined, { pop: true });
-      }
+      const { screen, params } = NOTIFICATION_TYPES[type];
+      // A nested navigator acts only once on each params object, hence the copy.
+      navigation.navigate(screen, matchId ? { matchId } : { ...params }, { pop: true });
     },
     [navigation],
   );

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { useMemberRemovalListener } from '../../../services/memberRemoval.js';
 import { useMarkNotificationSeen } from '../api.js';
 import { useNotificationStore } from '../NotificationProvider.jsx';
+import { isMessageNotification } from '../notificationTypes.js';
 import { useMatchOpener } from './useMatchOpener.js';
 
 /**
@@ -16,11 +17,10 @@ export function usePendingNotifications({ topRoute, displayNotification }) {
   const openMatch = useMatchOpener();
   const { mutate: markNotificationSeen } = useMarkNotificationSeen();
 
-  function finishNotification({ id, type }) {
-    removeNotification(id);
-    // The server does not store message notifications.
-    if (type !== 'message') {
-      markNotificationSeen(id);
+  function finishNotification(notification) {
+    removeNotification(notification.id);
+    if (!isMessageNotification(notification)) {
+      markNotificationSeen(notification.id);
     }
   }
 
@@ -43,7 +43,9 @@ export function usePendingNotifications({ topRoute, displayNotification }) {
   });
 
   useEffect(() => {
-    pendingNotifications.forEach(notification => processNotification(notification));
+    if (topRoute) {
+      pendingNotifications.forEach(notification => processNotification(notification));
+    }
   }, [pendingNotifications, topRoute]);
 
   useMemberRemovalListener(userId => {

@@ -5,6 +5,7 @@ import { useIsOnline } from '../../../services/deviceStatus.js';
 import { useFormSubmission } from '../../../services/http/useFormSubmission.js';
 import { useOnSuccess } from '../../../services/http/useOnSuccess.js';
 import { useAccount } from '../../account/api.js';
+import { NotificationPrompt } from '../../notifications/components/NotificationPrompt.jsx';
 import { useUpdatePreferences } from '../../preferences/api.js';
 import { RangeFields } from '../../preferences/components/RangeFields.jsx';
 import { IllustratedCard } from '../../profile/components/IllustratedCard.jsx';
@@ -71,6 +72,7 @@ export function PreferencesStep({ draftValues, onDraftChange, onMissingStep }) {
         caption={t('onboarding.ranges.distance', { ...ranges, city: account.profile.city })}
       />
       <RangeFields value={ranges} onChange={handleChange} />
+      <NotificationPrompt isDismissible={false} />
       <Notice
         tone="neutral"
         iconName="shield-checkmark"

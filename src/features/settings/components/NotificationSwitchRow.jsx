@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { SwitchRow } from '../../../components/lists/SwitchRow.jsx';
 import { useAccount, useUpdateAccount } from '../../account/api.js';
 
-/** The switch of `category`, 'matches' or 'messages'. It moves at once, and back if saving fails. */
+/** The switch of `user.notifications[category]`. It moves at once, and back if saving fails. */
 export function NotificationSwitchRow({ category, iconName }) {
   const { t } = useTranslation();
   const savedValue = useAccount(account => account.user.notifications[category]);

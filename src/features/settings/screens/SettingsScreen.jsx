@@ -29,12 +29,10 @@ export function SettingsScreen({ navigation }) {
         </ListGroup>
 
         <NotificationPrompt isDismissible={false} />
-        <ListGroup
-          title={t('settings.notifications.title')}
-          footnote={t('notifications.prompt.message')}
-        >
+        <ListGroup title={t('settings.notifications.title')} footnote={t('notifications.footnote')}>
           <NotificationSwitchRow category="matches" iconName="heart-outline" />
           <NotificationSwitchRow category="messages" iconName="chatbubble-outline" />
+          <NotificationSwitchRow category="likes" iconName="sparkles-outline" />
         </ListGroup>
 
         <ListGroup title={t('settings.safety.title')}>
