@@ -81,7 +81,8 @@ export function createPendingQueue({ database, transport, synchronizer, taskOpti
   }
 
   async function sendRecords(query, sendRecord) {
-    for (const record of await query.fetch()) {
+    // Outside a reader, a query fails if it finds a record that a writer has not cached yet.
+    for (const record of await database.read(() => query.fetch())) {
       await sendRecord(record);
     }
   }
