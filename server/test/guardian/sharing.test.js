@@ -93,6 +93,18 @@ describe('PUT /matches/:id/guardian', () => {
   });
 });
 
+describe('a message in a chat whose guardian was removed', () => {
+  it('takes one database connection, as in any other chat', async t => {
+    const { woman, matchId } = await createSharedChat(server);
+    await unshareChat(woman, matchId);
+    const connect = t.mock.method(server.database.pool, 'connect');
+
+    await addMessage(server, woman, matchId);
+
+    assert.equal(connect.mock.callCount(), 1);
+  });
+});
+
 describe('isAddedToNewMatches', () => {
   async function createMemberWithGuardian(guardian) {
     const woman = await createWoman(server);
