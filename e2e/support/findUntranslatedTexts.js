@@ -13,7 +13,7 @@ const SHARED_WORDS = `
   respect restriction salam score selfie selfies silence simple situation six social suspension
   suspensions version village visible wali webp wiama zip
   admire cm conversion correction islam la niqab non part ramadan questions sort insee la poste
-  code imam invitation invitations invite main moment walis
+  code imam invitation invitations invite main moment walis identifier incognito iphone pages
   bambara bengali hindi kabyle kazakh malayalam mandinka oromo sindhi somali swahili tagalog
   tamazight wolof yoruba côte ivoire iran laos palestine`;
 const ENGLISH_DATE_WORDS = `

@@ -215,6 +215,18 @@ describe("a guardian's report", () => {
     assert.equal((await reportMessage(guardian, man, message)).status, 201);
   });
 
+  it('is separate for each chat of the same sender', async () => {
+    const { man, guardian, matchId } = await createSharedChat(server);
+    const secondChat = await createSharedChat(server, { man, guardian });
+    const firstReport = await reportMessage(guardian, man, await addMessage(server, man, matchId));
+
+    const message = await addMessage(server, man, secondChat.matchId);
+    const secondReport = await reportMessage(guardian, man, message);
+
+    assert.notEqual(secondReport.data.id, firstReport.data.id);
+    assert.equal(secondReport.data.refId, message.id);
+  });
+
   it('is a 404 for a message sent after his removal', async () => {
     const { woman, man, guardian, matchId } = await createSharedChat(server);
     await unshareChat(woman, matchId);

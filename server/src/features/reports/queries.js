@@ -20,17 +20,18 @@ export function insertMemberReport(client, report) {
   );
 }
 
-/** Resolves to the open report that this one repeats. One report holds all reported messages. */
-export function findOpenReport(client, { reporterId, targetUserId, context, refId }) {
+/** Resolves to the open report that this one repeats. One holds a chat's reported messages. */
+export function findOpenReport(client, { reporterId, targetUserId, context, refId, matchId }) {
   return client.queryRow(
     `SELECT ${REPORT_COLUMNS}
      FROM reports
      WHERE reporter_id = $1
        AND target_user_id = $2
        AND context = $3
-       AND ($4::uuid IS NULL OR ref_id = $4 OR (context = 'message' AND ref_id IS NOT NULL))
+       AND ($4::uuid IS NULL OR ref_id = $4
+            OR (context = 'message' AND ref_id IS NOT NULL AND match_id = $5))
        AND status = 'open'`,
-    [reporterId, targetUserId, context, refId],
+    [reporterId, targetUserId, context, refId, matchId],
   );
 }
 

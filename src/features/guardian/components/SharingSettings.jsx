@@ -21,6 +21,7 @@ export function SharingSettings({ guardian }) {
       <SwitchRow
         iconName="chatbubbles-outline"
         label={t('guardian.sharing.newMatches')}
+        labelVariant="bodyBold"
         description={t('guardian.sharing.newMatchesHint')}
         value={(isPending ? changes : guardian).isAddedToNewMatches}
         onChange={isAddedToNewMatches => saveGuardian({ relationship, isAddedToNewMatches })}
@@ -28,6 +29,7 @@ export function SharingSettings({ guardian }) {
       <ListRow
         iconName="eye-outline"
         label={translateGuardianText(t, 'guardian.sharing.chats', { relationship })}
+        labelVariant="bodyBold"
         description={names === '' ? t('guardian.sharing.noChats') : names}
         onPress={() => navigation.navigate('GuardianAccess')}
       />

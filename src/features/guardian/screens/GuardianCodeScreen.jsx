@@ -8,6 +8,7 @@ import { TextField } from '../../../components/fields/TextField.jsx';
 import { LegalLinks } from '../../../components/LegalLinks.jsx';
 import { Screen } from '../../../components/Screen.jsx';
 import { ScreenHeader } from '../../../components/ScreenHeader.jsx';
+import { LeaveConfirmation } from '../../../components/sheets/LeaveConfirmation.jsx';
 import { FONTS, SPACING } from '../../../constants/theme.js';
 import { useFormSubmission } from '../../../services/http/useFormSubmission.js';
 import { useOnSuccess } from '../../../services/http/useOnSuccess.js';
@@ -78,6 +79,13 @@ export function GuardianCodeScreen({ navigation }) {
           </FormField>
         )}
       </ProfileForm>
+      {form.formState.isDirty && !acceptInvitation.isSuccess && (
+        <LeaveConfirmation
+          title={t('guardian.code.discard.title')}
+          message={t('guardian.code.discard.message')}
+          confirmLabel={t('guardian.code.discard.confirm')}
+        />
+      )}
     </Screen>
   );
 }
