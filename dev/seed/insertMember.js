@@ -20,6 +20,7 @@ export function insertMember(context, { subject, user, profile, preferences, pho
       termsAcceptedAt: now,
       sensitiveDataConsentedAt: now,
       onboardedAt: now,
+      lastActiveOn: now,
       createdAt: now,
       ...user,
     });

@@ -62,15 +62,36 @@ describe("a report's excerpt", () => {
     assert.deepEqual([sequences[0], sequences.at(-1), messageCount], [3, 52, 52]);
   });
 
-  it("replaces the reporter's first name, whatever its case and accents", async () => {
-    const woman = await createWoman(server, { profile: { firstName: 'Inès' } });
-    const man = await createMan(server);
-    await addMessage(server, man, await createMatch(server, woman, man), 'INES, tu cuisines ?');
+  for (const [firstName, sentBody, expectedBody] of [
+    ['Inès', 'INES, tu cuisines ?', '[…], tu cuisines ?'],
+    ['El Batoul', 'Batoul, el hamdoulillah', '[…], el hamdoulillah'],
+    ['مي', 'سلام مي', 'سلام […]'],
+  ]) {
+    it(`replaces the reporter's first name ${firstName}, and no other word`, async () => {
+      const woman = await createWoman(server, { profile: { firstName } });
+      const man = await createMan(server);
+      await addMessage(server, man, await createMatch(server, woman, man), sentBody);
+
+      await postReport(woman, man);
+
+      const [{ body }] = (await getReportItem(man)).snapshot.messages;
+      assert.equal(body, expectedBody);
+    });
+  }
+
+  it("masks a phone number that the reporter typed, and not the target's", async () => {
+    const { woman, man, matchId } = await createMatchedPair(server);
+    await sendConversation(server, matchId, [
+      [woman, 'Mon père : 06 39 98 12 34'],
+      [man, 'Plutôt le 06 39 98 56 78'],
+    ]);
 
     await postReport(woman, man);
 
-    const [{ body }] = (await getReportItem(man)).snapshot.messages;
-    assert.equal(body, '[…], tu cuisines ?');
+    assert.deepEqual(
+      (await getReportItem(man)).snapshot.messages.map(message => message.body),
+      ['Mon père : •• •• •• •• ••', 'Plutôt le 06 39 98 56 78'],
+    );
   });
 });
 

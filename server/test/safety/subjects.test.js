@@ -47,6 +47,7 @@ for (const [actionName, hideMember] of Object.entries({ block: postBlock, report
         const newMan = await replaceAccount(man, createMan, days);
 
         assert.equal(await isInDiscover(newMan, woman), false);
+        assert.equal(await isInDiscover(await createMan(server), woman), true);
       });
 
       it("hides the actor's new account from the target", async () => {
@@ -136,15 +137,30 @@ describe('a new account', () => {
     assert.deepEqual(await listBlockedIds(man), []);
   });
 
-  it("is absent from a blocker's export", async () => {
-    const [woman, man] = await createPair();
-    await postBlock(man, woman);
-    await replaceAccount(woman, createWoman);
+  it("cannot be told from a deleted one in a blocker's export", async () => {
+    const [returningWoman, man] = await createPair();
+    const deletedWoman = await createWoman(server);
+    await Promise.all([postBlock(man, returningWoman), postBlock(man, deletedWoman)]);
+    await deletedWoman.http.delete('/me');
+    await replaceAccount(returningWoman, createWoman);
 
     await createReadyExport(server, man);
 
-    const [{ blockedId }] = (await downloadExportEntries(man))['blocks.json'];
-    assert.equal(blockedId, null);
+    const blocks = (await downloadExportEntries(man))['blocks.json'];
+    assert.deepEqual(
+      blocks.map(block => block.blockedId),
+      [null, null],
+    );
+  });
+
+  it("stays hidden from a blocker who unblocks the earlier account's id", async () => {
+    const [woman, man] = await createPair();
+    await postBlock(man, woman);
+    const newWoman = await replaceAccount(woman, createWoman);
+
+    await man.http.delete(`/blocks/${woman.userId}`);
+
+    assert.equal(await isInDiscover(man, newWoman), false);
   });
 });
 

@@ -9,7 +9,8 @@ export function describeHistory({ source, member }) {
       : { reports: member.reportCount }),
     upheldReports: member.upheldReportCount,
     rejections: member.rejectionCount,
-    suspensions: member.suspensionCount,
+    // The card has its own notice for a current suspension.
+    suspensions: member.suspensionCount - (member.status === 'suspended' ? 1 : 0),
   };
   const parts = Object.entries(counts)
     .filter(([, count]) => count > 0)

@@ -150,6 +150,12 @@ describe('describeHistory', () => {
       '2 other reports · 1 upheld report · Had an earlier account',
     );
   });
+
+  it('does not count a current suspension as an earlier one', () => {
+    const member = { status: 'suspended', reportCount: 1, suspensionCount: 2 };
+
+    expect(describeHistory(createQueueItem('reports', { member }))).toBe('1 earlier suspension');
+  });
 });
 
 describe('formatWaitingTime', () => {

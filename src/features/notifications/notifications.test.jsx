@@ -216,6 +216,17 @@ describe('a rejection', () => {
     expect(await screen.findByRole('heading', { name: 'My photos' })).toBeOnTheScreen();
   });
 
+  it('of a message opens the moderation decisions when it is pressed', async () => {
+    const app = await renderConnectedApp();
+    app.api.setResponse('GET /me/moderation-decisions', { decisions: [], nextCursor: null });
+    app.emitNotification({ ...REJECTION, type: 'message_removed' });
+    await app.expectSeenCount(REJECTION, 1);
+
+    app.pressNotification();
+
+    expect(await screen.findByRole('heading', { name: 'Moderation decisions' })).toBeOnTheScreen();
+  });
+
   it('becomes a toast when the permission is denied', async () => {
     const app = await renderConnectedApp();
     app.push.setPermission('denied');

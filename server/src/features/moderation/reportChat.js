@@ -1,28 +1,18 @@
-import { foldText } from '@wiama/common/text.js';
 import { ApiError } from '../../http/ApiError.js';
 import { createPage } from '../../http/pagination.js';
 import { findReviewableItem } from './queueQueries.js';
+import { redactMessage } from './redactMessage.js';
 import { findExcerptMessages, findMessagePage, findOtherMemberNames } from './reportChatQueries.js';
 
 const PAGE_SIZE = 50;
-// A shorter part of a name, as in N’Deye or El Hadj, is also a common word.
-const WORD_PATTERN = /[\p{L}\p{M}]{3,}/gu;
-const REDACTION = '[…]';
-
-function redactName(text, name) {
-  const nameWords = foldText(name).match(WORD_PATTERN) ?? [];
-  return text.replace(WORD_PATTERN, word =>
-    nameWords.includes(foldText(word)) ? REDACTION : word,
-  );
-}
 
 /** Resolves to a function that formats the messages of `reportIds` for a moderator. */
 async function createMessageFormatter(client, reportIds) {
   const rows = await findOtherMemberNames(client, reportIds);
   const namesByReportId = new Map(rows.map(row => [row.reportId, row.firstName]));
-  return ({ reportId, body, ...fields }) => ({
-    ...fields,
-    body: body && redactName(body, namesByReportId.get(reportId) ?? ''),
+  return ({ reportId, ...message }) => ({
+    ...message,
+    body: message.body && redactMessage(message, namesByReportId.get(reportId) ?? ''),
   });
 }
 

@@ -10,13 +10,14 @@ export async function insertBlock(client, { blockerId, blockedId, cause, created
   );
 }
 
-/** Resolves to false if there was no block. */
+/**
+ * Resolves to whether a block was removed. An inherited one stays: the profile that would appear in
+ * the blocker's Discover would identify the member's new account.
+ */
 export async function deleteBlock(client, { blockerId, blockedId }) {
   const rowCount = await client.executeStatement(
     `DELETE FROM blocks
-     WHERE blocker_id = $1
-       AND blocked_id = (SELECT id FROM get_latest_account($2))
-       AND cause = 'block'`,
+     WHERE blocker_id = $1 AND blocked_id = $2 AND cause = 'block' AND NOT is_inherited`,
     [blockerId, blockedId],
   );
   return rowCount > 0;

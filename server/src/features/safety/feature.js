@@ -1,9 +1,12 @@
+/** A deleted account has no id here, whether or not its member has returned. */
 function findBlockRecords(client, userId) {
   return client.queryRows(
-    `SELECT CASE WHEN NOT is_inherited THEN blocked_id END AS blocked_id, created_at
-     FROM blocks
-     WHERE blocker_id = $1 AND cause = 'block'
-     ORDER BY created_at`,
+    `SELECT blocked.id AS blocked_id, block.created_at
+     FROM blocks block
+     LEFT JOIN users blocked
+       ON blocked.id = block.blocked_id AND blocked.status <> 'deleted' AND NOT block.is_inherited
+     WHERE block.blocker_id = $1 AND block.cause = 'block'
+     ORDER BY block.created_at`,
     [userId],
   );
 }

@@ -7,7 +7,7 @@ export async function removeReportedProfile(context, transaction, { userId }, in
     return null;
   }
   await unpublishProfile(context, transaction, userId, input);
-  // Otherwise the hidden member could match with their senders, and see their clear photos.
+  // Those likes were given to the rejected content, such as someone else's photos.
   await deleteUnansweredLikes(transaction, userId);
   return 'profile_rejected';
 }
