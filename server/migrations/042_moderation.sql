@@ -118,20 +118,23 @@ DROP VIEW photo_queue, profile_queue, selfie_queue, report_queue;
 
 -- Every item that awaits a decision. Only a report stays queued after its member is suspended or
 -- deleted. The branches have no WHERE or join, which would stop a queue from being read in the
--- order of its index.
+-- order of its index. Each OFFSET 0 keeps one key lookup for an item, instead of a scan of the table.
 CREATE VIEW open_items AS
 SELECT item.queue, item.id, item.user_id, item.priority, item.created_at, member.subject_hash,
        item.queue = 'reports' OR member.status IN ('onboarding', 'active') AS is_queued,
-       member.requires_female_moderator AND item.shows_images AS needs_female_moderator
+       member.requires_female_moderator AND (
+         item.shows_images
+         -- The correction of a hidden profile shows images too.
+         OR (item.queue = 'profiles'
+             AND EXISTS (SELECT FROM hidden_profiles WHERE user_id = item.user_id OFFSET 0))
+       ) AS needs_female_moderator
 FROM (
   SELECT 'photos' AS queue, id, user_id, moderation = 'pending' AS is_open,
          get_label_priority(labels) AS priority, created_at, true AS shows_images
   FROM photos
   UNION ALL
-  SELECT 'profiles', id, user_id, status = 'pending', get_label_priority(labels), created_at,
-         -- OFFSET 0 keeps this one key lookup for each item, instead of a scan of every profile.
-         EXISTS (SELECT FROM hidden_profiles WHERE user_id = revision.user_id OFFSET 0)
-  FROM profile_revisions revision
+  SELECT 'profiles', id, user_id, status = 'pending', get_label_priority(labels), created_at, false
+  FROM profile_revisions
   UNION ALL
   SELECT 'selfies', id, user_id, status = 'pending', get_label_priority(failed_checks), created_at,
          true
@@ -141,7 +144,9 @@ FROM (
          created_at, source = 'member' AND (context <> 'message' OR ref_id IS NULL)
   FROM reports
 ) item
-JOIN users member ON member.id = item.user_id
+CROSS JOIN LATERAL (
+  SELECT subject_hash, status, requires_female_moderator FROM users WHERE id = item.user_id OFFSET 0
+) member
 WHERE item.is_open;
 
 -- Each open item, once for each moderator who may take it.

@@ -4,7 +4,7 @@ import { Q } from '@nozbe/watermelondb';
 import { REACTION_EMOJIS } from '@wiama/common/enums.js';
 import { createRandom } from '../../../dev/seed/createRandom.js';
 import { findMessagesBefore } from '../../src/features/chat/queries.js';
-import { removeMessage } from '../../src/features/chat/removeMessage.js';
+import { removeMessages } from '../../src/features/chat/removeMessages.js';
 import { getMatches } from '../support/chat.js';
 import { waitUntil } from '../support/clients.js';
 import { createMatchedPair, signInMember } from '../support/factories.js';
@@ -107,7 +107,7 @@ describe('1,000 messages from three phones through lost packets, disconnections 
       // The reply may be queued, in flight or stored at this moment.
       if (message.replyToId && getNextFloat() < 0.2) {
         await server.database.runTransaction(transaction =>
-          removeMessage(server.context, transaction, message.replyToId),
+          removeMessages(server.context, transaction, [message.replyToId]),
         );
       }
       await runRandomActions(pickItem(phones), matchId);

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
-import { removeMessage } from '../../src/features/chat/removeMessage.js';
+import { removeMessages } from '../../src/features/chat/removeMessages.js';
 import {
   addMessage,
   addReply,
@@ -16,10 +16,10 @@ import { waitForBlockedStatement } from '../support/waitForBlockedStatement.js';
 const server = await startTestServer();
 after(() => server.close());
 
-describe('removeMessage', () => {
-  function runRemoval(messageId) {
+describe('removeMessages', () => {
+  function runRemoval(...messageIds) {
     return server.database.runTransaction(transaction =>
-      removeMessage(server.context, transaction, messageId),
+      removeMessages(server.context, transaction, messageIds),
     );
   }
 
@@ -42,6 +42,25 @@ describe('removeMessage', () => {
 
     const { messages } = await getMessagePage(woman, matchId, { afterVersion: version });
     assert.equal(messages[0].isRemoved, true);
+  });
+
+  it('gives each of several messages its own version, and leaves the others', async () => {
+    const { woman, man, matchId } = await createMatchedPair(server);
+    const firstMessage = await addMessage(server, man, matchId);
+    await addMessage(server, man, matchId);
+    const lastMessage = await addMessage(server, man, matchId);
+
+    await runRemoval(firstMessage.id, lastMessage.id);
+
+    const { messages } = await getMessagePage(woman, matchId, { afterVersion: 0 });
+    assert.deepEqual(
+      messages.map(({ sequence, version, isRemoved }) => [sequence, version, isRemoved]),
+      [
+        [2, 2, false],
+        [1, 4, true],
+        [3, 5, true],
+      ],
+    );
   });
 
   it('takes the message out of the unread count', async () => {
@@ -74,7 +93,7 @@ describe('removeMessage', () => {
     let reply;
 
     await server.database.runTransaction(async transaction => {
-      await removeMessage(server.context, transaction, message.id);
+      await removeMessages(server.context, transaction, [message.id]);
       reply = addReply(server, woman, message);
       await waitForBlockedStatement(server.database);
     });

@@ -105,14 +105,6 @@ export function findMessage(client, messageId) {
   ]);
 }
 
-export async function findReplyIds(client, messageId) {
-  const replies = await client.queryRows(
-    'SELECT id FROM messages WHERE reply_to_id = $1 ORDER BY sequence',
-    [messageId],
-  );
-  return replies.map(reply => reply.id);
-}
-
 /** Returns the last message of each of `matches` that has one. */
 export function findLastMessages(client, matches) {
   return queryMessages(
@@ -173,25 +165,19 @@ export async function updateReadMessages(transaction, parameters) {
   );
 }
 
-/** Locks the message's match, gives it its next version, and returns `{userIds, status, hasGuardian}`. */
+/** Locks the message's match, gives it its next version, and returns `{hasGuardian}`. */
 export function incrementMessageVersion(transaction, messageId) {
   return transaction.queryRow(
     `WITH chat AS (
        UPDATE matches
        SET version = version + 1
        WHERE id = (SELECT match_id FROM messages WHERE id = $1)
-       RETURNING version, status, has_guardian, ARRAY[user_a, user_b] AS user_ids
+       RETURNING version, has_guardian
      )
      UPDATE messages SET version = chat.version FROM chat WHERE id = $1
-     RETURNING chat.user_ids, chat.status, chat.has_guardian`,
+     RETURNING chat.has_guardian`,
     [messageId],
   );
-}
-
-export async function markMessageRemoved(transaction, messageId) {
-  await transaction.executeStatement('UPDATE messages SET is_removed = true WHERE id = $1', [
-    messageId,
-  ]);
 }
 
 export async function upsertReaction(transaction, { messageId, userId, emoji }) {

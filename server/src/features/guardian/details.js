@@ -1,6 +1,6 @@
 import { runWithUserLocks } from '../../database/runWithUserLocks.js';
 import { ApiError } from '../../http/ApiError.js';
-import { removeMessage } from '../chat/removeMessage.js';
+import { removeMessages } from '../chat/removeMessages.js';
 import { findGuardianNumber } from '../reports/guardianNumbers.js';
 import { emitAccountChanged } from '../users/emitAccountChanged.js';
 import { lockGuardianship } from './guardianshipQueries.js';
@@ -50,8 +50,7 @@ export function removeGuardian(context, memberId) {
 /** Removes the number that a moderator rejected in `report` from every chat and from the details. */
 export async function removeReportedNumber(context, transaction, report) {
   await clearReportedNumber(transaction, report.id);
-  for (const { id } of await findReportedCards(transaction, report.id)) {
-    await removeMessage(context, transaction, id);
-  }
+  const messageIds = (await findReportedCards(transaction, report.id)).map(({ id }) => id);
+  await removeMessages(context, transaction, messageIds);
   return 'message_removed';
 }

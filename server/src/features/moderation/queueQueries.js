@@ -38,11 +38,13 @@ export function countQueueItems(client, moderatorId) {
         SELECT FROM reviewable_items
         WHERE moderator_id = $1 AND queue = '${queue}' AND is_queued
         ORDER BY priority
-        LIMIT $2
+        LIMIT ${MAX_QUEUE_COUNT}
       ) counted_items
     ) AS ${queue}`,
   );
-  return client.queryRow(`SELECT ${countColumns.join(', ')}`, [moderatorId, MAX_QUEUE_COUNT]);
+  // The statement is prepared, since planning it takes as long as running it.
+  const statement = { name: 'countQueueItems', text: `SELECT ${countColumns.join(', ')}` };
+  return client.queryRow(statement, [moderatorId]);
 }
 
 /** Resolves to the open item `itemId` if the moderator may take it, or to null. */

@@ -1,6 +1,6 @@
 import { getReportedContentType } from '@wiama/common/reports.js';
 import { ApiError } from '../../../http/ApiError.js';
-import { removeMessage } from '../../chat/removeMessage.js';
+import { removeMessages } from '../../chat/removeMessages.js';
 import { removeReportedNumber } from '../../guardian/details.js';
 import { applyPhotoDecision, findApprovedPhotos } from '../../photos/queries.js';
 import { settleReport } from '../../reports/settleReport.js';
@@ -42,11 +42,9 @@ async function removeReportedPhoto(_context, transaction, { userId, refId }, { r
 }
 
 async function removeReportedMessages(context, transaction, report) {
-  const messages = await findDisplayedMessages(transaction, report);
-  for (const { id } of messages) {
-    await removeMessage(context, transaction, id);
-  }
-  return messages.length > 0 ? 'message_removed' : null;
+  const messageIds = (await findDisplayedMessages(transaction, report)).map(({ id }) => id);
+  await removeMessages(context, transaction, messageIds);
+  return messageIds.length > 0 ? 'message_removed' : null;
 }
 
 const CONTENT_REMOVERS = {
