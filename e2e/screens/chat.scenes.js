@@ -1,5 +1,5 @@
 import { createPortraitPhotos } from '../../dev/seed/createPortraitPhotos.js';
-import { removeMessage } from '../../server/src/features/chat/removeMessage.js';
+import { removeMessages } from '../../server/src/features/chat/removeMessages.js';
 import {
   markMessagesRead,
   relayTyping,
@@ -190,7 +190,7 @@ export const chatScenes = {
     }
     const { id: removedId } = await addMessage(server, woman, matchId, texts.greeting);
     await server.database.runTransaction(transaction =>
-      removeMessage(server.context, transaction, removedId),
+      removeMessages(server.context, transaction, [removedId]),
     );
     const { id: messageId } = await addMessage(server, man, matchId, 'OK');
     await setReaction(server.context, woman.userId, { messageId, emoji: '😊' });

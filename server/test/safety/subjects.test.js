@@ -101,6 +101,17 @@ for (const [actionName, hideMember] of Object.entries({ block: postBlock, report
   });
 }
 
+describe('a deleted account', () => {
+  it("is absent from a blocker's list", async () => {
+    const [woman, man] = await createPair();
+    await postBlock(woman, man);
+
+    await man.http.delete('/me');
+
+    assert.deepEqual(await listBlockedIds(woman), []);
+  });
+});
+
 describe('a new account', () => {
   it('is shown to a member who did not block the earlier one', async () => {
     const [woman, man] = await createPair();

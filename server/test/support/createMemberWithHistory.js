@@ -51,6 +51,7 @@ async function addOtherRows({ clock, database }, userId, otherUserId, texts) {
   const rows = [
     ['cancelled_uploads', { userId, clientId: 'cancelled', createdAt: now }],
     ['daily_quotas', { userId, dateLocal: now }],
+    ['listing_ends', { userId, endedAt: now }],
     ['moderation_decisions', { userId, decision: 'approve', createdAt: now }],
     [
       'moderation_decisions',

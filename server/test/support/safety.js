@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
+import { insertMemberReport } from '../../src/features/reports/queries.js';
 import { JOBS } from '../../src/features.js';
-import { createWoman } from './factories.js';
-import { postDecision, postReport } from './moderation.js';
+import { postDecision } from './moderation.js';
 
 export const SUSPENSION = { decision: 'suspend', reason: 'scam', note: 'Demandes d’argent' };
 
@@ -9,10 +9,16 @@ export function postBlock(blocker, blocked) {
   return blocker.http.post('/blocks', { blockedId: blocked.userId });
 }
 
-/** Suspends `member` on the report of a new member. */
-export async function suspendMember(server, moderator, member) {
-  const report = await postReport(await createWoman(server), member);
-  const response = await postDecision(moderator, 'reports', report.data.id, SUSPENSION);
+/** Suspends `member`, who need not be visible to anyone, on a new report without a reporter. */
+export async function suspendMember({ clock, database }, moderator, member) {
+  const report = await insertMemberReport(database, {
+    targetUserId: member.userId,
+    context: 'profile',
+    reason: 'fake',
+    snapshot: {},
+    createdAt: clock.now(),
+  });
+  const response = await postDecision(moderator, 'reports', report.id, SUSPENSION);
   assert.equal(response.status, 200);
 }
 

@@ -9,22 +9,27 @@ export function findPairMatch(client, { userId, otherUserId }) {
 }
 
 /**
- * True for a match, or if `userId` has ever had Discover and `otherUserId` has ever been in it.
- * Current visibility is not required, so that pausing, unmatching or blocking first avoids no block
- * and no report. A rejected selfie was once pending, and only a report can hide an approved profile.
+ * True if `userId` has swiped on `otherUserId`, has received their like, or has had Discover and
+ * joined before they left it. Current visibility is not required, so that pausing, unmatching or
+ * blocking first avoids no block and no report.
  */
 export async function couldHaveSeenMember(client, { userId, otherUserId }) {
   const row = await client.queryRow(
     `SELECT
-     FROM profiles viewer, profiles member
-     WHERE viewer.user_id = $1 AND member.user_id = $2 AND viewer.user_id <> member.user_id
+     FROM profiles viewer
+     WHERE viewer.user_id = $1 AND viewer.user_id <> $2
        AND (
-         EXISTS (SELECT FROM match_sides WHERE user_id = $1 AND other_user_id = $2)
-         OR (
-           viewer.verification <> 'none'
-           AND ((member.verification = 'verified' AND member.moderation = 'approved')
-                OR EXISTS (SELECT FROM reports WHERE target_user_id = $2))
+         EXISTS (SELECT FROM swipes WHERE from_user = $1 AND to_user = $2)
+         OR EXISTS (
+           SELECT FROM swipes
+           WHERE from_user = $2 AND to_user = $1
+             AND (was_notified OR (action <> 'pass' AND NOT is_held))
          )
+         OR (viewer.verification <> 'none' AND EXISTS (
+           SELECT FROM search_profiles WHERE user_id = $2 AND NOT is_incognito
+           UNION ALL
+           SELECT FROM listing_ends WHERE user_id = $2 AND ended_at >= viewer.created_at
+         ))
        )`,
     [userId, otherUserId],
   );
