@@ -31,3 +31,25 @@ CREATE TABLE unmatch_messages (
 
 CREATE INDEX unmatch_messages_sender_id ON unmatch_messages (sender_id);
 CREATE INDEX unmatch_messages_recipient_id ON unmatch_messages (recipient_id, is_pending, created_at);
+
+-- Whether each member has opened the chat on any phone. An existing match counts as opened, unless
+-- its notification is still unseen.
+ALTER TABLE matches
+  ADD user_a_has_opened boolean NOT NULL DEFAULT true,
+  ADD user_b_has_opened boolean NOT NULL DEFAULT true;
+
+ALTER TABLE matches
+  ALTER user_a_has_opened SET DEFAULT false,
+  ALTER user_b_has_opened SET DEFAULT false;
+
+UPDATE matches
+SET user_a_has_opened = user_a <> ALL (unseen.user_ids),
+    user_b_has_opened = user_b <> ALL (unseen.user_ids)
+FROM (SELECT match_id, array_agg(user_id) AS user_ids FROM notifications GROUP BY match_id) unseen
+WHERE unseen.match_id = matches.id;
+
+CREATE FUNCTION is_match_opened(match matches, member_user_id uuid) RETURNS boolean
+LANGUAGE sql IMMUTABLE AS $$
+  SELECT (match.user_a = member_user_id AND match.user_a_has_opened)
+      OR (match.user_b = member_user_id AND match.user_b_has_opened)
+$$;

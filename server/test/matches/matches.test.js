@@ -101,6 +101,26 @@ describe('createMatch', () => {
   });
 });
 
+describe('PUT /matches/:id/opened', () => {
+  it('marks the match as opened for the caller alone', async () => {
+    const { woman, man, matchId } = await createMatchedPair(server);
+
+    await woman.http.put(`/matches/${matchId}/opened`);
+
+    const [[ownMatch], [otherMatch]] = [await getMatches(woman), await getMatches(man)];
+    assert.deepEqual([ownMatch.isOpened, otherMatch.isOpened], [true, false]);
+  });
+
+  it("returns 404 for other members' match", async () => {
+    const { matchId } = await createMatchedPair(server);
+    const otherMan = await createMan(server);
+
+    const response = await otherMan.http.put(`/matches/${matchId}/opened`);
+
+    assert.equal(response.status, 404);
+  });
+});
+
 describe('DELETE /matches/:id', () => {
   it('removes the match for both members', async () => {
     const { woman, man, matchId } = await createMatchedPair(server);

@@ -98,6 +98,7 @@ describe('export contents', () => {
     assert.deepEqual(match, {
       otherUserId: woman.userId,
       isActive: false,
+      isOpened: false,
       isPhotoAccessGranted: true,
       unmatchMessageId: null,
     });

@@ -1,7 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../../services/deviceStatus.js';
+import { useIsForeground, useIsOnline } from '../../services/deviceStatus.js';
 import { useApiMutation } from '../../services/http/useApiMutation.js';
 import { useAutomaticMutation } from '../../services/http/useAutomaticMutation.js';
 import { emitMemberRemoval, useMemberRemovalListener } from '../../services/memberRemoval.js';
@@ -33,6 +34,26 @@ function useMatchMutation(sendRequest, { onSuccess }) {
       await synchronizer.receiveMatchUpdate(match);
       onSuccess();
     },
+  });
+}
+
+/** Marks a new `chat` as opened on this phone, and on the server for the member's other phones. */
+export function useMarkChatOpened({ id: matchId, isNew }) {
+  const { crashReporter, httpClient } = useServices();
+  const { markChatOpened } = useChatClient();
+  const [wasNew] = useState(isNew);
+  // A pressed notification can open the chat just before the app returns and locks.
+  const isEnabled = useIsForeground() && wasNew;
+
+  useEffect(() => {
+    if (isEnabled) {
+      markChatOpened(matchId).catch(crashReporter.recordError);
+    }
+  }, [crashReporter, isEnabled, markChatOpened, matchId]);
+
+  useAutomaticMutation({
+    mutationFn: () => httpClient.put(`/matches/${matchId}/opened`),
+    isEnabled,
   });
 }
 

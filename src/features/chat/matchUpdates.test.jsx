@@ -10,7 +10,7 @@ import {
 } from '../../../test/fixtures/chat.js';
 import { createProfile } from '../../../test/fixtures/discovery.js';
 import { pressControl } from '../../../test/renderApp.jsx';
-import { renderChat } from '../../../test/renderChat.js';
+import { renderChat, renderChatList } from '../../../test/renderChat.js';
 import { listPhotos, openPhotoViewer, renderPrivateApp } from '../../../test/renderPrivateApp.js';
 
 const PHOTO_ACCESS_ROUTE = `PUT /matches/${MATCH_ID}/photo-access`;
@@ -28,6 +28,34 @@ function setServerMatch(app, overrides) {
 function emitMatchUpdate(app, overrides) {
   app.sockets.emitEvent('match:updated', { match: setServerMatch(app, overrides) });
 }
+
+describe('A match without messages', () => {
+  it('is reported to the server when it is opened', async () => {
+    const app = await renderChat();
+
+    await waitFor(() =>
+      expect(app.api.getRequests(`PUT /matches/${MATCH_ID}/opened`)).toHaveLength(1),
+    );
+  });
+
+  it('has no badge after a sign-in if it was opened before', async () => {
+    await renderChatList({ match: { isOpened: true } });
+
+    await screen.findByText('Salma');
+
+    expect(screen.getByRole('tab', { name: /^Chats/ })).toHaveAccessibleName('Chats');
+  });
+
+  it('loses its badge when it is opened on another phone', async () => {
+    const app = await renderChatList();
+    const tab = await screen.findByRole('tab', { name: 'Chats, 1 new' });
+    setServerMatch(app, { lastMessage: null, isOpened: true });
+
+    app.sockets.dropConnections();
+
+    await waitFor(() => expect(tab).toHaveAccessibleName('Chats'));
+  });
+});
 
 describe('Own photos in a chat', () => {
   async function renderWithGrant(isPhotoAccessGranted) {

@@ -8,6 +8,7 @@ function findMatchRecords(client, userId) {
   return client.queryRows(
     `SELECT side.match_id AS id, side.other_user_id, side.matched_at AS created_at,
             side.status = 'active' AS is_active, sent.unmatch_message_id,
+            is_match_opened(matches, $1) AS is_opened,
             is_photo_access_granted(matches, $1) AS is_photo_access_granted
      FROM match_sides side
      JOIN matches ON matches.id = side.match_id

@@ -4,6 +4,7 @@ const SELECT_MATCHES = `
     side.other_user_id, side.is_available, other_profile.first_name, other_profile.gender,
     is_photo_access_granted(matches, side.user_id) AS is_photo_access_granted,
     CASE WHEN matches.has_guardian THEN get_chat_guardians(matches.id) ELSE '[]' END AS guardians,
+    is_match_opened(matches, side.user_id) AS is_opened,
     count_unread_messages(side.match_id, side.other_user_id) AS unread_count,
     (
       SELECT coalesce(min(sequence) - 1, matches.last_sequence) FROM unread_messages
@@ -105,6 +106,18 @@ export function updatePhotoGrant(transaction, { matchId, ownerId, isGranted }) {
      RETURNING CASE WHEN user_a = $2 THEN user_b ELSE user_a END AS other_user_id`,
     [matchId, ownerId, isGranted],
   );
+}
+
+/** Sets the side of `userId`. Resolves to false if the match has ended or is not theirs. */
+export async function markMatchOpened(client, { matchId, userId }) {
+  const rowCount = await client.executeStatement(
+    `UPDATE matches
+     SET user_a_has_opened = user_a_has_opened OR user_a = $2,
+         user_b_has_opened = user_b_has_opened OR user_b = $2
+     WHERE id = $1 AND $2 IN (user_a, user_b) AND status = 'active'`,
+    [matchId, userId],
+  );
+  return rowCount === 1;
 }
 
 /** Returns the open sides of the members suspended before `suspendedBefore`, or of one `userId`. */

@@ -1,9 +1,11 @@
 import { photoAccessSchema, unmatchSchema } from '@wiama/common/schemas/chat.js';
 import { Router } from 'express';
+import { ApiError } from '../../http/ApiError.js';
 import { decodeCursor } from '../../http/pagination.js';
 import { timeSortKeySchema } from '../../http/timeSortKeySchema.js';
 import { validateIdParameter, validateInput } from '../../http/validateInput.js';
 import { setPhotoAccess } from './photoAccess.js';
+import { markMatchOpened } from './queries.js';
 import { listMatches, unmatchMember } from './service.js';
 import { findPendingUnmatchMessages, markUnmatchMessageSeen } from './unmatchMessageQueries.js';
 
@@ -19,6 +21,14 @@ export function createMatchesRouter(context) {
     const matchId = validateIdParameter(request, 'id');
     const { unmatchMessageId } = validateInput(unmatchSchema, request.body);
     await unmatchMember(context, request.user.id, { matchId, unmatchMessageId });
+    response.status(204).end();
+  });
+
+  router.put('/matches/:id/opened', async (request, response) => {
+    const matchId = validateIdParameter(request, 'id');
+    if (!(await markMatchOpened(context.database, { matchId, userId: request.user.id }))) {
+      throw new ApiError('not_found', `The member has no current match ${matchId}`);
+    }
     response.status(204).end();
   });
 

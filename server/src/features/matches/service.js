@@ -31,6 +31,7 @@ function formatMatch(row, lastMessages) {
     isAvailable: row.isAvailable,
     isPhotoAccessGranted: row.isPhotoAccessGranted,
     guardians: row.guardians,
+    isOpened: row.isOpened,
     sharedPriorities: row.sharedPriorities,
     version: row.version,
     unreadCount: row.unreadCount,

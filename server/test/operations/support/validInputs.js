@@ -101,6 +101,7 @@ export function listRouteInputs({ member, partner, matchId, messageId }) {
     'DELETE /matches/:id': [{ params: { id: matchId }, body: { unmatchMessageId: 'not_ready' } }],
     'GET /me/unmatch-messages': [{}],
     'PUT /me/unmatch-messages/:matchId/seen': [{ params: { matchId } }],
+    'PUT /matches/:id/opened': [{ params: { id: matchId } }],
     'PUT /matches/:id/photo-access': [{ params: { id: matchId }, body: { isGranted: false } }],
     'GET /matches/:id/messages': [
       { params: { id: matchId }, query: { beforeSequence: 2 } },

@@ -131,7 +131,7 @@ export function createChatCache(database, userId) {
         memberId: match.member.userId,
         createdAt: Date.parse(match.createdAt),
         version: match.version,
-        isNew: true,
+        isNew: !match.isOpened,
         readSequence: match.readSequence,
         unreadCount: match.unreadCount,
       });
@@ -140,7 +140,7 @@ export function createChatCache(database, userId) {
   }
 
   function prepareChatUpdate(chat, match) {
-    const fields = getUnversionedFields(match);
+    const fields = { ...getUnversionedFields(match), isNew: chat.isNew && !match.isOpened };
     const hasChanged = Object.entries(fields).some(
       ([name, value]) => JSON.stringify(value) !== JSON.stringify(chat[name]),
     );

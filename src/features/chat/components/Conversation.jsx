@@ -1,10 +1,8 @@
-import { useEffect, useRef } from 'react';
+import { useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { ProtectionNotice } from '../../../components/ProtectionNotice.jsx';
 import { SPACING } from '../../../constants/theme.js';
-import { useIsForeground } from '../../../services/deviceStatus.js';
-import { useServices } from '../../../services/ServicesProvider.jsx';
-import { useChatClient } from '../ChatProvider.jsx';
+import { useMarkChatOpened } from '../api.js';
 import { hasConversationStarted, isGuardianNotice } from '../guardianDisplay.js';
 import { useMessageWindow } from '../hooks/useMessageWindow.js';
 import { ChatSkeleton } from './ChatSkeleton.jsx';
@@ -19,20 +17,11 @@ import { UnavailableNotice } from './UnavailableNotice.jsx';
 
 /** The messages and the composer of `chat`. Its parent must be ProtectedContent. */
 export function Conversation({ chat, onOpenSheet }) {
-  const { crashReporter } = useServices();
-  const { markChatOpened } = useChatClient();
-  const isForeground = useIsForeground();
   const messageWindow = useMessageWindow(chat);
   const isEmpty = !hasConversationStarted(chat) && messageWindow?.messages.every(isGuardianNotice);
   const composerRef = useRef(null);
   const listRef = useRef(null);
-
-  // A pressed notification can open the chat just before the app returns and locks.
-  useEffect(() => {
-    if (chat.isNew && isForeground) {
-      markChatOpened(chat.id).catch(crashReporter.recordError);
-    }
-  }, [chat.id, chat.isNew, crashReporter, isForeground, markChatOpened]);
+  useMarkChatOpened(chat);
 
   return (
     <>
