@@ -4,41 +4,68 @@
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
+import { getMedian } from '../benchmarks/support/measurements.js';
 import { createLogger } from '../server/src/createLogger.js';
-import { analyzeFrame } from '../server/src/features/verification/analyzeFrame.js';
 import { assessSelfie } from '../server/src/features/verification/assessSelfie.js';
 import { createRenditions } from '../server/src/images/createRenditions.js';
 import { createImageModels } from '../server/src/images/models/createImageModels.js';
 import { SELFIE_POSES } from '@wiama/common/enums.js';
 
-const MIN_GENUINE_RATE = 0.6;
+const MIN_GENUINE_RATE = 0.85;
 const OPPOSITE_POSES = { turn_left: 'turn_right', turn_right: 'turn_left' };
 
-// The ways in which a profile photo is edited before it is submitted as the front frame.
-const COPY_EDITS = [
-  image => image,
-  image => image.flop(),
-  (image, { width }) => image.resize(Math.round(width * 0.75)).modulate({ brightness: 1.1 }),
-  image => image.rotate(4, { background: 'white' }),
-  (image, { height }) => image.resize(height, height, { fit: 'cover' }).jpeg({ quality: 50 }),
+// The ways in which a profile photo is edited before it is submitted as the front frame. They are
+// in pairs, because the models analyse frames two at a time.
+const COPY_EDIT_PAIRS = [
+  [image => image, image => image.flop()],
+  [image => image.greyscale(), image => image.modulate({ hue: 60, saturation: 1.5 })],
+  [
+    (image, { width }) => image.resize(Math.round(width * 0.75)).modulate({ brightness: 1.1 }),
+    (image, { height }) => image.resize(height, height, { fit: 'cover' }).jpeg({ quality: 50 }),
+  ],
+  [
+    image => image.rotate(4, { background: 'white' }),
+    (image, { width, height }) => image.resize(Math.round(width * 1.1), height, { fit: 'fill' }),
+  ],
+  [image => image.flop().greyscale().rotate(-9), image => image.tint('#a07040').blur(1)],
 ];
 
-async function analyzeUpload(imageModels, upload) {
-  const { clear } = await createRenditions(upload);
-  return analyzeFrame(imageModels, clear);
+async function createClearImage(upload) {
+  return (await createRenditions(upload)).clear;
 }
 
-/** Resolves to the analysed frames of one series: `{front, turn_left, turn_right, copies}`. */
+async function createCopy(original, editImage) {
+  const image = sharp(original);
+  return createClearImage(await editImage(image, await image.metadata()).toBuffer());
+}
+
+/** Runs the models as one decision does, and resolves to the faces and the `cpuSeconds` taken. */
+async function analyzeSelfie(imageModels, frames, photo) {
+  const startUsage = process.cpuUsage();
+  const [frontFaces, poseFaces] = await imageModels.detectFacesInCloseUps(frames);
+  const photoFaces = await imageModels.detectFaces(photo);
+  const { user, system } = process.cpuUsage(startUsage);
+  return { frontFaces, poseFaces, photoFaces, cpuSeconds: (user + system) / 1e6 };
+}
+
+/** Resolves to the faces of a series: `selfiesByPose`, and `facesByCopy` of its front image. */
 async function analyzeSeries(imageModels, pathPrefix) {
-  const series = { copies: [] };
-  for (const frameName of ['front', ...SELFIE_POSES]) {
-    const upload = await fs.readFile(`${pathPrefix}-${frameName}.jpg`);
-    series[frameName] = await analyzeUpload(imageModels, upload);
+  const readImage = async name => createClearImage(await fs.readFile(`${pathPrefix}-${name}.jpg`));
+  const analyzeCopies = async copies =>
+    imageModels.detectFacesInCloseUps(await Promise.all(copies));
+  const frontImage = await readImage('front');
+  const series = { selfiesByPose: {}, facesByCopy: [] };
+  for (const pose of SELFIE_POSES) {
+    const frames = [frontImage, await readImage(pose)];
+    const [mirroredFrontFaces, mirroredPoseFaces] = await analyzeCopies(
+      frames.map(frame => createCopy(frame, image => image.flop())),
+    );
+    const selfie = await analyzeSelfie(imageModels, frames, frontImage);
+    series.selfiesByPose[pose] = { ...selfie, mirroredFrontFaces, mirroredPoseFaces };
   }
-  for (const editImage of COPY_EDITS) {
-    const image = sharp(`${pathPrefix}-front.jpg`).autoOrient();
-    const upload = await editImage(image, await image.metadata()).toBuffer();
-    series.copies.push(await analyzeUpload(imageModels, upload));
+  for (const editPair of COPY_EDIT_PAIRS) {
+    const copies = editPair.map(editImage => createCopy(frontImage, editImage));
+    series.facesByCopy.push(...(await analyzeCopies(copies)));
   }
   return series;
 }
@@ -58,35 +85,52 @@ async function analyzeDirectory(imageModels, inputDirectory) {
   return allSeries;
 }
 
-function mirrorFrame({ faces, mirroredFaces }) {
-  return { faces: mirroredFaces, mirroredFaces: faces };
+/** Returns, by kind of attempt, the changes to make to the selfie of `selfieSeries` for `pose`. */
+function listVariants(selfieSeries, photoSeries, pose) {
+  const { frontFaces, poseFaces, mirroredFrontFaces, mirroredPoseFaces } =
+    selfieSeries.selfiesByPose[pose];
+  if (selfieSeries === photoSeries) {
+    return { 'copied photo': photoSeries.facesByCopy.map(faces => ({ frontFaces: faces })) };
+  }
+  if (selfieSeries.personName !== photoSeries.personName) {
+    return { impostor: [{}] };
+  }
+  const { photoFaces } = photoSeries.selfiesByPose[pose];
+  return {
+    genuine: [{}],
+    'wrong pose': [
+      { pose: OPPOSITE_POSES[pose] },
+      { poseFaces: frontFaces },
+      { poseFaces: mirroredFrontFaces },
+      { frontFaces: mirroredPoseFaces },
+    ],
+    // The pose frame mirrors a second profile photo, in which the head is turned.
+    'copied photo': [
+      {
+        pose: OPPOSITE_POSES[pose],
+        poseFaces: mirroredPoseFaces,
+        facesByPhoto: [photoFaces, poseFaces],
+      },
+    ],
+  };
 }
 
 /** Yields each attempt that uses the frames of `selfieSeries` against a photo of `photoSeries`. */
 function* generateAttempts(selfieSeries, photoSeries) {
   for (const pose of SELFIE_POSES) {
-    const selfie = {
-      pose,
-      frontFrame: selfieSeries.front,
-      poseFrame: selfieSeries[pose],
-      facesByPhoto: [photoSeries.front.faces],
-    };
-    if (selfieSeries === photoSeries) {
-      for (const frontFrame of photoSeries.copies) {
-        yield { kind: 'copied photo', selfie: { ...selfie, frontFrame } };
+    const { frontFaces, poseFaces } = selfieSeries.selfiesByPose[pose];
+    const facesByPhoto = [photoSeries.selfiesByPose[pose].photoFaces];
+    for (const [kind, variants] of Object.entries(listVariants(selfieSeries, photoSeries, pose))) {
+      for (const changes of variants) {
+        yield { kind, selfie: { pose, frontFaces, poseFaces, facesByPhoto, ...changes } };
       }
-    } else if (selfieSeries.personName === photoSeries.personName) {
-      yield { kind: 'genuine', selfie };
-      yield { kind: 'wrong pose', selfie: { ...selfie, pose: OPPOSITE_POSES[pose] } };
-      yield { kind: 'wrong pose', selfie: { ...selfie, poseFrame: selfieSeries.front } };
-      yield {
-        kind: 'wrong pose',
-        selfie: { ...selfie, poseFrame: mirrorFrame(selfieSeries.front) },
-      };
-    } else {
-      yield { kind: 'impostor', selfie };
     }
   }
+}
+
+function getMedianCpuSeconds(allSeries) {
+  const selfies = allSeries.flatMap(series => Object.values(series.selfiesByPose));
+  return getMedian(selfies.map(selfie => selfie.cpuSeconds));
 }
 
 function summarizeAttempts(attempts, kind) {
@@ -131,6 +175,9 @@ async function evaluateVerification(inputDirectory) {
     summarizeAttempts(attempts, kind),
   );
   console.log([genuineSummary, ...fraudSummaries].map(formatSummary).join('\n'));
+  console.log(
+    `median CPU time of one decision's analysis: ${getMedianCpuSeconds(allSeries).toFixed(2)} s`,
+  );
 
   if (genuineSummary.verifiedCount < MIN_GENUINE_RATE * genuineSummary.attemptCount) {
     throw new Error(

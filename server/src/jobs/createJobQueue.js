@@ -97,9 +97,10 @@ export async function createJobQueue({ database, logger, metrics, jobs }) {
   }
 
   return {
-    /** Enqueues the job `name` if and only if `transaction` commits. */
-    async enqueueJob(transaction, name, data) {
-      await boss.send(name, data, { db: createExecutor(transaction.connection) });
+    /** Enqueues the job `name`, to start after `delaySeconds`, if and only if `transaction` commits. */
+    async enqueueJob(transaction, name, data, { delaySeconds = 0 } = {}) {
+      const db = createExecutor(transaction.connection);
+      await boss.send(name, data, { db, startAfter: delaySeconds });
     },
     async startWorkers(context) {
       for (const job of jobs) {

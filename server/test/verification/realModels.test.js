@@ -3,12 +3,11 @@ import fs from 'node:fs/promises';
 import { after, describe, it } from 'node:test';
 import sharp from 'sharp';
 import { createDevelopmentServer } from '../../../dev/createDevelopmentServer.js';
-import { analyzeFrame } from '../../src/features/verification/analyzeFrame.js';
 import {
   calculateFaceMatchScore,
   isSamePerson,
-  hasDuplicateImage,
 } from '../../src/features/verification/faceComparison.js';
+import { isSameImage } from '../../src/features/verification/isSameImage.js';
 import { createImageModels } from '../../src/images/models/createImageModels.js';
 import { waitUntil } from '../support/clients.js';
 import { FIXTURE_RENDITIONS } from '../support/factories.js';
@@ -18,45 +17,80 @@ import { startTestServer } from '../support/startTestServer.js';
 const JOB_TIMEOUT_MS = 120_000;
 
 const server = await startTestServer();
-after(() => server.close());
-const { imageModels } = server.context;
+// Its job workers start at `listen`. Every test uses its models, so that they load once.
+const laterServer = await createDevelopmentServer({
+  ...server.context.config,
+  runsJobWorkers: true,
+});
+after(async () => {
+  await laterServer.close();
+  await server.close();
+});
+const { imageModels } = laterServer.context;
 
 // The project holds no photo of a real person, so the faces come from the library's demo.
 const groupPhoto = await fs.readFile(
   new URL(import.meta.resolve('@vladmandic/face-api/demo/sample3.jpg')),
 );
 
-function cropPortrait(left, top) {
-  return sharp(groupPhoto).extract({ left, top, width: 320, height: 420 }).toBuffer();
+function cropGroupPhoto(width) {
+  return sharp(groupPhoto).extract({ left: 930, top: 130, width, height: 450 }).toBuffer();
 }
 
-const portrait = await cropPortrait(930, 130);
-const [portraitFace] = await imageModels.detectFaces(portrait);
-const [leftTurnedOtherFace] = await imageModels.detectFaces(await cropPortrait(1290, 160));
+const portrait = await cropGroupPhoto(320);
+// The second image adds the portrait's neighbour, whose head is turned to its own left.
+const facesByCloseUp = await imageModels.detectFacesInCloseUps([
+  portrait,
+  await cropGroupPhoto(680),
+]);
+const [[portraitFace], pairFaces] = facesByCloseUp;
+const otherFaces = pairFaces.filter(face => !isSamePerson(face, portraitFace));
+const [[tiltedFace], [mirroredGreyFace]] = await imageModels.detectFacesInCloseUps([
+  await sharp(portrait).rotate(12).toBuffer(),
+  await sharp(portrait).flop().greyscale().toBuffer(),
+]);
 
 describe('the real models', () => {
   it('count no face in an image of two colours', async () => {
     assert.equal(await imageModels.countFaces(FIXTURE_RENDITIONS.clear), 0);
   });
 
-  it('distinguish two people', () => {
-    assert.equal(isSamePerson(portraitFace, leftTurnedOtherFace), false);
+  it('assign each face to its own close-up', () => {
+    assert.deepEqual(
+      facesByCloseUp.map(faces => faces.length),
+      [1, 2],
+    );
   });
 
-  it('match a face with its tilted version', async () => {
-    const [tiltedFace] = await imageModels.detectFaces(await sharp(portrait).rotate(12).toBuffer());
+  it('find the face of a close-up that is too small beside the other', async () => {
+    const thumbnail = await sharp(portrait).resize(72).png().toBuffer();
 
+    const [, faces] = await imageModels.detectFacesInCloseUps([
+      await cropGroupPhoto(800),
+      thumbnail,
+    ]);
+
+    assert.equal(faces.length, 1);
+  });
+
+  it('distinguish two people', () => {
+    assert.equal(otherFaces.length, 1);
+  });
+
+  it('match a face with its tilted version', () => {
     assert.equal(calculateFaceMatchScore(portraitFace, tiltedFace), 1);
   });
 
   it('measure a positive yaw for a head turned to its own left', () => {
-    assert.equal(Math.sign(leftTurnedOtherFace.yaw), 1);
+    assert.equal(Math.sign(otherFaces[0].yaw), 1);
   });
 
-  it('recognise a mirrored copy', async () => {
-    const frame = await analyzeFrame(imageModels, await sharp(portrait).flop().toBuffer());
+  it('recognise a tilted copy', () => {
+    assert.equal(isSameImage(tiltedFace, portraitFace), true);
+  });
 
-    assert.equal(hasDuplicateImage(frame.mirroredFaces, [portraitFace]), true);
+  it('recognise a mirrored greyscale copy', () => {
+    assert.equal(isSameImage(mirroredGreyFace, portraitFace), true);
   });
 
   it('give a portrait a nudity score below 0.5', async () => {
@@ -72,18 +106,13 @@ describe('the real models', () => {
     await Promise.all([closingModels.close(), assert.rejects(task, { name: 'AbortError' })]);
   });
 
-  it('assess a selfie that was submitted before their server started', async testContext => {
+  it('assess a selfie that was submitted before their server started', async () => {
     const photos = [{ renditions: { ...FIXTURE_RENDITIONS, clear: portrait } }];
     const member = await createUnverifiedMember(server, { photos });
     const { selfieId } = await createPendingSelfie(member, {
       frontFile: portrait,
       poseFile: portrait,
     });
-    const laterServer = await createDevelopmentServer({
-      ...server.context.config,
-      runsJobWorkers: true,
-    });
-    testContext.after(() => laterServer.close());
 
     await laterServer.listen();
 

@@ -1,9 +1,5 @@
-import {
-  calculateFaceMatchScore,
-  isSamePerson,
-  hasDuplicateImage,
-  showsOnlyOtherPeople,
-} from './faceComparison.js';
+import { calculateFaceMatchScore, isSamePerson, showsOnlyOtherPeople } from './faceComparison.js';
+import { isSameImage } from './isSameImage.js';
 
 const MIN_VERIFIED_SCORE = 0.8;
 const MIN_YAW_CHANGE = 0.1;
@@ -18,11 +14,10 @@ function listFailedChecks(hasFailedByCheck) {
 }
 
 // In an unmirrored image, the member's left is the image's right, where yaw is positive.
-function detectPose(frontFrame, poseFrame) {
-  const yawChange = poseFrame.faces[0].yaw - frontFrame.faces[0].yaw;
-  // Mirroring one image changes its yaw too, although no head has turned.
-  const isMirrorImage = hasDuplicateImage(frontFrame.faces, poseFrame.mirroredFaces);
-  if (Math.abs(yawChange) <= MIN_YAW_CHANGE || isMirrorImage) {
+function detectPose(frontFace, poseFace) {
+  const yawChange = poseFace.yaw - frontFace.yaw;
+  // Mirroring or warping one image changes its yaw too, although no head has turned.
+  if (Math.abs(yawChange) <= MIN_YAW_CHANGE || isSameImage(frontFace, poseFace)) {
     return null;
   }
   return yawChange > 0 ? 'turn_left' : 'turn_right';
@@ -32,29 +27,30 @@ function detectPose(frontFrame, poseFrame) {
  * Decides whether a selfie verifies its member. It never rejects one.
  * @param {object} selfie
  * @param {string} selfie.pose The pose that the challenge asked for.
- * @param {object} selfie.frontFrame The result of analyzeFrame for the front frame.
- * @param {object} selfie.poseFrame The result of analyzeFrame for the pose frame.
+ * @param {object[]} selfie.frontFaces The faces in the front frame.
+ * @param {object[]} selfie.poseFaces The faces in the pose frame.
  * @param {object[][]} selfie.facesByPhoto The faces in each profile photo.
  * @returns `{isVerified, faceMatchScore, detectedPose, failedChecks}`
  */
-export function assessSelfie({ pose, frontFrame, poseFrame, facesByPhoto }) {
-  const frames = [frontFrame, poseFrame];
+export function assessSelfie({ pose, frontFaces, poseFaces, facesByPhoto }) {
+  const facesByFrame = [frontFaces, poseFaces];
   const failedFrameChecks = listFailedChecks({
-    no_face: frames.some(({ faces }) => faces.length === 0),
-    multiple_faces: frames.some(({ faces }) => faces.length > 1),
+    no_face: facesByFrame.some(faces => faces.length === 0),
+    multiple_faces: facesByFrame.some(faces => faces.length > 1),
   });
   if (failedFrameChecks.length > 0) {
     return createFailedAssessment(failedFrameChecks);
   }
 
-  const [frontFace] = frontFrame.faces;
-  const frameFaces = frames.flatMap(({ faces, mirroredFaces }) => [...faces, ...mirroredFaces]);
+  const [[frontFace], [poseFace]] = facesByFrame;
   const photoFaces = facesByPhoto.flat();
-  const detectedPose = detectPose(frontFrame, poseFrame);
+  const detectedPose = detectPose(frontFace, poseFace);
   const failedChecks = listFailedChecks({
-    frames_mismatch: !isSamePerson(frontFace, poseFrame.faces[0]),
+    frames_mismatch: !isSamePerson(frontFace, poseFace),
     wrong_pose: detectedPose !== pose,
-    copied_photo: hasDuplicateImage(frameFaces, photoFaces),
+    copied_photo: photoFaces.some(
+      face => isSameImage(frontFace, face) || isSameImage(poseFace, face),
+    ),
     photo_mismatch: facesByPhoto.some(faces => showsOnlyOtherPeople(faces, frontFace)),
     no_photo_face: photoFaces.length === 0,
   });

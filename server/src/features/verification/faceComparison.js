@@ -2,8 +2,6 @@
 
 /** Above this distance, two faces count as different people. */
 const MAX_SAME_PERSON_DISTANCE = 0.55;
-/** Below this distance, two faces count as the same image. */
-const MAX_COPY_DISTANCE = 0.2;
 
 function calculateDistance(face, otherFace) {
   return Math.hypot(...face.descriptor.map((value, index) => value - otherFace.descriptor[index]));
@@ -11,13 +9,6 @@ function calculateDistance(face, otherFace) {
 
 export function isSamePerson(face, otherFace) {
   return calculateDistance(face, otherFace) <= MAX_SAME_PERSON_DISTANCE;
-}
-
-/** Whether a face is in both lists as the same image, possibly cropped or re-encoded. */
-export function hasDuplicateImage(faces, otherFaces) {
-  return faces.some(face =>
-    otherFaces.some(otherFace => calculateDistance(face, otherFace) < MAX_COPY_DISTANCE),
-  );
 }
 
 /** Whether a photo has `photoFaces` and none of them is `memberFace`. */

@@ -1,4 +1,4 @@
-import { COMPARE_SELFIE_JOB, compareSelfie } from './compareSelfie.js';
+import { COMPARE_SELFIE_JOB, compareSelfie, enqueueDueComparison } from './compareSelfie.js';
 
 function findSelfieRecords(client, userId) {
   return client.queryRows(
@@ -32,6 +32,7 @@ async function* listExportEntries(database, userId) {
 export const verificationFeature = {
   jobs: [{ name: COMPARE_SELFIE_JOB, handleJob: compareSelfie }],
   listExportEntries,
+  onPhotosChanged: enqueueDueComparison,
   storedFiles: { directory: 'selfies', findStorageKeys },
   // A used challenge counts against the selfie attempt limit for one day.
   retentionRules: [{ tableName: 'selfie_challenges', timeColumn: 'expires_at', retentionDays: 2 }],

@@ -2,7 +2,9 @@ export function findLatestSelfie(client, userId) {
   return client.queryRow(
     {
       name: 'findLatestSelfie',
-      text: `SELECT id, status, reject_reason, reject_note, allows_face_matching
+      text: `SELECT id, status, reject_reason, reject_note, allows_face_matching,
+                    status = 'pending' AND allows_face_matching AND failed_checks = '{no_photo_face}'
+                      AS needs_face_photo
              FROM selfies
              WHERE user_id = $1
              ORDER BY created_at DESC
@@ -28,7 +30,8 @@ export function findVerificationState(client, userId) {
 export function findComparableSelfie(client, { userId, status }) {
   return client.queryRow(
     `SELECT selfie.id, selfie.user_id, selfie.pose,
-            selfie.front_storage_key, selfie.pose_storage_key
+            selfie.front_storage_key, selfie.pose_storage_key,
+            selfie.face_match_score, selfie.failed_checks, selfie.compared_photo_ids
      FROM selfies selfie
      JOIN users ON users.id = selfie.user_id
      WHERE selfie.user_id = $1
@@ -39,12 +42,19 @@ export function findComparableSelfie(client, { userId, status }) {
   );
 }
 
-export async function findComparablePhotoKeys(client, userId) {
-  const photos = await client.queryRows(
-    `SELECT storage_key FROM photos WHERE user_id = $1 AND moderation <> 'rejected' ORDER BY id`,
+export function findComparablePhotos(client, userId) {
+  return client.queryRows(
+    `SELECT id, storage_key FROM photos WHERE user_id = $1 AND moderation <> 'rejected' ORDER BY id`,
     [userId],
   );
-  return photos.map(photo => photo.storageKey);
+}
+
+/** Resolves to `{expiresAt}` while a moderator has claimed the member, or to null. */
+export function findActiveLease(client, { userId, now }) {
+  return client.queryRow(
+    'SELECT expires_at FROM moderation_leases WHERE user_id = $1 AND expires_at > $2',
+    [userId, now],
+  );
 }
 
 export function insertSelfie(client, selfie) {
@@ -73,11 +83,12 @@ export function deleteRejectedSelfies(client, userId) {
 }
 
 export async function updateSelfieAssessment(client, selfieId, assessment) {
+  const { faceMatchScore, detectedPose, failedChecks, comparedPhotoIds } = assessment;
   await client.executeStatement(
     `UPDATE selfies
-     SET face_match_score = $2, detected_pose = $3, failed_checks = $4
+     SET face_match_score = $2, detected_pose = $3, failed_checks = $4, compared_photo_ids = $5
      WHERE id = $1 AND status = 'pending'`,
-    [selfieId, assessment.faceMatchScore, assessment.detectedPose, assessment.failedChecks],
+    [selfieId, faceMatchScore, detectedPose, failedChecks, comparedPhotoIds],
   );
 }
 

@@ -15,7 +15,7 @@ import {
   deleteStaleChallenges,
   insertChallenge,
 } from './challengeQueries.js';
-import { COMPARE_SELFIE_JOB } from './compareSelfie.js';
+import { enqueueDueComparison } from './compareSelfie.js';
 import {
   clearFaceMatchingConsent,
   deleteRejectedSelfies,
@@ -90,11 +90,14 @@ async function recordSelfie(context, transaction, { challengeId, ...selfie }) {
   }
   await removeRejectedSelfies(context, transaction, userId);
   await updateProfileVerification(transaction, userId, 'pending');
-  if (selfie.allowsFaceMatching) {
-    await context.jobQueue.enqueueJob(transaction, COMPARE_SELFIE_JOB, { userId });
-  }
+  const storedSelfie = await insertSelfie(transaction, {
+    ...selfie,
+    pose: challenge.pose,
+    createdAt: now,
+  });
+  await enqueueDueComparison(context, transaction, userId);
   emitAccountChanged(context, transaction, userId);
-  return insertSelfie(transaction, { ...selfie, pose: challenge.pose, createdAt: now });
+  return storedSelfie;
 }
 
 /**

@@ -19,7 +19,7 @@ async function decodeImage(image) {
 }
 
 /**
- * Creates the face and nudity models. They run in one worker thread, one image at a time, and the
+ * Creates the face and nudity models. They run in one worker thread, one task at a time, and the
  * thread and each model load on first use. An `image` is the Buffer of an upright image file.
  */
 export function createImageModels(logger) {
@@ -33,15 +33,18 @@ export function createImageModels(logger) {
   });
   pool.on('error', error => logger.error({ err: error }, 'Model worker error'));
 
-  async function runTask(name, image) {
-    return pool.run(await decodeImage(image), { name, signal: abortController.signal });
+  async function runTask(name, ...images) {
+    const decodedImages = await Promise.all(images.map(decodeImage));
+    return pool.run(decodedImages, { name, signal: abortController.signal });
   }
 
   return {
     /** Resolves to the number of faces, without computing any descriptor. */
     countFaces: image => runTask('countFaces', image),
-    /** Resolves to `{descriptor, yaw}` for each face. */
+    /** Resolves to `{descriptor, texture, yaw}` for each face. It is biometric data: never store it. */
     detectFaces: image => runTask('detectFaces', image),
+    /** Resolves to the result of detectFaces for each of two `images` whose faces are large. */
+    detectFacesInCloseUps: images => runTask('detectFacesInCloseUps', ...images),
     /** Resolves to the probability, from 0 to 1, that the image is sexually explicit. */
     scoreNudity: image => runTask('scoreNudity', image),
     /** Terminates the thread. Every running, waiting or later task rejects with an AbortError. */

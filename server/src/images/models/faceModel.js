@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import * as tf from '@tensorflow/tfjs';
 import faceApi from '@vladmandic/face-api/dist/face-api.node-wasm.js';
+import { extractTexture } from './extractTexture.js';
 import {
   calculateCropTransform,
   calculateYaw,
@@ -15,74 +16,105 @@ const MODEL_DIRECTORY = fileURLToPath(
 const DETECTOR_OPTIONS = new faceApi.SsdMobilenetv1Options({ minConfidence: 0.5, maxResults: 10 });
 const CLOSE_UP_PADDING_RATIO = 0.3;
 const MIN_RELATIVE_FACE_WIDTH = 0.4;
+const REFINEMENT_COUNT = 2;
 
 await faceApi.nets.ssdMobilenetv1.loadFromDisk(MODEL_DIRECTORY);
 await faceApi.nets.faceLandmark68Net.loadFromDisk(MODEL_DIRECTORY);
 await faceApi.nets.faceRecognitionNet.loadFromDisk(MODEL_DIRECTORY);
 
-// A detection much smaller than the largest is a distant bystander, or a false positive on an ear.
-function removeBackgroundFaces(faces) {
-  const maxWidth = Math.max(...faces.map(({ detection }) => detection.box.width));
-  return faces.filter(({ detection }) => detection.box.width >= maxWidth * MIN_RELATIVE_FACE_WIDTH);
+/** Resolves to `runOperation(createTensor())`, and then frees the tensor. */
+async function runOnTensor(createTensor, runOperation) {
+  const tensor = tf.tidy(createTensor);
+  try {
+    return await runOperation(tensor);
+  } finally {
+    tensor.dispose();
+  }
 }
 
-async function detectLandmarksWithPadding(image, padding) {
-  const paddedImage = tf.pad(image, [
-    [padding, padding],
-    [padding, padding],
-    [0, 0],
-  ]);
-  try {
-    // `run` returns a promise. Awaiting the task itself never settles if the task fails.
-    const faces = await faceApi
-      .detectAllFaces(paddedImage, DETECTOR_OPTIONS)
-      .withFaceLandmarks()
-      .run();
-    return removeBackgroundFaces(faces).map(({ landmarks }) =>
-      landmarks.positions.map(({ x, y }) => ({ x: x - padding, y: y - padding })),
-    );
-  } finally {
-    paddedImage.dispose();
-  }
+function runDetector(image) {
+  // `run` returns a promise. Awaiting the task itself never settles if the task fails.
+  return faceApi.detectAllFaces(image, DETECTOR_OPTIONS).withFaceLandmarks().run();
+}
+
+/**
+ * Returns the landmarks of the detector's `results`, relative to `origin`. It omits a face much
+ * smaller than the largest, which is a distant bystander or a false positive on an ear.
+ */
+function getForegroundLandmarks(results, origin = { x: 0, y: 0 }) {
+  const maxWidth = Math.max(...results.map(({ detection }) => detection.box.width));
+  return results
+    .filter(({ detection }) => detection.box.width >= maxWidth * MIN_RELATIVE_FACE_WIDTH)
+    .map(({ landmarks }) => landmarks.positions.map(point => point.sub(origin)));
+}
+
+function padImage(image, verticalPadding, horizontalPadding = [0, 0]) {
+  return tf.pad(image, [verticalPadding, horizontalPadding, [0, 0]]);
 }
 
 // The detector misses a face that fills the image, so detection is retried with a border.
 async function detectLandmarks(image) {
-  const landmarksByFace = await detectLandmarksWithPadding(image, 0);
-  if (landmarksByFace.length > 0) {
-    return landmarksByFace;
+  const results = await runDetector(image);
+  if (results.length > 0) {
+    return getForegroundLandmarks(results);
   }
-  const padding = Math.round(Math.max(...image.shape) * CLOSE_UP_PADDING_RATIO);
-  return detectLandmarksWithPadding(image, padding);
+  const border = Math.round(Math.max(...image.shape) * CLOSE_UP_PADDING_RATIO);
+  const addBorder = () => padImage(image, [border, border], [border, border]);
+  const paddedResults = await runOnTensor(addBorder, runDetector);
+  return getForegroundLandmarks(paddedResults, { x: border, y: border });
 }
 
-/** Resolves to `runModel(crop)`, where `crop` is the face, upright and at the models' size. */
-async function runOnAlignedCrop(image, transform, runModel) {
+function joinHorizontally(images) {
+  const maxHeight = Math.max(...images.map(({ shape: [height] }) => height));
+  const paddedImages = images.map(image => padImage(image, [0, maxHeight - image.shape[0]]));
+  return tf.concat(paddedImages, 1);
+}
+
+/** Returns the face, upright and at the models' size. `fillMode` extends the image's edges. */
+function cropFace(image, transform, fillMode = 'constant') {
   const cropShape = [FACE_CROP_SIZE, FACE_CROP_SIZE];
-  const crop = tf.tidy(() =>
-    tf.image.transform(tf.expandDims(image), [transform], 'bilinear', 'constant', 0, cropShape),
-  );
-  try {
-    return await runModel(crop);
-  } finally {
-    crop.dispose();
-  }
+  return tf.image.transform(tf.expandDims(image), [transform], 'bilinear', fillMode, 0, cropShape);
 }
 
-// The first landmarks vary with the detector's box. Without a second pass, cropping a photo moves
-// its descriptor enough to hide a copy.
-async function refineLandmarks(image, landmarks) {
-  const transform = calculateCropTransform(landmarks);
-  const { positions } = await runOnAlignedCrop(image, transform, faceApi.detectFaceLandmarks);
-  return positions.map(point => transformPoint(transform, point));
+// The first landmarks vary with the detector's box, and so does the descriptor. Each further pass,
+// on the upright face, about halves that variation.
+async function refineLandmarks(image, firstLandmarks) {
+  let landmarks = firstLandmarks;
+  for (let passIndex = 0; passIndex < REFINEMENT_COUNT; passIndex += 1) {
+    const transform = calculateCropTransform(landmarks);
+    const { positions } = await runOnTensor(
+      () => cropFace(image, transform),
+      faceApi.detectFaceLandmarks,
+    );
+    landmarks = positions.map(point => transformPoint(transform, point));
+  }
+  return landmarks;
+}
+
+// It is 0 beyond the image. A black fill would add a strong edge to a tightly cropped copy.
+function cropTexture(image, transform) {
+  const imageMask = cropFace(tf.onesLike(image), transform).squeeze().mean(-1);
+  return extractTexture(cropFace(image, transform, 'nearest')).mul(imageMask);
 }
 
 async function describeFace(image, landmarks) {
   const transform = calculateCropTransform(landmarks);
   return {
-    descriptor: await runOnAlignedCrop(image, transform, faceApi.computeFaceDescriptor),
+    descriptor: await runOnTensor(() => cropFace(image, transform), faceApi.computeFaceDescriptor),
+    texture: await runOnTensor(
+      () => cropTexture(image, transform),
+      texture => texture.data(),
+    ),
     yaw: calculateYaw(landmarks),
   };
+}
+
+async function describeFaces(image, landmarksByFace) {
+  const faces = [];
+  for (const landmarks of landmarksByFace) {
+    faces.push(await describeFace(image, await refineLandmarks(image, landmarks)));
+  }
+  return faces;
 }
 
 export async function countFaces(image) {
@@ -90,9 +122,29 @@ export async function countFaces(image) {
 }
 
 export async function detectFaces(image) {
-  const faces = [];
-  for (const landmarks of await detectLandmarks(image)) {
-    faces.push(await describeFace(image, await refineLandmarks(image, landmarks)));
+  return describeFaces(image, await detectLandmarks(image));
+}
+
+/** Describes the faces of the `image` that starts at the column `left` of the detector's input. */
+function describeJoinedImage(image, left, results) {
+  const [, width] = image.shape;
+  const imageResults = results.filter(({ detection: { box } }) => {
+    const center = box.x + box.width / 2;
+    return center >= left && center < left + width;
+  });
+  if (imageResults.length === 0) {
+    return detectFaces(image);
   }
-  return faces;
+  return describeFaces(image, getForegroundLandmarks(imageResults, { x: left, y: 0 }));
+}
+
+// The detector takes most of the time, whatever the size of its input. Faces in close-up stay large
+// enough for two images to share one pass.
+export async function detectFacesInCloseUps(leftImage, rightImage) {
+  const [, leftWidth] = leftImage.shape;
+  const results = await runOnTensor(() => joinHorizontally([leftImage, rightImage]), runDetector);
+  return [
+    await describeJoinedImage(leftImage, 0, results),
+    await describeJoinedImage(rightImage, leftWidth, results),
+  ];
 }

@@ -5,19 +5,24 @@ import '@tensorflow/tfjs-backend-wasm';
 tf.enableProdMode();
 await tf.setBackend('wasm');
 
+function createImageTensor({ pixels, width, height }) {
+  return tf.tensor3d(Float32Array.from(pixels), [height, width, 3]);
+}
+
 // Each model module loads its weights when it is imported, so a task imports only its own.
 function createTask(modulePath, functionName) {
-  return async ({ pixels, width, height }) => {
+  return async decodedImages => {
     const modelModule = await import(modulePath);
-    const image = tf.tensor3d(Float32Array.from(pixels), [height, width, 3]);
+    const images = decodedImages.map(createImageTensor);
     try {
-      return await modelModule[functionName](image);
+      return await modelModule[functionName](...images);
     } finally {
-      image.dispose();
+      tf.dispose(images);
     }
   };
 }
 
 export const countFaces = createTask('./faceModel.js', 'countFaces');
 export const detectFaces = createTask('./faceModel.js', 'detectFaces');
+export const detectFacesInCloseUps = createTask('./faceModel.js', 'detectFacesInCloseUps');
 export const scoreNudity = createTask('./nudityModel.js', 'scoreNudity');

@@ -1,0 +1,2 @@
+-- The photos behind the selfie's current assessment, or null while a comparison is outstanding.
+ALTER TABLE selfies ADD COLUMN compared_photo_ids uuid[];
