@@ -1,5 +1,11 @@
+import { compareSelfie } from '../../server/src/features/verification/compareSelfie.js';
 import { createModerator } from '../../server/test/support/factories.js';
-import { createPendingSelfie, createUnverifiedMember } from '../../server/test/support/selfies.js';
+import {
+  createPendingSelfie,
+  createUnverifiedMember,
+  findSelfie,
+} from '../../server/test/support/selfies.js';
+import { createGenuineFrames } from '../../server/test/verification/support/createFace.js';
 import {
   captureBothFrames,
   captureFrontFrame,
@@ -30,6 +36,16 @@ function setPageVisibility(page, visibilityState) {
 async function decideLatestSelfie(moderator, member, decision) {
   const { selfie } = (await member.http.get('/me')).data;
   await moderator.http.post(`/moderation/selfies/${selfie.id}/decision`, decision);
+}
+
+async function compareWithFacelessPhotos(server, member) {
+  const { selfie } = (await member.http.get('/me')).data;
+  const { pose } = await findSelfie(server, selfie.id);
+  const imageModels = {
+    detectFaces: async () => [],
+    detectFacesInCloseUps: async () => createGenuineFrames(pose),
+  };
+  await compareSelfie({ ...server.context, imageModels }, { userId: member.userId });
 }
 
 /** Opens the app for a member without a selfie, with functions that capture its states. */
@@ -100,6 +116,8 @@ export const verificationScenes = {
     });
     await pressButton(page, t('verification.capture.resend'));
     await captureState('verification.pending.title', 'pending');
+    await compareWithFacelessPhotos(server, member);
+    await captureState('verification.facePhoto.title', 'face-photo');
 
     await decideLatestSelfie(await createModerator(server), member, { decision: 'approve' });
     await captureState('verification.verified.message', 'verified');

@@ -3,17 +3,21 @@ import { useState } from 'react';
 import { postMedia, UPLOAD_TIMEOUT_MS } from '../../services/http/postMedia.js';
 import { useAutomaticMutation } from '../../services/http/useAutomaticMutation.js';
 import { useDeduplicatedMutation } from '../../services/http/useDeduplicatedMutation.js';
+import { QUERY_KEYS } from '../../services/queryKeys.js';
 import { useServices } from '../../services/ServicesProvider.jsx';
 import { reloadAccount, updateCachedAccount, useAccountMutation } from '../account/api.js';
 
-// The server may already hold a selfie: one from another phone, or one whose response was lost.
+const UNDECIDED_SELFIE = { rejectReason: null, rejectNote: null, needsFacePhoto: false };
+
+// The server may already hold a selfie, from another phone or one whose response was lost, or have
+// rejected the last photo.
 function isAccountOutdated(error) {
-  return error.code === 'selfie_pending' || error.code === 'already_verified';
+  return ['selfie_pending', 'already_verified', 'photo_required'].includes(error.code);
 }
 
 /**
- * Requests a pose challenge on mount, and another at each `mutate`. `challenge` is the latest one.
- * After its `renewalTime`, too little time remains to upload an answer.
+ * Requests a pose challenge on mount, and another at each `mutate`. `challenge` is the latest one,
+ * or null. After its `renewalTime`, too little time remains to upload an answer.
  */
 export function useChallengeRequest() {
   const { httpClient } = useServices();
@@ -27,6 +31,8 @@ export function useChallengeRequest() {
       setChallenge({ id, pose, renewalTime });
     },
     async onError(requestError) {
+      // The previous challenge has expired, or this request may have replaced it.
+      setChallenge(null);
       if (isAccountOutdated(requestError)) {
         await reloadAccount(queryClient);
       }
@@ -63,10 +69,22 @@ export function useUploadSelfie({ onProgress, onError }) {
       postMedia(httpClient, createSelfieFields(selfie), { signal, onProgress }),
     onMutate: () => onProgress(0),
     onSuccess({ id, status }, { allowFaceMatching: allowsFaceMatching }) {
-      const selfie = { id, status, allowsFaceMatching, rejectReason: null, rejectNote: null };
+      const selfie = { id, status, allowsFaceMatching, ...UNDECIDED_SELFIE };
       updateCachedAccount(queryClient, account => addSelfieIfMissing(account, selfie));
+      // A reload in progress may have read the account before the selfie was stored.
+      if (queryClient.isFetching({ queryKey: QUERY_KEYS.account })) {
+        reloadAccount(queryClient);
+      }
     },
-    onError: error => (isAccountOutdated(error) ? reloadAccount(queryClient) : onError(error)),
+    async onError(error) {
+      // Only the account tells whether an upload without a response was stored.
+      const reload = reloadAccount(queryClient);
+      if (isAccountOutdated(error)) {
+        await reload;
+      } else {
+        onError(error);
+      }
+    },
   });
 }
 

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { FORWARD_FACE, TURNED_FACE } from '../../../test/createFakeCamera.jsx';
 import { createChallenge } from '../../../test/fixtures/verification.js';
@@ -59,6 +59,20 @@ describe('the on-device check', () => {
     await screen.findByText('1 of 2');
     await screen.findByRole('button', { name: 'Take the photo', disabled: false });
     expect(screen.getByText('Let’s start again')).toBeOnTheScreen();
+  });
+
+  it('takes one frame for a double tap', async () => {
+    const app = await renderCamera();
+    app.services.faceDetector.detectFaces.mockResolvedValue([FORWARD_FACE]);
+    const shutter = await screen.findByRole('button', { name: 'Take the photo', disabled: false });
+
+    act(() => {
+      fireEvent.press(shutter);
+      fireEvent.press(shutter);
+    });
+
+    await screen.findByText('2 of 2');
+    expect(app.services.camera.listFiles()).toEqual(['file:///frame-1.jpg']);
   });
 
   it('names the direction when the head has not turned', async () => {

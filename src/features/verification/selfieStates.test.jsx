@@ -145,6 +145,15 @@ describe('a pending selfie', () => {
     expect(await screen.findByRole('tab', { name: 'Discover' })).toBeSelected();
   });
 
+  it('leads to the photos when none of them shows a face', async () => {
+    const app = await renderPendingSelfie();
+    await emitSelfieChange(app, { needsFacePhoto: true });
+
+    await pressControl('Update my photos');
+
+    expect(await screen.findByRole('heading', { name: 'My photos' })).toBeOnTheScreen();
+  });
+
   it('changes to verified without a reload', async () => {
     const app = await renderPendingSelfie();
 

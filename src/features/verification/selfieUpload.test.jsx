@@ -1,6 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { registerCleanup } from '../../../test/cleanups.js';
 import { createErrorBody, withholdResponse } from '../../../test/createFakeApi.js';
+import { TURNED_FACE } from '../../../test/createFakeCamera.jsx';
 import { createChallenge, SELFIE_UPLOAD_RESPONSE } from '../../../test/fixtures/verification.js';
 import { pressControl } from '../../../test/renderApp.jsx';
 import {
@@ -20,7 +21,23 @@ async function failUpload() {
     responses: { 'POST /media': createErrorBody('service_unavailable') },
   });
   await captureBothFrames(app);
-  await screen.findByText('Your selfie wasn’t sent');
+  await screen.findByText('Sending was interrupted');
+  return app;
+}
+
+function advanceClock(durationMs) {
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + durationMs);
+  registerCleanup(() => clock.mockRestore());
+}
+
+/** Renders the camera, and waits until it has asked for the `nextChallenge` response. */
+async function renewChallenge(nextChallenge) {
+  const app = await renderCamera();
+  app.api.setResponse('POST /me/selfie-challenge', nextChallenge);
+  app.setAppState('background');
+  advanceClock(210_000);
+  app.setAppState('active');
+  await waitFor(() => expect(app.api.getRequests('POST /me/selfie-challenge')).toHaveLength(2));
   return app;
 }
 
@@ -81,24 +98,56 @@ describe('the upload', () => {
   });
 
   it('renews a challenge 90 seconds before it expires', async () => {
-    const challenges = [
-      createChallenge({ expiresInSeconds: 90.2 }),
-      createChallenge({ pose: 'turn_right' }),
-    ];
-    const app = await renderCamera({
-      responses: { 'POST /me/selfie-challenge': () => challenges.shift() },
-    });
+    const app = await renewChallenge(createChallenge({ pose: 'turn_right' }));
 
     await captureFrontFrame(app);
 
     expect(await screen.findByText('Turn your head right')).toBeOnTheScreen();
   });
 
+  it('disables the shutter until the new challenge arrives', async () => {
+    await renewChallenge(withholdResponse);
+
+    expect(screen.getByRole('button', { name: 'Take the photo' })).toBeDisabled();
+  });
+
+  it('keeps the challenge whose pose the member has read', async () => {
+    const app = await renderCamera();
+    await captureFrontFrame(app);
+    app.setOnline(false);
+    advanceClock(240_000);
+    app.setOnline(true);
+    await app.waitForSocket();
+
+    await captureFaces(app, [TURNED_FACE]);
+
+    await waitFor(() => expect(app.api.getRequests('POST /media')).toHaveLength(1));
+    expect(app.api.getRequests('POST /me/selfie-challenge')).toHaveLength(1);
+  });
+
+  it('offers Retry instead of the camera when an expired challenge cannot be replaced', async () => {
+    const app = await renderCamera({
+      responses: { 'POST /media': createErrorBody('challenge_expired') },
+    });
+    app.api.setResponse('POST /me/selfie-challenge', createErrorBody('internal_error'));
+
+    await captureBothFrames(app);
+
+    await waitFor(() => expect(screen.getByText('We couldn’t load this')).toBeOnTheScreen());
+  });
+
+  it('keeps unsent frames when the stopped camera reports an error', async () => {
+    await failUpload();
+
+    fireEvent(screen.getByTestId('camera-view'), 'error', new Error('Camera in use'));
+
+    expect(screen.getByRole('button', { name: 'Send again' })).toBeOnTheScreen();
+  });
+
   it('keeps the challenge that unsent frames answer', async () => {
     const app = await failUpload();
     app.setAppState('background');
-    const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 240_000);
-    registerCleanup(() => clock.mockRestore());
+    advanceClock(240_000);
     app.setAppState('active');
 
     await pressControl('Send again');
@@ -123,15 +172,18 @@ describe('the upload', () => {
     expect(await screen.findByRole('button', { name: 'Close', disabled: true })).toBeDisabled();
   });
 
-  it('shows the pending status when the server already holds the selfie', async () => {
-    const app = await renderCamera();
-    app.api.setResponse('POST /media', () => {
-      app.api.setResponse('GET /me', createAccountWithSelfie());
-      return createErrorBody('selfie_pending');
-    });
+  it.each(['selfie_pending', 'service_unavailable'])(
+    'shows the pending status after %s when the server holds the selfie',
+    async errorCode => {
+      const app = await renderCamera();
+      app.api.setResponse('POST /media', () => {
+        app.api.setResponse('GET /me', createAccountWithSelfie());
+        return createErrorBody(errorCode);
+      });
 
-    await captureBothFrames(app);
+      await captureBothFrames(app);
 
-    expect(await screen.findByText(PENDING_TITLE)).toBeOnTheScreen();
-  });
+      expect(await screen.findByText(PENDING_TITLE)).toBeOnTheScreen();
+    },
+  );
 });

@@ -84,7 +84,7 @@ function getPromptName({ step, pose, problem, uploadError }) {
 /** The live view and its shutter. Other props are those of useSelfieCapture. */
 export function LiveCamera({ onCameraError, ...captureOptions }) {
   const { t } = useTranslation();
-  const { CameraView } = useServices().camera;
+  const { camera, crashReporter } = useServices();
   const protection = useScreenProtection();
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
@@ -104,7 +104,7 @@ export function LiveCamera({ onCameraError, ...captureOptions }) {
   ) : (
     <ShutterButton
       isLoading={capture.isCapturing}
-      isDisabled={!isCameraActive || !isCameraReady}
+      isDisabled={!isCameraActive || !isCameraReady || capture.isAwaitingChallenge}
       onPress={capture.captureFrame}
     />
   );
@@ -122,11 +122,12 @@ export function LiveCamera({ onCameraError, ...captureOptions }) {
         color="onDarkSecondary"
       />
       {protection.isProtected && (
-        <CameraView
+        <camera.CameraView
           ref={capture.cameraRef}
           isActive={isCameraActive}
           onReadyChange={setIsCameraReady}
-          onError={onCameraError}
+          // The upload needs no camera, so an error must not end it.
+          onError={capture.step === 'upload' ? crashReporter.recordError : onCameraError}
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { Button } from '../../../components/Button.jsx';
 import { Icon } from '../../../components/Icon.jsx';
+import { Notice } from '../../../components/Notice.jsx';
 import { ScrollBody } from '../../../components/ScrollBody.jsx';
 import { ConfirmSheet } from '../../../components/sheets/ConfirmSheet.jsx';
 import { useAnnouncement } from '../../../components/useAnnouncement.js';
@@ -56,6 +57,19 @@ function ReviewProgress({ isVerified }) {
   );
 }
 
+function FacePhotoRequest() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const title = t('verification.facePhoto.title');
+  const message = t('verification.facePhoto.message');
+  useAnnouncement(`${title}. ${message}`);
+  const action = {
+    label: t('verification.photoRequired.action'),
+    onPress: () => navigation.navigate('EditPhotos'),
+  };
+  return <Notice iconName="images" title={title} message={message} action={action} />;
+}
+
 /** Lets a member who consented to face matching withdraw that consent. */
 function FaceMatchingConsent() {
   const { t } = useTranslation();
@@ -93,6 +107,7 @@ export function SelfieStatus({ status }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const gender = useAccount(account => account.profile.gender);
+  const needsFacePhoto = useAccount(account => account.selfie?.needsFacePhoto);
   const title = t(`verification.${status}.title`, { context: gender });
   const message = t(`verification.${status}.message`);
   useAnnouncement(`${title}. ${message}`);
@@ -108,7 +123,11 @@ export function SelfieStatus({ status }) {
         }
       >
         <SelfieHeading {...EMBLEMS_BY_STATUS[status]} title={title} message={message} />
-        <ReviewProgress isVerified={status === 'verified'} />
+        {needsFacePhoto ? (
+          <FacePhotoRequest />
+        ) : (
+          <ReviewProgress isVerified={status === 'verified'} />
+        )}
         <FaceMatchingConsent />
       </ScrollBody>
     </SelfieLayout>

@@ -16,6 +16,8 @@ function useCheckedFrames(cameraRef) {
   const [frames, setFrames] = useState([]);
   const [problem, setProblem] = useState(null);
   const [isCapturing, setIsCapturing] = useState(false);
+  // The second tap of a double tap can arrive before `isCapturing` has disabled the shutter.
+  const isCapturingRef = useRef(false);
   // Aborting it deletes the kept frames, and cancels the capture or the upload in progress.
   const abortControllerRef = useRef(null);
 
@@ -38,8 +40,12 @@ function useCheckedFrames(cameraRef) {
 
   /** Resolves to `{frontFrame, poseFrame, signal}` if this frame completes the pair, or to null. */
   async function captureNextFrame() {
+    if (isCapturingRef.current) {
+      return null;
+    }
     const { signal } = abortControllerRef.current;
     const [frontFrame] = frames;
+    isCapturingRef.current = true;
     setIsCapturing(true);
     setProblem(null);
     try {
@@ -64,6 +70,7 @@ function useCheckedFrames(cameraRef) {
       }
       return null;
     } finally {
+      isCapturingRef.current = false;
       setIsCapturing(false);
     }
   }
@@ -79,10 +86,10 @@ function useCheckedFrames(cameraRef) {
   return { frameCount: frames.length, problem, isCapturing, captureNextFrame, discardFrames };
 }
 
-function useChallengeRenewal({ challenge, mutate: requestChallenge }, isEnabled) {
+function useChallengeRenewal({ challenge, isPending, mutate: requestChallenge }, isEnabled) {
   const isForeground = useIsForeground();
   const isOnline = useIsOnline();
-  const canRenew = isEnabled && isForeground && isOnline;
+  const canRenew = isEnabled && !isPending && isForeground && isOnline;
 
   useEffect(() => {
     if (!canRenew) {
@@ -102,16 +109,16 @@ export function useSelfieCapture({ challengeRequest, allowFaceMatching }) {
   const { frameCount, problem, isCapturing, captureNextFrame, discardFrames } =
     useCheckedFrames(cameraRef);
   const step = STEPS_BY_FRAME_COUNT[frameCount];
-  // A new challenge invalidates the previous one, which the captured frames answer.
-  useChallengeRenewal(challengeRequest, step !== 'upload');
+  // A new challenge can ask for the opposite pose, which a member who has turned away cannot read.
+  useChallengeRenewal(challengeRequest, step === 'front' && !isCapturing);
 
   const upload = useUploadSelfie({
     onProgress: setUploadProgress,
     onError(error) {
       // After a transient error the frames are kept, so that the member can send them again.
       if (!error.isTransient) {
-        const cause = error.code === 'challenge_expired' ? 'challenge_expired' : 'upload_refused';
-        challengeRequest.mutate(undefined, { onSettled: () => discardFrames(cause) });
+        discardFrames(error.code === 'challenge_expired' ? 'challenge_expired' : 'upload_refused');
+        challengeRequest.mutate();
       }
     },
   });
@@ -141,9 +148,10 @@ export function useSelfieCapture({ challengeRequest, allowFaceMatching }) {
     pose: step === 'pose' ? challenge.pose : undefined,
     problem,
     isCapturing,
+    isAwaitingChallenge: challengeRequest.isPending,
     isUploading: upload.isPending,
     uploadProgress,
-    uploadError: step === 'upload' && !challengeRequest.isPending ? upload.error : null,
+    uploadError: step === 'upload' ? upload.error : null,
     captureFrame,
     retryUpload: () => upload.mutate(upload.variables),
   };
