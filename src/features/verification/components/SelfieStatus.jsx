@@ -14,6 +14,7 @@ import { useOnSuccess } from '../../../services/http/useOnSuccess.js';
 import { showToast } from '../../../services/toasts.js';
 import { useTheme } from '../../../theme/useTheme.js';
 import { useAccount } from '../../account/api.js';
+import { NotificationPrompt } from '../../notifications/components/NotificationPrompt.jsx';
 import { useWithdrawFaceMatchingConsent } from '../api.js';
 import { SelfieHeading, SelfieLayout } from './SelfieLayout.jsx';
 
@@ -126,7 +127,10 @@ export function SelfieStatus({ status }) {
         {needsFacePhoto ? (
           <FacePhotoRequest />
         ) : (
-          <ReviewProgress isVerified={status === 'verified'} />
+          {status === 'pending' && (
+          <NotificationPrompt titleKey="notifications.prompt.reviewTitle" isDismissible={false} />
+        )}
+        <ReviewProgress isVerified={status === 'verified'} />
         )}
         <FaceMatchingConsent />
       </ScrollBody>
