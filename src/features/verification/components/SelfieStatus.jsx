@@ -127,10 +127,15 @@ export function SelfieStatus({ status }) {
         {needsFacePhoto ? (
           <FacePhotoRequest />
         ) : (
-          {status === 'pending' && (
-          <NotificationPrompt titleKey="notifications.prompt.reviewTitle" isDismissible={false} />
-        )}
-        <ReviewProgress isVerified={status === 'verified'} />
+          <>
+            {status === 'pending' && (
+              <NotificationPrompt
+                titleKey="notifications.prompt.reviewTitle"
+                isDismissible={false}
+              />
+            )}
+            <ReviewProgress isVerified={status === 'verified'} />
+          </>
         )}
         <FaceMatchingConsent />
       </ScrollBody>
