@@ -2,11 +2,7 @@ import express from 'express';
 import helmet from 'helmet';
 import { createAccountRouter } from './features/account/routes.js';
 import { getAccount } from './features/account/service.js';
-import {
-  createAuthentication,
-  createTokenRateLimit,
-  refuseSuspendedUser,
-} from './features/auth/middleware.js';
+import { createAuthentication, refuseSuspendedUser } from './features/auth/middleware.js';
 import { createAuthRouter } from './features/auth/routes.js';
 import { createChatRouter } from './features/chat/routes.js';
 import { createCitiesRouter } from './features/cities/routes.js';
@@ -28,6 +24,7 @@ import { createVerificationRouter } from './features/verification/routes.js';
 import { ApiError } from './http/ApiError.js';
 import { createAppVersionCheck } from './http/appVersion.js';
 import { createHealthRouter } from './http/createHealthRouter.js';
+import { createRefusalCache } from './http/createRefusalCache.js';
 import { createRequestLogger } from './http/createRequestLogger.js';
 import { handleError } from './http/handleError.js';
 
@@ -43,20 +40,19 @@ function refuseUnknownRoute(request) {
 }
 
 export function createHttpApp(context) {
+  const { sendCachedRefusal, cacheRefusal } = createRefusalCache();
   const app = express();
   app.set('trust proxy', context.config.trustedProxyCount);
   app.set('etag', false);
-  app.use(context.metrics.measureRequest, createRequestLogger(context.logger));
+  app.use(context.metrics.measureRequest, sendCachedRefusal, createRequestLogger(context.logger));
   app.use(helmet(), disableCaching);
   app.use(createAppVersionCheck(context.config));
   app.use(express.json({ limit: MAX_JSON_BODY_BYTES }));
 
-  app.use(createHealthRouter(context), createAuthRouter(context));
+  // The errors of these routes are not cached, because no access token tells their callers apart.
+  app.use(createHealthRouter(context), createAuthRouter(context), handleError);
 
   // Every route below requires an access token.
-  const limitDiscovery = createTokenRateLimit(context, 'discovery');
-  app.get('/discovery', limitDiscovery);
-  app.post('/discovery/count', limitDiscovery);
   app.use(createAuthentication(context), createPremiumExpiry(context));
   app.use(createAccountRouter(context), createSettingsRouter(context));
 
@@ -80,6 +76,6 @@ export function createHttpApp(context) {
     createModerationRouter(context),
   );
 
-  app.use(refuseUnknownRoute, handleError);
+  app.use(refuseUnknownRoute, cacheRefusal, handleError);
   return app;
 }

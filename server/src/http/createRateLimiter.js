@@ -1,29 +1,37 @@
-import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
+import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
 import { RateLimitError } from './ApiError.js';
 import { createMemberQueues } from './createMemberQueues.js';
 
 const WINDOW_SECONDS = 60;
+// Every request or socket event counts against one of these, so they must not cost a statement.
+const PER_PROCESS_LIMIT_NAMES = ['request', 'socketEvent'];
 // Several times what a screen of photos sends, and too few to keep others from the pool for long.
 const MAX_BURST_REQUEST_COUNT = 64;
 
+function createLimiter(database, limitName, limit) {
+  const options = { keyPrefix: limitName, points: limit, duration: WINDOW_SECONDS };
+  if (PER_PROCESS_LIMIT_NAMES.includes(limitName)) {
+    return new RateLimiterMemory(options);
+  }
+  return new RateLimiterPostgres({
+    ...options,
+    storeClient: database.pool,
+    storeType: 'pool',
+    tableName: 'rate_limits',
+    tableCreated: true,
+    // Past the limit, refuse from memory until the window ends.
+    inMemoryBlockOnConsumed: limit + 1,
+  });
+}
+
 /**
- * Creates the limiter that all server processes share.
+ * Creates the rate limiter. All processes share its counts, except PER_PROCESS_LIMIT_NAMES.
  * @param {Record<string, number>} limitsPerMinute The limit of each kind of action.
  */
 export function createRateLimiter(database, limitsPerMinute) {
   const limiters = {};
   for (const [limitName, limit] of Object.entries(limitsPerMinute)) {
-    limiters[limitName] = new RateLimiterPostgres({
-      keyPrefix: limitName,
-      points: limit,
-      duration: WINDOW_SECONDS,
-      storeClient: database.pool,
-      storeType: 'pool',
-      tableName: 'rate_limits',
-      tableCreated: true,
-      // Past the limit, refuse from memory until the window ends.
-      inMemoryBlockOnConsumed: limit + 1,
-    });
+    limiters[limitName] = createLimiter(database, limitName, limit);
   }
 
   return {

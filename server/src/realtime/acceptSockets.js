@@ -6,25 +6,17 @@ import { validateInput } from '../http/validateInput.js';
 // Twice the sessions of a member, because a phone that changes network leaves a socket to time out.
 const MAX_SOCKET_COUNT_PER_MEMBER = 20;
 
-async function handleEvent(context, userId, handler, payload) {
-  await context.rateLimiter.consumeLimit('socketEvent', userId);
-  if (!handler) {
-    throw new ApiError('not_found', 'eventName has no handler');
-  }
-  return handler.handleEvent(context, userId, validateInput(handler.schema, payload));
-}
-
-/** Runs `runEvent` after the socket's earlier events in `eventQueue`, and resolves to its ack. */
-async function enqueueEvent({ config, logger }, eventQueue, runEvent) {
-  const maxPendingCount = config.rateLimits.socketEvent;
+/** Runs `handler` after the socket's earlier events in `eventQueue`, and resolves to the ack. */
+async function processEvent(context, { userId, eventQueue }, handler, payload) {
   try {
-    // A pending event holds its payload in memory, and the rate limiter has not counted it yet.
-    if (eventQueue.pendingCount >= maxPendingCount) {
-      throw new ApiError('rate_limit_exceeded', `The socket has ${maxPendingCount} pending events`);
+    await context.rateLimiter.consumeLimit('socketEvent', userId);
+    if (!handler) {
+      throw new ApiError('not_found', 'eventName has no handler');
     }
-    return (await eventQueue(runEvent)) ?? {};
+    const input = validateInput(handler.schema, payload);
+    return (await eventQueue(() => handler.handleEvent(context, userId, input))) ?? {};
   } catch (error) {
-    return { error: convertToApiError(error, logger).toJSON() };
+    return { error: convertToApiError(error, context.logger).toJSON() };
   }
 }
 
@@ -72,13 +64,11 @@ export function acceptSockets(context, options) {
     socket.on('disconnect', () => clearTimeout(expiryTimer));
 
     // A socket's events run one at a time, in the order of their arrival.
-    const eventQueue = pLimit(1);
+    const sender = { userId: socket.data.userId, eventQueue: pLimit(1) };
     socket.onAny(async (eventName, ...eventArguments) => {
       const sendAck = typeof eventArguments.at(-1) === 'function' ? eventArguments.pop() : null;
       const handler = eventHandlers.find(candidate => candidate.eventName === eventName);
-      const ack = await enqueueEvent(context, eventQueue, () =>
-        handleEvent(context, socket.data.userId, handler, eventArguments[0]),
-      );
+      const ack = await processEvent(context, sender, handler, eventArguments[0]);
       sendAck?.(ack);
     });
 

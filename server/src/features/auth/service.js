@@ -127,12 +127,10 @@ export async function endUserSessions({ realtime }, transaction, userId) {
 export async function authenticateAccessToken(context, accessToken) {
   const { database, rateLimiter } = context;
   const { userId, sessionId, expiresAt } = await verifyAccessToken(context, accessToken);
-  return rateLimiter.limitBurst(userId, async () => {
-    const user = await findUserBySession(database, sessionId);
-    if (!user) {
-      throw new ApiError('unauthorized', 'The session of accessToken has ended');
-    }
-    await rateLimiter.consumeLimit('request', user.id);
-    return { user, sessionId, expiresAt };
-  });
+  await rateLimiter.consumeLimit('request', userId);
+  const user = await rateLimiter.limitBurst(userId, () => findUserBySession(database, sessionId));
+  if (!user) {
+    throw new ApiError('unauthorized', 'The session of accessToken has ended');
+  }
+  return { user, sessionId, expiresAt };
 }

@@ -20,7 +20,14 @@ const SCAN_LIMITS = { concurrency: 1, maxTaskCount: 5 };
 
 export function createDiscoveryRouter(context) {
   const router = Router();
-  const { runTask: runScan } = createMemberQueues(SCAN_LIMITS);
+  const scanQueues = createMemberQueues(SCAN_LIMITS);
+
+  function runScan(userId, scan) {
+    return scanQueues.runTask(userId, async () => {
+      await context.rateLimiter.consumeLimit('discovery', userId);
+      return scan();
+    });
+  }
 
   router.get('/discovery', async (request, response) => {
     const { user, query } = request;
