@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { createErrorBody } from '../../../test/createFakeApi.js';
+import { USER_ID } from '../../../test/fixtures/account.js';
 import {
   createMatch,
   createMatchPage,
@@ -44,6 +45,16 @@ describe('A match without messages', () => {
     await screen.findByText('Salma');
 
     expect(screen.getByRole('tab', { name: /^Chats/ })).toHaveAccessibleName('Chats');
+  });
+
+  it("keeps its badge when it starts with the notice of the member's own guardian", async () => {
+    const guardian = { relationship: 'father' };
+    const notice = createMessage({ senderId: USER_ID, type: 'guardian_added', guardian });
+    const guardians = [{ ...guardian, memberId: USER_ID, firstSequence: 1 }];
+
+    await renderChatList({ messages: [notice], match: { guardians } });
+
+    expect(await screen.findByRole('tab', { name: 'Chats, 1 new' })).toBeOnTheScreen();
   });
 
   it('loses its badge when it is opened on another phone', async () => {

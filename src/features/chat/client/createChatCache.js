@@ -93,7 +93,8 @@ export function createChatCache(database, userId) {
     Object.assign(chat, summarizeMessages(chat, messages));
     chat.unreadCount = limitUnreadCount(chat, chat.readSequence);
     const hasWritten = chat.lastMessage?.isOwn && !isGuardianNotice(chat.lastMessage);
-    chat.isNew &&= chat.readSequence === 0 && !hasWritten;
+    // readSequence covers the member's own messages too, and a match can start with guardians' notices.
+    chat.isNew &&= chat.readSequence <= chat.guardians.length && !hasWritten;
   }
 
   /**
@@ -140,7 +141,11 @@ export function createChatCache(database, userId) {
   }
 
   function prepareChatUpdate(chat, match) {
-    const fields = { ...getUnversionedFields(match), isNew: chat.isNew && !match.isOpened };
+    const fields = {
+      ...getUnversionedFields(match),
+      isNew: chat.isNew && !match.isOpened,
+      readSequence: Math.max(chat.readSequence, match.readSequence),
+    };
     const hasChanged = Object.entries(fields).some(
       ([name, value]) => JSON.stringify(value) !== JSON.stringify(chat[name]),
     );

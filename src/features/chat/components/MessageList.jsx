@@ -26,10 +26,9 @@ export function MessageList({ ref, chat, messageWindow, onOpenSheet }) {
   const targetSequence = (firstUnread || anchor)?.sequence;
   const targetIndex = messages.findIndex(message => message.sequence === targetSequence);
   const viewport = useListViewport(messageWindow, targetIndex);
-  const { scrollToLatest, visibleRange } = viewport;
-  const { highlightedSequence, showQuotation } = useQuotationHighlight(messageWindow, visibleRange);
+  const { highlightedSequence, showQuotation } = useQuotationHighlight(messageWindow, viewport);
   useReadReceipts(chat, messageWindow, viewport);
-  useImperativeHandle(ref, () => ({ scrollToLatest }));
+  useImperativeHandle(ref, () => ({ scrollToLatest: viewport.scrollToLatest }));
 
   function renderMessage({ item: message, index }) {
     const olderMessage = messages[index + 1];

@@ -23,17 +23,23 @@ function getScrollZone(offset) {
 
 /**
  * Opens an inverted FlatList of `messageWindow` at the row `targetIndex`, or at the end for -1, and
- * tracks what it shows. `scrollZone` is 'end', 'nearEnd' or 'history', or 'target' until the list
- * first scrolls. `visibleRange` holds the first and last sequences on screen.
+ * tracks what it shows. `scrollZone` is 'end', 'nearEnd' or 'history', or 'target' until that is known.
+ * `visibleRange` holds the first and last sequences on screen.
  */
 export function useListViewport(messageWindow, targetIndex) {
-  const { hasNewer, moveToLatest, showNewerPage } = messageWindow;
+  const { messages, newestSequence, hasNewer, moveToLatest, showNewerPage } = messageWindow;
   const listRef = useRef(null);
+  const partialContentHeightRef = useRef(null);
   const [isPositioned, setIsPositioned] = useState(targetIndex < 0);
   const [scrollZone, setScrollZone] = useState(targetIndex < 0 ? 'end' : 'target');
   const [visibleRange, setVisibleRange] = useState({ first: Infinity, last: -Infinity });
+  const isVisible = sequence => sequence >= visibleRange.first && sequence <= visibleRange.last;
+  const isTargetAtEnd = isVisible(messages[targetIndex]?.sequence) && isVisible(newestSequence);
   if (hasNewer && scrollZone !== 'history') {
     setScrollZone('history');
+  } else if (isTargetAtEnd && scrollZone === 'target') {
+    // This list may never send a scroll event, without which FlatList reports no added row as visible.
+    setScrollZone('end');
   }
 
   function scrollToTarget() {
@@ -51,8 +57,13 @@ export function useListViewport(messageWindow, targetIndex) {
     setTimeout(scrollToTarget, FRAME_DURATION_MS);
   }
 
-  function handleScroll({ nativeEvent: { contentOffset, layoutMeasurement } }) {
-    setScrollZone(hasNewer ? 'history' : getScrollZone(contentOffset.y));
+  function handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
+    if (hasNewer) {
+      partialContentHeightRef.current = contentSize.height;
+    }
+    // An event from before the layout of the last page can arrive after its render.
+    const isContentPartial = contentSize.height === partialContentHeightRef.current;
+    setScrollZone(isContentPartial ? 'history' : getScrollZone(contentOffset.y));
     if (contentOffset.y < layoutMeasurement.height) {
       showNewerPage();
     }
@@ -67,6 +78,8 @@ export function useListViewport(messageWindow, targetIndex) {
     if (hasNewer) {
       moveToLatest();
     } else {
+      // A message that is being sent can be rendered before the scroll event arrives.
+      setScrollZone('end');
       listRef.current.scrollToOffset({ offset: 0, animated: false });
     }
   }
@@ -75,12 +88,15 @@ export function useListViewport(messageWindow, targetIndex) {
     isPositioned,
     scrollZone,
     visibleRange,
+    isVisible,
     scrollToLatest,
     listProps: {
       ref: listRef,
       // FlatList keeps these rows rendered, so the target and each newer page have exact offsets.
       initialNumToRender: Math.min(targetIndex + 1 + SCREEN_ROW_COUNT, MAX_RETAINED_ROW_COUNT),
       maintainVisibleContentPosition: scrollZone === 'history' ? KEEP_POSITION : FOLLOW_LATEST,
+      // Android finds the row to keep in place by its index among the attached rows.
+      removeClippedSubviews: false,
       viewabilityConfig: VIEWABILITY_CONFIG,
       onLayout: isPositioned ? undefined : scheduleScrollToTarget,
       onScrollToIndexFailed: scheduleScrollToTarget,

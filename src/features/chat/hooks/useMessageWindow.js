@@ -6,8 +6,13 @@ import { useChatClient } from '../ChatProvider.jsx';
 import { createRange, findMissingPage, getPageStart, selectWindow } from '../messageWindow.js';
 import { MESSAGE_PAGE_SIZE } from '@wiama/common/schemas/chat.js';
 
-function getUnreadAnchor({ unreadCount, readSequence }) {
-  return unreadCount > 0 ? { type: 'unread', sequence: readSequence + 1 } : null;
+function getUnreadAnchor({ unreadCount, readSequence, lastMessage }) {
+  if (unreadCount === 0) {
+    return null;
+  }
+  // In a chat that 1.0.0 cached, readSequence is 0 until the next synchronisation.
+  const lastReadSequence = readSequence || lastMessage.sequence - unreadCount;
+  return { type: 'unread', sequence: lastReadSequence + 1 };
 }
 
 // A range that reaches the latest message also holds the later and the unsent ones.

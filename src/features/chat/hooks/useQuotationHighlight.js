@@ -4,17 +4,15 @@ const HIGHLIGHT_DURATION_MS = 2000;
 
 /**
  * Returns `showQuotation(sequence)`, which highlights that message for a moment and moves
- * `messageWindow` to it unless it is in `visibleRange`. Its identity is stable, for memoised rows.
+ * `messageWindow` to it unless it is in `viewport`. Its identity is stable, for memoised rows.
  */
-export function useQuotationHighlight(messageWindow, visibleRange) {
+export function useQuotationHighlight(messageWindow, viewport) {
   const { anchor, moveToQuotation } = messageWindow;
   const [highlight, setHighlight] = useState(anchor?.type === 'quotation' ? anchor : null);
 
   const revealHighlight = useEffectEvent(() => {
-    const { sequence } = highlight;
-    const isVisible = sequence >= visibleRange.first && sequence <= visibleRange.last;
-    if (highlight !== anchor && !isVisible) {
-      moveToQuotation(sequence);
+    if (highlight !== anchor && !viewport.isVisible(highlight.sequence)) {
+      moveToQuotation(highlight.sequence);
     }
   });
 
