@@ -134,14 +134,14 @@ describe('a number or link', () => {
     expect(app.services.clipboard.copyText.mock.calls).toEqual([['0639981234']]);
   });
 
-  it('says so when no app can open it', async () => {
-    Linking.openURL.mockRejectedValueOnce(new Error('No handler for tel'));
+  it('suggests Copy when the call is cancelled or cannot start', async () => {
+    Linking.openURL.mockRejectedValueOnce(new Error('Unable to open URL'));
     await renderFlaggedMessage([PHONE_NUMBER]);
     await pressControl('0639981234');
 
     await pressControl('Call');
 
-    expect(await screen.findByText(/^No app on this device can open it/)).toBeOnTheScreen();
+    expect(await screen.findByText(/^The call didn’t start/)).toBeOnTheScreen();
   });
 
   it('is not offered with another scheme', async () => {

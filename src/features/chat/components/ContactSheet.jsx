@@ -20,10 +20,10 @@ export function ContactSheet({ contactDetail: { type, text, url }, onClose }) {
   const { isProtected } = useScreenProtection();
   const handleWriteError = useWriteErrorHandler();
 
-  // openURL rejects on a device without an app for the scheme, such as a tablet for `tel:`.
+  // openURL rejects with the same error if no app has the scheme and if the iOS call prompt is cancelled.
   function openUrl() {
     Linking.openURL(url).then(onClose, () =>
-      showToast(t('chat.contact.noApp'), { iconName: 'alert-circle' }),
+      showToast(t(`chat.contact.${type}.notOpened`), { iconName: 'alert-circle' }),
     );
   }
 
@@ -51,6 +51,8 @@ export function ContactSheet({ contactDetail: { type, text, url }, onClose }) {
 
   return (
     <BottomSheet title={t(`chat.contact.${type}.title`)} footer={buttons} onClose={onClose}>
+      {/* The warning is first, so that a long address cannot push it off the screen. */}
+      <Notice iconName="warning" message={t(`chat.contact.${type}.warning`)} />
       {isProtected && (
         <View style={styles.destination}>
           <AppText variant="headline" isCentered>
@@ -58,7 +60,6 @@ export function ContactSheet({ contactDetail: { type, text, url }, onClose }) {
           </AppText>
         </View>
       )}
-      <Notice iconName="warning" message={t(`chat.contact.${type}.warning`)} />
     </BottomSheet>
   );
 }
