@@ -52,8 +52,10 @@ export function SwipeableCard(props) {
   );
 
   const animatedStyle = useAnimatedStyle(() => {
-    const isGrowing = stackIndex === 1 && topDrag.get().userId === topUserId;
-    const growth = isGrowing ? topDrag.get().progress : Number(isTop);
+    const drag = topDrag.get();
+    const isGrowing = stackIndex === 1 && drag.userId === topUserId;
+    // After Undo, the previous top card keeps its size until the returned one has written topDrag.
+    const growth = isGrowing ? drag.progress : Number(isTop || drag.userId === userId);
     const { x, y } = offset.get();
     return {
       transform: [
