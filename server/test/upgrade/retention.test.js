@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
+import { hideIdleMembers } from '../../src/features/discovery/activity.js';
 import { deleteOrphanFiles } from '../../src/features/settings/cleanupService.js';
 import { purgeDeletedAccounts } from '../../src/features/settings/deletionService.js';
 import { listStoredFiles } from '../support/media.js';
@@ -23,6 +24,15 @@ describe('retention after an upgrade from 1.0.0', () => {
     await deleteOrphanFiles(server.context);
 
     assert.deepEqual(await listAllFiles(), releasedFiles);
+  });
+
+  it('counts every member as active on the day of the upgrade', async () => {
+    server.clock.setTime(Date.now());
+    server.clock.advanceTime({ days: 59 });
+
+    await hideIdleMembers(server.context);
+
+    assert.deepEqual(await server.database.queryRows('SELECT id FROM users WHERE is_idle'), []);
   });
 
   it('purges the account that was deleted before the upgrade', async () => {

@@ -39,10 +39,13 @@ export async function getDiscoveryPage(context, user, cursor) {
 
 /** Resolves to the number of candidates that `user` would have after the preference `changes`. */
 export async function getCandidateCount({ clock, database }, user, changes) {
-  await requireEligibleViewer(database, user);
+  const [preferences] = await Promise.all([
+    mergePreferenceChanges(database, user, changes),
+    requireEligibleViewer(database, user),
+  ]);
   return countCandidates(database, {
     viewerId: user.id,
-    preferences: await mergePreferenceChanges(database, user, changes),
+    preferences,
     today: formatLocalDate(clock.now(), user.timeZone),
     limit: MAX_CANDIDATE_COUNT,
   });
