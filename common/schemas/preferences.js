@@ -42,14 +42,16 @@ function createFilterSchema(valueSchema) {
   return createSetSchema(valueSchema, MAX_FILTER_VALUE_COUNT);
 }
 
+export const exclusionFiltersSchema = createSetSchema(
+  createEnumSchema(EXCLUSION_FILTERS),
+  MAX_EXCLUSION_FILTER_COUNT,
+);
+
 export const preferenceChangesSchema = object({
   ageMin: createIntegerSchema(MIN_AGE, MAX_AGE),
   ageMax: createIntegerSchema(MIN_AGE, MAX_AGE),
   maxDistanceKm: createIntegerSchema(MIN_DISTANCE_KM, MAX_DISTANCE_KM),
-  exclusionFilters: createSetSchema(
-    createEnumSchema(EXCLUSION_FILTERS),
-    MAX_EXCLUSION_FILTER_COUNT,
-  ),
+  exclusionFilters: exclusionFiltersSchema,
   practiceLevels: createFilterSchema(
     createIntegerSchema(PRACTICE_LEVELS[0], PRACTICE_LEVELS.at(-1)),
   ),

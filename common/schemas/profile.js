@@ -31,6 +31,7 @@ import {
   createTextSchema,
 } from './fields.js';
 import { FACT_SCHEMAS, marriagePlansSchema, promptsSchema } from './optionalAnswers.js';
+import { exclusionFiltersSchema } from './preferences.js';
 
 export const MIN_CITY_QUERY_LENGTH = 2;
 export const MAX_CITY_QUERY_LENGTH = 100;
@@ -114,6 +115,8 @@ export const profileSchema = object({
   bio: createTextSchema(MAX_BIO_LENGTH),
   prompts: promptsSchema,
   marriagePlans: marriagePlansSchema,
+  // A preference whose meaning depends on marriagePlans, so one transaction saves both.
+  exclusionFilters: exclusionFiltersSchema,
   ...FACT_SCHEMAS,
   hasAcceptedTerms: createAgreementSchema(),
   hasSensitiveDataConsent: createAgreementSchema(),

@@ -3,6 +3,7 @@ import { after, beforeEach, describe, it } from 'node:test';
 import { PRACTICE_LEVELS, SMOKING_FREQUENCIES } from '@wiama/common/enums.js';
 import { compareMarriagePlans, EXCLUSION_FILTERS } from '@wiama/common/marriagePlans.js';
 import fc from 'fast-check';
+import { getAccount } from '../support/clients.js';
 import { createReadyExport, downloadExportEntries } from '../support/dataExports.js';
 import { deleteAllMembers, fetchAllProfiles, listUserIds } from '../support/discoveryRequests.js';
 import { createMan, createSwipe, createWoman, PREMIUM_USER } from '../support/factories.js';
@@ -84,6 +85,26 @@ describe('exclusionFilters', () => {
       assert.deepEqual(await fetchUserIds(man), [woman.userId]);
     });
   }
+
+  it('are saved with the plans by PATCH /me/profile', async () => {
+    const man = await createMan(server);
+    await createWoman(server, { profile: { marriagePlans: { children: 'no' } } });
+    const changes = { marriagePlans: { children: 'yes' }, exclusionFilters: ['children'] };
+
+    await man.http.patch('/me/profile', changes);
+
+    assert.deepEqual(await fetchUserIds(man), []);
+  });
+
+  it('prevent the save of the plans when one is unknown', async () => {
+    const man = await createMan(server);
+    const changes = { marriagePlans: { children: 'yes' }, exclusionFilters: ['pets'] };
+
+    const response = await man.http.patch('/me/profile', changes);
+
+    assert.deepEqual(response.data.error?.fields, { 'exclusionFilters[0]': 'invalid' });
+    assert.deepEqual((await getAccount(man)).profile.marriagePlans, {});
+  });
 
   it("follow the candidate's change of answer", async () => {
     const { man, woman } = await createExcludedPair();

@@ -111,11 +111,19 @@ describe('a prompt answer', () => {
   });
 
   it('is stored during onboarding', async () => {
-    const changes = { prompts: [createPrompt('Fajr')] };
+    const changes = { prompts: [createPrompt('Fajr')], hasSensitiveDataConsent: true };
 
     const { profile } = await patchProfile(await signInMember(server), changes);
 
     assert.deepEqual(profile.prompts, changes.prompts);
+  });
+
+  it('needs consent', async () => {
+    const changes = { prompts: [createPrompt('Fajr')] };
+
+    const { error } = await patchProfile(await signInMember(server), changes);
+
+    assert.equal(error?.code, 'consent_required');
   });
 
   it('labels the revision with its screening result', async () => {

@@ -6,15 +6,10 @@ import { useAccountMutation } from '../account/api.js';
 // Scores and distances depend on the member's own profile. Discover has it in its query key.
 const DEPENDENT_QUERY_KEYS = [QUERY_KEYS.likes, QUERY_KEYS.profiles];
 
-async function saveProfile(httpClient, { exclusionFilters, ...changes }) {
-  const response = await httpClient.patch('/me/profile', changes);
-  return exclusionFilters ? httpClient.patch('/me/preferences', { exclusionFilters }) : response;
-}
-
-/** The mutation of PATCH /me/profile. It also saves `exclusionFilters`, which depend on the plans. */
+/** The mutation of PATCH /me/profile. */
 export function useUpdateProfile() {
   const queryClient = useQueryClient();
-  return useAccountMutation(saveProfile, {
+  return useAccountMutation((httpClient, changes) => httpClient.patch('/me/profile', changes), {
     onSuccess() {
       DEPENDENT_QUERY_KEYS.forEach(queryKey => queryClient.invalidateQueries({ queryKey }));
     },

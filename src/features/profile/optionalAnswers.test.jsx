@@ -4,7 +4,7 @@ import { createAccount } from '../../../test/fixtures/account.js';
 import { MATCHED_USER_ID } from '../../../test/fixtures/chat.js';
 import { createProfile } from '../../../test/fixtures/discovery.js';
 import { OPTIONAL_ANSWERS } from '../../../test/fixtures/profile.js';
-import { enterText, waitForRequestBody } from '../../../test/formActions.js';
+import { enterText } from '../../../test/formActions.js';
 import { pressControl } from '../../../test/renderApp.jsx';
 import { renderChat } from '../../../test/renderChat.js';
 import {
@@ -147,16 +147,16 @@ describe('the marriage plans editor', () => {
     expect(await saveSection(app)).toEqual({ marriagePlans: {} });
   });
 
-  it('sends a deal-breaker again on Retry', async () => {
+  it('sends a deal-breaker in the same request as its answer', async () => {
     const app = await openEditor();
-    app.api.setResponse('PATCH /me/preferences', createErrorBody('internal_error'));
+    await pressControl('No', 'radio');
+
     await pressControl('Deal-breaker', 'switch');
-    await pressControl('Save');
 
-    await pressControl('Retry');
-
-    const body = await waitForRequestBody(app, 'PATCH /me/preferences', 1);
-    expect(body).toEqual({ exclusionFilters: ['children'] });
+    expect(await saveSection(app)).toEqual({
+      marriagePlans: { children: 'no' },
+      exclusionFilters: ['children'],
+    });
   });
 
   it('clears a deal-breaker with its answer', async () => {

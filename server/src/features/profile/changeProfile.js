@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { FACT_FIELDS, MODERATED_FIELDS } from '@wiama/common/enums.js';
 import { runWithUserLocks } from '../../database/runWithUserLocks.js';
 import { resolveLocation } from '../cities/service.js';
+import { updatePreferences } from '../preferences/queries.js';
 import { emitAccountChanged } from '../users/emitAccountChanged.js';
 import { requireConsent, requireConsistentFacts } from './profileRules.js';
 import {
@@ -47,7 +48,7 @@ async function holdReviewedChanges(context, transaction, currentProfile, changes
  * Applies `changes`, the result of profileChangesSchema. After onboarding, a change to a moderated
  * field replaces the member's unpublished revision, and restoring the approved values withdraws it.
  */
-export async function changeProfile(context, userId, changes) {
+export async function changeProfile(context, userId, { exclusionFilters, ...changes }) {
   const hasLocation = 'lat' in changes || 'cityId' in changes;
   const location = hasLocation ? await resolveLocation(context, changes) : null;
 
@@ -64,6 +65,9 @@ export async function changeProfile(context, userId, changes) {
     await updateProfile(transaction, userId, { ...directChanges, ...location });
     if (FACT_FIELDS.some(field => field in changes)) {
       await updateFacts(transaction, changedProfile);
+    }
+    if (exclusionFilters) {
+      await updatePreferences(transaction, userId, { exclusionFilters });
     }
     emitAccountChanged(context, transaction, userId);
   });

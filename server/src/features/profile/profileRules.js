@@ -7,6 +7,7 @@ const SENSITIVE_FIELDS = [
   'diet',
   'priorities',
   'origins',
+  'prompts',
   'tradition',
   'isConvert',
   'headCovering',

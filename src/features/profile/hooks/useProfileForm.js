@@ -6,18 +6,14 @@ import { useFormSubmission } from '../../../services/http/useFormSubmission.js';
 import { useAccount } from '../../account/api.js';
 import { useUpdateProfile } from '../api.js';
 import { useTodayDate } from './useTodayDate.js';
-import { preferenceChangesSchema } from '@wiama/common/schemas/preferences.js';
 import { profileSchema } from '@wiama/common/schemas/profile.js';
-
-// exclusionFilters is a preference, but it is edited with the marriage plans.
-const formSchema = profileSchema.concat(preferenceChangesSchema.pick(['exclusionFilters']));
 
 function selectSavedValues({ profile, preferences: { exclusionFilters } }) {
   return { ...profile, exclusionFilters };
 }
 
 function isSavedAs(name, enteredValue, savedValue) {
-  return isEqual(formSchema.fields[name].cast(enteredValue, { assert: false }), savedValue);
+  return isEqual(profileSchema.fields[name].cast(enteredValue, { assert: false }), savedValue);
 }
 
 /**
@@ -62,7 +58,7 @@ export function useProfileForm(fieldNames, draftValues) {
   const defaultValues = Object.fromEntries(fieldNames.map(name => [name, initialValues[name]]));
   const form = useForm({
     defaultValues,
-    resolver: yupResolver(formSchema.pick(fieldNames)),
+    resolver: yupResolver(profileSchema.pick(fieldNames)),
     context: { today },
   });
   useDefaultValueSync(form, defaultValues);
