@@ -1,6 +1,12 @@
 import { expect } from '@playwright/test';
 import { createPortraitPhotos } from '../../dev/seed/createPortraitPhotos.js';
-import { createMan, createWoman } from '../../server/test/support/factories.js';
+import {
+  createMan,
+  createSwipe,
+  createWoman,
+  PREMIUM_USER,
+} from '../../server/test/support/factories.js';
+import { openTab } from '../support/navigation.js';
 import { getButton, pressButton, pressControl, scrollToHeading } from '../support/pageActions.js';
 import { createSalma, SALMA_ANSWERS } from './createSalma.js';
 import { MAX_FIRST_NAME_LENGTH } from '@wiama/common/limits.js';
@@ -19,7 +25,7 @@ async function answerPlans(page, t) {
 export const marriagePlansScenes = {
   async 'Adding plans and deal-breakers'({ server, openApp, locale, t, captureScreen }) {
     await createSalma(server, locale, { profile: SALMA_ANSWERS });
-    await createWoman(server, {
+    const longNameMember = await createWoman(server, {
       profile: {
         firstName: 'W'.repeat(MAX_FIRST_NAME_LENGTH),
         practiceLevel: 3,
@@ -27,7 +33,12 @@ export const marriagePlansScenes = {
       },
       photos: await createPortraitPhotos('warda', 'female'),
     });
-    const page = await openApp(await createMan(server));
+    const man = await createMan(server, {
+      user: PREMIUM_USER,
+      photos: await createPortraitPhotos('yusuf-ziani', 'male'),
+    });
+    await createSwipe(server, longNameMember, man);
+    const page = await openApp(man);
 
     await getButton(page, /^Salma, /).waitFor();
     await captureScreen(page, 'discover-bio');
@@ -64,5 +75,14 @@ export const marriagePlansScenes = {
       await expect(card.getByText(text, { exact: true })).toBeInViewport({ ratio: 0.99 });
     }
     await captureScreen(page, 'discover-long-name');
+
+    await openTab(page, t, 'LikedYou');
+    await captureScreen(page, 'liked-you-long-name', t('likes.sort.newest'));
+
+    await pressControl(card.last());
+    await captureScreen(page, 'profile-detail-long-name', t('discovery.breakdown.title'));
+
+    await pressButton(page, t('discovery.actions.like'));
+    await captureScreen(page, 'match-long-name', t('matches.shared.timeline'));
   },
 };

@@ -112,7 +112,7 @@ export const premiumScenes = {
     await captureScreen(page, 'liked-you-sort', t('likes.sort.description'));
 
     await pressControl(page.getByRole('radio', { name: t('likes.sort.score') }));
-    await captureScreen(page, 'liked-you-premium', 'Inès');
+    await captureScreen(page, 'liked-you-premium', t('profile.fields.prompts.friday_at_home'));
   },
 
   async 'Paywall outcomes'({ server, openApp, t, captureScreen }) {

@@ -14,9 +14,10 @@ export function SwitchRow({ value, isDisabled, onChange, ...rowProps }) {
       aria-checked={value}
       isDisabled={isDisabled}
       onPress={() => onChange(!value)}
+      style={styles.row}
     >
       <RowLayout {...rowProps}>
-        <View aria-hidden style={styles.indicator}>
+        <View aria-hidden style={[styles.indicator, isDisabled && styles.disabledIndicator]}>
           <Switch
             value={value}
             trackColor={{ false: colors.borderStrong, true: colors.accentBright }}
@@ -30,5 +31,8 @@ export function SwitchRow({ value, isDisabled, onChange, ...rowProps }) {
 }
 
 const styles = StyleSheet.create({
+  // Only the switch of a disabled row is dimmed, because its description gives the reason.
+  row: { opacity: 1 },
+  disabledIndicator: { opacity: 0.45 },
   indicator: { pointerEvents: 'none' },
 });

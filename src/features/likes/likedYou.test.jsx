@@ -54,10 +54,11 @@ describe('Liked you for a Premium member', () => {
     expect(await screen.findByText('Why you’re compatible')).toBeOnTheScreen();
   });
 
-  it('quotes the first prompt on a tile', async () => {
+  it('quotes the first prompt on a tile, and reads it out with its title', async () => {
     await openPremiumGrid({ 'GET /likes': createLikesPage([createProfile(OPTIONAL_ANSWERS)]) });
 
     expect(await screen.findByText('Jumu’ah, then a long lunch.')).toBeOnTheScreen();
+    expect(screen.getByHintText(/^A Friday in our home would be…/)).toBeOnTheScreen();
   });
 
   it("shows the server's order for Best match", async () => {

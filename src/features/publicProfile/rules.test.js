@@ -81,8 +81,8 @@ describe('findQuotation', () => {
     expect(findQuotation({ prompts, bio: 'Bio' })).toEqual({ answer: 'First' });
   });
 
-  it('joins the paragraphs of a bio', () => {
-    expect(findQuotation({ prompts: [], bio: 'One.\n\nTwo.' })).toEqual({ answer: 'One. Two.' });
+  it('keeps the paragraphs of a bio, without its blank lines', () => {
+    expect(findQuotation({ prompts: [], bio: 'One.\n\nTwo.' })).toEqual({ answer: 'One.\nTwo.' });
   });
 
   it('returns null without a prompt or bio', () => {

@@ -8,7 +8,7 @@ import { pressControl, renderApp } from '../../../test/renderApp.jsx';
 import { unavailableSubscriptions } from '../../services/device/unavailableSubscriptions.js';
 import { MAX_LIKE_COUNT } from '@wiama/common/limits.js';
 
-const HIDDEN_PROFILE_TEXT = /nobody sees you or your likes/;
+const HIDDEN_PROFILE_TEXT = /nobody sees your profile or your likes/;
 const UNAVAILABLE_TITLE = 'Premium isn’t on sale in this version';
 
 async function openFromProfile() {

@@ -9,10 +9,11 @@ import { MemberPhoto } from '../../../components/MemberPhoto.jsx';
 import { MemberText } from '../../../components/MemberText.jsx';
 import { Touchable } from '../../../components/Touchable.jsx';
 import { RADII, SIZES, SPACING } from '../../../constants/theme.js';
+import { useIsLargeText } from '../../../theme/useIsLargeText.js';
 import { useTheme } from '../../../theme/useTheme.js';
 import { NameAndAge } from '../../publicProfile/components/NameAndAge.jsx';
 import { TintedCaption } from '../../publicProfile/components/TintedCaption.jsx';
-import { findQuotation } from '../../publicProfile/quotation.js';
+import { findQuotation, getQuotationTitleKey } from '../../publicProfile/quotation.js';
 import { tileStyles } from './tileStyles.js';
 
 const ACTIONS = [
@@ -27,9 +28,12 @@ function ProfileSummary({ profile, onPress }) {
   const { t } = useTranslation();
   const { styles } = useTheme(createStyles);
   const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const { userId, firstName, age, profession, city, score, photos, hasSuperLikedViewer } = profile;
   const priorities = profile.priorities.map(priority => t(`options.priorities.${priority}`));
-  const quotation = findQuotation(profile)?.answer ?? priorities.join('\u00A0· ');
+  const quotation = findQuotation(profile);
+  const quotationTitle = t(getQuotationTitleKey(quotation));
+  const quotationText = quotation?.answer ?? priorities.join(', ');
   const label = t('likes.profileLabel', {
     context: hasSuperLikedViewer ? 'superLike' : undefined,
     nameAndAge: t('common.nameAndAge', { name: firstName, age }),
@@ -39,16 +43,25 @@ function ProfileSummary({ profile, onPress }) {
   });
 
   return (
-    <Touchable label={label} accessibilityHint={quotation} onPress={onPress}>
+    <Touchable
+      label={label}
+      accessibilityHint={`${quotationTitle}, ${quotationText}`}
+      onPress={onPress}
+    >
       <MemberPhoto photo={photos[0]} style={[tileStyles.tile, styles.photo]}>
         <TintedCaption userId={userId} fadeRatio={1} style={styles.caption}>
+          {!isLargeText && (
+            <AppText variant="caption" color="onDarkSecondary" numberOfLines={1}>
+              {quotationTitle}
+            </AppText>
+          )}
           <MemberText
             variant="secondaryBold"
             color="onDark"
             numberOfLines={Math.floor(QUOTATION_HEIGHT / getLineHeight('secondaryBold', fontScale))}
             style={styles.quotation}
           >
-            {quotation}
+            {quotationText}
           </MemberText>
           <NameAndAge profile={profile} variant="bodyBold" />
           <AppText variant="caption" color="onDarkSecondary" numberOfLines={1}>

@@ -5,14 +5,7 @@ import { Icon } from '../../../components/Icon.jsx';
 import { MemberText } from '../../../components/MemberText.jsx';
 import { OPTION_ICON_NAMES } from '../../../constants/optionIcons.js';
 import { SPACING } from '../../../constants/theme.js';
-import { findQuotation } from '../quotation.js';
-
-function getTitleKey(quotation) {
-  if (!quotation) {
-    return 'discovery.sections.priorities';
-  }
-  return quotation.promptId ? `profile.fields.prompts.${quotation.promptId}` : 'discovery.card.bio';
-}
+import { findQuotation, getQuotationTitleKey } from '../quotation.js';
 
 function PriorityList({ priorities, variant }) {
   const { t } = useTranslation();
@@ -41,7 +34,7 @@ export function CardQuotation({ profile, variant, lineCount }) {
   return (
     <View style={styles.quotation}>
       <AppText variant="secondaryBold" color="onDarkSecondary" numberOfLines={1}>
-        {t(getTitleKey(quotation))}
+        {t(getQuotationTitleKey(quotation))}
       </AppText>
       {quotation ? (
         <MemberText variant={variant} color="onDark" numberOfLines={lineCount}>

@@ -7,6 +7,7 @@ import { ListRow } from '../../../components/lists/ListRow.jsx';
 import { RowLayout } from '../../../components/lists/RowLayout.jsx';
 import { MARRIAGE_PLAN_ICON_NAMES } from '../../../constants/optionIcons.js';
 import { SPACING } from '../../../constants/theme.js';
+import { useIsLargeText } from '../../../theme/useIsLargeText.js';
 import { useAccount } from '../../account/api.js';
 import { summarizePlans } from '../compatibility.js';
 import { Section } from './Section.jsx';
@@ -17,13 +18,14 @@ const TONES_BY_STATUS = { agreed: 'success', toDiscuss: 'warning' };
 /** `status` is a key of TONES_BY_STATUS, or undefined if the viewer has not answered `question`. */
 function PlanRow({ question, status, answer, viewerAnswer }) {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const formatAnswer = (value, context) =>
     t(`marriagePlans.${question}.answers.${value}`, { context });
   const hasOtherAnswer = status !== undefined && viewerAnswer !== answer;
   return (
     <View accessible>
       <RowLayout
-        iconName={MARRIAGE_PLAN_ICON_NAMES[question]}
+        iconName={!isLargeText && MARRIAGE_PLAN_ICON_NAMES[question]}
         overline={t(`marriagePlans.${question}.topic`)}
         label={formatAnswer(answer)}
         labelVariant="bodyBold"

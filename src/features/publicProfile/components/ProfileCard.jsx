@@ -6,6 +6,7 @@ import { Badge } from '../../../components/Badge.jsx';
 import { Icon } from '../../../components/Icon.jsx';
 import { MemberPhoto } from '../../../components/MemberPhoto.jsx';
 import { RADII, SPACING } from '../../../constants/theme.js';
+import { useIsLargeText } from '../../../theme/useIsLargeText.js';
 import { useTheme } from '../../../theme/useTheme.js';
 import { useAccount } from '../../account/api.js';
 import { CARD_GAP, CHIP_GAP, getCardLayout } from '../cardLayout.js';
@@ -20,8 +21,6 @@ import { TintedCaption } from './TintedCaption.jsx';
 import { listAnsweredQuestions } from '@wiama/common/marriagePlans.js';
 
 const CHIP_FIELDS = ['practiceLevel', 'marriageTimeline', 'familyStatus', 'prayer'];
-// The characters of a profession and a city that fit one line of the narrowest card.
-const MAX_DETAILS_LENGTH = 26;
 // The card's share of the window, used until the first layout.
 const ESTIMATED_HEIGHT_RATIO = 0.6;
 
@@ -32,10 +31,28 @@ function BadgeRows({ rowCount, badgeHeight, style, children }) {
   return <View style={[styles.badges, { maxHeight }, style]}>{children}</View>;
 }
 
-/** In a line that may be truncated, the city comes first. */
-function formatDetails({ profession, city }, fontScale) {
-  const fitsOneLine = (profession.length + city.length) * fontScale <= MAX_DETAILS_LENGTH;
-  return (fitsOneLine ? [profession, city] : [city, profession]).join(' · ');
+/** One line, in which the profession is truncated before the city, or omitted in large text. */
+function ProfessionAndCity({ profile: { profession, city } }) {
+  const { styles } = useTheme(createStyles);
+  const isLargeText = useIsLargeText();
+  if (isLargeText) {
+    return (
+      <AppText color="onDark" numberOfLines={1}>
+        {city}
+      </AppText>
+    );
+  }
+  return (
+    <View style={styles.details}>
+      <AppText color="onDark" numberOfLines={1} style={styles.profession}>
+        {profession}
+      </AppText>
+      <View style={styles.separator} />
+      <AppText color="onDark" numberOfLines={1} style={styles.city}>
+        {city}
+      </AppText>
+    </View>
+  );
 }
 
 function describePlans(t, viewerProfile, { userId, marriagePlans }) {
@@ -93,9 +110,7 @@ export const ProfileCard = memo(function ProfileCard({ profile }) {
             />
           )}
           <ProfileHeading profile={profile}>
-            <AppText color="onDark" numberOfLines={1}>
-              {formatDetails(profile, fontScale)}
-            </AppText>
+            <ProfessionAndCity profile={profile} />
           </ProfileHeading>
           {chipRowCount > 0 && (
             <BadgeRows rowCount={chipRowCount} badgeHeight={badgeHeight}>
@@ -134,6 +149,10 @@ const createStyles = colors => ({
   photo: { flex: 1, borderRadius: RADII.card },
   content: { flex: 1, justifyContent: 'flex-end' },
   caption: { gap: CARD_GAP, padding: SPACING.m, paddingTop: 0 },
+  details: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs + 1 },
+  profession: { flexShrink: 1 },
+  separator: { width: 3, height: 3, borderRadius: RADII.pill, backgroundColor: colors.onDark },
+  city: { flexShrink: 0, maxWidth: '75%' },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: CHIP_GAP, overflow: 'hidden' },
   badge: { maxWidth: '100%', paddingVertical: 0 },
   topBadges: {

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { RADII, SPACING } from '../../../constants/theme.js';
+import { useIsLargeText } from '../../../theme/useIsLargeText.js';
 import { useTheme } from '../../../theme/useTheme.js';
 import { useAccount } from '../../account/api.js';
 import { countAdvancedFilters } from '../../preferences/countActiveFilters.js';
@@ -9,14 +10,20 @@ import { explainScore, roundBreakdown } from '../compatibility.js';
 
 const MIN_COMPATIBLE_SCORE = 60;
 
-/** `note` replaces the bar. */
+/** `note` replaces the bar. With large text, the bar is under the name and the points. */
 function BreakdownRow({ part, points, maxPoints, note }) {
   const { t } = useTranslation();
   const { styles } = useTheme(createStyles);
+  const isStacked = useIsLargeText() && !note;
   const partName = t(`discovery.breakdown.parts.${part}`);
   const label = t('discovery.breakdown.row', { partName, points, maxPoints });
   return (
-    <View accessible role="img" aria-label={note ? `${label}, ${note}` : label} style={styles.row}>
+    <View
+      accessible
+      role="img"
+      aria-label={note ? `${label}, ${note}` : label}
+      style={[styles.row, isStacked && styles.stackedRow]}
+    >
       <AppText variant="secondary" style={styles.partName}>
         {partName}
       </AppText>
@@ -25,7 +32,7 @@ function BreakdownRow({ part, points, maxPoints, note }) {
           {note}
         </AppText>
       ) : (
-        <View style={styles.track}>
+        <View style={[styles.track, isStacked && styles.stackedTrack]}>
           <View style={[styles.bar, { width: `${(100 * points) / maxPoints}%` }]} />
         </View>
       )}
@@ -68,9 +75,11 @@ const createStyles = colors => ({
     backgroundColor: colors.fillSubtle,
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.s },
+  stackedRow: { justifyContent: 'space-between', paddingBottom: SPACING.sm },
   partName: { minWidth: 88 },
   note: { flex: 1 },
   track: { flex: 1, height: 6, borderRadius: RADII.pill, backgroundColor: colors.border },
+  stackedTrack: { position: 'absolute', start: 0, end: 0, bottom: SPACING.xs },
   bar: { flex: 1, borderRadius: RADII.pill, backgroundColor: colors.accentBright },
   points: { minWidth: 44, textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

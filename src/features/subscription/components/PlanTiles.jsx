@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { Icon } from '../../../components/Icon.jsx';
 import { RADII, SPACING } from '../../../constants/theme.js';
+import { useIsLargeText } from '../../../theme/useIsLargeText.js';
 import { useTheme } from '../../../theme/useTheme.js';
 import { useIsCompact } from '../hooks/useIsCompact.js';
 import {
@@ -22,7 +23,6 @@ const LIMITS = {
   freeSuperLikes: FREE_DAILY_SUPER_LIKE_LIMIT,
   premiumSuperLikes: PREMIUM_DAILY_SUPER_LIKE_LIMIT,
 };
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 
 /**
  * What `plan`, 'premium' or 'free', includes. The tile of `highlightedFeature` is tinted.
@@ -32,7 +32,7 @@ export function PlanTiles({ plan, highlightedFeature, isAlwaysCompact }) {
   const { t } = useTranslation(undefined, { keyPrefix: `subscription.plans.${plan}` });
   const { styles } = useTheme(createStyles);
   const isCompact = useIsCompact() || isAlwaysCompact;
-  const isSingleColumn = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE;
+  const isSingleColumn = useIsLargeText();
 
   return (
     <View style={styles.tiles}>
