@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createErrorBody } from '../../../test/createFakeApi.js';
 import { createAccount } from '../../../test/fixtures/account.js';
+import { createMatch, createMatchPage } from '../../../test/fixtures/chat.js';
 import {
   createDiscoveryPage,
   createProfile,
@@ -41,6 +42,8 @@ async function openMatchScreen() {
   });
   await waitFor(() => expect(app.api.getRequests('GET /profiles/salma')).toHaveLength(1));
   app.api.setResponse('GET /profiles/salma', MATCHED_SALMA);
+  const match = createMatch({ id: 'match-1', member: { userId: 'salma' } });
+  app.api.setResponse('GET /matches', createMatchPage([match]));
   await pressControl('Like');
   await screen.findByRole('heading', { name: 'It’s a match' });
   return app;
