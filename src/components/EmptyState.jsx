@@ -11,10 +11,12 @@ export function EmptyState({ iconName, title, message, action, children }) {
   const { styles } = useTheme(createStyles);
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-      <View style={styles.illustration}>
-        <Lattice color="accentBright" opacity={0.16} />
-        <Icon name={iconName} size={48} color="accentBright" />
-      </View>
+      {iconName && (
+        <View style={styles.illustration}>
+          <Lattice color="accentBright" opacity={0.16} />
+          <Icon name={iconName} size={48} color="accentBright" />
+        </View>
+      )}
       <Explanation title={title} titleVariant="smallTitle" message={message} />
       {action && <Button {...action} style={styles.action} />}
       {children}

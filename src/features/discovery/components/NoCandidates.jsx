@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../components/Button.jsx';
 import { DoubleTapGuard } from '../../../components/DoubleTapGuard.jsx';
 import { EmptyState } from '../../../components/EmptyState.jsx';
@@ -14,6 +14,9 @@ import { useSwipeHistory, useWiderDistances } from '../api.js';
 import { useSwipeState } from '../store/swipeStore.js';
 import { CardStackSkeleton } from './CardStack.jsx';
 import { MAX_CANDIDATE_COUNT } from '@wiama/common/limits.js';
+
+// In a shorter window, the illustration and the suggestions would push the button off the screen.
+const MIN_HEIGHT_FOR_ILLUSTRATION = 700;
 
 /** Returns the props of a ListRow for each way to more profiles. */
 function useSuggestions({ discoveryUpdatedAt, undo, onSelectDistance }) {
@@ -67,6 +70,7 @@ export function NoCandidates({ query, undo, onOpenFilters }) {
     onSelectDistance: maxDistanceKm => update.mutate({ maxDistanceKm }),
   });
   const hasSuggestions = suggestions.length > 0;
+  const isShortWindow = useWindowDimensions().height < MIN_HEIGHT_FOR_ILLUSTRATION;
 
   if (update.isPending || undo.isPending) {
     return <CardStackSkeleton />;
@@ -74,7 +78,7 @@ export function NoCandidates({ query, undo, onOpenFilters }) {
   return (
     <View style={styles.fill}>
       <EmptyState
-        iconName="compass-outline"
+        iconName={hasSuggestions && isShortWindow ? undefined : 'compass-outline'}
         title={t('discovery.empty.title')}
         message={t('discovery.empty.message')}
       >
