@@ -56,6 +56,7 @@ const FEATURE_ORDER_BY_DIRECTORY = {
     'moderation',
     'account',
     'settings',
+    'legal',
   ],
 };
 

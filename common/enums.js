@@ -75,7 +75,15 @@ export const GUARDIAN_RELATIONSHIPS = [
 export const SELFIE_POSES = ['turn_left', 'turn_right'];
 
 export const REPORT_CONTEXTS = ['profile', 'photo', 'message'];
-export const REPORT_REASONS = ['fake', 'inappropriate', 'harassment', 'scam', 'other'];
+export const REPORT_REASONS = ['fake', 'inappropriate', 'harassment', 'scam', 'underage', 'other'];
+
+export const LEGAL_DOCUMENTS = [
+  'terms',
+  'privacy',
+  'guidelines',
+  'child-safety',
+  'account-deletion',
+];
 
 export const MODERATION_QUEUES = ['photos', 'profiles', 'selfies', 'reports'];
 export const MODERATION_DECISIONS = ['approve', 'reject', 'suspend'];

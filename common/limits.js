@@ -34,11 +34,16 @@ export const MAX_CANDIDATE_COUNT = 100;
 // The most ids that POST /discovery/status takes.
 export const MAX_CANDIDATE_STATUS_COUNT = 100;
 
+// The legal texts quote these periods.
 export const EXPORT_RETENTION_DAYS = 7;
 export const ENDED_MATCH_RETENTION_DAYS = 30;
 export const SUSPENDED_MATCH_RETENTION_DAYS = 30;
 export const PURGE_DELAY_DAYS = 21;
 export const UPHELD_REPORT_RETENTION_DAYS = 730;
+export const CONFLICT_RETENTION_DAYS = 730;
+export const NOTIFICATION_RETENTION_DAYS = 90;
+export const SESSION_IDLE_TIMEOUT_DAYS = 90;
+export const PREMIUM_GRACE_PERIOD_HOURS = 24;
 
 // A moderation queue is counted up to this many items.
 export const MAX_QUEUE_COUNT = 1000;

@@ -22,6 +22,8 @@ export function readDevelopmentConfig(environment) {
     SUBJECT_HASH_SECRET: 'development-only-subject-hash-secret',
     OIDC_ISSUER: 'unused',
     OIDC_CLIENT_ID: 'unused',
+    OPERATOR_NAME: 'Wiama SAS',
+    OPERATOR_EMAIL: 'legal@wiama.example',
     LOG_LEVEL: 'warn',
     ...environment,
   });

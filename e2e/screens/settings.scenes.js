@@ -1,7 +1,7 @@
 import { createWoman } from '../../server/test/support/factories.js';
 import { startJobWorkers } from '../support/fixtures.js';
 import { openSettings } from '../support/navigation.js';
-import { failRequests, getButton, pressButton } from '../support/pageActions.js';
+import { failRequests, getButton, pressButton, pressControl } from '../support/pageActions.js';
 
 export const settingsScenes = {
   async 'Settings, legal documents and deletion'({ server, openApp, t, captureScreen }) {
@@ -29,6 +29,13 @@ export const settingsScenes = {
 
     await pressButton(page, t('settings.deletion.title'));
     await captureScreen(page, 'delete-account', t('settings.deletion.hidden'));
+
+    await pressControl(page.getByRole('link', { name: t('common.legalLinks.account-deletion') }));
+    await captureScreen(page, 'legal-account-deletion', t('legal.account-deletion.summary.title'));
+    await page.getByText(t('legal.contact.operator')).waitFor();
+    await page.getByText(t('legal.revision')).scrollIntoViewIfNeeded();
+    await captureScreen(page, 'legal-contact');
+    await pressButton(page, t('common.back'));
 
     await page.getByRole('textbox').fill(t('settings.deletion.phrase'));
     await pressButton(page, t('settings.deletion.submit'));

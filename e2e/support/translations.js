@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { createInstance } from 'i18next';
+import { LEGAL_TEXTS } from '@wiama/common/legal/index.js';
 
 const TRANSLATIONS_DIRECTORY = path.join(import.meta.dirname, '../../src/i18n');
 
@@ -13,7 +14,7 @@ export function readTranslations(locale) {
       path.basename(fileName, '.json'),
       JSON.parse(fs.readFileSync(path.join(directory, fileName), 'utf8')),
     ]);
-  return Object.fromEntries(entries);
+  return { ...Object.fromEntries(entries), legal: LEGAL_TEXTS[locale] };
 }
 
 export function createTranslator(locale) {

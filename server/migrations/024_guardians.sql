@@ -150,6 +150,7 @@ CREATE TABLE guardian_numbers (
 CREATE OR REPLACE FUNCTION get_report_priority(source text, reason text) RETURNS integer
 LANGUAGE sql IMMUTABLE AS $$
   SELECT CASE
+    WHEN reason = 'underage' THEN 0
     WHEN reason IN ('harassment', 'scam') THEN 1
     WHEN reason IN ('inappropriate', 'fake') THEN 2
     WHEN source = 'member' THEN 3

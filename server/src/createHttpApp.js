@@ -8,6 +8,7 @@ import { createChatRouter } from './features/chat/routes.js';
 import { createCitiesRouter } from './features/cities/routes.js';
 import { createDiscoveryRouter } from './features/discovery/routes.js';
 import { createGuardianRouter } from './features/guardian/routes.js';
+import { createLegalRouter } from './features/legal/routes.js';
 import { createLikesRouter } from './features/likes/routes.js';
 import { createMatchesRouter } from './features/matches/routes.js';
 import { createMediaRouter } from './features/media/routes.js';
@@ -50,7 +51,12 @@ export function createHttpApp(context) {
   app.use(express.json({ limit: MAX_JSON_BODY_BYTES }));
 
   // The errors of these routes are not cached, because no access token tells their callers apart.
-  app.use(createHealthRouter(context), createAuthRouter(context), handleError);
+  app.use(
+    createHealthRouter(context),
+    createLegalRouter(context),
+    createAuthRouter(context),
+    handleError,
+  );
 
   // Every route below requires an access token.
   app.use(createAuthentication(context), createPremiumExpiry(context));

@@ -5,7 +5,7 @@ import { SIZES, SPACING } from '../constants/theme.js';
 import { AppText } from './AppText.jsx';
 import { Touchable } from './Touchable.jsx';
 
-/** Links to `documents`: any of 'terms', 'privacy' and 'guidelines'. */
+/** Links to `documents`: keys of the translations `common.legalLinks`. */
 export function LegalLinks({ documents = ['terms', 'privacy'], color = 'textSecondary' }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

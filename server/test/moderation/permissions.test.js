@@ -36,10 +36,16 @@ function runModeratorCommand(...commandArguments) {
 }
 
 describe('every registered route', () => {
-  it('requires an access token, except sign-in, refresh and the health check', async () => {
+  it('requires an access token, except sign-in, refresh, health and the legal pages', async () => {
     const publicRoutes = await findUnguardedRoutes(ROUTES, () => server, 'unauthorized');
 
-    assert.deepEqual(publicRoutes, ['GET /health', 'POST /auth/refresh', 'POST /auth/session']);
+    assert.deepEqual(publicRoutes, [
+      'GET /health',
+      'GET /legal/:locale/:name',
+      'GET /legal/operator',
+      'POST /auth/refresh',
+      'POST /auth/session',
+    ]);
   });
 
   it('under /moderation requires the moderator role', async () => {
@@ -59,7 +65,7 @@ describe('every registered route', () => {
     const openRoutes = await findUnguardedRoutes(ROUTES, createCaller, 'account_suspended');
 
     assert.deepEqual(
-      openRoutes.filter(route => !/ \/(auth|health)/.test(route)),
+      openRoutes.filter(route => !/ \/(auth|health|legal)/.test(route)),
       ['DELETE /me', 'GET /me', 'GET /me/export', 'GET /me/export/file', 'POST /me/export'],
     );
   });

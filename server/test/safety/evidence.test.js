@@ -219,6 +219,7 @@ describe("a report's profile", () => {
 
   for (const [reason, hasSelfie] of [
     ['fake', true],
+    ['underage', true],
     ['scam', false],
   ]) {
     it(`${hasSelfie ? 'has the' : 'has no'} verified selfie for the reason ${reason}`, async () => {

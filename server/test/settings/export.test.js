@@ -39,8 +39,11 @@ describe('export contents', () => {
     assert.deepEqual(fileNames.sort(), [
       'account.json',
       'blocks.json',
+      'cancelled-uploads.json',
+      'daily-quotas.json',
       'guardian.json',
       'guardianships.json',
+      'listing-ends.json',
       'matches.json',
       'messages/<id>.json',
       'messages/<id>.json',
@@ -53,11 +56,14 @@ describe('export contents', () => {
       'profile.json',
       'reactions.json',
       'reports.json',
+      'selfie-challenges.json',
       'selfies.json',
       'selfies/<id>-front.jpg',
       'selfies/<id>-pose.jpg',
+      'sessions.json',
       'subscriptions.json',
       'swipes.json',
+      'unblocks.json',
       'upheld-reports.json',
     ]);
   });

@@ -32,3 +32,33 @@ export async function findColumnsContaining(database, columns, texts) {
   }
   return matchingColumns;
 }
+
+async function listTablesExcept(client, excludedIdsStatement) {
+  const rows = await client.queryRows(
+    `SELECT relname AS table_name
+     FROM pg_stat_user_tables
+     WHERE schemaname = 'public' AND relid NOT IN (${excludedIdsStatement})`,
+  );
+  return rows.map(row => row.tableName).sort();
+}
+
+/** Resolves to the tables that `transaction` has not read, directly or through a view. */
+export function listUnreadTables(transaction) {
+  return listTablesExcept(
+    transaction,
+    "SELECT relation FROM pg_locks WHERE pid = pg_backend_pid() AND locktype = 'relation'",
+  );
+}
+
+/** Resolves to the tables that the deletion of a user row does not cascade to. */
+export function listTablesWithoutCascade(database) {
+  return listTablesExcept(
+    database,
+    `WITH RECURSIVE cascaded (id) AS (
+       SELECT 'users'::regclass::oid
+       UNION
+       SELECT conrelid FROM pg_constraint JOIN cascaded ON confrelid = id WHERE confdeltype = 'c'
+     )
+     TABLE cascaded`,
+  );
+}

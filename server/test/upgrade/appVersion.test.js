@@ -44,7 +44,7 @@ describe('X-App-Version', () => {
     for (const route of listRoutes(server.context)) {
       const [method, url] = route.split(' ');
       const { status } = await server.http.request({ method, url });
-      if (status !== 426 && !url.startsWith('/legal/')) {
+      if (status !== 426) {
         exemptRoutes.push(route);
       }
     }
@@ -53,6 +53,8 @@ describe('X-App-Version', () => {
       'DELETE /auth/session',
       'DELETE /me',
       'GET /health',
+      'GET /legal/:locale/:name',
+      'GET /legal/operator',
       'GET /me/export',
       'GET /me/export/file',
       'POST /auth/refresh',
@@ -62,7 +64,7 @@ describe('X-App-Version', () => {
   });
 
   it('is not required of a browser that opens a legal document', async () => {
-    assert.notEqual((await server.http.get('/legal/fr/privacy')).status, 426);
+    assert.equal((await server.http.get('/legal/fr/privacy')).status, 200);
   });
 });
 

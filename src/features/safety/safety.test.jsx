@@ -48,14 +48,17 @@ describe('Report sheet', () => {
     ).toBeOnTheScreen();
   });
 
-  it('sends the report with one tap on a reason', async () => {
+  it.each([
+    ['Fake profile', 'fake'],
+    ['Minor or child at risk', 'underage'],
+  ])('sends the report with one tap on %s', async (label, reason) => {
     const app = await openProfileSheet('Report Salma');
 
-    await pressControl('Fake profile');
+    await pressControl(label);
 
     await screen.findByText('Thank you for telling us');
     expect(getBodies(app, 'POST /reports')).toEqual([
-      { targetUserId: 'salma', context: 'profile', reason: 'fake' },
+      { targetUserId: 'salma', context: 'profile', reason },
     ]);
   });
 

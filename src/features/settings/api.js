@@ -1,5 +1,6 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { createAnonymousHttpClient } from '../../services/http/createHttpClient.js';
 import { createRequestHeaders } from '../../services/http/createRequestHeaders.js';
 import { useApiMutation } from '../../services/http/useApiMutation.js';
 import { useServices } from '../../services/ServicesProvider.jsx';
@@ -13,6 +14,19 @@ const TOAST_ICON_BY_DOWNLOAD_RESULT = {
   shared: 'checkmark-circle',
   denied: 'alert-circle',
 };
+
+/** The query of the operator's `{name, email}`, each null if unset. It needs no sign-in. */
+export function useOperatorQuery() {
+  const { application, config } = useServices();
+  return useQuery({
+    queryKey: ['operator'],
+    async queryFn() {
+      const httpClient = createAnonymousHttpClient(config.apiUrl, application.version);
+      return (await httpClient.get('/legal/operator')).data;
+    },
+    gcTime: 0,
+  });
+}
 
 async function fetchExport(httpClient) {
   try {

@@ -4,7 +4,7 @@ export { default as common } from './common.json';
 export { default as discovery } from './discovery.json';
 export { default as errors } from './errors.json';
 export { default as guardian } from './guardian.json';
-export { default as legal } from './legal.json';
+export { ENGLISH_LEGAL_TEXTS as legal } from '@wiama/common/legal/en/index.js';
 export { default as likes } from './likes.json';
 export { default as marriagePlans } from './marriagePlans.json';
 export { default as matches } from './matches.json';

@@ -1,3 +1,4 @@
+import { SESSION_IDLE_TIMEOUT_DAYS } from '@wiama/common/limits.js';
 import { addDays } from 'date-fns/addDays';
 import { runWithUserLocks } from '../../database/runWithUserLocks.js';
 import { ApiError } from '../../http/ApiError.js';
@@ -25,7 +26,6 @@ import {
   verifyAccessToken,
 } from './tokens.js';
 
-const SESSION_IDLE_TIMEOUT_DAYS = 90;
 const MAX_SESSION_COUNT = 10;
 
 /**

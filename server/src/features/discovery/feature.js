@@ -8,7 +8,18 @@ function findSwipeRecords(client, userId) {
   );
 }
 
+function findQuotaRecords(client, userId) {
+  return client.queryRows(
+    `SELECT date_local, discoveries_used, super_likes_used
+     FROM daily_quotas
+     WHERE user_id = $1
+     ORDER BY date_local`,
+    [userId],
+  );
+}
+
 async function* listExportEntries(database, userId) {
+  yield { name: 'daily-quotas.json', json: await findQuotaRecords(database, userId) };
   yield { name: 'swipes.json', json: await findSwipeRecords(database, userId) };
 }
 

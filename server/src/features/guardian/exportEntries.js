@@ -1,12 +1,14 @@
 function findGuardianRecord(client, memberId) {
   return client.queryRow(
     `SELECT guardian.relationship, guardian.phone_number, guardian.is_added_to_new_matches,
+            invitation.expires_at AS invitation_expires_at,
             guardianship.first_name, guardianship.confirmed_at,
             ARRAY(
               SELECT phone_number FROM guardian_numbers WHERE member_id = $1 ORDER BY phone_number
             ) AS shared_phone_numbers
      FROM users
      LEFT JOIN guardians guardian ON guardian.member_id = users.id
+     LEFT JOIN guardian_invitations invitation ON invitation.member_id = users.id
      LEFT JOIN guardianships guardianship ON guardianship.member_id = users.id
      WHERE users.id = $1`,
     [memberId],

@@ -1,6 +1,5 @@
+import { CONFLICT_RETENTION_DAYS } from '@wiama/common/limits.js';
 import { findOwnDecisions } from './ownDecisions.js';
-
-const CONFLICT_RETENTION_DAYS = 730;
 
 async function* listExportEntries(database, userId) {
   yield { name: 'moderation-decisions.json', json: await findOwnDecisions(database, { userId }) };

@@ -21,10 +21,11 @@ import { countQueueItems } from './queueQueries.js';
 import { listReportMessages } from './reportChat.js';
 import { listSuspensions, reinstateSubject } from './suspensions.js';
 
+const HIGHEST_PRIORITY = 0;
 const LOWEST_PRIORITY = 5;
 
 const queueSortKeySchema = timeSortKeySchema.shape({
-  priority: createIntegerSchema(1, LOWEST_PRIORITY).required(),
+  priority: createIntegerSchema(HIGHEST_PRIORITY, LOWEST_PRIORITY).required(),
 });
 
 const messageSortKeySchema = object({ sequence: sequenceSchema.required() });

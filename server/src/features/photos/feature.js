@@ -11,7 +11,18 @@ function findPhotoRecords(client, userId) {
   );
 }
 
+function findCancelledUploadRecords(client, userId) {
+  return client.queryRows(
+    'SELECT client_id, created_at FROM cancelled_uploads WHERE user_id = $1 ORDER BY created_at',
+    [userId],
+  );
+}
+
 async function* listExportEntries(database, userId) {
+  yield {
+    name: 'cancelled-uploads.json',
+    json: await findCancelledUploadRecords(database, userId),
+  };
   const photos = await findPhotoRecords(database, userId);
   yield { name: 'photos.json', json: photos };
   for (const { id, storageKey } of photos) {

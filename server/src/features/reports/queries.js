@@ -20,8 +20,12 @@ export function insertMemberReport(client, report) {
   );
 }
 
-/** Resolves to the open report that this one repeats. One holds a chat's reported messages. */
-export function findOpenReport(client, { reporterId, targetUserId, context, refId, matchId }) {
+/**
+ * Resolves to the open report that this one repeats. One holds a chat's reported messages. A report
+ * with the reason `underage` never joins one with another reason, which has a lower priority.
+ */
+export function findOpenReport(client, input) {
+  const { reporterId, targetUserId, context, refId, matchId, reason } = input;
   return client.queryRow(
     `SELECT ${REPORT_COLUMNS}
      FROM reports
@@ -30,8 +34,9 @@ export function findOpenReport(client, { reporterId, targetUserId, context, refI
        AND context = $3
        AND ($4::uuid IS NULL OR ref_id = $4
             OR (context = 'message' AND ref_id IS NOT NULL AND match_id = $5))
+       AND (reason = $6 OR $6 <> 'underage')
        AND status = 'open'`,
-    [reporterId, targetUserId, context, refId, matchId],
+    [reporterId, targetUserId, context, refId, matchId, reason],
   );
 }
 

@@ -11,7 +11,20 @@ function findBlockRecords(client, userId) {
   );
 }
 
+function findUnblockRecords(client, userId) {
+  return client.queryRows(
+    'SELECT created_at FROM unblocks WHERE user_id = $1 ORDER BY created_at',
+    [userId],
+  );
+}
+
+function findListingEndRecords(client, userId) {
+  return client.queryRows('SELECT ended_at FROM listing_ends WHERE user_id = $1', [userId]);
+}
+
 async function* listExportEntries(database, userId) {
+  yield { name: 'listing-ends.json', json: await findListingEndRecords(database, userId) };
+  yield { name: 'unblocks.json', json: await findUnblockRecords(database, userId) };
   yield { name: 'blocks.json', json: await findBlockRecords(database, userId) };
 }
 

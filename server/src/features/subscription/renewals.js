@@ -1,3 +1,4 @@
+import { PREMIUM_GRACE_PERIOD_HOURS } from '@wiama/common/limits.js';
 import { addHours } from 'date-fns/addHours';
 import { runWithUserLocks } from '../../database/runWithUserLocks.js';
 import { callStore } from './callStore.js';
@@ -9,7 +10,6 @@ import {
 } from './queries.js';
 import { recomputePremium } from './service.js';
 
-const GRACE_PERIOD_HOURS = 24;
 const RETRY_DELAY_SECONDS = 300;
 
 export const CHECK_RENEWALS_JOB = {
@@ -19,7 +19,7 @@ export const CHECK_RENEWALS_JOB = {
   options: {
     retryDelay: RETRY_DELAY_SECONDS,
     retryBackoff: false,
-    retryLimit: ((GRACE_PERIOD_HOURS + 1) * 3600) / RETRY_DELAY_SECONDS,
+    retryLimit: ((PREMIUM_GRACE_PERIOD_HOURS + 1) * 3600) / RETRY_DELAY_SECONDS,
   },
 };
 
@@ -50,7 +50,7 @@ async function applyStoreResult(transaction, subscription, storeResult, now) {
 async function applyStoreFailure({ jobQueue }, transaction, subscription, now) {
   const { userId, graceUntil } = subscription;
   if (graceUntil === null) {
-    await startGracePeriod(transaction, subscription, addHours(now, GRACE_PERIOD_HOURS));
+    await startGracePeriod(transaction, subscription, addHours(now, PREMIUM_GRACE_PERIOD_HOURS));
     await jobQueue.enqueueJob(transaction, CHECK_RENEWALS_JOB.name, { userId });
   } else if (graceUntil <= now) {
     await markSubscriptionLapsed(transaction, subscription);

@@ -20,7 +20,15 @@ function findStorageKeys(client, userId) {
   );
 }
 
+function findChallengeRecords(client, userId) {
+  return client.queryRows(
+    'SELECT pose, expires_at, used_at FROM selfie_challenges WHERE user_id = $1 ORDER BY expires_at',
+    [userId],
+  );
+}
+
 async function* listExportEntries(database, userId) {
+  yield { name: 'selfie-challenges.json', json: await findChallengeRecords(database, userId) };
   const selfies = await findSelfieRecords(database, userId);
   yield { name: 'selfies.json', json: selfies };
   for (const { id, frontStorageKey, poseStorageKey } of selfies) {

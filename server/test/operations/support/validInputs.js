@@ -54,6 +54,8 @@ export function listRouteInputs({ member, partner, matchId, messageId }) {
 
   return {
     'GET /health': [{}],
+    'GET /legal/operator': [{}],
+    'GET /legal/:locale/:name': [{ params: { locale: 'fr', name: 'privacy' } }],
     'POST /auth/session': [{ body: { identityToken: `dev:${member.subject}`, nonce: 'nonce' } }],
     'POST /auth/refresh': [session],
     'DELETE /auth/session': [session],

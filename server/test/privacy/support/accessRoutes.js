@@ -89,6 +89,8 @@ export const READER_BY_ROUTE = {
 /** The other routes. A test checks that they tell even a match nothing about the owner. */
 export const ROUTES_WITHOUT_PROFILES = [
   'GET /health',
+  'GET /legal/operator',
+  'GET /legal/:locale/:name',
   'POST /auth/session',
   'POST /auth/refresh',
   'DELETE /auth/session',

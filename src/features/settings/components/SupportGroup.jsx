@@ -13,10 +13,10 @@ export function SupportGroup() {
   const supportId = useAccount(account => account.user.supportId);
   return (
     <ListGroup title={t('settings.support.title')}>
-      {Object.entries(ICON_NAME_BY_DOCUMENT).map(([document, iconName]) => (
+      {['guidelines', 'privacy', 'terms'].map(document => (
         <ListRow
           key={document}
-          iconName={iconName}
+          iconName={ICON_NAME_BY_DOCUMENT[document]}
           label={t(`legal.${document}.title`)}
           onPress={() => navigation.navigate('LegalDocument', { document })}
         />

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { Button } from '../../../components/Button.jsx';
 import { TextField } from '../../../components/fields/TextField.jsx';
+import { LegalLinks } from '../../../components/LegalLinks.jsx';
 import { RowLayout } from '../../../components/lists/RowLayout.jsx';
 import { Notice } from '../../../components/Notice.jsx';
 import { Screen } from '../../../components/Screen.jsx';
@@ -68,6 +69,7 @@ export function DeleteAccountScreen() {
           autoCorrect={false}
           enterKeyHint="done"
         />
+        <LegalLinks documents={['account-deletion']} />
       </ScrollBody>
     </Screen>
   );

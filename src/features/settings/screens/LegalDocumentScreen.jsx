@@ -6,31 +6,37 @@ import { Screen } from '../../../components/Screen.jsx';
 import { ScreenHeader } from '../../../components/ScreenHeader.jsx';
 import { ScrollBody } from '../../../components/ScrollBody.jsx';
 import { SPACING } from '../../../constants/theme.js';
+import { OperatorGroup } from '../components/OperatorGroup.jsx';
 import { SummaryCard } from '../components/SummaryCard.jsx';
-import { SupportRow } from '../components/SupportRow.jsx';
 import { ICON_NAME_BY_DOCUMENT } from '../legalDocuments.js';
-import {
-  ENDED_MATCH_RETENTION_DAYS,
-  EXPORT_RETENTION_DAYS,
-  PURGE_DELAY_DAYS,
-  SUSPENDED_MATCH_RETENTION_DAYS,
-} from '@wiama/common/limits.js';
 
-// The documents quote the constants that the server applies.
-const RETENTION_PERIODS = {
-  endedChatDays: ENDED_MATCH_RETENTION_DAYS,
-  exportDays: EXPORT_RETENTION_DAYS,
-  purgeDays: PURGE_DELAY_DAYS,
-  suspendedChatDays: SUSPENDED_MATCH_RETENTION_DAYS,
-};
+const BULLET = '•';
+
+function LegalSection({ heading, text, items = [] }) {
+  return (
+    <View style={styles.section}>
+      <AppText role="heading" variant="bodyBold">
+        {heading}
+      </AppText>
+      {text && <AppText color="textSecondary">{text}</AppText>}
+      {items.map(item => (
+        <View key={item} style={styles.item}>
+          <AppText aria-hidden color="accent">
+            {BULLET}
+          </AppText>
+          <AppText color="textSecondary" style={styles.itemText}>
+            {item}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
 
 export function LegalDocumentScreen({ route }) {
   const { t } = useTranslation();
   const { document } = route.params;
-  const { title, summary, sections } = t(`legal.${document}`, {
-    returnObjects: true,
-    ...RETENTION_PERIODS,
-  });
+  const { title, summary, sections } = t(`legal.${document}`, { returnObjects: true });
 
   return (
     <Screen backgroundColor="groupedBackground">
@@ -38,23 +44,18 @@ export function LegalDocumentScreen({ route }) {
       <ScrollBody gutter={SPACING.m}>
         <SummaryCard iconName={ICON_NAME_BY_DOCUMENT[document]} {...summary} />
         <ListGroup>
-          {Object.entries(sections).map(([sectionName, { heading, text }]) => (
-            <View key={sectionName} style={styles.section}>
-              <AppText role="heading" variant="bodyBold">
-                {heading}
-              </AppText>
-              <AppText color="textSecondary">{text}</AppText>
-            </View>
+          {Object.entries(sections).map(([sectionName, section]) => (
+            <LegalSection key={sectionName} {...section} />
           ))}
         </ListGroup>
-        <ListGroup>
-          <SupportRow />
-        </ListGroup>
+        <OperatorGroup />
       </ScrollBody>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  section: { gap: SPACING.xs, paddingVertical: SPACING.m },
+  section: { gap: SPACING.s, paddingVertical: SPACING.m },
+  item: { flexDirection: 'row', gap: SPACING.s },
+  itemText: { flex: 1 },
 });

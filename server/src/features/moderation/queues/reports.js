@@ -14,11 +14,14 @@ import {
   readReportDetails,
 } from './reportQueries.js';
 
+const REASONS_WITH_SELFIE = ['fake', 'underage'];
+
 async function loadDetails(client, itemIds, moderatorId) {
   const reports = await readReportDetails(client, itemIds, moderatorId);
   const excerptsById = await loadExcerpts(client, itemIds);
   return reports.map(({ profile, photoIds, verifiedSelfieId, ...report }) => {
-    const showsSelfie = verifiedSelfieId && report.reason === 'fake' && photoIds.length > 0;
+    const showsSelfie =
+      verifiedSelfieId && REASONS_WITH_SELFIE.includes(report.reason) && photoIds.length > 0;
     return {
       ...report,
       verifiedSelfie: showsSelfie ? formatMedia(verifiedSelfieId) : null,
