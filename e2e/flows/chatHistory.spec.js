@@ -56,9 +56,9 @@ test('122 unread messages are read from the first, and a quotation leads back', 
   });
 
   await test.step('scrolling into the next page reads only what it shows', async () => {
-    await locateMessage(page, 'Salma, Message 2,').hover();
     await expect(async () => {
-      await page.mouse.wheel(0, 200);
+      // On a wheel event, react-native-web clamps the offset to the rows that it has measured.
+      await page.getByTestId('message-list').evaluate(list => list.scrollBy(0, -200));
       await expect(locateMessage(page, 'Message 40,')).toBeInViewport({ timeout: 150 });
     }).toPass({ intervals: [50] });
     await pollUnreadCount(man).toBeLessThan(85);
