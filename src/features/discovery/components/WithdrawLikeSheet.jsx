@@ -9,7 +9,7 @@ export function WithdrawLikeSheet({ profile, onClose }) {
   const { t } = useTranslation();
   const { firstName: name, viewerAction: context } = profile;
   const { mutate, isPending, isSuccess, error } = useSwipeMutation(() =>
-    showToast(t('discovery.withdrawal.done', { name })),
+    showToast(t('discovery.withdrawal.done', { name, context })),
   );
   const isRefused = error !== null && !error.isTransient;
   useOnSuccess(isSuccess || isRefused, onClose);

@@ -16,7 +16,9 @@ export function useUndo() {
   const withdrawal = useSwipeMutation(({ profile, undoneSwipe, topUserId }) => {
     // The member can have moved on to another card during the request.
     getState().returnCard(undoneSwipe, { isOnTop: getState().topUserId === topUserId });
-    showToast(t('discovery.withdrawal.done', { name: profile.firstName }));
+    showToast(
+      t('discovery.withdrawal.done', { name: profile.firstName, context: undoneSwipe.action }),
+    );
   });
 
   function undoSwipe() {
