@@ -3,6 +3,7 @@ import { printResult } from './admin/printResult.js';
 import { updateUserRole } from './admin/queries.js';
 import { createLogger } from './createLogger.js';
 import { runWithDatabase } from './database/createDatabase.js';
+import { assertMigrated } from './database/migrateDatabase.js';
 
 const USAGE =
   'Usage: DATABASE_URL=<url> npm run moderator -- <grant|revoke> <support ID, user id or subject>';
@@ -11,13 +12,14 @@ const ROLES_BY_ACTION = new Map([
   ['revoke', 'member'],
 ]);
 
-async function runCommand([action, identifier], databaseUrl) {
+async function runCommand([action, ...identifiers], databaseUrl) {
   const role = ROLES_BY_ACTION.get(action);
-  if (!role || !identifier || !databaseUrl) {
+  if (!role || identifiers.length !== 1 || !databaseUrl) {
     throw new Error(USAGE);
   }
   return runWithDatabase({ databaseUrl, logger: createLogger('warn') }, async database => {
-    const { userId } = await getUndeletedMember(database, identifier);
+    await assertMigrated(database);
+    const { userId } = await getUndeletedMember(database, identifiers[0]);
     await updateUserRole(database, userId, role);
     return `User ${userId} has the role ${role}`;
   });

@@ -9,6 +9,9 @@ export async function describeMember({ database }, identifier) {
 }
 
 export async function grantMemberPremium(context, identifier, days) {
+  if (!/^\d+$/.test(days)) {
+    throw new Error(`<days> must be an integer, such as 30, received ${days}`);
+  }
   const { supportId, userId } = await getUndeletedMember(context.database, identifier);
   const premiumUntil = await grantPremium(context, userId, Number(days));
   return `Account ${supportId} has Premium until ${premiumUntil.toISOString()}`;

@@ -70,6 +70,14 @@ describe('the support ID', () => {
 
     assert.equal((await getAccount(member)).user.role, 'moderator');
   });
+
+  it('is refused with a second one, which the moderator command would ignore', async () => {
+    const supportId = await getSupportId(await createWoman(server));
+
+    const { stderr } = await runCommand('moderatorCommand.js', 'grant', supportId, supportId);
+
+    assert.match(stderr, /^Usage/);
+  });
 });
 
 describe('find-member', async () => {
@@ -104,11 +112,13 @@ describe('grant-premium', () => {
     assert.deepEqual([isPremium, dayCount], [true, 30]);
   });
 
-  for (const days of ['0', '1.5', '30 days']) {
+  for (const days of ['0', '1.5', '1e3', '30 days']) {
     it(`refuses ${days} as the number of days`, async () => {
       const supportId = await getSupportId(await createWoman(server));
 
-      await assert.rejects(grantMemberPremium(context, supportId, days), /must be an integer/);
+      await assert.rejects(grantMemberPremium(context, supportId, days), {
+        message: new RegExp(`must be an integer.* received ${days}$`),
+      });
     });
   }
 
