@@ -12,3 +12,5 @@ export const uploadIdSchema = uploadFieldsSchema.pick(['clientId']);
 export const photoOrderSchema = object({
   photoIds: createSetSchema(createIdSchema(), MAX_PHOTO_COUNT).required('required'),
 });
+
+export const photoSizeSchema = object({ size: createEnumSchema(['thumbnail']) });

@@ -9,8 +9,16 @@ import { usePhotoSource } from './usePhotoSource.js';
 // Android caps the radius at 25.
 const FALLBACK_BLUR_RADIUS = 25;
 
-function RemoteImage({ url, rendition, contentFit }) {
-  const { source, attemptKey, handleError, handleLoad } = usePhotoSource(url, rendition);
+function getPhotoPath(url, { rendition, isThumbnail }) {
+  // The blurred rendition has one size, so every view shares its cache entry.
+  if (rendition === 'blurred') {
+    return `${url}?rendition=blurred`;
+  }
+  return isThumbnail ? `${url}?size=thumbnail` : url;
+}
+
+function RemoteImage({ path, rendition, contentFit }) {
+  const { source, attemptKey, handleError, handleLoad } = usePhotoSource(path);
   const isClear = rendition === 'clear';
   return (
     <Image
@@ -33,8 +41,9 @@ function RemoteImage({ url, rendition, contentFit }) {
  * @param {object} [props.photo] `{url, isClear}` from the server, or `{localUri, isClear: true}`
  *   for a file on the phone. Without it, the placeholder gradient is shown.
  * @param {string} [props.label] The accessible name. Omit it when adjacent text names the member.
+ * @param {boolean} [props.isThumbnail] Loads at most 240×320 pixels, for an avatar or a small tile.
  */
-export function MemberPhoto({ photo, label, contentFit = 'cover', style, children }) {
+export function MemberPhoto({ photo, label, isThumbnail, contentFit = 'cover', style, children }) {
   const { isProtected } = useScreenProtection(photo?.isClear === true);
   const rendition = isProtected ? 'clear' : 'blurred';
 
@@ -52,7 +61,7 @@ export function MemberPhoto({ photo, label, contentFit = 'cover', style, childre
           // The key drops the previous bitmap at once. A reused view keeps it while the next loads.
           <RemoteImage
             key={`${photo.url}:${rendition}`}
-            url={photo.url}
+            path={getPhotoPath(photo.url, { rendition, isThumbnail })}
             rendition={rendition}
             contentFit={contentFit}
           />

@@ -9,13 +9,12 @@ function getRetryDelayMs(failureCount) {
   return Math.min((2 ** (failureCount - 1) - 1) * 1000, MAX_RETRY_DELAY_MS);
 }
 
-/** Returns the authenticated image source of a photo, and reloads it after a failure. */
-export function usePhotoSource(url, rendition) {
+/** Returns the authenticated image source of the photo at `path`, and reloads it after a failure. */
+export function usePhotoSource(path) {
   const { config, httpClient, session } = useServices();
   const isOnline = useIsOnline();
   const [attempt, setAttempt] = useState({ key: 0, credentials: session.getCredentials() });
   const [failureCount, setFailureCount] = useState(0);
-  const path = rendition === 'blurred' ? `${url}?rendition=blurred` : url;
 
   const handleError = useCallback(() => setFailureCount(count => count + 1), []);
   const handleLoad = useCallback(() => setFailureCount(0), []);

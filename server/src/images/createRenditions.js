@@ -7,7 +7,7 @@ import { openImage } from './openImage.js';
 const CLEAR_MAX_SIZE = { width: 1200, height: 1600 };
 const MIN_SIDE_LENGTH = 150;
 // Six pixels are too few to hold facial features.
-const THUMBNAIL_SIZE = { width: 6, height: 8 };
+const BLUR_SOURCE_SIZE = { width: 6, height: 8 };
 const BLURRED_SIZE = { width: 240, height: 320 };
 const BLUR_SIGMA = 18;
 // A pipeline occupies a core and one of libuv's four threads, both of which requests also need.
@@ -48,9 +48,9 @@ async function assertMinimumSize(clearRendition) {
 }
 
 async function createBlurredRendition(clearRendition) {
-  // sharp applies one resize for each pipeline, so the thumbnail needs its own.
-  const thumbnail = await sharp(clearRendition).resize(THUMBNAIL_SIZE).png().toBuffer();
-  return sharp(thumbnail).resize(BLURRED_SIZE).blur(BLUR_SIGMA).webp({ quality: 90 }).toBuffer();
+  // sharp applies one resize for each pipeline, so the reduction needs its own.
+  const blurSource = await sharp(clearRendition).resize(BLUR_SOURCE_SIZE).png().toBuffer();
+  return sharp(blurSource).resize(BLURRED_SIZE).blur(BLUR_SIGMA).webp({ quality: 90 }).toBuffer();
 }
 
 /**

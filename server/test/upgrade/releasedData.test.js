@@ -148,6 +148,12 @@ describe('a 1.0.0 media directory', () => {
     await assertServesFile(salma, `/photos/${photo.id}`, `${photo.storage_key}clear.jpg`);
   });
 
+  it("serves a thumbnail of a match's photo", async () => {
+    const response = await salma.http.get(`/photos/${findPhoto(members.yusuf).id}?size=thumbnail`);
+
+    assert.deepEqual([response.status, response.headers['content-type']], [200, 'image/webp']);
+  });
+
   it("serves a candidate's blurred photo", async () => {
     const photo = findPhoto(members.nabil);
 

@@ -17,7 +17,7 @@ export function MemberRow({ name, photo, details, action, children }) {
   return (
     <View style={styles.row}>
       {photo ? (
-        <MemberPhoto photo={photo} style={styles.avatar} />
+        <MemberPhoto isThumbnail photo={photo} style={styles.avatar} />
       ) : (
         <View style={styles.avatar}>
           <Gradient />

@@ -53,7 +53,9 @@ describe('photo privacy', () => {
 
     app.sockets.emitEvent('match:new', { match });
 
-    await waitFor(() => expect(listClearUris()).toEqual([`${app.url}/photos/match-photo-1`]));
+    await waitFor(() =>
+      expect(listClearUris()).toEqual([`${app.url}/photos/match-photo-1?size=thumbnail`]),
+    );
   });
 
   it('removes clear photos from the screen and from memory when the match ends', async () => {

@@ -73,6 +73,14 @@ export function findPhotoWithAccess(client, { photoId, viewerId }) {
   );
 }
 
+/** Delays the photo's deletion until `transaction` ends. Resolves to false if it is deleted. */
+export async function lockPhotoAgainstDeletion(transaction, photoId) {
+  const row = await transaction.queryRow('SELECT FROM photos WHERE id = $1 FOR KEY SHARE', [
+    photoId,
+  ]);
+  return Boolean(row);
+}
+
 export function insertPhoto(client, { photoId, userId, clientId, storageKey, position, now }) {
   return client.queryRow(
     `INSERT INTO photos (id, user_id, client_id, storage_key, position, created_at)

@@ -1,4 +1,4 @@
-import { photoOrderSchema, uploadIdSchema } from '@wiama/common/schemas/photos.js';
+import { photoOrderSchema, photoSizeSchema, uploadIdSchema } from '@wiama/common/schemas/photos.js';
 import { Router } from 'express';
 import { validateIdParameter, validateInput } from '../../http/validateInput.js';
 import { cancelUpload, readPhoto, removePhoto, reorderPhotos } from './service.js';
@@ -11,6 +11,7 @@ export function createPhotosRouter(context, { getAccount }) {
       photoId: validateIdParameter(request, 'id'),
       viewerId: request.user.id,
       forcesBlur: request.query.rendition === 'blurred',
+      size: validateInput(photoSizeSchema, request.query).size,
     });
     response.type(contentType).send(content);
   });

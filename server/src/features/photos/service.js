@@ -21,6 +21,7 @@ import {
   isUploadCancelled,
   updatePhotoPositions,
 } from './queries.js';
+import { readThumbnail } from './readThumbnail.js';
 import { SCREEN_PHOTO_JOB } from './screenPhoto.js';
 
 function formatOwnPhoto(photo) {
@@ -35,14 +36,20 @@ function isPhotoVisible({ accessLevel, moderation }) {
   return accessLevel === 'owner' || (accessLevel !== null && moderation === 'approved');
 }
 
-/** Reads the rendition that `viewerId` may see, or the blurred one if `forcesBlur`. */
-export async function readPhoto({ database, storage }, { photoId, viewerId, forcesBlur }) {
-  const photo = await findPhotoWithAccess(database, { photoId, viewerId });
+/**
+ * Reads the rendition that `viewerId` may see, or the blurred one if `forcesBlur`. The `size`
+ * 'thumbnail' reduces only a clear photo, since the blurred one is already that small.
+ */
+export async function readPhoto(context, { photoId, viewerId, forcesBlur, size }) {
+  const photo = await findPhotoWithAccess(context.database, { photoId, viewerId });
   if (!photo || !isPhotoVisible(photo)) {
     throw new ApiError('not_found', `Photo ${photoId} does not exist`);
   }
+  const { storageKey } = photo;
   const rendition = photo.isClear && !forcesBlur ? 'clear' : 'blurred';
-  return readRendition(storage, photo.storageKey, rendition);
+  return rendition === 'clear' && size === 'thumbnail'
+    ? readThumbnail(context, { photoId, storageKey })
+    : readRendition(context.storage, storageKey, rendition);
 }
 
 function appendPhotoRow(context, newPhoto) {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
+import { PHOTO_LIST_PROPS } from '../../../components/lists/photoListProps.js';
 import { Touchable } from '../../../components/Touchable.jsx';
 import { RADII, SPACING } from '../../../constants/theme.js';
 import { useTheme } from '../../../theme/useTheme.js';
@@ -11,6 +12,7 @@ export function NewMatchList({ chats, onOpenChat }) {
   const { styles } = useTheme(createStyles);
   return (
     <FlatList
+      {...PHOTO_LIST_PROPS}
       horizontal
       data={chats}
       showsHorizontalScrollIndicator={false}

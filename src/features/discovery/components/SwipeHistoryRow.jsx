@@ -69,7 +69,7 @@ export function SwipeHistoryRow({ profile, index, onLike, onWithdraw }) {
   return (
     <View style={styles.row}>
       <Touchable label={label} onPress={() => openProfile(profile)} style={styles.summary}>
-        <MemberPhoto photo={photos[0]} style={styles.photo}>
+        <MemberPhoto isThumbnail photo={photos[0]} style={styles.photo}>
           {viewerAction === 'superlike' && (
             <View style={styles.star}>
               <Icon name="star" size={12} color="onFill" />

@@ -12,7 +12,7 @@ export function OwnPhotoTile({ photo, status, style }) {
   const { t } = useTranslation();
   const tone = BADGE_TONE_BY_STATUS[status];
   return (
-    <MemberPhoto photo={photo} style={[styles.tile, style]}>
+    <MemberPhoto isThumbnail photo={photo} style={[styles.tile, style]}>
       {tone && <Badge label={t(`photos.status.${status}`)} tone={tone} style={styles.badge} />}
     </MemberPhoto>
   );

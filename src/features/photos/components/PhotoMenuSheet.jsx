@@ -49,7 +49,7 @@ export function PhotoMenuSheet({ photo, photos, onReorder, onRemove, onClose }) 
       onClose={onClose}
     >
       <View style={styles.summary}>
-        <MemberPhoto photo={photo} style={styles.thumbnail} />
+        <MemberPhoto isThumbnail photo={photo} style={styles.thumbnail} />
         <AppText color="textSecondary" style={styles.description}>
           {t(`photos.statusDescription.${status}`, { context: photoAccessMode })}
         </AppText>

@@ -4,6 +4,7 @@ import { SectionList, StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { EmptyState } from '../../../components/EmptyState.jsx';
 import { MemberRow } from '../../../components/lists/MemberRow.jsx';
+import { PHOTO_LIST_PROPS } from '../../../components/lists/photoListProps.js';
 import { Notice } from '../../../components/Notice.jsx';
 import { QueryContent } from '../../../components/QueryContent.jsx';
 import { Screen } from '../../../components/Screen.jsx';
@@ -43,6 +44,7 @@ function AudienceList({ revealedChats, hiddenChats, onSelectChat }) {
   }
   return (
     <SectionList
+      {...PHOTO_LIST_PROPS}
       sections={sections}
       stickySectionHeadersEnabled={false}
       renderItem={({ item }) => <MatchRow chat={item} onPress={() => onSelectChat(item)} />}

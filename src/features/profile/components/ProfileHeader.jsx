@@ -24,7 +24,7 @@ export function ProfileHeader({ profile, mainPhoto }) {
   return (
     <View style={styles.header}>
       <View style={styles.avatarBorder}>
-        <MemberPhoto photo={mainPhoto} style={styles.avatar} />
+        <MemberPhoto isThumbnail photo={mainPhoto} style={styles.avatar} />
       </View>
       <AppText role="heading" variant="smallTitle" isCentered>
         {t('common.nameAndAge', { name: profile.firstName, age })}

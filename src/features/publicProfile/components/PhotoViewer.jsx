@@ -65,7 +65,7 @@ export function PhotoViewer({ profile, initialIndex, onReport }) {
               onPress={() => pagerRef.current.showPhoto(index)}
               style={[styles.thumbnailFrame, index === photoIndex && styles.selectedFrame]}
             >
-              <MemberPhoto photo={photo} style={styles.thumbnail} />
+              <MemberPhoto isThumbnail photo={photo} style={styles.thumbnail} />
             </Touchable>
           ))}
         </View>
