@@ -1,3 +1,4 @@
+import compression from 'compression';
 import express from 'express';
 import helmet from 'helmet';
 import { createAccountRouter } from './features/account/routes.js';
@@ -57,6 +58,9 @@ export function createHttpApp(context) {
     createAuthRouter(context),
     handleError,
   );
+
+  // It follows /auth, because the length of a compressed body could help to guess a token in it.
+  app.use(compression());
 
   // Every route below requires an access token.
   app.use(createAuthentication(context), createPremiumExpiry(context));

@@ -46,6 +46,12 @@ describe('POST /auth/session', () => {
     assert.equal(response.data.error.code, 'identity_token_invalid');
   });
 
+  it('does not negotiate compression of the tokens', async () => {
+    const { headers } = await postSession();
+
+    assert.doesNotMatch(headers.vary ?? '', /Accept-Encoding/);
+  });
+
   it('stores no part of the refresh token', async () => {
     const { data } = await postSession();
 
