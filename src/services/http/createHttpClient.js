@@ -1,4 +1,5 @@
 import axios from 'axios';
+import { isAccessTokenExpired } from '../session/tokenExpiry.js';
 import { createRequestHeaders } from './createRequestHeaders.js';
 import { convertAxiosError, SignedOutError } from './RequestError.js';
 import { APP_VERSION_HEADER } from '@wiama/common/appVersion.js';
@@ -18,9 +19,10 @@ export function createAnonymousHttpClient(apiUrl, appVersion) {
 }
 
 /**
- * Creates the client of the account that is signed in to `session`. After a 401 it refreshes the
- * tokens and repeats the request once. At sign-out it aborts its requests and refuses later ones,
- * so none is sent with the next member's token. It rejects with a RequestError.
+ * Creates the client of the account that is signed in to `session`. It refreshes the tokens before
+ * a request once they have expired, and after a 401, when it also repeats the request once. At
+ * sign-out it aborts its requests and refuses later ones, so none is sent with the next member's
+ * token. It rejects with a RequestError.
  * @param {object} [refreshOptions] The options of `session.refreshCredentials`.
  */
 export function createHttpClient(apiUrl, session, refreshOptions) {
@@ -33,8 +35,15 @@ export function createHttpClient(apiUrl, session, refreshOptions) {
     }
   }
 
-  client.interceptors.request.use(request => {
+  function refreshCredentials(staleCredentials) {
+    return session.refreshCredentials(staleCredentials, refreshOptions).finally(throwIfSignedOut);
+  }
+
+  client.interceptors.request.use(async request => {
     throwIfSignedOut();
+    if (isAccessTokenExpired(session.getCredentials())) {
+      await refreshCredentials(session.getCredentials());
+    }
     // An upload has its own signal, which its screen aborts on unmount.
     request.signal ??= signOutSignal;
     request.sentCredentials = session.getCredentials();
@@ -51,9 +60,7 @@ export function createHttpClient(apiUrl, session, refreshOptions) {
     if (response?.status !== 401 || request.isRetry) {
       throw convertAxiosError(error);
     }
-    await session
-      .refreshCredentials(request.sentCredentials, refreshOptions)
-      .finally(throwIfSignedOut);
+    await refreshCredentials(request.sentCredentials);
     return client.request({ ...request, isRetry: true });
   });
 

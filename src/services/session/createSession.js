@@ -3,10 +3,11 @@ import { i18n } from '../../i18n/i18n.js';
 import { createAnonymousHttpClient } from '../http/createHttpClient.js';
 import { reportUnexpectedError, SignedOutError } from '../http/RequestError.js';
 import { showToast } from '../toasts.js';
+import { addExpiryTime } from './tokenExpiry.js';
 
 /**
- * Creates the owner of the credentials, `{userId, accessToken, refreshToken}`. They are null in
- * `store` while signed out; `hasExpired` is then true if the server ended the session.
+ * Creates the owner of the credentials, `{userId, accessToken, refreshToken, expiresAt}`. They are
+ * null in `store` while signed out; `hasExpired` is then true if the server ended the session.
  * `droppedMessageCount` is the number of unsent messages that the sign-out deleted.
  * `isUpdateRequired` is true while the server refuses this version of the app.
  */
@@ -84,7 +85,7 @@ export function createSession({ application, config, keychain, crashReporter }) 
     if (getCredentials() !== credentials) {
       return;
     }
-    const nextCredentials = await storeTokens(credentials, data);
+    const nextCredentials = await storeTokens(credentials, addExpiryTime(data));
     if (getCredentials() === credentials) {
       store.setState({ credentials: nextCredentials });
     }
@@ -128,7 +129,7 @@ export function createSession({ application, config, keychain, crashReporter }) 
     async signIn({ identityToken, nonce }) {
       const { data } = await anonymousClient.post('/auth/session', { identityToken, nonce });
       const { user, accessToken, refreshToken } = data;
-      const credentials = { userId: user.id, accessToken, refreshToken };
+      const credentials = addExpiryTime({ userId: user.id, accessToken, refreshToken });
       await keychain.writeCredentials(credentials);
       startSession(credentials);
     },

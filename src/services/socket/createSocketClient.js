@@ -1,5 +1,6 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { io } from 'socket.io-client';
+import { isAccessTokenExpired } from '../session/tokenExpiry.js';
 
 const RECONNECTION_DELAY_MS = 3000;
 
@@ -28,8 +29,20 @@ export function createSocketClient(apiUrl, session) {
     if (!(isMaintained && onlineManager.isOnline() && focusManager.isFocused())) {
       socket.disconnect();
     } else if (!socket.active) {
+      openConnection();
+    }
+  }
+
+  function openConnection() {
+    if (isAccessTokenExpired(session.getCredentials())) {
+      refreshAndReconnect(session.getCredentials());
+    } else {
       socket.connect();
     }
+  }
+
+  function refreshAndReconnect(staleCredentials) {
+    session.refreshCredentials(staleCredentials).then(updateConnection, scheduleReconnection);
   }
 
   function scheduleReconnection() {
@@ -42,7 +55,7 @@ export function createSocketClient(apiUrl, session) {
   socket.on('connect_error', error => {
     const errorCode = error.data?.error.code;
     if (errorCode === 'unauthorized') {
-      session.refreshCredentials(sentCredentials).then(updateConnection, scheduleReconnection);
+      refreshAndReconnect(sentCredentials);
     } else if (errorCode === 'app_update_required') {
       // The next return to the foreground or the network repeats the handshake.
       session.setUpdateRequired(true);

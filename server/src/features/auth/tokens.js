@@ -1,8 +1,7 @@
 import { createHash, createHmac, randomBytes, subtle } from 'node:crypto';
+import { ACCESS_TOKEN_LIFETIME_MS } from '@wiama/common/schemas/auth.js';
 import { compactVerify, decodeJwt, errors, jwtVerify, SignJWT } from 'jose';
 import { ApiError } from '../../http/ApiError.js';
-
-const ACCESS_TOKEN_LIFETIME_MS = 15 * 60 * 1000;
 
 function computeHmac(secret, text) {
   return createHmac('sha256', secret).update(text).digest('base64url');
