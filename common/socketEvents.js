@@ -15,4 +15,5 @@ export const SOCKET_EVENTS = {
   guardianChanged: 'guardian:changed',
   notificationNew: 'notification:new',
   accountChanged: 'account:changed',
+  checksumGet: 'checksum:get',
 };

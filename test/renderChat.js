@@ -51,7 +51,7 @@ export async function renderChatList({ messages = [], match, responses, ...optio
     'message:read',
     createReadReceipt({ readerId: USER_ID, previousVersion: 0, version: 0 }),
   );
-  // The launch and the socket's connection each synchronise once.
+  // The socket's connection causes a second request, since the default ack has no checksum.
   await app.waitForSocket();
   await waitFor(() => expect(app.api.getRequests('GET /matches').length).toBeGreaterThan(1));
   await pressControl(/^Chats/, 'tab');

@@ -11,8 +11,14 @@ import {
 } from './fields.js';
 
 const MAX_DATABASE_INTEGER = 2 ** 31 - 1;
+const DEFAULT_MATCH_PAGE_SIZE = 50;
 
+export const MAX_MATCH_PAGE_SIZE = 500;
 export const MESSAGE_PAGE_SIZE = 50;
+
+export const matchPageSchema = object({
+  limit: createIntegerSchema(1, MAX_MATCH_PAGE_SIZE).default(DEFAULT_MATCH_PAGE_SIZE),
+});
 
 export const messageBodySchema = createTextSchema(MAX_MESSAGE_LENGTH).required('required');
 

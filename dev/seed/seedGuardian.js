@@ -1,3 +1,4 @@
+import { MAX_MATCH_PAGE_SIZE } from '@wiama/common/schemas/chat.js';
 import { subMinutes } from 'date-fns/subMinutes';
 import { findUserBySubject } from '../../server/src/features/auth/queries.js';
 import { signIn } from '../../server/src/features/auth/service.js';
@@ -36,7 +37,7 @@ export async function seedGuardian(context) {
   const memberId = await connectMember(context, guardian.id, 'premium', father);
   await connectMember(context, guardian.id, 'moderator', { relationship: 'uncle' });
 
-  const { matches } = await listMatches(context, memberId, null);
+  const { matches } = await listMatches(context, memberId, { limit: MAX_MATCH_PAGE_SIZE });
   const {
     id: matchId,
     member: otherMember,

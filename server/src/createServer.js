@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import http from 'node:http';
 import { createHttpApp } from './createHttpApp.js';
 import { createDatabase } from './database/createDatabase.js';
+import { checksumEventHandler } from './features/account/events.js';
 import { disconnectEndedSessions } from './features/auth/disconnectEndedSessions.js';
 import { authenticateAccessToken } from './features/auth/service.js';
 import { chatEventHandlers } from './features/chat/events.js';
@@ -75,7 +76,7 @@ export async function createServer(config, services) {
   realtime.socketServer.attach(httpServer);
   acceptSockets(context, {
     authenticateAccessToken,
-    eventHandlers: chatEventHandlers,
+    eventHandlers: [...chatEventHandlers, checksumEventHandler],
     handleConnection,
   });
   const checkSessions = () => disconnectEndedSessions(context, realtime.listLocalSockets());

@@ -4,6 +4,7 @@ import { useDeviceSettingsSync } from '../features/account/hooks/useDeviceSettin
 import { usePhotoPrivacy } from '../features/account/hooks/usePhotoPrivacy.js';
 import { AccountLoadingScreen } from '../features/account/screens/AccountLoadingScreen.jsx';
 import { ChatProvider } from '../features/chat/ChatProvider.jsx';
+import { useFirstPagePrefetch } from '../features/discovery/firstPagePrefetch.js';
 import { NotificationProvider } from '../features/notifications/NotificationProvider.jsx';
 import { useUploadCancellationSync } from '../features/photos/hooks/useUploadCancellations.js';
 import { DataExportScreen } from '../features/settings/screens/DataExportScreen.jsx';
@@ -29,7 +30,6 @@ function RestrictedStack({ name, component }) {
 
 function AccountStatusNavigator() {
   const status = useAccount(account => account.user.status);
-  useAccountSync();
   useDeviceSettingsSync();
   useUploadCancellationSync();
 
@@ -44,7 +44,9 @@ function AccountStatusNavigator() {
 
 function AccountNavigator() {
   const isUpdateRequired = useSession(state => state.isUpdateRequired);
-  const { data: isAccountLoaded } = useAccountQuery(Boolean);
+  const { data: isAccountLoaded, isLoading } = useAccountQuery(Boolean);
+  useAccountSync();
+  useFirstPagePrefetch(isLoading);
 
   if (isUpdateRequired) {
     return <RestrictedStack name="UpdateRequired" component={UpdateRequiredScreen} />;

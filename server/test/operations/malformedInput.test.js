@@ -5,6 +5,7 @@ import { text as readText } from 'node:stream/consumers';
 import { after, describe, it } from 'node:test';
 import { ERROR_STATUS_BY_CODE } from '@wiama/common/errorCodes.js';
 import fc from 'fast-check';
+import { checksumEventHandler } from '../../src/features/account/events.js';
 import { chatEventHandlers } from '../../src/features/chat/events.js';
 import { connectSocket, waitForEvent } from '../support/clients.js';
 import { createWoman } from '../support/factories.js';
@@ -97,7 +98,7 @@ for (const role of ['member', 'moderator']) {
       });
     }
 
-    for (const { eventName } of chatEventHandlers) {
+    for (const { eventName } of [...chatEventHandlers, checksumEventHandler]) {
       it(`causes no server error in ${eventName}`, async () => {
         const scenario = await createScenario(server, role);
         const socket = await connectSocket(server, scenario.member);

@@ -6,7 +6,7 @@ import { createSocketClient } from '../../../src/services/socket/createSocketCli
 import { createTestDatabaseFactory } from '../../../test/createTestDatabaseFactory.js';
 import { openDatabase } from '../../../test/openDatabaseInNode.js';
 
-const TIMINGS = { ackTimeoutMs: 10_000, retryDelayMs: 1, synchronizationIntervalMs: 500 };
+const TIMINGS = { ackTimeoutMs: 10_000, retryDelayMs: 1, synchronizationIntervalMs: 200 };
 
 function wrapSocket(socket, injectFault) {
   const emitter = new EventEmitter();
@@ -62,12 +62,14 @@ export async function startUnreliableChatClient(server, member, injectFault) {
     getSignOutSignal: () => new AbortController().signal,
   };
   const errors = [];
+  const requestedPaths = [];
   const crashReporter = { recordError: error => errors.push(error) };
   const services = { crashReporter, createDatabaseAdapter: createTestDatabaseFactory() };
 
   const httpClient = createHttpClient(server.url, session);
   httpClient.defaults.proxy = false;
   httpClient.interceptors.response.use(response => {
+    requestedPaths.push(response.config.url);
     if (injectFault('lostResponse')) {
       throw new RequestError({ code: 'network_error', message: 'Injected lost response' });
     }
@@ -83,6 +85,7 @@ export async function startUnreliableChatClient(server, member, injectFault) {
       httpClient,
       crashReporter,
       onMatchEnded: memberId => errors.push(new Error(`The match with ${memberId} was dropped`)),
+      onPhotoAccessChanged() {},
       timings: TIMINGS,
     });
     client.startClient();
@@ -98,7 +101,9 @@ export async function startUnreliableChatClient(server, member, injectFault) {
 
   return {
     errors,
+    requestedPaths,
     stopApp,
+    getSocket: () => app.socket,
     getClient: () => app.client,
     fetchRecords: (table, ...clauses) =>
       app.client.database

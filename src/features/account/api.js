@@ -4,14 +4,14 @@ import { QUERY_KEYS } from '../../services/queryKeys.js';
 import { useServices } from '../../services/ServicesProvider.jsx';
 
 /** The query of GET /me. It is persisted, so the app opens offline. */
-export function useAccountQuery(select) {
+export function useAccountQuery(select, { refetchOnMount = false } = {}) {
   const { httpClient } = useServices();
   return useQuery({
     queryKey: QUERY_KEYS.account,
     queryFn: async () => (await httpClient.get('/me')).data,
     meta: { isPersisted: true },
     gcTime: Infinity,
-    refetchOnMount: false,
+    refetchOnMount,
     select,
   });
 }

@@ -4,6 +4,7 @@ import { QUERY_KEYS } from '../../services/queryKeys.js';
 import { useServices } from '../../services/ServicesProvider.jsx';
 import { useAccount } from '../account/api.js';
 import { fetchCandidateCount } from '../preferences/api.js';
+import { fetchDiscoveryPage } from './firstPagePrefetch.js';
 import { MAX_CANDIDATE_COUNT, MAX_DISTANCE_KM } from '@wiama/common/limits.js';
 
 export const SWIPE_HISTORY_KEY = ['swipeHistory'];
@@ -25,11 +26,12 @@ function selectSearchCriteria({ preferences, profile }) {
 
 /** The query of GET /discovery. It never goes stale, so no refetch reorders the cards. */
 export function useDiscoveryQuery() {
+  const { httpClient } = useServices();
   // With the criteria in the key, a change on any phone replaces the cards with the header.
   const searchCriteria = useAccount(selectSearchCriteria);
   return usePagedList({
     queryKey: [...QUERY_KEYS.discovery, searchCriteria],
-    path: '/discovery',
+    queryFn: ({ pageParam: cursor }) => fetchDiscoveryPage(httpClient, cursor),
     listKey: 'profiles',
     staleTime: Infinity,
     gcTime: 0,

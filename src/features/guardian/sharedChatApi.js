@@ -1,6 +1,8 @@
 import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
+import { reloadQuery } from '../../services/http/reloadQuery.js';
 import { useAutomaticMutation } from '../../services/http/useAutomaticMutation.js';
 import { useServices } from '../../services/ServicesProvider.jsx';
+import { useChecksumOnConnect } from '../../services/socket/useChecksumOnConnect.js';
 import { useSocketEvent } from '../../services/socket/useSocketEvent.js';
 import { SOCKET_EVENTS } from '@wiama/common/socketEvents.js';
 
@@ -8,27 +10,11 @@ const SHARED_CHATS_KEY = ['sharedChats'];
 // What a guardian reads is never persisted, and leaves the memory with its screen.
 const UNCACHED = { staleTime: 0, gcTime: 0 };
 
-/** Reloads `queryKey` after a reconnection or a change: of the chat `matchId`, or else of any. */
-function useLiveReload(queryKey, matchId) {
-  const queryClient = useQueryClient();
-
-  async function reloadQuery() {
-    // A first request that is still pending would otherwise be kept, though it predates the change.
-    await queryClient.cancelQueries({ queryKey });
-    await queryClient.invalidateQueries({ queryKey });
-  }
-
-  useSocketEvent('connect', reloadQuery);
-  useSocketEvent(SOCKET_EVENTS.guardianChanged, change => {
-    if (!matchId || change.matchId === matchId) {
-      reloadQuery();
-    }
-  });
-}
-
 export function useSharedChats() {
   const { httpClient } = useServices();
-  useLiveReload(SHARED_CHATS_KEY);
+  const queryClient = useQueryClient();
+  useChecksumOnConnect(SHARED_CHATS_KEY, 'sharedChats');
+  useSocketEvent(SOCKET_EVENTS.guardianChanged, () => reloadQuery(queryClient, SHARED_CHATS_KEY));
   return useQuery({
     ...UNCACHED,
     queryKey: SHARED_CHATS_KEY,
@@ -58,8 +44,14 @@ function joinPages({ pages }) {
 /** Its `data` is `{chat, messages}` with the newest message first, or null once access has ended. */
 export function useSharedChat(matchId) {
   const { httpClient } = useServices();
+  const queryClient = useQueryClient();
   const queryKey = ['sharedMessages', matchId];
-  useLiveReload(queryKey, matchId);
+  useSocketEvent('connect', () => reloadQuery(queryClient, queryKey));
+  useSocketEvent(SOCKET_EVENTS.guardianChanged, change => {
+    if (change.matchId === matchId) {
+      reloadQuery(queryClient, queryKey);
+    }
+  });
   return useInfiniteQuery({
     ...UNCACHED,
     queryKey,

@@ -1,6 +1,10 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useServices } from '../ServicesProvider.jsx';
 
+export async function fetchPage(httpClient, path, cursor) {
+  return (await httpClient.get(path, { params: { cursor } })).data;
+}
+
 /**
  * The query of a route that pages with `cursor` and `nextCursor`. Its `data` is the `listKey` array
  * of every loaded page, concatenated. Other options go to useInfiniteQuery.
@@ -8,8 +12,7 @@ import { useServices } from '../ServicesProvider.jsx';
 export function usePagedList({ path, listKey, ...options }) {
   const { httpClient } = useServices();
   return useInfiniteQuery({
-    queryFn: async ({ pageParam: cursor }) =>
-      (await httpClient.get(path, { params: { cursor } })).data,
+    queryFn: ({ pageParam: cursor }) => fetchPage(httpClient, path, cursor),
     initialPageParam: null,
     getNextPageParam: page => page.nextCursor,
     select: data => data.pages.flatMap(page => page[listKey]),

@@ -41,6 +41,20 @@ export function findMatchRows(client, { userId, sortKey, limit }) {
   );
 }
 
+/** Returns every readable match of `userId`, without the columns that read its messages. */
+export function findMatchStateRows(client, userId) {
+  return client.queryRows(
+    {
+      name: 'findMatchStateRows',
+      text: `WITH side AS (SELECT * FROM readable_match_sides WHERE user_id = $1)
+             SELECT id, version, other_user_id, first_name, gender, photo_id, is_clear,
+                    is_available, is_photo_access_granted, guardians, is_opened, shared_priorities
+             FROM (${SELECT_MATCHES}) match`,
+    },
+    [userId],
+  );
+}
+
 export function findMatchRow(client, { userId, otherUserId }) {
   return client.queryRow(
     {

@@ -1,4 +1,4 @@
-import { photoAccessSchema, unmatchSchema } from '@wiama/common/schemas/chat.js';
+import { matchPageSchema, photoAccessSchema, unmatchSchema } from '@wiama/common/schemas/chat.js';
 import { Router } from 'express';
 import { ApiError } from '../../http/ApiError.js';
 import { decodeCursor } from '../../http/pagination.js';
@@ -14,7 +14,8 @@ export function createMatchesRouter(context) {
 
   router.get('/matches', async (request, response) => {
     const sortKey = decodeCursor(request.query.cursor, timeSortKeySchema);
-    response.json(await listMatches(context, request.user.id, sortKey));
+    const { limit } = validateInput(matchPageSchema, request.query);
+    response.json(await listMatches(context, request.user.id, { sortKey, limit }));
   });
 
   router.delete('/matches/:id', async (request, response) => {

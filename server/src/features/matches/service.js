@@ -1,3 +1,4 @@
+import { computeMatchListChecksum } from '@wiama/common/checksums.js';
 import { SOCKET_EVENTS } from '@wiama/common/socketEvents.js';
 import { runWithUserLocks } from '../../database/runWithUserLocks.js';
 import { ApiError } from '../../http/ApiError.js';
@@ -10,18 +11,16 @@ import {
   findMatchRow,
   findMatchRows,
   findMatchSide,
+  findMatchStateRows,
   findOpenMatchSides,
   insertMatch,
   markMatchEnded,
 } from './queries.js';
 import { dropUnmatchMessages, insertUnmatchMessage } from './unmatchMessageQueries.js';
 
-const MATCH_PAGE_SIZE = 50;
-
-function formatMatch(row, lastMessages) {
+function formatMatchState(row) {
   return {
     id: row.id,
-    createdAt: row.createdAt,
     member: {
       userId: row.otherUserId,
       firstName: row.firstName,
@@ -34,6 +33,13 @@ function formatMatch(row, lastMessages) {
     isOpened: row.isOpened,
     sharedPriorities: row.sharedPriorities,
     version: row.version,
+  };
+}
+
+function formatMatch(row, lastMessages) {
+  return {
+    ...formatMatchState(row),
+    createdAt: row.createdAt,
     unreadCount: row.unreadCount,
     readSequence: row.readSequence,
     lastMessage: lastMessages.find(message => message.matchId === row.id) ?? null,
@@ -48,14 +54,19 @@ function emitMatchEnded({ realtime }, transaction, recipientId, { matchId, userI
 }
 
 /** Pages by creation time, which never changes, so that no match is missed between two pages. */
-export async function listMatches({ database }, userId, sortKey) {
+export async function listMatches({ database }, userId, { sortKey, limit }) {
   const { rows, nextCursor } = createPage(
-    await findMatchRows(database, { userId, sortKey, limit: MATCH_PAGE_SIZE + 1 }),
-    MATCH_PAGE_SIZE,
+    await findMatchRows(database, { userId, sortKey, limit: limit + 1 }),
+    limit,
     ({ createdAt, id }) => ({ time: createdAt, id }),
   );
   const lastMessages = await findLastMessages(database, rows);
   return { matches: rows.map(row => formatMatch(row, lastMessages)), nextCursor };
+}
+
+export async function getMatchListChecksum({ database }, userId) {
+  const rows = await findMatchStateRows(database, userId);
+  return computeMatchListChecksum(rows.map(formatMatchState));
 }
 
 /** Returns the readable match with `otherUserId` as `userId` sees it, or null. */

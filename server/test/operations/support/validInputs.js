@@ -85,7 +85,7 @@ export function listRouteInputs({ member, partner, matchId, messageId }) {
       { form: { mediaType: 'photo', clientId: '1', file } },
       { form: { mediaType: 'selfie', ...selfieFields, frontFile: file, poseFile: file } },
     ],
-    'GET /photos/:id': [image],
+    'GET /photos/:id': [image, { ...image, query: { size: 'thumbnail' } }],
     'PUT /me/photos/order': [{ body: { photoIds: member.photoIds } }],
     'DELETE /me/photos/:id': [{ params: { id: member.photoIds[0] } }],
     'DELETE /me/uploads/:clientId': [{ params: { clientId: '2' } }],
@@ -99,7 +99,7 @@ export function listRouteInputs({ member, partner, matchId, messageId }) {
     'POST /discovery/count': [{ body: DEFAULT_PREFERENCES }],
     'POST /discovery/status': [{ body: { userIds: [partner.userId] } }],
     'GET /likes': [{ query: { sort: 'score' }, isPaged: true }],
-    'GET /matches': [{ isPaged: true }],
+    'GET /matches': [{ query: { limit: 500 }, isPaged: true }],
     'DELETE /matches/:id': [{ params: { id: matchId }, body: { unmatchMessageId: 'not_ready' } }],
     'GET /me/unmatch-messages': [{}],
     'PUT /me/unmatch-messages/:matchId/seen': [{ params: { matchId } }],
@@ -176,5 +176,6 @@ export function listEventPayloads({ matchId, messageId }) {
     'reaction:set': { messageId, emoji: '😊' },
     'typing:start': { matchId },
     'typing:stop': { matchId },
+    'checksum:get': { resource: 'matches' },
   };
 }

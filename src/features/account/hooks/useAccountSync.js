@@ -1,15 +1,15 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { reloadQuery } from '../../../services/http/reloadQuery.js';
+import { QUERY_KEYS } from '../../../services/queryKeys.js';
+import { useChecksumOnConnect } from '../../../services/socket/useChecksumOnConnect.js';
 import { useSocketEvent } from '../../../services/socket/useSocketEvent.js';
-import { reloadAccount } from '../api.js';
+import { useAccountQuery } from '../api.js';
 import { SOCKET_EVENTS } from '@wiama/common/socketEvents.js';
 
-/** Reloads the cached account when it changes on the server, or may have changed unnoticed. */
+/** Loads the account at launch, even if it is cached, and again when it changes on the server. */
 export function useAccountSync() {
   const queryClient = useQueryClient();
-  useEffect(() => {
-    reloadAccount(queryClient);
-  }, [queryClient]);
-  useSocketEvent('connect', () => reloadAccount(queryClient));
-  useSocketEvent(SOCKET_EVENTS.accountChanged, () => reloadAccount(queryClient));
+  useAccountQuery(Boolean, { refetchOnMount: 'always' });
+  useChecksumOnConnect(QUERY_KEYS.account, 'account');
+  useSocketEvent(SOCKET_EVENTS.accountChanged, () => reloadQuery(queryClient, QUERY_KEYS.account));
 }

@@ -55,7 +55,7 @@ export function createChatClient(options) {
 
   const socketListeners = Object.entries({
     connect() {
-      synchronizer.requestSynchronization();
+      synchronizer.requestCheck();
       pendingQueue.requestRun();
     },
     disconnect: typing.clearIndicators,
@@ -84,7 +84,7 @@ export function createChatClient(options) {
     pendingQueue.startTask();
     synchronizationTimer = setInterval(() => {
       if (socket.connected) {
-        synchronizer.requestSynchronization();
+        synchronizer.requestCheck();
       }
     }, synchronizationIntervalMs);
   }
@@ -112,6 +112,11 @@ export function createChatClient(options) {
     }, READ_RECEIPT_DELAY_MS);
   }
 
+  function markChatOpened(matchId) {
+    synchronizer.recordOpenedMatch(matchId);
+    return updateChat(database, matchId, { isNew: false });
+  }
+
   return {
     database,
     synchronizer,
@@ -125,7 +130,7 @@ export function createChatClient(options) {
     retryMessage: recordId => flushAfterWrite(requeueMessage(database, recordId)),
     setReaction: (recordId, emoji) => flushAfterWrite(enqueueReaction(database, recordId, emoji)),
     markChatRead,
-    markChatOpened: matchId => updateChat(database, matchId, { isNew: false }),
+    markChatOpened,
     deleteChat: cache.deleteChat,
     deleteFailedMessage: recordId => deleteFailedMessage(database, recordId),
     saveDraft: (matchId, draft) => saveDraft(database, matchId, draft),

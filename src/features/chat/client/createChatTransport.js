@@ -1,4 +1,5 @@
 import { RequestError } from '../../../services/http/RequestError.js';
+import { MAX_MATCH_PAGE_SIZE } from '@wiama/common/schemas/chat.js';
 
 /** Creates the chat's calls to the server. Each rejects with a RequestError. */
 export function createChatTransport({ httpClient, socket, ackTimeoutMs }) {
@@ -35,7 +36,8 @@ export function createChatTransport({ httpClient, socket, ackTimeoutMs }) {
       const matches = [];
       let cursor;
       do {
-        const { data } = await httpClient.get('/matches', { params: { cursor } });
+        const params = { cursor, limit: MAX_MATCH_PAGE_SIZE };
+        const { data } = await httpClient.get('/matches', { params });
         matches.push(...data.matches);
         cursor = data.nextCursor;
       } while (cursor);

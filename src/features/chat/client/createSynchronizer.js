@@ -1,5 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import { createRetryingTask } from '../../../services/createRetryingTask.js';
+import { computeMatchListChecksum } from '@wiama/common/checksums.js';
+import { SOCKET_EVENTS } from '@wiama/common/socketEvents.js';
 
 /**
  * Keeps the cache equal to the server. `store` describes the synchronisation of the match list.
@@ -13,6 +15,9 @@ export function createSynchronizer(options) {
   const changedMemberIds = new Set();
   const task = createRetryingTask(runSynchronization, taskOptions);
   let isListStale = true;
+  let isCheckRequested = false;
+  // The matches whose `isOpened` is true on the server. A chat also stops being new without that.
+  let openedMatchIds = new Set();
 
   async function storeMatches(matches) {
     for (const { member } of await cache.storeMatches(matches)) {
@@ -30,6 +35,7 @@ export function createSynchronizer(options) {
       return;
     }
     await storeMatches(matches.filter(match => !changedMemberIds.has(match.member.userId)));
+    openedMatchIds = new Set(matches.filter(match => match.isOpened).map(match => match.id));
 
     const versionsById = new Map(matches.map(match => [match.id, match.version]));
     for (const chat of cachedChats) {
@@ -51,6 +57,27 @@ export function createSynchronizer(options) {
     }
   }
 
+  function convertToMatchState(chat) {
+    return {
+      id: chat.id,
+      version: chat.version,
+      member: chat.member,
+      sharedPriorities: chat.sharedPriorities,
+      guardians: chat.guardians,
+      isAvailable: !chat.isUnavailable,
+      isPhotoAccessGranted: !chat.hidesOwnPhotos,
+      isOpened: !chat.isNew && openedMatchIds.has(chat.id),
+    };
+  }
+
+  async function compareChecksums() {
+    const ack = await transport.sendEvent(SOCKET_EVENTS.checksumGet, { resource: 'matches' });
+    const chats = await cache.listChats();
+    if (ack.checksum !== computeMatchListChecksum(chats.map(convertToMatchState))) {
+      requestSynchronization();
+    }
+  }
+
   async function runSynchronization() {
     try {
       if (isListStale) {
@@ -61,6 +88,11 @@ export function createSynchronizer(options) {
       for (const matchId of staleMatchIds) {
         staleMatchIds.delete(matchId);
         await synchronizeChat(matchId);
+      }
+      // The check comes last, because the checksums differ while any chat is stale.
+      if (isCheckRequested) {
+        isCheckRequested = false;
+        await compareChecksums();
       }
     } catch (error) {
       // The retry starts from the list, which shows whether a chat has ended or is still stale.
@@ -76,6 +108,12 @@ export function createSynchronizer(options) {
     task.requestRun();
   }
 
+  /** Synchronises the list only if the server's checksum of it differs from the cache's. */
+  function requestCheck() {
+    isCheckRequested = true;
+    task.requestRun();
+  }
+
   function detectVersionGap({ matchId, version }, cachedVersion) {
     if (cachedVersion === null) {
       requestSynchronization();
@@ -88,15 +126,17 @@ export function createSynchronizer(options) {
   return {
     store,
     task,
+    requestCheck,
     requestSynchronization,
+    recordOpenedMatch: matchId => openedMatchIds.add(matchId),
 
-    /** Two updates can arrive out of order, so the list is then fetched too. */
+    /** Two updates can arrive out of order, so the list is then checked too. */
     async receiveMatchUpdate(match) {
       changedMemberIds.add(match.member.userId);
       if (await cache.findChat(match.id)) {
         await storeMatches([match]);
       }
-      requestSynchronization();
+      requestCheck();
     },
 
     async receiveNewMessage(message) {

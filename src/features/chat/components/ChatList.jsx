@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
+import { PHOTO_LIST_PROPS } from '../../../components/lists/photoListProps.js';
 import { Notice } from '../../../components/Notice.jsx';
 import { SPACING } from '../../../constants/theme.js';
 import { useToday } from '../../../services/useToday.js';
@@ -20,7 +21,7 @@ function SectionHeading({ title }) {
   );
 }
 
-export function ChatList({ newMatches, conversations }) {
+export function ChatList({ newMatches, conversations, unmatchMessage }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
@@ -28,6 +29,7 @@ export function ChatList({ newMatches, conversations }) {
 
   return (
     <FlatList
+      {...PHOTO_LIST_PROPS}
       data={conversations}
       keyExtractor={({ chat }) => chat.id}
       renderItem={({ item }) => <ConversationRow {...item} today={today} onOpenChat={openChat} />}
@@ -35,7 +37,7 @@ export function ChatList({ newMatches, conversations }) {
       ListHeaderComponent={
         <>
           <ConnectionNotice style={styles.notice} />
-          <UnmatchMessageCard />
+          <UnmatchMessageCard unmatchMessage={unmatchMessage} />
           <NotificationPrompt style={styles.notice} />
           {newMatches.length > 0 && (
             <>

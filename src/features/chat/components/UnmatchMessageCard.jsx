@@ -7,7 +7,7 @@ import { Icon } from '../../../components/Icon.jsx';
 import { RADII, SPACING } from '../../../constants/theme.js';
 import { useScreenProtection } from '../../../services/protection/useScreenProtection.js';
 import { useTheme } from '../../../theme/useTheme.js';
-import { useDismissUnmatchMessage, useUnmatchMessage } from '../api.js';
+import { useDismissUnmatchMessage } from '../api.js';
 
 function Card({ matchId, firstName, unmatchMessageId }) {
   const { t } = useTranslation();
@@ -39,8 +39,7 @@ function Card({ matchId, firstName, unmatchMessageId }) {
 }
 
 /** The message that a member left when unmatching, until it is dismissed. The next one follows. */
-export function UnmatchMessageCard() {
-  const unmatchMessage = useUnmatchMessage();
+export function UnmatchMessageCard({ unmatchMessage }) {
   return unmatchMessage ? <Card key={unmatchMessage.matchId} {...unmatchMessage} /> : null;
 }
 

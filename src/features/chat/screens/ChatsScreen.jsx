@@ -5,6 +5,7 @@ import { QueryContent } from '../../../components/QueryContent.jsx';
 import { Screen } from '../../../components/Screen.jsx';
 import { ScreenHeader } from '../../../components/ScreenHeader.jsx';
 import { ListSkeleton } from '../../../components/Skeleton.jsx';
+import { useUnmatchMessage } from '../api.js';
 import { ChatList } from '../components/ChatList.jsx';
 import { UnmatchMessageCard } from '../components/UnmatchMessageCard.jsx';
 import { useChatList } from '../hooks/useChatList.js';
@@ -34,6 +35,7 @@ function EmptyChatList({ onDiscover }) {
 export function ChatsScreen({ navigation, headerButton }) {
   const { t } = useTranslation();
   const chatList = useChatList();
+  const unmatchMessage = useUnmatchMessage();
 
   return (
     <Screen edges={['top']}>
@@ -43,13 +45,17 @@ export function ChatsScreen({ navigation, headerButton }) {
       {!chatList && <ListSkeleton />}
       {chatList?.isEmpty && (
         <>
-          <UnmatchMessageCard />
+          <UnmatchMessageCard unmatchMessage={unmatchMessage} />
           <EmptyChatList onDiscover={() => navigation.navigate('Discover')} />
         </>
       )}
       {chatList?.isEmpty === false && (
         <ProtectedContent skeleton={<ListSkeleton />}>
-          <ChatList newMatches={chatList.newMatches} conversations={chatList.conversations} />
+          <ChatList
+            newMatches={chatList.newMatches}
+            conversations={chatList.conversations}
+            unmatchMessage={unmatchMessage}
+          />
         </ProtectedContent>
       )}
     </Screen>
