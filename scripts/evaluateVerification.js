@@ -12,6 +12,9 @@ import { createImageModels } from '../server/src/images/models/createImageModels
 import { SELFIE_POSES } from '@wiama/common/enums.js';
 
 const MIN_GENUINE_RATE = 0.85;
+const FRAME_SIZE = { width: 960, height: 1280 };
+// The faces of Pointing'04 are centred at this fraction of the image's width.
+const FACE_CENTER_RATIO = 0.4;
 const OPPOSITE_POSES = { turn_left: 'turn_right', turn_right: 'turn_left' };
 
 // The ways in which a profile photo is edited before it is submitted as the front frame. They are
@@ -34,9 +37,22 @@ async function createClearImage(upload) {
   return (await createRenditions(upload)).clear;
 }
 
-async function createCopy(original, editImage) {
-  const image = sharp(original);
-  return createClearImage(await editImage(image, await image.metadata()).toBuffer());
+async function cropToFrameShape(image) {
+  const { width: imageWidth, height } = await sharp(image).metadata();
+  const width = Math.min(imageWidth, Math.round((height * FRAME_SIZE.width) / FRAME_SIZE.height));
+  const left = Math.max(0, Math.round(imageWidth * FACE_CENTER_RATIO - width / 2));
+  return sharp(image).extract({ left, top: 0, width, height }).png().toBuffer();
+}
+
+async function createFrame(portrait) {
+  return createClearImage(
+    await sharp(portrait).resize({ height: FRAME_SIZE.height }).jpeg().toBuffer(),
+  );
+}
+
+async function createCopy(portrait, editImage) {
+  const image = sharp(portrait);
+  return createFrame(await editImage(image, await image.metadata()).toBuffer());
 }
 
 /** Runs the models as one decision does, and resolves to the faces and the `cpuSeconds` taken. */
@@ -54,17 +70,19 @@ async function analyzeSeries(imageModels, pathPrefix) {
   const analyzeCopies = async copies =>
     imageModels.detectFacesInCloseUps(await Promise.all(copies));
   const frontImage = await readImage('front');
+  const frontPortrait = await cropToFrameShape(frontImage);
   const series = { selfiesByPose: {}, facesByCopy: [] };
   for (const pose of SELFIE_POSES) {
-    const frames = [frontImage, await readImage(pose)];
+    const portraits = [frontPortrait, await cropToFrameShape(await readImage(pose))];
     const [mirroredFrontFaces, mirroredPoseFaces] = await analyzeCopies(
-      frames.map(frame => createCopy(frame, image => image.flop())),
+      portraits.map(portrait => createCopy(portrait, image => image.flop())),
     );
+    const frames = await Promise.all(portraits.map(createFrame));
     const selfie = await analyzeSelfie(imageModels, frames, frontImage);
     series.selfiesByPose[pose] = { ...selfie, mirroredFrontFaces, mirroredPoseFaces };
   }
   for (const editPair of COPY_EDIT_PAIRS) {
-    const copies = editPair.map(editImage => createCopy(frontImage, editImage));
+    const copies = editPair.map(editImage => createCopy(frontPortrait, editImage));
     series.facesByCopy.push(...(await analyzeCopies(copies)));
   }
   return series;

@@ -16,6 +16,8 @@ const MODEL_DIRECTORY = fileURLToPath(
 const DETECTOR_OPTIONS = new faceApi.SsdMobilenetv1Options({ minConfidence: 0.5, maxResults: 10 });
 const CLOSE_UP_PADDING_RATIO = 0.3;
 const MIN_RELATIVE_FACE_WIDTH = 0.4;
+// The detector can miss a face that is narrower than this fraction of its input's longer side.
+const MIN_DETECTABLE_WIDTH_RATIO = 0.07;
 const REFINEMENT_COUNT = 2;
 
 await faceApi.nets.ssdMobilenetv1.loadFromDisk(MODEL_DIRECTORY);
@@ -98,23 +100,16 @@ function cropTexture(image, transform) {
 }
 
 async function describeFace(image, landmarks) {
-  const transform = calculateCropTransform(landmarks);
+  const transform = calculateCropTransform(await refineLandmarks(image, landmarks));
   return {
     descriptor: await runOnTensor(() => cropFace(image, transform), faceApi.computeFaceDescriptor),
     texture: await runOnTensor(
       () => cropTexture(image, transform),
       texture => texture.data(),
     ),
+    // Refinement aligns the face with a frontal template, which can remove most of its yaw.
     yaw: calculateYaw(landmarks),
   };
-}
-
-async function describeFaces(image, landmarksByFace) {
-  const faces = [];
-  for (const landmarks of landmarksByFace) {
-    faces.push(await describeFace(image, await refineLandmarks(image, landmarks)));
-  }
-  return faces;
 }
 
 export async function countFaces(image) {
@@ -122,29 +117,39 @@ export async function countFaces(image) {
 }
 
 export async function detectFaces(image) {
-  return describeFaces(image, await detectLandmarks(image));
-}
-
-/** Describes the faces of the `image` that starts at the column `left` of the detector's input. */
-function describeJoinedImage(image, left, results) {
-  const [, width] = image.shape;
-  const imageResults = results.filter(({ detection: { box } }) => {
-    const center = box.x + box.width / 2;
-    return center >= left && center < left + width;
-  });
-  if (imageResults.length === 0) {
-    return detectFaces(image);
+  const faces = [];
+  for (const landmarks of await detectLandmarks(image)) {
+    faces.push(await describeFace(image, landmarks));
   }
-  return describeFaces(image, getForegroundLandmarks(imageResults, { x: left, y: 0 }));
+  return faces;
 }
 
-// The detector takes most of the time, whatever the size of its input. Faces in close-up stay large
-// enough for two images to share one pass.
+/**
+ * Returns the landmarks of a face that lies wholly in the `image` at the column `left` of the
+ * detector's input, and is so wide that any other foreground face was detectable, or undefined.
+ */
+function findCloseUpLandmarks(results, image, left) {
+  const [, width] = image.shape;
+  const result = results.find(({ detection: { box, imageWidth, imageHeight } }) => {
+    const minDetectableWidth = Math.max(imageWidth, imageHeight) * MIN_DETECTABLE_WIDTH_RATIO;
+    const isInImage = box.left >= left && box.right <= left + width;
+    return isInImage && box.width * MIN_RELATIVE_FACE_WIDTH >= minDetectableWidth;
+  });
+  return result?.landmarks.positions.map(point => point.sub({ x: left, y: 0 }));
+}
+
+// The detector takes most of the time, whatever the size of its input, so both images share one
+// pass. Unless it finds only one close-up face in each, each image gets its own pass.
 export async function detectFacesInCloseUps(leftImage, rightImage) {
   const [, leftWidth] = leftImage.shape;
   const results = await runOnTensor(() => joinHorizontally([leftImage, rightImage]), runDetector);
+  const leftLandmarks = findCloseUpLandmarks(results, leftImage, 0);
+  const rightLandmarks = findCloseUpLandmarks(results, rightImage, leftWidth);
+  if (results.length !== 2 || !leftLandmarks || !rightLandmarks) {
+    return [await detectFaces(leftImage), await detectFaces(rightImage)];
+  }
   return [
-    await describeJoinedImage(leftImage, 0, results),
-    await describeJoinedImage(rightImage, leftWidth, results),
+    [await describeFace(leftImage, leftLandmarks)],
+    [await describeFace(rightImage, rightLandmarks)],
   ];
 }
