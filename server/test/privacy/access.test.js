@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { after, describe, it } from 'node:test';
 import { SOCKET_EVENTS } from '@wiama/common/socketEvents.js';
 import { listEventPayloads, listRouteInputs } from '../operations/support/validInputs.js';
@@ -126,5 +127,33 @@ describe("a member's profile and photos", () => {
 
       assert.deepEqual(await findDisclosures(bodies, scenario), [], route);
     }
+  });
+});
+
+describe('an incognito member', () => {
+  /** Resolves to the response bodies of each route whose input has an id of `partner`. */
+  async function requestMember(viewer, partner) {
+    const idPattern = new RegExp([partner.userId, ...partner.photoIds].join('|'), 'g');
+    const ids = { matchId: randomUUID(), messageId: randomUUID() };
+    const inputsByRoute = listRouteInputs({ member: viewer, partner, ...ids });
+    const bodiesByRoute = {};
+    for (const [route, [input]] of Object.entries(inputsByRoute)) {
+      if (JSON.stringify(input).match(idPattern)) {
+        const body = await sendInput(viewer, route, input);
+        bodiesByRoute[route] = JSON.stringify(body).replace(idPattern, 'id');
+      }
+    }
+    return bodiesByRoute;
+  }
+
+  it('gives a stranger the same responses as an unknown id', async () => {
+    const ownerScenario = await createScenario(server, { isIncognito: true });
+    const { viewer, owner } = await applySteps(ownerScenario, [addMan()]);
+    const unknownMember = { userId: randomUUID(), photoIds: [randomUUID(), randomUUID()] };
+
+    const bodiesByRoute = await requestMember(viewer, owner);
+
+    assert.match(bodiesByRoute['POST /blocks'], /not_found/);
+    assert.deepEqual(bodiesByRoute, await requestMember(viewer, unknownMember));
   });
 });

@@ -111,6 +111,7 @@ export const ROUTES_WITHOUT_PROFILES = [
   'POST /me/selfie-challenge',
   'DELETE /me/face-matching-consent',
   'DELETE /matches/:id',
+  'PUT /matches/:id/opened',
   'PUT /me/unmatch-messages/:matchId/seen',
   'GET /matches/:id/messages',
   'PUT /me/guardian',
