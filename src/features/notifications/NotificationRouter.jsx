@@ -1,5 +1,6 @@
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { useEffect } from 'react';
+import { useIsForeground } from '../../services/deviceStatus.js';
 import { useServices } from '../../services/ServicesProvider.jsx';
 import { useNotificationDisplay } from './hooks/useNotificationDisplay.js';
 import { useNotificationOpener } from './hooks/useNotificationOpener.js';
@@ -13,6 +14,7 @@ import { isChatScreen, LIKE_DISPLAY_ID } from './notificationTypes.js';
 export function NotificationRouter() {
   const { crashReporter, push } = useServices();
   const store = useNotificationStore();
+  const isForeground = useIsForeground();
   const topRoute = useTopRoute();
   const openMatchId = isChatScreen(topRoute?.name) ? topRoute.params.matchId : null;
   const isLikedYouOpen = topRoute && getFocusedRouteNameFromRoute(topRoute) === 'LikedYou';
@@ -33,13 +35,17 @@ export function NotificationRouter() {
     }
   }, [crashReporter, openDisplayId, push]);
 
+  // A press arrives before the return to the foreground, which is when App lock closes.
   useEffect(() => {
+    if (!isForeground) {
+      return undefined;
+    }
     push
       .takeUnhandledPress()
       .then(pressData => pressData && openNotification(pressData))
       .catch(crashReporter.recordError);
     return push.onNotificationPress(openNotification);
-  }, [crashReporter, openNotification, push]);
+  }, [crashReporter, isForeground, openNotification, push]);
 
   // A remote push can arrive after its match has ended, so it never opens the Match screen.
   useEffect(() => push.onMessage(displayNotification), [displayNotification, push]);

@@ -1,9 +1,18 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { createSessionResponse } from '../../../test/fixtures/account.js';
-import { createMessage, MATCH_ID, MATCHED_USER_ID } from '../../../test/fixtures/chat.js';
+import {
+  createMatch,
+  createMatchPage,
+  createMessage,
+  createMessagePage,
+  MATCH_ID,
+  MATCHED_USER_ID,
+  PHONE_NUMBER,
+} from '../../../test/fixtures/chat.js';
 import { createNotification } from '../../../test/fixtures/notifications.js';
 import { pressControl } from '../../../test/renderApp.jsx';
+import { MESSAGES_ROUTE, runMessageAction } from '../../../test/renderChat.js';
 import {
   leaveApp,
   lockApp,
@@ -12,12 +21,7 @@ import {
   unlockApp,
   waitForLockScreen,
 } from '../../../test/renderLockedApp.js';
-import {
-  countPrivateElements,
-  openChat,
-  openPrivacy,
-  renderPrivateApp,
-} from '../../../test/renderPrivateApp.js';
+import { countPrivateElements, openChat } from '../../../test/renderPrivateApp.js';
 import { isAppLockEnabled } from '../../services/appLock/appLockSetting.js';
 import { showToast } from '../../services/toasts.js';
 
@@ -143,6 +147,23 @@ describe('a locked app', () => {
     expect(screen.getByText('Salma', EVERY_ELEMENT)).not.toBeVisible();
   });
 
+  it('holds no phone number in the open menu of a message', async () => {
+    const lastMessage = createMessage({ contactDetails: [PHONE_NUMBER] });
+    const responses = {
+      'GET /matches': createMatchPage([createMatch({ lastMessage })]),
+      [MESSAGES_ROUTE]: createMessagePage([lastMessage]),
+    };
+    const app = await renderUnlockedApp({ responses });
+    await openChat(app);
+    await screen.findByText(lastMessage.body);
+    runMessageAction('activate');
+    await screen.findByRole('button', { name: 'Reply' });
+
+    await lockApp(app);
+
+    expect(screen.queryAllByText(PHONE_NUMBER.text, EVERY_ELEMENT).length).toBe(0);
+  });
+
   it('marks a message read only after it is unlocked', async () => {
     const app = await renderUnlockedApp();
     await openChat(app);
@@ -183,6 +204,20 @@ describe('a locked app', () => {
     expect(await screen.findByText('A private message')).toBeOnTheScreen();
   });
 
+  it('opens no chat for a press that arrives before the app is in the foreground', async () => {
+    const app = await renderUnlockedApp();
+    leaveApp(app, 30_000);
+    const notification = { id: MATCH_ID, data: { type: 'match', matchId: MATCH_ID } };
+
+    await act(async () => app.services.push.pressNotification(notification));
+    app.setAppState('active');
+
+    await waitForLockScreen();
+    expect(screen.queryAllByLabelText('Back', EVERY_ELEMENT).length).toBe(0);
+    await unlockApp(app);
+    expect(await screen.findByText('A private message')).toBeOnTheScreen();
+  });
+
   it('shows a new match and marks it seen only after it is unlocked', async () => {
     const app = await renderUnlockedApp();
     await app.waitForSocket();
@@ -206,34 +241,5 @@ describe('a locked app', () => {
     expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
     await unlockApp(app);
     expect(screen.getByText('Salma can now see your photos.')).toBeOnTheScreen();
-  });
-});
-
-describe('the App lock switch', () => {
-  async function pressSwitch(app, result) {
-    await openPrivacy();
-    app.services.authenticator.authenticateOwner.mockResolvedValueOnce(result);
-    await pressControl('Lock the app', 'switch');
-  }
-
-  it('stores the setting after the owner is authenticated', async () => {
-    await pressSwitch(await renderPrivateApp(), 'authenticated');
-
-    await screen.findByRole('switch', { name: 'Lock the app', checked: true });
-    expect(await isAppLockEnabled()).toBe(true);
-  });
-
-  it('asks for a passcode on a phone without one', async () => {
-    await pressSwitch(await renderPrivateApp(), 'no_passcode');
-
-    await screen.findByText('First set a passcode in your phone’s settings.');
-    expect(await isAppLockEnabled()).toBe(false);
-  });
-
-  it('stays on when authentication fails', async () => {
-    await pressSwitch(await renderUnlockedApp(), 'failed');
-
-    await screen.findByText(/couldn’t confirm that it’s you/);
-    expect(await isAppLockEnabled()).toBe(true);
   });
 });

@@ -10,6 +10,7 @@ import {
 import { createProfile } from '../../../test/fixtures/discovery.js';
 import { waitForRequestBody } from '../../../test/formActions.js';
 import { pressControl, renderApp } from '../../../test/renderApp.jsx';
+import { renderUnlockedApp } from '../../../test/renderLockedApp.js';
 import {
   listPhotos,
   openMatch,
@@ -17,6 +18,7 @@ import {
   openPrivacy,
   renderPrivateApp,
 } from '../../../test/renderPrivateApp.js';
+import { isAppLockEnabled } from '../../services/appLock/appLockSetting.js';
 
 const WOMAN = { gender: 'female', seekingGender: 'male' };
 
@@ -204,5 +206,34 @@ describe('a match', () => {
     await openMatchedProfile(await renderWithMatch(true, false));
 
     expect(screen.getByText('Salma chooses when to reveal these photos to you.')).toBeOnTheScreen();
+  });
+});
+
+describe('the App lock switch', () => {
+  async function pressSwitch(app, result) {
+    await openPrivacy();
+    app.services.authenticator.authenticateOwner.mockResolvedValueOnce(result);
+    await pressControl('Lock the app', 'switch');
+  }
+
+  it('stores the setting after the owner is authenticated', async () => {
+    await pressSwitch(await renderPrivateApp(), 'authenticated');
+
+    await screen.findByRole('switch', { name: 'Lock the app', checked: true });
+    expect(await isAppLockEnabled()).toBe(true);
+  });
+
+  it('asks for a passcode on a phone without one', async () => {
+    await pressSwitch(await renderPrivateApp(), 'no_passcode');
+
+    await screen.findByText('First set a passcode in your phone’s settings.');
+    expect(await isAppLockEnabled()).toBe(false);
+  });
+
+  it('stays on when authentication fails', async () => {
+    await pressSwitch(await renderUnlockedApp(), 'failed');
+
+    await screen.findByText(/couldn’t confirm that it’s you/);
+    expect(await isAppLockEnabled()).toBe(true);
   });
 });

@@ -35,7 +35,8 @@ export function MessageSheet({ message, memberName, onSelectContact, onReport, o
       onClose();
     },
   };
-  const contactItems = listContactDetails(message).map(contactDetail => ({
+  const contactDetails = isProtected ? listContactDetails(message) : [];
+  const contactItems = contactDetails.map(contactDetail => ({
     iconName: CONTACT_ICON_NAMES[contactDetail.type],
     label: contactDetail.text,
     onPress: () => onSelectContact(contactDetail),
