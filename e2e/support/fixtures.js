@@ -13,7 +13,7 @@ const PHONES = {
 };
 
 // Runs in the page before the app. A reload keeps what the app has stored since.
-function initializeSessionStorage({ apiUrl, credentials, notificationPermission }) {
+export function initializeSessionStorage({ apiUrl, credentials, notificationPermission }) {
   if (!sessionStorage.getItem('apiUrl')) {
     sessionStorage.setItem('apiUrl', apiUrl);
     sessionStorage.setItem('credentials', JSON.stringify(credentials));
@@ -22,7 +22,7 @@ function initializeSessionStorage({ apiUrl, credentials, notificationPermission 
 }
 
 // Runs in the page. Playwright's clock would also replace the timers and animation frames.
-function shiftPageClock(offsetMs) {
+export function shiftPageClock(offsetMs) {
   const SystemDate = Date;
   window.Date = class extends SystemDate {
     static now = () => SystemDate.now() + offsetMs;
@@ -33,7 +33,7 @@ function shiftPageClock(offsetMs) {
   };
 }
 
-async function getCredentials({ userId, refreshToken, getAccessToken }) {
+export async function getCredentials({ userId, refreshToken, getAccessToken }) {
   return { userId, refreshToken, accessToken: await getAccessToken() };
 }
 

@@ -7,22 +7,25 @@ import { EXPO_ENVIRONMENT } from '../../dev/expoEnvironment.js';
 
 const PREVIEW_DIRECTORY = path.join(import.meta.dirname, '../../dev/browser');
 
-/**
- * Playwright's global set-up: builds the preview and serves it on loopback. With PREVIEW_URL set to
- * a running preview, it builds nothing.
- */
+/** Builds the preview in `directory`, and serves it on loopback. */
+export async function startPreview(directory) {
+  await promisify(execFile)('npx', ['expo', 'export', '--platform', 'web', '--no-minify'], {
+    cwd: directory,
+    env: { ...process.env, ...EXPO_ENVIRONMENT },
+  });
+  const httpServer = express()
+    .use(express.static(path.join(directory, 'dist'), { dotfiles: 'allow' }))
+    .listen(0, '127.0.0.1');
+  await once(httpServer, 'listening');
+  return { url: `http://127.0.0.1:${httpServer.address().port}`, close: () => httpServer.close() };
+}
+
+/** Playwright's global set-up. With PREVIEW_URL set to a running preview, it builds nothing. */
 export default async function servePreview() {
   if (process.env.PREVIEW_URL) {
     return undefined;
   }
-  await promisify(execFile)('npx', ['expo', 'export', '--platform', 'web', '--no-minify'], {
-    cwd: PREVIEW_DIRECTORY,
-    env: { ...process.env, ...EXPO_ENVIRONMENT },
-  });
-  const httpServer = express()
-    .use(express.static(path.join(PREVIEW_DIRECTORY, 'dist'), { dotfiles: 'allow' }))
-    .listen(0, '127.0.0.1');
-  await once(httpServer, 'listening');
-  process.env.PREVIEW_URL = `http://127.0.0.1:${httpServer.address().port}`;
-  return () => httpServer.close();
+  const preview = await startPreview(PREVIEW_DIRECTORY);
+  process.env.PREVIEW_URL = preview.url;
+  return preview.close;
 }
