@@ -58,6 +58,7 @@ export async function seedGuardian(context) {
       ...content,
       matchId,
       clientId: `seed-shared-${index}`,
+      lastSeenSequence: lastMessage.sequence + 1 + index,
       replyToId: isReply ? lastMessage.id : null,
     });
   }
