@@ -140,6 +140,7 @@ export const ROUTES_WITHOUT_PROFILES = [
 /** Every event that a viewer receives is recorded. No row may expect anything of these. */
 export const EVENTS_WITHOUT_PROFILES = [
   'account:changed',
+  'checksum:get',
   'guardian:changed',
   'likes:changed',
   'match:ended',
