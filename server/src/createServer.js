@@ -20,6 +20,8 @@ import { startInterval } from './startInterval.js';
 
 // Longer than the usual 60 s of a proxy, so that it never reuses a connection that is closing.
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+// One member's burst overflows Node's default of 511, which drops other members' connections.
+const LISTEN_BACKLOG = 4096;
 const SESSION_CHECK_INTERVAL_MS = 30_000;
 const JOB_CONNECTION_COUNT = 4;
 
@@ -29,7 +31,7 @@ async function handleConnection(context, socket) {
 }
 
 async function startListener(httpServer, host, port) {
-  await once(httpServer.listen(port, host), 'listening');
+  await once(httpServer.listen(port, host, LISTEN_BACKLOG), 'listening');
   return `http://${host}:${httpServer.address().port}`;
 }
 
