@@ -1,4 +1,3 @@
-import { APP_VERSION_HEADER } from '@wiama/common/appVersion.js';
 import { MODERATION_QUEUES } from '@wiama/common/enums.js';
 import { sequenceSchema } from '@wiama/common/schemas/chat.js';
 import { createIntegerSchema } from '@wiama/common/schemas/fields.js';
@@ -6,11 +5,9 @@ import { claimSchema, decisionSchema } from '@wiama/common/schemas/moderation.js
 import { Router } from 'express';
 import { object } from 'yup';
 import { ApiError } from '../../http/ApiError.js';
-import { FIRST_APP_VERSION } from '../../http/appVersion.js';
 import { decodeCursor } from '../../http/pagination.js';
 import { timeSortKeySchema } from '../../http/timeSortKeySchema.js';
 import { validateIdParameter, validateInput } from '../../http/validateInput.js';
-import { addPromptsToBio } from './addPromptsToBio.js';
 import { claimItems } from './claimItems.js';
 import { decideItem } from './decideItem.js';
 import { releaseLeases } from './leaseQueries.js';
@@ -97,10 +94,7 @@ export function createModerationRouter(context) {
   router.get('/moderation/:queue', async (request, response) => {
     const queue = validateQueueParameter(request);
     const sortKey = decodeCursor(request.query.cursor, queueSortKeySchema);
-    const page = await listQueueItems(context, { queue, moderatorId: request.user.id, sortKey });
-    const appVersion = request.get(APP_VERSION_HEADER) ?? FIRST_APP_VERSION;
-    const items = appVersion === FIRST_APP_VERSION ? page.items.map(addPromptsToBio) : page.items;
-    response.json({ ...page, items });
+    response.json(await listQueueItems(context, { queue, moderatorId: request.user.id, sortKey }));
   });
 
   router.post('/moderation/:queue/claim', async (request, response) => {
