@@ -1,19 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '../../../App.jsx';
+import { registerCleanup } from '../../../test/cleanups.js';
 import { createErrorBody } from '../../../test/createFakeApi.js';
 import { fakeAppState } from '../../../test/fakeAppState.js';
 import { CREDENTIALS, ROTATED_TOKENS, USER_ID } from '../../../test/fixtures/account.js';
-import {
-  createMatch,
-  createMatchPage,
-  MATCH_ID,
-  MATCHED_USER_ID,
-} from '../../../test/fixtures/chat.js';
-import { createProfile } from '../../../test/fixtures/discovery.js';
+import { MATCH_ID, MATCHED_USER_ID } from '../../../test/fixtures/chat.js';
 import { createNotification } from '../../../test/fixtures/notifications.js';
-import { pressControl, renderApp } from '../../../test/renderApp.jsx';
-import { createTaskControls, startClosedApp } from '../../../test/startClosedApp.js';
+import { pressControl } from '../../../test/renderApp.jsx';
+import { renderConnectedApp, startClosedApp } from '../../../test/backgroundTask.js';
 import { storeAppLockEnabled } from '../../services/appLock/appLockSetting.js';
 import { createHttpClient } from '../../services/http/createHttpClient.js';
 
@@ -25,17 +20,6 @@ const REJECTION = createNotification({ type: 'photo_rejected', reason: 'no_face'
 function listAfterRefresh({ headers }) {
   const isRotated = headers.authorization === `Bearer ${ROTATED_TOKENS.accessToken}`;
   return isRotated ? { notifications: [MESSAGE] } : createErrorBody('unauthorized');
-}
-
-async function renderConnectedApp() {
-  const app = await renderApp({
-    responses: {
-      'GET /matches': createMatchPage([createMatch()]),
-      [`GET /profiles/${MATCHED_USER_ID}`]: createProfile({ userId: MATCHED_USER_ID }),
-    },
-  });
-  await app.waitForSocket();
-  return { ...app, ...createTaskControls(app) };
 }
 
 describe('the background task', () => {
@@ -186,6 +170,21 @@ describe('the interface beside the background task', () => {
     act(() => fakeAppState.setAppState('active'));
 
     await waitFor(() => expect(app.api.getRequests('GET /me')).not.toEqual([]));
+  });
+
+  it('sends no GET /me when the network returns in the background', async () => {
+    const app = await renderConnectedApp();
+    app.setAppState('background');
+    await app.runTask([]);
+    const requestCount = app.api.getRequests('GET /me').length;
+    const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 60_000);
+    registerCleanup(() => clock.mockRestore());
+    app.setOnline(false);
+
+    app.setOnline(true);
+
+    await app.runTask([]);
+    expect(app.api.getRequests('GET /me')).toHaveLength(requestCount);
   });
 
   it('opens the Match screen for a match that the task displayed, with no second banner', async () => {

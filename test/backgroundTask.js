@@ -2,9 +2,12 @@ import { startAppServices } from '../src/startAppServices.js';
 import { createTestServices } from './createTestServices.js';
 import { fakeAppState } from './fakeAppState.js';
 import { CREDENTIALS } from './fixtures/account.js';
+import { createMatch, createMatchPage, MATCHED_USER_ID } from './fixtures/chat.js';
+import { createProfile } from './fixtures/discovery.js';
+import { renderApp } from './renderApp.jsx';
 import { startFakeServer } from './startFakeServer.js';
 
-export function createTaskControls({ api, services }) {
+function createTaskControls({ api, services }) {
   const displayNotification = jest.spyOn(services.push, 'displayNotification');
   return {
     /** Runs the task while the server lists `notifications`, or else its current script. */
@@ -25,5 +28,17 @@ export async function startClosedApp(responses, credentials = CREDENTIALS) {
   const server = await startFakeServer(responses);
   const adapters = createTestServices({ apiUrl: server.url, credentials, isOnline: true });
   const app = { ...server, services: startAppServices(adapters) };
+  return { ...app, ...createTaskControls(app) };
+}
+
+/** Renders the app of a member with one match, and waits for its socket. */
+export async function renderConnectedApp() {
+  const app = await renderApp({
+    responses: {
+      'GET /matches': createMatchPage([createMatch()]),
+      [`GET /profiles/${MATCHED_USER_ID}`]: createProfile({ userId: MATCHED_USER_ID }),
+    },
+  });
+  await app.waitForSocket();
   return { ...app, ...createTaskControls(app) };
 }
