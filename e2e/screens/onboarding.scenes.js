@@ -87,6 +87,9 @@ export const onboardingScenes = {
 
     await continueToStep(page, t, 'preferences');
     await captureScreen(page, 'onboarding-6-preferences');
+    await pressButton(page, t('onboarding.finish'));
+    await captureScreen(page, 'onboarding-6-notifications', t('notifications.sheet.delay'));
+    await page.keyboard.press('Escape');
     await goOffline(page, t);
     await captureScreen(page, 'onboarding-6-offline');
   },

@@ -114,7 +114,10 @@ export const verificationScenes = {
       await capturePrompt('upload');
       await route.continue();
     });
+    await runSimulation(page, 'Reset the notification permission');
     await pressButton(page, t('verification.capture.resend'));
+    await captureState('notifications.prompt.reviewTitle', 'pending-notifications');
+    await pressButton(page, t('notifications.prompt.enable'));
     await captureState('verification.pending.title', 'pending');
     await compareWithFacelessPhotos(server, member);
     await captureState('verification.facePhoto.title', 'face-photo');

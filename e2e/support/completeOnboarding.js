@@ -76,4 +76,5 @@ export async function completeOnboarding(page, t, firstName) {
   await fillLocationStep(page, t);
   await continueToStep(page, t, 'preferences');
   await pressButton(page, t('onboarding.finish'));
+  await pressButton(page, t('notifications.prompt.dismiss'));
 }

@@ -2,7 +2,13 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createFakePush } from '../../../dev/fakePush.js';
 import { createAccount } from '../../../test/fixtures/account.js';
 import { createMatch, createMatchPage } from '../../../test/fixtures/chat.js';
+import { SELFIE_UPLOAD_RESPONSE } from '../../../test/fixtures/verification.js';
 import { pressControl, renderApp } from '../../../test/renderApp.jsx';
+import {
+  captureBothFrames,
+  createAccountWithSelfie,
+  renderCamera,
+} from '../../../test/selfieSteps.js';
 
 const PROMPT_TITLE = 'Know when a match writes';
 
@@ -29,15 +35,17 @@ describe('NotificationPrompt', () => {
     expect(await push.hasPermission()).toBe(true);
   });
 
-  it('is offered on the last onboarding step', async () => {
-    const push = createFakePush();
-    push.setPermission('undetermined');
-    const account = createAccount({ user: { status: 'onboarding' } });
-    await renderApp({ account, services: { push } });
+  it('is offered while a selfie is under review', async () => {
+    const app = await renderCamera();
+    app.services.push.setPermission('undetermined');
+    app.api.setResponse('POST /media', () => {
+      app.api.setResponse('GET /me', createAccountWithSelfie());
+      return SELFIE_UPLOAD_RESPONSE;
+    });
 
-    await pressControl('Turn on');
+    await captureBothFrames(app);
 
-    await waitFor(async () => expect(await push.hasPermission()).toBe(true));
+    expect(await screen.findByText('Know when it’s reviewed')).toBeOnTheScreen();
   });
 
   it('says that alerts can be delayed', async () => {
@@ -67,6 +75,44 @@ describe('NotificationPrompt', () => {
     await waitFor(() => expect(hasPermission).toHaveBeenCalled());
     await app.waitForSocket();
     expect(screen.queryByText(PROMPT_TITLE)).toBeNull();
+  });
+});
+
+describe('the offer at the end of onboarding', () => {
+  async function openOffer(permission) {
+    const push = createFakePush();
+    push.setPermission(permission);
+    const account = createAccount({ user: { status: 'onboarding' } });
+    const responses = { 'PATCH /me/preferences': account, 'POST /me/onboarding': createAccount() };
+    const app = await renderApp({ account, responses, services: { push } });
+    await pressControl('Create my profile');
+    await screen.findByText(PROMPT_TITLE);
+    return app;
+  }
+
+  it.each([
+    ['Turn on notifications', 'undetermined', true],
+    ['Turn on notifications', 'denied', false],
+    ['Not now', 'undetermined', false],
+  ])(
+    'creates the profile after "%s" with the permission %s',
+    async (label, permission, isGranted) => {
+      const { push } = (await openOffer(permission)).services;
+
+      await pressControl(label);
+
+      await screen.findByRole('tab', { name: 'Discover' });
+      expect(await push.hasPermission()).toBe(isGranted);
+    },
+  );
+
+  it('returns to the last step when it is dismissed', async () => {
+    const app = await openOffer('undetermined');
+
+    await pressControl('Close');
+
+    await screen.findByRole('button', { name: 'Create my profile', disabled: false });
+    expect(app.api.getRequests('PATCH /me/preferences')).toEqual([]);
   });
 });
 

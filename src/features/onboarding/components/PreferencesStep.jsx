@@ -5,7 +5,8 @@ import { useIsOnline } from '../../../services/deviceStatus.js';
 import { useFormSubmission } from '../../../services/http/useFormSubmission.js';
 import { useOnSuccess } from '../../../services/http/useOnSuccess.js';
 import { useAccount } from '../../account/api.js';
-import { NotificationPrompt } from '../../notifications/components/NotificationPrompt.jsx';
+import { usePermissionQuery } from '../../notifications/api.js';
+import { NotificationSheet } from '../../notifications/components/NotificationSheet.jsx';
 import { useUpdatePreferences } from '../../preferences/api.js';
 import { RangeFields } from '../../preferences/components/RangeFields.jsx';
 import { IllustratedCard } from '../../profile/components/IllustratedCard.jsx';
@@ -49,6 +50,23 @@ export function PreferencesStep({ draftValues, onDraftChange, onMissingStep }) {
   useFormSubmission(completeOnboarding, submitStep);
   useOnSuccess(updatePreferences.isSuccess, completeOnboarding.mutate);
 
+  const permissionQuery = usePermissionQuery();
+  const [isNotificationSheetOpen, setIsNotificationSheetOpen] = useState(false);
+
+  async function handleFinish() {
+    const { data: hasPermission } = await permissionQuery.refetch();
+    if (hasPermission === false && updatePreferences.isIdle) {
+      setIsNotificationSheetOpen(true);
+    } else {
+      submitStep();
+    }
+  }
+
+  function handleNotificationAnswer() {
+    setIsNotificationSheetOpen(false);
+    submitStep();
+  }
+
   function handleChange({ ageMin, ageMax, maxDistanceKm }) {
     const hasChangedAges = ageMin !== ranges.ageMin || ageMax !== ranges.ageMax;
     const nextRanges = hasChangedAges
@@ -64,7 +82,7 @@ export function PreferencesStep({ draftValues, onDraftChange, onMissingStep }) {
       label={t('onboarding.finish')}
       isLoading={updatePreferences.isPending || completeOnboarding.isPending}
       isDisabled={!isOnline}
-      onPress={submitStep}
+      onPress={handleFinish}
     >
       <IllustratedCard
         iconName="heart"
@@ -72,13 +90,18 @@ export function PreferencesStep({ draftValues, onDraftChange, onMissingStep }) {
         caption={t('onboarding.ranges.distance', { ...ranges, city: account.profile.city })}
       />
       <RangeFields value={ranges} onChange={handleChange} />
-      <NotificationPrompt isDismissible={false} />
       <Notice
         tone="neutral"
         iconName="shield-checkmark"
         title={t('onboarding.selfieNext.title')}
         message={t('onboarding.selfieNext.message')}
       />
+      {isNotificationSheetOpen && (
+        <NotificationSheet
+          onAnswer={handleNotificationAnswer}
+          onClose={() => setIsNotificationSheetOpen(false)}
+        />
+      )}
     </StepLayout>
   );
 }
