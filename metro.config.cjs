@@ -8,4 +8,11 @@ const config = getDefaultConfig(__dirname);
 // Metro caches modules with the settings already inlined, so other settings need another cache.
 config.cacheVersion = JSON.stringify(appConfig);
 
+// @hookform/resolvers loads the CommonJS build of react-hook-form, so an ES import would bundle a
+// second copy.
+config.resolver.resolveRequest = (context, moduleName, platform) => {
+  const isESMImport = context.isESMImport && moduleName !== 'react-hook-form';
+  return context.resolveRequest({ ...context, isESMImport }, moduleName, platform);
+};
+
 module.exports = config;
