@@ -61,7 +61,7 @@ export const PRIVACY = {
     },
     phone: {
       heading: 'On your phone',
-      text: 'Your own chats and drafts stay on your phone until you sign out. Notifications show no name, photo or message. With App lock, your phone checks your face, finger or passcode, and we receive none of them. The app blocks screenshots of clear photos and chats, but can’t stop someone from photographing their screen.',
+      text: 'Your own chats and drafts stay on your phone until you sign out. If you allow notifications, the closed app asks our server for them. They show no name, photo or message. With App lock, your phone checks your face, finger or passcode, and we receive none of them. The app blocks screenshots of clear photos and chats, but can’t stop someone from photographing their screen.',
     },
     thirdParties: {
       heading: 'Who else receives data',

@@ -64,7 +64,7 @@ export const PRIVACY = {
     },
     phone: {
       heading: 'Sur votre téléphone',
-      text: 'Vos propres discussions et vos brouillons y restent jusqu’à la déconnexion. Les notifications n’affichent ni nom, ni photo, ni message. Si vous verrouillez l’application, le téléphone vérifie lui-même votre visage, votre empreinte ou votre code, et nous n’en recevons rien. L’application bloque les captures des photos nettes et des discussions, mais ne peut pas empêcher quelqu’un de photographier son écran.',
+      text: 'Vos propres discussions et vos brouillons y restent jusqu’à la déconnexion. Si vous autorisez les notifications, l’application les demande à notre serveur même lorsqu’elle est fermée. Elles n’affichent ni nom, ni photo, ni message. Si vous verrouillez l’application, le téléphone vérifie lui-même votre visage, votre empreinte ou votre code, et nous n’en recevons rien. L’application bloque les captures des photos nettes et des discussions, mais ne peut pas empêcher quelqu’un de photographier son écran.',
     },
     thirdParties: {
       heading: 'Qui d’autre reçoit des données',

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import { App } from '../../../App.jsx';
+import { renderConnectedApp, startClosedApp } from '../../../test/backgroundTask.js';
 import { registerCleanup } from '../../../test/cleanups.js';
 import { createErrorBody } from '../../../test/createFakeApi.js';
 import { fakeAppState } from '../../../test/fakeAppState.js';
@@ -8,7 +9,6 @@ import { CREDENTIALS, ROTATED_TOKENS, USER_ID } from '../../../test/fixtures/acc
 import { MATCH_ID, MATCHED_USER_ID } from '../../../test/fixtures/chat.js';
 import { createNotification } from '../../../test/fixtures/notifications.js';
 import { pressControl } from '../../../test/renderApp.jsx';
-import { renderConnectedApp, startClosedApp } from '../../../test/backgroundTask.js';
 import { storeAppLockEnabled } from '../../services/appLock/appLockSetting.js';
 import { createHttpClient } from '../../services/http/createHttpClient.js';
 
