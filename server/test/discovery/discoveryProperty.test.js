@@ -1,101 +1,24 @@
 import assert from 'node:assert/strict';
 import { after, describe, it } from 'node:test';
-import {
-  DIETS,
-  EDUCATIONS,
-  FAMILY_STATUSES,
-  MARRIAGE_TIMELINES,
-  PRACTICE_LEVELS,
-  PRAYERS,
-  PRIORITIES,
-  SMOKING_FREQUENCIES,
-} from '@wiama/common/enums.js';
+import { ADVANCED_FILTERS } from '@wiama/common/enums.js';
 import fc from 'fast-check';
-import { createBlock, deleteAllMembers, fetchAllProfiles } from '../support/discoveryRequests.js';
-import { createSwipe, createWoman, PREMIUM_USER } from '../support/factories.js';
-import { marriagePlansArbitrary } from '../support/marriagePlansArbitrary.js';
+import { getAllPages } from '../support/clients.js';
+import {
+  createBlock,
+  deleteAllMembers,
+  fetchAllProfiles,
+  listUserIds,
+} from '../support/discoveryRequests.js';
+import { createMan, createSwipe, createWoman, PREMIUM_USER } from '../support/factories.js';
 import { startTestServer } from '../support/startTestServer.js';
+import { createMemberArbitrary } from './createMemberArbitrary.js';
 import { listExpectedCandidates } from './referenceDiscovery.js';
 
 const MEMBER_COUNT = 80;
 const VIEWER_COUNT = 25;
-const ORIGINS = ['MA', 'DZ', 'SN', 'TR'];
-const LANGUAGES = ['fr', 'en', 'ar', 'kab'];
 
 const server = await startTestServer();
 after(() => server.close());
-
-/** Generates `usualValue` `weight` times as often as a value of `otherArbitrary`. */
-function preferValue(usualValue, weight, otherArbitrary) {
-  return fc.oneof({ arbitrary: fc.constant(usualValue), weight }, otherArbitrary);
-}
-
-const pickSome = values => fc.subarray(values, { minLength: 1, maxLength: 3 });
-const pickFilter = values => preferValue([], 3, pickSome(values));
-
-const gendersArbitrary = fc.oneof(
-  { arbitrary: fc.constant({ gender: 'female', seekingGender: 'male' }), weight: 12 },
-  { arbitrary: fc.constant({ gender: 'male', seekingGender: 'female' }), weight: 6 },
-  fc.constantFrom('female', 'male').map(gender => ({ gender, seekingGender: gender })),
-);
-
-// Birthdays surround the dates of the scenarios, so that many ages are at a boundary.
-const birthDateArbitrary = fc.oneof(
-  fc.constantFrom('1996-02-29', '2000-02-29'),
-  fc
-    .tuple(fc.integer({ min: 1992, max: 2004 }), fc.constantFrom('02-27', '02-28', '03-01'))
-    .map(parts => parts.join('-')),
-);
-
-function createMemberArbitrary({ latitudes, longitudes }) {
-  return fc
-    .record({
-      genders: gendersArbitrary,
-      user: fc.record({
-        status: preferValue('active', 20, fc.constantFrom('suspended', 'deleted')),
-        isPaused: preferValue(false, 20, fc.constant(true)),
-        isIncognito: preferValue(false, 8, fc.constant(true)),
-      }),
-      profile: fc.record({
-        verification: preferValue('verified', 15, fc.constantFrom('none', 'pending', 'rejected')),
-        moderation: preferValue('approved', 20, fc.constantFrom('pending', 'rejected')),
-        birthDate: birthDateArbitrary,
-        lat: fc.constantFrom(...latitudes),
-        lng: fc.constantFrom(...longitudes),
-        practiceLevel: fc.constantFrom(...PRACTICE_LEVELS),
-        priorities: pickSome(PRIORITIES),
-        marriageTimeline: fc.constantFrom(...MARRIAGE_TIMELINES),
-        prayer: fc.constantFrom(...PRAYERS),
-        diet: fc.constantFrom(...DIETS),
-        familyStatus: fc.constantFrom(...FAMILY_STATUSES),
-        education: fc.constantFrom(...EDUCATIONS),
-        origins: pickSome(ORIGINS),
-        languages: pickSome(LANGUAGES),
-        // The reference ignores these two, which must not affect a viewer without exclusionFilters.
-        marriagePlans: marriagePlansArbitrary,
-        smoking: fc.constantFrom(null, ...SMOKING_FREQUENCIES),
-      }),
-      preferences: fc.record({
-        ageMin: preferValue(18, 2, fc.integer({ min: 24, max: 28 })),
-        ageMax: preferValue(99, 2, fc.integer({ min: 28, max: 34 })),
-        maxDistanceKm: fc.constantFrom(5, 25, 50, 100, 500),
-        practiceLevels: pickFilter(PRACTICE_LEVELS),
-        familyStatuses: pickFilter(FAMILY_STATUSES),
-        educations: pickFilter(EDUCATIONS),
-        origins: pickFilter(ORIGINS),
-        languages: pickFilter(LANGUAGES),
-        useSoftFilters: fc.boolean(),
-      }),
-      photos: fc.tuple(
-        fc.record({ moderation: preferValue('approved', 20, fc.constant('pending')) }),
-      ),
-    })
-    .map(({ genders, user, profile, ...member }) => ({
-      ...member,
-      user: { ...user, ...PREMIUM_USER },
-      profile: { ...profile, ...genders },
-    }));
-}
 
 const relationsArbitrary = fc.uniqueArray(
   fc
@@ -107,6 +30,10 @@ const relationsArbitrary = fc.uniqueArray(
     .filter(relation => relation.fromIndex !== relation.toIndex),
   { minLength: 200, maxLength: 200, selector: relation => JSON.stringify(relation) },
 );
+
+function insertRelation({ type, from, to }) {
+  return type === 'like' ? createSwipe(server, from, to) : createBlock(server, from, to);
+}
 
 async function insertPopulation(memberAttributes, indexedRelations) {
   await deleteAllMembers(server);
@@ -121,8 +48,7 @@ async function insertPopulation(memberAttributes, indexedRelations) {
     from: members[fromIndex],
     to: members[toIndex],
   }));
-  const factoryByType = { like: createSwipe, block: createBlock };
-  await Promise.all(relations.map(({ type, from, to }) => factoryByType[type](server, from, to)));
+  await Promise.all(relations.map(insertRelation));
   return { members, relations };
 }
 
@@ -185,4 +111,92 @@ describe('GET /discovery', () => {
       assert.ok(Math.max(...candidateCounts) > 20, 'At least one viewer must need a second page');
     });
   }
+});
+
+describe('a later page of GET /discovery', () => {
+  const { today, ...area } = SCENARIOS['around Lyon'];
+  const PATH_BY_SECTION = { user: '/me', profile: '/me/profile', preferences: '/me/preferences' };
+
+  async function updateMember(member, section, values) {
+    assert.equal((await member.http.patch(PATH_BY_SECTION[section], values)).status, 200);
+    member[section] = { ...member[section], ...values };
+  }
+
+  function addRelation(relations, relation) {
+    relations.push(relation);
+    return insertRelation(relation);
+  }
+
+  const CHANGES = {
+    like: (to, from, relations) => addRelation(relations, { type: 'like', from, to }),
+    block: (from, to, relations) => addRelation(relations, { type: 'block', from, to }),
+    pause: member => updateMember(member, 'user', { isPaused: true }),
+    incognito: member => updateMember(member, 'user', { isIncognito: true }),
+    smoking: member => updateMember(member, 'profile', { smoking: 'regularly' }),
+    plans: member => updateMember(member, 'profile', { marriagePlans: { children: 'no' } }),
+    score: member => updateMember(member, 'profile', { practiceLevel: 1 }),
+    ageRange: member => updateMember(member, 'preferences', { ageMin: 60, ageMax: 99 }),
+    viewerFilter: (_member, viewer) =>
+      updateMember(viewer, 'preferences', { languages: ['fr', 'ar', 'en'] }),
+    viewerDealBreakers: (_member, viewer) =>
+      updateMember(viewer, 'preferences', { exclusionFilters: ['children', 'smoking'] }),
+  };
+  const womanArbitrary = createMemberArbitrary(area).map(member => ({
+    ...member,
+    profile: { ...member.profile, gender: 'female', seekingGender: 'male' },
+  }));
+
+  async function createViewer({ profile }) {
+    const attributes = {
+      user: PREMIUM_USER,
+      profile: {
+        ...profile,
+        gender: 'male',
+        seekingGender: 'female',
+        verification: 'verified',
+        marriagePlans: { children: 'yes' },
+      },
+      preferences: {
+        ...Object.fromEntries(ADVANCED_FILTERS.map(name => [name, []])),
+        ageMin: 18,
+        ageMax: 99,
+        maxDistanceKm: 500,
+        exclusionFilters: ['children'],
+      },
+    };
+    return { ...attributes, ...(await createMan(server, attributes)) };
+  }
+
+  async function assertLaterPagesEqualReference(memberAttributes, changeNames) {
+    const population = { ...(await insertPopulation(memberAttributes, [])), today };
+    const viewer = await createViewer(memberAttributes[0]);
+    const rankedIds = listUserIds(listExpectedCandidates(viewer, population));
+    const { nextCursor } = (await viewer.http.get('/discovery')).data;
+    for (const [index, changeName] of changeNames.entries()) {
+      // The changed members are on both sides of the first page's end.
+      const member = population.members.find(({ userId }) => userId === rankedIds[18 + index]);
+      await CHANGES[changeName](member, viewer, population.relations);
+    }
+
+    const profiles = await getAllPages(viewer, '/discovery', 'profiles', nextCursor);
+
+    const currentIds = listUserIds(listExpectedCandidates(viewer, population));
+    assert.deepEqual(
+      listUserIds(profiles),
+      rankedIds.slice(20).filter(userId => currentIds.includes(userId)),
+    );
+  }
+
+  it("lists the members who are still candidates, in the first page's order", async () => {
+    server.clock.setTime(`${today}T12:00:00Z`);
+
+    await fc.assert(
+      fc.asyncProperty(
+        fc.array(womanArbitrary, { minLength: 120, maxLength: 120 }),
+        fc.shuffledSubarray(Object.keys(CHANGES), { minLength: 8 }),
+        assertLaterPagesEqualReference,
+      ),
+      { seed: 23, numRuns: 3, unbiased: true, endOnFailure: true },
+    );
+  });
 });

@@ -71,6 +71,16 @@ function isDiscoverable({ user, profile, photos }) {
   );
 }
 
+function violatesExclusionFilter({ profile: own, preferences }, other) {
+  return preferences.exclusionFilters.some(name => {
+    if (name === 'smoking') {
+      return ['sometimes', 'regularly'].includes(other.smoking);
+    }
+    const answers = [own.marriagePlans[name], other.marriagePlans[name]];
+    return answers.every(answer => answer && answer !== 'either') && answers[0] !== answers[1];
+  });
+}
+
 function isCandidate(viewer, member, { relations, today }) {
   const hasRelation = (type, from, to) =>
     relations.some(
@@ -85,6 +95,7 @@ function isCandidate(viewer, member, { relations, today }) {
     isSeeking(member, viewer, today) &&
     computeHaversineMeters(viewer.profile, member.profile) <= preferences.maxDistanceKm * 1000 &&
     (preferences.useSoftFilters || evaluateFilters(preferences, member.profile).every(Boolean)) &&
+    !violatesExclusionFilter(viewer, member.profile) &&
     !hasRelation('like', viewer, member) &&
     !hasRelation('block', viewer, member) &&
     !hasRelation('block', member, viewer)

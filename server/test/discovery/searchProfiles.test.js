@@ -44,14 +44,22 @@ describe('search_profiles', () => {
     assert.equal((await findSearchProfile(woman)).ageMax, 41);
   });
 
-  it('is not rewritten after an update of a column that it does not copy', async () => {
-    const woman = await createWoman(server);
-    const { ctid: expectedTupleId } = await findSearchProfile(woman);
+  for (const statement of [
+    "UPDATE users SET locale = 'fr' WHERE id = $1",
+    'UPDATE users SET last_active_on = last_active_on + 1, is_idle = false WHERE id = $1',
+    "UPDATE users SET photo_access_mode = 'manual', is_guardian = true WHERE id = $1",
+    "UPDATE profiles SET height_cm = 170, smoking = 'never' WHERE user_id = $1",
+    "UPDATE preferences SET exclusion_filters = '{smoking}' WHERE user_id = $1",
+  ]) {
+    it(`is not rewritten after ${statement}`, async () => {
+      const woman = await createWoman(server);
+      const { ctid: expectedTupleId } = await findSearchProfile(woman);
 
-    await database.executeStatement("UPDATE users SET locale = 'fr' WHERE id = $1", [woman.userId]);
+      await database.executeStatement(statement, [woman.userId]);
 
-    assert.equal((await findSearchProfile(woman)).ctid, expectedTupleId);
-  });
+      assert.equal((await findSearchProfile(woman)).ctid, expectedTupleId);
+    });
+  }
 
   it('has no row after concurrent transactions each reject one of two photos', async () => {
     const woman = await createWoman(server, { photos: [{}, {}] });

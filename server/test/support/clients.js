@@ -21,10 +21,10 @@ export async function getAccount(member) {
   return (await member.http.get('/me')).data;
 }
 
-/** Follows `nextCursor` from the first page of `path`, and concatenates each page's `listKey`. */
-export async function getAllPages(member, path, listKey) {
+/** Follows `nextCursor` from `firstCursor` or the first page, and concatenates each `listKey`. */
+export async function getAllPages(member, path, listKey, firstCursor) {
   const rows = [];
-  let cursor;
+  let cursor = firstCursor;
   do {
     const { data } = await member.http.get(path, { params: { cursor } });
     rows.push(...data[listKey]);

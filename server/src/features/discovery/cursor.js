@@ -2,9 +2,9 @@ import { hkdfSync } from 'node:crypto';
 import { CompactEncrypt, compactDecrypt, errors } from 'jose';
 import { createCursorError } from '../../http/pagination.js';
 
-// The sort key holds an exact distance. Encryption keeps a member from reading it, and from forging
+// A candidate holds an exact distance. Encryption keeps a member from reading it, and from forging
 // cursors to find it by bisection. Padding keeps the cursor's length from revealing its magnitude.
-const PADDED_SORT_KEY_LENGTH = 96;
+const PADDED_CANDIDATE_LENGTH = 160;
 const KEY_BYTE_COUNT = 32;
 
 function deriveKey(config, viewerId) {
@@ -13,14 +13,14 @@ function deriveKey(config, viewerId) {
   );
 }
 
-/** Resolves to a cursor that holds `sortKey` and that is valid only for `viewerId`. */
-export function encryptCursor(config, viewerId, sortKey) {
-  return new CompactEncrypt(Buffer.from(JSON.stringify(sortKey).padEnd(PADDED_SORT_KEY_LENGTH)))
+/** Resolves to a cursor that holds `candidate` and that is valid only for `viewerId`. */
+export function encryptCursor(config, viewerId, candidate) {
+  return new CompactEncrypt(Buffer.from(JSON.stringify(candidate).padEnd(PADDED_CANDIDATE_LENGTH)))
     .setProtectedHeader({ alg: 'dir', enc: 'A256GCM' })
     .encrypt(deriveKey(config, viewerId));
 }
 
-/** Resolves to the sort key in `cursor`, or throws `validation_failed`. */
+/** Resolves to the candidate in `cursor`, or throws `validation_failed`. */
 export async function decryptCursor(config, viewerId, cursor) {
   try {
     const { plaintext } = await compactDecrypt(cursor, deriveKey(config, viewerId), {

@@ -29,7 +29,10 @@ export const discoveryFeature = {
     { name: 'hide-idle-members', handleJob: hideIdleMembers, cron: '15 * * * *' },
   ],
   listExportEntries,
-  // After three days, no change of time zone can make the date current again.
-  retentionRules: [{ tableName: 'daily_quotas', timeColumn: 'date_local', retentionDays: 3 }],
+  retentionRules: [
+    { tableName: 'candidate_rankings', timeColumn: 'expires_at', retentionDays: 0 },
+    // After three days, no change of time zone can make the date current again.
+    { tableName: 'daily_quotas', timeColumn: 'date_local', retentionDays: 3 },
+  ],
   onVisibilityChanged: enqueueLikeRelease,
 };

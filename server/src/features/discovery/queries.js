@@ -14,14 +14,6 @@ export async function isApprovedMember(client, userId) {
   );
 }
 
-/** Resolves to the first `limit` candidates that sort after the candidate `after`, if one is given. */
-export function findCandidates(client, { viewerId, today, limit, after }) {
-  return client.queryRows(
-    { name: 'findCandidates', text: 'SELECT * FROM get_candidate_page($1, $2, $3, $4, $5, $6)' },
-    [viewerId, today, limit, after?.score, after?.distanceMeters, after?.userId],
-  );
-}
-
 /** Counts, up to `limit`, the candidates that the viewer would have with `preferences`. */
 export async function countCandidates(client, { viewerId, preferences, today, limit }) {
   const filters = {
@@ -110,15 +102,15 @@ export function findProfiles(client, { viewerId, userIds, today }) {
                  WHERE user_id = profile.user_id AND moderation = 'approved'
                  ORDER BY position
                ) AS photo_ids,
-               can_view_clear_photo($1, profile.user_id) AS is_clear,
+               -- Lists hold strangers, for whom the first condition saves a query each.
+               side.match_id IS NOT NULL AND can_view_clear_photo($1, profile.user_id) AS is_clear,
                EXISTS (
                  SELECT FROM swipes
                  WHERE from_user = profile.user_id AND to_user = $1 AND action = 'superlike'
                ) AS has_super_liked_viewer,
                (SELECT action FROM swipes WHERE from_user = $1 AND to_user = profile.user_id)
                  AS viewer_action,
-               (SELECT match_id FROM active_match_sides
-                WHERE user_id = $1 AND other_user_id = profile.user_id) AS match_id
+               side.match_id
         FROM profiles viewer_profile
         JOIN preferences filters ON filters.user_id = viewer_profile.user_id
         CROSS JOIN build_search_profile(viewer_profile, filters) viewer
@@ -126,6 +118,12 @@ export function findProfiles(client, { viewerId, userIds, today }) {
         JOIN profiles profile ON profile.user_id = requested.user_id
         -- The score does not depend on the member's own preferences.
         CROSS JOIN build_search_profile(profile, NULL) member
+        -- LIMIT keeps this a key lookup, however many matches the viewer has.
+        LEFT JOIN LATERAL (
+          SELECT match_id FROM active_match_sides
+          WHERE user_id = $1 AND other_user_id = profile.user_id
+          LIMIT 1
+        ) side ON true
         WHERE viewer_profile.user_id = $1
         ORDER BY requested.sort_index`,
     },

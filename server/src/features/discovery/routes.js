@@ -30,8 +30,9 @@ export function createDiscoveryRouter(context) {
   }
 
   router.get('/discovery', async (request, response) => {
-    const { user, query } = request;
-    response.json(await runScan(user.id, () => getDiscoveryPage(context, user, query.cursor)));
+    const { user, sessionId, query } = request;
+    const getPage = () => getDiscoveryPage(context, user, { sessionId, cursor: query.cursor });
+    response.json(await runScan(user.id, getPage));
   });
 
   router.post('/discovery/count', async (request, response) => {

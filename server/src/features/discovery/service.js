@@ -5,27 +5,27 @@ import { recordActivity } from './activity.js';
 import { decryptCursor, encryptCursor } from './cursor.js';
 import { getProfilePage } from './getProfilePage.js';
 import { getPublicProfiles } from './publicProfiles.js';
-import { countCandidates, findCandidates } from './queries.js';
+import { countCandidates } from './queries.js';
 import { getQuota } from './quota.js';
+import { getCandidates } from './rankings.js';
 import { requireEligibleViewer } from './requireEligibleViewer.js';
 import { findOwnSwipes } from './swipeQueries.js';
 
 const PAGE_SIZE = 20;
 
 /**
- * Resolves to the body of GET /discovery. `cursor` holds a sort key rather than an offset, so
- * swipes that commit between two pages shift nothing.
+ * Resolves to the body of GET /discovery. `cursor` holds the last candidate of the previous page,
+ * so swipes that commit between two pages shift nothing.
  */
-export async function getDiscoveryPage(context, user, cursor) {
-  const { clock, config, database } = context;
+export async function getDiscoveryPage(context, user, { sessionId, cursor }) {
+  const { config, database } = context;
   const after = cursor === undefined ? null : await decryptCursor(config, user.id, cursor);
-  const today = formatLocalDate(clock.now(), user.timeZone);
   const [candidates, quota] = await Promise.all([
-    findCandidates(database, { viewerId: user.id, today, after, limit: PAGE_SIZE + 1 }),
+    getCandidates(context, user, { sessionId, after, limit: PAGE_SIZE + 1 }),
     getQuota(context, user),
-    // findCandidates scans nothing for an ineligible viewer, so it need not wait for this check.
+    // getCandidates finds nothing for an ineligible viewer, so it need not wait for this check.
     requireEligibleViewer(database, user),
-    recordActivity(context, user.id),
+    after === null && recordActivity(context, user.id),
   ]);
 
   const userIds = candidates.slice(0, PAGE_SIZE).map(candidate => candidate.userId);
