@@ -1,4 +1,3 @@
-import { MAX_MATCH_PAGE_SIZE } from '@wiama/common/schemas/chat.js';
 import { subMinutes } from 'date-fns/subMinutes';
 import { findUserBySubject } from '../../server/src/features/auth/queries.js';
 import { signIn } from '../../server/src/features/auth/service.js';
@@ -11,6 +10,7 @@ import {
 } from '../../server/src/features/guardian/invitations.js';
 import { addGuardianToChat } from '../../server/src/features/guardian/shares.js';
 import { listMatches } from '../../server/src/features/matches/service.js';
+import { MAX_MATCH_PAGE_SIZE } from '@wiama/common/schemas/chat.js';
 
 const MESSAGE_INTERVAL_MINUTES = 4;
 // They continue the first of CONVERSATIONS.

@@ -8,6 +8,7 @@ import { createAccount } from '../../test/fixtures/account.js';
 import { createMatch, createMatchPage, createMessage } from '../../test/fixtures/chat.js';
 import { createDiscoveryPage, createProfile } from '../../test/fixtures/discovery.js';
 import { pressControl, renderApp } from '../../test/renderApp.jsx';
+import { findTopCard } from '../../test/renderDiscover.js';
 import { computeChecksum, computeMatchListChecksum } from '@wiama/common/checksums.js';
 
 const HIDDEN_ELEMENTS = { includeHiddenElements: true };
@@ -91,6 +92,6 @@ describe('a launch without a cached account', () => {
 
     accountResponse.sendResponse(ACCOUNT);
 
-    expect(await screen.findByText('Salma')).toBeOnTheScreen();
+    expect(await findTopCard('Salma')).toBeOnTheScreen();
   });
 });

@@ -4,6 +4,7 @@ import { computeChecksum } from '@wiama/common/checksums.js';
 import { addMessage } from '../support/chat.js';
 import { connectSocket, getAccount, waitUntil } from '../support/clients.js';
 import {
+  createMan,
   createMatch,
   createMatchedPair,
   createModerator,
@@ -119,5 +120,40 @@ describe('checksum:get', () => {
     const { data } = await guardian.http.get('/guardian/chats');
 
     assert.equal(await getChecksum(guardian, 'sharedChats'), computeChecksum(data.chats));
+  });
+});
+
+describe('GET /matches', () => {
+  async function createManWithThreeMatches() {
+    const man = await createMan(server);
+    await Promise.all(
+      [1, 2, 3].map(async () => createMatch(server, man, await createWoman(server))),
+    );
+    return man;
+  }
+
+  it('returns at most `limit` matches', async () => {
+    const man = await createManWithThreeMatches();
+
+    const { data } = await man.http.get('/matches?limit=2');
+
+    assert.equal(data.matches.length, 2);
+  });
+
+  it('returns 400 for a limit over 500', async () => {
+    const { data } = await (await createMan(server)).http.get('/matches?limit=501');
+
+    assert.deepEqual(data.error.fields, { limit: 'out_of_range' });
+  });
+
+  it('compresses its response', async () => {
+    const man = await createManWithThreeMatches();
+
+    const { headers } = await man.http.get('/matches', {
+      headers: { 'Accept-Encoding': 'gzip' },
+      decompress: false,
+    });
+
+    assert.equal(headers['content-encoding'], 'gzip');
   });
 });

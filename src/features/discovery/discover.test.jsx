@@ -228,6 +228,6 @@ describe('Discover', () => {
     });
 
     expect(await screen.findByRole('button', { name: 'Verify my profile' })).toBeEnabled();
-    expect(screen.queryByText('Salma')).toBeNull();
+    expect(screen.queryAllByLabelText(/^Salma/)).toEqual([]);
   });
 });
