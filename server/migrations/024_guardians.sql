@@ -48,8 +48,9 @@ CREATE TABLE chat_shares (
   relationship text NOT NULL,
   -- The sequence of the guardian_added notice.
   first_sequence integer NOT NULL,
-  -- Null until the guardian is removed.
+  -- Both are null until the guardian is removed.
   last_sequence integer,
+  ended_at timestamptz,
   read_sequence integer NOT NULL DEFAULT 0,
   created_at timestamptz NOT NULL
 );
@@ -117,10 +118,24 @@ END
 $$;
 
 ALTER TABLE messages
-  -- The last message that the sender's phone had when this one was queued, if the app sent it.
+  -- The last message that the sender's phone had when this one was queued, if that is known.
   ADD last_seen_sequence integer,
   -- {relationship} in a notice, and {relationship, phoneNumber} in a contact card.
   ADD guardian jsonb;
+
+-- The last_seen_sequence of a message from an app that sends none, or null if no guardian_added
+-- notice is unread. As a VOLATILE function, it sees a notice that was committed while the calling
+-- statement waited for the match's lock.
+CREATE FUNCTION infer_last_seen_sequence(chat_match_id uuid, recipient_id uuid) RETURNS integer
+LANGUAGE plpgsql VOLATILE AS $$
+BEGIN
+  RETURN (
+    SELECT max(sequence) - 1 FROM messages
+    WHERE match_id = chat_match_id AND sender_id = recipient_id AND read_at IS NULL
+      AND type = 'guardian_added'
+  );
+END
+$$;
 
 -- The allow-list of the messages of a share: those written, knowing of it, while it lasted.
 CREATE FUNCTION is_message_shared(message messages, first_sequence integer, last_sequence integer)

@@ -7,6 +7,7 @@ import {
   connectGuardian,
   createFamily,
   getSharedChats,
+  readChat,
   recordEvents,
   requestSharedMessages,
   shareChat,
@@ -21,12 +22,12 @@ const server = await startTestServer();
 after(() => server.close());
 
 const actionArbitrary = fc.record({
-  name: fc.constantFrom('send', 'send', 'reply', 'reply', 'react', 'add', 'add', 'remove'),
+  name: fc.constantFrom('send', 'send', 'reply', 'reply', 'react', 'read', 'add', 'add', 'remove'),
   sideIndex: fc.constantFrom(0, 1),
   // How far back the quoted or reacted-to message is.
   messageOffset: fc.nat(8),
   // How many messages the sender's phone has not received. An app that omits the field has null.
-  unseenCount: fc.constantFrom(0, 0, 0, 1, 3, null),
+  unseenCount: fc.constantFrom(0, 0, 0, 1, 3, null, null),
 });
 
 /** Creates a chat in which each member has a guardian. `expectedBodies` is null without access. */
@@ -39,15 +40,28 @@ async function createChat() {
     { member: man, guardian: secondGuardian },
   ];
   for (const side of sides) {
-    Object.assign(side, await recordEvents(server, side.guardian), { expectedBodies: null });
+    Object.assign(side, await recordEvents(server, side.guardian), {
+      expectedBodies: null,
+      noticeSequence: 0,
+      readSequence: 0,
+    });
   }
   return { matchId, sides, messages: [], lastSequence: 0 };
 }
 
-async function sendText(chat, { member }, { unseenCount }, quotedMessage) {
+/** Without `unseenCount`, the sender knows of the other member's notice only after reading it. */
+function getLastSeenSequence(chat, senderSide, unseenCount) {
+  if (unseenCount !== null) {
+    return Math.max(chat.lastSequence - unseenCount, 0);
+  }
+  const { noticeSequence } = chat.sides.find(side => side !== senderSide);
+  return senderSide.readSequence < noticeSequence ? noticeSequence - 1 : chat.lastSequence;
+}
+
+async function sendText(chat, senderSide, { unseenCount }, quotedMessage) {
   const body = `Text ${chat.messages.length}.`;
-  const lastSeenSequence = Math.max(chat.lastSequence - (unseenCount ?? 0), 0);
-  const message = await sendMessage(server.context, member.userId, {
+  const lastSeenSequence = getLastSeenSequence(chat, senderSide, unseenCount);
+  const message = await sendMessage(server.context, senderSide.member.userId, {
     matchId: chat.matchId,
     clientId: String(chat.messages.length),
     body,
@@ -56,10 +70,10 @@ async function sendText(chat, { member }, { unseenCount }, quotedMessage) {
   });
   chat.messages.push(message);
   chat.lastSequence += 1;
-  for (const side of chat.sides.filter(
-    ({ noticeSequence }) => noticeSequence <= lastSeenSequence,
-  )) {
-    side.expectedBodies?.push(body);
+  for (const side of chat.sides) {
+    if (side.noticeSequence <= lastSeenSequence) {
+      side.expectedBodies?.push(body);
+    }
   }
 }
 
@@ -68,6 +82,12 @@ const ACTIONS = {
   reply: sendText,
   react: (_chat, { member }, _action, message) =>
     message && setReaction(server.context, member.userId, { messageId: message.id, emoji: '👍' }),
+  async read(chat, side) {
+    if (chat.lastSequence > 0) {
+      await readChat(server, side.member, chat.matchId);
+      side.readSequence = chat.lastSequence;
+    }
+  },
   async add(chat, side) {
     await shareChat(side.member, chat.matchId);
     if (side.expectedBodies === null) {

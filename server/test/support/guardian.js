@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { sendMessage } from '../../src/features/chat/service.js';
+import { markMessagesRead, sendMessage } from '../../src/features/chat/service.js';
+import { getMessagePage } from './chat.js';
 import { connectSocket } from './clients.js';
 import { createMan, createMatch, createWoman, signInMember } from './factories.js';
 
@@ -40,10 +41,17 @@ export function unshareChat(member, matchId) {
   return member.http.delete(`/matches/${matchId}/guardian`);
 }
 
-/** Like createFamily, with the guardian added to the chat. */
+/** Marks the whole chat, and so any guardian's notice, as read by `member`. */
+export async function readChat({ context }, member, matchId) {
+  const { messages } = await getMessagePage(member, matchId);
+  await markMessagesRead(context, member.userId, { matchId, upToId: messages.at(-1).id });
+}
+
+/** Like createFamily, with the guardian added to the chat and his notice read. */
 export async function createSharedChat(server, accounts) {
   const family = await createFamily(server, accounts);
   assert.equal((await shareChat(family.woman, family.matchId)).status, 200);
+  await readChat(server, family.man, family.matchId);
   return family;
 }
 

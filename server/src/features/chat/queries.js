@@ -57,7 +57,12 @@ export function insertMessage(client, values) {
         INSERT INTO messages
           (match_id, sender_id, client_id, sequence, version, body, labels, created_at, type,
            reply_to_id, last_seen_sequence, guardian)
-        SELECT $1, $2, $3, last_sequence, version, $4, $5, $6, $7, $8, $9, $10 FROM chat
+        SELECT $1, $2, $3, last_sequence, version, $4, $5, $6, $7, $8,
+          coalesce($9, CASE
+            WHEN has_guardian AND $7 = 'text' THEN infer_last_seen_sequence($1, other_user_id)
+          END),
+          $10
+        FROM chat
         RETURNING *
       )
       SELECT ${MESSAGE_COLUMNS}, recipient, chat.has_guardian

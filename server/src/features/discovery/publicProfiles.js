@@ -1,3 +1,4 @@
+import { createProfilePreview } from '@wiama/common/profilePreview.js';
 import { ApiError } from '../../http/ApiError.js';
 import { formatLocalDate } from '../../time.js';
 import { formatPhoto } from '../photos/formatPhoto.js';
@@ -31,12 +32,6 @@ function formatProfile({ distanceMeters, sixtiethsByPart, photoIds, isClear, ...
   };
 }
 
-/** `profile` as it looks before a match, without what compares it with the viewer. */
-function formatPreview(profile) {
-  const photos = profile.photos.map(photo => ({ ...photo, isClear: false }));
-  return { ...profile, photos, distanceKm: null, score: null, scoreBreakdown: null };
-}
-
 /** Resolves to the profiles of `userIds` as `user` sees them. The caller has checked visibility. */
 export async function getPublicProfiles({ clock, database }, user, userIds) {
   const today = formatLocalDate(clock.now(), user.timeZone);
@@ -51,5 +46,5 @@ export async function getVisibleProfile(context, user, userId) {
     throw new ApiError('not_found', `Profile ${userId} does not exist`);
   }
   const [profile] = await getPublicProfiles(context, user, [userId]);
-  return ['owner', 'guardian'].includes(accessLevel) ? formatPreview(profile) : profile;
+  return ['owner', 'guardian'].includes(accessLevel) ? createProfilePreview(profile) : profile;
 }

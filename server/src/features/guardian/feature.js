@@ -1,15 +1,8 @@
-import { findOpenMatchSides } from '../matches/queries.js';
 import { listExportEntries } from './exportEntries.js';
 import { lockGuardianship } from './guardianshipQueries.js';
 import { endGuardianship, leaveGuardianships } from './guardianships.js';
-import { emitMatchesChanged, notifyGuardians } from './shareEvents.js';
-import { addGuardiansToNewMatch } from './shares.js';
-
-// A member's suspension only pauses a share, since nothing can be written until the reinstatement.
-async function emitMemberStatusChanged(context, transaction, userId) {
-  const matchIds = (await findOpenMatchSides(transaction, userId)).map(side => side.matchId);
-  await emitMatchesChanged(context, transaction, matchIds);
-}
+import { emitSharedMatchEnded, notifyGuardians } from './shareEvents.js';
+import { addGuardiansToNewMatch, removeAllChatGuardians } from './shares.js';
 
 export const guardianFeature = {
   listExportEntries,
@@ -18,13 +11,11 @@ export const guardianFeature = {
   ],
   onSharedMessageChanged: notifyGuardians,
   onMatchCreated: addGuardiansToNewMatch,
-  onMatchEnded: (context, transaction, { matchId }) =>
-    emitMatchesChanged(context, transaction, [matchId]),
+  onMatchEnded: emitSharedMatchEnded,
   async onUserSuspended(context, transaction, userId) {
     await leaveGuardianships(context, transaction, { guardianId: userId });
-    await emitMemberStatusChanged(context, transaction, userId);
+    await removeAllChatGuardians(context, transaction, userId);
   },
-  onUserReinstated: emitMemberStatusChanged,
   async onUserDeleted(context, transaction, userId) {
     await leaveGuardianships(context, transaction, { guardianId: userId });
     const ownGuardianship = await lockGuardianship(transaction, userId);

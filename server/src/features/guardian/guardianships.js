@@ -8,6 +8,7 @@ import {
   lockOwnGuardianships,
   markGuardianshipConfirmed,
 } from './guardianshipQueries.js';
+import { disableNewMatchSharing } from './queries.js';
 import { endAllShares } from './shares.js';
 
 async function emitGuardianshipChanged(context, transaction, { memberId, guardianId }) {
@@ -32,6 +33,8 @@ export function confirmGuardianship(context, memberId, { guardianshipId }) {
 export async function endGuardianship(context, transaction, guardianship) {
   await endAllShares(context, transaction, guardianship.memberId);
   await deleteGuardianship(transaction, guardianship.id);
+  // The member chose it for this person, so the next guardian must not inherit it.
+  await disableNewMatchSharing(transaction, guardianship.memberId);
   await emitGuardianshipChanged(context, transaction, guardianship);
 }
 

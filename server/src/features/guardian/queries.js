@@ -55,6 +55,13 @@ export async function upsertGuardian(client, memberId, fields) {
   );
 }
 
+export async function disableNewMatchSharing(client, memberId) {
+  await client.executeStatement(
+    'UPDATE guardians SET is_added_to_new_matches = false WHERE member_id = $1',
+    [memberId],
+  );
+}
+
 /** The deletion cascades to the invitation. */
 export async function deleteGuardian(client, memberId) {
   await client.executeStatement('DELETE FROM guardians WHERE member_id = $1', [memberId]);

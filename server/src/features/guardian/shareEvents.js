@@ -12,15 +12,14 @@ export function emitSharedChatChanged({ realtime }, transaction, { matchId, guar
   });
 }
 
-export async function emitAccessChanged(context, transaction, share) {
+export async function emitAccessEnded(context, transaction, share) {
   await deleteChatNotification(transaction, share);
   emitSharedChatChanged(context, transaction, share);
 }
 
-/** Calls emitAccessChanged for the guardians of `matchIds`, which have ended, paused or resumed. */
-export async function emitMatchesChanged(context, transaction, matchIds) {
-  for (const share of await findOpenShares(transaction, matchIds)) {
-    await emitAccessChanged(context, transaction, share);
+export async function emitSharedMatchEnded(context, transaction, { matchId }) {
+  for (const share of await findOpenShares(transaction, [matchId])) {
+    await emitAccessEnded(context, transaction, share);
   }
 }
 

@@ -30,23 +30,34 @@ export function lockSharedMatches(transaction, memberId) {
   );
 }
 
+export function lockActiveMatches(transaction, userId) {
+  return transaction.queryRows(
+    `SELECT id FROM matches
+     WHERE id IN (SELECT match_id FROM match_sides WHERE user_id = $1) AND status = 'active'
+     ORDER BY id
+     FOR NO KEY UPDATE`,
+    [userId],
+  );
+}
+
 /** Ends the member's open share of a locked match, and resolves to it, or to null without one. */
-export function markShareEnded(transaction, { matchId, memberId }) {
+export function markShareEnded(transaction, { matchId, memberId, endedAt }) {
   return transaction.queryRow(
     `UPDATE chat_shares
-     SET last_sequence = (SELECT matches.last_sequence FROM matches WHERE matches.id = $1)
+     SET last_sequence = (SELECT matches.last_sequence FROM matches WHERE matches.id = $1),
+         ended_at = $3
      WHERE match_id = $1 AND member_id = $2 AND last_sequence IS NULL
      RETURNING match_id, member_id, guardian_id, relationship,
        EXISTS (SELECT FROM readable_match_sides WHERE match_id = $1 AND other_user_id = $2)
          AS is_readable_by_other_member`,
-    [matchId, memberId],
+    [matchId, memberId, endedAt],
   );
 }
 
-/** Resolves to `{matchId, guardianId}` for each open share of `matchIds`. */
+/** Resolves to `{matchId, memberId, guardianId}` for each open share of `matchIds`. */
 export function findOpenShares(client, matchIds) {
   return client.queryRows(
-    `SELECT match_id, guardian_id FROM chat_shares
+    `SELECT match_id, member_id, guardian_id FROM chat_shares
      WHERE match_id = ANY ($1) AND last_sequence IS NULL`,
     [matchIds],
   );
@@ -68,15 +79,17 @@ export function findMessageReaders(client, messageId) {
   );
 }
 
-/** Whether `guardianId` can read, or once could read, the message `messageId` of `senderId`. */
-export async function wasMessageShared(client, { guardianId, messageId, senderId }) {
+/** Whether `guardianId` could read the message `messageId` of `senderId` later than `afterTime`. */
+export async function wasMessageShared(client, { guardianId, messageId, senderId, afterTime }) {
   const share = await client.queryRow(
     `SELECT
      FROM messages message
      JOIN chat_shares share ON share.match_id = message.match_id AND share.guardian_id = $1
+     JOIN matches ON matches.id = message.match_id
      WHERE message.id = $2 AND message.sender_id = $3
-       AND is_message_shared(message, share.first_sequence, share.last_sequence)`,
-    [guardianId, messageId, senderId],
+       AND is_message_shared(message, share.first_sequence, share.last_sequence)
+       AND least(share.ended_at, matches.ended_at, 'infinity') > $4`,
+    [guardianId, messageId, senderId, afterTime],
   );
   return share !== null;
 }

@@ -9,6 +9,7 @@ const FROM_SHARED_MESSAGES = `
 // Its parameters are the guardian's id, local date and locale.
 const SELECT_SHARED_CHATS = `
   SELECT share.id AS share_id, share.match_id, share.read_sequence, share.created_at AS added_at,
+    share.first_sequence - 1 AS earlier_message_count,
     share.member_id, member.first_name AS member_first_name,
     share.other_user_id, other_member.first_name AS other_first_name,
     CASE WHEN get_access_level($1, share.other_user_id) IS NOT NULL THEN json_build_object(
@@ -67,7 +68,7 @@ export function findSharedMessages(client, { shareId, beforeSequence, limit }) {
            FROM messages quoted
            WHERE quoted.id = message.reply_to_id
          ) AS is_quotation_shared
-       ${FROM_SHARED_MESSAGES} AND ($2::integer IS NULL OR message.sequence < $2)
+       ${FROM_SHARED_MESSAGES} AND ($2::bigint IS NULL OR message.sequence < $2)
        ORDER BY message.sequence DESC
        LIMIT $3
      ) page
@@ -81,8 +82,9 @@ export function findSharedMessages(client, { shareId, beforeSequence, limit }) {
 export function updateReadSequence(client, { guardianId, matchId, upToSequence }) {
   return client.queryRow(
     `UPDATE chat_shares share
-     SET read_sequence = least($3, (SELECT last_sequence FROM matches WHERE id = $2))
-     WHERE guardian_id = $1 AND match_id = $2 AND share.last_sequence IS NULL AND read_sequence < $3
+     SET read_sequence = least($3::bigint, (SELECT last_sequence FROM matches WHERE id = $2))
+     WHERE guardian_id = $1 AND match_id = $2 AND share.last_sequence IS NULL
+       AND read_sequence < $3::bigint
      RETURNING EXISTS (SELECT ${FROM_SHARED_MESSAGES} AND sequence > $3) AS has_later_message`,
     [guardianId, matchId, upToSequence],
   );

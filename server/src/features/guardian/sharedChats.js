@@ -11,7 +11,7 @@ import {
 import { emitSharedChatChanged } from './shareEvents.js';
 import { deleteChatNotification } from './shareQueries.js';
 
-const PRIVATE_QUOTATION = { id: null, senderId: null, sequence: null, isRemoved: false, body: '' };
+const PRIVATE_QUOTATION = { senderId: null, isRemoved: false, body: '' };
 
 function createViewer({ clock }, user) {
   const today = formatLocalDate(clock.now(), user.timeZone);
@@ -22,6 +22,7 @@ function formatProfileSummary({ photoId, ...fields }) {
   return { ...fields, photo: photoId && formatPhoto({ id: photoId, isClear: false }) };
 }
 
+// A guardian's sequences count from his notice. The match's would reveal the earlier chat's length.
 function formatSharedChat(row) {
   return {
     matchId: row.matchId,
@@ -33,21 +34,25 @@ function formatSharedChat(row) {
     },
     addedAt: row.addedAt,
     lastMessageAt: row.lastMessageAt,
-    readSequence: row.readSequence,
+    readSequence: Math.max(row.readSequence - row.earlierMessageCount, 0),
     unreadCount: row.unreadCount,
   };
 }
 
+function formatQuotation({ replyTo: { senderId, isRemoved, body }, isQuotationShared }) {
+  return isQuotationShared ? { senderId, isRemoved, body } : PRIVATE_QUOTATION;
+}
+
 // The fields are listed, so that one added for the members does not reach a guardian by accident.
-function formatSharedMessage(message) {
+function formatSharedMessage(message, earlierMessageCount) {
   return {
     id: message.id,
     senderId: message.senderId,
-    sequence: message.sequence,
+    sequence: message.sequence - earlierMessageCount,
     type: message.type,
     body: message.body,
     guardian: message.guardian,
-    replyTo: message.replyTo && (message.isQuotationShared ? message.replyTo : PRIVATE_QUOTATION),
+    replyTo: message.replyTo && formatQuotation(message),
     labels: message.labels,
     isRemoved: message.isRemoved,
     reactions: message.reactions,
@@ -72,24 +77,29 @@ export async function listSharedChats(context, user) {
 /** Returns the page before `beforeSequence` in sequence order, or the last page without it. */
 export async function listSharedMessages(context, user, { matchId, beforeSequence }) {
   const chatRow = await getSharedChatRow(context, user, matchId);
+  const { shareId, earlierMessageCount } = chatRow;
   const rows = await findSharedMessages(context.database, {
-    shareId: chatRow.shareId,
-    beforeSequence,
+    shareId,
+    beforeSequence: beforeSequence && beforeSequence + earlierMessageCount,
     limit: MESSAGE_PAGE_SIZE + 1,
   });
+  const messages = rows.slice(0, MESSAGE_PAGE_SIZE).reverse();
   return {
     chat: formatSharedChat(chatRow),
-    messages: rows.slice(0, MESSAGE_PAGE_SIZE).reverse().map(formatSharedMessage),
+    messages: messages.map(message => formatSharedMessage(message, earlierMessageCount)),
     hasMore: rows.length > MESSAGE_PAGE_SIZE,
   };
 }
 
 /** Moves the guardian's own position. The members receive nothing. */
 export async function markSharedChatRead(context, user, { matchId, upToSequence }) {
-  await getSharedChatRow(context, user, matchId);
+  const { earlierMessageCount } = await getSharedChatRow(context, user, matchId);
   const share = { matchId, guardianId: user.id };
   await context.database.runTransaction(async transaction => {
-    const position = await updateReadSequence(transaction, { ...share, upToSequence });
+    const position = await updateReadSequence(transaction, {
+      ...share,
+      upToSequence: upToSequence + earlierMessageCount,
+    });
     if (!position) {
       return;
     }

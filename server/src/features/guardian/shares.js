@@ -6,8 +6,15 @@ import { lockChat } from '../chat/queries.js';
 import { broadcastMessage } from '../chat/service.js';
 import { emitMatchUpdated, findMatch } from '../matches/service.js';
 import { lockConfirmedGuardians } from './guardianshipQueries.js';
-import { emitAccessChanged, notifyGuardians } from './shareEvents.js';
-import { hasOpenShare, insertShare, lockSharedMatches, markShareEnded } from './shareQueries.js';
+import { emitAccessEnded, notifyGuardians } from './shareEvents.js';
+import {
+  findOpenShares,
+  hasOpenShare,
+  insertShare,
+  lockActiveMatches,
+  lockSharedMatches,
+  markShareEnded,
+} from './shareQueries.js';
 
 function requireChat(row, matchId) {
   if (!row) {
@@ -47,16 +54,18 @@ async function openShare(context, transaction, matchId, guardian) {
 }
 
 async function endShare(context, transaction, { matchId, memberId }) {
-  const share = await markShareEnded(transaction, { matchId, memberId });
+  const endedAt = context.clock.now();
+  const share = await markShareEnded(transaction, { matchId, memberId, endedAt });
   if (!share) {
     return;
   }
-  await emitAccessChanged(context, transaction, share);
+  await emitAccessEnded(context, transaction, share);
   const notice =
     share.isReadableByOtherMember &&
     (await insertNotice(context, transaction, 'guardian_removed', share));
   if (notice) {
     await emitNotice(context, transaction, notice);
+    await notifyGuardians(context, transaction, { messageId: notice.id, isNew: false });
   }
 }
 
@@ -88,9 +97,19 @@ export function removeGuardianFromChat(context, userId, matchId) {
   });
 }
 
+/** Removes the member's guardian from every chat. */
 export async function endAllShares(context, transaction, memberId) {
   for (const { id: matchId } of await lockSharedMatches(transaction, memberId)) {
     await endShare(context, transaction, { matchId, memberId });
+  }
+}
+
+/** Removes the guardians of both members from every chat of `userId`. */
+export async function removeAllChatGuardians(context, transaction, userId) {
+  // A chat without a guardian is locked too, since its other member may be adding one.
+  const matchIds = (await lockActiveMatches(transaction, userId)).map(match => match.id);
+  for (const share of await findOpenShares(transaction, matchIds)) {
+    await endShare(context, transaction, share);
   }
 }
 

@@ -1,6 +1,7 @@
 import { ENDED_MATCH_RETENTION_DAYS } from '@wiama/common/limits.js';
 import { getReportedContentType } from '@wiama/common/reports.js';
 import { subDays } from 'date-fns/subDays';
+import { subHours } from 'date-fns/subHours';
 import { runWithUserLocks } from '../../database/runWithUserLocks.js';
 import { ApiError } from '../../http/ApiError.js';
 import { createPage } from '../../http/pagination.js';
@@ -12,6 +13,8 @@ import { hideMember, runWithPairLocks } from './hideMember.js';
 import { findPairMatch, findPastMatches, findPhotoState } from './memberQueries.js';
 
 const PAST_MATCH_PAGE_SIZE = 50;
+// The end of a guardian's access, which the sender can cause, must not stop a report in progress.
+const GUARDIAN_REPORT_GRACE_HOURS = 1;
 // A photo or message can be deleted while it is being reported. The report then covers the profile.
 const PROFILE_CONTENT = { refId: null };
 
@@ -64,8 +67,9 @@ function createMemberReport(context, reporterId, fields) {
 /** Resolves to null unless `fields.refId` is a message that was shared with `guardianId`. */
 function createGuardianReport(context, guardianId, fields) {
   const { refId: messageId, targetUserId: senderId } = fields;
+  const afterTime = subHours(context.clock.now(), GUARDIAN_REPORT_GRACE_HOURS);
   return runWithUserLocks(context.database, [senderId], async transaction => {
-    if (!(await wasMessageShared(transaction, { guardianId, messageId, senderId }))) {
+    if (!(await wasMessageShared(transaction, { guardianId, messageId, senderId, afterTime }))) {
       return null;
     }
     const message = await findMessage(transaction, messageId);
