@@ -14,6 +14,7 @@ import {
   createSharedChat,
   inviteGuardian,
   postGuardianship,
+  readChat,
   shareChat,
   unshareChat,
 } from '../../server/test/support/guardian.js';
@@ -156,6 +157,7 @@ export const guardianScenes = {
     const earlierMessage = await addMessage(server, man, matchId, TEXTS[locale].request);
     await shareChat(woman, matchId);
     await addReply(server, woman, earlierMessage, TEXTS[locale].answer);
+    await readChat(server, man, matchId);
     await addMessage(server, man, matchId, TEXTS[locale].thanks);
     const unreadLabel = t('chat.list.unreadCount', { count: 2 });
     await page.getByRole('button', { name: unreadLabel }).waitFor();
@@ -172,6 +174,8 @@ export const guardianScenes = {
     await pressButton(page, t('safety.report.reasons.other'));
     await captureScreen(page, 'family-report-sent', t('safety.reportSent.message_guardian'));
     await pressButton(page, t('common.done'));
+    await addContactCard(server, woman, matchId);
+    await captureScreen(page, 'family-card', t('guardian.card.received', { name: 'Salma' }));
     await unshareChat(woman, matchId);
     await captureScreen(page, 'family-chat-ended', t('guardian.chat.ended.title'));
     await pressButton(page, t('guardian.chat.ended.action'));

@@ -1,15 +1,19 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createFakePush } from '../../../dev/fakePush.js';
 import { createErrorBody } from '../../../test/createFakeApi.js';
 import { createAccount } from '../../../test/fixtures/account.js';
 import { MATCH_ID } from '../../../test/fixtures/chat.js';
+import { createProfile } from '../../../test/fixtures/discovery.js';
 import {
+  createGuardian,
   createSharedPage,
   GUARDIANSHIP,
   GUARDIANSHIP_ID,
   SHARED_CHAT,
   SUITOR_ID,
 } from '../../../test/fixtures/guardian.js';
+import { createNotification } from '../../../test/fixtures/notifications.js';
 import { pressControl, renderApp } from '../../../test/renderApp.jsx';
 import { countStoredRecords } from '../../../test/renderChat.js';
 import { i18n } from '../../i18n/i18n.js';
@@ -91,6 +95,15 @@ describe('Family', () => {
     expect(await screen.findByRole('button', { name: /^Family, 2/ })).toBeOnTheScreen();
   });
 
+  it('offers notifications while he waits for the confirmation', async () => {
+    const account = createGuardianAccount({ guardianships: [{ ...GUARDIANSHIP, member: null }] });
+    const push = { ...createFakePush(), hasPermission: async () => false };
+
+    await renderFamily({ account, services: { push } });
+
+    expect(await screen.findByRole('button', { name: 'Turn on' })).toBeOnTheScreen();
+  });
+
   it('stays the first screen after he leaves his last member', async () => {
     const account = createGuardianAccount({ guardianships: [] });
     const app = await renderFamily({
@@ -104,6 +117,34 @@ describe('Family', () => {
     await pressControl('Back');
 
     expect(await screen.findByText('Nobody here at the moment')).toBeOnTheScreen();
+  });
+});
+
+describe("A guardian's notification", () => {
+  async function pressNotification(options) {
+    const push = createFakePush();
+    const app = await renderFamily({ ...options, services: { push } });
+    const notification = createNotification({ type: 'guardian_message', matchId: MATCH_ID });
+    app.sockets.emitEvent('notification:new', notification);
+    await waitFor(() => expect(push.store.getState().notifications).toHaveLength(1));
+    act(() => push.pressNotification(push.store.getState().notifications[0]));
+  }
+
+  it.each(['onboarding', 'active'])('opens the shared chat with status %s', async status => {
+    await pressNotification({ account: createGuardianAccount({ status }) });
+
+    expect(await screen.findByText('Message 1')).toBeOnTheScreen();
+  });
+
+  it('leads a member to Family once access has ended', async () => {
+    await pressNotification({
+      account: createGuardianAccount({ status: 'active' }),
+      responses: { [MESSAGES_ROUTE]: createErrorBody('not_found') },
+    });
+
+    await pressControl('Back to Family');
+
+    expect(await screen.findByText('Chats shared with you')).toBeOnTheScreen();
   });
 });
 
@@ -143,6 +184,45 @@ describe('A shared chat', () => {
 
     await screen.findByText('This chat is no longer shared');
     expect(screen.queryByText('Message 1', { includeHiddenElements: true })).toBeNull();
+  });
+
+  it('leaves the screen while the phone is offline', async () => {
+    const app = await renderSharedChat();
+
+    app.setOnline(false);
+
+    await waitFor(() => expect(screen.queryByText('Message 1')).toBeNull());
+  });
+
+  it('does not offer to call his own number', async () => {
+    const app = await renderSharedChat();
+    const { relationship, phoneNumber } = createGuardian();
+    const page = createSharedPage([1]);
+    Object.assign(page.messages[0], {
+      senderId: SHARED_CHAT.member.userId,
+      type: 'guardian_contact',
+      guardian: { relationship, phoneNumber },
+    });
+
+    emitChange(app, page);
+
+    await screen.findByText(phoneNumber);
+    expect(screen.queryByText('Call')).toBeNull();
+  });
+
+  it('leads to a profile without distance or score, also for a member', async () => {
+    await renderFamily({
+      account: createGuardianAccount({ status: 'active' }),
+      responses: { [`GET /profiles/${SUITOR_ID}`]: createProfile({ userId: SUITOR_ID }) },
+    });
+    await pressControl(/^Chats/, 'tab');
+    await pressControl(/^Family/);
+    await pressControl(/^With Idris, 31/);
+
+    await pressControl(/See Idris’s profile/);
+
+    expect(await screen.findByText(/^Pharmacist/)).not.toHaveTextContent(/km/);
+    expect(screen.queryByText(/90/)).toBeNull();
   });
 
   it('keeps a report in progress when access ends', async () => {

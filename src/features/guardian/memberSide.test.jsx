@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { createFakePush } from '../../../dev/fakePush.js';
 import { createErrorBody, withholdResponse } from '../../../test/createFakeApi.js';
 import { createAccount } from '../../../test/fixtures/account.js';
 import { createMessage } from '../../../test/fixtures/chat.js';
@@ -9,6 +10,7 @@ import {
   GUARDIANSHIP_ID,
   INVITATION,
 } from '../../../test/fixtures/guardian.js';
+import { createNotification } from '../../../test/fixtures/notifications.js';
 import { pressControl, renderApp } from '../../../test/renderApp.jsx';
 import { MESSAGES_ROUTE, renderChat, sendText, typeText } from '../../../test/renderChat.js';
 import { i18n } from '../../i18n/i18n.js';
@@ -83,6 +85,18 @@ describe('My wali', () => {
     );
   });
 
+  it('opens from the notification of a request', async () => {
+    const push = createFakePush();
+    const app = await renderApp({ account: ACCOUNT, services: { push } });
+    await app.waitForSocket();
+    app.sockets.emitEvent('notification:new', createNotification({ type: 'guardian_request' }));
+    await waitFor(() => expect(push.store.getState().notifications).toHaveLength(1));
+
+    act(() => push.pressNotification(push.store.getState().notifications[0]));
+
+    expect(await screen.findByText('You stay in control')).toBeOnTheScreen();
+  });
+
   it('confirms the request that is on screen', async () => {
     const guardianship = { id: GUARDIANSHIP_ID, firstName: 'Ahmed', isConfirmed: false };
     const route = 'POST /me/guardian/confirmation';
@@ -137,6 +151,14 @@ describe('A chat with a guardian', () => {
     await renderChat({ messages, match: { guardians: [CHAT_GUARDIAN] } });
 
     expect(screen.getAllByText(/^Written before the wali joined/)).toHaveLength(1);
+  });
+
+  it('tells the other member that the guardian sees their profile', async () => {
+    await renderChat({ match: { guardians: [CHAT_GUARDIAN] } });
+
+    await pressControl('Salma’s father can read this chat');
+
+    expect(await screen.findByText(/^Your profile/)).toBeOnTheScreen();
   });
 
   it('cannot add the guardian offline', async () => {

@@ -39,7 +39,8 @@ function CallButton({ phoneNumber }) {
 }
 
 /** A guardian's relationship and number. `senderName` is omitted on the sender's own phone. */
-export function ContactCard({ guardian: { relationship, phoneNumber }, senderName, style }) {
+export function ContactCard({ guardian, senderName, canCall = Boolean(senderName), style }) {
+  const { relationship, phoneNumber } = guardian;
   const { t } = useTranslation();
   const { styles } = useTheme(createStyles);
   return (
@@ -50,7 +51,7 @@ export function ContactCard({ guardian: { relationship, phoneNumber }, senderNam
         labelVariant="bodyBold"
         description={phoneNumber}
       />
-      {senderName && <CallButton phoneNumber={phoneNumber} />}
+      {canCall && <CallButton phoneNumber={phoneNumber} />}
       <AppText variant="caption" color="textSecondary">
         {senderName ? t('guardian.card.received', { name: senderName }) : t('guardian.card.own')}
       </AppText>

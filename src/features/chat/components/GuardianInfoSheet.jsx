@@ -9,6 +9,7 @@ import { GuardianRules } from './GuardianRules.jsx';
 export function GuardianInfoSheet({ chat, onRemove, onClose }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'guardian' });
   const ownGuardian = findOwnGuardian(chat);
+  const hasOtherGuardian = chat.guardians.some(guardian => guardian !== ownGuardian);
   const buttons = (
     <>
       <Button variant="secondary" label={t('info.dismiss')} onPress={onClose} />
@@ -21,10 +22,13 @@ export function GuardianInfoSheet({ chat, onRemove, onClose }) {
   return (
     <BottomSheet title={t('info.title')} footer={buttons} onClose={onClose}>
       <GuardianRules
-        allowedTexts={[t('info.messages'), t('info.profile')]}
+        allowedTexts={[
+          t('info.messages'),
+          t(hasOtherGuardian ? 'info.ownProfile' : 'info.otherProfile'),
+        ]}
         deniedTexts={[t('info.private'), t('info.readOnly')]}
       />
-      {chat.guardians.some(guardian => guardian !== ownGuardian) && (
+      {hasOtherGuardian && (
         <Notice
           iconName="information-circle"
           message={t('info.unchecked', { name: chat.member.firstName })}

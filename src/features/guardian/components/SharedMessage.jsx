@@ -30,7 +30,7 @@ function describeQuotation(t, chat, replyTo) {
     ? { message: replyTo, memberName: sender.firstName }
     : {
         message: { body: t('guardian.chat.privateQuotation') },
-        memberName: t('guardian.chat.earlierMessage'),
+        memberName: t('guardian.chat.privateMessage'),
       };
 }
 
@@ -85,7 +85,11 @@ export function SharedMessage({ chat, message, onSelect }) {
             onPress={selectMessage}
             onLongPress={selectMessage}
           >
-            <ContactCard guardian={message.guardian} senderName={sender.firstName} />
+            <ContactCard
+              guardian={message.guardian}
+              senderName={sender.firstName}
+              canCall={!isFromMember}
+            />
           </Touchable>
         ) : (
           <SharedBubble chat={chat} message={message} sender={sender} onPress={selectMessage} />

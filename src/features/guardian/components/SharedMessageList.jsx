@@ -11,6 +11,9 @@ import { useListViewport } from '../../chat/hooks/useListViewport.js';
 import { useReadPosition } from '../sharedChatApi.js';
 import { SharedMessage } from './SharedMessage.jsx';
 
+// The loaded pages always reach the latest message.
+const LATEST_WINDOW = { hasNewer: false, showNewerPage() {} };
+
 /** The messages of `query`, from useSharedChat. It opens at the first unread one of the last page. */
 export function SharedMessageList({ query, onSelectMessage }) {
   const { chat, messages } = query.data;
@@ -20,9 +23,12 @@ export function SharedMessageList({ query, onSelectMessage }) {
   const isForeground = useIsForeground();
   const [firstUnreadSequence] = useState(chat.unreadCount > 0 ? chat.readSequence + 1 : Infinity);
   const wasUnread = message => message.sequence >= firstUnreadSequence;
-  const viewport = useListViewport({ hasNewer: false }, messages.findLastIndex(wasUnread));
-  const seenSequence =
-    viewport.scrollZone === 'end' ? messages[0]?.sequence : viewport.visibleRange.last;
+  const newestSequence = messages[0]?.sequence;
+  const viewport = useListViewport(
+    { ...LATEST_WINDOW, messages, newestSequence },
+    messages.findLastIndex(wasUnread),
+  );
+  const seenSequence = viewport.scrollZone === 'end' ? newestSequence : viewport.visibleRange.last;
   useReadPosition(chat, isFocused && isForeground ? seenSequence : 0);
 
   function renderMessage({ item: message, index }) {

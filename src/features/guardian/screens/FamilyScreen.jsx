@@ -53,7 +53,7 @@ function MemberList({ members, isAwaitingConfirmation }) {
               chats={chats.filter(chat => chat.member.userId === member.userId)}
             />
           ))}
-          <NotificationPrompt />
+          <NotificationPrompt titleKey="guardian.family.notifications" />
         </ScrollBody>
       )}
     </QueryContent>
@@ -92,12 +92,16 @@ export function FamilyScreen({ navigation }) {
           iconName={isAwaitingConfirmation ? 'time-outline' : 'people-outline'}
           title={t(`guardian.family.${emptyState}.title`)}
           message={t(`guardian.family.${emptyState}.message`)}
-        />
+        >
+          {isAwaitingConfirmation && (
+            <NotificationPrompt titleKey="guardian.family.notifications" style={styles.prompt} />
+          )}
+        </EmptyState>
       )}
       <Button
         variant="secondary"
         iconName="add"
-        label={t('guardian.family.enterCode')}
+        label={t(`guardian.family.${isAwaitingConfirmation ? 'enterOtherCode' : 'enterCode'}`)}
         onPress={() => navigation.navigate('GuardianCode')}
         style={styles.button}
       />
@@ -108,5 +112,6 @@ export function FamilyScreen({ navigation }) {
 const styles = StyleSheet.create({
   list: { gap: SPACING.l, paddingTop: SPACING.m },
   section: { gap: SPACING.sm },
+  prompt: { marginTop: SPACING.s },
   button: { marginHorizontal: SPACING.l, marginTop: SPACING.s, marginBottom: SPACING.sm },
 });

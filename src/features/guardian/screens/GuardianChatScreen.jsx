@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,6 +10,7 @@ import { QueryContent } from '../../../components/QueryContent.jsx';
 import { Screen } from '../../../components/Screen.jsx';
 import { MenuSheet } from '../../../components/sheets/MenuSheet.jsx';
 import { SPACING } from '../../../constants/theme.js';
+import { useIsOnline } from '../../../services/deviceStatus.js';
 import { ChatSkeleton } from '../../chat/components/ChatSkeleton.jsx';
 import { ReportSheet } from '../../safety/components/ReportSheet.jsx';
 import { SharedChatHeader } from '../components/SharedChatHeader.jsx';
@@ -62,15 +64,14 @@ function SharedConversation({ query, onReport }) {
   );
 }
 
-/** A chat as its guardian reads it. A report in progress outlives his access. */
-export function GuardianChatScreen({ navigation, route }) {
+function OnlineChat({ matchId, onReport }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'guardian.chat.ended' });
-  const query = useSharedChat(route.params.matchId);
-  const [report, setReport] = useState(null);
+  const navigation = useNavigation();
+  const query = useSharedChat(matchId);
 
   function renderChat(data) {
     return data ? (
-      <SharedConversation query={query} onReport={setReport} />
+      <SharedConversation query={query} onReport={onReport} />
     ) : (
       <EmptyState
         iconName="chatbubbles-outline"
@@ -82,11 +83,43 @@ export function GuardianChatScreen({ navigation, route }) {
   }
 
   return (
-    <Screen>
+    <>
       <SharedChatHeader chat={query.data?.chat} />
       <QueryContent query={query} skeleton={<ChatSkeleton />}>
         {renderChat}
       </QueryContent>
+    </>
+  );
+}
+
+function OfflineChat() {
+  const { t } = useTranslation();
+  return (
+    <>
+      <SharedChatHeader />
+      <EmptyState
+        iconName="cloud-offline-outline"
+        title={t('common.offlineTitle')}
+        message={t('common.offlineMessage')}
+      />
+    </>
+  );
+}
+
+/**
+ * A chat as its guardian reads it. An offline phone cannot learn that his access has ended, so it
+ * drops the messages. A report in progress outlives his access.
+ */
+export function GuardianChatScreen({ route }) {
+  const isOnline = useIsOnline();
+  const [report, setReport] = useState(null);
+  return (
+    <Screen>
+      {isOnline ? (
+        <OnlineChat matchId={route.params.matchId} onReport={setReport} />
+      ) : (
+        <OfflineChat />
+      )}
       {report && (
         <ReportSheet {...report} context="message" isFromGuardian onClose={() => setReport(null)} />
       )}

@@ -8,9 +8,10 @@ import {
   PublicProfile,
   PublicProfileSkeleton,
 } from '../../publicProfile/components/PublicProfile.jsx';
+import { createProfilePreview } from '@wiama/common/profilePreview.js';
 import { SOCKET_EVENTS } from '@wiama/common/socketEvents.js';
 
-/** The other member of a shared chat, as the guardian sees them. */
+/** The other member of a shared chat, never compared with a guardian who is also a member. */
 export function GuardianProfileScreen({ route }) {
   const { t } = useTranslation();
   const query = useProfile(route.params.userId);
@@ -21,7 +22,7 @@ export function GuardianProfileScreen({ route }) {
     <Screen>
       <ScreenHeader title={t('guardian.profile.title')} subtitle={t('guardian.profile.subtitle')} />
       <ProfileQueryContent query={query} skeleton={<PublicProfileSkeleton />}>
-        {profile => <PublicProfile profile={profile} isGuardianView />}
+        {profile => <PublicProfile profile={createProfilePreview(profile)} isGuardianView />}
       </ProfileQueryContent>
     </Screen>
   );

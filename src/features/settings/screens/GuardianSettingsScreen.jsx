@@ -25,7 +25,7 @@ export function GuardianSettingsScreen({ navigation }) {
           <LanguageRow />
           <AppearanceRow />
         </ListGroup>
-        <NotificationPrompt isDismissible={false} />
+        <NotificationPrompt titleKey="guardian.family.notifications" isDismissible={false} />
         <ListGroup title={t('settings.notifications.title')}>
           <NotificationSwitchRow category="messages" iconName="chatbubble-outline" />
         </ListGroup>
