@@ -21,7 +21,7 @@ export const PRIVACY = {
         'Your activity: likes, passes, matches, messages, reactions, farewells, blocks and reports.',
         'Moderation: the results of automatic checks, reports about you, and each decision.',
         'Premium: your subscription and any days that we give you, never your card details.',
-        'Technical records: usage counters, the references of cancelled uploads, the IP address of a failed sign-in, and request logs without your words or photos.',
+        'Technical records: usage counters, the order of your next suggestions, the references of cancelled uploads, the IP address of a failed sign-in, and request logs without your words or photos.',
       ],
     },
     purposes: {
@@ -74,7 +74,7 @@ export const PRIVACY = {
         `An ended chat: ${ENDED_MATCH_RETENTION_DAYS} days, so that it can still be reported. A suspended member’s chats: ${SUSPENDED_MATCH_RETENTION_DAYS} days.`,
         'A photo that you remove: erased at once or, if it was reported, with the decision. A report that isn’t dismissed keeps the reported member’s words until that account is erased.',
         `An export: ${EXPORT_RETENTION_DAYS} days. An unseen notification: ${NOTIFICATION_RETENTION_DAYS} days. An unused sign-in: ${SESSION_IDLE_TIMEOUT_DAYS} days.`,
-        'Counters, cancelled uploads, IP addresses and unused wali invitations: a few days at most.',
+        'Counters, suggestions, cancelled uploads, IP addresses and unused wali invitations: a few days at most.',
       ],
     },
     ...ERASURE_SECTIONS,

@@ -24,7 +24,7 @@ export const PRIVACY = {
         'Votre activité : J’aime, profils passés, matchs, messages, réactions, derniers mots, blocages et signalements.',
         'La modération : le résultat des contrôles automatiques, les signalements vous concernant et chaque décision.',
         'Premium : votre abonnement et les jours que nous vous offrons, jamais vos coordonnées bancaires.',
-        'Des données techniques : compteurs d’utilisation, références des envois annulés, adresse IP en cas d’échec de connexion, et journaux de requêtes sans vos textes ni vos photos.',
+        'Des données techniques : compteurs d’utilisation, ordre de vos prochaines suggestions, références des envois annulés, adresse IP en cas d’échec de connexion, et journaux de requêtes sans vos textes ni vos photos.',
       ],
     },
     purposes: {
@@ -77,7 +77,7 @@ export const PRIVACY = {
         `Une discussion terminée\u00A0: ${ENDED_MATCH_RETENTION_DAYS}\u00A0jours, pour qu’elle puisse encore être signalée. Les discussions d’un membre suspendu\u00A0: ${SUSPENDED_MATCH_RETENTION_DAYS}\u00A0jours.`,
         'Une photo que vous retirez : effacée aussitôt ou, si elle est signalée, après la décision. Sauf classement sans suite, un signalement garde les textes du membre signalé jusqu’à l’effacement de son compte.',
         `Un export\u00A0: ${EXPORT_RETENTION_DAYS}\u00A0jours. Une notification non vue\u00A0: ${NOTIFICATION_RETENTION_DAYS}\u00A0jours. Une session inutilisée\u00A0: ${SESSION_IDLE_TIMEOUT_DAYS}\u00A0jours.`,
-        'Les compteurs, envois annulés, adresses IP et invitations de wali inutilisées : quelques jours au plus.',
+        'Les compteurs, suggestions, envois annulés, adresses IP et invitations de wali inutilisées : quelques jours au plus.',
       ],
     },
     ...ERASURE_SECTIONS,
