@@ -36,8 +36,7 @@ $$;
 
 -- The allow-list of viewers who receive a member's clear photos. It does not read get_access_level,
 -- so a new access level gets blurred photos until it is listed here.
-CREATE OR REPLACE FUNCTION can_view_clear_photo(viewer_user_id uuid, owner_user_id uuid)
-RETURNS boolean
+CREATE FUNCTION can_view_clear_photo(viewer_user_id uuid, owner_user_id uuid) RETURNS boolean
 LANGUAGE plpgsql STABLE AS $$
 BEGIN
   RETURN viewer_user_id = owner_user_id
