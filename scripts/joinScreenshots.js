@@ -1,8 +1,14 @@
 // Joins five of the captured screenshots into the README's image.
 import sharp from 'sharp';
 
-const SCREEN_NAMES = ['welcome', 'discover', 'profile-detail', 'match', 'chat'];
-const INPUT_DIRECTORY = 'build/screenshots/en-large-light';
+const INPUT_DIRECTORY = 'build/screenshots';
+const INPUT_FILES = [
+  'en-large-light/discover.png',
+  'en-large-light/profile-detail.png',
+  'en-large-light/match.png',
+  'en-large-light/wali-chat.png',
+  'en-large-dark/privacy.png',
+];
 const OUTPUT_PATH = 'docs/screenshots.png';
 const CORNER_RADIUS = 40;
 const GAP_WIDTH = 24;
@@ -26,7 +32,7 @@ async function roundCorners(inputPath) {
 }
 
 const screenshots = await Promise.all(
-  SCREEN_NAMES.map(screenName => roundCorners(`${INPUT_DIRECTORY}/${screenName}.png`)),
+  INPUT_FILES.map(inputFile => roundCorners(`${INPUT_DIRECTORY}/${inputFile}`)),
 );
 const join = { across: screenshots.length, shim: GAP_WIDTH, background: 'transparent' };
 const { size } = await sharp(screenshots, { join }).png({ palette: true }).toFile(OUTPUT_PATH);

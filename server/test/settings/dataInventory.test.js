@@ -1,4 +1,4 @@
-// When a test of this file fails, also update common/legal/ and docs/api/settings.md.
+// When a test of this file fails, also update common/legal/ and docs/privacy.md.
 import assert from 'node:assert/strict';
 import { Readable } from 'node:stream';
 import { after, describe, it } from 'node:test';

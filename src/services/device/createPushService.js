@@ -49,7 +49,7 @@ async function displayNotification({ id, title, body, channel, data }) {
 }
 
 /**
- * Creates the PushService that docs/notifications.md describes. Call it from the entry point:
+ * Creates the PushService that docs/billing-and-push.md describes. Call it from the entry point:
  * Android starts the JavaScript of a closed app for a press, before any component mounts.
  */
 export function createPushService() {

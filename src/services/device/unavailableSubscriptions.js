@@ -2,7 +2,7 @@ const NO_ENTITLEMENT = { premium: false, until: null, receipt: null, accountId: 
 
 /**
  * The production SubscriptionService. No store billing is bundled, so the Paywall offers no purchase.
- * docs/premium.md describes the interface.
+ * docs/billing-and-push.md describes the interface.
  */
 export const unavailableSubscriptions = {
   isUnavailable: true,

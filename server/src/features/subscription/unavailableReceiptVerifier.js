@@ -6,7 +6,7 @@ async function refuseStoreRequest() {
 
 /**
  * The production receipt verifier. No store billing is bundled, so it accepts no receipt.
- * docs/premium.md describes the interface.
+ * docs/billing-and-push.md describes the interface.
  */
 export const unavailableReceiptVerifier = {
   verifyReceipt: refuseStoreRequest,
