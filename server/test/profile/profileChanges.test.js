@@ -22,8 +22,9 @@ function findAgreementTimes(member) {
 
 describe('birth date', () => {
   for (const timeZone of ['Europe/Paris', 'America/Toronto']) {
-    it(`is returned unchanged by a server in ${timeZone}`, async () => {
+    it(`is returned unchanged by a server in ${timeZone}`, async testContext => {
       process.env.TZ = timeZone;
+      testContext.after(() => delete process.env.TZ);
 
       const response = await patchNewProfile({ birthDate: '1998-03-01' });
 

@@ -1,0 +1,3 @@
+import { runShard } from '../support/runShard.js';
+
+await runShard(1);
