@@ -7,6 +7,7 @@ import {
   createMembers,
   createPair,
   createQuotaUsage,
+  limitConcurrency,
   listUserIds,
   postSwipe,
 } from '../support/discoveryRequests.js';
@@ -144,7 +145,9 @@ describe('simultaneous swipes', () => {
 
     const responsesByPair = await Promise.all(
       men.map((man, index) =>
-        Promise.all([postSwipe(man, women[index]), postSwipe(women[index], man)]),
+        limitConcurrency(() =>
+          Promise.all([postSwipe(man, women[index]), postSwipe(women[index], man)]),
+        ),
       ),
     );
 

@@ -34,8 +34,10 @@ describe('deleteExpiredRows', () => {
     it(`deletes a row of ${tableName} between day ${keptDays} and day ${deletedDays}`, async () => {
       const { member } = await createMemberWithHistory(server);
       const statement = `SELECT FROM ${tableName} WHERE user_id = $1`;
+      const initialCount = await countRowsAfter(0, statement, member.userId);
 
-      assert.equal(await countRowsAfter(keptDays, statement, member.userId), 1);
+      assert.notEqual(initialCount, 0);
+      assert.equal(await countRowsAfter(keptDays, statement, member.userId), initialCount);
       assert.equal(await countRowsAfter(deletedDays, statement, member.userId), 0);
     });
   }

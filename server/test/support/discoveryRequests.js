@@ -1,8 +1,12 @@
+import pLimit from 'p-limit';
 import { insertRow } from '../../../dev/seed/insertRow.js';
 import { insertBlock } from '../../src/features/safety/blockQueries.js';
 import { formatLocalDate } from '../../src/time.js';
 import { getAllPages } from './clients.js';
 import { createMan, createWoman } from './factories.js';
+
+// On a slow machine, hundreds of tasks at once would time out waiting for a database connection.
+export const limitConcurrency = pLimit(10);
 
 export function postSwipe(fromMember, toMember, action = 'like') {
   return fromMember.http.post('/swipes', { toUser: toMember.userId, action });
@@ -26,7 +30,7 @@ export function fetchAllProfiles(member, path) {
 
 /** Resolves to `count` members made by the factory `createMember`. */
 export function createMembers(server, createMember, count) {
-  return Promise.all(Array.from({ length: count }, () => createMember(server)));
+  return Promise.all(Array.from({ length: count }, () => limitConcurrency(createMember, server)));
 }
 
 export async function deleteAllMembers(server) {
