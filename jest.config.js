@@ -21,6 +21,9 @@ const FLOW_PARSER = {
   patternMatching: true,
 };
 
+// Reading a global is slow inside Jest's vm context, and React reads these for every element.
+const FREQUENT_GLOBALS = ['Array', 'Error', 'JSON', 'Map', 'Math', 'Object', 'Set', 'String'];
+
 const ALL_TESTS = ['<rootDir>/src/**/*.test.js?(x)'];
 // The device adapters, and any other test whose result depends on Platform.OS.
 const PLATFORM_DEPENDENT_TESTS = [
@@ -48,6 +51,7 @@ function createProject(platform, testMatch) {
     testMatch,
     setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/mockNativeModules.js'],
     setupFilesAfterEnv: ['<rootDir>/test/setUpTests.js'],
+    sandboxInjectedGlobals: FREQUENT_GLOBALS,
     // The preset's Babel transformer compiles the files that these patterns do not match.
     transform: {
       [`${SWC_PACKAGE_PATTERN}.+[.]js$`]: createSwcTransformer(FLOW_PARSER),

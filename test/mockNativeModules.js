@@ -31,6 +31,9 @@ jest.mock('expo-image', () => {
   return { Image };
 });
 
+// The preset's jest.fn would record every call, and React makes several for each component.
+performance.now = Date.now;
+
 // axios then runs the same XMLHttpRequest code as on a phone.
 globalThis.XMLHttpRequest = require('react-native/Libraries/Network/XMLHttpRequest').default;
 globalThis.FormData = require('react-native/Libraries/Network/FormData').default;

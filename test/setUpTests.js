@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { timeoutManager } from '@tanstack/react-query';
 import { cleanup, configure } from '@testing-library/react-native';
-import { runCleanups } from './cleanups.js';
+import { registerCleanup, runCleanups } from './cleanups.js';
 import { fakeAppState } from './fakeAppState.js';
 
 configure({ asyncUtilTimeout: 15_000 });
@@ -9,10 +9,15 @@ configure({ asyncUtilTimeout: 15_000 });
 // React captures a stack trace for every element. Jest raises this limit from 10 frames to 100.
 Error.stackTraceLimit = 10;
 
-// A query's garbage collection timer would keep the test process alive for five minutes.
+function clearTimerAfterTest(timer) {
+  registerCleanup(() => clearTimeout(timer));
+  return timer.unref();
+}
+
+// A query's garbage collection timer would keep the process alive, and the file's modules in memory.
 timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
-  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  setTimeout: (callback, delayMs) => clearTimerAfterTest(setTimeout(callback, delayMs)),
+  setInterval: (callback, delayMs) => clearTimerAfterTest(setInterval(callback, delayMs)),
   clearTimeout: timer => clearTimeout(timer),
   clearInterval: timer => clearInterval(timer),
 });
@@ -29,3 +34,5 @@ afterEach(async () => {
   await runCleanups();
   await AsyncStorage.clear();
 });
+
+afterAll(runCleanups);
