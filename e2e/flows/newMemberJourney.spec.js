@@ -7,14 +7,9 @@ import { startJobWorkers, test } from '../support/fixtures.js';
 import { openModeration } from '../support/navigation.js';
 import { getButton, pressButton, waitForText } from '../support/pageActions.js';
 
-async function approveAllItems(page, queueTitle, itemCount) {
-  const getTab = name => page.getByRole('tab', { name, exact: true });
-  await getTab(`${queueTitle} ${itemCount}`).click();
-  for (let remainingCount = itemCount; remainingCount > 0; remainingCount--) {
-    await getTab(`${queueTitle} ${remainingCount}`).waitFor();
-    await pressButton(page, 'Approve');
-  }
-  await waitForText(page, 'All caught up');
+async function approveItem(page, itemTitle) {
+  await page.getByRole('listitem', { name: `${itemTitle}, on screen` }).waitFor();
+  await pressButton(page, 'Approve');
 }
 
 test('a new member appears in Discover once a moderator has approved her', async ({
@@ -34,9 +29,11 @@ test('a new member appears in Discover once a moderator has approved her', async
 
   const moderatorPage = await openApp(moderator);
   await openModeration(moderatorPage, t);
-  await approveAllItems(moderatorPage, 'Photos', 2);
-  await approveAllItems(moderatorPage, 'Profiles', 1);
-  await approveAllItems(moderatorPage, 'Selfies', 1);
+  await moderatorPage.getByRole('tab', { name: 'Photos 2' }).click();
+  for (const itemTitle of ['Photo 1', 'Profile', 'Selfie', 'Photo 2']) {
+    await approveItem(moderatorPage, itemTitle);
+  }
+  await waitForText(moderatorPage, 'All caught up');
   await pressButton(viewerPage, 'Check again');
 
   await expect(getButton(viewerPage, /^Nadia,/)).toBeVisible();

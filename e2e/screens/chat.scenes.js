@@ -110,7 +110,7 @@ export const chatScenes = {
     await openTab(page, t, 'Chats');
     await captureScreen(page, 'chats-empty', t('chat.list.emptyTitle'));
 
-    await failRequests(page, '**/matches');
+    await failRequests(page, '**/matches?*');
     await page.reload();
     await openTab(page, t, 'Chats');
     await captureLoadFailures(page, 'chats');
@@ -168,7 +168,7 @@ export const chatScenes = {
 
     // Without the match list, the app detects the unmatch only through the refused message.
     await woman.http.delete(`/matches/${matchId}`);
-    await failRequests(page, '**/matches');
+    await failRequests(page, '**/matches?*');
     await goOnline(page);
     await captureScreen(page, 'chat-failed', t('chat.message.status.failed'));
 

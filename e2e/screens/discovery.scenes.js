@@ -127,7 +127,10 @@ export const discoveryScenes = {
     await captureScreen(page, 'choices-withdrawal');
 
     await pressButton(page, t('discovery.withdrawal.action'));
-    await waitForText(page, t('discovery.withdrawal.done', { name: 'Khady' }));
+    await waitForText(
+      page,
+      t('discovery.withdrawal.done', { name: 'Khady', context: 'superlike' }),
+    );
     await page.reload();
     await pressButton(page, t('discovery.actions.pass'));
     await waitForText(page, t('discovery.empty.passCount', { count: 2 }));

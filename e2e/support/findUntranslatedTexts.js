@@ -20,8 +20,8 @@ const SHARED_WORDS = `
 const ENGLISH_DATE_WORDS = `
   monday tuesday wednesday thursday friday saturday sunday tue wed thu fri sat sun january february
   march april may june july august september october november december jan feb apr jun jul aug dec`;
-// Variables, email addresses, and names that French keeps.
-const IGNORED_PATTERN = /\{\{.*?\}\}|\S+@\S+|Super Likes?|CC BY/g;
+// Variables, email addresses, random support IDs and invitation codes, and names that French keeps.
+const IGNORED_PATTERN = /\{\{.*?\}\}|\S+@\S+|[A-Z\d]{4,5}(-[A-Z\d]{4,5})+|Super Likes?|CC BY/g;
 
 function listStrings(value) {
   return typeof value === 'string' ? [value] : Object.values(value).flatMap(listStrings);
