@@ -18,7 +18,8 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   // Each test has its own server and database.
   fullyParallel: true,
-  workers: 2,
+  // One more than the cores of a CI machine, because a test often waits for the app's timers.
+  workers: 3,
   reporter: 'list',
   use: {
     actionTimeout: 20_000,
