@@ -1,6 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { registerCleanup } from '../../../test/cleanups.js';
-import { createErrorBody } from '../../../test/createFakeApi.js';
+import {
+  createDelayedResponse,
+  createErrorBody,
+  withholdResponse,
+} from '../../../test/createFakeApi.js';
 import { createAccount } from '../../../test/fixtures/account.js';
 import { createMatch } from '../../../test/fixtures/chat.js';
 import {
@@ -26,10 +30,9 @@ function waitForChanges(app, expectedActions) {
 
 /** Likes Salma. The result's `respondAfter(delayMs, body)` answers as if `delayMs` had elapsed. */
 async function sendPendingLike(options) {
-  let sendResponse;
-  const response = new Promise(resolve => (sendResponse = resolve));
+  const { script, sendResponse } = createDelayedResponse();
   const app = await renderDiscover({
-    responses: { 'POST /swipes': () => response, 'GET /profiles/salma': SALMA },
+    responses: { 'POST /swipes': script, 'GET /profiles/salma': SALMA },
     ...options,
   });
   const startTime = Date.now();
@@ -62,6 +65,12 @@ async function swipeOnSalma(buttonName, options) {
   await pressControl(buttonName);
   await screen.findByRole('button', { name: /^Undo/ });
   return app;
+}
+
+async function undoAndPassAgain() {
+  await pressControl('Undo');
+  await findTopCard('Salma');
+  await pressControl('Pass');
 }
 
 describe('a failed like', () => {
@@ -139,12 +148,21 @@ describe('a failed like', () => {
 
 describe('Undo', () => {
   it('brings a passed card back without waiting for the server', async () => {
-    await swipeOnSalma('Pass', { responses: { 'POST /swipes': () => new Promise(() => {}) } });
+    await swipeOnSalma('Pass', { responses: { 'POST /swipes': withholdResponse } });
 
     await pressControl('Undo');
 
     expect(await findTopCard('Salma')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+
+  it('accepts a pass that repeats a pending one', async () => {
+    await swipeOnSalma('Pass', { responses: { 'POST /swipes': withholdResponse } });
+    await undoAndPassAgain();
+
+    await undoAndPassAgain();
+
+    expect(await findTopCard('Inès')).toBeOnTheScreen();
   });
 
   it('lets a stored pass become a like', async () => {

@@ -44,7 +44,8 @@ export function useSwipe(onSaved) {
     const { userId, firstName } = profile;
     const state = swipeStore.getState();
     const isPending = listPendingSwipes(state, userId).at(-1)?.action === action;
-    if (isPending && !findReturnedCard(state, userId)) {
+    const returnedCard = findReturnedCard(state, userId);
+    if (isPending && !returnedCard) {
       return true;
     }
     const errorCode = findErrorCode(profile, action);
@@ -54,7 +55,8 @@ export function useSwipe(onSaved) {
     }
 
     const usesQuota = isQuotaUsed(state, profile, action);
-    sendSwipe({ profile, action, usesQuota, isTopCard: userId === state.topUserId });
+    // The mutation ignores a repeat of its pending variables. returnedCard differs after each Undo.
+    sendSwipe({ profile, action, usesQuota, returnedCard, isTopCard: userId === state.topUserId });
     if (action !== 'pass') {
       haptics.playLightImpact();
     }
