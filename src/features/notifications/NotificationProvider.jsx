@@ -9,14 +9,19 @@ import { SOCKET_EVENTS } from '@wiama/common/socketEvents.js';
 const NotificationStoreContext = createContext(null);
 
 /**
- * Queues the socket's notifications for NotificationRouter, which mounts later, once the account
- * has loaded. It clears the notification of a chat that has ended or was read on any phone, and at
- * sign-out all of them and the token.
+ * Queues the socket's notifications for NotificationRouter, which is mounted only once the account
+ * has loaded and while the app is unlocked. It clears the notifications of a chat that has ended or
+ * was read on any phone, and at sign-out all of them and the token.
  */
 export function NotificationProvider({ children }) {
   const { crashReporter, push, session } = useServices();
   const { userId } = useAccountScope();
   const [store] = useState(createNotificationStore);
+
+  function clearChatNotifications(matchId) {
+    store.getState().silenceMatch(matchId);
+    push.clearNotification(matchId).catch(crashReporter.recordError);
+  }
 
   useSocketEvent(SOCKET_EVENTS.notificationNew, notification => {
     // An unknown type stays unseen, so the server delivers it again once the app is updated.
@@ -24,12 +29,10 @@ export function NotificationProvider({ children }) {
       store.getState().addNotification(notification);
     }
   });
-  useSocketEvent(SOCKET_EVENTS.matchEnded, ({ matchId }) => {
-    push.clearNotification(matchId).catch(crashReporter.recordError);
-  });
+  useSocketEvent(SOCKET_EVENTS.matchEnded, ({ matchId }) => clearChatNotifications(matchId));
   useSocketEvent(SOCKET_EVENTS.messageRead, ({ matchId, readerId, unreadCount }) => {
     if (readerId === userId && unreadCount === 0) {
-      push.clearNotification(matchId).catch(crashReporter.recordError);
+      clearChatNotifications(matchId);
     }
   });
   useEffect(

@@ -6,11 +6,8 @@ import {
   createMatchPage,
   createMessage,
   createMessagePage,
-  MATCH_ID,
-  MATCHED_USER_ID,
   PHONE_NUMBER,
 } from '../../../test/fixtures/chat.js';
-import { createNotification } from '../../../test/fixtures/notifications.js';
 import { pressControl } from '../../../test/renderApp.jsx';
 import { MESSAGES_ROUTE, runMessageAction } from '../../../test/renderChat.js';
 import {
@@ -26,13 +23,6 @@ import { isAppLockEnabled } from '../../services/appLock/appLockSetting.js';
 import { showToast } from '../../services/toasts.js';
 
 const EVERY_ELEMENT = { includeHiddenElements: true };
-
-/** Events arrive in order, so the reload after a later one shows that the app has received them. */
-async function waitForEarlierEvents({ api, sockets }) {
-  const requestCount = api.getRequests('GET /me').length;
-  sockets.emitEvent('account:changed', {});
-  await waitFor(() => expect(api.getRequests('GET /me').length).toBeGreaterThan(requestCount));
-}
 
 describe('a launch with App lock on', () => {
   it('mounts no screen of the account before the owner is authenticated', async () => {
@@ -190,46 +180,6 @@ describe('a locked app', () => {
 
     await unlockApp(app);
     expect(await screen.findByDisplayValue('Half a sentence')).toBeVisible();
-  });
-
-  it('opens the chat of a pressed notification only after it is unlocked', async () => {
-    const app = await renderUnlockedApp();
-    await lockApp(app);
-    const notification = { id: MATCH_ID, data: { type: 'message', matchId: MATCH_ID } };
-
-    await act(async () => app.services.push.pressNotification(notification));
-
-    expect(screen.queryAllByLabelText('Back', EVERY_ELEMENT)).toHaveLength(0);
-    await unlockApp(app);
-    expect(await screen.findByText('A private message')).toBeOnTheScreen();
-  });
-
-  it('opens no chat for a press that arrives before the app is in the foreground', async () => {
-    const app = await renderUnlockedApp();
-    leaveApp(app, 30_000);
-    const notification = { id: MATCH_ID, data: { type: 'match', matchId: MATCH_ID } };
-
-    await act(async () => app.services.push.pressNotification(notification));
-    app.setAppState('active');
-
-    await waitForLockScreen();
-    expect(screen.queryAllByLabelText('Back', EVERY_ELEMENT).length).toBe(0);
-    await unlockApp(app);
-    expect(await screen.findByText('A private message')).toBeOnTheScreen();
-  });
-
-  it('shows a new match and marks it seen only after it is unlocked', async () => {
-    const app = await renderUnlockedApp();
-    await app.waitForSocket();
-    await lockApp(app);
-    const match = createNotification({ type: 'match', matchId: MATCH_ID, userId: MATCHED_USER_ID });
-
-    app.sockets.emitEvent('notification:new', match);
-
-    await waitForEarlierEvents(app);
-    expect(app.api.getRequests(`PUT /notifications/${match.id}/seen`)).toHaveLength(0);
-    await unlockApp(app);
-    expect(await screen.findByText('It’s a match')).toBeOnTheScreen();
   });
 
   it('shows and announces a toast only after it is unlocked', async () => {

@@ -20,6 +20,15 @@ export function createNotificationStore() {
       set({ pendingNotifications: pendingNotifications.filter(({ id }) => id !== notificationId) });
     },
 
+    /** Prevents the pending notifications of `matchId` from being displayed or opening a screen. */
+    silenceMatch(matchId) {
+      const pendingNotifications = get().pendingNotifications.map(notification =>
+        notification.matchId === matchId ? { ...notification, isSilent: true } : notification,
+      );
+      set({ pendingNotifications });
+      get().markMatchShown(matchId);
+    },
+
     isMatchShown: matchId => get().shownMatchIds.includes(matchId),
 
     markMatchShown(matchId) {
