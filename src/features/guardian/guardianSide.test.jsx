@@ -210,7 +210,7 @@ describe('A shared chat', () => {
     expect(screen.queryByText('Call')).toBeNull();
   });
 
-  it('leads to a profile without distance or score, also for a member', async () => {
+  it('opens a profile without comparing it with a guardian who is a member', async () => {
     await renderFamily({
       account: createGuardianAccount({ status: 'active' }),
       responses: { [`GET /profiles/${SUITOR_ID}`]: createProfile({ userId: SUITOR_ID }) },
@@ -223,6 +223,7 @@ describe('A shared chat', () => {
 
     expect(await screen.findByText(/^Pharmacist/)).not.toHaveTextContent(/km/);
     expect(screen.queryByText(/90/)).toBeNull();
+    expect(screen.queryAllByLabelText(/like you$/).length).toBe(0);
   });
 
   it('keeps a report in progress when access ends', async () => {

@@ -22,7 +22,9 @@ export function GuardianProfileScreen({ route }) {
     <Screen>
       <ScreenHeader title={t('guardian.profile.title')} subtitle={t('guardian.profile.subtitle')} />
       <ProfileQueryContent query={query} skeleton={<PublicProfileSkeleton />}>
-        {profile => <PublicProfile profile={createProfilePreview(profile)} isGuardianView />}
+        {profile => (
+          <PublicProfile profile={createProfilePreview(profile)} hasPhotoViewer={false} />
+        )}
       </ProfileQueryContent>
     </Screen>
   );

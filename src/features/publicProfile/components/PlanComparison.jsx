@@ -12,6 +12,7 @@ import { useAccount } from '../../account/api.js';
 import { summarizePlans } from '../compatibility.js';
 import { Section } from './Section.jsx';
 import { compareMarriagePlans, listAnsweredQuestions } from '@wiama/common/marriagePlans.js';
+import { isProfilePreview } from '@wiama/common/profilePreview.js';
 
 const TONES_BY_STATUS = { agreed: 'success', toDiscuss: 'warning' };
 
@@ -59,10 +60,11 @@ function Invitation({ label }) {
 }
 
 /** The marriage plans of `profile` beside the viewer's, starting with those to discuss. */
-export function PlanComparison({ profile: { userId, marriagePlans: plans }, isGuardianView }) {
+export function PlanComparison({ profile }) {
   const { t } = useTranslation();
   const viewerProfile = useAccount(account => account.profile);
-  const isCompared = viewerProfile.userId !== userId && !isGuardianView;
+  const plans = profile.marriagePlans;
+  const isCompared = !isProfilePreview(profile);
   const viewerPlans = isCompared ? viewerProfile.marriagePlans : {};
   const viewerQuestions = listAnsweredQuestions(viewerPlans);
   const { agreedQuestions, questionsToDiscuss } = compareMarriagePlans(viewerPlans, plans);

@@ -19,6 +19,7 @@ import { ProfileHeading } from './ProfileHeading.jsx';
 import { SuperLikeBadge } from './SuperLikeBadge.jsx';
 import { TintedCaption } from './TintedCaption.jsx';
 import { listAnsweredQuestions } from '@wiama/common/marriagePlans.js';
+import { isProfilePreview } from '@wiama/common/profilePreview.js';
 
 const CHIP_FIELDS = ['practiceLevel', 'marriageTimeline', 'familyStatus', 'prayer'];
 // The card's share of the window, used until the first layout.
@@ -55,8 +56,9 @@ function ProfessionAndCity({ profile: { profession, city } }) {
   );
 }
 
-function describePlans(t, viewerProfile, { userId, marriagePlans }) {
-  if (viewerProfile.userId === userId || listAnsweredQuestions(marriagePlans).length === 0) {
+function describePlans(t, viewerProfile, profile) {
+  const { marriagePlans } = profile;
+  if (isProfilePreview(profile) || listAnsweredQuestions(marriagePlans).length === 0) {
     return null;
   }
   const summary = summarizePlans(t, viewerProfile.marriagePlans, marriagePlans);

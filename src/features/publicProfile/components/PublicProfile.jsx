@@ -35,23 +35,22 @@ function PromptAnswer({ prompt: { promptId, answer }, isHighlighted }) {
 /**
  * A whole profile, as a scroll view that ends with `children`.
  * @param {object} [props.onScroll] A handler from useAnimatedScrollHandler.
- * @param {boolean} [props.isGuardianView] Omits the photo viewer and the comparison of plans.
  */
-export function PublicProfile({ profile, isGuardianView, onScroll, children }) {
+export function PublicProfile({ profile, hasPhotoViewer = true, onScroll, children }) {
   const { t } = useTranslation();
   const { styles } = useTheme(createStyles);
   const [firstPrompt, secondPrompt, thirdPrompt] = profile.prompts;
 
   return (
     <Animated.ScrollView onScroll={onScroll}>
-      <ProfileHero profile={profile} hasViewer={!isGuardianView} />
+      <ProfileHero profile={profile} hasViewer={hasPhotoViewer} />
       <View style={styles.body}>
         {profile.hasSuperLikedViewer && <SuperLikeBadge />}
         {profile.isGuardianInvolved && <GuardianBadge style={styles.guardianBadge} />}
         {profile.bio !== '' && <MemberText>{profile.bio}</MemberText>}
         {firstPrompt && <PromptAnswer prompt={firstPrompt} isHighlighted />}
         {profile.scoreBreakdown && <ScoreBreakdown profile={profile} />}
-        <PlanComparison profile={profile} isGuardianView={isGuardianView} />
+        <PlanComparison profile={profile} />
         {secondPrompt && <PromptAnswer prompt={secondPrompt} />}
         <AnswerSection
           title={t('discovery.sections.faith')}

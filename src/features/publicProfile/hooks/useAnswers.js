@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useOptions } from '../../../i18n/useOptions.js';
 import { useAccount } from '../../account/api.js';
+import { isProfilePreview } from '@wiama/common/profilePreview.js';
 
 // The option labels of these fields are meaningless without their question.
 const STATEMENT_FIELDS = ['prayer', 'diet', 'marriageTimeline'];
@@ -18,7 +19,7 @@ export function useAnswers(profile, fields) {
   const { t } = useTranslation();
   const { getOptionLabel } = useOptions();
   const viewerProfile = useAccount(account => account.profile);
-  const comparedFields = viewerProfile.userId === profile.userId ? [] : COMPARED_FIELDS;
+  const comparedFields = isProfilePreview(profile) ? [] : COMPARED_FIELDS;
   const listValues = (answers, field) => [answers[field] ?? []].flat();
 
   function formatAnswer(field, value) {
