@@ -85,6 +85,14 @@ describe('My wali', () => {
     );
   });
 
+  it('shows an error instead of an empty list of shared chats when loading fails', async () => {
+    await renderMyGuardian(createGuardian(), { 'GET /matches': createErrorBody('internal_error') });
+
+    await pressControl(/^Chats he can read/);
+
+    expect(await screen.findByText('We couldn’t load this')).toBeOnTheScreen();
+  });
+
   it('opens from the notification of a request', async () => {
     const push = createFakePush();
     const app = await renderApp({ account: ACCOUNT, services: { push } });

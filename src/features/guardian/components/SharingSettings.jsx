@@ -4,8 +4,8 @@ import { ListGroup } from '../../../components/lists/ListGroup.jsx';
 import { ListRow } from '../../../components/lists/ListRow.jsx';
 import { SwitchRow } from '../../../components/lists/SwitchRow.jsx';
 import { findOwnGuardian, translateGuardianText } from '../../chat/guardianDisplay.js';
+import { useAvailableChats } from '../../chat/hooks/useAvailableChats.js';
 import { useSaveGuardian } from '../api.js';
-import { useAvailableChats } from '../hooks/useAvailableChats.js';
 
 /** The settings of a confirmed `guardian`. The switch moves at once, and back if saving fails. */
 export function SharingSettings({ guardian }) {
@@ -13,7 +13,7 @@ export function SharingSettings({ guardian }) {
   const navigation = useNavigation();
   const { relationship } = guardian;
   const { mutate: saveGuardian, isPending, variables: changes } = useSaveGuardian();
-  const sharedChats = useAvailableChats()?.filter(findOwnGuardian);
+  const sharedChats = useAvailableChats().data?.filter(findOwnGuardian);
   const names = sharedChats?.map(chat => chat.member.firstName).join(', ');
 
   return (

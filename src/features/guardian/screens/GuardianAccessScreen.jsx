@@ -4,13 +4,15 @@ import { FlatList, StyleSheet } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { EmptyState } from '../../../components/EmptyState.jsx';
 import { MemberRow } from '../../../components/lists/MemberRow.jsx';
+import { PHOTO_LIST_PROPS } from '../../../components/lists/photoListProps.js';
+import { QueryContent } from '../../../components/QueryContent.jsx';
 import { Screen } from '../../../components/Screen.jsx';
 import { ScreenHeader } from '../../../components/ScreenHeader.jsx';
 import { ListSkeleton } from '../../../components/Skeleton.jsx';
 import { SPACING } from '../../../constants/theme.js';
 import { GuardianAccessSheet } from '../../chat/components/GuardianAccessSheet.jsx';
 import { findOwnGuardian } from '../../chat/guardianDisplay.js';
-import { useAvailableChats } from '../hooks/useAvailableChats.js';
+import { useAvailableChats } from '../../chat/hooks/useAvailableChats.js';
 
 function ChatAccessList({ chats }) {
   const { t } = useTranslation(undefined, { keyPrefix: 'guardian.access' });
@@ -43,6 +45,7 @@ function ChatAccessList({ chats }) {
   return (
     <>
       <FlatList
+        {...PHOTO_LIST_PROPS}
         data={chats}
         renderItem={renderChat}
         contentContainerStyle={styles.list}
@@ -60,11 +63,13 @@ function ChatAccessList({ chats }) {
 /** Lists the member's chats, to add their guardian to each or remove him. */
 export function GuardianAccessScreen() {
   const { t } = useTranslation();
-  const chats = useAvailableChats();
+  const query = useAvailableChats();
   return (
     <Screen backgroundColor="groupedBackground">
       <ScreenHeader title={t('guardian.access.title')} />
-      {chats ? <ChatAccessList chats={chats} /> : <ListSkeleton />}
+      <QueryContent query={query} skeleton={<ListSkeleton />}>
+        {chats => <ChatAccessList chats={chats} />}
+      </QueryContent>
     </Screen>
   );
 }
