@@ -1,7 +1,8 @@
-import { memo, useId } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Defs, LinearGradient, Mask, Path, Pattern, Rect, Stop, Svg } from 'react-native-svg';
 import { useTheme } from '../theme/useTheme.js';
+import { useSvgId } from './useSvgId.js';
 
 const TILE_SIZE = 60;
 const TILE_PATH = [
@@ -15,7 +16,7 @@ const TILE_PATH = [
 /** The star lattice in the token `color`, filling its parent. `isFading` fades its bottom. */
 export const Lattice = memo(function Lattice({ color = 'onDark', opacity = 0.28, isFading }) {
   const { colors } = useTheme();
-  const id = useId().replace(/\W/g, '');
+  const id = useSvgId();
   return (
     <View aria-hidden style={styles.container}>
       <Svg width="100%" height="100%">

@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../../components/AppText.jsx';
 import { BackButton } from '../../../components/BackButton.jsx';
 import { Gradient } from '../../../components/Gradient.jsx';
 import { IconButton } from '../../../components/IconButton.jsx';
+import { useTopInset } from '../../../components/useTopInset.js';
 import { RADII, SIZES, SPACING } from '../../../constants/theme.js';
-import { useIsOnline } from '../../../services/deviceStatus.js';
 import { useTheme } from '../../../theme/useTheme.js';
 import { getHeroHeight } from '../../publicProfile/components/ProfileHero.jsx';
 
@@ -21,9 +20,7 @@ const FADE_DISTANCE = 48;
 export function ProfileDetailHeader({ profile, scrollOffset, onReport, onBlock }) {
   const { t } = useTranslation();
   const { colors, styles } = useTheme(createStyles);
-  const insets = useSafeAreaInsets();
-  // The offline banner already takes the top inset.
-  const topInset = useIsOnline() ? insets.top : 0;
+  const topInset = useTopInset();
   const opaqueOffset = profile
     ? getHeroHeight(profile) - RADII.card - topInset - HEADER_HEIGHT
     : Infinity;

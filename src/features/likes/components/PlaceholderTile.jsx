@@ -1,16 +1,16 @@
-import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Defs, Ellipse, G, RadialGradient, Stop, Svg } from 'react-native-svg';
 import { Gradient } from '../../../components/Gradient.jsx';
 import { Icon } from '../../../components/Icon.jsx';
 import { Lattice } from '../../../components/Lattice.jsx';
+import { useSvgId } from '../../../components/useSvgId.js';
 import { GRADIENTS, RADII, SIZES } from '../../../constants/theme.js';
 import { useTheme } from '../../../theme/useTheme.js';
 import { tileStyles } from './tileStyles.js';
 
 function Silhouette() {
   const { colors } = useTheme();
-  const gradientId = useId().replace(/\W/g, '');
+  const gradientId = useSvgId();
   return (
     <Svg viewBox="0 0 150 200" style={StyleSheet.absoluteFill}>
       <Defs>

@@ -1,10 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { Icon } from '../../../components/Icon.jsx';
-import { RadioRow } from '../../../components/lists/RadioRow.jsx';
-import { BottomSheet } from '../../../components/sheets/BottomSheet.jsx';
+import { RadioSheet } from '../../../components/sheets/RadioSheet.jsx';
 import { Touchable } from '../../../components/Touchable.jsx';
 import { RADII, SIZES, SPACING } from '../../../constants/theme.js';
 import { useTheme } from '../../../theme/useTheme.js';
@@ -20,6 +18,11 @@ export function SortButton({ sort, onChange }) {
   const { styles } = useTheme(createStyles);
   const [isOpen, setIsOpen] = useState(false);
   const order = t(`likes.sort.${sort}`);
+  const options = LIKE_SORT_ORDERS.map(value => ({
+    value,
+    iconName: ICON_NAMES[value],
+    label: t(`likes.sort.${value}`),
+  }));
 
   function selectSort(value) {
     onChange(value);
@@ -39,20 +42,15 @@ export function SortButton({ sort, onChange }) {
         </AppText>
       </Touchable>
       {isOpen && (
-        <BottomSheet title={t('likes.sort.title')} onClose={() => setIsOpen(false)}>
+        <RadioSheet
+          title={t('likes.sort.title')}
+          options={options}
+          selectedValue={sort}
+          onSelect={selectSort}
+          onClose={() => setIsOpen(false)}
+        >
           <AppText color="textSecondary">{t('likes.sort.description')}</AppText>
-          <View role="radiogroup">
-            {LIKE_SORT_ORDERS.map(value => (
-              <RadioRow
-                key={value}
-                iconName={ICON_NAMES[value]}
-                label={t(`likes.sort.${value}`)}
-                isSelected={value === sort}
-                onPress={() => selectSort(value)}
-              />
-            ))}
-          </View>
-        </BottomSheet>
+        </RadioSheet>
       )}
     </>
   );

@@ -1,9 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { ListRow } from '../../../components/lists/ListRow.jsx';
-import { RadioRow } from '../../../components/lists/RadioRow.jsx';
-import { BottomSheet } from '../../../components/sheets/BottomSheet.jsx';
+import { RadioSheet } from '../../../components/sheets/RadioSheet.jsx';
 import { useServices } from '../../../services/ServicesProvider.jsx';
 import { showToast } from '../../../services/toasts.js';
 import { APPEARANCES, changeAppearance, useAppearanceStore } from '../../../theme/appearance.js';
@@ -19,6 +17,12 @@ export function AppearanceRow() {
   const { crashReporter, nativeAppearance } = useServices();
   const selectedAppearance = useAppearanceStore(state => state.appearance);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const options = APPEARANCES.map(value => ({
+    value,
+    iconName: ICON_NAME_BY_APPEARANCE[value],
+    label: t(`settings.appearance.${value}`),
+    description: value === 'system' ? t('settings.appearance.systemHint') : undefined,
+  }));
 
   async function selectAppearance(appearance) {
     try {
@@ -39,22 +43,13 @@ export function AppearanceRow() {
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
-        <BottomSheet title={t('settings.appearance.title')} onClose={() => setIsSheetOpen(false)}>
-          <View role="radiogroup" aria-label={t('settings.appearance.title')}>
-            {APPEARANCES.map(appearance => (
-              <RadioRow
-                key={appearance}
-                iconName={ICON_NAME_BY_APPEARANCE[appearance]}
-                label={t(`settings.appearance.${appearance}`)}
-                description={
-                  appearance === 'system' ? t('settings.appearance.systemHint') : undefined
-                }
-                isSelected={appearance === selectedAppearance}
-                onPress={() => selectAppearance(appearance)}
-              />
-            ))}
-          </View>
-        </BottomSheet>
+        <RadioSheet
+          title={t('settings.appearance.title')}
+          options={options}
+          selectedValue={selectedAppearance}
+          onSelect={selectAppearance}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </>
   );

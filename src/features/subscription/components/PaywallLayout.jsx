@@ -1,7 +1,5 @@
-import { useId } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Defs, RadialGradient, Rect, Stop, Svg } from 'react-native-svg';
 import { AppText } from '../../../components/AppText.jsx';
 import { BackButton } from '../../../components/BackButton.jsx';
@@ -10,6 +8,8 @@ import { DoubleTapGuard } from '../../../components/DoubleTapGuard.jsx';
 import { Lattice } from '../../../components/Lattice.jsx';
 import { Screen } from '../../../components/Screen.jsx';
 import { ScrollBody } from '../../../components/ScrollBody.jsx';
+import { useSvgId } from '../../../components/useSvgId.js';
+import { useTopInset } from '../../../components/useTopInset.js';
 import { GRADIENTS, RADII, SIZES, SPACING } from '../../../constants/theme.js';
 import { useIsOnline } from '../../../services/deviceStatus.js';
 import { useIsCompact } from '../hooks/useIsCompact.js';
@@ -20,7 +20,7 @@ const [GLOW_COLOR, EDGE_COLOR] = GRADIENTS.premiumHero;
 
 /** Measured from the top, so the fixed bar and the hero under it draw one continuous picture. */
 function HeroBackground({ glowY }) {
-  const gradientId = useId().replace(/\W/g, '');
+  const gradientId = useSvgId();
   return (
     <View aria-hidden style={styles.background}>
       <Svg width="100%" height="100%">
@@ -49,11 +49,9 @@ function HeroBackground({ glowY }) {
  */
 export function PaywallLayout({ headline, headerAction, footer, children }) {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
   const isCompact = useIsCompact();
-  // The offline banner takes the top inset.
-  const topInset = isOnline ? insets.top : 0;
+  const topInset = useTopInset();
   const barBottom = topInset + BAR_HEIGHT;
   const background = <HeroBackground glowY={barBottom} />;
   const mark = (

@@ -27,10 +27,7 @@ function ReviewMethodCard({ method, isSelected, onPress }) {
       onPress={onPress}
       style={[styles.card, isSelected && styles.selectedCard]}
     >
-      <RowLayout
-        iconName={ICON_NAMES_BY_METHOD[method]}
-        label={<AppText variant="bodyBold">{label}</AppText>}
-      >
+      <RowLayout iconName={ICON_NAMES_BY_METHOD[method]} label={label} labelVariant="bodyBold">
         <Icon
           name={isSelected ? 'radio-button-on' : 'radio-button-off'}
           size={24}
