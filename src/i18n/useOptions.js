@@ -60,6 +60,9 @@ export function useOptions() {
 
   return useMemo(() => {
     function getOptionLabel(field, value, gender) {
+      if (field === 'heightCm') {
+        return t('options.heightCm', { heightCm: value });
+      }
       // options.origins replaces only formal ISO names, such as "Syrian Arab Republic".
       return field === 'origins'
         ? t(`options.origins.${value}`, { defaultValue: countries.getName(value, locale) })

@@ -2,7 +2,7 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
 
-function subscribeToAppState(listener) {
+export function subscribeToAppState(listener) {
   const subscription = AppState.addEventListener('change', listener);
   return () => subscription.remove();
 }

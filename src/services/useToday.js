@@ -1,7 +1,7 @@
 import { startOfToday } from 'date-fns/startOfToday';
 import { startOfTomorrow } from 'date-fns/startOfTomorrow';
 import { useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { subscribeToAppState } from './deviceStatus.js';
 
 function subscribeToDate(listener) {
   let midnightTimer;
@@ -14,10 +14,10 @@ function subscribeToDate(listener) {
 
   checkDate();
   // Timers are paused in the background, where the time zone can also change.
-  const subscription = AppState.addEventListener('change', checkDate);
+  const unsubscribe = subscribeToAppState(checkDate);
   return () => {
     clearTimeout(midnightTimer);
-    subscription.remove();
+    unsubscribe();
   };
 }
 

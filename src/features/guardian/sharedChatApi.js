@@ -1,4 +1,5 @@
 import { useInfiniteQuery, useQuery, useQueryClient } from '@tanstack/react-query';
+import { fetchIfFound } from '../../services/http/fetchIfFound.js';
 import { reloadQuery } from '../../services/http/reloadQuery.js';
 import { useAutomaticMutation } from '../../services/http/useAutomaticMutation.js';
 import { useServices } from '../../services/ServicesProvider.jsx';
@@ -7,8 +8,8 @@ import { useSocketEvent } from '../../services/socket/useSocketEvent.js';
 import { SOCKET_EVENTS } from '@wiama/common/socketEvents.js';
 
 const SHARED_CHATS_KEY = ['sharedChats'];
-// What a guardian reads is never persisted, and leaves the memory with its screen.
-const UNCACHED = { staleTime: 0, gcTime: 0 };
+// Shared chats are never persisted, and are evicted when their screen unmounts.
+const NO_CACHE_OPTIONS = { staleTime: 0, gcTime: 0 };
 
 export function useSharedChats() {
   const { httpClient } = useServices();
@@ -16,23 +17,10 @@ export function useSharedChats() {
   useChecksumOnConnect(SHARED_CHATS_KEY, 'sharedChats');
   useSocketEvent(SOCKET_EVENTS.guardianChanged, () => reloadQuery(queryClient, SHARED_CHATS_KEY));
   return useQuery({
-    ...UNCACHED,
+    ...NO_CACHE_OPTIONS,
     queryKey: SHARED_CHATS_KEY,
     queryFn: async () => (await httpClient.get('/guardian/chats')).data.chats,
   });
-}
-
-async function fetchPage(httpClient, matchId, beforeSequence) {
-  try {
-    const params = { beforeSequence };
-    return (await httpClient.get(`/guardian/chats/${matchId}/messages`, { params })).data;
-  } catch (error) {
-    // As a result, unlike an error, it replaces the messages in the cache.
-    if (error.code === 'not_found') {
-      return null;
-    }
-    throw error;
-  }
 }
 
 function joinPages({ pages }) {
@@ -53,9 +41,11 @@ export function useSharedChat(matchId) {
     }
   });
   return useInfiniteQuery({
-    ...UNCACHED,
+    ...NO_CACHE_OPTIONS,
     queryKey,
-    queryFn: ({ pageParam }) => fetchPage(httpClient, matchId, pageParam),
+    // A null page replaces the cached messages, which an error would keep.
+    queryFn: ({ pageParam: beforeSequence }) =>
+      fetchIfFound(httpClient, `/guardian/chats/${matchId}/messages`, { beforeSequence }),
     initialPageParam: null,
     getNextPageParam: page => (page?.hasMore ? page.messages[0].sequence : null),
     select: joinPages,

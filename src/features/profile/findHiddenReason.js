@@ -1,4 +1,4 @@
-import { areAllPhotosRejected } from '../photos/photoRules.js';
+import { areAllPhotosRejected, findMainPhoto } from '../photos/photoRules.js';
 
 /**
  * Returns why other members cannot find the owner of `account`, or null if they can. Reasons that
@@ -27,5 +27,5 @@ export function findHiddenReason({ user, profile, photos }) {
   if (profile.moderation === 'pending') {
     return profile.isHiddenByModerator ? 'correctionPending' : 'profilePending';
   }
-  return photos.some(photo => photo.moderation === 'approved') ? null : 'photosPending';
+  return findMainPhoto(photos) ? null : 'photosPending';
 }

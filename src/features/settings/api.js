@@ -2,6 +2,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { createAnonymousHttpClient } from '../../services/http/createHttpClient.js';
 import { createRequestHeaders } from '../../services/http/createRequestHeaders.js';
+import { fetchIfFound } from '../../services/http/fetchIfFound.js';
 import { useApiMutation } from '../../services/http/useApiMutation.js';
 import { useServices } from '../../services/ServicesProvider.jsx';
 import { showToast } from '../../services/toasts.js';
@@ -28,23 +29,12 @@ export function useOperatorQuery() {
   });
 }
 
-async function fetchExport(httpClient) {
-  try {
-    return (await httpClient.get('/me/export')).data;
-  } catch (error) {
-    if (error.code === 'not_found') {
-      return null;
-    }
-    throw error;
-  }
-}
-
 /** The query of the member's latest export, or null. It polls while the export is being built. */
 export function useExportQuery() {
   const { httpClient } = useServices();
   return useQuery({
     queryKey: EXPORT_QUERY_KEY,
-    queryFn: () => fetchExport(httpClient),
+    queryFn: () => fetchIfFound(httpClient, '/me/export'),
     staleTime: 0,
     refetchInterval: query =>
       query.state.data?.status === 'requested' && EXPORT_POLLING_INTERVAL_MS,
@@ -67,7 +57,7 @@ export function useDownloadExport() {
 
   async function downloadExport() {
     // The download bypasses the HTTP client. This request refreshes an expired token for it.
-    const dataExport = await fetchExport(httpClient);
+    const dataExport = await fetchIfFound(httpClient, '/me/export');
     queryClient.setQueryData(EXPORT_QUERY_KEY, dataExport);
     if (dataExport?.status !== 'ready') {
       return 'cancelled';

@@ -1,5 +1,5 @@
-import { AppState } from 'react-native';
 import { createStore } from 'zustand/vanilla';
+import { subscribeToAppState } from '../deviceStatus.js';
 import { isAppLockEnabled, storeAppLockEnabled } from './appLockSetting.js';
 
 export const LOCK_TIMEOUT_SECONDS = 30;
@@ -52,9 +52,6 @@ export function createAppLock(session) {
     },
 
     /** Locks the app when it returns after the timeout. Returns a function that stops it. */
-    trackAppState() {
-      const subscription = AppState.addEventListener('change', handleAppStateChange);
-      return () => subscription.remove();
-    },
+    trackAppState: () => subscribeToAppState(handleAppStateChange),
   };
 }

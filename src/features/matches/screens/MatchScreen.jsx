@@ -13,6 +13,7 @@ import { useAccount } from '../../account/api.js';
 import { UnmatchSheet } from '../../chat/components/UnmatchSheet.jsx';
 import { useChat } from '../../chat/hooks/useChat.js';
 import { MatchGuardians } from '../../guardian/components/MatchGuardians.jsx';
+import { findMainPhoto } from '../../photos/photoRules.js';
 import { useProfile } from '../../publicProfile/api.js';
 import { useMemberScreenCloser } from '../../publicProfile/hooks/useMemberScreenCloser.js';
 import { MatchPortraits } from '../components/MatchPortraits.jsx';
@@ -32,9 +33,7 @@ export function MatchScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const { data: profile, isUnavailable } = useProfile(userId);
-  const ownPhoto = useAccount(account =>
-    account.photos.find(photo => photo.moderation === 'approved'),
-  );
+  const ownPhoto = useAccount(account => findMainPhoto(account.photos));
   const { data: chat } = useChat(matchId);
   // The own portrait is drawn as the other member sees it, and blurred until that is known.
   const isOwnPhotoClear = chat?.hidesOwnPhotos === false;

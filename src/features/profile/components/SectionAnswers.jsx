@@ -53,9 +53,6 @@ function FieldAnswer({ profile, fieldName }) {
     if (fieldName === 'birthDate') {
       return formatBirthDate(value);
     }
-    if (fieldName === 'heightCm') {
-      return t('options.heightCm', { heightCm: value });
-    }
     const optionField = fieldName === 'seekingGender' ? 'gender' : fieldName;
     const values = Array.isArray(value) ? value : [value];
     return values.map(item => getOptionLabel(optionField, item, profile.gender)).join(', ');

@@ -23,9 +23,6 @@ export function useAnswers(profile, fields) {
   const listValues = (answers, field) => [answers[field] ?? []].flat();
 
   function formatAnswer(field, value) {
-    if (field === 'heightCm') {
-      return t('options.heightCm', { heightCm: value });
-    }
     return STATEMENT_FIELDS.includes(field)
       ? t(`discovery.fields.${field}.${value}`)
       : getOptionLabel(field, value, profile.gender);
