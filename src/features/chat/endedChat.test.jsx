@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
-import { createErrorBody } from '../../../test/createFakeApi.js';
+import { createErrorBody, withholdResponse } from '../../../test/createFakeApi.js';
 import {
   createMatchPage,
   createMessage,
@@ -41,7 +41,7 @@ describe('an ended match', () => {
     ['Block', 'POST /blocks'],
   ])('is deleted with its unsent messages after %s', async (action, route) => {
     const app = await renderChat({ messages: [createMessage()], responses: { [route]: {} } });
-    app.sockets.setAck('message:send', () => new Promise(() => {}));
+    app.sockets.setAck('message:send', withholdResponse);
     await sendText('Unsent');
     await openMenuSheet(action);
 

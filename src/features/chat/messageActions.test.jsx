@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { withholdResponse } from '../../../test/createFakeApi.js';
 import { createMessage, createQuotation, PHONE_NUMBER } from '../../../test/fixtures/chat.js';
 import { pressControl } from '../../../test/renderApp.jsx';
 import {
@@ -74,7 +75,7 @@ describe('a reply', () => {
 
   it('loses the quoted text when that is removed before the reply is sent', async () => {
     const app = await startReply();
-    app.sockets.setAck('message:send', () => new Promise(() => {}));
+    app.sockets.setAck('message:send', withholdResponse);
     await sendText('Salam');
 
     app.sockets.emitEvent('message:updated', REMOVED_MESSAGE);

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
-import { createErrorBody } from '../../../test/createFakeApi.js';
+import { createErrorBody, withholdResponse } from '../../../test/createFakeApi.js';
 import { createAccount } from '../../../test/fixtures/account.js';
 import { createQuota, scriptSwipeResponse } from '../../../test/fixtures/discovery.js';
 import { pressControl } from '../../../test/renderApp.jsx';
@@ -55,7 +55,7 @@ describe('the quota', () => {
 
   it('counts a swipe once when its event precedes its response', async () => {
     const app = await renderDiscover({
-      responses: { 'POST /swipes': () => new Promise(() => {}) },
+      responses: { 'POST /swipes': withholdResponse },
     });
     await app.waitForSocket();
     await pressControl('Pass');

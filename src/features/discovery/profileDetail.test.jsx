@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createErrorBody } from '../../../test/createFakeApi.js';
+import { createErrorBody, withholdResponse } from '../../../test/createFakeApi.js';
 import { createAccount } from '../../../test/fixtures/account.js';
 import { createMatch, createMatchPage } from '../../../test/fixtures/chat.js';
 import {
@@ -57,7 +57,7 @@ function waitForRequestBody(app, route, expectedBody) {
 
 describe('Profile detail', () => {
   it('shows every field without waiting for the server', async () => {
-    await openProfileDetail({ responses: { 'GET /profiles/salma': () => new Promise(() => {}) } });
+    await openProfileDetail({ responses: { 'GET /profiles/salma': withholdResponse } });
 
     await screen.findByRole('heading', { name: 'Salma, 27' });
     const missingTexts = [

@@ -67,10 +67,8 @@ describe('requestIdentity', () => {
   it('resolves to the identity token and the nonce of the authorization request', async () => {
     const identity = await requestIdentity();
 
-    expect(identity).toEqual({
-      identityToken: 'identity-token',
-      nonce: getAuthorizationParams().nonce,
-    });
+    const { nonce } = getAuthorizationParams();
+    expect(identity).toEqual({ identityToken: 'identity-token', nonce });
   });
 
   it('requests an authorization code for the openid scope only', async () => {
@@ -100,10 +98,8 @@ describe('requestIdentity', () => {
     await requestIdentity();
 
     const digest = createHash('sha256').update(getTokenParams().code_verifier).digest('base64url');
-    expect(getAuthorizationParams()).toMatchObject({
-      code_challenge: digest,
-      code_challenge_method: 'S256',
-    });
+    const expectedParams = { code_challenge: digest, code_challenge_method: 'S256' };
+    expect(getAuthorizationParams()).toMatchObject(expectedParams);
   });
 
   it('uses a new nonce for each request', async () => {
@@ -138,16 +134,13 @@ describe('requestIdentity', () => {
     expect(await requestIdentity()).toBeNull();
   });
 
-  it('rejects when the provider refuses the sign-in', async () => {
-    redirectWithParams({ error: 'access_denied' });
+  it.each([
+    ['access_denied', { error: 'access_denied' }],
+    ['state_mismatch', { code: 'authorization-code', state: 'other-state' }],
+  ])('rejects with %s after a redirect with %j', async (expectedCode, params) => {
+    redirectWithParams(params);
 
-    await expect(requestIdentity()).rejects.toMatchObject({ code: 'access_denied' });
-  });
-
-  it('rejects a redirect with another state', async () => {
-    redirectWithParams({ code: 'authorization-code', state: 'other-state' });
-
-    await expect(requestIdentity()).rejects.toMatchObject({ code: 'state_mismatch' });
+    await expect(requestIdentity()).rejects.toMatchObject({ code: expectedCode });
   });
 
   it('rejects when the issuer refuses the code', async () => {
@@ -156,16 +149,13 @@ describe('requestIdentity', () => {
     await expect(requestIdentity()).rejects.toMatchObject({ code: 'invalid_grant' });
   });
 
-  it('rejects a token response without id_token', async () => {
-    responseBodies[TOKEN_URL] = { access_token: 'access-token' };
+  it.each([
+    ['id_token', TOKEN_URL, { access_token: 'access-token' }],
+    ['authorization_endpoint', METADATA_URL, { message: 'Not found' }],
+  ])('rejects a response without %s', async (fieldName, url, body) => {
+    responseBodies[url] = body;
 
-    await expect(requestIdentity()).rejects.toThrow('has no id_token');
-  });
-
-  it('rejects metadata without authorization_endpoint', async () => {
-    responseBodies[METADATA_URL] = { message: 'Not found' };
-
-    await expect(requestIdentity()).rejects.toThrow('has no authorization_endpoint');
+    await expect(requestIdentity()).rejects.toThrow(`has no ${fieldName}`);
   });
 
   it('rejects with network_error when the issuer is unreachable', async () => {
@@ -242,10 +232,11 @@ describe('a late redirect', () => {
   it('resolves to the identity token and the nonce of its request', async () => {
     const { provider } = launchProvider();
     const url = await returnThroughAppIcon(provider);
+    const { nonce } = getAuthorizationParams();
 
     expect(await provider.completeRedirect(url)).toEqual({
       identityToken: 'identity-token',
-      nonce: getAuthorizationParams().nonce,
+      nonce,
     });
   });
 
