@@ -42,7 +42,7 @@ export function createFakeSubscriptions() {
     changeHandler?.();
   }
 
-  async function purchase(packageId) {
+  async function purchasePackage(packageId) {
     const outcome = nextPurchaseOutcome;
     nextPurchaseOutcome = 'purchased';
     if (outcome === 'failed') {
@@ -77,7 +77,7 @@ export function createFakeSubscriptions() {
       accountId = userId;
     },
     getPackages: async () => packages,
-    purchase,
+    purchase: purchasePackage,
     restore: readEntitlement,
     entitlement: readEntitlement,
     onEntitlementChange(handler) {

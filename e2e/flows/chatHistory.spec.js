@@ -37,7 +37,7 @@ test('an older page of a long chat loads without moving the visible messages', a
   expect(await visibleMessage.boundingBox()).toEqual(expectedBox);
 });
 
-test('122 unread messages are read from the first, and a quotation leads back', async ({
+test('122 unread messages are read from the first, and a quotation scrolls to its message', async ({
   server,
   openApp,
   t,

@@ -91,7 +91,11 @@ test('a double tap on Cancel does not press the Like button under the sheet', as
   expect(swipeRequests).toEqual([]);
 });
 
-test('a double tap in Liked you does not answer the next tile', async ({ server, openApp, t }) => {
+test('a double tap in Liked you does not swipe on the next tile', async ({
+  server,
+  openApp,
+  t,
+}) => {
   const man = await createMan(server, { user: PREMIUM_USER });
   await createSwipe(server, await createWoman(server), man, 'superlike');
   await createSwipe(server, await createWoman(server, { profile: { firstName: 'Awa' } }), man);

@@ -82,7 +82,7 @@ describe("the end of a guardian's access", () => {
     ['woman', 'man'],
     ['man', 'woman'],
   ]) {
-    it(`outlasts the suspension of the ${memberName}, with a notice`, async () => {
+    it(`persists after the suspension of the ${memberName}, with a notice`, async () => {
       const family = await createSharedChat(server);
       await suspendMember(server, moderator, family[memberName]);
 

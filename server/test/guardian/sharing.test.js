@@ -21,7 +21,7 @@ const server = await startTestServer();
 after(() => server.close());
 
 describe('PUT /matches/:id/guardian', () => {
-  it("tells the other member the relationship, but not the guardian's name", async () => {
+  it("sends the other member the relationship, but not the guardian's name", async () => {
     const { woman, man, matchId } = await createFamily(server);
     const { takeEvents } = await recordEvents(server, man);
 

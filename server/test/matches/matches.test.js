@@ -159,7 +159,7 @@ describe('DELETE /matches/:id', () => {
     assert.equal(response.status, 204);
   });
 
-  it('tells a phone that resends a message that it was stored before', async () => {
+  it('acks already_sent for a resent message that was stored before', async () => {
     const { woman, manSocket, matchId } = await createConnectedPair(server);
     const payload = { matchId, body: 'Salam', clientId: 'a' };
     await manSocket.emitWithAck('message:send', payload);

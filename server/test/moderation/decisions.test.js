@@ -127,7 +127,7 @@ describe('a decision on a profile', () => {
     assert.equal((await getProfile(member)).data.bio, 'Approved');
   });
 
-  it('tells the member which fields the moderator named', async () => {
+  it('returns the moderator-selected rejectedFields to the member', async () => {
     const { member } = await createPendingRevision();
     await member.http.patch('/me/profile', { profession: 'Pédiatre' });
     const [{ id }] = await getQueueItems(moderator, 'profiles', member);

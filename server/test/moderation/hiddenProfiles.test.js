@@ -48,7 +48,7 @@ async function getRejection(member) {
 }
 
 describe('a hidden profile', () => {
-  it('tells its member what to correct', async () => {
+  it('returns its rejection details to its member', async () => {
     const member = await createHiddenMember();
 
     assert.deepEqual(await getRejection(member), { isHiddenByModerator: true, ...GROUNDS });

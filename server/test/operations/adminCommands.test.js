@@ -170,7 +170,7 @@ describe('check-configuration', () => {
     assert.deepEqual(await listFailures(), []);
   });
 
-  it('exits with status 1, and says what to fix', async () => {
+  it('exits with status 1, and prints the failed check', async () => {
     const { stdout, exitCode } = await runCommand('adminCommand.js', 'check-configuration');
 
     assert.match(stdout, /^FAIL operator: OPERATOR_NAME is not set\n +Set OPERATOR_NAME/m);

@@ -174,19 +174,19 @@ describe('parallel requests of one member', { timeout: 30_000 }, () => {
     assert.equal(scanCount, 1);
   });
 
-  it('get 429 with Retry-After past five scans', async test => {
+  it('receive 429 with Retry-After past five scans', async test => {
     const { refusal } = await sendBurst(test);
 
     assert.deepEqual([refusal.status, refusal.headers['retry-after']], [429, '1']);
   });
 
-  it('get 429 past 64 that are being authenticated', async test => {
+  it('receive 429 past 64 that are being authenticated', async test => {
     const { refusal } = await sendBurst(test, { tableName: 'sessions', requestCount: 65 });
 
     assert.equal(refusal.data.error.message, 'The limit is 64 requests at once');
   });
 
-  it('get the same 429 again before the request logger', async test => {
+  it('receive the same 429 again before the request logger', async test => {
     const { http, refusal } = await sendBurst(test);
 
     const { status, data, headers } = await waitUntil(async () => {

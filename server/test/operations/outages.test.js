@@ -42,7 +42,7 @@ async function getJobState(name) {
   return rows[0].state;
 }
 
-describe('a database that does not answer', { timeout: 30_000 }, () => {
+describe('a database that does not respond', { timeout: 30_000 }, () => {
   async function startProxiedServer(test) {
     const proxy = await startDatabaseProxy(config.databaseUrl);
     const proxiedServer = await createDevelopmentServer({
@@ -59,7 +59,7 @@ describe('a database that does not answer', { timeout: 30_000 }, () => {
     return { proxy, http: createHttpClient(await proxiedServer.listen(), getAccessToken) };
   }
 
-  it('gives 503 to more requests than the pool has connections, until it answers', async test => {
+  it('causes 503 for more requests than pool connections, until it responds', async test => {
     const { proxy, http } = await startProxiedServer(test);
     const paths = ['/health', ...Array(config.databasePoolSize + 5).fill('/me')];
 
@@ -71,7 +71,7 @@ describe('a database that does not answer', { timeout: 30_000 }, () => {
     await waitUntil(async () => (await http.get('/me')).status === 200);
   });
 
-  it('gives 503 to a request that waits for a lock, and cancels its statement', async test => {
+  it('causes 503 for a request that waits for a lock, and cancels its statement', async test => {
     const { http } = await startProxiedServer(test);
     const lock = await lockTable(server, 'users');
 
@@ -86,7 +86,7 @@ describe('a database that does not answer', { timeout: 30_000 }, () => {
 });
 
 describe('a read-only database', () => {
-  it('gives 503 to a request and to the health check', async test => {
+  it('causes 503 for a request and for the health check', async test => {
     const { http } = await createWoman(server);
     await setReadOnly(true);
     test.after(() => setReadOnly(false));

@@ -148,7 +148,7 @@ describe('a new account', () => {
     assert.deepEqual(await listBlockedIds(man), []);
   });
 
-  it("cannot be told from a deleted one in a blocker's export", async () => {
+  it("is indistinguishable from a deleted one in a blocker's export", async () => {
     const [returningWoman, man] = await createPair();
     const deletedWoman = await createWoman(server);
     await Promise.all([postBlock(man, returningWoman), postBlock(man, deletedWoman)]);

@@ -34,7 +34,7 @@ describe('DELETE /me', () => {
     assert.equal((await server.http.post('/auth/refresh', { refreshToken })).status, 401);
   });
 
-  it('answers a refresh with account_deleted, also after the access token expired', async () => {
+  it('refuses a refresh with account_deleted, also after the access token expired', async () => {
     const { http, refreshToken, getAccessToken } = await createWoman(server);
     const accessToken = await getAccessToken();
     await http.delete('/me');

@@ -100,7 +100,7 @@ describe('a lapse in the middle of a day', () => {
   });
 });
 
-describe('a store that does not answer at renewal', () => {
+describe('a store that does not respond at renewal', () => {
   const failRequest = unavailableReceiptVerifier.fetchSubscription;
   const runRetryJob = ({ userId }) => CHECK_RENEWALS_JOB.handleJob(server.context, { userId });
 

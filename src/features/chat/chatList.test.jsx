@@ -147,7 +147,7 @@ describe('three matches that were made while the app was closed', () => {
     expect(await screen.findByRole('tab', { name: 'Chats, 2 new' })).toBeOnTheScreen();
   });
 
-  it('are mentioned on the one Match screen, which leads to them', async () => {
+  it('are mentioned on the one Match screen, which opens Chats', async () => {
     const app = await renderApp({ responses });
     await app.waitForSocket();
     const notification = { type: 'match', matchId: MATCH_ID, userId: MATCHED_USER_ID };

@@ -83,7 +83,7 @@ describe('a reply', () => {
     await waitForTextRemoval('Message 1');
   });
 
-  it('leads to a message 9,000 earlier with one page from the server', async () => {
+  it('scrolls to a message 9,000 earlier with one page from the server', async () => {
     const replyTo = createQuotation(createMessage({ sequence: 1000 }));
     const messages = [...createMessages(9950, 9999), createMessage({ sequence: 10_000, replyTo })];
     const app = await renderChat({ messages: [...createMessages(980, 1029), ...messages] });

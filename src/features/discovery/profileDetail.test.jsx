@@ -103,7 +103,7 @@ describe('Profile detail', () => {
     expect(screen.getByText('To discuss')).toBeOnTheScreen();
   });
 
-  it('leads a viewer without plans to their editor', async () => {
+  it('opens the plans editor for a viewer without plans', async () => {
     await openProfileDetail();
 
     await pressControl(/^Add your marriage plans/);

@@ -28,7 +28,7 @@ function waitForChanges(app, expectedActions) {
   );
 }
 
-/** Likes Salma. The result's `respondAfter(delayMs, body)` answers as if `delayMs` had elapsed. */
+/** Likes Salma. The result's `respondAfter(delayMs, body)` responds as if `delayMs` had elapsed. */
 async function sendPendingLike(options) {
   const { script, sendResponse } = createDelayedResponse();
   const app = await renderDiscover({
@@ -147,7 +147,7 @@ describe('a failed like', () => {
 });
 
 describe('Undo', () => {
-  it('brings a passed card back without waiting for the server', async () => {
+  it('restores a passed card without waiting for the server', async () => {
     await swipeOnSalma('Pass', { responses: { 'POST /swipes': withholdResponse } });
 
     await pressControl('Undo');
@@ -177,7 +177,7 @@ describe('Undo', () => {
     await waitForChanges(app, ['like']);
   });
 
-  it('withdraws the like that used the last discovery, and brings its card back', async () => {
+  it('withdraws the like that used the last discovery, and restores its card', async () => {
     const quota = createQuota({ discoveriesUsed: 25, discoveriesRemaining: 0 });
     const app = await swipeOnSalma('Like', {
       account: createAccount({ quota: { discoveriesRemaining: 1 } }),
@@ -202,7 +202,7 @@ describe('Undo', () => {
     expect(postCountBeforeResponse).toBe(1);
   });
 
-  it('keeps the card away when the withdrawal fails', async () => {
+  it('does not restore the card when the withdrawal fails', async () => {
     await swipeOnSalma('Like', {
       responses: { 'POST /swipes': STORED_LIKE, [CHANGE_ROUTE]: createErrorBody('internal_error') },
     });
@@ -213,7 +213,7 @@ describe('Undo', () => {
     expect(await findTopCard('Inès')).toBeOnTheScreen();
   });
 
-  it('leads to Unmatch for a like that has matched', async () => {
+  it('offers Unmatch for a like that has matched', async () => {
     await renderDiscover({
       responses: { 'POST /swipes': MATCHED_LIKE, 'GET /profiles/salma': SALMA },
     });

@@ -67,7 +67,7 @@ describe('The code form', () => {
     expect(screen.getByLabelText(/^Code/)).toHaveDisplayValue('ABCDE-23456');
   });
 
-  it('leads a member from Settings to Family', async () => {
+  it('opens Family for a member who starts from Settings', async () => {
     const pendingAccount = createGuardianAccount({
       status: 'active',
       guardianships: [{ id: GUARDIANSHIP_ID, member: null }],
@@ -136,7 +136,7 @@ describe("A guardian's notification", () => {
     expect(await screen.findByText('Message 1')).toBeOnTheScreen();
   });
 
-  it('leads a member to Family once access has ended', async () => {
+  it('offers Back to Family to a member once access has ended', async () => {
     await pressNotification({
       account: createGuardianAccount({ status: 'active' }),
       responses: { [MESSAGES_ROUTE]: createErrorBody('not_found') },
@@ -168,7 +168,7 @@ describe('A shared chat', () => {
     expect(await countStoredRecords(app)).toBe(0);
   });
 
-  it('says when it could not load new messages', async () => {
+  it('shows a notice when loading new messages fails', async () => {
     const app = await renderSharedChat();
 
     emitChange(app, createErrorBody('internal_error'));

@@ -161,7 +161,7 @@ describe('A chat with a guardian', () => {
     expect(screen.getAllByText(/^Written before the wali joined/)).toHaveLength(1);
   });
 
-  it('tells the other member that the guardian sees their profile', async () => {
+  it('shows the other member that the guardian sees their profile', async () => {
     await renderChat({ match: { guardians: [CHAT_GUARDIAN] } });
 
     await pressControl('Salma’s father can read this chat');

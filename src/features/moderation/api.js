@@ -6,7 +6,7 @@ import { useServices } from '../../services/ServicesProvider.jsx';
 const CLOSED_ITEM_CODES = ['already_decided', 'not_found', 'self_review_forbidden'];
 
 // A claim never reloads by itself, which could replace the item just before a tap on Approve.
-const LOAD_ONCE = { staleTime: Infinity, gcTime: 0 };
+const NO_REFETCH_OPTIONS = { staleTime: Infinity, gcTime: 0 };
 
 /** The counts of the four queues, loaded once for each `claimIndex`. */
 export function useQueueCounts(claimIndex) {
@@ -15,7 +15,7 @@ export function useQueueCounts(claimIndex) {
     queryKey: ['moderation', 'counts', claimIndex],
     queryFn: async () => (await httpClient.get('/moderation/counts')).data,
     placeholderData: keepPreviousData,
-    ...LOAD_ONCE,
+    ...NO_REFETCH_OPTIONS,
   });
 }
 
@@ -34,7 +34,7 @@ export function useClaim({ queue, claimIndex, skippedUserIds, currentUserId, kee
       return { items: data.items, claimIndex };
     },
     placeholderData: keepsPreviousItems ? keepPreviousData : undefined,
-    ...LOAD_ONCE,
+    ...NO_REFETCH_OPTIONS,
   });
 }
 

@@ -154,7 +154,7 @@ describe('Moderation queue', () => {
     ]);
   });
 
-  it('says that other moderators have the remaining items', async () => {
+  it('shows that other moderators have leased the remaining items', async () => {
     await renderModeration({ [CLAIM_ROUTE]: { items: [] } });
 
     expect(await screen.findByText('Your team has the rest')).toBeOnTheScreen();

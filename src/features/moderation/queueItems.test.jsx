@@ -89,7 +89,7 @@ describe('A member', () => {
     expect(screen.getByLabelText('Moderator’s note, No insults')).toBeOnTheScreen();
   });
 
-  it('is told to correct the photos of a hidden profile', async () => {
+  it('sees a request to correct the photos of a hidden profile', async () => {
     const profile = {
       moderation: 'rejected',
       isHiddenByModerator: true,

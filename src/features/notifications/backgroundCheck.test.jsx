@@ -88,7 +88,7 @@ describe('the background task', () => {
     expect(app.listVisibleNotifications()).toMatchObject([{ title: 'Someone liked you' }]);
   });
 
-  it('says only that there is new activity when App lock is on', async () => {
+  it('displays only the neutral text when App lock is on', async () => {
     await storeAppLockEnabled(true);
     const app = await startClosedApp();
 

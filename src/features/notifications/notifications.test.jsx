@@ -239,8 +239,8 @@ describe('a rejection', () => {
 
 describe('push registration', () => {
   it('can fail while the Match screen still opens and no error is shown', async () => {
-    const register = () => Promise.reject(new Error('Scripted registration failure'));
-    const app = await renderConnectedApp({ push: { ...createFakePush(), register } });
+    const push = { ...createFakePush(), register: () => Promise.reject(new Error('No token')) };
+    const app = await renderConnectedApp({ push });
 
     app.emitNotification(MATCH);
 

@@ -152,7 +152,7 @@ describe('the candidate count', () => {
     expect(rows[1]).toHaveAccessibleName('Within 500 km, At least 100 more profiles');
   });
 
-  it('leads to the profiles of a wider distance in one tap', async () => {
+  it('loads the profiles of a wider distance in one tap', async () => {
     const app = await renderApp({
       responses: {
         ...COUNT_RESPONSES,

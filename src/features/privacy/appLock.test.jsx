@@ -50,7 +50,7 @@ describe('a launch with App lock on', () => {
     expect(app.services.authenticator.authenticateOwner).toHaveBeenCalledTimes(1);
   });
 
-  it('says so when authentication fails', async () => {
+  it('shows an error when authentication fails', async () => {
     await renderLockedApp({ result: 'failed' });
 
     expect(await screen.findByText(/couldn’t confirm that it’s you/)).toBeVisible();

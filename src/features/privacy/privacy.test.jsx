@@ -99,7 +99,7 @@ describe('Privacy', () => {
 describe('an incognito member', () => {
   const account = createAccount({ user: { isIncognito: true } });
 
-  it('is told why Liked you is empty', async () => {
+  it('sees the incognito message in an empty Liked you', async () => {
     await renderApp({ account });
 
     await pressControl('Liked you', 'tab');
@@ -168,7 +168,7 @@ describe('Who sees my photos now', () => {
     expect(await screen.findByRole('button', { name: 'Reveal Amina' })).toBeOnTheScreen();
   });
 
-  it('does not say "nobody" when the matches could not be loaded', async () => {
+  it('shows an error instead of the empty state when loading fails', async () => {
     await renderPrivacy({ responses: { 'GET /matches': createErrorBody('internal_error') } });
 
     await pressControl('Who sees my photos now');

@@ -14,7 +14,7 @@ export function countMarriagePlans({ marriagePlans }) {
 
 /** Returns `{name, current, total}` for each optional part of `profile`. */
 export function countOptionalAnswers(profile) {
-  // One fact completes the part, so that nobody is pressed to give a sensitive one.
+  // One fact completes the part, so that completion never requires a sensitive one.
   const hasFact = FACT_FIELDS.some(field => profile[field] !== null);
   return [
     { name: 'prompts', ...countPrompts(profile) },

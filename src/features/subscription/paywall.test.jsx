@@ -84,7 +84,7 @@ describe('the Paywall without billing', () => {
     expect(buttonNames).toEqual(['Close', 'Continue']);
   });
 
-  it('opens from the daily limit, and says when it resets', async () => {
+  it('opens from the daily limit, and shows when it resets', async () => {
     const account = createAccount({ quota: { discoveriesUsed: 25, discoveriesRemaining: 0 } });
     const discoveryPage = { ...createDiscoveryPage([createProfile()]), quota: account.quota };
     await renderApp({ services, account, responses: { 'GET /discovery': discoveryPage } });
@@ -104,7 +104,7 @@ describe('the Paywall without billing', () => {
     expect(await screen.findByText('Advanced filters are part of Premium.')).toBeOnTheScreen();
   });
 
-  it('opens from Liked you, and says where those members appear', async () => {
+  it('opens from Liked you, and shows where those members appear', async () => {
     const responses = { 'GET /likes': createLikesPage([], { likeCount: 2 }) };
     await renderApp({ services, responses });
     await pressControl(/^Liked you/, 'tab');
@@ -114,7 +114,7 @@ describe('the Paywall without billing', () => {
     expect(await screen.findByText(/fit your filters appear in Discover/)).toBeOnTheScreen();
   });
 
-  it('tells a member with granted Premium that it does not renew', async () => {
+  it('shows that granted Premium does not renew', async () => {
     await renderApp({ services, account: createPremiumAccount() });
 
     await openFromProfile();

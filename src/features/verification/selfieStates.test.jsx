@@ -145,7 +145,7 @@ describe('a pending selfie', () => {
     expect(await screen.findByRole('tab', { name: 'Discover' })).toBeSelected();
   });
 
-  it('leads to the photos when none of them shows a face', async () => {
+  it('opens the photo editor when no photo shows a face', async () => {
     const app = await renderPendingSelfie();
     await emitSelfieChange(app, { needsFacePhoto: true });
 

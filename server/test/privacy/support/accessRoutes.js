@@ -86,7 +86,7 @@ export const READER_BY_ROUTE = {
   'POST /swipes': ({ viewer, owner }) => getBody(postSwipe(viewer, owner, 'like')),
 };
 
-/** The other routes. A test checks that they tell even a match nothing about the owner. */
+/** The other routes. A test checks that they disclose nothing about the owner, even to a match. */
 export const ROUTES_WITHOUT_PROFILES = [
   'GET /health',
   'GET /legal/operator',

@@ -25,7 +25,7 @@ export function runJob({ server, member, facesByFrame, detectFaces }) {
   return compareSelfie({ ...server.context, imageModels }, { userId: member.userId });
 }
 
-/** Uploads a photo, from when the models find `photoFaces` in each photo. */
+/** Uploads a photo, and makes the models find `photoFaces` in each photo. */
 export async function addPhoto({ member, detectFaces }, photoFaces = [createFace(0.4)]) {
   await uploadPhoto(member, FIXTURE_RENDITIONS.clear);
   detectFaces.mock.mockImplementation(async () => photoFaces);

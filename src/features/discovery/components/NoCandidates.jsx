@@ -18,7 +18,7 @@ import { MAX_CANDIDATE_COUNT } from '@wiama/common/limits.js';
 // In a shorter window, the illustration and the suggestions would push the button off the screen.
 const MIN_HEIGHT_FOR_ILLUSTRATION = 700;
 
-/** Returns the props of a ListRow for each way to more profiles. */
+/** Returns the props of a ListRow for each action that yields more profiles. */
 function useSuggestions({ discoveryUpdatedAt, undo, onSelectDistance }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -21,7 +21,7 @@ function isQuotaUsed(state, profile, action) {
  * The swipe of Discover, Profile detail, Liked you and Your choices.
  * - `canSwipe(profile, action)` says whether the network and the quota allow it.
  * - `swipeProfile(profile, action)` sends it, or shows why it cannot and returns false.
- * @param {Function} [onSaved] As useSwipeMutation takes it.
+ * @param {Function} [onSaved] Passed to useSwipeMutation.
  */
 export function useSwipe(onSaved) {
   const { t } = useTranslation();

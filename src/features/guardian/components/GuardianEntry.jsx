@@ -4,7 +4,7 @@ import { ListGroup } from '../../../components/lists/ListGroup.jsx';
 import { ListRow } from '../../../components/lists/ListRow.jsx';
 import { useIsGuardianOnly } from '../../account/api.js';
 
-/** Leads an invited guardian out of the first onboarding step. */
+/** The row of the first onboarding step that opens GuardianCode. */
 export function GuardianEntry() {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -31,7 +31,7 @@ function CodeField({ onChange, ...fieldProps }) {
   );
 }
 
-/** A guardian's whole way in: the code, a first name and the terms. */
+/** The form that accepts an invitation: its code, the guardian's first name and the terms. */
 export function GuardianCodeScreen({ navigation }) {
   const { t } = useTranslation();
   const { firstName, hasAcceptedTerms } = useAccount(account => account.profile);

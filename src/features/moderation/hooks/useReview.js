@@ -8,7 +8,7 @@ function createProgress(queue, claimIndex) {
 }
 
 /**
- * Takes the moderator through a queue, one member at a time. Each decision is followed by a new
+ * Iterates over a moderation queue, one member at a time. Each decision is followed by a new
  * claim, which renews the lease and returns that member's remaining items as they are now.
  */
 export function useReview() {

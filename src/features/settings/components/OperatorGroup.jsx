@@ -24,7 +24,7 @@ function OperatorRows() {
   );
 }
 
-/** The operator's name and address. Support stands in for them until the server has answered. */
+/** The operator's name and address. SupportRow replaces them until the query has an email. */
 export function OperatorGroup() {
   // Before sign-in there is no AccountScope, and so no other query client.
   const [queryClient] = useState(() => new QueryClient());
