@@ -221,7 +221,7 @@ describe('A shared chat', () => {
 
     await pressControl(/See Idris’s profile/);
 
-    expect(await screen.findByText(/^Pharmacist/)).not.toHaveTextContent(/km/);
+    expect(await screen.findByText(/^Pharmacist\s·/)).not.toHaveTextContent(/km/);
     expect(screen.queryByText(/90/)).toBeNull();
     expect(screen.queryAllByLabelText(/like you$/).length).toBe(0);
   });
