@@ -8,6 +8,7 @@ import {
   createMessagePage,
   PHONE_NUMBER,
 } from '../../../test/fixtures/chat.js';
+import { READY_EXPORT } from '../../../test/fixtures/settings.js';
 import { pressControl } from '../../../test/renderApp.jsx';
 import { MESSAGES_ROUTE, runMessageAction } from '../../../test/renderChat.js';
 import {
@@ -191,5 +192,28 @@ describe('a locked app', () => {
     expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
     await unlockApp(app);
     expect(screen.getByText('Salma can now see your photos.')).toBeOnTheScreen();
+  });
+});
+
+describe('the download of an export with App lock on', () => {
+  it.each([
+    ['continues while the app stays open', () => {}, false],
+    ['is cancelled while the app is in the background', app => leaveApp(app, 0), true],
+    ['is cancelled while the app is locked', lockApp, true],
+  ])('%s', async (_title, changeAppState, expectedIsCancelled) => {
+    const saveFile = jest.fn(async () => 'cancelled');
+    const app = await renderUnlockedApp({
+      responses: { 'GET /me/export': READY_EXPORT },
+      services: { fileDownload: { saveFile } },
+    });
+    await pressControl('Profile', 'tab');
+    await pressControl('Settings');
+    await pressControl('Export my data');
+    await pressControl('Download the archive');
+    await waitFor(() => expect(saveFile).toHaveBeenCalled());
+
+    await changeAppState(app);
+
+    expect(saveFile.mock.lastCall[0].isCancelled()).toBe(expectedIsCancelled);
   });
 });

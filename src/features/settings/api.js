@@ -52,7 +52,7 @@ export function useRequestExport() {
 
 export function useDownloadExport() {
   const { t } = useTranslation();
-  const { config, fileDownload, httpClient, session } = useServices();
+  const { appLock, config, fileDownload, httpClient, session } = useServices();
   const queryClient = useQueryClient();
 
   async function downloadExport() {
@@ -67,6 +67,8 @@ export function useDownloadExport() {
       headers: createRequestHeaders(session),
       fileName: 'wiama-export.zip',
       mimeType: 'application/zip',
+      // The system draws its share sheet above the lock screen.
+      isCancelled: appLock.mayNeedUnlock,
     });
   }
 

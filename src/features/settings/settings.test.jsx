@@ -142,6 +142,7 @@ describe('Export my data', () => {
       headers: { Authorization: 'Bearer access-token-2', 'X-App-Version': '1.1.0' },
       fileName: 'wiama-export.zip',
       mimeType: 'application/zip',
+      isCancelled: expect.any(Function),
     });
   });
 

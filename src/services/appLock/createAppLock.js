@@ -39,6 +39,12 @@ export function createAppLock(session) {
     store,
     unlockApp,
 
+    /** True while the app is locked, or is not in the foreground and could return locked. */
+    mayNeedUnlock() {
+      const { isEnabled, isLocked } = store.getState();
+      return isLocked || (isEnabled && inactiveSince !== null);
+    },
+
     async restoreAppLock() {
       const isEnabled = await isAppLockEnabled();
       store.setState({ isEnabled, isLocked: isEnabled });

@@ -42,14 +42,18 @@ async function shareFile(path) {
 
 export const fileDownload = {
   /**
-   * Saves `file`, `{url, headers, fileName, mimeType}`, in Downloads on Android or through the share
-   * sheet on iOS, and keeps no copy. Resolves to 'downloaded', 'denied', 'shared' or 'cancelled'.
+   * Saves `file`, `{url, headers, fileName, mimeType, isCancelled}`, in Downloads on Android or
+   * through the share sheet on iOS, unless `isCancelled()` is true when the download ends. It keeps
+   * no copy, and resolves to 'downloaded', 'denied', 'shared' or 'cancelled'.
    */
   async saveFile(file) {
     const { fs } = ReactNativeBlobUtil;
     const path = `${getTemporaryDirectory()}/${file.fileName}`;
     try {
       await downloadToPath(file, path);
+      if (file.isCancelled()) {
+        return 'cancelled';
+      }
       return await (Platform.OS === 'android' ? copyToDownloads(file, path) : shareFile(path));
     } finally {
       // On Android, unlink rejects for a missing file.

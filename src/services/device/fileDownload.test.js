@@ -19,6 +19,7 @@ const FILE = {
   headers: { Authorization: 'Bearer access-token' },
   fileName: 'export.zip',
   mimeType: 'application/zip',
+  isCancelled: () => false,
 };
 
 function setPlatform(operatingSystem, version) {
@@ -70,6 +71,14 @@ describe('fileDownload.saveFile', () => {
 
     expect(await fileDownload.saveFile(FILE)).toBe(expectedResult);
     expect(Share.share).toHaveBeenCalledWith({ url: 'file:///tmp/export.zip' });
+  });
+
+  it('opens no share sheet when isCancelled returns true after the download', async () => {
+    setPlatform('ios', '18.0');
+    jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+
+    expect(await fileDownload.saveFile({ ...FILE, isCancelled: () => true })).toBe('cancelled');
+    expect(Share.share).not.toHaveBeenCalled();
   });
 
   it('saves nothing when the response has an error status', async () => {
