@@ -12,6 +12,7 @@ import {
   postGuardianship,
   recordEvents,
   shareChat,
+  unshareChat,
 } from '../support/guardian.js';
 import { startTestServer } from '../support/startTestServer.js';
 
@@ -205,6 +206,15 @@ describe('the export', () => {
       [firstName, phoneNumber, sharedChats[0].matchId],
       ['Ahmed', '+33 6 39 98 12 34', matchId],
     );
+  });
+
+  it('has the time at which the guardian was removed from a chat', async () => {
+    const { woman, matchId } = await createSharedChat(server);
+    await unshareChat(woman, matchId);
+
+    const [{ createdAt, endedAt }] = (await exportAccount(woman))['guardian.json'].sharedChats;
+
+    assert.ok(endedAt >= createdAt, `endedAt must follow ${createdAt}, received ${endedAt}`);
   });
 
   it("has the guardian's own name, and nothing of the chat", async () => {

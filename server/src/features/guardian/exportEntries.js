@@ -17,7 +17,7 @@ function findGuardianRecord(client, memberId) {
 
 function findShareRecords(client, memberId) {
   return client.queryRows(
-    `SELECT match_id, relationship, created_at, last_sequence IS NOT NULL AS is_removed
+    `SELECT match_id, relationship, created_at, ended_at
      FROM chat_shares
      WHERE member_id = $1
      ORDER BY created_at`,
