@@ -14,7 +14,7 @@ const SHARED_WORDS = `
   suspensions version village visible wali webp wiama zip
   admire cm conversion correction islam la niqab non part ramadan questions sort insee la poste
   code imam invitation invitations invite main moment walis identifier incognito iphone pages
-  contact dates descriptions exploitation image images ip mail met notification service versions
+  contact dates descriptions exploitation image images ip mail met notification service suggestions
   bambara bengali hindi kabyle kazakh malayalam mandinka oromo sindhi somali swahili tagalog
   tamazight wolof yoruba côte ivoire iran laos palestine`;
 const ENGLISH_DATE_WORDS = `

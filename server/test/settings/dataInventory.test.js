@@ -13,6 +13,7 @@ import { startTestServer } from '../support/startTestServer.js';
 const TABLES_WITHOUT_MEMBER_DATA = ['cities', 'city_names', 'city_translations', 'migrations'];
 
 const REASON_BY_UNEXPORTED_TABLE = {
+  candidate_rankings: "A cache of other members' ids and distances",
   data_exports: 'Describes the export itself',
   moderation_leases: 'Would reveal a moderator, and that a report is open',
   notifications: "Repeats exported matches and decisions, or another member's like",
@@ -29,6 +30,7 @@ const REASON_BY_UNEXPORTED_TABLE = {
 
 const REASON_BY_TABLE_WITHOUT_CASCADE = {
   blocks: 'Applies to every later account of the two subject hashes',
+  candidate_rankings: 'Expires after an hour, and its retention rule deletes it',
   rate_limits: 'The purge deletes its rows through the rate limiter',
   retained_conflicts: 'Kept by subject hash until its retention rule applies',
   socket_io_attachments: 'Holds an event only while it is broadcast',
@@ -75,6 +77,7 @@ describe('every table', () => {
 
     assert.deepEqual(Object.fromEntries(rules.map(rule => [rule.tableName, rule.retentionDays])), {
       cancelled_uploads: 1,
+      candidate_rankings: 0,
       daily_quotas: 3,
       guardian_invitations: 0,
       matches: 30,
