@@ -9,12 +9,16 @@ configure({ asyncUtilTimeout: 15_000 });
 // React captures a stack trace for every element. Jest raises this limit from 10 frames to 100.
 Error.stackTraceLimit = 10;
 
+// A timer that outlives the app, such as the release of screen protection, would delay Jest's exit.
+const setSystemTimeout = setTimeout;
+globalThis.setTimeout = (...timerArguments) => setSystemTimeout(...timerArguments).unref();
+
 function clearTimerAfterTest(timer) {
   registerCleanup(() => clearTimeout(timer));
-  return timer.unref();
+  return timer;
 }
 
-// A query's garbage collection timer would keep the process alive, and the file's modules in memory.
+// A query's garbage collection timer would keep the file's modules in memory for five minutes.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delayMs) => clearTimerAfterTest(setTimeout(callback, delayMs)),
   setInterval: (callback, delayMs) => clearTimerAfterTest(setInterval(callback, delayMs)),
