@@ -11,10 +11,10 @@ const SHARED_WORDS = `
   match maximum me message messages min minimum minute note notifications on options pause photo
   photos place png pose position possible premium profession protection public question religion
   respect restriction salam score selfie selfies silence simple situation six social suspension
-  suspensions version village visible wali webp wiama zip
+  suggestions suspensions version village visible wali webp wiama zip
   admire cm conversion correction islam la niqab non part ramadan questions sort insee la poste
   code imam invitation invitations invite main moment walis identifier incognito iphone pages
-  contact dates descriptions exploitation image images ip mail met notification service suggestions
+  contact dates descriptions exploitation image images ip mail met notification service versions
   bambara bengali hindi kabyle kazakh malayalam mandinka oromo sindhi somali swahili tagalog
   tamazight wolof yoruba côte ivoire iran laos palestine`;
 const ENGLISH_DATE_WORDS = `
