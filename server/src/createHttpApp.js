@@ -37,6 +37,11 @@ function disableCaching(_request, response, next) {
   next();
 }
 
+// By default a body with another Content-Type is ignored, and a save would succeed without effect.
+function expectsJsonBody(request) {
+  return !request.path.startsWith('/media');
+}
+
 function refuseUnknownRoute(request) {
   throw new ApiError('not_found', `No route matches this ${request.method} request`);
 }
@@ -49,7 +54,7 @@ export function createHttpApp(context) {
   app.use(context.metrics.measureRequest, sendCachedRefusal, createRequestLogger(context.logger));
   app.use(helmet(), disableCaching);
   app.use(createAppVersionCheck(context.config));
-  app.use(express.json({ limit: MAX_JSON_BODY_BYTES }));
+  app.use(express.json({ limit: MAX_JSON_BODY_BYTES, type: expectsJsonBody }));
 
   // The errors of these routes are not cached, because no access token tells their callers apart.
   app.use(

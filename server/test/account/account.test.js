@@ -40,6 +40,24 @@ describe('PATCH /me', () => {
     });
   });
 
+  it('reads a JSON body with another Content-Type', async () => {
+    const member = await createWoman(server);
+
+    const response = await member.http.patch('/me', '{"isIncognito": true}', {
+      headers: { 'Content-Type': 'text/plain' },
+    });
+
+    assert.equal(response.data.user.isIncognito, true);
+  });
+
+  it('returns 400 for a form body', async () => {
+    const member = await createWoman(server);
+
+    const response = await member.http.patch('/me', new URLSearchParams({ isIncognito: true }));
+
+    assert.deepEqual([response.status, response.data.error?.code], [400, 'malformed_request']);
+  });
+
   it('returns 400 naming an unknown time zone', async () => {
     const member = await createWoman(server);
 
