@@ -118,6 +118,34 @@ describe('a contact card', () => {
   });
 });
 
+describe("the evidence of a message that repeats the guardian's number", () => {
+  async function reportMessage({ woman, man, matchId }, body) {
+    await addMessage(server, man, matchId, body);
+    await postReport(woman, man);
+    const [{ snapshot }] = await getQueueItems(moderator, 'reports', man);
+    return snapshot.messages.at(-1).body;
+  }
+
+  it('masks that number and no other', async () => {
+    const pair = await createPairWithNumber();
+
+    const body = await reportMessage(
+      pair,
+      '500 € au 06 39 98 56 78, ou j’appelle le 06.39.98.12.34',
+    );
+
+    assert.equal(body, '500 € au 06 39 98 56 78, ou j’appelle le ••.••.••.••.••');
+  });
+
+  it('masks the number of a card after the details are deleted', async () => {
+    const pair = await createPairWithNumber();
+    await addContactCard(server, pair.woman, pair.matchId);
+    await pair.woman.http.delete('/me/guardian');
+
+    assert.equal(await reportMessage(pair, FORMATTED_NUMBER), '+•• • •• •• •• ••');
+  });
+});
+
 describe("the moderators' item of a number", () => {
   it('is queued once', async () => {
     const { items } = await sendCardTwice();

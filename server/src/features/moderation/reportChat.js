@@ -2,17 +2,17 @@ import { ApiError } from '../../http/ApiError.js';
 import { createPage } from '../../http/pagination.js';
 import { findReviewableItem } from './queueQueries.js';
 import { redactMessage } from './redactMessage.js';
-import { findExcerptMessages, findMessagePage, findOtherMemberNames } from './reportChatQueries.js';
+import { findExcerptMessages, findMessagePage, findOtherMembers } from './reportChatQueries.js';
 
 const PAGE_SIZE = 50;
 
 /** Resolves to a function that formats the messages of `reportIds` for a moderator. */
 async function createMessageFormatter(client, reportIds) {
-  const rows = await findOtherMemberNames(client, reportIds);
-  const namesByReportId = new Map(rows.map(row => [row.reportId, row.firstName]));
+  const rows = await findOtherMembers(client, reportIds);
+  const otherMembersByReportId = new Map(rows.map(row => [row.reportId, row]));
   return ({ reportId, ...message }) => ({
     ...message,
-    body: message.body && redactMessage(message, namesByReportId.get(reportId) ?? ''),
+    body: message.body && redactMessage(message, otherMembersByReportId.get(reportId)),
   });
 }
 

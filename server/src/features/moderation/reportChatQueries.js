@@ -45,10 +45,16 @@ export function findMessagePage(client, { reportId, sortKey, limit }) {
   );
 }
 
-/** The first name of the target's partner in each report's chat or, without one, of its reporter. */
-export function findOtherMemberNames(client, reportIds) {
+/** The target's partner in each report's chat or, without one, its reporter. */
+export function findOtherMembers(client, reportIds) {
   return client.queryRows(
-    `SELECT report.id AS report_id, profile.first_name
+    `SELECT report.id AS report_id, coalesce(profile.first_name, '') AS first_name,
+            ARRAY(
+              SELECT phone_number FROM guardian_numbers WHERE member_id = profile.user_id
+              UNION
+              SELECT phone_number FROM guardians
+              WHERE member_id = profile.user_id AND phone_number IS NOT NULL
+            ) AS guardian_numbers
      FROM reports report
      LEFT JOIN match_sides side
        ON side.match_id = report.match_id AND side.user_id = report.target_user_id

@@ -7,16 +7,10 @@ import { RADII, SPACING } from '../../../constants/theme.js';
 import { useTheme } from '../../../theme/useTheme.js';
 import { useAccount } from '../../account/api.js';
 import { ContactCardSheet } from './ContactCardSheet.jsx';
-import { convertToAsciiDigits } from '@wiama/common/text.js';
+import { includesPhoneNumber } from '@wiama/common/phoneNumbers.js';
 
 // Only a hint: the server decides what is flagged. A date has eight digits at most.
 const TYPED_NUMBER_PATTERN = /\+?\p{Nd}(?:[ .()\u00A0-]{0,2}\p{Nd}){8,}/u;
-// The national and international forms of a number share at least this many last digits.
-const COMPARED_DIGIT_COUNT = 8;
-
-function getLastDigits(phoneNumber) {
-  return convertToAsciiDigits(phoneNumber).replace(/\D/g, '').slice(-COMPARED_DIGIT_COUNT);
-}
 
 /** Offers the contact card while the draft `text` holds a phone number. */
 export function ContactCardOffer({ chat, text, onChangeText }) {
@@ -39,7 +33,7 @@ export function ContactCardOffer({ chat, text, onChangeText }) {
   }
 
   function removeSentNumber() {
-    if (getLastDigits(typedNumber) === getLastDigits(savedNumber)) {
+    if (includesPhoneNumber(typedNumber, savedNumber)) {
       onChangeText(text.replace(typedNumber, '').trim());
     }
   }
