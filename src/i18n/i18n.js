@@ -67,14 +67,23 @@ export function formatDate(time, options = FULL_DATE_OPTIONS) {
 i18n.services.formatter.add('fullDate', time => formatDate(time));
 i18n.services.formatter.add('shortDate', time => formatDate(time, SHORT_DATE_OPTIONS));
 
+let isLocaleChosen = false;
+
+/** Whether the member has chosen a language since the launch. */
+export function hasChosenLocale() {
+  return isLocaleChosen;
+}
+
 /** Applies the language chosen on this phone, or else the system's. */
 export async function restoreLocale() {
+  isLocaleChosen = false;
   const storedLocale = await AsyncStorage.getItem(LOCALE_STORAGE_KEY);
   await i18n.changeLanguage(storedLocale ?? findBestLanguageTag(LOCALES)?.languageTag ?? 'en');
 }
 
 /** Applies and stores `locale`. useDeviceSettingsSync then sends it to the server. */
 export async function changeLocale(locale) {
+  isLocaleChosen = true;
   await i18n.changeLanguage(locale);
   await AsyncStorage.setItem(LOCALE_STORAGE_KEY, locale);
 }

@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { createErrorBody, withholdResponse } from '../../../test/createFakeApi.js';
-import { createSessionResponse, CREDENTIALS } from '../../../test/fixtures/account.js';
+import {
+  createAccount,
+  createSessionResponse,
+  CREDENTIALS,
+} from '../../../test/fixtures/account.js';
+import { waitForRequestBody } from '../../../test/formActions.js';
 import { pressControl, renderApp } from '../../../test/renderApp.jsx';
 
 async function openSignInScreen(sessionResponse = createSessionResponse()) {
@@ -21,6 +26,22 @@ describe('Welcome', () => {
     await app.restartApp();
 
     expect(screen.getByRole('button', { name: 'Se connecter' })).toBeOnTheScreen();
+  });
+
+  it("makes the chosen language that of a returning member's account", async () => {
+    const app = await renderApp({
+      isSignedIn: false,
+      responses: {
+        'POST /auth/session': createSessionResponse(),
+        'PATCH /me': createAccount({ user: { locale: 'fr' } }),
+      },
+    });
+    await pressControl('Français', 'tab');
+    await pressControl('Se connecter');
+
+    await pressControl('Continuer avec mon compte');
+
+    expect((await waitForRequestBody(app, 'PATCH /me')).locale).toBe('fr');
   });
 });
 

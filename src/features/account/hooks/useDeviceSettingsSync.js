@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getTimeZone } from 'react-native-localize';
+import { hasChosenLocale } from '../../../i18n/i18n.js';
 import { useIsForeground, useIsOnline } from '../../../services/deviceStatus.js';
 import { QUERY_KEYS } from '../../../services/queryKeys.js';
 import { useStoredValue } from '../../../services/session/useStoredValue.js';
@@ -28,7 +29,8 @@ function useUnsentLocale() {
 
   useEffect(() => {
     if (setting === null) {
-      storeSetting({ locale, isUnsent: needsFirstLocale });
+      // A language chosen on Welcome precedes the sign-in, and so the first stored setting.
+      storeSetting({ locale, isUnsent: needsFirstLocale || hasChosenLocale() });
     } else if (setting && setting.locale !== locale) {
       storeSetting({ locale, isUnsent: true });
     }
