@@ -197,6 +197,17 @@ describe('the preferences step', () => {
     await waitFor(async () => expect(await AsyncStorage.getItem(DRAFT_KEY)).toBeNull());
   });
 
+  it('shows no error on Selfie when only the response was lost', async () => {
+    const app = await openPreferencesStep(createErrorBody('service_unavailable'));
+    await pressControl('Create my profile');
+    await screen.findByRole('button', { name: 'Retry' });
+
+    await emitAccountChange(app, createAccount({ profile: { verification: 'none' } }));
+
+    await screen.findByText('Verify it’s you');
+    expect(screen.queryAllByText(/^Wiama is briefly unavailable/).length).toBe(0);
+  });
+
   it('returns to the step that the server reports as missing', async () => {
     await openPreferencesStep(createErrorBody('onboarding_incomplete', { profession: 'required' }));
 

@@ -4,6 +4,8 @@ import { usePagedList } from '../../services/http/usePagedList.js';
 import { emitMemberRemoval } from '../../services/memberRemoval.js';
 import { QUERY_KEYS } from '../../services/queryKeys.js';
 import { useServices } from '../../services/ServicesProvider.jsx';
+import { useSocketEvent } from '../../services/socket/useSocketEvent.js';
+import { SOCKET_EVENTS } from '@wiama/common/socketEvents.js';
 
 const PAST_MATCHES_KEY = ['pastMatches'];
 
@@ -48,13 +50,22 @@ export function useAddReportNote(reportId) {
 
 export function useBlockMember({ onSuccess }) {
   const { httpClient } = useServices();
-  return useApiMutation({
+  const mutation = useApiMutation({
     mutationFn: blockedId => httpClient.post('/blocks', { blockedId }),
     onSuccess(_response, blockedId) {
       emitMemberRemoval(blockedId);
       onSuccess();
     },
   });
+
+  // The event confirms a block whose response is lost.
+  useSocketEvent(SOCKET_EVENTS.memberHidden, ({ userId }) => {
+    if (userId === mutation.variables) {
+      mutation.markCallStored();
+    }
+  });
+
+  return mutation;
 }
 
 export function useUnblockMember({ onSuccess }) {

@@ -130,6 +130,19 @@ describe('Block sheet', () => {
     await screen.findByText('No more profiles');
     expect(getBodies(app, 'POST /blocks')).toEqual([{ blockedId: 'salma' }]);
   });
+
+  it('shows no error once the socket confirms a block whose response was lost', async () => {
+    const responses = { 'POST /blocks': createErrorBody('service_unavailable') };
+    const app = await openProfileSheet('Block Salma', responses);
+    await app.waitForSocket();
+    await pressControl('Block');
+    await screen.findByText('Retry');
+
+    app.sockets.emitEvent('member:hidden', { userId: 'salma' });
+
+    await screen.findByText('No more profiles');
+    expect(screen.queryAllByText(/^Wiama is briefly unavailable/).length).toBe(0);
+  });
 });
 
 describe('Blocked members', () => {

@@ -1,10 +1,11 @@
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { hideToastWithAction, removeToastAction, showErrorToast } from '../toasts.js';
 import { useDeduplicatedMutation } from './useDeduplicatedMutation.js';
 
 /**
  * useMutation whose error shows a toast. A transient error of the latest call has Retry, until the
  * next call or the unmount. Retry repeats the call, or submits the form of useFormSubmission.
+ * `markCallStored()` withdraws the latest call's error, once the server is known to have applied it.
  * @param {string[]} [options.handledErrorCodes] Codes that the caller presents itself.
  * @param {boolean} [options.showsErrors] False for a request that the member did not start.
  * @param {Function} [options.describeFailure] Given the variables, returns the toast's first sentence.
@@ -28,10 +29,21 @@ export function useApiMutation(options) {
     };
   }, []);
 
+  const markCallStored = useCallback(() => {
+    const latestCall = latestCallRef.current;
+    if (latestCall) {
+      latestCall.isStored = true;
+      hideToastWithAction(latestCall.retryCall);
+    }
+  }, []);
+
   function showError(error, variables) {
     const latestCall = latestCallRef.current;
-    const canRetry =
-      error.isTransient && isMountedRef.current && latestCall.variables === variables;
+    const isLatestCall = latestCall.variables === variables;
+    if (isLatestCall && latestCall.isStored) {
+      return;
+    }
+    const canRetry = error.isTransient && isMountedRef.current && isLatestCall;
     showErrorToast(error, canRetry ? latestCall.retryCall : null, describeFailure?.(variables));
   }
 
@@ -41,7 +53,7 @@ export function useApiMutation(options) {
       const retryCall = () =>
         submitFormRef.current ? submitFormRef.current() : mutation.mutate(variables);
       hideToastWithAction(latestCallRef.current?.retryCall);
-      latestCallRef.current = { variables, retryCall };
+      latestCallRef.current = { variables, retryCall, isStored: false };
       return options.onMutate?.(variables, ...otherArguments);
     },
     onError(error, variables, ...otherArguments) {
@@ -53,5 +65,5 @@ export function useApiMutation(options) {
       return options.onError?.(error, variables, ...otherArguments);
     },
   });
-  return { ...mutation, submitFormRef };
+  return { ...mutation, markCallStored, submitFormRef };
 }

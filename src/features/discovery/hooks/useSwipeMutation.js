@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useApiMutation } from '../../../services/http/useApiMutation.js';
 import { useServices } from '../../../services/ServicesProvider.jsx';
+import { useSocketEvent } from '../../../services/socket/useSocketEvent.js';
 import { removeRetryAction } from '../../../services/toasts.js';
 import { reloadAccount, updateCachedAccount } from '../../account/api.js';
 import { useMatchOpener } from '../../notifications/hooks/useMatchOpener.js';
@@ -12,6 +13,7 @@ import { selectLatestQuota } from '../quota.js';
 import { listPendingSwipes, useSwipeStore } from '../store/swipeStore.js';
 import { useProfileRemover } from './useProfileRemover.js';
 import { useRefusalPresenter } from './useRefusalPresenter.js';
+import { SOCKET_EVENTS } from '@wiama/common/socketEvents.js';
 
 const QUOTA_ERROR_CODES = ['discovery_quota_exceeded', 'super_like_quota_exceeded'];
 // No later swipe on that profile can succeed, so its card would block the stack.
@@ -105,7 +107,7 @@ export function useSwipeMutation(onSaved) {
     }
   }
 
-  return useApiMutation({
+  const mutation = useApiMutation({
     mutationFn: sendSwipe,
     handledErrorCodes: QUOTA_ERROR_CODES,
     describeFailure: ({ profile }) => t('discovery.swipeFailed', { name: profile.firstName }),
@@ -124,4 +126,14 @@ export function useSwipeMutation(onSaved) {
       }
     },
   });
+
+  // A match confirms a like whose response was lost. Unlike match:new, this follows a reconnection.
+  useSocketEvent(SOCKET_EVENTS.notificationNew, ({ type, userId }) => {
+    const { profile, action } = mutation.variables ?? {};
+    if (type === 'match' && userId === profile?.userId && action !== 'pass') {
+      mutation.markCallStored();
+    }
+  });
+
+  return mutation;
 }
