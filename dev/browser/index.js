@@ -22,10 +22,13 @@ import { createBrowserLocation } from './createBrowserLocation.js';
 import { createBrowserPermissions } from './createBrowserPermissions.js';
 import { createBrowserPush } from './createBrowserPush.js';
 import { createBrowserScreenCapture } from './createBrowserScreenCapture.js';
+import { isolateTabStorage } from './isolateTabStorage.js';
 import { mapEscapeToBackButton } from './mapEscapeToBackButton.js';
 import { matchNativeListLayout } from './matchNativeListLayout.js';
 import { PreviewApp } from './PreviewApp.jsx';
 import { reportMissingTranslations } from './reportMissingTranslations.js';
+
+isolateTabStorage();
 
 const accountProvider = createFakeAccountProvider();
 const services = startAppServices({
