@@ -73,8 +73,6 @@ export async function createMigratedDatabase() {
       await createTemplate(client, templateName);
     }
     await client.query(`CREATE DATABASE ${databaseName} TEMPLATE ${templateName}`);
-    // Test data need not survive a crash, so a commit does not wait for the disk.
-    await client.query(`ALTER DATABASE ${databaseName} SET synchronous_commit = off`);
   });
   return getDatabaseUrl(databaseName);
 }
