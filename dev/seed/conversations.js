@@ -1,6 +1,7 @@
 /**
  * The chats that each test login starts with. `isOwn` marks the login's messages. A chat without
- * messages is a new match, and the other member ends one that has an `unmatchMessageId`.
+ * messages is a new match, and the other member ends one that has an `unmatchMessageId`. Screening
+ * reports the other member of one that `isReported`.
  */
 export const CONVERSATIONS = [
   {
@@ -16,6 +17,7 @@ export const CONVERSATIONS = [
   },
   {
     ageMinutes: 26 * 60,
+    isReported: true,
     unreadCount: 0,
     messages: [
       { body: 'Salam ! J’ai vu que la famille compte beaucoup pour vous aussi.' },

@@ -54,9 +54,13 @@ async function seedConversation(
 }
 
 /** Gives `userId` conversations, incoming likes and own swipes with the first of `candidateIds`. */
-export async function seedActivity(context, userId, candidateIds) {
+export async function seedActivity(context, { userId, role }, candidateIds) {
+  // A moderator may not take a report on a member with whom they have matched.
+  const isIncluded = conversation => role !== 'moderator' || !conversation.isReported;
   for (const [conversationIndex, conversation] of CONVERSATIONS.entries()) {
-    await seedConversation(context, userId, candidateIds[conversationIndex], conversation);
+    if (isIncluded(conversation)) {
+      await seedConversation(context, userId, candidateIds[conversationIndex], conversation);
+    }
   }
   const likerIds = candidateIds.slice(CONVERSATIONS.length).slice(0, INCOMING_LIKE_COUNT);
   for (const [likerIndex, fromUser] of likerIds.entries()) {

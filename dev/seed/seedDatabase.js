@@ -30,7 +30,7 @@ export async function seedDatabase(context) {
     const candidates = members.filter(member => member.gender === seekingGender);
     await seedActivity(
       context,
-      userId,
+      { userId, role: description.user.role },
       candidates.map(candidate => candidate.userId),
     );
     await seedDecisions(context, userId);

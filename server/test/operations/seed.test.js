@@ -3,6 +3,7 @@ import { after, describe, it } from 'node:test';
 import { profileSchema } from '@wiama/common/schemas/profile.js';
 import { generateMembers } from '../../../dev/seed/generateMembers.js';
 import { seedDatabase } from '../../../dev/seed/seedDatabase.js';
+import { findQueueStatistics } from '../../src/features/moderation/queueQueries.js';
 import { fetchAllProfiles } from '../support/discoveryRequests.js';
 import { signInMember } from '../support/factories.js';
 import { getSharedChats } from '../support/guardian.js';
@@ -56,6 +57,15 @@ describe('development seed', () => {
     const [{ member, unreadCount }] = await getSharedChats(await signInMember(server, 'guardian'));
 
     assert.deepEqual([member.firstName, unreadCount], ['Maryam', 4]);
+  });
+
+  it('queues only items that dev:moderator may take', async () => {
+    const queues = await findQueueStatistics(server.database);
+
+    assert.deepEqual(
+      queues.filter(queue => queue.unassignableCount > 0),
+      [],
+    );
   });
 
   it('generates only prompts and plans that the API accepts', () => {
