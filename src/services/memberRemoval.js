@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useSocketEvent } from './socket/useSocketEvent.js';
+import { useAccountScope } from './session/AccountScope.jsx';
 import { SOCKET_EVENTS } from '@wiama/common/socketEvents.js';
 
 const listeners = new Set();
@@ -15,21 +15,27 @@ export function emitMemberRemoval(userId, cause = { isOwnAction: true }) {
 /**
  * Calls `listener(userId, {isOwnAction})` for each removal, local or from the server. One can arrive
  * twice. `isOwnAction` is false unless the signed-in member is known to have caused it.
+ * @returns {Function} Ends the subscription.
  */
-export function useMemberRemovalListener(listener) {
-  useSocketEvent(SOCKET_EVENTS.matchEnded, ({ userId }) =>
-    listener(userId, { isOwnAction: false }),
-  );
-  useSocketEvent(SOCKET_EVENTS.memberHidden, ({ userId }) =>
-    listener(userId, { isOwnAction: true }),
-  );
+export function subscribeToMemberRemovals(socket, listener) {
+  const handleMatchEnded = ({ userId }) => listener(userId, { isOwnAction: false });
+  const handleMemberHidden = ({ userId }) => listener(userId, { isOwnAction: true });
+  socket.on(SOCKET_EVENTS.matchEnded, handleMatchEnded);
+  socket.on(SOCKET_EVENTS.memberHidden, handleMemberHidden);
+  listeners.add(listener);
+  return () => {
+    socket.off(SOCKET_EVENTS.matchEnded, handleMatchEnded);
+    socket.off(SOCKET_EVENTS.memberHidden, handleMemberHidden);
+    listeners.delete(listener);
+  };
+}
 
+/** Subscribes the latest `listener` to member removals while the component is mounted. */
+export function useMemberRemovalListener(listener) {
+  const { socket } = useAccountScope();
   const callListener = useEffectEvent(listener);
-  useEffect(() => {
-    const handleRemoval = (userId, cause) => callListener(userId, cause);
-    listeners.add(handleRemoval);
-    return () => {
-      listeners.delete(handleRemoval);
-    };
-  }, []);
+  useEffect(
+    () => subscribeToMemberRemovals(socket, (userId, cause) => callListener(userId, cause)),
+    [socket],
+  );
 }

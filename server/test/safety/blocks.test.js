@@ -105,7 +105,7 @@ for (const [actionName, hideMember] of Object.entries({ block: postBlock, report
 
       await hideMember(woman, man);
 
-      assert.deepEqual(await memberHidden, { userId: man.userId });
+      assert.deepEqual(await memberHidden, { userId: man.userId, cause: actionName });
     });
 
     it('leaves no active match when it races a like', async () => {

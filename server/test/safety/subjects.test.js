@@ -96,7 +96,7 @@ for (const [actionName, hideMember] of Object.entries({ block: postBlock, report
 
       await hideMember(man, woman);
 
-      assert.deepEqual(await memberHidden, { userId: woman.userId });
+      assert.deepEqual(await memberHidden, { userId: woman.userId, cause: actionName });
     });
   });
 }

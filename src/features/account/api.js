@@ -1,4 +1,6 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
+import isEqual from 'fast-deep-equal';
+import { useQueryConfirmation } from '../../services/http/confirmations.js';
 import { useApiMutation } from '../../services/http/useApiMutation.js';
 import { QUERY_KEYS } from '../../services/queryKeys.js';
 import { useServices } from '../../services/ServicesProvider.jsx';
@@ -42,10 +44,13 @@ export function updateCachedAccount(queryClient, getNextAccount) {
  * The mutation of a route that responds with the account, which it caches. These mutations run one
  * at a time, so an earlier response cannot replace a later one. `options` go to useApiMutation.
  * @param {Function} sendRequest Called with `(httpClient, variables)`. Resolves to the response.
+ * @param {Function} [options.isStored] Given `(account, variables)`, returns whether a reloaded
+ *   account has the call's result, so that the call succeeds without its response.
  */
-export function useAccountMutation(sendRequest, options) {
+export function useAccountMutation(sendRequest, { isStored = () => false, ...options } = {}) {
   const { httpClient } = useServices();
   const queryClient = useQueryClient();
+  const subscribeToConfirmation = useQueryConfirmation(QUERY_KEYS.account, isStored);
 
   async function sendAndCacheAccount(variables) {
     const previousAccount = queryClient.getQueryData(QUERY_KEYS.account);
@@ -65,10 +70,23 @@ export function useAccountMutation(sendRequest, options) {
     return account;
   }
 
-  return useApiMutation({ ...options, mutationFn: sendAndCacheAccount, scope: { id: 'account' } });
+  return useApiMutation({
+    ...options,
+    mutationFn: sendAndCacheAccount,
+    subscribeToConfirmation,
+    scope: { id: 'account' },
+  });
+}
+
+function hasUserChanges({ user }, changes) {
+  const notifications = { ...user.notifications, ...changes.notifications };
+  return isEqual(user, { ...user, ...changes, notifications });
 }
 
 /** The mutation of PATCH /me. */
 export function useUpdateAccount(options) {
-  return useAccountMutation((httpClient, changes) => httpClient.patch('/me', changes), options);
+  return useAccountMutation((httpClient, changes) => httpClient.patch('/me', changes), {
+    ...options,
+    isStored: hasUserChanges,
+  });
 }

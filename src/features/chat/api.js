@@ -1,3 +1,4 @@
+import { Q } from '@nozbe/watermelondb';
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
@@ -5,10 +6,16 @@ import { useTranslation } from 'react-i18next';
 import { useIsForeground, useIsOnline } from '../../services/deviceStatus.js';
 import { useApiMutation } from '../../services/http/useApiMutation.js';
 import { useAutomaticMutation } from '../../services/http/useAutomaticMutation.js';
-import { emitMemberRemoval, useMemberRemovalListener } from '../../services/memberRemoval.js';
+import {
+  emitMemberRemoval,
+  subscribeToMemberRemovals,
+  useMemberRemovalListener,
+} from '../../services/memberRemoval.js';
 import { useServices } from '../../services/ServicesProvider.jsx';
+import { useAccountScope } from '../../services/session/AccountScope.jsx';
 import { showToast } from '../../services/toasts.js';
 import { useChatClient } from './ChatProvider.jsx';
+import { findOwnGuardian } from './guardianDisplay.js';
 
 const UNMATCH_MESSAGES_KEY = ['unmatchMessages'];
 
@@ -24,16 +31,27 @@ export function useHistoryRequest(matchId, beforeSequence) {
   return { isOffline: !isOnline, isError, retryRequest: () => mutate(beforeSequence) };
 }
 
-/** The mutation of a route that responds with a match, which it stores before `onSuccess`. */
-function useMatchMutation(sendRequest, { onSuccess }) {
+/**
+ * The mutation of a route that responds with the match, which it stores before `onSuccess`.
+ * `isStored(chat, variables)` returns whether the phone's chat record has the call's result.
+ */
+function useMatchMutation(matchId, { sendRequest, isStored, onSuccess }) {
   const { httpClient } = useServices();
-  const { synchronizer } = useChatClient();
+  const { database, synchronizer } = useChatClient();
   return useApiMutation({
-    mutationFn: variables => sendRequest(httpClient, variables),
-    async onSuccess({ data: match }) {
+    async mutationFn(variables) {
+      const { data: match } = await sendRequest(httpClient, variables);
       await synchronizer.receiveMatchUpdate(match);
-      onSuccess();
     },
+    subscribeToConfirmation(variables, confirmCall) {
+      const subscription = database
+        .get('chats')
+        .query(Q.where('id', matchId))
+        .observeWithColumns(['hides_own_photos', 'guardians'])
+        .subscribe(([chat]) => chat && isStored(chat, variables) && confirmCall());
+      return () => subscription.unsubscribe();
+    },
+    onSuccess: () => onSuccess(),
   });
 }
 
@@ -58,28 +76,34 @@ export function useMarkChatOpened({ id: matchId, isNew }) {
 }
 
 /** Its variables are `{isGranted}`. */
-export function useSetPhotoAccess(matchId, options) {
-  return useMatchMutation(
-    (httpClient, fields) => httpClient.put(`/matches/${matchId}/photo-access`, fields),
-    options,
-  );
+export function useSetPhotoAccess(matchId, { onSuccess }) {
+  return useMatchMutation(matchId, {
+    sendRequest: (httpClient, fields) => httpClient.put(`/matches/${matchId}/photo-access`, fields),
+    isStored: (chat, { isGranted }) => chat.hidesOwnPhotos !== isGranted,
+    onSuccess,
+  });
 }
 
 /** Its variables are `{isAdded}`. */
-export function useSetGuardianAccess(matchId, options) {
+export function useSetGuardianAccess(matchId, { onSuccess }) {
   const path = `/matches/${matchId}/guardian`;
-  return useMatchMutation(
-    (httpClient, { isAdded }) => (isAdded ? httpClient.put(path) : httpClient.delete(path)),
-    options,
-  );
+  return useMatchMutation(matchId, {
+    sendRequest: (httpClient, { isAdded }) =>
+      isAdded ? httpClient.put(path) : httpClient.delete(path),
+    isStored: (chat, { isAdded }) => Boolean(findOwnGuardian(chat)) === isAdded,
+    onSuccess,
+  });
 }
 
 /** Its variables are `{unmatchMessageId}`. */
 export function useUnmatch({ matchId, userId }) {
   const { t } = useTranslation();
   const { httpClient } = useServices();
+  const { socket } = useAccountScope();
   return useApiMutation({
     mutationFn: data => httpClient.delete(`/matches/${matchId}`, { data }),
+    subscribeToConfirmation: (_variables, confirmCall) =>
+      subscribeToMemberRemovals(socket, removedUserId => removedUserId === userId && confirmCall()),
     onSuccess() {
       emitMemberRemoval(userId);
       showToast(t('chat.unmatch.done'));

@@ -12,7 +12,9 @@ export function useSaveGuardian(options) {
 }
 
 export function useRemoveGuardian() {
-  return useAccountMutation(httpClient => httpClient.delete('/me/guardian'));
+  return useAccountMutation(httpClient => httpClient.delete('/me/guardian'), {
+    isStored: ({ guardian }) => guardian === null,
+  });
 }
 
 /**
@@ -38,13 +40,20 @@ export function useInvitation(expiresAt) {
 
 /** Cancels the code, or declines the person who entered it. */
 export function useCancelInvitation() {
-  return useAccountMutation(httpClient => httpClient.delete('/me/guardian/invitation'));
+  return useAccountMutation(httpClient => httpClient.delete('/me/guardian/invitation'), {
+    isStored: ({ guardian }) => !guardian?.invitationExpiresAt && !guardian?.guardianship,
+  });
+}
+
+function isGuardianConfirmed({ guardian }, { guardianshipId }) {
+  return guardian?.guardianship?.id === guardianshipId && guardian.guardianship.isConfirmed;
 }
 
 /** Its variables are `{guardianshipId}`. */
 export function useConfirmGuardian() {
-  return useAccountMutation((httpClient, fields) =>
-    httpClient.post('/me/guardian/confirmation', fields),
+  return useAccountMutation(
+    (httpClient, fields) => httpClient.post('/me/guardian/confirmation', fields),
+    { isStored: isGuardianConfirmed },
   );
 }
 
@@ -56,5 +65,8 @@ export function useAcceptInvitation(options) {
 }
 
 export function useLeaveGuardianship() {
-  return useAccountMutation((httpClient, id) => httpClient.delete(`/guardianships/${id}`));
+  return useAccountMutation((httpClient, id) => httpClient.delete(`/guardianships/${id}`), {
+    isStored: ({ guardianships }, id) =>
+      guardianships.every(guardianship => guardianship.id !== id),
+  });
 }

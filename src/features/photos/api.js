@@ -1,4 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import isEqual from 'fast-deep-equal';
 import { postMedia } from '../../services/http/postMedia.js';
 import { useServices } from '../../services/ServicesProvider.jsx';
 import { updateCachedAccount, useAccountMutation } from '../account/api.js';
@@ -36,12 +37,19 @@ export function useUploadPhoto({ onProgress, onSuccess, onError }) {
   });
 }
 
+function listPhotoIds({ photos }) {
+  return photos.map(photo => photo.id);
+}
+
 export function useReorderPhotos() {
-  return useAccountMutation((httpClient, photoIds) =>
-    httpClient.put('/me/photos/order', { photoIds }),
+  return useAccountMutation(
+    (httpClient, photoIds) => httpClient.put('/me/photos/order', { photoIds }),
+    { isStored: (account, photoIds) => isEqual(listPhotoIds(account), photoIds) },
   );
 }
 
 export function useRemovePhoto() {
-  return useAccountMutation((httpClient, photoId) => httpClient.delete(`/me/photos/${photoId}`));
+  return useAccountMutation((httpClient, photoId) => httpClient.delete(`/me/photos/${photoId}`), {
+    isStored: (account, photoId) => !listPhotoIds(account).includes(photoId),
+  });
 }

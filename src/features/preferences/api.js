@@ -7,8 +7,11 @@ import { useAccountMutation } from '../account/api.js';
 const COUNT_DEBOUNCE_MS = 400;
 
 /** The mutation of PATCH /me/preferences. */
-export function useUpdatePreferences() {
-  return useAccountMutation((httpClient, changes) => httpClient.patch('/me/preferences', changes));
+export function useUpdatePreferences(options) {
+  return useAccountMutation(
+    (httpClient, changes) => httpClient.patch('/me/preferences', changes),
+    options,
+  );
 }
 
 /** Resolves to the number of candidates with the preference `changes`, which are not saved. */

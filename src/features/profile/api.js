@@ -7,9 +7,10 @@ import { useAccountMutation } from '../account/api.js';
 const DEPENDENT_QUERY_KEYS = [QUERY_KEYS.likes, QUERY_KEYS.profiles];
 
 /** The mutation of PATCH /me/profile. */
-export function useUpdateProfile() {
+export function useUpdateProfile({ isStored } = {}) {
   const queryClient = useQueryClient();
   return useAccountMutation((httpClient, changes) => httpClient.patch('/me/profile', changes), {
+    isStored,
     onSuccess() {
       DEPENDENT_QUERY_KEYS.forEach(queryKey => queryClient.invalidateQueries({ queryKey }));
     },
@@ -17,11 +18,15 @@ export function useUpdateProfile() {
 }
 
 export function useDiscardRevision() {
-  return useAccountMutation(httpClient => httpClient.delete('/me/profile/revision'));
+  return useAccountMutation(httpClient => httpClient.delete('/me/profile/revision'), {
+    isStored: ({ profile }) => profile.revisionStatus === null,
+  });
 }
 
 export function useResubmitRevision() {
-  return useAccountMutation(httpClient => httpClient.post('/me/profile/revision'));
+  return useAccountMutation(httpClient => httpClient.post('/me/profile/revision'), {
+    isStored: ({ profile }) => profile.revisionStatus === 'pending',
+  });
 }
 
 /** Searches cities. The previous results stay on screen while the next ones load. */

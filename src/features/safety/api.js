@@ -1,10 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { useEventConfirmation, useQueryConfirmation } from '../../services/http/confirmations.js';
 import { useApiMutation } from '../../services/http/useApiMutation.js';
 import { usePagedList } from '../../services/http/usePagedList.js';
 import { emitMemberRemoval } from '../../services/memberRemoval.js';
 import { QUERY_KEYS } from '../../services/queryKeys.js';
 import { useServices } from '../../services/ServicesProvider.jsx';
-import { useSocketEvent } from '../../services/socket/useSocketEvent.js';
 import { SOCKET_EVENTS } from '@wiama/common/socketEvents.js';
 
 const PAST_MATCHES_KEY = ['pastMatches'];
@@ -27,12 +27,23 @@ export function usePastMatches() {
   });
 }
 
-/** `onSuccess(report)` runs even if the socket's member:hidden has already closed the screen. */
+function isMemberHidden(eventName, payload, userId) {
+  return eventName === SOCKET_EVENTS.memberHidden && payload.userId === userId;
+}
+
+/**
+ * `onSuccess(report)` runs even if the socket's member:hidden has already closed the screen.
+ * `report` is null if only that event arrived.
+ */
 export function useReportMember({ hidesMember, onSuccess }) {
   const { httpClient } = useServices();
   const queryClient = useQueryClient();
   return useApiMutation({
     mutationFn: async fields => (await httpClient.post('/reports', fields)).data,
+    subscribeToConfirmation: useEventConfirmation(
+      (eventName, payload, { targetUserId }) =>
+        isMemberHidden(eventName, payload, targetUserId) && payload.cause === 'report',
+    ),
     onSuccess(report, { targetUserId }) {
       if (hidesMember) {
         emitMemberRemoval(targetUserId);
@@ -50,22 +61,14 @@ export function useAddReportNote(reportId) {
 
 export function useBlockMember({ onSuccess }) {
   const { httpClient } = useServices();
-  const mutation = useApiMutation({
+  return useApiMutation({
     mutationFn: blockedId => httpClient.post('/blocks', { blockedId }),
+    subscribeToConfirmation: useEventConfirmation(isMemberHidden),
     onSuccess(_response, blockedId) {
       emitMemberRemoval(blockedId);
       onSuccess();
     },
   });
-
-  // The event confirms a block whose response is lost.
-  useSocketEvent(SOCKET_EVENTS.memberHidden, ({ userId }) => {
-    if (userId === mutation.variables) {
-      mutation.markCallStored();
-    }
-  });
-
-  return mutation;
 }
 
 export function useUnblockMember({ onSuccess }) {
@@ -80,6 +83,9 @@ export function useUnblockMember({ onSuccess }) {
 
   return useApiMutation({
     mutationFn: blockedId => httpClient.delete(`/blocks/${blockedId}`),
+    subscribeToConfirmation: useQueryConfirmation(QUERY_KEYS.blocks, ({ pages }, blockedId) =>
+      pages.flatMap(page => page.blocks).every(block => block.blockedId !== blockedId),
+    ),
     onSuccess: () => reloadLists().then(onSuccess),
     onError() {
       // The response may have been lost, and no socket event reports an unblock.

@@ -166,11 +166,10 @@ describe('Blocked members', () => {
     });
     await pressControl('Unblock Salma');
     app.api.setResponse('GET /blocks', { blocks: [], nextCursor: null });
+
     await pressControl('Unblock');
-    await screen.findByText('Retry');
 
-    await pressControl('Cancel');
-
+    await screen.findByText('You unblocked Salma.');
     expect(await screen.findByText('You haven’t blocked anyone')).toBeOnTheScreen();
   });
 

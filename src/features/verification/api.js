@@ -89,5 +89,7 @@ export function useUploadSelfie({ onProgress, onError }) {
 }
 
 export function useWithdrawFaceMatchingConsent() {
-  return useAccountMutation(httpClient => httpClient.delete('/me/face-matching-consent'));
+  return useAccountMutation(httpClient => httpClient.delete('/me/face-matching-consent'), {
+    isStored: ({ selfie }) => !selfie?.allowsFaceMatching,
+  });
 }

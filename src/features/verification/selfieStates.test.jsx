@@ -53,6 +53,19 @@ describe('consent to face matching', () => {
 
     expect(await screen.findByText('Face matching is off')).toBeOnTheScreen();
   });
+
+  it('is shown as withdrawn when only the response was lost', async () => {
+    const app = await renderPendingSelfie();
+    app.api.setResponse('DELETE /me/face-matching-consent', () => {
+      app.api.setResponse('GET /me', createAccountWithSelfie({ allowsFaceMatching: false }));
+      return createErrorBody('service_unavailable');
+    });
+    await pressControl('Turn off face matching');
+
+    await pressControl('Turn off');
+
+    expect(await screen.findByText('Face matching is off')).toBeOnTheScreen();
+  });
 });
 
 describe('camera access', () => {

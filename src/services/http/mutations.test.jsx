@@ -181,10 +181,8 @@ describe('the cached account', () => {
       return SERVER_ERROR;
     });
     await pressControl('Pause my profile, Off');
-    await pressControl('Pause profile');
-    await screen.findByText('Retry');
 
-    await pressControl('Cancel');
+    await pressControl('Pause profile');
 
     expect(await screen.findByRole('button', { name: 'Pause my profile, On' })).toBeOnTheScreen();
   });

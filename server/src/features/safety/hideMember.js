@@ -26,6 +26,9 @@ export async function hideMember(context, transaction, { userId, otherUserId }, 
     await endMatch(context, transaction, { userId, otherUserId: accountId, status: 'blocked' });
   }
   transaction.runAfterCommit(() => {
-    context.realtime.emitToUsers([userId], SOCKET_EVENTS.memberHidden, { userId: otherUserId });
+    context.realtime.emitToUsers([userId], SOCKET_EVENTS.memberHidden, {
+      userId: otherUserId,
+      cause,
+    });
   });
 }

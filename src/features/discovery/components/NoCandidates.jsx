@@ -63,7 +63,9 @@ function useSuggestions({ discoveryUpdatedAt, undo, onSelectDistance }) {
 export function NoCandidates({ query, undo, onOpenFilters }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const update = useUpdatePreferences();
+  const update = useUpdatePreferences({
+    isStored: ({ preferences }, changes) => preferences.maxDistanceKm === changes.maxDistanceKm,
+  });
   const suggestions = useSuggestions({
     discoveryUpdatedAt: query.dataUpdatedAt,
     undo,

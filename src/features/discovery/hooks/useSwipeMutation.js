@@ -1,8 +1,8 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { useEventConfirmation } from '../../../services/http/confirmations.js';
 import { useApiMutation } from '../../../services/http/useApiMutation.js';
 import { useServices } from '../../../services/ServicesProvider.jsx';
-import { useSocketEvent } from '../../../services/socket/useSocketEvent.js';
 import { removeRetryAction } from '../../../services/toasts.js';
 import { reloadAccount, updateCachedAccount } from '../../account/api.js';
 import { useMatchOpener } from '../../notifications/hooks/useMatchOpener.js';
@@ -20,6 +20,19 @@ const QUOTA_ERROR_CODES = ['discovery_quota_exceeded', 'super_like_quota_exceede
 const FINAL_ERROR_CODES = ['not_found', 'already_matched'];
 // After this delay the member is reading the next card, so a failed swipe returns under it.
 const MAX_TOP_RETURN_DELAY_MS = 800;
+
+function isSwipeStored(eventName, payload, { profile, action, isTopCard }) {
+  switch (eventName) {
+    // A match confirms a like. Unlike match:new, its notification also follows a reconnection.
+    case SOCKET_EVENTS.notificationNew:
+      return payload.userId === profile.userId && payload.type === 'match' && action !== 'pass';
+    // A card that a failure has returned must not be replaced just before the next swipe.
+    case SOCKET_EVENTS.swipeChanged:
+      return payload.userId === profile.userId && payload.action === action && !isTopCard;
+    default:
+      return false;
+  }
+}
 
 /**
  * The optimistic mutation that stores or changes a swipe. Its variables are
@@ -91,6 +104,20 @@ export function useSwipeMutation(onSaved) {
     }
   }
 
+  /** useSwipeSync has already applied the swipe's socket event to the lists and the counter. */
+  function settleWithoutResponse(swipe) {
+    const { userId } = swipe.profile;
+    getState().settleSwipe(swipe);
+    queryClient.invalidateQueries({ queryKey: getProfileQueryKey(userId) });
+    if (!swipe.isTopCard) {
+      getState().discardCard(userId);
+    }
+    // Only a pass is known to have no match.
+    if (swipe.action === 'pass') {
+      onSaved?.(swipe);
+    }
+  }
+
   function restoreProfile(error, swipe, { wasSwiped, startedAt }) {
     const { userId } = swipe.profile;
     if (FINAL_ERROR_CODES.includes(error.code)) {
@@ -107,13 +134,14 @@ export function useSwipeMutation(onSaved) {
     }
   }
 
-  const mutation = useApiMutation({
+  return useApiMutation({
     mutationFn: sendSwipe,
+    subscribeToConfirmation: useEventConfirmation(isSwipeStored),
     handledErrorCodes: QUOTA_ERROR_CODES,
     describeFailure: ({ profile }) => t('discovery.swipeFailed', { name: profile.firstName }),
     onMutate: hideProfile,
     onSuccess: (result, swipe) =>
-      result ? applyResult(result, swipe) : getState().settleSwipe(swipe),
+      result ? applyResult(result, swipe) : settleWithoutResponse(swipe),
     onError(error, swipe, snapshot) {
       getState().settleSwipe(swipe);
       reloadAccount(queryClient);
@@ -126,14 +154,4 @@ export function useSwipeMutation(onSaved) {
       }
     },
   });
-
-  // A match confirms a like whose response was lost. Unlike match:new, this follows a reconnection.
-  useSocketEvent(SOCKET_EVENTS.notificationNew, ({ type, userId }) => {
-    const { profile, action } = mutation.variables ?? {};
-    if (type === 'match' && userId === profile?.userId && action !== 'pass') {
-      mutation.markCallStored();
-    }
-  });
-
-  return mutation;
 }

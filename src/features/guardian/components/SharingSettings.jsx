@@ -7,12 +7,20 @@ import { findOwnGuardian, translateGuardianText } from '../../chat/guardianDispl
 import { useAvailableChats } from '../../chat/hooks/useAvailableChats.js';
 import { useSaveGuardian } from '../api.js';
 
+function isSharingStored({ guardian }, { isAddedToNewMatches }) {
+  return guardian?.isAddedToNewMatches === isAddedToNewMatches;
+}
+
 /** The settings of a confirmed `guardian`. The switch moves at once, and back if saving fails. */
 export function SharingSettings({ guardian }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { relationship } = guardian;
-  const { mutate: saveGuardian, isPending, variables: changes } = useSaveGuardian();
+  const {
+    mutate: saveGuardian,
+    isPending,
+    variables: changes,
+  } = useSaveGuardian({ isStored: isSharingStored });
   const sharedChats = useAvailableChats().data?.filter(findOwnGuardian);
   const names = sharedChats?.map(chat => chat.member.firstName).join(', ');
 

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useServices } from '../../../services/ServicesProvider.jsx';
+import { useAccount } from '../../account/api.js';
 import { useUpdateProfile } from '../api.js';
 import { snapToGrid } from '@wiama/common/locationGrid.js';
 
@@ -19,7 +20,11 @@ async function requestPosition({ permissions, location }) {
  */
 export function useLocationEditor() {
   const services = useServices();
-  const updateProfile = useUpdateProfile();
+  const { lat, lng } = useAccount(account => account.profile);
+  const updateProfile = useUpdateProfile({
+    // The account has no cityId to compare with the request's.
+    isStored: ({ profile }) => profile.lat !== lat || profile.lng !== lng,
+  });
   const positionRequest = useMutation({ mutationFn: () => requestPosition(services) });
 
   return {

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ReasonList } from '../../../components/lists/ReasonList.jsx';
 import { Notice } from '../../../components/Notice.jsx';
 import { BottomSheet } from '../../../components/sheets/BottomSheet.jsx';
+import { showToast } from '../../../services/toasts.js';
 import { useReportMember } from '../api.js';
 import { REPORT_REASONS } from '@wiama/common/enums.js';
 
@@ -19,7 +20,11 @@ export function ReportSheet({ member, context, refId, isFromGuardian, onClose })
     hidesMember: !isFromGuardian,
     onSuccess(report) {
       onClose();
-      navigation.navigate('ReportSent', { reportId: report.id, name, isFromGuardian });
+      if (report) {
+        navigation.navigate('ReportSent', { reportId: report.id, name, isFromGuardian });
+      } else {
+        showToast(t('safety.reportSent.title'));
+      }
     },
   });
 
