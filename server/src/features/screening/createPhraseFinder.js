@@ -4,6 +4,7 @@ import { splitIntoTokens } from './splitIntoTokens.js';
 const LETTERS_BY_SYMBOL = { '@': 'a', 4: 'a', 3: 'e', 1: 'i', '!': 'i', 0: 'o', $: 's', 5: 's' };
 // Arabic attaches "and" and "the" to the next word.
 const ARABIC_PREFIX_PATTERNS = [/^و/, /^و?ال/];
+const LATIN_WORD_PATTERN = /^[a-z]+$/;
 const STRETCHED_WORD_PATTERN = /(\p{L})\1\1/u;
 
 function removeRepeatedLetters(word) {
@@ -34,6 +35,9 @@ function createSpellingLookup(vocabulary) {
   }
 
   return function listSpellings(token) {
+    if (LATIN_WORD_PATTERN.test(token) && !STRETCHED_WORD_PATTERN.test(token)) {
+      return vocabulary.has(token) ? [token] : [];
+    }
     const decodedToken = /\p{L}/u.test(token) ? decodeSymbols(token) : token;
     if (token.includes('*')) {
       return listWords(decodedToken, entry => matchesMask(entry.word, decodedToken));
@@ -55,6 +59,19 @@ function listTokenSequences(phrase) {
 
 function createNode() {
   return { children: new Map(), lists: new Set() };
+}
+
+/** Returns the `partialMatches` that one of `words` continues, each at its next node. */
+function extendMatches(partialMatches, words) {
+  const extendedMatches = [];
+  for (const { node, start } of partialMatches) {
+    for (const word of words) {
+      if (node.children.has(word)) {
+        extendedMatches.push({ node: node.children.get(word), start });
+      }
+    }
+  }
+  return extendedMatches;
 }
 
 /**
@@ -81,12 +98,8 @@ export function createPhraseFinder(phraseLists) {
     const matches = [];
     let partialMatches = [];
     for (const [index, token] of tokens.entries()) {
-      const spellings = listSpellings(token);
-      partialMatches = [...partialMatches, { node: root, start: index }]
-        .flatMap(({ node, start }) =>
-          spellings.map(word => ({ node: node.children.get(word), start })),
-        )
-        .filter(({ node }) => node);
+      partialMatches.push({ node: root, start: index });
+      partialMatches = extendMatches(partialMatches, listSpellings(token));
       for (const { node, start } of partialMatches) {
         node.lists.forEach(list => matches.push({ list, start, end: index + 1 }));
       }

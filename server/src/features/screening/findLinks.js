@@ -17,6 +17,8 @@ const DISGUISES = [
 ];
 // linkify takes quadratic time on text such as "a.a.a.", so it reads only the head of a word.
 const WORD_PATTERN = /(?<head>[\p{L}\d][\p{L}!-~]{0,79})(?<tail>[\p{L}!-~]*)/gu;
+// Every address has a dot before its ending, or a scheme.
+const ADDRESS_SEPARATOR_PATTERN = /\.\S|:\/\//;
 const EXPLICIT_LINK_PATTERN = /^(?:https?:\/\/|www\.)/i;
 // "étudiant.es" and "heureux.se"
 const INCLUSIVE_SUFFIX_PATTERN = /[^aeo]\.(?:es|se|ne)$/i;
@@ -52,7 +54,7 @@ function isBareDomain(value, { textBefore, textAfter, hasLinkCue }) {
 }
 
 function findLinksInWord({ groups: { head, tail }, index, input }, hasLinkCue) {
-  const candidates = /\..|:\/\//.test(head) ? findCandidates(head) : [];
+  const candidates = ADDRESS_SEPARATOR_PATTERN.test(head) ? findCandidates(head) : [];
   return candidates.flatMap(({ type, value, start, end }) => {
     if (type === 'email' || /^mailto:/i.test(value)) {
       const address = value.replace(/^mailto:|\?.*/gi, '');
@@ -77,6 +79,9 @@ export function findLinks(text) {
   let plainText = cleanText(text).normalize('NFKC');
   for (const [pattern, replacement] of DISGUISES) {
     plainText = plainText.replace(pattern, replacement);
+  }
+  if (!ADDRESS_SEPARATOR_PATTERN.test(plainText)) {
+    return [];
   }
   const hasLinkCue = foldText(plainText)
     .split(/[\s,:]/)

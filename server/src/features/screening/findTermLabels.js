@@ -58,5 +58,8 @@ function isRuleMet({ phrases, followedBy, isWholeClause }, matches, tokens) {
 export function findTermLabels(text) {
   const tokens = splitIntoTokens(normalizeText(text.replace(CLAUSE_BREAK_PATTERN, '.')));
   const matches = removeExceptedMatches(findPhrases(tokens));
-  return RULES.filter(rule => isRuleMet(rule, matches, tokens)).map(rule => rule.label);
+  const matchedLists = new Set(matches.map(match => match.list));
+  return RULES.filter(rule => matchedLists.has(rule.phrases))
+    .filter(rule => isRuleMet(rule, matches, tokens))
+    .map(rule => rule.label);
 }
