@@ -6,6 +6,21 @@ ALTER TABLE messages
 
 CREATE INDEX messages_reply_to_id ON messages (reply_to_id) WHERE reply_to_id IS NOT NULL;
 
+-- A message as a reply quotes it. Unlike a subquery, a STRICT function costs nothing for a null id.
+CREATE FUNCTION get_quoted_message(message_id uuid) RETURNS json
+LANGUAGE plpgsql STABLE STRICT AS $$
+BEGIN
+  RETURN (
+    SELECT json_build_object(
+      'id', id, 'senderId', sender_id, 'sequence', sequence, 'isRemoved', is_removed,
+      'body', CASE WHEN is_removed THEN '' ELSE body END
+    )
+    FROM messages
+    WHERE id = message_id
+  );
+END
+$$;
+
 CREATE VIEW unread_messages AS
 SELECT match_id, sender_id, sequence FROM messages WHERE read_at IS NULL AND NOT is_removed;
 

@@ -1,4 +1,9 @@
-import { MESSAGE_COLUMNS, queryMessage, queryMessages } from './messageFormat.js';
+import {
+  MESSAGE_COLUMNS,
+  NEW_MESSAGE_COLUMNS,
+  queryMessage,
+  queryMessages,
+} from './messageFormat.js';
 
 /** Returns `{otherUserId, version, unreadCount}`, or null unless `userId` can read the chat. */
 export function findChat(client, { matchId, userId }) {
@@ -65,7 +70,7 @@ export function insertMessage(client, values) {
         FROM chat
         RETURNING *
       )
-      SELECT ${MESSAGE_COLUMNS}, recipient, chat.has_guardian
+      SELECT ${NEW_MESSAGE_COLUMNS}, recipient, chat.has_guardian
       FROM message, chat, get_recipient(chat.other_user_id, $6)`,
     values: [
       matchId,
