@@ -69,7 +69,8 @@ export function acceptSockets(context, options) {
       const sendAck = typeof eventArguments.at(-1) === 'function' ? eventArguments.pop() : null;
       const handler = eventHandlers.find(candidate => candidate.eventName === eventName);
       const ack = await processEvent(context, sender, handler, eventArguments[0]);
-      sendAck?.(ack);
+      // The ack follows the handler's events, which emitToUsers publishes with setImmediate.
+      setImmediate(() => sendAck?.(ack));
     });
 
     handleConnection(context, socket).catch(error => {

@@ -1,5 +1,7 @@
 import { createPool } from '../database/createPool.js';
 
+const NOTIFY_STATEMENT = 'SELECT pg_notify($1, $2)';
+
 /**
  * Creates the pool of Socket.IO's PostgreSQL adapter, which listens through `connect` and publishes
  * through `query`. Each has one connection, which keeps this process's notifications in order.
@@ -23,8 +25,10 @@ export function createAdapterPool(poolOptions) {
       });
       return client;
     },
-    query(statement, values) {
-      const query = publisherPool.query(statement, values);
+    query(text, values) {
+      // With a name, the statement that publishes every event is parsed and planned only once.
+      const name = text === NOTIFY_STATEMENT ? 'publishNotification' : undefined;
+      const query = publisherPool.query({ name, text, values });
       pendingQueries.add(query);
       return query.finally(() => pendingQueries.delete(query));
     },

@@ -25,8 +25,15 @@ export function createRealtime({ databaseUrl, timeoutMs, logger }) {
 
   const unpublishedEvents = [];
 
+  function countLocalSockets(userId) {
+    return socketServer.sockets.adapter.rooms.get(`user:${userId}`)?.size ?? 0;
+  }
+
   function emitLocally({ userIds, eventName, payload }) {
-    socketServer.local.to(userIds.map(userId => `user:${userId}`)).emit(eventName, payload);
+    // Socket.IO encodes the payload even for empty rooms.
+    if (userIds.some(userId => countLocalSockets(userId) > 0)) {
+      socketServer.local.to(userIds.map(userId => `user:${userId}`)).emit(eventName, payload);
+    }
   }
 
   // The events of one iteration of the event loop share one NOTIFY. A plain broadcast sends one
@@ -47,8 +54,7 @@ export function createRealtime({ databaseUrl, timeoutMs, logger }) {
   return {
     socketServer,
     listLocalSockets: () => [...socketServer.of('/').sockets.values()],
-    countLocalSockets: userId =>
-      socketServer.of('/').adapter.rooms.get(`user:${userId}`)?.size ?? 0,
+    countLocalSockets,
     joinRooms(socket, { userId, sessionId }) {
       socket.join([`user:${userId}`, `session:${sessionId}`]);
     },
