@@ -70,8 +70,13 @@ JOIN profiles profile USING (user_id)
 JOIN preferences preference USING (user_id)
 WHERE NOT member.is_paused AND NOT member.is_idle;
 
+DROP FUNCTION get_listed_profiles;
+
 -- The members whom the viewer may find in Discover and Liked you, count, open and swipe on.
-CREATE OR REPLACE FUNCTION get_listed_profiles(viewer_user_id uuid) RETURNS SETOF search_profiles
+-- has_unmatched_like is for a caller that reads only the senders of unmatched likes to the viewer.
+-- It removes the last subquery, whose cost makes the planner prefer a table scan to key lookups.
+CREATE FUNCTION get_listed_profiles(viewer_user_id uuid, has_unmatched_like boolean DEFAULT false)
+RETURNS SETOF search_profiles
 LANGUAGE sql STABLE AS $$
   SELECT candidate.*
   FROM search_profiles candidate
@@ -83,23 +88,22 @@ LANGUAGE sql STABLE AS $$
     )
     -- IN hashes the viewer's incoming likes once. EXISTS can be planned as one lookup for each
     -- incognito candidate.
-    AND (NOT candidate.is_incognito OR candidate.user_id IN (
+    AND (NOT candidate.is_incognito OR has_unmatched_like OR candidate.user_id IN (
       SELECT from_user FROM swipes
       WHERE to_user = viewer_user_id AND action IN ('like', 'superlike') AND NOT was_matched
     ))
 $$;
 
-DROP FUNCTION get_incoming_likes;
-
 -- The likes and Super Likes from listed members that the viewer has not answered.
-CREATE FUNCTION get_incoming_likes(viewer_user_id uuid)
-RETURNS TABLE (from_user uuid, action text, created_at timestamptz, sender search_profiles)
+CREATE OR REPLACE FUNCTION get_incoming_likes(viewer_user_id uuid) RETURNS SETOF swipes
 LANGUAGE sql STABLE AS $$
-  SELECT incoming.from_user, incoming.action, incoming.created_at, sender
+  SELECT incoming.*
   FROM swipes incoming
-  JOIN get_listed_profiles(viewer_user_id) sender ON sender.user_id = incoming.from_user
+  JOIN get_listed_profiles(viewer_user_id, has_unmatched_like => true) sender
+    ON sender.user_id = incoming.from_user
   WHERE incoming.to_user = viewer_user_id
     AND incoming.action <> 'pass'
+    AND NOT incoming.was_matched
     -- OFFSET 0 keeps this one key lookup for each like. As a join, it can be planned to compare each
     -- like with each of the viewer's swipes.
     AND NOT EXISTS (

@@ -122,6 +122,18 @@ describe('GET /likes with Premium', () => {
     assert.deepEqual(await fetchLikes(viewer), NO_LIKES);
   });
 
+  it('omits the like of a blocked member, with sort=score', async () => {
+    await createBlock(server, viewer, await createSender(viewer, 'like'));
+
+    assert.deepEqual((await viewer.http.get('/likes?sort=score')).data, NO_LIKES);
+  });
+
+  it('lists the like of an incognito member', async () => {
+    const sender = await createSender(viewer, 'like', { user: { isIncognito: true } });
+
+    assert.deepEqual(listUserIds((await fetchLikes(viewer)).profiles), [sender.userId]);
+  });
+
   it('omits the like of a paused member', async () => {
     await createSender(viewer, 'like', { user: { isPaused: true } });
 
