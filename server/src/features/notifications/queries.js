@@ -37,13 +37,19 @@ export function findUnseenNotifications(client, recipientId, maxCount) {
       name: 'findUnseenNotifications',
       text: `
         WITH last_unread_message AS (
-          SELECT DISTINCT ON (message.match_id)
-            message.id, message.match_id, message.created_at, message.is_notification_seen
-          FROM active_match_sides side
-          JOIN messages message
-            ON message.match_id = side.match_id AND message.sender_id = side.other_user_id
-          WHERE side.user_id = $1 AND message.read_at IS NULL
-          ORDER BY message.match_id, message.sequence DESC
+          SELECT message.*
+          FROM match_sides side
+          CROSS JOIN LATERAL (
+            SELECT id, match_id, created_at, is_notification_seen
+            FROM messages
+            WHERE match_id = side.match_id AND sender_id = side.other_user_id AND read_at IS NULL
+            ORDER BY sequence DESC
+            LIMIT 1
+          ) message
+          WHERE side.user_id = $1 AND side.status = 'active'
+          ORDER BY created_at DESC, id DESC
+          -- Each OFFSET 0 keeps the lookup in active_match_sides after the sort, up to the limit.
+          OFFSET 0
         ), unseen AS (
           SELECT notification.id, notification.type, notification.match_id,
             side.other_user_id AS user_id, notification.reason, notification.created_at
@@ -54,9 +60,14 @@ export function findUnseenNotifications(client, recipientId, maxCount) {
             AND (notification.type <> 'match' OR side.match_id IS NOT NULL)
             AND (notification.type <> 'like' OR EXISTS (SELECT FROM get_incoming_likes($1)))
           UNION ALL
-          SELECT id, 'message', match_id, NULL, NULL, created_at
-          FROM last_unread_message
-          WHERE NOT is_notification_seen AND (SELECT notifies_messages FROM users WHERE id = $1)
+          (SELECT id, 'message', match_id, NULL::uuid, NULL, created_at
+           FROM last_unread_message message
+           WHERE NOT is_notification_seen AND (SELECT notifies_messages FROM users WHERE id = $1)
+             AND $1 IN (
+               SELECT user_id FROM active_match_sides WHERE match_id = message.match_id OFFSET 0
+             )
+           ORDER BY created_at DESC, id DESC
+           LIMIT $2)
         )
         SELECT id, type, match_id, user_id, reason
         FROM unseen
