@@ -50,6 +50,17 @@ describe("a report's excerpt", () => {
     assert.deepEqual(listSequences(messages), [2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12]);
   });
 
+  it('has a reported message that is older than the last 50', async () => {
+    const { woman, man, matchId } = await createMatchedPair(server);
+    await fillChat(server, man, matchId, 60);
+    const { data } = await woman.http.get(`/matches/${matchId}/messages?beforeSequence=2`);
+
+    await postReport(woman, man, { context: 'message', refId: data.messages[0].id });
+
+    const { messages } = (await getReportItem(man)).snapshot;
+    assert.deepEqual(listSequences(messages), [1, 2, 3, 4, 5, 6]);
+  });
+
   it('has the last 50 messages of a past match, and the count of all', async () => {
     const { woman, man, matchId } = await createMatchedPair(server);
     await fillChat(server, man, matchId, 52);

@@ -17,12 +17,16 @@ export function findMediaFile(client, { mediaId, isPoseFrame }) {
 /** True if the member has an item in this moderator's queues, and allows them their images. */
 export async function canViewImages(client, { moderatorId, userId }) {
   const row = await client.queryRow(
-    `SELECT
-     FROM users member
-     CROSS JOIN get_eligible_moderators(member.subject_hash, member.requires_female_moderator)
-     WHERE member.id = $2
-       AND moderator_id = $1
-       AND EXISTS (SELECT FROM open_items WHERE user_id = $2 AND is_queued)`,
+    {
+      name: 'canViewImages',
+      text: `
+        SELECT
+        FROM users member
+        CROSS JOIN get_eligible_moderators(member.subject_hash, member.requires_female_moderator)
+        WHERE member.id = $2
+          AND moderator_id = $1
+          AND EXISTS (SELECT FROM open_items WHERE user_id = $2 AND is_queued)`,
+    },
     [moderatorId, userId],
   );
   return row !== null;

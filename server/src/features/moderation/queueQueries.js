@@ -4,18 +4,37 @@ import { MAX_QUEUE_COUNT } from '@wiama/common/limits.js';
 /** The queues of what a member submits, in the order in which one member's items are reviewed. */
 export const SUBMISSION_QUEUES = ['profiles', 'selfies', 'photos'];
 
+// Sorts before every item.
+const FIRST_SORT_KEY = {
+  priority: 0,
+  time: '-infinity',
+  id: '00000000-0000-0000-0000-000000000000',
+};
+
+// Planning takes longer than reading a page, so each queue has a prepared statement. With a plain
+// LIMIT $6, PostgreSQL would still plan it for each value.
+const ENTRY_STATEMENTS_BY_QUEUE = Object.fromEntries(
+  MODERATION_QUEUES.map(queue => [
+    queue,
+    {
+      name: `findQueueEntries:${queue}`,
+      text: `
+        SELECT queue, id, user_id, priority, created_at
+        FROM reviewable_items
+        WHERE moderator_id = $1 AND queue = '${queue}' AND is_queued
+          AND user_id <> ALL ($2)
+          AND (priority, created_at, id) > ($3, $4, $5)
+        ORDER BY priority, created_at, id
+        LIMIT (SELECT $6::integer)`,
+    },
+  ]),
+);
+
 export function findQueueEntries(client, search) {
   const { queue, moderatorId, excludedUserIds = [], sortKey, limit } = search;
-  return client.queryRows(
-    `SELECT queue, id, user_id, priority, created_at
-     FROM reviewable_items
-     WHERE moderator_id = $1 AND queue = $2 AND is_queued
-       AND user_id <> ALL ($3)
-       AND ($4::integer IS NULL OR (priority, created_at, id) > ($4, $5, $6))
-     ORDER BY priority, created_at, id
-     LIMIT $7`,
-    [moderatorId, queue, excludedUserIds, sortKey?.priority, sortKey?.time, sortKey?.id, limit],
-  );
+  const { priority, time, id } = sortKey ?? FIRST_SORT_KEY;
+  const values = [moderatorId, excludedUserIds, priority, time, id, limit];
+  return client.queryRows(ENTRY_STATEMENTS_BY_QUEUE[queue], values);
 }
 
 export function findSubmissionEntries(client, { moderatorId, userId }) {

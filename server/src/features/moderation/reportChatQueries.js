@@ -5,19 +5,32 @@ const MESSAGE_COLUMNS = `
 /** For each report, up to `limit` messages around the reported ones, or else the last `limit`. */
 export function findExcerptMessages(client, { reportIds, limit }) {
   return client.queryRows(
-    `SELECT excerpt.*
-     FROM reports report
-     LEFT JOIN reported_messages first_reported
-       ON first_reported.report_id = report.id AND first_reported.message_id = report.ref_id
-     CROSS JOIN LATERAL (
-       SELECT ${MESSAGE_COLUMNS}
-       FROM get_evidence_messages(report) message
-       WHERE first_reported.sequence IS NULL OR message.is_near_reported
-       ORDER BY abs(message.sequence - first_reported.sequence), message.sequence DESC
-       LIMIT $2
-     ) excerpt
-     WHERE report.id = ANY ($1)
-     ORDER BY excerpt.sequence`,
+    {
+      name: 'findExcerptMessages',
+      text: `
+        SELECT excerpt.*
+        FROM reports report
+        LEFT JOIN reported_messages first_reported
+          ON first_reported.report_id = report.id AND first_reported.message_id = report.ref_id
+        CROSS JOIN LATERAL (
+          SELECT ${MESSAGE_COLUMNS}
+          FROM get_evidence_messages(report) message
+          WHERE (first_reported.sequence IS NULL OR message.is_near_reported)
+            -- A stored chat has no gap, so no earlier message can be in the excerpt.
+            AND message.sequence >= coalesce((
+              SELECT least(
+                last_sequence,
+                (SELECT min(sequence) FROM reported_messages WHERE report_id = report.id)
+              ) - $2::integer
+              FROM matches
+              WHERE id = report.match_id
+            ), 0)
+          ORDER BY abs(message.sequence - first_reported.sequence), message.sequence DESC
+          LIMIT $2
+        ) excerpt
+        WHERE report.id = ANY ($1)
+        ORDER BY excerpt.sequence`,
+    },
     [reportIds, limit],
   );
 }
