@@ -87,6 +87,7 @@ export function PremiumOffer({ reason }) {
   const packages = packagesQuery.data ?? [];
   const selectedPackage =
     packages.find(({ id }) => id === selectedPackageId) ?? findBestValuePackage(packages);
+  const hasNotice = Boolean(hiddenReason || isIncognito || checkout.outcome);
 
   return (
     <PaywallLayout
@@ -98,11 +99,7 @@ export function PremiumOffer({ reason }) {
       {!hiddenReason && isIncognito && (
         <Notice iconName="eye-off" message={t('subscription.incognitoProfile')} />
       )}
-      <PlanTiles
-        plan="premium"
-        highlightedFeature={reason}
-        isAlwaysCompact={Boolean(hiddenReason) || isIncognito}
-      />
+      <PlanTiles plan="premium" highlightedFeature={reason} isAlwaysCompact={hasNotice} />
       <PackageList
         query={packagesQuery}
         selectedPackage={selectedPackage}
