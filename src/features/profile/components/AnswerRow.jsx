@@ -17,7 +17,9 @@ export function AnswerRow({ label, answer, children }) {
         </AppText>
         {children}
       </View>
-      <MemberText style={styles.answer}>{answer || t('profile.edit.noAnswer')}</MemberText>
+      <MemberText color={answer ? 'text' : 'textSecondary'} style={styles.answer}>
+        {answer || t('profile.edit.noAnswer')}
+      </MemberText>
     </View>
   );
 }
