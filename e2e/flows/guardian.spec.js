@@ -44,7 +44,7 @@ test('a member invites her father, who reads her chat until she removes him', as
     await guardianPage.getByLabel('Your first name').fill('Ahmed');
     await guardianPage.getByRole('checkbox').click();
     await pressButton(guardianPage, 'Accept the invitation');
-    await expect(guardianPage.getByText('Your code is accepted')).toBeVisible();
+    await expect(guardianPage.getByText('Code accepted')).toBeVisible();
 
     await pressButton(womanPage, 'Yes, confirm');
     await expect(guardianPage.getByText(/^Salma isn’t sharing a chat/)).toBeVisible();

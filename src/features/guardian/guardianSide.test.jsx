@@ -81,7 +81,7 @@ describe('The code form', () => {
 
     await pressControl('Accept the invitation');
 
-    expect(await screen.findByText('Your code is accepted')).toBeOnTheScreen();
+    expect(await screen.findByText('Code accepted')).toBeOnTheScreen();
   });
 });
 

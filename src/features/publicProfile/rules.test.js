@@ -38,10 +38,13 @@ describe('roundBreakdown', () => {
 
 describe('explainScore', () => {
   it.each([
-    [{ diet: 0 }, 'You practise alike and both hope to marry within a year. You differ on diet.'],
+    [
+      { diet: 0 },
+      'You share the same level of practice and both hope to marry within a year. You differ on diet.',
+    ],
     [
       { practice: 26.25, priorities: 4, timeline: 7 },
-      'You are close in practice and share some of your priorities. You differ on when to marry.',
+      'You have a similar level of practice and share some of your priorities. You differ on when to marry.',
     ],
     [
       { practice: 17.5, priorities: 0, timeline: 0, prayer: 0, diet: 0 },
