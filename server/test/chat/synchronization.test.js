@@ -48,9 +48,13 @@ describe('the periodic check', () => {
     const phone = await startPhone(testContext, man);
     // A check that overlaps a change can see it before its event is stored.
     phone.getClient().synchronizer.task.stopTask();
+    await phone.waitForLatestAck();
     await addMessage(server, woman, matchId);
     await woman.http.put(`/matches/${matchId}/photo-access`, { isGranted: false });
-    await waitUntil(async () => !(await phone.fetchRecords('chats'))[0].member.photo.isClear);
+    await waitUntil(async () => {
+      const [chat] = await phone.fetchRecords('chats');
+      return chat.unreadCount === 1 && !chat.member.photo.isClear;
+    });
 
     phone.getClient().synchronizer.task.startTask();
     await waitForCompleteCheck(phone);

@@ -11,6 +11,7 @@ const TIMINGS = { ackTimeoutMs: 10_000, retryDelayMs: 1, synchronizationInterval
 function wrapSocket(socket, injectFault) {
   const emitter = new EventEmitter();
   let delayedEvent = null;
+  let latestAck;
 
   socket.on('connect', () => emitter.emit('connect'));
   socket.onAny((...event) => {
@@ -36,7 +37,8 @@ function wrapSocket(socket, injectFault) {
       socket.emit(...event);
       throw new Error('Injected lost ack');
     }
-    return socket.timeout(timeoutMs).emitWithAck(...event);
+    latestAck = socket.timeout(timeoutMs).emitWithAck(...event);
+    return latestAck;
   }
 
   return {
@@ -47,6 +49,7 @@ function wrapSocket(socket, injectFault) {
     off: emitter.off.bind(emitter),
     disconnect: () => socket.disconnect(),
     timeout: timeoutMs => ({ emitWithAck: (...event) => emitWithAck(timeoutMs, ...event) }),
+    waitForLatestAck: () => latestAck,
   };
 }
 
@@ -78,10 +81,11 @@ export async function startUnreliableChatClient(server, member, injectFault) {
 
   function launchApp() {
     const { socket, maintainConnection } = createSocketClient(server.url, session);
+    const unreliableSocket = wrapSocket(socket, injectFault);
     const client = createChatClient({
       userId,
       database: openDatabase(services, userId),
-      socket: wrapSocket(socket, injectFault),
+      socket: unreliableSocket,
       httpClient,
       crashReporter,
       onMatchEnded: memberId => errors.push(new Error(`The match with ${memberId} was dropped`)),
@@ -89,7 +93,7 @@ export async function startUnreliableChatClient(server, member, injectFault) {
       timings: TIMINGS,
     });
     client.startClient();
-    return { client, socket, closeConnection: maintainConnection() };
+    return { client, socket, unreliableSocket, closeConnection: maintainConnection() };
   }
 
   let app = launchApp();
@@ -105,6 +109,7 @@ export async function startUnreliableChatClient(server, member, injectFault) {
     stopApp,
     getSocket: () => app.socket,
     getClient: () => app.client,
+    waitForLatestAck: () => app.unreliableSocket.waitForLatestAck(),
     fetchRecords: (table, ...clauses) =>
       app.client.database
         .get(table)
