@@ -48,7 +48,7 @@ describe('NotificationPrompt', () => {
     expect(await screen.findByText('Know when it’s reviewed')).toBeOnTheScreen();
   });
 
-  it('shows that alerts can be delayed', async () => {
+  it('shows that notifications can be delayed', async () => {
     await openChats('undetermined');
 
     expect(screen.getByText(/can be delayed while Wiama is closed/)).toBeOnTheScreen();

@@ -32,7 +32,7 @@ function pressOwnGender(name) {
 }
 
 describe('Edit profile', () => {
-  it('returns to the overview with the saved text marked as in review', async () => {
+  it('returns to the overview with the saved text marked as pending', async () => {
     const profile = { bio: 'New bio', revisionStatus: 'pending', unpublishedFields: ['bio'] };
     await editBio('New bio', createAccount({ profile }));
 
@@ -40,7 +40,7 @@ describe('Edit profile', () => {
 
     await screen.findByRole('heading', { name: 'Edit profile' });
     expect(screen.getByText('New bio')).toBeOnTheScreen();
-    expect(screen.getByText('In review')).toBeOnTheScreen();
+    expect(screen.getByText('Pending')).toBeOnTheScreen();
   });
 
   it('counts and sends a bio of 500 emoji', async () => {
@@ -119,7 +119,7 @@ describe('Edit profile', () => {
 
     await pressControl('Send for review');
 
-    expect(await screen.findByText('Your changes are in review')).toBeOnTheScreen();
+    expect(await screen.findByText('Your changes are pending')).toBeOnTheScreen();
   });
 
   it('keeps seekingGender when the selected gender is pressed', async () => {

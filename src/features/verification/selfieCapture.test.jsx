@@ -91,7 +91,7 @@ describe('temporary files', () => {
 
     await captureBothFrames(app);
 
-    await screen.findByText('Checking your selfie');
+    await screen.findByText('Verification pending');
     await waitFor(() => expect(app.services.camera.listFiles()).toEqual([]));
   });
 

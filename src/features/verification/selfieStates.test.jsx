@@ -28,7 +28,7 @@ async function emitSelfieChange(app, selfieOverrides) {
 async function renderPendingSelfie() {
   const app = await renderSelfieScreen();
   await emitSelfieChange(app, { status: 'pending' });
-  await screen.findByText('Checking your selfie');
+  await screen.findByText('Verification pending');
   return app;
 }
 

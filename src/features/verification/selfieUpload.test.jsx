@@ -14,7 +14,7 @@ import {
   renderSelfieScreen,
 } from '../../../test/selfieSteps.js';
 
-const PENDING_TITLE = 'Checking your selfie';
+const PENDING_TITLE = 'Verification pending';
 
 async function failUpload() {
   const app = await renderCamera({
