@@ -1,6 +1,7 @@
 import { useIsGuardianOnly } from '../features/account/api.js';
 import { NotificationRouter } from '../features/notifications/NotificationRouter.jsx';
 import { OnboardingScreen } from '../features/onboarding/screens/OnboardingScreen.jsx';
+import { EditPhotosScreen } from '../features/photos/screens/EditPhotosScreen.jsx';
 import { PrivacyScreen } from '../features/privacy/screens/PrivacyScreen.jsx';
 import { ReportSentScreen } from '../features/safety/screens/ReportSentScreen.jsx';
 import { DataExportScreen } from '../features/settings/screens/DataExportScreen.jsx';
@@ -17,10 +18,12 @@ export function OnboardingNavigator() {
     <StackContainer
       key={rootName}
       initialRouteNames={[rootName]}
-      listeners={isGuardianOnly && <NotificationRouter />}
+      listeners={<NotificationRouter />}
     >
       <Stack.Screen name="Onboarding" component={OnboardingScreen} />
       <Stack.Screen name="Privacy" component={PrivacyScreen} />
+      {/* Photos are reviewed during onboarding, and a rejection's notification opens this screen. */}
+      <Stack.Screen name="EditPhotos" component={EditPhotosScreen} />
       {FAMILY_SCREENS}
       <Stack.Screen name="ReportSent" component={ReportSentScreen} />
       <Stack.Screen name="Settings" component={GuardianSettingsScreen} />

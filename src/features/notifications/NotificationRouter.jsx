@@ -3,14 +3,14 @@ import { useEffect } from 'react';
 import { useIsForeground } from '../../services/deviceStatus.js';
 import { useServices } from '../../services/ServicesProvider.jsx';
 import { useNotificationDisplay } from './hooks/useNotificationDisplay.js';
-import { useNotificationOpener } from './hooks/useNotificationOpener.js';
 import { usePendingNotifications } from './hooks/usePendingNotifications.js';
+import { usePressedNotification } from './hooks/usePressedNotification.js';
 import { usePushRegistration } from './hooks/usePushRegistration.js';
 import { useTopRoute } from './hooks/useTopRoute.js';
 import { useNotificationStore } from './NotificationProvider.jsx';
 import { isChatScreen, LIKE_DISPLAY_ID } from './notificationTypes.js';
 
-/** Connects notifications to navigation. It mounts beside the member's stack and draws nothing. */
+/** Connects notifications to navigation. It mounts beside a stack and draws nothing. */
 export function NotificationRouter() {
   const { crashReporter, push } = useServices();
   const store = useNotificationStore();
@@ -21,7 +21,7 @@ export function NotificationRouter() {
   // The display id of the notifications whose subject is on screen.
   const openDisplayId = isLikedYouOpen ? LIKE_DISPLAY_ID : openMatchId;
   const displayNotification = useNotificationDisplay(openDisplayId);
-  const openNotification = useNotificationOpener();
+  const { storePress } = store.getState();
 
   useEffect(() => {
     if (openMatchId) {
@@ -42,15 +42,16 @@ export function NotificationRouter() {
     }
     push
       .takeUnhandledPress()
-      .then(pressData => pressData && openNotification(pressData))
+      .then(pressData => pressData && storePress(pressData))
       .catch(crashReporter.recordError);
-    return push.onNotificationPress(openNotification);
-  }, [crashReporter, isForeground, openNotification, push]);
+    return push.onNotificationPress(storePress);
+  }, [crashReporter, isForeground, push, storePress]);
 
   // A remote push can arrive after its match has ended, so it never opens the Match screen.
   useEffect(() => push.onMessage(displayNotification), [displayNotification, push]);
 
   usePendingNotifications({ topRoute, displayNotification });
+  usePressedNotification();
   usePushRegistration();
   return null;
 }

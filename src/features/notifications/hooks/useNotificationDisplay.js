@@ -5,8 +5,8 @@ import { useAccountScope } from '../../../services/session/AccountScope.jsx';
 import { showToast } from '../../../services/toasts.js';
 import { runDisplayOnce } from '../displayHistory.js';
 import { displaySystemNotification } from '../displaySystemNotification.js';
+import { useNotificationStore } from '../NotificationProvider.jsx';
 import { getDisplayId, NOTIFICATION_TYPES } from '../notificationTypes.js';
-import { useNotificationOpener } from './useNotificationOpener.js';
 import { getNotificationText, isKnownNotificationType } from '@wiama/common/notificationTexts.js';
 
 function showNotificationToast(notification, onPress) {
@@ -23,7 +23,7 @@ function showNotificationToast(notification, onPress) {
 export function useNotificationDisplay(openDisplayId) {
   const { crashReporter, push } = useServices();
   const { accountStorage } = useAccountScope();
-  const openNotification = useNotificationOpener();
+  const { storePress } = useNotificationStore().getState();
 
   return useCallback(
     notification => {
@@ -36,10 +36,10 @@ export function useNotificationDisplay(openDisplayId) {
           await displaySystemNotification(push, notification);
         } else if (NOTIFICATION_TYPES[type].channelId === 'account') {
           // The other types have a screen or a badge. A decision would go unnoticed.
-          showNotificationToast(notification, () => openNotification(notification));
+          showNotificationToast(notification, () => storePress(notification));
         }
       }).catch(crashReporter.recordError);
     },
-    [accountStorage, crashReporter, openDisplayId, openNotification, push],
+    [accountStorage, crashReporter, openDisplayId, push, storePress],
   );
 }

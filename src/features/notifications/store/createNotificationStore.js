@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { isKnownNotificationType } from '@wiama/common/notificationTexts.js';
 
 /** Creates the notification state of one signed-in account. */
 export function createNotificationStore() {
@@ -7,6 +8,8 @@ export function createNotificationStore() {
     pendingNotifications: [],
     /** The matches whose Match screen must not open, because the member already knows of them. */
     shownMatchIds: [],
+    /** The `{type, matchId}` of a pressed notification whose screen has not opened yet. */
+    pressedNotification: null,
 
     addNotification(notification) {
       const { pendingNotifications } = get();
@@ -19,6 +22,14 @@ export function createNotificationStore() {
       const { pendingNotifications } = get();
       set({ pendingNotifications: pendingNotifications.filter(({ id }) => id !== notificationId) });
     },
+
+    storePress({ type, matchId }) {
+      if (isKnownNotificationType(type)) {
+        set({ pressedNotification: { type, matchId } });
+      }
+    },
+
+    clearPress: () => set({ pressedNotification: null }),
 
     /** Prevents the pending notifications of `matchId` from being displayed or opening a screen. */
     silenceMatch(matchId) {
