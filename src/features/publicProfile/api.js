@@ -1,6 +1,8 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { reloadQuery } from '../../services/http/reloadQuery.js';
 import { QUERY_KEYS } from '../../services/queryKeys.js';
 import { useServices } from '../../services/ServicesProvider.jsx';
+import { useSocketEvent } from '../../services/socket/useSocketEvent.js';
 
 export function getProfileQueryKey(userId) {
   return [...QUERY_KEYS.profiles, userId];
@@ -26,4 +28,13 @@ export function useProfile(userId) {
     isFetching,
     refetch,
   };
+}
+
+/** useProfile, reloaded at each `changeEventName`, and on connect in case one was missed. */
+export function useLiveProfile(userId, changeEventName) {
+  const queryClient = useQueryClient();
+  const reloadProfile = () => reloadQuery(queryClient, getProfileQueryKey(userId));
+  useSocketEvent('connect', reloadProfile);
+  useSocketEvent(changeEventName, reloadProfile);
+  return useProfile(userId);
 }

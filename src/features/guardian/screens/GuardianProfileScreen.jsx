@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Screen } from '../../../components/Screen.jsx';
 import { ScreenHeader } from '../../../components/ScreenHeader.jsx';
-import { useSocketEvent } from '../../../services/socket/useSocketEvent.js';
-import { useProfile } from '../../publicProfile/api.js';
+import { useLiveProfile } from '../../publicProfile/api.js';
 import { ProfileQueryContent } from '../../publicProfile/components/ProfileQueryContent.jsx';
 import {
   PublicProfile,
@@ -14,9 +13,7 @@ import { SOCKET_EVENTS } from '@wiama/common/socketEvents.js';
 /** The other member of a shared chat, never compared with a guardian who is also a member. */
 export function GuardianProfileScreen({ route }) {
   const { t } = useTranslation();
-  const query = useProfile(route.params.userId);
-  useSocketEvent('connect', () => query.refetch());
-  useSocketEvent(SOCKET_EVENTS.guardianChanged, () => query.refetch());
+  const query = useLiveProfile(route.params.userId, SOCKET_EVENTS.guardianChanged);
 
   return (
     <Screen>

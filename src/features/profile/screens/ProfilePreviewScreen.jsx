@@ -8,10 +8,9 @@ import { ScreenHeader } from '../../../components/ScreenHeader.jsx';
 import { SegmentedControl } from '../../../components/SegmentedControl.jsx';
 import { Touchable } from '../../../components/Touchable.jsx';
 import { SPACING } from '../../../constants/theme.js';
-import { useSocketEvent } from '../../../services/socket/useSocketEvent.js';
 import { useTheme } from '../../../theme/useTheme.js';
 import { useAccount } from '../../account/api.js';
-import { useProfile } from '../../publicProfile/api.js';
+import { useLiveProfile } from '../../publicProfile/api.js';
 import { ProfileCard } from '../../publicProfile/components/ProfileCard.jsx';
 import {
   PublicProfile,
@@ -44,11 +43,9 @@ export function ProfilePreviewScreen() {
   const { styles } = useTheme(createStyles);
   const [tabName, setTabName] = useState('card');
   const account = useAccount();
-  const profileQuery = useProfile(account.user.id);
+  const profileQuery = useLiveProfile(account.user.id, SOCKET_EVENTS.accountChanged);
   const visibility = findHiddenReason(account) ? 'hidden' : 'approved';
   const today = useTodayDate();
-  useSocketEvent('connect', () => profileQuery.refetch());
-  useSocketEvent(SOCKET_EVENTS.accountChanged, () => profileQuery.refetch());
 
   function renderPreview(publicProfile) {
     const profile = createPreview(publicProfile, account.profile, today);
