@@ -7,7 +7,9 @@ import {
   createSwipe,
   createWoman,
   PREMIUM_USER,
+  signInMember,
 } from '../../server/test/support/factories.js';
+import { connectGuardian } from '../../server/test/support/guardian.js';
 import { openChat } from '../support/navigation.js';
 import {
   dragRight,
@@ -49,6 +51,9 @@ export const discoveryScenes = {
     const superLikeSender = await createWoman(server, {
       profile: LONG_TEXT_PROFILE,
       photos: await createPortraitPhotos('fatoumata', 'female'),
+    });
+    await connectGuardian(superLikeSender, await signInMember(server), {
+      isAddedToNewMatches: true,
     });
     await createSwipe(server, superLikeSender, man, 'superlike');
     const page = await openApp(man);

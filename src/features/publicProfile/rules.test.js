@@ -1,3 +1,4 @@
+import { createProfile } from '../../../test/fixtures/discovery.js';
 import { i18n } from '../../i18n/i18n.js';
 import { getCardLayout } from './cardLayout.js';
 import { explainScore, roundBreakdown, summarizePlans } from './compatibility.js';
@@ -102,10 +103,35 @@ describe('getCardLayout', () => {
     [370, 2, { quotationLineCount: 2, chipRowCount: 0, hasPlans: false }],
     [220, 2, { quotationLineCount: 0, chipRowCount: 0, hasPlans: false }],
   ])('at height %d and fontScale %d is %j', (height, fontScale, expectedLayout) => {
-    expect(getCardLayout({ height, fontScale })).toMatchObject(expectedLayout);
+    expect(getCardLayout(createProfile(), { height, fontScale })).toMatchObject(expectedLayout);
   });
 
   it('drops the chips of a small card for the Super Like badge', () => {
-    expect(getCardLayout({ height: 370, fontScale: 1, hasSuperLike: true }).chipRowCount).toBe(0);
+    const profile = createProfile({ hasSuperLikedViewer: true });
+
+    expect(getCardLayout(profile, { height: 370, fontScale: 1 })).toMatchObject({
+      hasSuperLike: true,
+      chipRowCount: 0,
+    });
+  });
+
+  it.each([
+    { height: 370, fontScale: 1 },
+    { height: 530, fontScale: 2 },
+    { height: 220, fontScale: 2 },
+  ])("keeps one chip row for the guardian's badge at %j", dimensions => {
+    const profile = createProfile({ isGuardianInvolved: true, hasSuperLikedViewer: true });
+
+    expect(getCardLayout(profile, dimensions).chipRowCount).toBe(1);
+  });
+
+  it.each([
+    ['Lyon', 1, { hasInlineProfession: true, hasProfessionLine: false }],
+    ['Villefranche-sur-Saône', 1, { hasInlineProfession: false, hasProfessionLine: true }],
+    ['Villefranche-sur-Saône', 2, { hasInlineProfession: false, hasProfessionLine: false }],
+  ])('positions the profession for %s at fontScale %d', (city, fontScale, expectedLayout) => {
+    const profile = createProfile({ profession: 'Pharmacist', city });
+
+    expect(getCardLayout(profile, { height: 370, fontScale })).toMatchObject(expectedLayout);
   });
 });

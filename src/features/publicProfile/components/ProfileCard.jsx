@@ -6,7 +6,6 @@ import { Badge } from '../../../components/Badge.jsx';
 import { Icon } from '../../../components/Icon.jsx';
 import { MemberPhoto } from '../../../components/MemberPhoto.jsx';
 import { RADII, SPACING } from '../../../constants/theme.js';
-import { useIsLargeText } from '../../../theme/useIsLargeText.js';
 import { useTheme } from '../../../theme/useTheme.js';
 import { useAccount } from '../../account/api.js';
 import { CARD_GAP, CHIP_GAP, getCardLayout } from '../cardLayout.js';
@@ -32,27 +31,32 @@ function BadgeRows({ rowCount, badgeHeight, style, children }) {
   return <View style={[styles.badges, { maxHeight }, style]}>{children}</View>;
 }
 
-/** One line, in which the profession is truncated before the city, or omitted in large text. */
-function ProfessionAndCity({ profile: { profession, city } }) {
+function DetailText({ children }) {
   const { styles } = useTheme(createStyles);
-  const isLargeText = useIsLargeText();
-  if (isLargeText) {
+  return (
+    <AppText color="onDark" numberOfLines={1} style={styles.detail}>
+      {children}
+    </AppText>
+  );
+}
+
+/** The city, with the profession before it or above it if `cardLayout` has room. */
+function ProfessionAndCity({ profile: { profession, city }, cardLayout }) {
+  const { styles } = useTheme(createStyles);
+  if (cardLayout.hasInlineProfession) {
     return (
-      <AppText color="onDark" numberOfLines={1}>
-        {city}
-      </AppText>
+      <View style={styles.details}>
+        <DetailText>{profession}</DetailText>
+        <View style={styles.separator} />
+        <DetailText>{city}</DetailText>
+      </View>
     );
   }
   return (
-    <View style={styles.details}>
-      <AppText color="onDark" numberOfLines={1} style={styles.profession}>
-        {profession}
-      </AppText>
-      <View style={styles.separator} />
-      <AppText color="onDark" numberOfLines={1} style={styles.city}>
-        {city}
-      </AppText>
-    </View>
+    <>
+      {cardLayout.hasProfessionLine && <DetailText>{profession}</DetailText>}
+      <DetailText>{city}</DetailText>
+    </>
   );
 }
 
@@ -88,8 +92,8 @@ export const ProfileCard = memo(function ProfileCard({ profile }) {
   const { height: windowHeight, fontScale } = useWindowDimensions();
   const [height, setHeight] = useState(windowHeight * ESTIMATED_HEIGHT_RATIO);
   const answers = useAnswers(profile, CHIP_FIELDS);
-  const { quotationVariant, quotationLineCount, chipRowCount, hasPlans, badgeHeight } =
-    getCardLayout({ height, fontScale, hasSuperLike: profile.hasSuperLikedViewer });
+  const cardLayout = getCardLayout(profile, { height, fontScale });
+  const { quotationVariant, quotationLineCount, chipRowCount, hasPlans, badgeHeight } = cardLayout;
   const badgeStyle = [styles.badge, { height: badgeHeight }];
 
   function storeHeight({ nativeEvent: { layout } }) {
@@ -103,7 +107,7 @@ export const ProfileCard = memo(function ProfileCard({ profile }) {
     <MemberPhoto photo={profile.photos[0]} style={styles.photo}>
       <View onLayout={storeHeight} style={styles.content}>
         <TintedCaption userId={profile.userId} fadeRatio={0.5} style={styles.caption}>
-          {profile.hasSuperLikedViewer && <SuperLikeBadge />}
+          {cardLayout.hasSuperLike && <SuperLikeBadge />}
           {quotationLineCount > 0 && (
             <CardQuotation
               profile={profile}
@@ -112,7 +116,7 @@ export const ProfileCard = memo(function ProfileCard({ profile }) {
             />
           )}
           <ProfileHeading profile={profile}>
-            <ProfessionAndCity profile={profile} />
+            <ProfessionAndCity profile={profile} cardLayout={cardLayout} />
           </ProfileHeading>
           {chipRowCount > 0 && (
             <BadgeRows rowCount={chipRowCount} badgeHeight={badgeHeight}>
@@ -152,9 +156,8 @@ const createStyles = colors => ({
   content: { flex: 1, justifyContent: 'flex-end' },
   caption: { gap: CARD_GAP, padding: SPACING.m, paddingTop: 0 },
   details: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs + 1 },
-  profession: { flexShrink: 1 },
+  detail: { flexShrink: 1 },
   separator: { width: 3, height: 3, borderRadius: RADII.pill, backgroundColor: colors.onDark },
-  city: { flexShrink: 0, maxWidth: '75%' },
   badges: { flexDirection: 'row', flexWrap: 'wrap', gap: CHIP_GAP, overflow: 'hidden' },
   badge: { maxWidth: '100%', paddingVertical: 0 },
   topBadges: {
