@@ -1,3 +1,4 @@
+import { getDigits } from '@wiama/common/phoneNumbers.js';
 import { isPossiblePhoneNumber, isValidPhoneNumber } from 'libphonenumber-js/mobile';
 import { convertNumberWords } from './convertNumberWords.js';
 
@@ -39,10 +40,6 @@ const UNIT_PATTERN =
   /^ ?(?:[$£€%]|(?:euros?|dollars?|pounds|dh|dirhams?|da|dinars?|f?cfa|francs|centimes|rupees|km|ans|years)\b)/;
 const PHONE_CUE_PATTERN =
   /\b(?:num|nume?ro|n[iu]miro|noumrou|nemra|number|nummer|tel|telephone|phone|portable|mobile|gsm|cell|fixe|r?appel\w*|joindre|joignable|call|text|sms|contact\w*|wh?at?sapp?|viber|ra9mi?)\b|رقم|اتصل|هاتف|واتس/;
-
-function getDigits(text) {
-  return text.replace(/\D/g, '');
-}
 
 // "112 113 114" and "2 18 36 55 67", but not "20 123 456" or the French "6 12 34 56 78".
 function isAscendingList(text) {
