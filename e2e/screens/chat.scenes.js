@@ -145,7 +145,7 @@ export const chatScenes = {
     await captureScreen(page, 'chat-reactions');
     await pressButton(page, t('chat.reactions.🤲'));
 
-    await pressButton(page, '0639981234');
+    await pressButton(page, '06 39 98 12 34');
     await captureScreen(page, 'chat-phone-number', t('chat.contact.phone_number.warning'));
     await page.keyboard.press('Escape');
 
@@ -156,7 +156,7 @@ export const chatScenes = {
     await captureScreen(page, 'chat-unmatch', t('chat.unmatch.message'));
     await pressButton(page, t('common.cancel'));
 
-    await dragRight(locateMessage(page, '06 39 98 12 34'), 120);
+    await dragRight(locateMessage(page, texts.phoneNumber), 120);
     await captureScreen(page, 'chat-reply-swipe');
     await page.mouse.up();
     await page.getByRole('button', { name: t('chat.reply.cancel') }).waitFor();
