@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { useIsOnline } from '../../services/deviceStatus.js';
 import { useScreenLock } from '../../services/screenLock.jsx';
 import { useTheme } from '../../theme/useTheme.js';
-import { Notice } from '../Notice.jsx';
+import { OfflineNotice } from '../OfflineNotice.jsx';
 import { Touchable } from '../Touchable.jsx';
 import { RowLayout } from './RowLayout.jsx';
 
@@ -26,15 +25,12 @@ const ICON_NAMES_BY_REASON = {
  * @param {string} [props.pendingReason] The reason being submitted. It locks the screen.
  */
 export function ReasonList({ options, pendingReason, onSelect }) {
-  const { t } = useTranslation();
   const { colors } = useTheme();
   const isOnline = useIsOnline();
   useScreenLock(Boolean(pendingReason));
   return (
     <View>
-      {!isOnline && (
-        <Notice tone="neutral" iconName="cloud-offline" message={t('common.offlineAction')} />
-      )}
+      <OfflineNotice />
       {options.map(({ value, label }) => (
         <Touchable
           key={value}

@@ -3,7 +3,7 @@ import { useIsOnline } from '../../services/deviceStatus.js';
 import { useScreenLock } from '../../services/screenLock.jsx';
 import { AppText } from '../AppText.jsx';
 import { Button } from '../Button.jsx';
-import { Notice } from '../Notice.jsx';
+import { OfflineNotice } from '../OfflineNotice.jsx';
 import { BottomSheet } from './BottomSheet.jsx';
 
 /**
@@ -15,7 +15,7 @@ export function ConfirmSheet(props) {
   const { title, message, confirmLabel, isDestructive, isLoading, onConfirm, onClose } = props;
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const needsNetwork = isLoading !== undefined && !isOnline;
+  const isRequest = isLoading !== undefined;
   useScreenLock(isLoading);
   return (
     <BottomSheet
@@ -27,7 +27,7 @@ export function ConfirmSheet(props) {
             label={confirmLabel}
             variant={isDestructive ? 'destructive' : 'primary'}
             isLoading={isLoading}
-            isDisabled={needsNetwork}
+            isDisabled={isRequest && !isOnline}
             onPress={() => onConfirm()}
           />
           <Button label={t('common.cancel')} variant="secondary" onPress={onClose} />
@@ -36,9 +36,7 @@ export function ConfirmSheet(props) {
     >
       <AppText color="textSecondary">{message}</AppText>
       {props.children}
-      {needsNetwork && (
-        <Notice tone="neutral" iconName="cloud-offline" message={t('common.offlineAction')} />
-      )}
+      {isRequest && <OfflineNotice />}
     </BottomSheet>
   );
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { MemberPhoto } from '../../../components/MemberPhoto.jsx';
-import { Notice } from '../../../components/Notice.jsx';
+import { OfflineNotice } from '../../../components/OfflineNotice.jsx';
 import { MenuSheet } from '../../../components/sheets/MenuSheet.jsx';
 import { SPACING } from '../../../constants/theme.js';
 import { useIsOnline } from '../../../services/deviceStatus.js';
@@ -54,9 +54,7 @@ export function PhotoMenuSheet({ photo, photos, onReorder, onRemove, onClose }) 
           {t(`photos.statusDescription.${status}`, { context: photoAccessMode })}
         </AppText>
       </View>
-      {!isOnline && (
-        <Notice tone="neutral" iconName="cloud-offline" message={t('photos.menu.offline')} />
-      )}
+      <OfflineNotice messageKey="photos.menu.offline" />
     </MenuSheet>
   );
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button.jsx';
-import { Notice } from '../../../components/Notice.jsx';
+import { OfflineNotice } from '../../../components/OfflineNotice.jsx';
 import { BottomSheet } from '../../../components/sheets/BottomSheet.jsx';
 import { PickerSheet } from '../../../components/sheets/PickerSheet.jsx';
 import { useIsOnline } from '../../../services/deviceStatus.js';
@@ -74,9 +74,7 @@ export function FiltersSheet({ onClose }) {
         }
         footer={
           <>
-            {!isOnline && (
-              <Notice tone="neutral" iconName="cloud-offline" message={t('preferences.offline')} />
-            )}
+            <OfflineNotice messageKey="preferences.offline" />
             <Button
               label={formatApplyLabel(t, candidateCount)}
               isLoading={updatePreferences.isPending}
