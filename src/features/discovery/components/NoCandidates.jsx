@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button.jsx';
 import { DoubleTapGuard } from '../../../components/DoubleTapGuard.jsx';
 import { EmptyState } from '../../../components/EmptyState.jsx';
@@ -9,14 +9,12 @@ import { ListRow } from '../../../components/lists/ListRow.jsx';
 import { SPACING } from '../../../constants/theme.js';
 import { useIsOnline } from '../../../services/deviceStatus.js';
 import { showErrorToast } from '../../../services/toasts.js';
+import { useIsShortWindow } from '../../../theme/useIsShortWindow.js';
 import { useUpdatePreferences } from '../../preferences/api.js';
 import { useSwipeHistory, useWiderDistances } from '../api.js';
 import { useSwipeState } from '../store/swipeStore.js';
 import { CardStackSkeleton } from './CardStack.jsx';
 import { MAX_CANDIDATE_COUNT } from '@wiama/common/limits.js';
-
-// In a shorter window, the illustration and the suggestions would push the button off the screen.
-const MIN_HEIGHT_FOR_ILLUSTRATION = 700;
 
 /** Returns the props of a ListRow for each action that yields more profiles. */
 function useSuggestions({ discoveryUpdatedAt, undo, onSelectDistance }) {
@@ -72,7 +70,8 @@ export function NoCandidates({ query, undo, onOpenFilters }) {
     onSelectDistance: maxDistanceKm => update.mutate({ maxDistanceKm }),
   });
   const hasSuggestions = suggestions.length > 0;
-  const isShortWindow = useWindowDimensions().height < MIN_HEIGHT_FOR_ILLUSTRATION;
+  // In a short window, the illustration and the suggestions would push the button off the screen.
+  const isShortWindow = useIsShortWindow();
 
   if (update.isPending || undo.isPending) {
     return <CardStackSkeleton />;

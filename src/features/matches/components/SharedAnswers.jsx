@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Badge } from '../../../components/Badge.jsx';
 import { OPTION_ICON_NAMES } from '../../../constants/optionIcons.js';
 import { SPACING } from '../../../constants/theme.js';
+import { useIsShortWindow } from '../../../theme/useIsShortWindow.js';
 import { useTheme } from '../../../theme/useTheme.js';
 import { useAccount } from '../../account/api.js';
 import { compareMarriagePlans } from '@wiama/common/marriagePlans.js';
 
-// In a shorter window, a second row of answers would leave the portraits too small.
-const MIN_HEIGHT_FOR_TWO_ROWS = 700;
 const ANSWERS_PER_ROW = 2;
 
 /** Returns the `{iconName, label}` of what two profiles have in common, by importance. */
@@ -43,7 +42,8 @@ export function SharedAnswers({ profile }) {
   const { t } = useTranslation();
   const { styles } = useTheme(createStyles);
   const ownProfile = useAccount(account => account.profile);
-  const rowCount = useWindowDimensions().height < MIN_HEIGHT_FOR_TWO_ROWS ? 1 : 2;
+  // In a short window, a second row of answers would leave the portraits too small.
+  const rowCount = useIsShortWindow() ? 1 : 2;
   const answers = listSharedAnswers(t, ownProfile, profile).slice(0, rowCount * ANSWERS_PER_ROW);
   if (answers.length === 0) {
     return null;
