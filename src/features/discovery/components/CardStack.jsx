@@ -55,10 +55,11 @@ export function CardStack({ profiles, isVisible, swipe, undo }) {
         {cards.reverse()}
       </View>
       {/* The key restarts the guard, and cancels a press that began on the previous card. */}
-      <View key={topUserId} style={[styles.buttons, styles.buttonRow]}>
-        <View style={styles.side}>{undo.lastSwipe && <UndoButton undo={undo} />}</View>
-        <SwipeButtons onSwipe={action => topCardRef.current.startSwipe(action)} />
-        <View style={styles.side} />
+      <View key={topUserId} style={styles.buttons}>
+        <SwipeButtons
+          undoButton={undo.lastSwipe && <UndoButton undo={undo} />}
+          onSwipe={action => topCardRef.current.startSwipe(action)}
+        />
         {isVisible && <DoubleTapGuard />}
       </View>
     </>
@@ -83,8 +84,6 @@ export function CardStackSkeleton() {
 const createStyles = colors => ({
   stack: { flex: 1, marginTop: SPACING.sm, marginHorizontal: SPACING.m },
   buttons: { marginVertical: SPACING.sm + 2 },
-  buttonRow: { flexDirection: 'row', alignItems: 'center' },
-  side: { flex: 1, alignItems: 'center' },
   skeletonCard: {
     flex: 1,
     justifyContent: 'flex-end',

@@ -4,7 +4,7 @@ import { CountBadge } from '../../../components/CountBadge.jsx';
 import { Gradient } from '../../../components/Gradient.jsx';
 import { Icon } from '../../../components/Icon.jsx';
 import { Touchable } from '../../../components/Touchable.jsx';
-import { RADII, SHADOWS, SPACING } from '../../../constants/theme.js';
+import { RADII, SHADOWS, SIZES, SPACING } from '../../../constants/theme.js';
 import { useIsOnline } from '../../../services/deviceStatus.js';
 import { useTheme } from '../../../theme/useTheme.js';
 import { useQuota } from '../store/swipeStore.js';
@@ -12,6 +12,8 @@ import { SWIPE_ICONS } from '../swipeIcons.js';
 
 const LIKE_BUTTON_SIZE = 80;
 const SIDE_BUTTON_SIZE = 62;
+// The buttons are 16 points apart at this width, and closer on a narrower screen.
+const MAX_ROW_WIDTH = 404;
 
 function SwipeButton({ action, isDisabled, onSwipe }) {
   const { t } = useTranslation();
@@ -46,12 +48,13 @@ function SwipeButton({ action, isDisabled, onSwipe }) {
   );
 }
 
-/** Pass, Like and Super Like. They are also disabled while the phone is offline. */
-export function SwipeButtons({ isDisabled, onSwipe, style }) {
+/** Any `undoButton`, then Pass, Like and Super Like, which are also disabled while offline. */
+export function SwipeButtons({ isDisabled, undoButton, onSwipe, style }) {
   const { styles } = useTheme(createStyles);
   const isOnline = useIsOnline();
   return (
     <View style={[styles.row, style]}>
+      <View style={styles.margin}>{undoButton}</View>
       {['pass', 'like', 'superlike'].map(action => (
         <SwipeButton
           key={action}
@@ -60,17 +63,22 @@ export function SwipeButtons({ isDisabled, onSwipe, style }) {
           onSwipe={onSwipe}
         />
       ))}
+      <View style={styles.margin} />
     </View>
   );
 }
 
 const createStyles = colors => ({
   row: {
+    width: '100%',
+    maxWidth: MAX_ROW_WIDTH,
     flexDirection: 'row',
     alignSelf: 'center',
     alignItems: 'center',
-    gap: SPACING.m,
+    justifyContent: 'space-evenly',
+    paddingHorizontal: SPACING.s,
   },
+  margin: { width: SIZES.touchTarget },
   button: {
     aspectRatio: 1,
     alignItems: 'center',

@@ -27,6 +27,7 @@ import { SWIPE_ICONS } from '../swipeIcons.js';
 
 function ProfileActions({ profile: { firstName, viewerAction, matchId }, onSwipe, onWithdraw }) {
   const { t } = useTranslation();
+  const { styles } = useTheme(createStyles);
   const navigation = useNavigation();
   if (matchId !== null) {
     return (
@@ -34,6 +35,7 @@ function ProfileActions({ profile: { firstName, viewerAction, matchId }, onSwipe
         label={t('matches.sendMessage')}
         iconName="chatbubble-ellipses"
         onPress={() => navigation.navigate('Chat', { matchId }, { pop: true })}
+        style={styles.action}
       />
     );
   }
@@ -44,6 +46,7 @@ function ProfileActions({ profile: { firstName, viewerAction, matchId }, onSwipe
         iconName={SWIPE_ICONS[viewerAction].name}
         message={t(`discovery.swiped.${viewerAction}`, { name: firstName })}
         action={{ label: t('discovery.withdrawal.action'), onPress: onWithdraw }}
+        style={styles.action}
       />
     );
   }
@@ -125,9 +128,9 @@ export function ProfileDetailScreen({ route }) {
 
 const createStyles = colors => ({
   footer: {
-    paddingHorizontal: SPACING.l,
     paddingVertical: SPACING.s + 2,
     borderTopWidth: 1,
     borderColor: colors.border,
   },
+  action: { marginHorizontal: SPACING.l },
 });
