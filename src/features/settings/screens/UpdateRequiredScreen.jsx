@@ -20,9 +20,16 @@ export function UpdateRequiredScreen() {
       .catch(() => showToast(t('settings.update.noStore'), { iconName: 'alert-circle' }));
   }
 
+  const footer = (
+    <>
+      <LegalLinks />
+      <Button label={t('settings.update.action')} onPress={openStorePage} />
+    </>
+  );
+
   return (
     <Screen backgroundColor="groupedBackground">
-      <ScrollBody footer={<Button label={t('settings.update.action')} onPress={openStorePage} />}>
+      <ScrollBody footer={footer}>
         <StatusHeading
           iconName="arrow-up-circle"
           title={t('settings.update.title')}
@@ -31,7 +38,6 @@ export function UpdateRequiredScreen() {
         <AccountActions title={t('settings.update.alternatives')}>
           <SupportRow />
         </AccountActions>
-        <LegalLinks documents={['terms', 'privacy']} />
       </ScrollBody>
     </Screen>
   );
