@@ -12,6 +12,14 @@ import { useDecideItem } from '../api.js';
 import { getDecisionOptions } from '../getDecisionOptions.js';
 import { ReasonForm } from './ReasonForm.jsx';
 
+const MAX_HALF_WIDTH_LABEL_LENGTH = 12;
+
+/** One of two buttons in a row. It takes half of the width, or more for a `label` that would wrap. */
+function MainButton({ label, ...props }) {
+  const flex = Math.max(label.length, MAX_HALF_WIDTH_LABEL_LENGTH);
+  return <Button {...props} label={label} style={[styles.mainButton, { flex }]} />;
+}
+
 /** The decisions on `item`, and Skip. `onClosed` is that of useDecideItem. */
 export function DecisionActions({ item, isAwaitingNextItem, onClosed, onSkip }) {
   const { t } = useTranslation();
@@ -26,21 +34,19 @@ export function DecisionActions({ item, isAwaitingNextItem, onClosed, onSkip }) 
   return (
     <View style={styles.actions}>
       <View style={styles.row}>
-        <Button
+        <MainButton
           label={t(options.reject.labelKey)}
           variant="warning"
           isDisabled={isDisabled}
           onPress={() => setSheetDecision('reject')}
-          style={styles.mainButton}
         />
-        <Button
+        <MainButton
           label={t(options.approve.labelKey)}
           variant="success"
           iconName={options.approve.iconName}
           isLoading={approveItem.isPending}
           isDisabled={isDisabled}
           onPress={() => approveItem.mutate({ decision: 'approve' })}
-          style={styles.mainButton}
         />
       </View>
       <View style={styles.row}>
@@ -82,6 +88,6 @@ export function DecisionActions({ item, isAwaitingNextItem, onClosed, onSkip }) 
 const styles = StyleSheet.create({
   actions: { gap: SPACING.xs },
   row: { flexDirection: 'row', gap: SPACING.s },
-  mainButton: { flex: 1, paddingHorizontal: SPACING.s, paddingVertical: SPACING.xs },
+  mainButton: { paddingHorizontal: SPACING.xs, paddingVertical: SPACING.xs },
   textButton: { flex: 1 },
 });
