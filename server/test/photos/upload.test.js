@@ -5,11 +5,10 @@ import { after, describe, it } from 'node:test';
 import { setImmediate as waitForNextTurn } from 'node:timers/promises';
 import { createUploadQueue } from '../../src/features/media/createUploadQueue.js';
 import { ApiError } from '../../src/http/ApiError.js';
-import { getAccount } from '../support/clients.js';
+import { getAccount, waitUntil } from '../support/clients.js';
 import { createMan, createWoman, readPhotoFixture, signInMember } from '../support/factories.js';
 import { listStoredFiles, uploadPhoto } from '../support/media.js';
 import { startTestServer } from '../support/startTestServer.js';
-import { waitForRateLimitCount } from '../support/waitForRateLimitCount.js';
 
 const server = await startTestServer();
 after(() => server.close());
@@ -34,8 +33,16 @@ async function startUnfinishedUpload(member) {
   return request;
 }
 
-function waitForUploadCount({ userId }, uploadCount) {
-  return waitForRateLimitCount(server, `upload:${userId}`, uploadCount);
+/** Returns a function that resolves once `uploadCount` uploads have entered the upload queue. */
+function trackUploads(test) {
+  const { mock } = test.mock.method(server.context.rateLimiter, 'consumeLimit');
+  const listUploadCalls = () => mock.calls.filter(call => call.arguments[0] === 'upload');
+
+  return async function waitForUploadCount(uploadCount) {
+    await waitUntil(() => listUploadCalls().length === uploadCount);
+    await Promise.all(listUploadCalls().map(call => call.result));
+    await waitForNextTurn();
+  };
 }
 
 describe('POST /media with a photo', () => {
@@ -121,12 +128,13 @@ describe('POST /media with a photo', () => {
     assert.equal(response.data.error.code, 'rate_limit_exceeded');
   });
 
-  it('accepts a photo after the member aborts running and queued uploads', async () => {
+  it('accepts a photo after the member aborts running and queued uploads', async test => {
+    const waitForUploadCount = trackUploads(test);
     const member = await signInMember(server);
     const requests = await Promise.all(
       Array.from({ length: 5 }, () => startUnfinishedUpload(member)),
     );
-    await waitForUploadCount(member, 5);
+    await waitForUploadCount(5);
     await Promise.all(requests.reverse().map(request => once(request.destroy(), 'error')));
 
     const response = await uploadPhoto(member, JPEG);
@@ -136,15 +144,16 @@ describe('POST /media with a photo', () => {
 
   it('closes stalled uploads, which lets a waiting one start', { timeout: 15_000 }, async test => {
     test.mock.timers.enable({ apis: ['setInterval'] });
+    const waitForUploadCount = trackUploads(test);
     const member = await signInMember(server);
     const errorCodes = [];
     for (const request of await Promise.all([member, member].map(startUnfinishedUpload))) {
       request.on('error', error => errorCodes.push(error.code));
       test.after(() => request.destroy());
     }
-    await waitForUploadCount(member, 2);
+    await waitForUploadCount(2);
     const response = uploadPhoto(member, JPEG);
-    await waitForUploadCount(member, 3);
+    await waitForUploadCount(3);
 
     test.mock.timers.tick(10_000);
 
