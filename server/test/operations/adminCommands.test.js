@@ -11,7 +11,7 @@ import {
   grantMemberPremium,
 } from '../../src/admin/memberCommands.js';
 import { createLocalStorage } from '../../src/storage/createLocalStorage.js';
-import { connectSocket, getAccount, waitForEvent } from '../support/clients.js';
+import { connectSocket, getAccount, waitUntil } from '../support/clients.js';
 import {
   createMan,
   createMatchedPair,
@@ -131,16 +131,23 @@ describe('grant-premium', () => {
 });
 
 describe('delete-account', () => {
+  // The timeout of waitForEvent would include the start-up of the command's process.
+  function recordPayloads(socket, eventName) {
+    const payloads = [];
+    socket.on(eventName, payload => payloads.push(payload));
+    return payloads;
+  }
+
   it("ends the member's session and match on the running servers, and exits", async () => {
     const { woman, man, matchId } = await createMatchedPair(server);
-    const disconnection = waitForEvent(await connectSocket(server, woman), 'disconnect');
-    const matchEnd = waitForEvent(await connectSocket(server, man), 'match:ended');
+    const disconnections = recordPayloads(await connectSocket(server, woman), 'disconnect');
+    const matchEnds = recordPayloads(await connectSocket(server, man), 'match:ended');
 
     const result = await runCommand('adminCommand.js', 'delete-account', await getSupportId(woman));
 
     assert.deepEqual([result.exitCode, result.stderr], [0, '']);
-    assert.equal(await disconnection, 'io server disconnect');
-    assert.equal((await matchEnd).matchId, matchId);
+    assert.equal(await waitUntil(() => disconnections[0]), 'io server disconnect');
+    assert.equal((await waitUntil(() => matchEnds[0])).matchId, matchId);
   });
 });
 
