@@ -96,6 +96,7 @@ describe('Moderation queue', () => {
     await pressControl('Face not visible');
     await screen.findByRole('button', { name: 'Retry' });
     app.api.setResponse(DECISION_ROUTE, {});
+    await waitFor(() => expect(screen.getByLabelText(NOTE_LABEL)).toBeEnabled());
     fireEvent.changeText(screen.getByLabelText(NOTE_LABEL), 'Too dark');
 
     await pressControl('Retry');

@@ -159,6 +159,7 @@ describe('Edit profile', () => {
     const app = await editBio('New bio', createErrorBody('internal_error'));
     await pressControl('Save');
     await screen.findByRole('button', { name: 'Retry' });
+    await screen.findByRole('button', { name: 'Save', disabled: false });
 
     fireEvent.changeText(screen.getByLabelText('About me'), 'Happiest outdoors.');
 

@@ -62,13 +62,13 @@ describe('a pending save', () => {
   it('disables Back', async () => {
     await saveBio('First bio', withholdResponse);
 
-    expect(screen.getByRole('button', { name: 'Back' })).toBeDisabled();
+    await waitFor(() => expect(screen.getByRole('button', { name: 'Back' })).toBeDisabled());
   });
 
   it('accepts no further text', async () => {
     await saveBio('First bio', withholdResponse);
 
-    expect(screen.getByLabelText('About me')).toBeDisabled();
+    await waitFor(() => expect(screen.getByLabelText('About me')).toBeDisabled());
   });
 });
 
