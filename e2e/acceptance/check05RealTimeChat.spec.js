@@ -7,9 +7,15 @@ import { pressButton } from '../support/pageActions.js';
 
 const BODY = 'Assalamu alaikum';
 
+// A chat can open before its socket connects, and typing events are not queued.
+async function openConnectedChat(server, openApp, t) {
+  const pages = await openChatOnBothPhones(openApp, t, await createMatchedPair(server));
+  await expect.poll(() => server.context.realtime.listLocalSockets().length).toBe(2);
+  return pages;
+}
+
 test('check 5: the reader sees the typing indicator', async ({ server, openApp, t }) => {
-  const pair = await createMatchedPair(server);
-  const [senderPage, readerPage] = await openChatOnBothPhones(openApp, t, pair);
+  const [senderPage, readerPage] = await openConnectedChat(server, openApp, t);
 
   await senderPage.getByRole('textbox').pressSequentially(BODY);
 
@@ -21,8 +27,7 @@ test('check 5: an open chat receives and reads a message in real time', async ({
   openApp,
   t,
 }) => {
-  const pair = await createMatchedPair(server);
-  const [senderPage, readerPage] = await openChatOnBothPhones(openApp, t, pair);
+  const [senderPage, readerPage] = await openConnectedChat(server, openApp, t);
 
   await sendChatMessage(senderPage, t, BODY);
 
@@ -35,8 +40,7 @@ test('check 5: the read tick appears only once the chat is opened', async ({
   openApp,
   t,
 }) => {
-  const pair = await createMatchedPair(server);
-  const [senderPage, readerPage] = await openChatOnBothPhones(openApp, t, pair);
+  const [senderPage, readerPage] = await openConnectedChat(server, openApp, t);
   await pressButton(readerPage, 'Back');
   await sendChatMessage(senderPage, t, BODY);
   await expect(readerPage.getByRole('tab', { name: 'Chats, 1 new' })).toBeVisible();
