@@ -7,6 +7,7 @@ import {
   createBlock,
   deleteAllMembers,
   fetchAllProfiles,
+  limitConcurrency,
   listUserIds,
 } from '../support/discoveryRequests.js';
 import { createMan, createSwipe, createWoman, PREMIUM_USER } from '../support/factories.js';
@@ -40,7 +41,7 @@ async function insertPopulation(memberAttributes, indexedRelations) {
   const members = await Promise.all(
     memberAttributes.map(async attributes => ({
       ...attributes,
-      ...(await createWoman(server, attributes)),
+      ...(await limitConcurrency(createWoman, server, attributes)),
     })),
   );
   const relations = indexedRelations.map(({ type, fromIndex, toIndex }) => ({
@@ -48,7 +49,7 @@ async function insertPopulation(memberAttributes, indexedRelations) {
     from: members[fromIndex],
     to: members[toIndex],
   }));
-  await Promise.all(relations.map(insertRelation));
+  await Promise.all(relations.map(relation => limitConcurrency(insertRelation, relation)));
   return { members, relations };
 }
 
