@@ -5,30 +5,60 @@ import { formatPhoto } from '../photos/formatPhoto.js';
 import { findAccessLevel, findProfiles } from './queries.js';
 
 const DISTANCE_STEP_KM = 5;
-const MAX_POINTS_BY_PART = {
-  practice: 35,
-  priorities: 20,
-  timeline: 15,
-  prayer: 10,
-  diet: 5,
-  preferences: 15,
-};
+const SCORE_PARTS = [
+  { part: 'practice', maxPoints: 35 },
+  { part: 'priorities', maxPoints: 20 },
+  { part: 'timeline', maxPoints: 15 },
+  { part: 'prayer', maxPoints: 10 },
+  { part: 'diet', maxPoints: 5 },
+  { part: 'preferences', maxPoints: 15 },
+];
 
 function roundUpDistance(distanceMeters) {
   const stepCount = Math.ceil(distanceMeters / (DISTANCE_STEP_KM * 1000));
   return Math.max(1, stepCount) * DISTANCE_STEP_KM;
 }
 
-function formatProfile({ distanceMeters, sixtiethsByPart, photoIds, isClear, ...fields }) {
+/** The allow-list of what a viewer receives. `row` also holds the exact distance. */
+function formatProfile(row) {
   return {
-    distanceKm: roundUpDistance(distanceMeters),
-    scoreBreakdown: Object.entries(MAX_POINTS_BY_PART).map(([part, maxPoints]) => ({
+    userId: row.userId,
+    firstName: row.firstName,
+    gender: row.gender,
+    age: row.age,
+    city: row.city,
+    profession: row.profession,
+    bio: row.bio,
+    education: row.education,
+    languages: row.languages,
+    origins: row.origins,
+    familyStatus: row.familyStatus,
+    practiceLevel: row.practiceLevel,
+    prayer: row.prayer,
+    diet: row.diet,
+    marriageTimeline: row.marriageTimeline,
+    priorities: row.priorities,
+    prompts: row.prompts,
+    marriagePlans: row.marriagePlans,
+    tradition: row.tradition,
+    isConvert: row.isConvert,
+    smoking: row.smoking,
+    childrenStatus: row.childrenStatus,
+    heightCm: row.heightCm,
+    headCovering: row.headCovering,
+    isVerified: row.isVerified,
+    isGuardianInvolved: row.isGuardianInvolved,
+    hasSuperLikedViewer: row.hasSuperLikedViewer,
+    viewerAction: row.viewerAction,
+    matchId: row.matchId,
+    score: row.score,
+    scoreBreakdown: SCORE_PARTS.map(({ part, maxPoints }) => ({
       part,
-      points: sixtiethsByPart[part] / 60,
+      points: row.sixtiethsByPart[part] / 60,
       maxPoints,
     })),
-    photos: photoIds.map(id => formatPhoto({ id, isClear })),
-    ...fields,
+    distanceKm: roundUpDistance(row.distanceMeters),
+    photos: row.photoIds.map(id => formatPhoto({ id, isClear: row.isClear })),
   };
 }
 
