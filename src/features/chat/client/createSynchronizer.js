@@ -3,6 +3,13 @@ import { createRetryingTask } from '../../../services/createRetryingTask.js';
 import { computeMatchListChecksum } from '@wiama/common/checksums.js';
 import { SOCKET_EVENTS } from '@wiama/common/socketEvents.js';
 
+// The server refuses the socket with these codes too, so its next connection resumes the task.
+const ACCESS_ERROR_CODES = ['account_suspended', 'app_update_required'];
+
+function isRetryable(error) {
+  return !ACCESS_ERROR_CODES.includes(error.code);
+}
+
 /**
  * Keeps the cache equal to the server. `store` describes the synchronisation of the match list.
  * @param {Function} options.onMatchEnded Called with the member's id when a match is found ended.
@@ -13,7 +20,7 @@ export function createSynchronizer(options) {
   const store = createStore(() => ({ isPending: false, hasSucceeded: false, error: null }));
   const staleMatchIds = new Set();
   const changedMemberIds = new Set();
-  const task = createRetryingTask(runSynchronization, taskOptions);
+  const task = createRetryingTask(runSynchronization, { ...taskOptions, isRetryable });
   let isListStale = true;
   let isCheckRequested = false;
   // The matches whose `isOpened` is true on the server. A chat also stops being new without that.

@@ -10,15 +10,16 @@ import {
   MATCHED_USER_ID,
 } from '../../../../test/fixtures/chat.js';
 import { openDatabase } from '../../../database/openDatabase.js';
+import { RequestError } from '../../../services/http/RequestError.js';
 import { createChatCache } from './createChatCache.js';
 import { createSynchronizer } from './createSynchronizer.js';
 
 const FAST_POLLING = { interval: 5 };
 
-function startSynchronizer(transport) {
+function startSynchronizer(transport, reportError = console.error) {
   const services = { createDatabaseAdapter: createTestDatabaseFactory(), crashReporter: {} };
   const cache = createChatCache(openDatabase(services, USER_ID), USER_ID);
-  const taskOptions = { retryDelayMs: 1000, reportError: console.error };
+  const taskOptions = { retryDelayMs: 1000, reportError };
   const synchronizer = createSynchronizer({ cache, transport, onMatchEnded() {}, taskOptions });
   synchronizer.task.startTask();
   return { cache, synchronizer };
@@ -58,6 +59,36 @@ describe('a GET /matches response that is overtaken', () => {
     const stopTask = ({ synchronizer }) => synchronizer.task.stopTask();
 
     expect(await countChatsAfterRace([createMatch()], stopTask)).toBe(0);
+  });
+});
+
+describe('a failed GET /matches', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  it.each([
+    ['service_unavailable', 7],
+    ['account_suspended', 1],
+    ['app_update_required', 1],
+  ])('with %s has a request count of %d after a minute', async (code, expectedCount) => {
+    const fetchAllMatches = jest.fn().mockRejectedValue(new RequestError({ code }));
+    startSynchronizer({ fetchAllMatches }, jest.fn());
+
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(fetchAllMatches).toHaveBeenCalledTimes(expectedCount);
+  });
+
+  it('with account_suspended is repeated by the next check', async () => {
+    const error = new RequestError({ code: 'account_suspended' });
+    const fetchAllMatches = jest.fn().mockRejectedValue(error);
+    const { synchronizer } = startSynchronizer({ fetchAllMatches }, jest.fn());
+    await jest.advanceTimersByTimeAsync(0);
+
+    synchronizer.requestCheck();
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(fetchAllMatches).toHaveBeenCalledTimes(2);
   });
 });
 
