@@ -55,8 +55,8 @@ i18n.use(initReactI18next).init({
 export function formatDate(time, options = FULL_DATE_OPTIONS) {
   const date = new Date(time);
   if (i18n.language === 'fr') {
-    // Intl omits the ordinal that French requires on the first of a month.
-    return date.toLocaleString('fr', options).replace(/^1 /, '1er ');
+    // Intl omits the ordinal of the first of a month, and the no-break space after the day.
+    return date.toLocaleString('fr', options).replace(/^1 /, '1er ').replace(' ', '\u00A0');
   }
   // Intl has no English data for many regions, such as en-MA, and would fall back to en-US.
   const isMonthFirst = MONTH_FIRST_COUNTRY_CODES.includes(getCountry());

@@ -9,7 +9,7 @@ describe('formatDate', () => {
     ['en', 'GB', '1 March 2027'],
     ['en', 'MA', '1 March 2027'],
     ['en', 'US', 'March 1, 2027'],
-    ['fr', 'US', '1er mars 2027'],
+    ['fr', 'US', '1er\u00A0mars 2027'],
   ])('formats %s in %s as %s', async (locale, countryCode, expectedText) => {
     jest
       .spyOn(jest.requireMock('react-native-localize'), 'getCountry')
@@ -23,7 +23,7 @@ describe('formatDate', () => {
     await i18n.changeLanguage('fr');
 
     expect(i18n.t('safety.blocked.since', { date: '2027-03-11T12:00:00Z' })).toBe(
-      'Depuis le 11 mars 2027',
+      'Depuis le 11\u00A0mars 2027',
     );
   });
 });

@@ -10,7 +10,7 @@ describe.each([
   ['en', '2027-03-05T12:00:00+01:00', 'Friday', 'Fri'],
   ['en', '2027-03-04T12:00:00+01:00', '4 March', '4 Mar'],
   ['fr', '2027-03-08T12:00:00+01:00', 'Lundi', 'Lun.'],
-  ['fr', '2026-12-31T12:00:00+01:00', '31 décembre 2026', '31 déc. 2026'],
+  ['fr', '2026-12-31T12:00:00+01:00', '31\u00A0décembre 2026', '31\u00A0déc. 2026'],
 ])('in %s, %s', (locale, time, expectedSeparator, expectedPreview) => {
   beforeEach(() => i18n.changeLanguage(locale));
 
