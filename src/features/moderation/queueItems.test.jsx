@@ -100,7 +100,7 @@ describe('A member', () => {
 
     await pressControl('Profile', 'tab');
 
-    expect(await screen.findByText(/To correct: Photos\sChange your photos/)).toBeOnTheScreen();
+    expect(await screen.findByText(/To correct: Photos\.\sChange your photos/)).toBeOnTheScreen();
   });
 });
 
