@@ -1,10 +1,7 @@
 import { isSameDay } from 'date-fns/isSameDay';
 import { useImperativeHandle } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { Gradient } from '../../../components/Gradient.jsx';
-import { SPACING } from '../../../constants/theme.js';
 import { useToday } from '../../../services/useToday.js';
-import { useTheme } from '../../../theme/useTheme.js';
 import { isWithheldFromGuardian } from '../guardianDisplay.js';
 import { useListViewport } from '../hooks/useListViewport.js';
 import { useQuotationHighlight } from '../hooks/useQuotationHighlight.js';
@@ -13,13 +10,13 @@ import { findFirstReceived } from '../messageDisplay.js';
 import { ChatStart, PageStatus } from './HistoryStatus.jsx';
 import { LatestMessageButton } from './LatestMessageButton.jsx';
 import { MessageRow } from './MessageRow.jsx';
+import { TopFade } from './TopFade.jsx';
 
 /**
  * The list is inverted, so an older page is appended and moves nothing that is on screen. It opens
  * at the window's anchor, so its `key` must be `messageWindow.listKey`. `ref` has `scrollToLatest`.
  */
 export function MessageList({ ref, chat, messageWindow, onOpenSheet }) {
-  const { colors } = useTheme();
   const { anchor, messages, hasOlder, hasNewer, historyRequest } = messageWindow;
   const today = useToday();
   const firstUnread = anchor?.type === 'unread' && findFirstReceived(messages, anchor.sequence);
@@ -77,11 +74,7 @@ export function MessageList({ ref, chat, messageWindow, onOpenSheet }) {
         ListHeaderComponent={<View>{newerStatus}</View>}
         ListFooterComponent={olderStatus || <ChatStart matchedAt={chat.createdAt} />}
       />
-      <Gradient
-        isVertical
-        colors={[colors.background, colors.backgroundTransparent]}
-        style={styles.topFade}
-      />
+      <TopFade />
       <LatestMessageButton viewport={viewport} unreadCount={chat.unreadCount} />
     </View>
   );
@@ -90,5 +83,4 @@ export function MessageList({ ref, chat, messageWindow, onOpenSheet }) {
 const styles = StyleSheet.create({
   container: { flex: 1 },
   hiddenList: { opacity: 0 },
-  topFade: { height: SPACING.m },
 });

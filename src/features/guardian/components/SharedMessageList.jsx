@@ -7,6 +7,7 @@ import { useToday } from '../../../services/useToday.js';
 import { PageStatus } from '../../chat/components/HistoryStatus.jsx';
 import { LatestMessageButton } from '../../chat/components/LatestMessageButton.jsx';
 import { DaySeparator, UnreadDivider } from '../../chat/components/MessageDividers.jsx';
+import { TopFade } from '../../chat/components/TopFade.jsx';
 import { useListViewport } from '../../chat/hooks/useListViewport.js';
 import { useReadPosition } from '../sharedChatApi.js';
 import { SharedMessage } from './SharedMessage.jsx';
@@ -67,6 +68,7 @@ export function SharedMessageList({ query, onSelectMessage }) {
           query.hasNextPage && <PageStatus direction="older" request={olderRequest} />
         }
       />
+      <TopFade />
       <LatestMessageButton viewport={viewport} unreadCount={chat.unreadCount} />
     </View>
   );
