@@ -9,6 +9,7 @@ export const TONES = {
   superLike: { backgroundColor: 'superLikeFill', color: 'onFill' },
   inverse: { backgroundColor: 'inverse', color: 'onInverse' },
   light: { backgroundColor: 'lightSurface', color: 'onLight' },
+  lightSuccess: { backgroundColor: 'lightSurface', color: 'successOnLight' },
   darkOverlay: { backgroundColor: 'darkOverlay', color: 'onDark' },
   lightOverlay: { backgroundColor: 'lightOverlay', color: 'onDark' },
 };

@@ -120,7 +120,9 @@ export const ProfileCard = memo(function ProfileCard({ profile }) {
           </ProfileHeading>
           {chipRowCount > 0 && (
             <BadgeRows rowCount={chipRowCount} badgeHeight={badgeHeight}>
-              {profile.isGuardianInvolved && <GuardianBadge style={badgeStyle} />}
+              {profile.isGuardianInvolved && (
+                <GuardianBadge tone="lightSuccess" style={badgeStyle} />
+              )}
               {answers.map(({ key, label, isShared }) => (
                 <Badge
                   key={key}
