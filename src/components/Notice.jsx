@@ -39,7 +39,7 @@ export function Notice({ iconName, title, message, action, tone = 'warning', sty
 
 const styles = StyleSheet.create({
   notice: { flexDirection: 'row', gap: SPACING.s, padding: SPACING.sm, borderRadius: RADII.tile },
-  content: { flex: 1, gap: 2 },
+  content: { flex: 1, justifyContent: 'center', gap: 2 },
   action: {
     minHeight: SIZES.touchTarget,
     justifyContent: 'center',

@@ -76,5 +76,5 @@ export function GuardianAccessScreen() {
 
 const styles = StyleSheet.create({
   list: { gap: SPACING.s, paddingHorizontal: SPACING.m, paddingBottom: SPACING.m },
-  introduction: { marginVertical: SPACING.s },
+  introduction: { padding: SPACING.s },
 });

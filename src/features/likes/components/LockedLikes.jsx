@@ -45,7 +45,7 @@ export function LockedLikes({ likeCount }) {
 
 const styles = StyleSheet.create({
   content: { paddingBottom: SPACING.xl },
-  footer: { paddingHorizontal: SPACING.l, paddingBottom: SPACING.m },
+  footer: { paddingHorizontal: SPACING.m, paddingBottom: SPACING.m },
   fade: {
     position: 'absolute',
     top: -SPACING.xxl,

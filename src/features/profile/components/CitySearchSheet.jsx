@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/AppText.jsx';
 import { EmptyState } from '../../../components/EmptyState.jsx';
 import { TextBox } from '../../../components/fields/TextBox.jsx';
@@ -52,6 +52,7 @@ function CityResults({ query, onSelect }) {
         data={cities}
         renderItem={({ item }) => <CityRow city={item} onSelect={onSelect} />}
         keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
         ListFooterComponent={
           <AppText variant="caption" color="textSecondary" isCentered style={styles.credit}>
             {t('profile.citySearch.credit')}
@@ -62,9 +63,11 @@ function CityResults({ query, onSelect }) {
   }
 
   return (
-    <QueryContent query={citySearch} skeleton={<ListSkeleton rowCount={3} />}>
-      {renderCities}
-    </QueryContent>
+    <View style={styles.results}>
+      <QueryContent query={citySearch} skeleton={<ListSkeleton rowCount={3} />}>
+        {renderCities}
+      </QueryContent>
+    </View>
   );
 }
 
@@ -106,5 +109,8 @@ export function CitySearchSheet({ onSelect, onClose }) {
 }
 
 const styles = StyleSheet.create({
+  // Cancels the sheet's gutter, because the skeleton and EmptyState have their own.
+  results: { flex: 1, marginHorizontal: -SPACING.l },
+  list: { paddingHorizontal: SPACING.l },
   credit: { marginTop: SPACING.m },
 });

@@ -82,5 +82,5 @@ export function ReportSentScreen({ route }) {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: SPACING.l, paddingTop: SPACING.s },
+  header: { paddingHorizontal: SPACING.l, paddingTop: SPACING.s, paddingBottom: SPACING.sm },
 });
