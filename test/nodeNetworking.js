@@ -56,3 +56,8 @@ export const nodeNetworking = {
     requestsById.get(requestId)?.destroy();
   },
 };
+
+/** Prevents the pending requests from completing. Their errors would show toasts in the next test. */
+export function discardPendingRequests() {
+  emitter.removeAllListeners();
+}

@@ -3,6 +3,7 @@ import { timeoutManager } from '@tanstack/react-query';
 import { cleanup, configure } from '@testing-library/react-native';
 import { registerCleanup, runCleanups } from './cleanups.js';
 import { fakeAppState } from './fakeAppState.js';
+import { discardPendingRequests } from './nodeNetworking.js';
 
 configure({ asyncUtilTimeout: 15_000 });
 
@@ -35,6 +36,7 @@ beforeEach(() => {
 
 afterEach(async () => {
   cleanup();
+  discardPendingRequests();
   await runCleanups();
   await AsyncStorage.clear();
 });
