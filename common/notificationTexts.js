@@ -46,7 +46,7 @@ const REASON_LABELS = {
   harassment: { en: 'Harassment', fr: 'Harcèlement' },
   scam: { en: 'Scam', fr: 'Arnaque' },
   underage: { en: 'Under 18', fr: 'Moins de 18 ans' },
-  other: { en: 'Against the community guidelines', fr: 'Contraire à la charte' },
+  other: { en: 'Against the community guidelines', fr: 'Contraire à la Charte' },
 };
 
 /** False for a `type` that only a newer server knows. */

@@ -63,7 +63,7 @@ describe('an unknown value', () => {
   });
 
   it.each([
-    [`options.moderationReason.${UNKNOWN}`, 'Contraire à la charte'],
+    [`options.moderationReason.${UNKNOWN}`, 'Contraire à la Charte'],
     [`options.prayer.${UNKNOWN}`, 'Autre'],
     [`moderation.labels.${UNKNOWN}`, 'Autre'],
     [`verification.directions.${UNKNOWN}`, 'sur le côté'],
