@@ -3,6 +3,8 @@ import { io } from 'socket.io-client';
 import { isAccessTokenExpired } from '../session/tokenExpiry.js';
 
 const RECONNECTION_DELAY_MS = 3000;
+// An accepted handshake is how the app learns that a suspension has ended.
+const SUSPENSION_CHECK_INTERVAL_MS = 60_000;
 
 /** Creates the socket of the signed-in account. It connects once `maintainConnection` is called. */
 export function createSocketClient(apiUrl, session) {
@@ -42,12 +44,14 @@ export function createSocketClient(apiUrl, session) {
   }
 
   function refreshAndReconnect(staleCredentials) {
-    session.refreshCredentials(staleCredentials).then(updateConnection, scheduleReconnection);
+    session
+      .refreshCredentials(staleCredentials)
+      .then(updateConnection, () => scheduleReconnection());
   }
 
-  function scheduleReconnection() {
+  function scheduleReconnection(delayMs = RECONNECTION_DELAY_MS) {
     if (isMaintained) {
-      reconnectionTimer = setTimeout(updateConnection, RECONNECTION_DELAY_MS);
+      reconnectionTimer = setTimeout(updateConnection, delayMs);
     }
   }
 
@@ -59,6 +63,8 @@ export function createSocketClient(apiUrl, session) {
     } else if (errorCode === 'app_update_required') {
       // The next return to the foreground or the network repeats the handshake.
       session.setUpdateRequired(true);
+    } else if (errorCode === 'account_suspended') {
+      scheduleReconnection(SUSPENSION_CHECK_INTERVAL_MS);
     } else if (errorCode) {
       scheduleReconnection();
     }

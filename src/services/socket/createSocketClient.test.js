@@ -35,7 +35,7 @@ async function connectClient(refreshResponse = ROTATED_TOKENS) {
     );
     sockets.disconnectSockets();
   }
-  return { api, socket, session, closeConnection, expireToken };
+  return { api, sockets, socket, session, closeConnection, expireToken };
 }
 
 beforeEach(() => {
@@ -87,6 +87,24 @@ describe('the socket of an API address with a path', () => {
     registerCleanup(client.maintainConnection());
 
     await waitFor(() => expect(socketServer.sockets.sockets.size).toBe(1));
+  });
+});
+
+describe('the socket of a suspended member', () => {
+  it.each([
+    [30, false],
+    [60, true],
+  ])('after %i s has repeated its handshake: %s', async (seconds, isRepeated) => {
+    const { socket, sockets } = await connectClient();
+    jest.useFakeTimers({ advanceTimers: true });
+    registerCleanup(() => jest.useRealTimers());
+    sockets.setHandshakeError(() => createErrorBody('account_suspended'));
+    sockets.disconnectSockets();
+    await new Promise(resolve => socket.once('connect_error', resolve));
+
+    jest.advanceTimersByTime(seconds * 1000);
+
+    expect(socket.active).toBe(isRepeated);
   });
 });
 
