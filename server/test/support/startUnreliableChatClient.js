@@ -110,11 +110,11 @@ export async function startUnreliableChatClient(server, member, injectFault) {
     getSocket: () => app.socket,
     getClient: () => app.client,
     waitForLatestAck: () => app.unreliableSocket.waitForLatestAck(),
-    fetchRecords: (table, ...clauses) =>
-      app.client.database
-        .get(table)
-        .query(...clauses)
-        .fetch(),
+    fetchRecords(table, ...clauses) {
+      const { database } = app.client;
+      const query = database.get(table).query(...clauses);
+      return database.read(() => query.fetch());
+    },
     reconnectSocket: () => app.socket.disconnect().connect(),
     restartApp() {
       stopApp();
