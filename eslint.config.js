@@ -207,6 +207,7 @@ export default [
           message: 'Hermes lacks it.',
         })),
         { property: 'toSorted', message: 'Hermes lacks it.' },
+        { property: 'invalidateQueries', message: 'Use reloadQuery, which explains why.' },
       ],
       'no-restricted-syntax': [
         'error',

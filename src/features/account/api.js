@@ -1,6 +1,7 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import isEqual from 'fast-deep-equal';
 import { useQueryConfirmation } from '../../services/http/confirmations.js';
+import { reloadQuery } from '../../services/http/reloadQuery.js';
 import { useApiMutation } from '../../services/http/useApiMutation.js';
 import { QUERY_KEYS } from '../../services/queryKeys.js';
 import { useServices } from '../../services/ServicesProvider.jsx';
@@ -32,7 +33,7 @@ export function useIsGuardianOnly() {
 }
 
 export function reloadAccount(queryClient) {
-  return queryClient.invalidateQueries({ queryKey: QUERY_KEYS.account });
+  return reloadQuery(queryClient, QUERY_KEYS.account);
 }
 
 /** Replaces the cached account, if there is one, with `getNextAccount(account)`. */

@@ -4,6 +4,7 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsForeground, useIsOnline } from '../../services/deviceStatus.js';
+import { reloadQuery } from '../../services/http/reloadQuery.js';
 import { useApiMutation } from '../../services/http/useApiMutation.js';
 import { useAutomaticMutation } from '../../services/http/useAutomaticMutation.js';
 import {
@@ -118,7 +119,7 @@ export function useUnmatch({ matchId, userId }) {
 export function useUnmatchMessage() {
   const { httpClient } = useServices();
   const queryClient = useQueryClient();
-  useMemberRemovalListener(() => queryClient.invalidateQueries({ queryKey: UNMATCH_MESSAGES_KEY }));
+  useMemberRemovalListener(() => reloadQuery(queryClient, UNMATCH_MESSAGES_KEY));
   const { data } = useQuery({
     queryKey: UNMATCH_MESSAGES_KEY,
     queryFn: async () => (await httpClient.get('/me/unmatch-messages')).data.unmatchMessages,

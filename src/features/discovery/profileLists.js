@@ -1,4 +1,5 @@
 // Updates of the cached pages of Discover, Liked you and Your choices.
+import { reloadQuery } from '../../services/http/reloadQuery.js';
 import { removeCachedRows, updateCachedRows } from '../../services/http/usePagedList.js';
 import { QUERY_KEYS } from '../../services/queryKeys.js';
 import { SWIPE_HISTORY_KEY } from './api.js';
@@ -24,7 +25,7 @@ function removeCachedProfile(queryClient, queryKey, userId) {
 // Without a tile there is no reload: a count that fell would show a free member whose like it was.
 function removeLikeTile(queryClient, userId) {
   if (removeCachedProfile(queryClient, QUERY_KEYS.likes, userId)) {
-    queryClient.invalidateQueries({ queryKey: QUERY_KEYS.likes });
+    reloadQuery(queryClient, QUERY_KEYS.likes);
   }
 }
 
@@ -39,7 +40,7 @@ export function removeFromProfileLists(queryClient, userId) {
 export function applyStoredSwipe(queryClient, { userId, action }) {
   const otherListKey = [...SWIPE_HISTORY_KEY, action === 'pass' ? 'like' : 'pass'];
   removeCachedProfile(queryClient, otherListKey, userId);
-  queryClient.invalidateQueries({ queryKey: SWIPE_HISTORY_KEY });
+  reloadQuery(queryClient, SWIPE_HISTORY_KEY);
   removeLikeTile(queryClient, userId);
 }
 

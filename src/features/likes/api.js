@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { reloadQuery } from '../../services/http/reloadQuery.js';
 import { usePagedList } from '../../services/http/usePagedList.js';
 import { useMemberRemovalListener } from '../../services/memberRemoval.js';
 import { QUERY_KEYS } from '../../services/queryKeys.js';
@@ -23,7 +24,7 @@ export function useLikesQuery(sort) {
   const swipedUserIds = useSwipeState(state => state.swipedUserIds);
   const queryKey = [...QUERY_KEYS.likes, { isPremium, sort }];
 
-  useMemberRemovalListener(() => queryClient.invalidateQueries({ queryKey }));
+  useMemberRemovalListener(() => reloadQuery(queryClient, queryKey));
 
   return usePagedList({
     queryKey,

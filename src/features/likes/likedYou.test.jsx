@@ -1,10 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { createErrorBody } from '../../../test/createFakeApi.js';
+import { createDelayedResponse, createErrorBody } from '../../../test/createFakeApi.js';
 import { createProfile, createSwipeResponse } from '../../../test/fixtures/discovery.js';
 import { createLikesPage } from '../../../test/fixtures/likes.js';
 import { OPTIONAL_ANSWERS } from '../../../test/fixtures/profile.js';
 import { createPremiumAccount } from '../../../test/fixtures/subscription.js';
 import { pressControl, renderApp } from '../../../test/renderApp.jsx';
+import { renderDiscover } from '../../../test/renderDiscover.js';
 
 const SALMA = createProfile({ hasSuperLikedViewer: true });
 const AWA = createProfile({ userId: 'awa', firstName: 'Awa' });
@@ -33,6 +34,20 @@ describe('Liked you for a free member', () => {
     await pressControl(/^Liked you/, 'tab');
 
     expect(await screen.findByText(/^At least 1,000 people/)).toBeOnTheScreen();
+  });
+
+  it('raises the badge for a like that arrives during the first GET /likes', async () => {
+    const { script, sendResponse } = createDelayedResponse();
+    const app = await renderDiscover({ responses: { 'GET /likes': script } });
+    await app.waitForSocket();
+    await waitFor(() => expect(app.api.getRequests('GET /likes')).toHaveLength(1));
+    app.api.setResponse('GET /likes', createLikesPage([], { likeCount: 1 }));
+
+    app.sockets.emitEvent('likes:changed', {});
+    await waitFor(() => expect(app.api.getRequests('POST /discovery/status')).toHaveLength(1));
+    sendResponse(createLikesPage([]));
+
+    expect(await screen.findByRole('tab', { name: 'Liked you, 1 new' })).toBeOnTheScreen();
   });
 
   it('opens the Paywall from the tab badge and the placeholders', async () => {

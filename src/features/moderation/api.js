@@ -1,7 +1,10 @@
-import { keepPreviousData, useMutation, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { reloadQuery } from '../../services/http/reloadQuery.js';
 import { useApiMutation } from '../../services/http/useApiMutation.js';
 import { usePagedList } from '../../services/http/usePagedList.js';
 import { useServices } from '../../services/ServicesProvider.jsx';
+import { useSocketEvent } from '../../services/socket/useSocketEvent.js';
+import { SOCKET_EVENTS } from '@wiama/common/socketEvents.js';
 
 const CLOSED_ITEM_CODES = ['already_decided', 'not_found', 'self_review_forbidden'];
 
@@ -62,8 +65,11 @@ export function useDecideItem(item, onClosed) {
 }
 
 export function useOwnDecisions() {
+  const queryClient = useQueryClient();
+  const queryKey = ['moderation', 'ownDecisions'];
+  useSocketEvent(SOCKET_EVENTS.accountChanged, () => reloadQuery(queryClient, queryKey));
   return usePagedList({
-    queryKey: ['moderation', 'ownDecisions'],
+    queryKey,
     path: '/me/moderation-decisions',
     listKey: 'decisions',
     gcTime: 0,

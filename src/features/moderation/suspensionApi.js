@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { reloadQuery } from '../../services/http/reloadQuery.js';
 import { useApiMutation } from '../../services/http/useApiMutation.js';
 import { removeCachedRows, usePagedList } from '../../services/http/usePagedList.js';
 import { useServices } from '../../services/ServicesProvider.jsx';
@@ -19,7 +20,7 @@ export function useReinstateMember({ onReinstated }) {
 
   function removeSuspension(userId, outcome) {
     removeCachedRows(queryClient, SUSPENSION_LIST, suspension => suspension.userId === userId);
-    queryClient.invalidateQueries({ queryKey: ['moderation', 'counts'] });
+    reloadQuery(queryClient, ['moderation', 'counts']);
     onReinstated(outcome);
   }
 

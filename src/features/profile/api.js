@@ -1,4 +1,5 @@
 import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
+import { reloadQuery } from '../../services/http/reloadQuery.js';
 import { QUERY_KEYS } from '../../services/queryKeys.js';
 import { useServices } from '../../services/ServicesProvider.jsx';
 import { useAccountMutation } from '../account/api.js';
@@ -12,7 +13,7 @@ export function useUpdateProfile({ isStored } = {}) {
   return useAccountMutation((httpClient, changes) => httpClient.patch('/me/profile', changes), {
     isStored,
     onSuccess() {
-      DEPENDENT_QUERY_KEYS.forEach(queryKey => queryClient.invalidateQueries({ queryKey }));
+      DEPENDENT_QUERY_KEYS.forEach(queryKey => reloadQuery(queryClient, queryKey));
     },
   });
 }

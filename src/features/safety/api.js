@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEventConfirmation, useQueryConfirmation } from '../../services/http/confirmations.js';
+import { reloadQuery } from '../../services/http/reloadQuery.js';
 import { useApiMutation } from '../../services/http/useApiMutation.js';
 import { usePagedList } from '../../services/http/usePagedList.js';
 import { emitMemberRemoval } from '../../services/memberRemoval.js';
@@ -47,7 +48,7 @@ export function useReportMember({ hidesMember, onSuccess }) {
     onSuccess(report, { targetUserId }) {
       if (hidesMember) {
         emitMemberRemoval(targetUserId);
-        queryClient.invalidateQueries({ queryKey: PAST_MATCHES_KEY });
+        reloadQuery(queryClient, PAST_MATCHES_KEY);
       }
       onSuccess(report);
     },
@@ -76,9 +77,9 @@ export function useUnblockMember({ onSuccess }) {
   const queryClient = useQueryClient();
 
   function reloadLists() {
-    queryClient.invalidateQueries({ queryKey: QUERY_KEYS.discovery });
-    queryClient.invalidateQueries({ queryKey: QUERY_KEYS.likes });
-    return queryClient.invalidateQueries({ queryKey: QUERY_KEYS.blocks });
+    reloadQuery(queryClient, QUERY_KEYS.discovery);
+    reloadQuery(queryClient, QUERY_KEYS.likes);
+    return reloadQuery(queryClient, QUERY_KEYS.blocks);
   }
 
   return useApiMutation({

@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { reloadQuery } from '../http/reloadQuery.js';
 import { useAccountScope } from '../session/AccountScope.jsx';
 import { useSocketEvent } from './useSocketEvent.js';
 import { computeChecksum } from '@wiama/common/checksums.js';
@@ -24,7 +25,7 @@ export function useChecksumOnConnect(queryKey, resource) {
   async function reloadIfChanged({ checksum }) {
     await waitForPendingRequest(queryClient, queryKey);
     if (checksum !== computeChecksum(queryClient.getQueryData(queryKey) ?? null)) {
-      await queryClient.invalidateQueries({ queryKey });
+      await reloadQuery(queryClient, queryKey);
     }
   }
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { getTimeZone } from 'react-native-localize';
 import { hasChosenLocale } from '../../../i18n/i18n.js';
 import { useIsForeground, useIsOnline } from '../../../services/deviceStatus.js';
+import { reloadQuery } from '../../../services/http/reloadQuery.js';
 import { QUERY_KEYS } from '../../../services/queryKeys.js';
 import { useStoredValue } from '../../../services/session/useStoredValue.js';
 import { useAccount, useUpdateAccount } from '../api.js';
@@ -58,7 +59,7 @@ export function useDeviceSettingsSync() {
     onSuccess(_account, { locale }) {
       if (locale) {
         markLocaleSent(locale);
-        LOCALIZED_QUERY_KEYS.forEach(queryKey => queryClient.invalidateQueries({ queryKey }));
+        LOCALIZED_QUERY_KEYS.forEach(queryKey => reloadQuery(queryClient, queryKey));
       }
     },
   });

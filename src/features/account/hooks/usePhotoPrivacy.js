@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { reloadQuery } from '../../../services/http/reloadQuery.js';
 import { useMemberRemovalListener } from '../../../services/memberRemoval.js';
 import { clearAllPhotoCaches, clearPhotoMemoryCache } from '../../../services/photoCache.js';
 import { QUERY_KEYS } from '../../../services/queryKeys.js';
@@ -24,7 +25,7 @@ export function usePhotoPrivacy() {
   const queryClient = useQueryClient();
 
   useSocketEvent(SOCKET_EVENTS.matchNew, () => {
-    queryClient.invalidateQueries({ queryKey: QUERY_KEYS.profiles });
+    reloadQuery(queryClient, QUERY_KEYS.profiles);
   });
 
   useMemberRemovalListener(usePhotoEviction());

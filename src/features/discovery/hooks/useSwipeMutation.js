@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useEventConfirmation } from '../../../services/http/confirmations.js';
+import { reloadQuery } from '../../../services/http/reloadQuery.js';
 import { useApiMutation } from '../../../services/http/useApiMutation.js';
 import { useServices } from '../../../services/ServicesProvider.jsx';
 import { removeRetryAction } from '../../../services/toasts.js';
@@ -108,7 +109,7 @@ export function useSwipeMutation(onSaved) {
   function settleWithoutResponse(swipe) {
     const { userId } = swipe.profile;
     getState().settleSwipe(swipe);
-    queryClient.invalidateQueries({ queryKey: getProfileQueryKey(userId) });
+    reloadQuery(queryClient, getProfileQueryKey(userId));
     if (!swipe.isTopCard) {
       getState().discardCard(userId);
     }

@@ -1,6 +1,7 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { useThrottledCallback } from 'use-debounce';
+import { reloadQuery } from '../../../services/http/reloadQuery.js';
 import { useMemberRemovalListener } from '../../../services/memberRemoval.js';
 import { QUERY_KEYS } from '../../../services/queryKeys.js';
 import { useServices } from '../../../services/ServicesProvider.jsx';
@@ -24,7 +25,7 @@ function useIncomingLikeSync() {
     scope: { id: 'candidateStatuses' },
   });
   const reloadLikes = useThrottledCallback(() => {
-    queryClient.invalidateQueries({ queryKey: QUERY_KEYS.likes });
+    reloadQuery(queryClient, QUERY_KEYS.likes);
     refreshCards();
   }, LIKES_RELOAD_INTERVAL_MS);
 

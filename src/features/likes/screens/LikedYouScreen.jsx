@@ -6,6 +6,7 @@ import { EmptyState } from '../../../components/EmptyState.jsx';
 import { QueryContent } from '../../../components/QueryContent.jsx';
 import { Screen } from '../../../components/Screen.jsx';
 import { ScreenHeader } from '../../../components/ScreenHeader.jsx';
+import { reloadQuery } from '../../../services/http/reloadQuery.js';
 import { QUERY_KEYS } from '../../../services/queryKeys.js';
 import { useAccount } from '../../account/api.js';
 import { VisibilityNotice } from '../../profile/components/VisibilityNotice.jsx';
@@ -35,7 +36,7 @@ export function LikedYouScreen({ navigation }) {
   // No socket event reports that a sender has paused or returned, so each visit reloads the likes.
   useFocusEffect(
     useCallback(() => {
-      queryClient.invalidateQueries({ queryKey: QUERY_KEYS.likes });
+      reloadQuery(queryClient, QUERY_KEYS.likes);
     }, [queryClient]),
   );
 

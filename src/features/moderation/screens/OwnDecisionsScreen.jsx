@@ -7,12 +7,10 @@ import { PagedListScreen } from '../../../components/lists/PagedListScreen.jsx';
 import { RADII, SPACING } from '../../../constants/theme.js';
 import { formatDate } from '../../../i18n/i18n.js';
 import { useOptions } from '../../../i18n/useOptions.js';
-import { useSocketEvent } from '../../../services/socket/useSocketEvent.js';
 import { useTheme } from '../../../theme/useTheme.js';
 import { useOwnDecisions } from '../api.js';
 import { DetailRow } from '../components/DetailRow.jsx';
 import { QuotedText } from '../components/QuotedText.jsx';
-import { SOCKET_EVENTS } from '@wiama/common/socketEvents.js';
 
 const DEFAULT_ICON = { name: 'alert-circle', color: 'warning' };
 const ICONS_BY_DECISION = {
@@ -60,7 +58,6 @@ function DecisionCard({ entry }) {
 export function OwnDecisionsScreen() {
   const { t } = useTranslation(undefined, { keyPrefix: 'moderation.decisions' });
   const decisionsQuery = useOwnDecisions();
-  useSocketEvent(SOCKET_EVENTS.accountChanged, () => decisionsQuery.refetch());
 
   return (
     <PagedListScreen
