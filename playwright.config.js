@@ -10,6 +10,16 @@ const screenshotProjects = LOCALES.flatMap(appLocale =>
   })),
 );
 
+// A test's page lives for seconds, too briefly for optimised code or a small heap to save time.
+const V8_FLAGS = [
+  '--no-opt',
+  '--no-maglev',
+  '--max-lazy',
+  '--no-enable-lazy-source-positions',
+  '--min-semi-space-size=64',
+  '--max-semi-space-size=64',
+];
+
 export default defineConfig({
   testDir: 'e2e',
   outputDir: 'build/e2e',
@@ -24,7 +34,7 @@ export default defineConfig({
   use: {
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium() },
+    launchOptions: { executablePath: findChromium(), args: [`--js-flags=${V8_FLAGS.join(' ')}`] },
   },
   projects: [{ name: 'acceptance', testMatch: '*.spec.js' }, ...screenshotProjects],
 });
