@@ -100,6 +100,8 @@ export const chatScenes = {
 
     await page.routeWebSocket(/socket\.io/, socket => socket.close());
     await page.reload();
+    await openTab(page, t, 'Chats');
+    await captureScreen(page, 'chats-unreachable', t('chat.unreachable'));
     await openChat(page, t, 'Awa');
     await captureScreen(page, 'chat-unreachable', t('chat.unreachable'));
   },
