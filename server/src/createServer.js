@@ -8,7 +8,7 @@ import { authenticateAccessToken } from './features/auth/service.js';
 import { chatEventHandlers } from './features/chat/events.js';
 import { deliverUnseenNotifications } from './features/notifications/service.js';
 import { FEATURES, JOBS } from './features.js';
-import { closeHttpServer } from './http/closeHttpServer.js';
+import { createHttpCloser } from './http/createHttpCloser.js';
 import { createRateLimiter } from './http/createRateLimiter.js';
 import { createImageModels } from './images/models/createImageModels.js';
 import { createJobQueue } from './jobs/createJobQueue.js';
@@ -87,6 +87,8 @@ export async function createServer(config, services) {
     logger,
   });
   const metricsServer = config.metricsPort === undefined ? null : createMetricsServer(context);
+  const closeHttpServer = createHttpCloser(httpServer);
+  const closeMetricsServer = metricsServer && createHttpCloser(metricsServer);
 
   return {
     context,
@@ -110,8 +112,8 @@ export async function createServer(config, services) {
       clearInterval(sessionTimer);
       realtime.closeSockets();
       await Promise.all([
-        closeHttpServer(httpServer),
-        metricsServer && closeHttpServer(metricsServer),
+        closeHttpServer(),
+        closeMetricsServer?.(),
         jobQueue.stopWorkers(),
         // A model job is aborted instead of awaited. The queue retries it.
         context.imageModels.close(),

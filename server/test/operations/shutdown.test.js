@@ -1,4 +1,6 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import net from 'node:net';
 import { after, describe, it } from 'node:test';
 import { createDevelopmentServer } from '../../../dev/createDevelopmentServer.js';
 import { connectSocket, createHttpClient, waitForEvent, waitUntil } from '../support/clients.js';
@@ -38,5 +40,17 @@ describe('graceful shutdown', () => {
     await closeDuringRequest(member);
 
     assert.deepEqual(await event, {});
+  });
+
+  it('closes a connection that has sent no request', async test => {
+    const closingServer = await createDevelopmentServer(server.context.config);
+    const { hostname, port } = new URL(await closingServer.listen());
+    const connection = net.connect(port, hostname);
+    test.after(() => connection.destroy());
+    await once(closingServer.httpServer, 'connection');
+
+    await Promise.all([closingServer.close(), waitUntil(() => connection.closed)]);
+
+    assert.equal(closingServer.context.database.pool.ended, true);
   });
 });
