@@ -34,7 +34,11 @@ export default defineConfig({
   use: {
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium(), args: [`--js-flags=${V8_FLAGS.join(' ')}`] },
+    // createContextPool needs the pages of a context to share a process.
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--process-per-site', `--js-flags=${V8_FLAGS.join(' ')}`],
+    },
   },
   projects: [{ name: 'acceptance', testMatch: '*.spec.js' }, ...screenshotProjects],
 });

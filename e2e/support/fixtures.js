@@ -1,6 +1,7 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { findUser } from '../../server/src/features/users/queries.js';
 import { startTestServer } from '../../server/test/support/startTestServer.js';
+import { createContextPool } from './createContextPool.js';
 import { createTranslator } from './translations.js';
 
 // The clocks of the server and of every page start here, so no test depends on the real date or
@@ -60,27 +61,27 @@ export const test = baseTest.extend({
     await server.close();
   },
 
+  contextPool: [
+    ({ browser }, provideFixture) =>
+      provideFixture(createContextPool(browser, process.env.PREVIEW_URL)),
+    { scope: 'worker' },
+  ],
+
   /**
-   * `openApp(member)` opens the preview in a new browser context and resolves to its page. `member`
+   * `openApp(member)` opens the preview in its own browser context and resolves to its page. `member`
    * comes from the server's factories; without one the app starts signed out. An uncaught error in
    * any page fails the test.
    */
-  async openApp({ browser, server, appLocale, phoneSize }, provideFixture) {
+  async openApp({ contextPool, server, appLocale, phoneSize }, provideFixture) {
     const { viewport, insets } = PHONES[phoneSize];
-    const contexts = [];
     const pageErrors = [];
 
     await provideFixture(async member => {
       // Each unread chat that the test has arranged would otherwise cover the screen with a banner.
       await server.database.executeStatement('UPDATE messages SET is_notification_seen = true');
-      const context = await browser.newContext({
-        viewport,
-        locale: BROWSER_LOCALES[appLocale],
-        timezoneId: 'Europe/Paris',
-        reducedMotion: 'reduce',
-      });
-      contexts.push(context);
+      const context = await contextPool.acquireContext(BROWSER_LOCALES[appLocale]);
       const page = await context.newPage();
+      await page.setViewportSize(viewport);
       page.on('pageerror', error => pageErrors.push(error.stack));
       const devTools = await context.newCDPSession(page);
       await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
@@ -94,7 +95,7 @@ export const test = baseTest.extend({
       return page;
     });
 
-    await Promise.all(contexts.map(context => context.close()));
+    await contextPool.releaseContexts();
     expect(pageErrors).toEqual([]);
   },
 });
