@@ -24,6 +24,8 @@ async function selectAppearance(label) {
   await screen.findByRole('button', { name: `Appearance, ${label}` });
 }
 
+afterEach(() => useColorScheme.mockReturnValue('light'));
+
 describe('Appearance', () => {
   it("follows the system's colour scheme by default", async () => {
     await openSettings({ systemScheme: 'dark' });

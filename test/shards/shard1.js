@@ -1,0 +1,3 @@
+import { defineShard } from './defineShard.js';
+
+defineShard(1);
