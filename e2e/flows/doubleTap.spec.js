@@ -36,10 +36,17 @@ function recordPostRequests(page, pathSuffix) {
   const requests = [];
   page.on('request', request => {
     if (request.method() === 'POST' && request.url().endsWith(pathSuffix)) {
-      requests.push(request.url());
+      requests.push(request);
     }
   });
   return requests;
+}
+
+/** Counts `requests` after the first has its response, since a slow page can send it late. */
+async function expectOneRequest(requests) {
+  await expect.poll(() => requests.length).toBeGreaterThan(0);
+  await requests[0].response();
+  expect(requests).toHaveLength(1);
 }
 
 test('a double tap on Approve does not approve the next item', async ({ server, openApp, t }) => {
@@ -51,7 +58,7 @@ test('a double tap on Approve does not approve the next item', async ({ server, 
 
   await doubleTapButton(page, 'Approve');
 
-  await expect.poll(() => decisionRequests).toHaveLength(1);
+  await expectOneRequest(decisionRequests);
 });
 
 test('a double tap on Continue does not submit the next step', async ({ server, openApp, t }) => {
@@ -72,7 +79,7 @@ test('a double tap on Like does not like the next card', async ({ server, openAp
 
   await doubleTapButton(page, 'Like');
 
-  await expect.poll(() => swipeRequests).toHaveLength(1);
+  await expectOneRequest(swipeRequests);
 });
 
 test('a double tap on Cancel does not press the Like button under the sheet', async ({
@@ -105,5 +112,5 @@ test('a double tap in Liked you does not swipe on the next tile', async ({
 
   await doubleTapButton(page, 'Pass on Salma');
 
-  await expect.poll(() => swipeRequests).toHaveLength(1);
+  await expectOneRequest(swipeRequests);
 });
